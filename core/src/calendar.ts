@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as `2027-03-01`: the same in every time zone, and ordered as text. */
+export type Day = string;
+
+/** Midnight of that day on this device, for pickers and formatters. Never store or send it. */
+export function dayToLocalDate(day: Day): Date {
+  return parseISO(day);
+}
+
+export function localDateToDay(date: Date): Day {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return days === 0 ? day : localDateToDay(addDays(dayToLocalDate(day), days));
+}
+
+export function nightsBetween(start: Day, end: Day): number {
+  return differenceInCalendarDays(dayToLocalDate(end), dayToLocalDate(start));
+}
+
+export function consecutiveDays(first: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
+}
+
+export function monthOf(day: Day): string {
+  return day.slice(0, 7);
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** The day that a moment falls on in a time zone. */
+export function dayIn(timeZone: string, moment: Date): Day {
+  // Swedish dates are ISO dates, and Hermes has no formatToParts on every platform.
+  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dayFormats.set(timeZone, format);
+  return format.format(moment);
+}

@@ -1,0 +1,68 @@
+/** What an applicant fills in. A draft may leave anything empty; `rules/review.ts` says what submit needs. */
+import * as z from 'zod';
+import { limits } from '../limits';
+import { amountSchema, currencySchema, daySchema, idSchema, rateSchema, textSchema } from './primitives';
+import { categories, halves, transportClasses } from './vocabulary';
+
+function orEmpty<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null as never);
+}
+
+const longText = textSchema(limits.text);
+const shortText = textSchema(limits.title);
+
+export const tripFieldsSchema = z.strictObject({
+  destinationCityId: orEmpty(idSchema),
+  destinationName: orEmpty(shortText).describe('A destination that is not in the list; it counts as tier 3'),
+  purpose: longText.default(''),
+  startDate: orEmpty(daySchema),
+  endDate: orEmpty(daySchema),
+  transportClass: orEmpty(z.enum(transportClasses)),
+  hotelRate: orEmpty(amountSchema),
+  estimatedTotal: orEmpty(amountSchema),
+  costCentre: orEmpty(shortText),
+  reasons: z.strictObject({ hotel: longText.optional(), transport: longText.optional() }).default({}),
+});
+export type TripFields = z.infer<typeof tripFieldsSchema>;
+
+export const lineSchema = z.strictObject({
+  id: idSchema,
+  date: orEmpty(daySchema),
+  category: orEmpty(z.enum(categories)),
+  amount: orEmpty(amountSchema),
+  currency: orEmpty(currencySchema),
+  fxRate: orEmpty(rateSchema),
+  nights: orEmpty(z.int('notWhole').positive('notPositive').max(limits.spanDays)),
+  description: longText.default(''),
+  receiptFileIds: z.array(idSchema).max(limits.receiptsPerLine).default([]),
+  overReason: orEmpty(longText),
+});
+export type Line = z.infer<typeof lineSchema>;
+
+export const claimFieldsSchema = z.strictObject({
+  title: shortText.default(''),
+  tripId: orEmpty(idSchema),
+  cityId: orEmpty(idSchema),
+  lines: z.array(lineSchema).max(limits.linesPerClaim).default([]),
+});
+export type ClaimFields = z.infer<typeof claimFieldsSchema>;
+
+export const leaveFieldsSchema = z.strictObject({
+  leaveTypeId: orEmpty(idSchema),
+  start: orEmpty(daySchema),
+  startHalf: z.enum(halves).default('full'),
+  end: orEmpty(daySchema),
+  endHalf: z.enum(halves).default('full'),
+  reason: longText.default(''),
+  attachmentId: orEmpty(idSchema),
+});
+export type LeaveFields = z.infer<typeof leaveFieldsSchema>;
+
+export const fieldsSchemas = { trip: tripFieldsSchema, expense: claimFieldsSchema, leave: leaveFieldsSchema };
+
+export interface FieldsOf {
+  trip: TripFields;
+  expense: ClaimFields;
+  leave: LeaveFields;
+}
+export type Fields = FieldsOf[keyof FieldsOf];

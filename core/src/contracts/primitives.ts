@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { currencyCodes } from '../currencies';
+import { limits } from '../limits';
+import { Decimal } from '../money';
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const daySchema = z.iso
+  .date({ error: 'invalidDate', abort: true })
+  .refine((day) => day >= '1970' && day < '2200', 'invalidDate');
+
+export const momentSchema = z.iso.datetime();
+
+export function characterCount(text: string): number {
+  return [...text].length;
+}
+
+/** PostgreSQL cannot store a NUL or half of a surrogate pair. */
+const storable = /^[^\0\p{Surrogate}]*$/u;
+
+export function textSchema(limit: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => storable.test(text), 'invalid')
+    .refine((text) => characterCount(text) <= limit, { error: 'tooLong', params: { limit } });
+}
+
+function positiveDecimal(places: number, below: number): z.ZodNumber {
+  return z
+    .number('notANumber')
+    .positive('notPositive')
+    .lt(below)
+    .refine((value) => new Decimal(value).decimalPlaces() <= places, {
+      error: 'tooManyDecimals',
+      params: { limit: places },
+    });
+}
+
+export const amountSchema = positiveDecimal(limits.amountPlaces, limits.amount);
+export const rateSchema = positiveDecimal(limits.ratePlaces, limits.rate);
+
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => currencyCodes.includes(code), 'unknown');
+
+export const versionSchema = z.int32().min(0);
+
+export const personSchema = z.object({ id: z.string(), name: z.string() });
+export type Person = z.infer<typeof personSchema>;

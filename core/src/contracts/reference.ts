@@ -1,0 +1,100 @@
+/** What the rules need to know besides the request itself. The device keeps a copy for its live check. */
+import * as z from 'zod';
+import { lineSchema, leaveFieldsSchema, tripFieldsSchema } from './fields';
+import { approverPoolSchema, chainSchema } from './route';
+import { requestTypes, standardCategories, standardUnits, transportClasses } from './vocabulary';
+
+const named = { id: z.string(), name: z.string(), nameZh: z.string().nullable() };
+
+const citySchema = z.object({ ...named, tier: z.number() });
+export type City = z.infer<typeof citySchema>;
+
+const standardSchema = z.object({
+  grade: z.string(),
+  cityTier: z.number(),
+  category: z.enum(standardCategories),
+  limitAmount: z.number(),
+  unit: z.enum(standardUnits),
+  transportClass: z.enum(transportClasses).nullable(),
+});
+export type Standard = z.infer<typeof standardSchema>;
+
+const leaveTypeSchema = z.object({
+  ...named,
+  annualDays: z.number(),
+  allowHalfDay: z.boolean(),
+  requiresAttachment: z.boolean(),
+});
+export type LeaveType = z.infer<typeof leaveTypeSchema>;
+
+const holidaySchema = z.object({ date: z.string(), name: z.string(), kind: z.enum(['holiday', 'workday']) });
+export type Holiday = z.infer<typeof holidaySchema>;
+
+export const referenceSchema = z.object({
+  baseCurrency: z.string(),
+  timeZone: z.string(),
+  cities: z.array(citySchema),
+  standards: z.array(standardSchema).describe("Those of the reader's grade"),
+  costCentres: z.array(z.string()),
+  leaveTypes: z.array(leaveTypeSchema),
+  holidays: z.array(holidaySchema),
+  chains: z.record(z.enum(requestTypes), chainSchema),
+  approvers: approverPoolSchema,
+});
+export type Reference = z.infer<typeof referenceSchema>;
+
+const counted = { id: z.string(), number: z.string(), status: z.enum(['pending', 'approved']) };
+
+const countedTripSchema = z.object({
+  ...counted,
+  ...tripFieldsSchema.shape,
+  startDate: z.string(),
+  endDate: z.string(),
+  estimatedTotal: z.number(),
+});
+export type CountedTrip = z.infer<typeof countedTripSchema>;
+
+const countedClaimSchema = z.object({
+  ...counted,
+  title: z.string(),
+  tripId: z.string().nullable(),
+  lines: z.array(
+    lineSchema.pick({ date: true, category: true, amount: true, currency: true, fxRate: true, nights: true }),
+  ),
+});
+export type CountedClaim = z.infer<typeof countedClaimSchema>;
+
+/** One employee's pending and approved trips and claims. */
+export const spendingSchema = z.object({
+  trips: z.array(countedTripSchema),
+  claims: z.array(countedClaimSchema).describe('Latest first'),
+});
+export type Spending = z.infer<typeof spendingSchema>;
+
+const leaveBalanceSchema = z.object({
+  leaveTypeId: z.string(),
+  year: z.number(),
+  entitled: z.number(),
+  used: z.number(),
+  pending: z.number(),
+  remaining: z.number(),
+});
+export type LeaveBalance = z.infer<typeof leaveBalanceSchema>;
+
+export const leaveBalancesSchema = z.object({ items: z.array(leaveBalanceSchema) });
+
+const countedLeaveSchema = z.object({
+  ...counted,
+  ...leaveFieldsSchema.pick({ leaveTypeId: true, startHalf: true, endHalf: true }).shape,
+  start: z.string(),
+  end: z.string(),
+  charges: z.array(z.object({ year: z.number(), days: z.number() })),
+});
+export type CountedLeave = z.infer<typeof countedLeaveSchema>;
+
+/** One employee's imported entitlements and pending and approved leave; balances follow from the two. */
+export const leaveLedgerSchema = z.object({
+  entitlements: z.array(leaveBalanceSchema.omit({ pending: true, remaining: true })),
+  requests: z.array(countedLeaveSchema),
+});
+export type LeaveLedger = z.infer<typeof leaveLedgerSchema>;

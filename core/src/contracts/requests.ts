@@ -1,0 +1,155 @@
+/** Requests as the API answers them, and the calls that list, save and move them. */
+import * as z from 'zod';
+import { limits } from '../limits';
+import { assessmentSchema, findingSchema } from './assessment';
+import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } from './fields';
+import { momentSchema, personSchema, textSchema, versionSchema } from './primitives';
+import { routeStepSchema, skippedStepSchema } from './route';
+import { actions, approverRoles, decisions, requestTypes, statuses } from './vocabulary';
+
+export const actionBodySchema = z.strictObject({
+  version: versionSchema,
+  comment: textSchema(limits.text).nullish(),
+});
+export type ActionBody = z.infer<typeof actionBodySchema>;
+
+const timelineEntrySchema = z.object({
+  id: z.string(),
+  action: z.enum([...actions, 'reassign']),
+  round: z.number(),
+  step: z.number().describe("0 for the applicant's own actions"),
+  role: z.enum(approverRoles).nullable(),
+  actorId: z.string().nullable(),
+  actorName: z.string().nullable(),
+  comment: z.string().nullable(),
+  at: momentSchema,
+  skipped: z.array(skippedStepSchema).optional().describe('On `submit`: the steps left out, and why'),
+  from: z.array(personSchema).optional().describe('On `reassign`'),
+  to: z.array(personSchema).optional().describe('On `reassign`'),
+});
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+
+const fieldValueSchema = z.union([z.string(), z.number(), z.array(z.string()), z.null()]);
+export type FieldValue = z.infer<typeof fieldValueSchema>;
+
+const fieldChange = { field: z.string(), before: fieldValueSchema, after: fieldValueSchema };
+const changeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('field'), ...fieldChange }),
+  z.object({ kind: z.literal('lineField'), line: lineSchema, ...fieldChange }),
+  z.object({ kind: z.enum(['lineAdded', 'lineRemoved']), line: lineSchema }),
+]);
+export type Change = z.infer<typeof changeSchema>;
+
+const standingSchema = z.object({
+  id: z.string(),
+  type: z.enum(requestTypes),
+  number: z.string().nullable(),
+  status: z.enum(statuses),
+  version: z.number(),
+  currentStep: z.number().describe('The 1-based position in `route`; 0 before the first submit'),
+  employeeId: z.string(),
+  applicant: personSchema.extend({ department: z.string(), grade: z.string() }),
+  currency: z.string(),
+  createdAt: momentSchema,
+  submittedAt: momentSchema.nullable(),
+  waitingOn: routeStepSchema.extend({ since: momentSchema }).nullable().describe('Who has a pending request'),
+  exportedAt: momentSchema.nullable().describe('When an approved claim went to finance'),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
+const headlineSchema = z.object({
+  title: z.string().describe("A trip's purpose, a claim's title or a leave request's reason"),
+  destinationCityId: z.string().nullable(),
+  destinationName: z.string().nullable(),
+  leaveTypeId: z.string().nullable(),
+  startDate: z.string().nullable(),
+  endDate: z.string().nullable(),
+  total: assessmentSchema.shape.total,
+  overStandard: z.boolean(),
+});
+/** What a list row says about a request's content. */
+export type Headline = z.infer<typeof headlineSchema>;
+
+const summarySchema = standingSchema.extend(headlineSchema.shape);
+export type RequestSummary = z.infer<typeof summarySchema>;
+
+export const fileRefSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+});
+export type FileRef = z.infer<typeof fileRefSchema>;
+
+const detailSchema = standingSchema.extend({
+  ...assessmentSchema.shape,
+  round: z.number(),
+  route: z.array(routeStepSchema).describe('For its owner, a draft or returned request has its route-to-be'),
+  timeline: z.array(timelineEntrySchema),
+  changes: z.array(changeSchema).describe('What the last resubmit changed'),
+  files: z.array(fileRefSchema),
+  allowed: z.array(z.enum([...actions, 'edit', 'delete'])).describe('What the reader may do now'),
+});
+export type RequestDetail = z.infer<typeof detailSchema>;
+
+export const requestSchemas = {
+  trip: detailSchema.extend({
+    ...tripFieldsSchema.shape,
+    type: z.literal('trip'),
+    overStandard: z.array(findingSchema.extend({ reason: z.string() })),
+  }),
+  expense: detailSchema.extend({
+    ...claimFieldsSchema.shape,
+    type: z.literal('expense'),
+    lines: z.array(lineSchema.extend({ overStandard: z.boolean() })),
+  }),
+  leave: detailSchema.extend({ ...leaveFieldsSchema.shape, type: z.literal('leave'), days: z.number() }),
+};
+export type Trip = z.infer<typeof requestSchemas.trip>;
+export type Claim = z.infer<typeof requestSchemas.expense>;
+export type Leave = z.infer<typeof requestSchemas.leave>;
+
+export interface RequestOf {
+  trip: Trip;
+  expense: Claim;
+  leave: Leave;
+}
+export type AnyRequest = Trip | Claim | Leave;
+
+/** `?status=&cursor=` means the same as leaving both out. */
+function filter<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema> | undefined, unknown> {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
+const paging = { cursor: filter(textSchema(limits.text)), q: filter(textSchema(limits.title)) };
+
+export const listQuerySchema = z.strictObject({ ...paging, status: filter(z.enum(statuses)) });
+export type ListQuery = z.infer<typeof listQuerySchema>;
+
+export const requestPageSchema = z.object({
+  items: z.array(summarySchema),
+  nextCursor: z.string().nullable(),
+});
+export type RequestPage = z.infer<typeof requestPageSchema>;
+
+export const inboxQuerySchema = z.strictObject({
+  ...paging,
+  tab: filter(z.enum(['pending', 'done'])),
+  type: filter(z.enum(requestTypes)),
+});
+export type InboxQuery = z.infer<typeof inboxQuerySchema>;
+
+const inboxItemSchema = summarySchema.extend({
+  decision: z.enum(decisions).nullable().describe("The reader's last decision on it"),
+  decidedAt: momentSchema.nullable(),
+});
+export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+export const inboxPageSchema = z.object({
+  items: z
+    .array(inboxItemSchema)
+    .describe('Pending: by type, longest wait first. Done: latest decision first'),
+  counts: z.record(z.enum(requestTypes), z.number()).describe('Pending items, on either tab'),
+  nextCursor: z.string().nullable(),
+});
+export type InboxPage = z.infer<typeof inboxPageSchema>;

@@ -1,0 +1,54 @@
+export const requestTypes = ['trip', 'expense', 'leave'] as const;
+export type RequestType = (typeof requestTypes)[number];
+
+/** The path segment of each type, in the API and in the app's links. */
+export const requestPaths = { trip: 'trips', expense: 'claims', leave: 'leave-requests' } as const;
+
+export const statuses = ['draft', 'pending', 'returned', 'approved', 'rejected', 'withdrawn'] as const;
+export type Status = (typeof statuses)[number];
+
+export const decisions = ['approve', 'reject', 'return'] as const;
+export type Decision = (typeof decisions)[number];
+
+export const actions = ['submit', 'withdraw', ...decisions] as const;
+export type Action = (typeof actions)[number];
+
+export const approverRoles = ['manager', 'deptHead', 'finance', 'hr'] as const;
+export type ApproverRole = (typeof approverRoles)[number];
+
+export const employeeRoles = ['employee', 'approver', 'analyst', 'admin'] as const;
+export type EmployeeRole = (typeof employeeRoles)[number];
+
+export const standardCategories = ['hotel', 'transport', 'meal', 'other'] as const;
+export type StandardCategory = (typeof standardCategories)[number];
+
+export const categories = [...standardCategories, 'entertainment'] as const;
+export type Category = (typeof categories)[number];
+
+export const standardUnits = ['perNight', 'perDay', 'perTrip'] as const;
+export type StandardUnit = (typeof standardUnits)[number];
+
+export const transportLevels = {
+  coach: 1,
+  railSecond: 1,
+  airEconomy: 1,
+  railFirst: 2,
+  airPremium: 2,
+  railBusiness: 3,
+  airBusiness: 3,
+  airFirst: 4,
+} as const;
+export type TransportClass = keyof typeof transportLevels;
+export const transportClasses = Object.keys(transportLevels) as TransportClass[];
+
+export const halves = ['full', 'am', 'pm'] as const;
+export type Half = (typeof halves)[number];
+
+export const languages = ['en', 'zh'] as const;
+export type Language = (typeof languages)[number];
+
+const numberPrefixes: Record<RequestType, string> = { trip: 'TR', expense: 'EX', leave: 'LV' };
+
+export function requestNumber(type: RequestType, serial: number): string {
+  return `${numberPrefixes[type]}-${serial}`;
+}

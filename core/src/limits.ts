@@ -1,0 +1,27 @@
+/** Every stated limit, read by the forms, the API and the importer alike. */
+export const limits = {
+  linesPerClaim: 200,
+  receiptsPerLine: 10,
+  /** Exclusive. Twelve digits with the cents, so every amount is exact as a JSON number. */
+  amount: 1e10,
+  /** Exclusive. Fifteen digits with ten decimal places, for the same reason. */
+  rate: 1e5,
+  amountPlaces: 2,
+  ratePlaces: 10,
+  spanDays: 366,
+  text: 500,
+  title: 100,
+  shortestReason: 5,
+  shortestPassword: 8,
+  passwordBytes: 72,
+  jsonBytes: 1024 * 1024,
+  imagePixels: 1600,
+  imageBytes: 1024 * 1024,
+  /** What the app aims under, so that a receipt is within 1 MB however a megabyte is counted. */
+  imageTargetBytes: 1_000_000,
+  pdfBytes: 5 * 1024 * 1024,
+  importFileBytes: 50 * 1024 * 1024,
+  dashboardName: 40,
+  dashboardCards: 20,
+  pageSize: 20,
+} as const;

@@ -1,0 +1,102 @@
+import { isWeekend } from 'date-fns/isWeekend';
+import { type Day, consecutiveDays, dayToLocalDate, nightsBetween, yearOf } from '../calendar';
+import { groupBy } from '../collections';
+import { type LeaveCharge, emptyAssessment } from '../contracts/assessment';
+import type { LeaveFields } from '../contracts/fields';
+import type { FieldError } from '../contracts/problem';
+import type { Holiday, LeaveBalance, LeaveLedger, LeaveType, Reference } from '../contracts/reference';
+import type { Half } from '../contracts/vocabulary';
+import { sum } from '../money';
+import { type Review, missingFields, spanErrors, unknownChoice } from './review';
+
+export interface LeaveContext {
+  requestId: string;
+  reference: Pick<Reference, 'leaveTypes' | 'holidays'>;
+  ledger: LeaveLedger;
+}
+
+interface Span {
+  start: Day;
+  startHalf: Half;
+  end: Day;
+  endHalf: Half;
+}
+
+/** A span's first and last half-day as `2027-03-01 am`, which orders as text. */
+function bounds({ start, startHalf, end, endHalf }: Span): { first: string; last: string } {
+  return {
+    first: `${start} ${startHalf === 'pm' ? 'pm' : 'am'}`,
+    last: `${end} ${endHalf === 'am' ? 'am' : 'pm'}`,
+  };
+}
+
+function workingHalves(span: Span, holidays: readonly Holiday[]): string[] {
+  const kinds = new Map(holidays.map(({ date, kind }) => [date, kind]));
+  const { first, last } = bounds(span);
+  return consecutiveDays(span.start, nightsBetween(span.start, span.end) + 1)
+    .filter((day) => (kinds.has(day) ? kinds.get(day) === 'workday' : !isWeekend(dayToLocalDate(day))))
+    .flatMap((day) => [`${day} am`, `${day} pm`])
+    .filter((half) => first <= half && half <= last);
+}
+
+export function leaveBalance(type: LeaveType, year: number, ledger: LeaveLedger): LeaveBalance {
+  const imported = ledger.entitlements.find((entry) => entry.leaveTypeId === type.id && entry.year === year);
+  const daysThatAre = (status: 'pending' | 'approved'): number[] =>
+    ledger.requests
+      .filter((request) => request.leaveTypeId === type.id && request.status === status)
+      .flatMap((request) => request.charges.filter((charge) => charge.year === year).map(({ days }) => days));
+  const entitled = imported?.entitled ?? type.annualDays;
+  const used = sum([imported?.used ?? 0, ...daysThatAre('approved')]);
+  const pending = sum(daysThatAre('pending'));
+  const remaining = used.plus(pending).negated().plus(entitled).toNumber() || 0;
+  return {
+    leaveTypeId: type.id,
+    year,
+    entitled,
+    used: used.toNumber(),
+    pending: pending.toNumber(),
+    remaining,
+  };
+}
+
+function halfErrors(span: Span, type: LeaveType | undefined): FieldError[] {
+  const { first, last } = bounds(span);
+  if (last < first) return [{ path: 'endHalf', code: 'endBeforeStart' }];
+  if (type?.allowHalfDay !== false) return [];
+  if (span.startHalf === 'pm') return [{ path: 'startHalf', code: 'halfDayNotAllowed' }];
+  return span.endHalf === 'am' ? [{ path: 'endHalf', code: 'halfDayNotAllowed' }] : [];
+}
+
+function overlaps(a: Span, b: Span): boolean {
+  return bounds(a).first <= bounds(b).last && bounds(b).first <= bounds(a).last;
+}
+
+export function reviewLeave(leave: LeaveFields, { requestId, reference, ledger }: LeaveContext): Review {
+  const type = reference.leaveTypes.find(({ id }) => id === leave.leaveTypeId);
+  const { start, end } = leave;
+  const dateErrors = spanErrors('end', start, end);
+  const errors = [
+    ...missingFields(leave, ['leaveTypeId', 'start', 'end', 'reason']),
+    ...unknownChoice('leaveTypeId', leave.leaveTypeId, reference.leaveTypes),
+    ...dateErrors,
+  ];
+  if (type?.requiresAttachment && !leave.attachmentId)
+    errors.push({ path: 'attachmentId', code: 'attachmentRequired' });
+  if (!start || !end || dateErrors.length > 0) return { assessment: emptyAssessment, errors };
+
+  const span = { ...leave, start, end };
+  const others = { ...ledger, requests: ledger.requests.filter(({ id }) => id !== requestId) };
+  const halves = workingHalves(span, reference.holidays);
+  const charges = [...groupBy(halves, yearOf)].flatMap(([year, inYear]): LeaveCharge[] =>
+    type ? [{ year, days: inYear.length / 2, remaining: leaveBalance(type, year, others).remaining }] : [],
+  );
+
+  const misuse = halfErrors(span, type);
+  errors.push(...misuse);
+  if (misuse.length === 0 && halves.length === 0) errors.push({ path: 'end', code: 'noWorkingDays' });
+  if (others.requests.some((other) => overlaps(span, other))) errors.push({ path: 'start', code: 'overlap' });
+  const overdrawn = charges.find(({ days, remaining }) => days > remaining);
+  if (overdrawn) errors.push({ path: 'end', code: 'insufficientBalance', limit: overdrawn.remaining });
+
+  return { assessment: { ...emptyAssessment, total: halves.length / 2, charges }, errors };
+}

@@ -1,0 +1,125 @@
+/** Puts the lines of one employee's claims on their trips, so that totals ignore how lines were filed. */
+import { type Day, consecutiveDays, nightsBetween } from '../calendar';
+import { groupBy } from '../collections';
+import type { TripSpending } from '../contracts/assessment';
+import type { CountedClaim, CountedTrip, Spending } from '../contracts/reference';
+import { type Category, categories } from '../contracts/vocabulary';
+import { type Decimal, baseAmount, roundMoney, sum } from '../money';
+import { type Policy, tripAllowances, tripTier } from './standards';
+
+export interface Outlay {
+  /** Set on the lines of the claim under review. */
+  lineId: string | null;
+  /** Set on the lines of every other claim. */
+  claim: CountedClaim | null;
+  trip: CountedTrip | null;
+  date: Day;
+  category: Category;
+  /** A hotel line's nights, or else just its date. */
+  days: Day[];
+  base: Decimal;
+  typed: { amount: number | null; currency: string | null };
+}
+
+/** Earliest first, which is the order in which trips take an unlinked line. */
+export function approvedTrips(trips: readonly CountedTrip[]): CountedTrip[] {
+  return trips
+    .filter((trip) => trip.status === 'approved')
+    .sort((a, b) => (a.startDate + a.id < b.startDate + b.id ? -1 : 1));
+}
+
+export function covers(trip: CountedTrip, date: Day): boolean {
+  return trip.startDate <= date && date <= trip.endDate;
+}
+
+export function tripOfLine(
+  approved: readonly CountedTrip[],
+  linkedId: string | null,
+  date: Day,
+): CountedTrip | null {
+  return approved.find((trip) => (linkedId ? trip.id === linkedId : covers(trip, date))) ?? null;
+}
+
+type Filed = { tripId: string | null; lines: readonly (CountedClaim['lines'][number] & { id?: string })[] };
+
+/** A line with no date or category yet is left out. */
+export function outlaysOf(
+  filed: Filed,
+  approved: readonly CountedTrip[],
+  claim: CountedClaim | null,
+): Outlay[] {
+  return filed.lines.flatMap((line) => {
+    const { date, category } = line;
+    if (!date || !category) return [];
+    return {
+      lineId: claim ? null : (line.id ?? null),
+      claim,
+      trip: tripOfLine(approved, filed.tripId, date),
+      date,
+      category,
+      days: consecutiveDays(date, category === 'hotel' ? (line.nights ?? 1) : 1),
+      base: baseAmount(line),
+      typed: line,
+    };
+  });
+}
+
+export function countedOutlays(spending: Spending, exceptClaimId?: string): Outlay[] {
+  const approved = approvedTrips(spending.trips);
+  return spending.claims.flatMap((claim) =>
+    claim.id === exceptClaimId ? [] : outlaysOf(claim, approved, claim),
+  );
+}
+
+export function totalOf(outlays: readonly Outlay[]): number {
+  return roundMoney(sum(outlays.map((outlay) => outlay.base)));
+}
+
+/** Spent against allowed on one trip, for its bars. */
+export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonly Outlay[]): TripSpending {
+  const onTrip = outlays.filter((outlay) => outlay.trip?.id === trip.id);
+  const allowances = tripAllowances(policy, tripTier(policy, trip), trip.startDate, trip.endDate);
+  return {
+    tripId: trip.id,
+    number: trip.number,
+    destinationCityId: trip.destinationCityId,
+    destinationName: trip.destinationName,
+    startDate: trip.startDate,
+    endDate: trip.endDate,
+    estimate: trip.estimatedTotal,
+    spent: totalOf(onTrip),
+    categories: categories
+      .map((category) => ({
+        category,
+        spent: totalOf(onTrip.filter((outlay) => outlay.category === category)),
+        allowance: allowances.find((entry) => entry.category === category)?.allowance ?? null,
+      }))
+      .filter(({ spent, allowance }) => spent > 0 || allowance !== null),
+    claims: [...groupBy(onTrip, (outlay) => outlay.claim)].flatMap(([claim, ofClaim]) =>
+      claim
+        ? {
+            id: claim.id,
+            number: claim.number,
+            title: claim.title,
+            status: claim.status,
+            spent: totalOf(ofClaim),
+          }
+        : [],
+    ),
+  };
+}
+
+/** The first run of a trip's nights that no hotel line covers yet, for the form to offer. */
+export function unclaimedStay(
+  trip: CountedTrip,
+  outlays: readonly Outlay[],
+): { date: Day; nights: number } | null {
+  const claimed = new Set(outlays.flatMap((outlay) => (outlay.category === 'hotel' ? outlay.days : [])));
+  const nights = consecutiveDays(trip.startDate, nightsBetween(trip.startDate, trip.endDate));
+  const date = nights.find((night) => !claimed.has(night));
+  if (!date) return null;
+  return {
+    date,
+    nights: nightsBetween(date, nights.find((night) => night > date && claimed.has(night)) ?? trip.endDate),
+  };
+}

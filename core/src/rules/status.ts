@@ -1,0 +1,50 @@
+import type { FieldError } from '../contracts/problem';
+import type { RequestDetail } from '../contracts/requests';
+import { type Action, type Status, decisions } from '../contracts/vocabulary';
+
+/** Every move there is. An approval before the last step leaves the request pending. */
+const moves: Record<Status, Partial<Record<Action, Status>>> = {
+  draft: { submit: 'pending' },
+  returned: { submit: 'pending' },
+  pending: { approve: 'approved', reject: 'rejected', return: 'returned', withdraw: 'withdrawn' },
+  approved: {},
+  rejected: {},
+  withdrawn: {},
+};
+
+export interface Progress {
+  status: Status;
+  currentStep: number;
+}
+
+/** Where an action leads, or null when it is not possible now. */
+export function advance(now: Progress, action: Action, stepCount: number): Progress | null {
+  const status = moves[now.status][action];
+  if (!status) return null;
+  if (action === 'submit') return { status, currentStep: 1 };
+  // Past step 1, an approver has acted in this round.
+  if (action === 'withdraw' && now.currentStep > 1) return null;
+  if (action === 'approve' && now.currentStep < stepCount) {
+    return { status: 'pending', currentStep: now.currentStep + 1 };
+  }
+  return { status, currentStep: now.currentStep };
+}
+
+export function isEditable(status: Status): boolean {
+  return moves[status].submit !== undefined;
+}
+
+export type Relation = 'applicant' | 'currentApprover' | 'reader';
+
+export function allowedFor(relation: Relation, now: Progress): RequestDetail['allowed'] {
+  if (relation === 'currentApprover') return [...decisions];
+  if (relation === 'reader') return [];
+  if (isEditable(now.status))
+    return now.status === 'draft' ? ['edit', 'submit', 'delete'] : ['edit', 'submit'];
+  return advance(now, 'withdraw', 0) ? ['withdraw'] : [];
+}
+
+export function commentErrors(action: Action, comment: string | null | undefined): FieldError[] {
+  const required = action === 'reject' || action === 'return';
+  return required && !comment?.trim() ? [{ path: 'comment', code: 'commentRequired' }] : [];
+}

@@ -1,0 +1,44 @@
+import type { Fault } from './contracts/problem';
+import { limits } from './limits';
+
+/** An empty field is `null`, not a fault: whether it may stay empty is decided at submit. */
+export type Parsed = { value: number | null; fault?: undefined } | { value?: undefined; fault: Fault };
+
+const currencyMark = /^(?:(?:US|HK|CN)?[¥$€£₩₹]|RMB|CNY)\s*|\s*(?:[¥$€£元]|RMB|CNY)$/gi;
+const plain = /^(?:\d+\.?\d*|\.\d+)$/;
+const grouped = /^[1-9]\d{0,2}([, ])\d{3}(?:\1\d{3})*(?:\.\d*)?$/;
+
+/** Reads a number as people type it: grouped, full-width, with a currency sign or spaces around. */
+export function parseDecimal(typed: string, places: number): Parsed {
+  const text = typed.normalize('NFKC').replaceAll('。', '.').replace('−', '-').trim();
+  if (text === '') return { value: null };
+  const negative = text.replace(currencyMark, '').startsWith('-');
+  const digits = (negative ? text.replace('-', '') : text).replace(currencyMark, '');
+  if (!plain.test(digits) && !grouped.test(digits)) {
+    return { fault: { code: /^[\d. ]*,[\d., ]*$/.test(digits) ? 'ambiguousComma' : 'notANumber' } };
+  }
+  if ((digits.split('.')[1]?.length ?? 0) > places) {
+    return { fault: places === 0 ? { code: 'notWhole' } : { code: 'tooManyDecimals', limit: places } };
+  }
+  const size = Number(digits.replace(/[, ]/g, ''));
+  return { value: negative && size > 0 ? -size : size };
+}
+
+function parsePositive(typed: string, places: number, below: number): Parsed {
+  const parsed = parseDecimal(typed, places);
+  if (parsed.fault || parsed.value === null) return parsed;
+  if (parsed.value <= 0) return { fault: { code: 'notPositive' } };
+  return parsed.value < below ? parsed : { fault: { code: 'tooLarge', limit: below } };
+}
+
+export function parseAmount(typed: string): Parsed {
+  return parsePositive(typed, limits.amountPlaces, limits.amount);
+}
+
+export function parseRate(typed: string): Parsed {
+  return parsePositive(typed, limits.ratePlaces, limits.rate);
+}
+
+export function parseNights(typed: string): Parsed {
+  return parsePositive(typed, 0, limits.spanDays + 1);
+}

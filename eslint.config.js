@@ -1,0 +1,61 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/tests/**', 'e2e/**'];
+
+/** Imports run one way: cli → http → services → storage, app → components → hooks → services, all → core. */
+function forbidImports(files, regex, message) {
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] } };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/', 'data/', '.demo/']),
+  { files: ['mobile/**'], extends: [expo] },
+  {
+    files: ['mobile/**'],
+    // tsc resolves imports, with the platform twins and package exports that this plugin cannot follow.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  forbidImports(
+    ['core/src/**'],
+    '^(?!\\.|zod$|date-fns|decimal\\.js$)',
+    'Core is pure: no I/O, no platform.',
+  ),
+  forbidImports(['server/src/storage/**'], '/(services|http|cli|mail)/', 'Storage knows only core.'),
+  forbidImports(['server/src/mail/**'], '/(services|http|cli|storage)/', 'Mail knows only core.'),
+  forbidImports(
+    ['server/src/services/**'],
+    '/(http|cli)/|^(fastify|drizzle-orm)',
+    'Services know neither HTTP nor SQL.',
+  ),
+  forbidImports(['server/src/http/**'], '/(storage|cli)/|^drizzle-orm', 'Routes call services.'),
+  forbidImports(['mobile/services/**'], '/(app|components|contexts|hooks)/', 'Services know no React tree.'),
+  forbidImports(['mobile/{hooks,contexts}/**'], '/(app|components)/', 'Hooks know no components.'),
+  forbidImports(['mobile/components/**'], '/app/', 'Components know no routes.'),
+);

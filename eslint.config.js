@@ -41,6 +41,11 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
+  {
+    // Drizzle's column builders have types with no short name.
+    files: ['server/src/storage/{columns.ts,schema/*.ts}'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   forbidImports(
     ['core/src/**'],

@@ -1,0 +1,43 @@
+import type { Database, Scope } from '../storage/database';
+import type { DirectoryCache } from './directory';
+
+export interface Logger {
+  info: (fields: object, message: string) => void;
+  warn: (fields: object, message: string) => void;
+  error: (fields: object, message: string) => void;
+}
+
+/** What services stand on. It is passed in, so that tests choose the clock and the stores. */
+export interface Backend {
+  database: Database;
+  dataFolder: string;
+  directories: DirectoryCache;
+  now: () => Date;
+  log: Logger;
+}
+
+/** The signed-in employee, read afresh for every call. */
+export interface Actor {
+  id: string;
+  orgId: string;
+  /** The organisation's directory revision at that reading. */
+  revision: number;
+}
+
+type Scoped<Result> = (scope: Scope) => Promise<Result>;
+
+export function reading<Result>(
+  backend: Backend,
+  { orgId }: { orgId: string },
+  work: Scoped<Result>,
+): Promise<Result> {
+  return backend.database.connect(({ orm }) => work({ orm, orgId }));
+}
+
+export function writing<Result>(
+  backend: Backend,
+  { orgId }: { orgId: string },
+  work: Scoped<Result>,
+): Promise<Result> {
+  return backend.database.transaction(({ orm }) => work({ orm, orgId }));
+}

@@ -1,0 +1,131 @@
+import { groupBy, unique } from '@expense-approval/core/collections';
+import type { Person } from '@expense-approval/core/contracts/primitives';
+import type { Reference, Standard } from '@expense-approval/core/contracts/reference';
+import type { ApproverPool, Chain } from '@expense-approval/core/contracts/route';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import type { Scope } from '../storage/database';
+import {
+  type DepartmentRow,
+  type DirectoryRows,
+  type EmployeeRow,
+  type OrganisationRow,
+  selectDirectory,
+} from '../storage/directory';
+
+function activePeople(employees: readonly (EmployeeRow | undefined)[]): Person[] {
+  return employees.flatMap((employee) => (employee?.active ? { id: employee.id, name: employee.name } : []));
+}
+
+/** A row and those above it, nearest first. Imports refuse loops; the set guards a read made during one. */
+function upwards<Row>(
+  rows: Map<string, Row>,
+  firstId: string | null,
+  above: (row: Row) => string | null,
+): Row[] {
+  const line = new Set<Row>();
+  for (let row = rows.get(firstId ?? ''); row && !line.has(row); row = rows.get(above(row) ?? ''))
+    line.add(row);
+  return [...line];
+}
+
+function known<Row>(rows: Map<string, Row>, id: string): Row {
+  const row = rows.get(id);
+  if (!row) throw new Error(`${id} is not in the directory`);
+  return row;
+}
+
+/** One organisation's people and policy at one revision. Only an import changes them. */
+export class Directory {
+  readonly organisation: OrganisationRow;
+  private readonly employees: Map<string, EmployeeRow>;
+  private readonly departments: Map<string, DepartmentRow>;
+  private readonly standardsByGrade: Map<string, Standard[]>;
+  private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
+  private readonly shared: Omit<Reference, 'standards' | 'approvers'>;
+
+  constructor(rows: DirectoryRows) {
+    const chainOf = (type: RequestType): Chain =>
+      rows.chainSteps
+        .filter((step) => step.requestType === type)
+        .map(({ approverRole, amountOver }) => ({ approverRole, amountOver }));
+    const withoutOrg = <Row extends { orgId: string }>({ orgId, ...rest }: Row): Omit<Row, 'orgId'> => rest;
+
+    this.organisation = rows.organisation;
+    this.employees = new Map(rows.employees.map((employee) => [employee.id, employee]));
+    this.departments = new Map(rows.departments.map((department) => [department.id, department]));
+    this.standardsByGrade = groupBy(rows.standards.map(withoutOrg), (standard) => standard.grade);
+    this.offices = {
+      finance: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'finance')),
+      hr: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'hr')),
+      admins: activePeople(rows.employees.filter(({ roles }) => roles.includes('admin'))),
+    };
+    this.shared = {
+      baseCurrency: rows.organisation.baseCurrency,
+      timeZone: rows.organisation.timeZone,
+      cities: rows.cities.map(withoutOrg),
+      costCentres: unique(rows.departments.map(({ costCentre }) => costCentre)).sort(),
+      leaveTypes: rows.leaveTypes.map(withoutOrg),
+      holidays: rows.holidays.map(withoutOrg),
+      chains: { trip: chainOf('trip'), expense: chainOf('expense'), leave: chainOf('leave') },
+    };
+  }
+
+  static async load(scope: Scope): Promise<Directory> {
+    return new Directory(await selectDirectory(scope));
+  }
+
+  employee(id: string): EmployeeRow {
+    return known(this.employees, id);
+  }
+
+  departmentOf(employeeId: string): DepartmentRow {
+    return known(this.departments, this.employee(employeeId).departmentId);
+  }
+
+  idsOfPeopleNamed(part: string): string[] {
+    const sought = part.toLowerCase();
+    return [...this.employees.values()]
+      .filter(({ name }) => name.toLowerCase().includes(sought))
+      .map(({ id }) => id);
+  }
+
+  approverPool(applicantId: string): ApproverPool {
+    const { managerId, departmentId } = this.employee(applicantId);
+    const managers = upwards(this.employees, managerId, (manager) => manager.managerId);
+    const heads = upwards(this.departments, departmentId, (department) => department.parentId).map(
+      ({ headId }) => this.employees.get(headId ?? ''),
+    );
+    const { finance, hr, admins } = this.offices;
+    return {
+      applicantId,
+      hasManager: managerId !== null,
+      byRole: {
+        manager: activePeople(managers.slice(0, 1)),
+        deptHead: activePeople(heads).slice(0, 1),
+        finance,
+        hr,
+      },
+      managersAbove: activePeople(managers),
+      admins,
+    };
+  }
+
+  referenceFor(employeeId: string): Reference {
+    const standards = this.standardsByGrade.get(this.employee(employeeId).grade) ?? [];
+    return { ...this.shared, standards, approvers: this.approverPool(employeeId) };
+  }
+}
+
+/** Keeps each organisation's directory in memory, and reloads it when a caller has seen a later revision. */
+export class DirectoryCache {
+  private readonly latest = new Map<string, { revision: number; directory: Promise<Directory> }>();
+
+  at(scope: Scope, revision: number): Promise<Directory> {
+    const cached = this.latest.get(scope.orgId);
+    if (cached && cached.revision >= revision) return cached.directory;
+    const directory = Directory.load(scope);
+    this.latest.set(scope.orgId, { revision, directory });
+    directory.catch(() => this.latest.delete(scope.orgId));
+    return directory;
+  }
+}

@@ -1,0 +1,55 @@
+import { eq } from 'drizzle-orm';
+import type { Scope } from './database';
+import {
+  chainSteps,
+  cities,
+  departments,
+  employees,
+  holidays,
+  leaveTypes,
+  organisations,
+  standards,
+} from './schema/organisation';
+import { statement } from './statement';
+
+export type OrganisationRow = typeof organisations.$inferSelect;
+export type DepartmentRow = typeof departments.$inferSelect;
+export type EmployeeRow = typeof employees.$inferSelect;
+
+export interface DirectoryRows {
+  organisation: OrganisationRow;
+  departments: DepartmentRow[];
+  employees: EmployeeRow[];
+  cities: (typeof cities.$inferSelect)[];
+  standards: (typeof standards.$inferSelect)[];
+  chainSteps: (typeof chainSteps.$inferSelect)[];
+  leaveTypes: (typeof leaveTypes.$inferSelect)[];
+  holidays: (typeof holidays.$inferSelect)[];
+}
+
+export const selectRevision = statement((orm, orgId, _: object) =>
+  orm.select({ revision: organisations.revision }).from(organisations).where(eq(organisations.id, orgId)),
+);
+
+export async function selectDirectory({ orm, orgId }: Scope): Promise<DirectoryRows> {
+  const [organisation] = await orm.select().from(organisations).where(eq(organisations.id, orgId));
+  if (!organisation) throw new Error(`There is no organisation ${orgId}`);
+  return {
+    organisation,
+    departments: await orm.select().from(departments).where(eq(departments.orgId, orgId)),
+    employees: await orm.select().from(employees).where(eq(employees.orgId, orgId)).orderBy(employees.code),
+    cities: await orm.select().from(cities).where(eq(cities.orgId, orgId)).orderBy(cities.tier, cities.name),
+    standards: await orm.select().from(standards).where(eq(standards.orgId, orgId)),
+    chainSteps: await orm
+      .select()
+      .from(chainSteps)
+      .where(eq(chainSteps.orgId, orgId))
+      .orderBy(chainSteps.order),
+    leaveTypes: await orm
+      .select()
+      .from(leaveTypes)
+      .where(eq(leaveTypes.orgId, orgId))
+      .orderBy(leaveTypes.name),
+    holidays: await orm.select().from(holidays).where(eq(holidays.orgId, orgId)).orderBy(holidays.date),
+  };
+}

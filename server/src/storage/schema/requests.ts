@@ -1,0 +1,192 @@
+import type { NotificationEvent } from '@expense-approval/core/contracts/account';
+import type { Assessment } from '@expense-approval/core/contracts/assessment';
+import type { Fields } from '@expense-approval/core/contracts/fields';
+import type { FileRef, Headline, TimelineEntry } from '@expense-approval/core/contracts/requests';
+import type { ApproverRole, Decision, Status } from '@expense-approval/core/contracts/vocabulary';
+import type { Route } from '@expense-approval/core/rules/route';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { document, moment } from '../columns';
+import { employees } from './organisation';
+
+/** An enum, so that the inbox's groups sort in this order. */
+export const requestType = pgEnum('request_type', ['trip', 'expense', 'leave']);
+
+/** A sequence, not a counter row, which would make an organisation's submits wait for each other. */
+export const requestSerials = pgSequence('request_serials', { startWith: 1001 });
+
+export const requests = pgTable(
+  'requests',
+  {
+    id: uuid().primaryKey(),
+    orgId: uuid().notNull(),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    type: requestType().notNull(),
+    serial: integer(),
+    status: text().$type<Status>().notNull(),
+    version: integer().notNull(),
+    round: integer().notNull(),
+    currentStep: integer().notNull(),
+    /** The owner's working copy. Everyone else reads the latest round. */
+    fields: document<Fields>().notNull(),
+    headline: document<Headline>().notNull(),
+    searchText: text().notNull(),
+    /** The days that its fields touch, and a claim's linked trip: how a check finds related requests. */
+    firstDay: date(),
+    lastDay: date(),
+    tripId: uuid(),
+    route: document<Route>(),
+    createdAt: moment().notNull(),
+    submittedAt: moment(),
+    waitingSince: moment(),
+    exportBatch: integer(),
+    exportedAt: moment(),
+  },
+  (table) => [
+    index('requests_by_owner').on(table.employeeId, table.type, table.createdAt, table.id),
+    index('requests_in_progress')
+      .on(table.orgId, table.employeeId, table.type)
+      .where(sql`status in ('pending', 'returned')`),
+    index('requests_payable')
+      .on(table.orgId, table.exportBatch, table.serial)
+      .where(sql`type = 'expense' and status = 'approved'`),
+    uniqueIndex('requests_serial')
+      .on(table.serial)
+      .where(sql`serial is not null`),
+  ],
+);
+
+const requestReference = () =>
+  uuid()
+    .notNull()
+    .references(() => requests.id);
+
+/** What was submitted, and what the rules said of it then. A trigger refuses any change. */
+export const rounds = pgTable(
+  'rounds',
+  {
+    requestId: requestReference(),
+    round: integer().notNull(),
+    fields: document<Fields>().notNull(),
+    headline: document<Headline>().notNull(),
+    assessment: document<Assessment>().notNull(),
+    files: document<FileRef[]>().notNull(),
+  },
+  (table) => [primaryKey({ name: 'rounds_key', columns: [table.requestId, table.round] })],
+);
+
+/** The timeline. A trigger refuses any change. */
+export const actions = pgTable(
+  'actions',
+  {
+    requestId: requestReference(),
+    /** The version of the request that this action made. */
+    version: integer().notNull(),
+    action: text().$type<TimelineEntry['action']>().notNull(),
+    round: integer().notNull(),
+    step: integer().notNull(),
+    role: text().$type<ApproverRole>(),
+    actorId: uuid(),
+    comment: text(),
+    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to'>>(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.version] })],
+);
+
+/** Everyone whose inbox a request is or was in. Inboxes, badges and the right to read all come from it. */
+export const assignments = pgTable(
+  'assignments',
+  {
+    requestId: requestReference(),
+    approverId: uuid().notNull(),
+    type: requestType().notNull(),
+    open: boolean().notNull(),
+    openedAt: moment().notNull(),
+    decision: text().$type<Decision>(),
+    decidedAt: moment(),
+  },
+  (table) => [
+    primaryKey({ name: 'assignments_key', columns: [table.requestId, table.approverId] }),
+    index('assignments_pending')
+      .on(table.approverId, table.type, table.openedAt, table.requestId)
+      .where(sql`open`),
+    index('assignments_closed')
+      .on(table.approverId, table.decidedAt, table.requestId)
+      .where(sql`not open`),
+  ],
+);
+
+/** The files of each submitted round: who may read them, and whether a receipt was claimed before. */
+export const attachments = pgTable(
+  'attachments',
+  {
+    fileId: uuid().notNull(),
+    requestId: requestReference(),
+    round: integer().notNull(),
+    orgId: uuid().notNull(),
+    ownerId: uuid().notNull(),
+    sha256: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'attachments_key', columns: [table.fileId, table.requestId, table.round] }),
+    index('attachments_by_content').on(table.sha256, table.orgId, table.ownerId),
+  ],
+);
+
+/** The first answer to each idempotency key. */
+export const replies = pgTable(
+  'replies',
+  {
+    employeeId: uuid().notNull(),
+    key: text().notNull(),
+    fingerprint: text().notNull(),
+    answer: document<unknown>().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'replies_key', columns: [table.employeeId, table.key] }),
+    index('replies_by_age').on(table.at),
+  ],
+);
+
+/** What people are told. Written with the change itself, it is also the mail queue. */
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
+    employeeId: uuid().notNull(),
+    requestId: uuid().notNull(),
+    event: text().$type<NotificationEvent>().notNull(),
+    /** The applicant for `assigned`, else the approver. */
+    actorId: uuid().notNull(),
+    /** The round that it is about, whose headline the mail quotes. */
+    round: integer().notNull(),
+    comment: text(),
+    at: moment().notNull(),
+    /** Null once the mail is sent, or is not wanted. */
+    mailDueAt: moment(),
+    mailAttempts: integer().notNull().default(0),
+  },
+  (table) => [
+    index('notifications_by_employee').on(table.employeeId, table.id),
+    index('notifications_mail_due')
+      .on(table.mailDueAt)
+      .where(sql`mail_due_at is not null`),
+  ],
+);

@@ -23,5 +23,6 @@ export const limits = {
   importFileBytes: 50 * 1024 * 1024,
   dashboardName: 40,
   dashboardCards: 20,
+  dashboardsPerEmployee: 50,
   pageSize: 20,
 } as const;

@@ -1,0 +1,23 @@
+import type { Indicator, IndicatorFilter } from '../contracts/dashboards';
+
+function folded(text: string): string {
+  return text.normalize('NFKC').toLowerCase();
+}
+
+/** Every word must occur, in either language. Those matched by name come before those matched by definition. */
+export function searchIndicators(
+  library: readonly Indicator[],
+  { q = '', category, industry }: IndicatorFilter,
+): Indicator[] {
+  const words = folded(q).split(/\s+/);
+  const matches = (...texts: string[]): boolean => {
+    const text = folded(texts.join(' '));
+    return words.every((word) => text.includes(word));
+  };
+  const byName = ({ code, name }: Indicator): boolean => matches(code, name.en, name.zh);
+  const found = library
+    .filter((indicator) => !category || indicator.category === category)
+    .filter((indicator) => !industry || indicator.industryTags.includes(industry))
+    .filter(({ code, name, definition }) => matches(code, name.en, name.zh, definition.en, definition.zh));
+  return [...found.filter(byName), ...found.filter((indicator) => !byName(indicator))];
+}

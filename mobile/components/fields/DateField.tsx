@@ -1,0 +1,71 @@
+import type { Day } from '@expense-approval/core/calendar';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '@/components/kit/IconButton';
+import { useI18n } from '@/hooks/useI18n';
+import { CalendarModal } from './CalendarModal';
+import type { FieldProps } from './Field';
+import { TextField } from './TextField';
+import { parseTypedDay } from './typed-day';
+
+interface Props extends FieldProps {
+  value: Day | null;
+  onChange(day: Day | null): void;
+  onBlur?(): void;
+  /** Where the calendar opens while the field is empty, such as the start date for an end date. */
+  openAt?: Day | null;
+}
+
+/** A tap opens the calendar; with a hardware keyboard the date can be typed. */
+export function DateField({ value, onChange, onBlur, openAt = null, error, ...field }: Props): ReactNode {
+  const { t, describeFault } = useI18n();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [typing, setTyping] = useState(false);
+  const [picking, setPicking] = useState(false);
+
+  // What was typed stays for as long as it accounts for the value.
+  const text = typed !== null && parseTypedDay(typed) === value ? typed : (value ?? '');
+  const unreadable = !typing && value === null && text.trim() !== '';
+  const openCalendar = (): void => setPicking(true);
+
+  return (
+    <>
+      <TextField
+        {...field}
+        {...Platform.select({ web: { onClick: openCalendar }, default: { onPress: openCalendar } as object })}
+        error={unreadable ? describeFault({ code: 'invalidDate' }) : error}
+        value={text}
+        placeholder={t('common.dayPlaceholder')}
+        inputMode="none"
+        autoComplete="off"
+        onChangeText={(next) => {
+          setTyping(true);
+          setTyped(next);
+          const day = parseTypedDay(next);
+          if (day !== value) onChange(day);
+        }}
+        onBlur={() => {
+          setTyping(false);
+          if (value !== null) setTyped(null);
+          onBlur?.();
+        }}
+        trailing={
+          <IconButton
+            icon="calendar-blank"
+            size={20}
+            label={t('common.openCalendar')}
+            onPress={openCalendar}
+          />
+        }
+      />
+      {picking && (
+        <CalendarModal
+          label={field.label}
+          day={value ?? openAt}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,164 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { HeaderBar } from '@/components/frames/Header';
+import { Screen } from '@/components/frames/Screen';
+import type { Option } from '@/components/kit/Chips';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { IconButton } from '@/components/kit/IconButton';
+import { SearchField } from '@/components/kit/SearchField';
+import { column, radius, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
+import { Field, type FieldProps } from './Field';
+
+export interface SearchOption<Value> extends Option<Value> {
+  /** A second line. It is searched too. */
+  detail?: string;
+  /** More words that find it, such as its name in the other language. */
+  keywords?: string;
+}
+
+interface ListProps<Value> {
+  options: readonly SearchOption<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  /** Offers the typed text itself when no option has that name. */
+  onFreeText?(text: string): void;
+}
+
+interface Props<Value> extends FieldProps, ListProps<Value> {
+  /** The free choice, shown while no option is chosen. */
+  freeText?: string | null;
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+function fold(text = ''): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s'’-]/g, '');
+}
+
+function SearchList<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onFreeText,
+  onClose,
+}: ListProps<Value> & { title: string; onClose(): void }): ReactNode {
+  const { t } = useI18n();
+  const [typed, setTyped] = useState('');
+  const sought = fold(typed);
+  const namesOf = ({ label, detail, keywords }: SearchOption<Value>): string[] =>
+    [label, detail, keywords].map(fold);
+
+  const found = options.filter((option) => namesOf(option).some((name) => name.includes(sought)));
+  const rows = found.map(({ label, detail, value: own }) => ({
+    key: String(own),
+    label,
+    detail,
+    selected: own === value,
+    choose: () => onChange(own),
+  }));
+  if (onFreeText && sought && !found.some((option) => namesOf(option).includes(sought))) {
+    const text = typed.trim();
+    rows.push({
+      key: ' typed',
+      label: t('common.useTyped', { text }),
+      detail: undefined,
+      selected: false,
+      choose: () => onFreeText(text),
+    });
+  }
+
+  function choose(row: (typeof rows)[number] | undefined): void {
+    row?.choose();
+    if (row) onClose();
+  }
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <SafeAreaProvider>
+        <Screen
+          header={
+            <HeaderBar
+              title={title}
+              leading={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+            />
+          }
+        >
+          <View style={styles.body}>
+            <SearchField
+              autoFocus
+              label={t('common.search')}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={() => sought && choose(rows[0])}
+            />
+            {rows.length === 0 ? (
+              <EmptyState icon="magnify" title={t('common.noMatches')} />
+            ) : (
+              <FlatList
+                role={optionListRole}
+                aria-label={title}
+                data={rows}
+                initialNumToRender={20}
+                keyboardShouldPersistTaps="handled"
+                style={styles.list}
+                renderItem={({ item }) => (
+                  <OptionRow
+                    label={item.label}
+                    detail={item.detail}
+                    selected={item.selected}
+                    onPress={() => choose(item)}
+                  />
+                )}
+              />
+            )}
+          </View>
+        </Screen>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+/** A long list, searched on a screen of its own. */
+export function SearchSelectField<Value>({
+  options,
+  value,
+  onChange,
+  onFreeText,
+  freeText,
+  placeholder,
+  disabled,
+  ...field
+}: Props<Value>): ReactNode {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <Field {...field}>
+      <ChoiceBox
+        label={field.label}
+        shown={(value === null && freeText) || chosen?.label}
+        invalid={Boolean(field.error)}
+        onPress={() => setOpen(true)}
+        {...{ placeholder, open, disabled }}
+      />
+      {open && (
+        <SearchList
+          title={field.label}
+          onClose={() => setOpen(false)}
+          {...{ options, value, onChange, onFreeText }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...column, flex: 1, gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  list: { flexGrow: 0, borderRadius: radius.card },
+});

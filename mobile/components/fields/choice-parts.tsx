@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type Role } from 'react-native';
+import { Icon } from '@/components/kit/Icon';
+import { Tappable, type TappableProps } from '@/components/kit/Tappable';
+import { Text } from '@/components/kit/Text';
+import { colors, sizes, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { boxStyles } from './TextField';
+
+/** Browsers want options inside a listbox, a role that the phones do not have. */
+export const optionListRole = Platform.select({ web: 'listbox', default: 'list' }) as Role;
+
+interface BoxProps {
+  label: string;
+  /** The chosen option's wording. */
+  shown: string | undefined;
+  placeholder?: string;
+  invalid: boolean;
+  open: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** The closed face of a field that opens a list. */
+export function ChoiceBox({ label, shown, placeholder, invalid, open, ...rest }: BoxProps): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Tappable
+      role="combobox"
+      aria-label={label}
+      aria-expanded={open}
+      aria-invalid={invalid}
+      // A browser reads a combobox's content as its value; a phone must be told.
+      accessibilityValue={Platform.select({ native: { text: shown } })}
+      style={[boxStyles.box, styles.box, open && boxStyles.focused, invalid && boxStyles.invalid]}
+      {...rest}
+    >
+      <Text variant="input" color={shown ? 'text' : 'secondary'} numberOfLines={2} style={styles.grow}>
+        {shown ?? placeholder ?? t('common.choose')}
+      </Text>
+      <Icon name="chevron-down" color={colors.secondary} />
+    </Tappable>
+  );
+}
+
+interface OptionRowProps extends Pick<TappableProps, 'onPress' | 'onLayout'> {
+  label: string;
+  detail?: string;
+  selected: boolean;
+}
+
+export function OptionRow({ label, detail, selected, ...rest }: OptionRowProps): ReactNode {
+  return (
+    <Tappable
+      role="option"
+      aria-selected={selected}
+      style={[styles.option, selected && styles.selected]}
+      {...rest}
+    >
+      <View style={styles.grow}>
+        <Text variant="input" color={selected ? 'brandText' : 'text'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="meta" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {selected && <Icon name="check" color={colors.brandText} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+  grow: { flex: 1 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Header, type BackProps } from './Header';
+import { useRefresh } from './refresh';
+import { contentStyle, Screen } from './Screen';
+import { shownData, Unloaded, type Loadable } from './Unloaded';
+
+interface Props<Data> extends BackProps {
+  title: string;
+  /** Icon buttons in the header. */
+  trailing?: ReactNode;
+  query: Loadable<Data>;
+  /** The action bar's content; null for no bar. */
+  actions?(data: Data): ReactNode;
+  children(data: Data): ReactNode;
+}
+
+export function DetailFrame<Data>({ query, trailing, actions, children, ...header }: Props<Data>): ReactNode {
+  const refresh = useRefresh(query);
+  const data = shownData(query);
+  return (
+    <Screen
+      header={
+        <Header
+          {...header}
+          trailing={
+            <>
+              {refresh.button}
+              {trailing}
+            </>
+          }
+        />
+      }
+      actions={data !== undefined && actions?.(data)}
+    >
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh.control}
+      >
+        {data === undefined ? (
+          <Unloaded query={query} />
+        ) : (
+          <>
+            {refresh.failure}
+            {children(data)}
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

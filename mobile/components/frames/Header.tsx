@@ -1,0 +1,76 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/kit/IconButton';
+import { Text } from '@/components/kit/Text';
+import { column, sizes, space } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useI18n } from '@/hooks/useI18n';
+
+export interface BackProps {
+  /** Where back leads when the screen was opened by a link or a reload. Home unless given. */
+  parent?: Href;
+  /** Takes the place of going back, for a screen that must ask first. */
+  onBack?(): void;
+}
+
+function BackButton({ parent, onBack }: BackProps): ReactNode {
+  const { t } = useI18n();
+  const goBack = useGoBack(parent);
+  return <IconButton icon="chevron-left" size={30} label={t('common.back')} onPress={onBack ?? goBack} />;
+}
+
+interface BarProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function HeaderBar({ title, leading, trailing }: BarProps & { leading: ReactNode }): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>{leading}</View>
+      <Text role="heading" variant="barTitle" numberOfLines={1} style={styles.centredTitle}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+/** Back, and a centred title. */
+export function Header({ title, trailing, ...back }: BarProps & BackProps): ReactNode {
+  return <HeaderBar title={title} leading={<BackButton {...back} />} trailing={trailing} />;
+}
+
+interface LargeProps extends BarProps, BackProps {
+  count?: number | string;
+  /** A tab has nothing to go back to. */
+  isTab?: boolean;
+}
+
+/** A large title on the left, for lists and tabs. */
+export function LargeHeader({ title, count, trailing, isTab, ...back }: LargeProps): ReactNode {
+  return (
+    <View style={[styles.bar, styles.large, isTab && styles.tab]}>
+      {!isTab && <BackButton {...back} />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="listTitle" numberOfLines={1} style={styles.shrink}>
+          {title}
+        </Text>
+        {count ? <Text color="muted">{count}</Text> : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...column, flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.target, flexDirection: 'row', alignItems: 'center' },
+  trailing: { justifyContent: 'flex-end' },
+  centredTitle: { flexShrink: 1, maxWidth: '52%', textAlign: 'center' },
+  large: { minHeight: 64, paddingRight: space.gutter },
+  tab: { paddingLeft: space.gutter },
+  titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/kit/Button';
+import { IconButton } from '@/components/kit/IconButton';
+import { column, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
+import { LargeHeader, type BackProps } from './Header';
+import { useRefresh } from './refresh';
+import { contentStyle, Screen } from './Screen';
+import { Unloaded, type Loadable } from './Unloaded';
+
+interface Pageable {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface Props<Item> extends BackProps {
+  title: string;
+  count?: number | string;
+  isTab?: boolean;
+  add?: { label: string; onPress(): void };
+  /** Search and chips, which stay in place above the list. */
+  filters?: ReactNode;
+  /** Scrolls with the list, above its first item. */
+  intro?: ReactNode;
+  /** A plain or an infinite query. */
+  query: Loadable & Pageable;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item, index: number): ReactElement;
+  /** Shown once the query has answered with nothing. */
+  empty: ReactElement;
+}
+
+export function ListFrame<Item>({
+  add,
+  filters,
+  intro,
+  query,
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  ...header
+}: Props<Item>): ReactNode {
+  const { t } = useI18n();
+  const online = useOnline();
+  const refresh = useRefresh(query);
+  const hasMore = online && Boolean(query.hasNextPage);
+  const failure = (query.data !== undefined || items.length > 0) && refresh.failure;
+
+  function loadMore(): void {
+    if (hasMore && query.fetchStatus === 'idle') query.fetchNextPage?.();
+  }
+
+  const trailing = (
+    <View style={styles.buttons}>
+      {refresh.button}
+      {add && <IconButton filled icon="plus" {...add} />}
+    </View>
+  );
+
+  return (
+    <Screen header={<LargeHeader {...header} trailing={trailing} />}>
+      {filters ? <View style={styles.filters}>{filters}</View> : null}
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh.control}
+        onEndReached={query.error ? undefined : loadMore}
+        ListHeaderComponent={
+          failure || intro ? (
+            <View style={styles.intro}>
+              {failure}
+              {intro}
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={query.data === undefined ? <Unloaded query={query} /> : empty}
+        ListFooterComponent={
+          hasMore ? (
+            <Button
+              variant="text"
+              label={t('common.loadMore')}
+              busy={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.xs },
+  filters: { ...column, gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  intro: { gap: space.md },
+});

@@ -1,0 +1,52 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, space } from '@/constants/theme';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props {
+  header: ReactNode;
+  /** Stays in reach at the bottom, above the keyboard. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** What every frame stands on: safe areas, the keyboard, the offline banner and the action bar. */
+export function Screen({ header, actions, children }: Props): ReactNode {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = aboveTabBar ? 0 : bottom;
+  return (
+    // The keyboard covers the home bar's inset, so that inset is not kept above it.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
+      <View role="main" style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        {header}
+        <OfflineBanner />
+        <View style={[styles.fill, !actions && { paddingBottom }]}>{children}</View>
+        {actions ? (
+          <View style={[styles.actionBar, { paddingBottom }]}>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** For the scrolling content of a screen: the gutter, and cards 12 apart. */
+export const contentStyle = {
+  ...column,
+  flexGrow: 1,
+  gap: space.md,
+  paddingHorizontal: space.gutter,
+  paddingTop: space.xs,
+  paddingBottom: space.xl,
+} as const;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  fill: { flex: 1 },
+  actionBar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  actions: { ...column, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+});

@@ -1,0 +1,83 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import type { TextStyle } from 'react-native';
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { colors, type tones } from './colors';
+import { fonts } from './fonts';
+
+export { brandGradient, chartColors, colors, shadows, tones } from './colors';
+export { fonts };
+
+export type ColorName = keyof typeof colors;
+export type Tone = keyof typeof tones;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const radius = { field: 10, card: 12, chip: 16, sheet: 24, round: 999 } as const;
+export const sizes = { target: 44, control: 48, column: 680, dialog: 400, chart: 160 } as const;
+export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
+
+export const typography = {
+  listTitle: { ...fonts.bold, fontSize: 24, lineHeight: 32 },
+  heading: { ...fonts.bold, fontSize: 22, lineHeight: 30 },
+  barTitle: { ...fonts.bold, fontSize: 17, lineHeight: 24 },
+  cardTitle: { ...fonts.bold, fontSize: 16, lineHeight: 22 },
+  section: { ...fonts.bold, fontSize: 15, lineHeight: 22 },
+  input: { ...fonts.regular, fontSize: 16, lineHeight: 22 },
+  body: { ...fonts.regular, fontSize: 15, lineHeight: 22 },
+  small: { ...fonts.regular, fontSize: 14, lineHeight: 20 },
+  label: { ...fonts.bold, fontSize: 14, lineHeight: 20 },
+  meta: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
+  chip: { ...fonts.bold, fontSize: 12, lineHeight: 18 },
+} as const satisfies Record<string, TextStyle>;
+
+/** Keeps content in a readable column on a wide screen. */
+export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({ config: { ...fonts.regular, letterSpacing: 0 } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.brand,
+    onPrimary: colors.onBrand,
+    primaryContainer: colors.tint,
+    onPrimaryContainer: colors.brandText,
+    secondaryContainer: colors.tint,
+    onSecondaryContainer: colors.brandText,
+    background: colors.canvas,
+    onBackground: colors.text,
+    surface: colors.card,
+    onSurface: colors.text,
+    surfaceVariant: colors.chip,
+    onSurfaceVariant: colors.muted,
+    surfaceDisabled: colors.border,
+    onSurfaceDisabled: colors.secondary,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.card,
+    inversePrimary: colors.tint,
+    outline: colors.fieldBorder,
+    outlineVariant: colors.border,
+    error: colors.danger,
+    backdrop: colors.scrim,
+    elevation: {
+      level0: colors.transparent,
+      level1: colors.card,
+      level2: colors.card,
+      level3: colors.card,
+      level4: colors.card,
+      level5: colors.card,
+    },
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.brand,
+    background: colors.canvas,
+    card: colors.card,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.danger,
+  },
+  fonts: { regular: fonts.regular, medium: fonts.bold, bold: fonts.bold, heavy: fonts.bold },
+};

@@ -1,0 +1,3 @@
+import { defineTexts } from './texts';
+
+export const profile = defineTexts({ en: {}, zh: {} });

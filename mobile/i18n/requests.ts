@@ -1,0 +1,3 @@
+import { defineTexts } from './texts';
+
+export const requests = defineTexts({ en: {}, zh: {} });

@@ -1,0 +1,41 @@
+import { QueryClient } from '@tanstack/react-query';
+import { Unreachable } from './http';
+
+/** The first part of every key that more than one module must know. Add to it: `[...queryKeys.requests, type]`. */
+export const queryKeys = {
+  me: ['me'],
+  reference: ['reference'],
+  spending: ['spending'],
+  leaveLedger: ['leave-ledger'],
+  requests: ['requests'],
+  inbox: ['approvals'],
+} as const;
+
+/** A query's `meta` that puts it in the synced copy. Without it, an answer is never written to the device. */
+export const synced = { synced: true } as const;
+
+/** How often an open screen asks for what other people may have changed. */
+export const pollMs = 15_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // What leaves memory leaves the synced copy too.
+        gcTime: Infinity,
+        // The retry waits until the server is back. A refusal or a timeout is shown instead.
+        retry: (failures, error) => error instanceof Unreachable && !error.timedOut && failures < 2,
+      },
+      // An action fails while offline; it must not fire by itself later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** After any save, action or notification: everything that a request's change can alter. */
+export async function refreshAfterChange(client: QueryClient): Promise<void> {
+  const { me, spending, leaveLedger, requests, inbox } = queryKeys;
+  await Promise.all(
+    [me, spending, leaveLedger, requests, inbox].map((queryKey) => client.invalidateQueries({ queryKey })),
+  );
+}

@@ -1,6 +1,7 @@
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import { type NodePgDatabase, drizzle } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
 
-export type Orm = PgDatabase<PgQueryResultHKT>;
+export type Orm = NodePgDatabase;
 
 /** One database session, lent for one piece of work. Repositories get this and never the `Database`. */
 export interface Connection {
@@ -25,32 +26,45 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-export type Send = (command: string) => Promise<unknown>;
+export interface Session {
+  client: pg.Client | pg.PoolClient;
+  connection: Connection;
+}
 
-/** Builds a `Database` on an engine's way of lending out a session. */
-export function databaseOn(
-  engine: Database['engine'],
-  lend: <Result>(use: (connection: Connection, send: Send) => Promise<Result>) => Promise<Result>,
-  close: () => Promise<void>,
-): Database {
-  const within =
-    (begin: string) =>
-    <Result>(work: Work<Result>): Promise<Result> =>
-      lend(async (connection, send) => {
-        // Not awaited first: the work's first statement travels with it and queues behind it.
-        const [began, done] = await Promise.allSettled([send(begin), (async () => work(connection))()]);
-        if (began.status === 'fulfilled' && done.status === 'fulfilled') {
-          await send('commit');
-          return done.value;
-        }
-        await send('rollback');
-        throw done.status === 'rejected' ? done.reason : (began as PromiseRejectedResult).reason;
-      });
+/** An engine's way of lending out a session. */
+export type Lend = <Result>(use: (session: Session) => Promise<Result>) => Promise<Result>;
+
+export function sessionOn(client: Session['client']): Session {
+  return { client, connection: { orm: drizzle(client, { casing: 'snake_case' }) } };
+}
+
+async function transact<Result>(
+  { client, connection }: Session,
+  begin: string,
+  work: Work<Result>,
+): Promise<Result> {
+  let result: Result;
+  try {
+    // Not awaited first: the work's first statement travels with it and queues behind it.
+    [, result] = await Promise.all([client.query(begin), (async () => work(connection))()]);
+  } catch (error) {
+    // A rollback fails only on a lost connection, which rolls back too. The first error says more.
+    await client.query('rollback').catch(() => undefined);
+    throw error;
+  }
+  const { command } = await client.query('commit');
+  // After a failed statement, PostgreSQL answers a commit with a rollback and no error.
+  if (command !== 'COMMIT') throw new Error('The transaction was rolled back: one of its statements failed.');
+  return result;
+}
+
+export function databaseOn(engine: Database['engine'], lend: Lend, close: () => Promise<void>): Database {
   return {
     engine,
-    transaction: within('begin'),
-    snapshot: within('begin isolation level repeatable read read only'),
-    connect: (work) => lend((connection) => work(connection)),
+    transaction: (work) => lend((session) => transact(session, 'begin', work)),
+    snapshot: (work) =>
+      lend((session) => transact(session, 'begin isolation level repeatable read read only', work)),
+    connect: (work) => lend(({ connection }) => work(connection)),
     close,
   };
 }

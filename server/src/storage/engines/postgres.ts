@@ -1,20 +1,42 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { type Connection, type Database, databaseOn } from '../database';
+import { type Database, type Session, databaseOn, sessionOn } from '../database';
+import { StoreError } from '../store-error';
 
-export function openPostgres(url: string, onError: (error: Error) => void): Database {
-  // Pipelined, so that statements sent together cost one round trip.
-  const pool = new pg.Pool({ connectionString: url, pipeline: true });
+export async function openPostgres(url: string, onError: (error: Error) => void): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: 'expense-approval',
+    // Statements sent together cost one round trip.
+    pipeline: true,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    // A new connection must plan every statement again, so idle ones are kept a while.
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', onError);
-  const connections = new WeakMap<pg.PoolClient, Connection>();
+  // The pool listens only to idle clients, and an error event that nobody hears ends the process.
+  // A borrower learns of the error from its statement, and the pool drops the client when it comes back.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  try {
+    (await pool.connect()).release();
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StoreError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}.`);
+  }
+
+  const sessions = new WeakMap<pg.PoolClient, Session>();
   return databaseOn(
     'postgres',
     async (use) => {
       const client = await pool.connect();
-      const connection = connections.get(client) ?? { orm: drizzle(client, { casing: 'snake_case' }) };
-      connections.set(client, connection);
+      const session = sessions.get(client) ?? sessionOn(client);
+      sessions.set(client, session);
       try {
-        return await use(connection, (command) => client.query(command));
+        return await use(session);
       } finally {
         client.release();
       }

@@ -1,3 +1,4 @@
+import type { PayslipLine } from '@expense-approval/core/contracts/payslips';
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../columns';
 import { employees, orgReference } from './organisation';
@@ -11,7 +12,7 @@ export const payslips = pgTable(
       .references(() => employees.id),
     period: text().notNull(),
     publishedAt: moment().notNull(),
-    lines: document<{ label: string; kind: 'earning' | 'deduction'; amount: number }[]>().notNull(),
+    lines: document<PayslipLine[]>().notNull(),
   },
   (table) => [primaryKey({ name: 'payslips_key', columns: [table.employeeId, table.period] })],
 );

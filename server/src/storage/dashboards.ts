@@ -1,0 +1,55 @@
+import type { Dashboard } from '@expense-approval/core/contracts/dashboards';
+import { type SQL, and, desc, eq } from 'drizzle-orm';
+import type { Scope } from './database';
+import { dashboards } from './schema/dashboards';
+import { statement } from './statement';
+
+interface Key {
+  ownerId: string;
+  id: string;
+}
+
+const columns = {
+  id: dashboards.id,
+  name: dashboards.name,
+  cards: dashboards.cards,
+  version: dashboards.version,
+};
+
+function ownedBy(orgId: string, ownerId: string): SQL | undefined {
+  return and(eq(dashboards.orgId, orgId), eq(dashboards.ownerId, ownerId));
+}
+
+export const selectDashboards = statement((orm, orgId, { ownerId }: { ownerId: string }) =>
+  orm
+    .select(columns)
+    .from(dashboards)
+    .where(ownedBy(orgId, ownerId))
+    .orderBy(desc(dashboards.createdAt), dashboards.id),
+);
+
+export const selectDashboard = statement((orm, orgId, { ownerId, id }: Key) =>
+  orm
+    .select(columns)
+    .from(dashboards)
+    .where(and(ownedBy(orgId, ownerId), eq(dashboards.id, id))),
+);
+
+export const deleteDashboardRow = statement((orm, orgId, { ownerId, id }: Key) =>
+  orm
+    .delete(dashboards)
+    .where(and(ownedBy(orgId, ownerId), eq(dashboards.id, id)))
+    .returning({ id: dashboards.id }),
+);
+
+export async function upsertDashboard(
+  { orm, orgId }: Scope,
+  ownerId: string,
+  { id, ...content }: Dashboard,
+  now: Date,
+): Promise<void> {
+  await orm
+    .insert(dashboards)
+    .values({ orgId, ownerId, id, createdAt: now, ...content })
+    .onConflictDoUpdate({ target: [dashboards.ownerId, dashboards.id], set: content });
+}

@@ -1,0 +1,108 @@
+/** Readers of one cell each. They are given trimmed text that is not empty. */
+import { currencySchema, textSchema } from '@expense-approval/core/contracts/primitives';
+import { limits } from '@expense-approval/core/limits';
+import { parseDecimal } from '@expense-approval/core/typed-numbers';
+import * as z from 'zod';
+import { folded, spellings } from './spelling';
+
+/** Why a cell cannot be read, worded to follow the cell's text. */
+export class Unreadable {
+  constructor(readonly cause: string) {}
+}
+
+export type CellReader<Value> = (text: string) => Value | Unreadable;
+
+const shortText = textSchema(limits.title);
+const spreadsheetError = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
+
+export const text: CellReader<string> = (cell) => {
+  if (spreadsheetError.test(cell)) return new Unreadable('is a spreadsheet error, not a value');
+  const { error } = shortText.safeParse(cell);
+  if (!error) return cell.replace(/\s+/g, ' ');
+  return new Unreadable(
+    error.issues[0]?.message === 'tooLong'
+      ? `is longer than ${limits.title} characters`
+      : 'has characters that cannot be stored',
+  );
+};
+
+export const code: CellReader<string> = (cell) =>
+  /^\d\.\d+E\+\d+$/i.test(cell)
+    ? new Unreadable('is a long number that a spreadsheet has rounded; format the column as text')
+    : text(cell.normalize('NFKC'));
+
+const emailSchema = z.email().max(254);
+
+export const email: CellReader<string> = (cell) =>
+  emailSchema.safeParse(folded(cell)).data ?? new Unreadable('is not an email address');
+
+/** A code, an email address or a name, looked up once every file has been read. */
+export const reference: CellReader<string> = (cell) => cell;
+
+export const currency: CellReader<string> = (cell) =>
+  currencySchema.safeParse(folded(cell).replace(/^(?:rmb|人民币)$/, 'CNY')).data ??
+  new Unreadable('is not an ISO 4217 currency code, such as CNY');
+
+export const timeZone: CellReader<string> = (cell) => {
+  const unknown = new Unreadable('is not a time zone name, such as Asia/Shanghai');
+  // An abbreviation such as CST means different zones in different countries.
+  if (!/\/|^UTC$/i.test(cell)) return unknown;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: cell }).resolvedOptions().timeZone;
+  } catch {
+    return unknown;
+  }
+};
+
+interface NumberRule {
+  places: number;
+  least: number;
+  most: number;
+  /** A word that may follow the digits, such as a unit. */
+  suffix?: RegExp;
+}
+
+export function number({ places, least, most, suffix }: NumberRule): CellReader<number> {
+  return (cell) => {
+    const digits = (suffix ? cell.replace(suffix, '') : cell)
+      // A spreadsheet pads with zeros, and its accounting format puts a loss in brackets.
+      .replace(/(\.\d*?)0+$/, '$1')
+      .replace(/^\((.+)\)$/, '-$1');
+    // 1.200 is twelve hundred in much of Europe, so its zeros are not taken for padding.
+    const { value, fault } = parseDecimal(/^[1-9]\d{0,2}\.\d{3}$/.test(cell) ? cell : digits, places);
+    if (fault?.code === 'ambiguousComma')
+      return new Unreadable('has a comma that may be a decimal mark; write decimals with a point');
+    if (fault?.code === 'notWhole') return new Unreadable('is not a whole number');
+    if (fault?.code === 'tooManyDecimals') return new Unreadable(`has more than ${places} decimal places`);
+    if (typeof value !== 'number') return new Unreadable('is not a number');
+    return value >= least && value <= most
+      ? value
+      : new Unreadable(`must be from ${least.toLocaleString('en')} to ${most.toLocaleString('en')}`);
+  };
+}
+
+export function choice<Value extends string>(others: Record<Value, string>): CellReader<Value> {
+  const meant = spellings(others);
+  return (cell) => meant(cell) ?? new Unreadable(`is not one of ${Object.keys(others).join(', ')}`);
+}
+
+/** Several choices in one cell, answered in the order of `others`. */
+export function choices<Value extends string>(others: Record<Value, string>): CellReader<Value[]> {
+  const meant = spellings(others);
+  const all = Object.keys(others) as Value[];
+  return (cell) => {
+    const parts = folded(cell).match(/[^|,;/+、\s]+/g) ?? [];
+    const chosen = parts.map(meant);
+    return parts.length === 0 || chosen.includes(undefined)
+      ? new Unreadable(`is not a list of ${all.join(', ')}`)
+      : all.filter((value) => chosen.includes(value));
+  };
+}
+
+export function yesOrNo(yes = '', no = ''): CellReader<boolean> {
+  const answer = choice({ yes: `true y 1 是 ${yes}`, no: `false n 0 否 ${no}` });
+  return (cell) => {
+    const meant = answer(cell);
+    return meant instanceof Unreadable ? meant : meant === 'yes';
+  };
+}

@@ -1,0 +1,85 @@
+import { TZDate } from '@date-fns/tz';
+import type { Day } from '@expense-approval/core/calendar';
+import { daySchema } from '@expense-approval/core/contracts/primitives';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+import { type CellReader, Unreadable } from './cells';
+import { folded } from './spelling';
+
+const dayFormats = ['y/M/d', 'y年M月d日', 'yyyyMMdd', 'd/M/y', 'M/d/y', 'd/MMMM/y', 'MMMM/d/y'];
+const monthFormats = ['y/M', 'y年M月', 'yyyyMM', 'M/y', 'MMMM/y'];
+
+/** Every day that the text can mean. A year has four digits, or it falls outside the days we take. */
+function readings(cell: string, formats: readonly string[]): Day[] {
+  const text = folded(cell)
+    .replace(/ ?([年月日]) ?/g, '$1')
+    .replace(/[-./, ]+/g, '/');
+  const days = formats
+    // Without separators, only the full length says where the month ends.
+    .filter((format) => !format.startsWith('yyyy') || format.length === text.length)
+    .map((format) => parse(text, format, 0))
+    .filter((date) => isValid(date))
+    .map((date) => lightFormat(date, 'yyyy-MM-dd'));
+  return [...new Set(days)].filter((day) => daySchema.safeParse(day).success);
+}
+
+export const day: CellReader<Day> = (cell) => {
+  const [first, second] = readings(cell.replace(/[ T]0?0:00(?::00(?:\.0+)?)?$/, ''), dayFormats);
+  if (second) return new Unreadable(`may be ${first} or ${second}; write the year first`);
+  return first ?? new Unreadable('is not a date with a four-digit year, such as 2027-03-01');
+};
+
+/** A spreadsheet turns a typed month into its first day, so that day stands for the month. */
+export const month: CellReader<string> = (cell) => {
+  const first = readings(cell, monthFormats)[0] ?? day(cell);
+  return typeof first === 'string' && first.endsWith('-01')
+    ? first.slice(0, 7)
+    : new Unreadable('is not a month with a four-digit year, such as 2027-03');
+};
+
+const quarterPatterns = [
+  /^(?<year>\d{4})[-/ 年]*q(?<quarter>[1-4])$/,
+  /^q(?<quarter>[1-4])[-/ ]*(?<year>\d{4})$/,
+  /^(?<year>\d{4}) ?年? ?第?(?<quarter>[1-4一二三四])季度?$/,
+];
+
+export const period: CellReader<string> = (cell) => {
+  const text = folded(cell);
+  const { year, quarter } =
+    [/^(?<year>\d{4})(?:年度?)?$/, ...quarterPatterns].map((pattern) => pattern.exec(text)).find(Boolean)
+      ?.groups ?? {};
+  if (year && daySchema.safeParse(`${year}-01-01`).success)
+    return quarter ? `${year}-Q${'一二三四'.indexOf(quarter) + 1 || quarter}` : year;
+  const asMonth = month(cell);
+  return asMonth instanceof Unreadable
+    ? new Unreadable('is not a period such as 2027-03, 2027-Q1 or 2027')
+    : asMonth;
+};
+
+/** A time as it was written, which is the organisation's unless it carries an offset. */
+export interface WrittenTime {
+  local: string;
+  offset: string | null;
+}
+
+const withTime =
+  /^(?<date>.+?)[ t](?<hours>[01]?\d|2[0-3])(?<minutes>:[0-5]\d)(?<seconds>:[0-5]\d)?(?:\.\d+)? ?(?<offset>z|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
+
+export const time: CellReader<WrittenTime> = (cell) => {
+  const parts = withTime.exec(folded(cell))?.groups ?? {};
+  const { date = cell, hours = '0', minutes = ':00', seconds = ':00', offset } = parts;
+  const on = day(date);
+  if (on instanceof Unreadable) return on;
+  return {
+    local: `${on}T${hours.padStart(2, '0')}${minutes}${seconds}`,
+    offset: offset?.toUpperCase() ?? null,
+  };
+};
+
+export function momentOf({ local, offset }: WrittenTime, timeZone: string): Date {
+  if (offset) return parseISO(local + offset);
+  const [year = 0, month = 1, date = 1, hours = 0, minutes = 0, seconds = 0] = local.split(/\D/).map(Number);
+  return new Date(+new TZDate(year, month - 1, date, hours, minutes, seconds, timeZone));
+}

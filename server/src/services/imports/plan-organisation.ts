@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Connection } from '../../storage/database';
+import type { OrganisationRow } from '../../storage/directory';
+import { selectOrganisations } from '../../storage/imports';
+import { chooseOrganisation } from '../choose-organisation';
+import { merge } from './merge';
+import type { Row } from './read-rows';
+import { type Remarks, quoted } from './report';
+import { folded } from './spelling';
+
+export interface OrganisationPlan {
+  organisation: OrganisationRow;
+  before: OrganisationRow | undefined;
+}
+
+/** Which organisation the import is for. Null, with a problem, when that cannot be told. */
+export async function planOrganisation(
+  connection: Connection,
+  [row, ...others]: readonly Row<'organisation'>[],
+  { org, demo = false }: { org?: string; demo?: boolean },
+  remarks: Remarks,
+): Promise<OrganisationPlan | null> {
+  const stored = await selectOrganisations(connection);
+  if (stored.some((organisation) => organisation.demo !== demo)) {
+    const message = demo
+      ? 'This store holds real data, so the demo company cannot go into it'
+      : 'This store holds the demo company, whose passwords are public. Use another data folder or database';
+    remarks.problem({}, null, message);
+    return null;
+  }
+
+  if (!row) {
+    const chosen = chooseOrganisation(stored, org);
+    if (typeof chosen !== 'string') return { organisation: chosen, before: chosen };
+    remarks.problem({}, null, chosen);
+    return null;
+  }
+
+  for (const other of others) remarks.problem(other, 'code', 'An import is for one organisation');
+  const fresh = (): Partial<OrganisationRow> => ({ id: randomUUID(), revision: 1, demo, timeZone: 'UTC' });
+  const [merged] = merge(
+    { sheet: 'organisation', rows: [row], stored, key: ['code'], fresh },
+    remarks,
+  ).merged;
+  if (!merged) return null;
+  const organisation = merged.record;
+  if (org !== undefined && folded(org) !== folded(organisation.code))
+    remarks.problem(
+      row,
+      'code',
+      `${quoted(organisation.code)} is not the --org that was given, ${quoted(org)}`,
+    );
+  return { organisation, before: stored.find(({ id }) => id === organisation.id) };
+}

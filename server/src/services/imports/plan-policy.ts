@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { groupBy, unique } from '@expense-approval/core/collections';
+import type { DirectoryRows } from '../../storage/directory';
+import { type Finder, finder } from './finder';
+import { keyOf, merge } from './merge';
+import type { Rows } from './read-rows';
+import type { Remarks } from './report';
+
+type PolicyRows = Pick<DirectoryRows, 'cities' | 'standards' | 'chainSteps' | 'leaveTypes' | 'holidays'>;
+
+export interface PolicyPlan extends PolicyRows {
+  findLeaveType: Finder;
+}
+
+function recordsOf<Stored>({ merged }: { merged: { record: Stored }[] }): Stored[] {
+  return merged.map(({ record }) => record);
+}
+
+function planStandards(rows: Rows, stored: DirectoryRows, remarks: Remarks): PolicyRows['standards'] {
+  const standards = merge(
+    {
+      sheet: 'standards',
+      rows: rows.standards,
+      stored: stored.standards,
+      key: ['grade', 'cityTier', 'category'],
+      fresh: () => ({ orgId: stored.organisation.id }),
+    },
+    remarks,
+  );
+  const suits = ({ category, unit }: PolicyRows['standards'][number]): boolean =>
+    (category === 'hotel') === (unit === 'perNight');
+  const alike = groupBy(
+    standards.all.filter((standard) => standard.unit && suits(standard)),
+    ({ grade, category }) => keyOf(grade, category),
+  );
+  for (const { row, record } of standards.merged) {
+    const { grade, category, unit, transportClass } = record;
+    if (transportClass && category !== 'transport')
+      remarks.problem(row, 'transportClass', 'Only a transport standard has a class');
+    if (!unit) continue;
+    const other = alike.get(keyOf(grade, category))?.find((standard) => standard.unit !== unit);
+    if (!suits(record))
+      remarks.problem(
+        row,
+        'unit',
+        `Must be ${category === 'hotel' ? 'perNight' : 'perDay or perTrip'} for ${category}`,
+      );
+    else if (other)
+      remarks.problem(
+        row,
+        'unit',
+        `Tier ${other.cityTier} has ${other.unit}, and ${grade} ${category} must have one unit in every tier`,
+      );
+  }
+  return recordsOf(standards);
+}
+
+/** A grade is spelled as it first was, so that `g3` in one file is the `G3` of another. */
+export function alignGrades(rows: Rows, stored: DirectoryRows): void {
+  const known = unique([...stored.standards, ...stored.employees].map(({ grade }) => grade));
+  const spelled = new Map(known.map((grade) => [keyOf(grade), grade]));
+  for (const { values } of [...rows.standards, ...rows.employees]) {
+    if (values.grade === undefined) continue;
+    values.grade = spelled.get(keyOf(values.grade)) ?? values.grade;
+    spelled.set(keyOf(values.grade), values.grade);
+  }
+}
+
+export function planPolicy(rows: Rows, stored: DirectoryRows, remarks: Remarks): PolicyPlan {
+  const owned = (): { orgId: string } => ({ orgId: stored.organisation.id });
+  const identified = (): { id: string; orgId: string } => ({ id: randomUUID(), ...owned() });
+  const cities = merge(
+    { sheet: 'cities', rows: rows.cities, stored: stored.cities, key: ['name'], fresh: identified },
+    remarks,
+  );
+  const leaveTypes = merge(
+    {
+      sheet: 'leave-types',
+      rows: rows['leave-types'],
+      stored: stored.leaveTypes,
+      key: ['name'],
+      fresh: identified,
+    },
+    remarks,
+  );
+  const holidays = merge(
+    { sheet: 'holidays', rows: rows.holidays, stored: stored.holidays, key: ['date'], fresh: owned },
+    remarks,
+  );
+  // A chain is replaced whole, so its stored steps lend it nothing.
+  const chainSteps = merge<'chains', PolicyRows['chainSteps'][number]>(
+    { sheet: 'chains', rows: rows.chains, stored: [], key: ['requestType', 'order'], fresh: owned },
+    remarks,
+  );
+  return {
+    cities: recordsOf(cities),
+    standards: planStandards(rows, stored, remarks),
+    chainSteps: recordsOf(chainSteps),
+    leaveTypes: recordsOf(leaveTypes),
+    holidays: recordsOf(holidays),
+    findLeaveType: finder('leave type', leaveTypes.all, ['name', 'nameZh'], remarks),
+  };
+}

@@ -1,0 +1,65 @@
+import { unique } from '@expense-approval/core/collections';
+import type { Scope } from '../../storage/database';
+import type { DirectoryRows, OrganisationRow } from '../../storage/directory';
+import {
+  type EntitlementRow,
+  type IndicatorValueRow,
+  type PayslipRow,
+  hasSubmittedRequests,
+  selectEmailsTakenElsewhere,
+  selectEntitlements,
+} from '../../storage/imports';
+import { planEntitlements, planIndicatorValues, planPayslips } from './plan-figures';
+import { type PeoplePlan, planPeople } from './plan-people';
+import { type PolicyPlan, alignGrades, planPolicy } from './plan-policy';
+import type { Rows } from './read-rows';
+import { type Remarks, quoted } from './report';
+
+/** Every record that the import gives, as it will be stored. It may be saved only if there is no problem. */
+export interface Plan {
+  organisations: OrganisationRow[];
+  people: PeoplePlan;
+  policy: PolicyPlan;
+  entitlements: EntitlementRow[];
+  payslips: PayslipRow[];
+  indicatorValues: IndicatorValueRow[];
+}
+
+export async function planImport(
+  scope: Scope,
+  rows: Rows,
+  { organisation, stored, now }: { organisation: OrganisationRow; stored: DirectoryRows; now: Date },
+  remarks: Remarks,
+): Promise<Plan> {
+  const { baseCurrency } = stored.organisation;
+  if (organisation.baseCurrency !== baseCurrency && (await hasSubmittedRequests(scope))) {
+    const message = `Requests have been submitted in ${baseCurrency}, so the base currency can no longer change`;
+    remarks.problem(rows.organisation[0] ?? {}, 'baseCurrency', message);
+  }
+
+  alignGrades(rows, stored);
+  const people = planPeople(rows, stored, remarks);
+  const emails = rows.employees.flatMap(({ values }) => values.email ?? []);
+  const taken = new Set(await selectEmailsTakenElsewhere(scope, emails));
+  for (const { row, record } of people.employees) {
+    if (taken.has(record.email))
+      remarks.problem(row, 'email', `${quoted(record.email)} belongs to an employee of another organisation`);
+  }
+
+  const policy = planPolicy(rows, stored, remarks);
+  const context = {
+    organisation,
+    findEmployee: people.findEmployee,
+    findLeaveType: policy.findLeaveType,
+    remarks,
+  };
+  const years = unique(rows['leave-balances'].flatMap(({ values }) => values.year ?? []));
+  return {
+    organisations: rows.organisation.length > 0 ? [organisation] : [],
+    people,
+    policy,
+    entitlements: planEntitlements(rows['leave-balances'], await selectEntitlements(scope, years), context),
+    payslips: planPayslips(rows.payslips, context),
+    indicatorValues: planIndicatorValues(rows['indicator-values'], now, context),
+  };
+}

@@ -1,0 +1,64 @@
+import { setImmediate as pause } from 'node:timers/promises';
+import type { Scope } from '../../storage/database';
+import type { DirectoryRows } from '../../storage/directory';
+import {
+  type Counts,
+  deleteOtherChainSteps,
+  raiseRevision,
+  releaseEmails,
+  upserts,
+} from '../../storage/imports';
+import type { Plan } from './plan';
+import type { ImportReport, Progress } from './report';
+import type { SheetName } from './sheets';
+
+const recordsAtOnce = 2000;
+
+export async function savePlan(
+  scope: Scope,
+  { organisations, people, policy, entitlements, payslips, indicatorValues }: Plan,
+  stored: DirectoryRows,
+  onProgress?: (progress: Progress) => void,
+): Promise<ImportReport['counts']> {
+  const counts: ImportReport['counts'] = {};
+  async function save<Stored>(
+    sheet: SheetName,
+    records: readonly Stored[],
+    upsert: (scope: Scope, records: readonly Stored[]) => Promise<Counts>,
+  ): Promise<void> {
+    for (let done = 0; done < records.length; done += recordsAtOnce) {
+      if (done > 0) onProgress?.({ stage: 'saving', subject: sheet, done, total: records.length });
+      const total = (counts[sheet] ??= { added: 0, updated: 0, unchanged: 0, removed: 0 });
+      const { added, updated, unchanged } = await upsert(scope, records.slice(done, done + recordsAtOnce));
+      total.added += added;
+      total.updated += updated;
+      total.unchanged += unchanged;
+      // The embedded database never yields by itself, and the server has sockets to answer.
+      await pause();
+    }
+  }
+
+  const employees = people.employees.map(({ record }) => record);
+  const emailBefore = new Map(stored.employees.map(({ id, email }) => [id, email]));
+  await releaseEmails(
+    scope,
+    employees.filter(({ id, email }) => (emailBefore.get(id) ?? email) !== email).map(({ id }) => id),
+  );
+  await save('organisation', organisations, upserts.organisations);
+  await save('departments', people.departments, upserts.departments);
+  await save('employees', employees, upserts.employees);
+  await save('cities', policy.cities, upserts.cities);
+  await save('standards', policy.standards, upserts.standards);
+  await save('chains', policy.chainSteps, upserts.chainSteps);
+  if (counts.chains) counts.chains.removed = await deleteOtherChainSteps(scope, policy.chainSteps);
+  await save('leave-types', policy.leaveTypes, upserts.leaveTypes);
+  await save('holidays', policy.holidays, upserts.holidays);
+  // Everything so far is in the directory that servers keep in memory; what follows is not.
+  if (Object.values(counts).some(({ added, updated, removed }) => added + updated + removed > 0))
+    await raiseRevision(scope);
+
+  await save('leave-balances', entitlements, upserts.entitlements);
+  await save('payslips', payslips, upserts.payslips);
+  await save('indicator-values', indicatorValues, upserts.indicatorValues);
+  return counts;
+}

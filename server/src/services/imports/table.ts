@@ -1,0 +1,13 @@
+/** One file or worksheet as text. It is plain JSON, so a command can hand it to a running server. */
+export interface Table {
+  /** What messages call it. */
+  file: string;
+  /** The file's or worksheet's own name, which says what it holds. */
+  name: string;
+  /** Blank rows included, so that a row's position is its number in a spreadsheet. */
+  rows: string[][];
+}
+
+export function tableOf(sheetName: string, rows: string[][]): Table {
+  return { file: sheetName, name: sheetName, rows };
+}

@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -15,12 +14,13 @@ export function localDateToDay(date: Date): Day {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+/** Counts in UTC, where no day is short or missing, so the device's zone cannot move a date. */
 export function shiftDay(day: Day, days: number): Day {
-  return days === 0 ? day : localDateToDay(addDays(dayToLocalDate(day), days));
+  return days === 0 ? day : new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function nightsBetween(start: Day, end: Day): number {
-  return differenceInCalendarDays(dayToLocalDate(end), dayToLocalDate(start));
+  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
 export function consecutiveDays(first: Day, count: number): Day[] {

@@ -4,13 +4,23 @@ import { limits } from './limits';
 /** An empty field is `null`, not a fault: whether it may stay empty is decided at submit. */
 export type Parsed = { value: number | null; fault?: undefined } | { value?: undefined; fault: Fault };
 
-const currencyMark = /^(?:(?:US|HK|CN)?[¥$€£₩₹]|RMB|CNY)\s*|\s*(?:[¥$€£元]|RMB|CNY)$/gi;
-const plain = /^(?:\d+\.?\d*|\.\d+)$/;
+const currencyMark = /^(?:(?:US|HK|CN)?[¥$€£₩₹]|RMB|CNY) ?| ?(?:[¥$€£元]|RMB|CNY)$/gi;
+const plain = /^(?:\d+(?:\.\d*)?|\.\d+)$/;
 const grouped = /^[1-9]\d{0,2}([, ])\d{3}(?:\1\d{3})*(?:\.\d*)?$/;
+
+/** Only full-width forms are folded: folding everything would read `10²` as 102. */
+function narrow(typed: string): string {
+  return typed
+    .replace(/[\uff00-\uffef]+/g, (wide) => wide.normalize('NFKC'))
+    .replaceAll('。', '.')
+    .replace('−', '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
 
 /** Reads a number as people type it: grouped, full-width, with a currency sign or spaces around. */
 export function parseDecimal(typed: string, places: number): Parsed {
-  const text = typed.normalize('NFKC').replaceAll('。', '.').replace('−', '-').trim();
+  const text = narrow(typed);
   if (text === '') return { value: null };
   const negative = text.replace(currencyMark, '').startsWith('-');
   const digits = (negative ? text.replace('-', '') : text).replace(currencyMark, '');

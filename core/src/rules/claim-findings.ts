@@ -1,77 +1,94 @@
 /** The check during spending. Totals take in every outlay; only the reviewed claim's lines are flagged. */
 import { type Day, monthOf, shiftDay } from '../calendar';
-import { groupBy, unique } from '../collections';
+import { groupBy } from '../collections';
 import type { Finding } from '../contracts/assessment';
 import type { CountedTrip, Standard } from '../contracts/reference';
 import type { Category } from '../contracts/vocabulary';
 import { type Decimal, roundMoney, zero } from '../money';
-import { type Outlay, totalOf } from './outlays';
+import { type Outlay, dayAfter, totalOf } from './outlays';
 import { type Policy, standardFor, tripAllowances, tripTier } from './standards';
 
 function ownLineIds(outlays: readonly Outlay[]): string[] {
   return outlays.flatMap((outlay) => outlay.lineId ?? []);
 }
 
-/** Each day's or night's total, with a line spread evenly over the ones that it covers. */
-function dailyTotals(outlays: readonly Outlay[]): Map<Day, number> {
-  const totals = new Map<Day, Decimal>();
-  for (const { base, days } of outlays) {
-    const share = days.length === 1 ? base : base.dividedBy(days.length);
-    for (const day of days) totals.set(day, (totals.get(day) ?? zero).plus(share));
+/** Days or nights in a row that the same lines cover, so that each of them has the same total. */
+interface Stretch {
+  from: Day;
+  /** Exclusive. */
+  until: Day;
+  total: number;
+}
+
+/** Spreads each line evenly over its days. Its cost follows the number of lines, however long the stays. */
+function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
+  const steps = new Map<Day, Decimal>();
+  for (const outlay of outlays) {
+    const share = outlay.base.dividedBy(outlay.dayCount);
+    const until = dayAfter(outlay);
+    steps.set(outlay.date, (steps.get(outlay.date) ?? zero).plus(share));
+    steps.set(until, (steps.get(until) ?? zero).minus(share));
   }
-  return new Map([...totals].map(([day, total]) => [day, roundMoney(total)]));
+  const edges = [...steps.keys()].sort();
+  let running = zero;
+  return edges.flatMap((from, index) => {
+    const until = edges[index + 1];
+    running = running.plus(steps.get(from) ?? zero);
+    return until ? { from, until, total: roundMoney(running) } : [];
+  });
 }
 
 /** One finding for each run of nights that are over by the same amount on the same lines. */
-function nightFindings(own: readonly Outlay[], nightTotals: Map<Day, number>, limit: number): Finding[] {
+function nightFindings(own: readonly Outlay[], nights: readonly Stretch[], limit: number): Finding[] {
+  const stays = own.map((outlay) => ({ outlay, checkOut: dayAfter(outlay) }));
   const findings: Finding[] = [];
-  for (const night of unique(own.flatMap((outlay) => outlay.days)).sort()) {
-    const value = nightTotals.get(night) ?? 0;
+  for (const { from, until, total: value } of nights) {
     if (value <= limit) continue;
-    const lines = ownLineIds(own.filter((outlay) => outlay.days.includes(night)));
+    const covering = stays.filter(({ outlay, checkOut }) => outlay.date <= from && from < checkOut);
+    if (covering.length === 0) continue;
+    const lines = ownLineIds(covering.map(({ outlay }) => outlay));
+    const to = shiftDay(until, -1);
     const run = findings.at(-1);
-    if (run?.value === value && run.to === shiftDay(night, -1) && run.lines.join() === lines.join())
-      run.to = night;
-    else findings.push({ kind: 'night', category: 'hotel', limit, value, lines, from: night, to: night });
+    if (run?.value === value && run.to === shiftDay(from, -1) && run.lines.join() === lines.join())
+      run.to = to;
+    else findings.push({ kind: 'night', category: 'hotel', limit, value, lines, from, to });
   }
   return findings;
 }
 
-function allowanceFindings(
-  policy: Policy,
-  trip: CountedTrip,
-  standard: Standard,
-  outlays: readonly Outlay[],
-  dayTotals: Map<Day, number>,
-): Finding[] {
-  const { category, unit, limitAmount } = standard;
-  const allowances = tripAllowances(policy, standard.cityTier, trip.startDate, trip.endDate);
-  const limit = allowances.find((entry) => entry.category === category)?.allowance ?? Infinity;
-  const value = totalOf(outlays);
-  if (value <= limit) return [];
-  const isCulprit = (outlay: Outlay): boolean =>
-    unit !== 'perTrip' &&
-    outlay.lineId !== null &&
-    outlay.days.some((day) => (dayTotals.get(day) ?? 0) > limitAmount);
-  const culpritsExplainIt = totalOf(outlays.filter((outlay) => !isCulprit(outlay))) <= limit;
-  // Those hotel lines already have a finding for their nights, which says the same more exactly.
-  if (culpritsExplainIt && category === 'hotel') return [];
-  const lines = ownLineIds(culpritsExplainIt ? outlays.filter(isCulprit) : outlays);
-  return [{ kind: 'allowance', category, limit, value, lines, tripId: trip.id }];
-}
-
-function offTripFindings(
-  { category, unit, limitAmount: limit }: Standard,
+/** A finding for each day or month whose total is over the limit. */
+function periodFindings(
+  kind: 'day' | 'month',
+  { category, limitAmount: limit }: Standard,
   outlays: readonly Outlay[],
 ): Finding[] {
-  if (unit === 'perNight') return [];
-  const kind = unit === 'perDay' ? 'day' : 'month';
   const periods = groupBy(outlays, ({ date }) => (kind === 'day' ? date : monthOf(date)));
   return [...periods].flatMap(([from, inPeriod]): Finding[] => {
     const lines = ownLineIds(inPeriod);
     const value = lines.length > 0 ? totalOf(inPeriod) : 0;
     return value > limit ? [{ kind, category, limit, value, lines, from }] : [];
   });
+}
+
+/** Blames the lines of the dear days or nights if they explain the excess, and else every line. */
+function allowanceFindings(
+  policy: Policy,
+  trip: CountedTrip,
+  { category, cityTier }: Standard,
+  outlays: readonly Outlay[],
+  dearDays: readonly Finding[],
+): Finding[] {
+  const allowances = tripAllowances(policy, cityTier, trip.startDate, trip.endDate);
+  const limit = allowances.find((entry) => entry.category === category)?.allowance ?? Infinity;
+  const value = totalOf(outlays);
+  if (value <= limit) return [];
+  const culprits = new Set<string | null>(dearDays.flatMap((finding) => finding.lines));
+  const isCulprit = ({ lineId }: Outlay): boolean => culprits.has(lineId);
+  const culpritsExplainIt = totalOf(outlays.filter((outlay) => !isCulprit(outlay))) <= limit;
+  // Those hotel lines already have a finding for their nights, which says the same more exactly.
+  if (culpritsExplainIt && category === 'hotel') return [];
+  const lines = ownLineIds(culpritsExplainIt ? outlays.filter(isCulprit) : outlays);
+  return [{ kind: 'allowance', category, limit, value, lines, tripId: trip.id }];
 }
 
 export function checkOutlays(
@@ -82,22 +99,25 @@ export function checkOutlays(
   const findings: Finding[] = [];
   const noStandard = new Set<Category>();
   for (const [category, ofCategory] of groupBy(outlays, (outlay) => outlay.category)) {
+    let nights: Stretch[] | undefined;
     for (const [trip, group] of groupBy(ofCategory, (outlay) => outlay.trip)) {
       const own = group.filter((outlay) => outlay.lineId !== null);
       if (own.length === 0) continue;
       const standard = standardFor(policy, trip ? tripTier(policy, trip) : offTripTier, category);
       if (!standard) {
         noStandard.add(category);
-        continue;
+      } else if (category === 'hotel') {
+        // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none.
+        nights ??= stretchesOf(ofCategory);
+        const dearNights = nightFindings(own, nights, standard.limitAmount);
+        findings.push(...dearNights);
+        if (trip) findings.push(...allowanceFindings(policy, trip, standard, group, dearNights));
+      } else if (trip) {
+        const dearDays = standard.unit === 'perDay' ? periodFindings('day', standard, group) : [];
+        findings.push(...allowanceFindings(policy, trip, standard, group, dearDays));
+      } else {
+        findings.push(...periodFindings(standard.unit === 'perDay' ? 'day' : 'month', standard, group));
       }
-      // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none.
-      const dayTotals = dailyTotals(category === 'hotel' ? ofCategory : group);
-      if (category === 'hotel') findings.push(...nightFindings(own, dayTotals, standard.limitAmount));
-      findings.push(
-        ...(trip
-          ? allowanceFindings(policy, trip, standard, group, dayTotals)
-          : offTripFindings(standard, group)),
-      );
     }
   }
   return { findings, noStandard: [...noStandard] };

@@ -1,5 +1,5 @@
 /** Puts the lines of one employee's claims on their trips, so that totals ignore how lines were filed. */
-import { type Day, consecutiveDays, nightsBetween } from '../calendar';
+import { type Day, consecutiveDays, nightsBetween, shiftDay } from '../calendar';
 import { groupBy } from '../collections';
 import type { TripSpending } from '../contracts/assessment';
 import type { CountedClaim, CountedTrip, Spending } from '../contracts/reference';
@@ -15,8 +15,8 @@ export interface Outlay {
   trip: CountedTrip | null;
   date: Day;
   category: Category;
-  /** A hotel line's nights, or else just its date. */
-  days: Day[];
+  /** A hotel line's nights, or else 1: how many days from `date` its amount is spread over. */
+  dayCount: number;
   base: Decimal;
   typed: { amount: number | null; currency: string | null };
 }
@@ -57,7 +57,7 @@ export function outlaysOf(
       trip: tripOfLine(approved, filed.tripId, date),
       date,
       category,
-      days: consecutiveDays(date, category === 'hotel' ? (line.nights ?? 1) : 1),
+      dayCount: category === 'hotel' ? (line.nights ?? 1) : 1,
       base: baseAmount(line),
       typed: line,
     };
@@ -69,6 +69,11 @@ export function countedOutlays(spending: Spending, exceptClaimId?: string): Outl
   return spending.claims.flatMap((claim) =>
     claim.id === exceptClaimId ? [] : outlaysOf(claim, approved, claim),
   );
+}
+
+/** The day after the last one that a line covers: a hotel's check-out. */
+export function dayAfter({ date, dayCount }: Outlay): Day {
+  return shiftDay(date, dayCount);
 }
 
 export function totalOf(outlays: readonly Outlay[]): number {
@@ -114,12 +119,16 @@ export function unclaimedStay(
   trip: CountedTrip,
   outlays: readonly Outlay[],
 ): { date: Day; nights: number } | null {
-  const claimed = new Set(outlays.flatMap((outlay) => (outlay.category === 'hotel' ? outlay.days : [])));
+  const stays = outlays
+    .filter(({ category }) => category === 'hotel')
+    .map((outlay) => ({ checkIn: outlay.date, checkOut: dayAfter(outlay) }));
+  const isClaimed = (night: Day): boolean =>
+    stays.some(({ checkIn, checkOut }) => checkIn <= night && night < checkOut);
   const nights = consecutiveDays(trip.startDate, nightsBetween(trip.startDate, trip.endDate));
-  const date = nights.find((night) => !claimed.has(night));
+  const date = nights.find((night) => !isClaimed(night));
   if (!date) return null;
   return {
     date,
-    nights: nightsBetween(date, nights.find((night) => night > date && claimed.has(night)) ?? trip.endDate),
+    nights: nightsBetween(date, nights.find((night) => night > date && isClaimed(night)) ?? trip.endDate),
   };
 }

@@ -46,6 +46,13 @@ export const currencySchema = z
   .toUpperCase()
   .refine((code) => currencyCodes.includes(code), 'unknown');
 
+/** A query parameter, where `?status=` means the same as leaving it out. */
+export function filter<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodType<z.output<Schema> | undefined, unknown> {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
 export const versionSchema = z.int32().min(0);
 
 export const personSchema = z.object({ id: z.string(), name: z.string() });

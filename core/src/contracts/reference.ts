@@ -1,6 +1,7 @@
 /** What the rules need to know besides the request itself. The device keeps a copy for its live check. */
 import * as z from 'zod';
 import { lineSchema, leaveFieldsSchema, tripFieldsSchema } from './fields';
+import { filter } from './primitives';
 import { approverPoolSchema, chainSchema } from './route';
 import { requestTypes, standardCategories, standardUnits, transportClasses } from './vocabulary';
 
@@ -81,6 +82,9 @@ const leaveBalanceSchema = z.object({
 });
 export type LeaveBalance = z.infer<typeof leaveBalanceSchema>;
 
+export const leaveBalancesQuerySchema = z.strictObject({
+  year: filter(z.coerce.number().int().min(1970).max(2199)),
+});
 export const leaveBalancesSchema = z.object({ items: z.array(leaveBalanceSchema) });
 
 const countedLeaveSchema = z.object({

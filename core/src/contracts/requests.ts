@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { assessmentSchema, findingSchema } from './assessment';
 import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } from './fields';
-import { momentSchema, personSchema, textSchema, versionSchema } from './primitives';
+import { filter, momentSchema, personSchema, textSchema, versionSchema } from './primitives';
 import { routeStepSchema, skippedStepSchema } from './route';
 import { actions, approverRoles, decisions, requestTypes, statuses } from './vocabulary';
 
@@ -115,11 +115,6 @@ export interface RequestOf {
   leave: Leave;
 }
 export type AnyRequest = Trip | Claim | Leave;
-
-/** `?status=&cursor=` means the same as leaving both out. */
-function filter<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema> | undefined, unknown> {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
 
 const paging = { cursor: filter(textSchema(limits.text)), q: filter(textSchema(limits.title)) };
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { type SQL, eq, sql } from 'drizzle-orm';
 import type { Scope } from './database';
 import {
   chainSteps,
@@ -10,7 +10,6 @@ import {
   organisations,
   standards,
 } from './schema/organisation';
-import { statement } from './statement';
 
 export type OrganisationRow = typeof organisations.$inferSelect;
 export type DepartmentRow = typeof departments.$inferSelect;
@@ -27,9 +26,10 @@ export interface DirectoryRows {
   holidays: (typeof holidays.$inferSelect)[];
 }
 
-export const selectRevision = statement((orm, orgId, _: object) =>
-  orm.select({ revision: organisations.revision }).from(organisations).where(eq(organisations.id, orgId)),
-);
+/** Read beside rows that name people, so that the directory used to show them is no older than they are. */
+export function revisionOf(orgId: string): SQL<number> {
+  return sql`(select revision from ${organisations} where organisations.id = ${orgId})`;
+}
 
 export async function selectDirectory({ orm, orgId }: Scope): Promise<DirectoryRows> {
   const [organisation] = await orm.select().from(organisations).where(eq(organisations.id, orgId));

@@ -129,6 +129,9 @@ export const assignments = pgTable(
     index('assignments_closed')
       .on(table.approverId, table.decidedAt, table.requestId)
       .where(sql`not open`),
+    index('assignments_decided')
+      .on(table.approverId, table.type, table.decidedAt, table.requestId)
+      .where(sql`not open and decided_at is not null`),
   ],
 );
 

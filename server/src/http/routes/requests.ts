@@ -1,0 +1,87 @@
+import { fieldsSchemas } from '@expense-approval/core/contracts/fields';
+import { idSchema, versionSchema } from '@expense-approval/core/contracts/primitives';
+import {
+  actionBodySchema,
+  inboxPageSchema,
+  inboxQuerySchema,
+  listQuerySchema,
+  requestPageSchema,
+  requestSchemas,
+} from '@expense-approval/core/contracts/requests';
+import { actions, requestPaths, requestTypes } from '@expense-approval/core/contracts/vocabulary';
+import * as z from 'zod';
+import { actOnRequest } from '../../services/requests/actions';
+import { discardDraft, saveRequest } from '../../services/requests/drafts';
+import { listInbox, listRequests } from '../../services/requests/lists';
+import { readRequest } from '../../services/requests/read';
+import type { Routes } from '../routing';
+
+const params = z.object({ id: idSchema });
+const headers = z.object({
+  'idempotency-key': z
+    .string()
+    .regex(/^[ -~]{1,200}$/)
+    .optional(),
+});
+
+const saveSchemas = {
+  trip: fieldsSchemas.trip.extend({ version: versionSchema }),
+  expense: fieldsSchemas.expense.extend({ version: versionSchema }),
+  leave: fieldsSchemas.leave.extend({ version: versionSchema }),
+};
+
+export const requestRoutes: Routes = (app, { backend }, done) => {
+  for (const type of requestTypes) {
+    const path = `/${requestPaths[type]}`;
+    const response = { 200: requestSchemas[type] };
+
+    app.get(
+      path,
+      { schema: { querystring: listQuerySchema, response: { 200: requestPageSchema } } },
+      (request) => listRequests(backend, request.actor, type, request.query),
+    );
+
+    app.get(`${path}/:id`, { schema: { params, response } }, (request) =>
+      readRequest(backend, request.actor, { type, id: request.params.id }),
+    );
+
+    app.put(`${path}/:id`, { schema: { params, headers, body: saveSchemas[type], response } }, (request) => {
+      const { version, ...fields } = request.body;
+      const idempotencyKey = request.headers['idempotency-key'];
+      return saveRequest(backend, request.actor, {
+        type,
+        id: request.params.id,
+        version,
+        fields,
+        idempotencyKey,
+      });
+    });
+
+    app.delete(`${path}/:id`, { schema: { params } }, async (request, reply) => {
+      await discardDraft(backend, request.actor, { type, id: request.params.id });
+      return reply.code(204).send();
+    });
+
+    for (const action of actions) {
+      app.post(
+        `${path}/:id/${action}`,
+        { schema: { params, headers, body: actionBodySchema, response } },
+        (request) =>
+          actOnRequest(backend, request.actor, {
+            type,
+            id: request.params.id,
+            action,
+            ...request.body,
+            idempotencyKey: request.headers['idempotency-key'],
+          }),
+      );
+    }
+  }
+
+  app.get(
+    '/approvals',
+    { schema: { querystring: inboxQuerySchema, response: { 200: inboxPageSchema } } },
+    (request) => listInbox(backend, request.actor, request.query),
+  );
+  done();
+};

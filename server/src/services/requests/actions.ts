@@ -1,0 +1,161 @@
+/** The five actions, for every type of request. */
+import type { FieldError } from '@expense-approval/core/contracts/problem';
+import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { Action } from '@expense-approval/core/contracts/vocabulary';
+import { type Route, missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { advance, commentErrors } from '@expense-approval/core/rules/status';
+import { lockApplicantOf } from '../../storage/locks';
+import { closeAssignments } from '../../storage/requests/assignments';
+import {
+  type ActionRow,
+  insertAction,
+  insertAttachments,
+  insertNotification,
+  insertRound,
+} from '../../storage/requests/history';
+import { type RequestRow, updateProgress, updateSubmitted } from '../../storage/requests/records';
+import type { Actor, Backend } from '../backend';
+import { Refusal, invalid, notFound } from '../refusal';
+import { type ChangeOrder, alreadyProcessed, change } from './change';
+import { type Call, examine } from './examine';
+import { handOver } from './hand-over';
+import { type Dossier, relationOf, view } from './view';
+
+export interface ActionOrder extends ChangeOrder, ActionBody {
+  action: Action;
+}
+
+/** The request with its new status, step and version, and the timeline entry that says why. */
+interface Move {
+  moved: RequestRow;
+  entry: ActionRow;
+}
+
+/** Faults that have a problem code of their own, in the order that they take when several apply. */
+const namedFaults = {
+  receiptRequired: 'Every line needs a receipt',
+  reasonRequired: 'Every over-standard item needs a reason',
+  overlap: 'This leave overlaps another request',
+  insufficientBalance: 'The leave balance does not cover this request',
+  commentRequired: 'A comment is required',
+} as const;
+
+function refuseIfAny(errors: FieldError[]): void {
+  if (errors.length === 0) return;
+  const codes = Object.keys(namedFaults) as (keyof typeof namedFaults)[];
+  const named = codes.find((code) => errors.some((error) => error.code === code));
+  const allNamed = errors.every(({ code }) => code in namedFaults);
+  throw named && allNamed ? new Refusal(named, namedFaults[named], { errors }) : invalid(errors);
+}
+
+async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: Move): Promise<Dossier> {
+  const { scope, now } = call;
+  const { id: requestId, type, fields } = moved;
+  const { errors, assessment, content, files, route } = await examine(call, type, requestId, fields);
+  refuseIfAny(errors);
+  const role = missingRole(route);
+  if (role) throw new Refusal('noApprover', `Nobody can approve the ${role} step`, { missingRole: role });
+
+  const { headline } = content;
+  const round = moved.round + 1;
+  const request = { ...moved, round, route, headline, submittedAt: now, waitingSince: now };
+  const entry = { ...bare, round, detail: { skipped: route.skipped } };
+  const [[numbered]] = await Promise.all([
+    updateSubmitted(scope, request),
+    insertRound(scope, { requestId, round, fields, headline, assessment, files }),
+    files.length > 0 && insertAttachments(scope, { requestId, round, fileIds: files.map(({ id }) => id) }),
+    insertAction(scope, entry),
+    ...handOver(scope, request, route.steps[0]?.approvers ?? [], now),
+  ]);
+  return {
+    ...dossier,
+    request: { ...request, ...numbered },
+    submitted: { fields, assessment, files },
+    earlierFields: dossier.submitted?.fields ?? null,
+    actions: [...dossier.actions, entry],
+  };
+}
+
+function withStepOpened(route: Route, position: number, actions: readonly ActionRow[], round: number): Route {
+  const approvedBy = actions.flatMap((entry) =>
+    entry.round === round && entry.action === 'approve' && entry.actorId ? entry.actorId : [],
+  );
+  const steps = route.steps.map((step, index) =>
+    index === position - 1 ? withoutEarlierApprovers(step, approvedBy) : step,
+  );
+  return { ...route, steps };
+}
+
+async function leaveStep(
+  { scope, actor, now }: Call,
+  dossier: Dossier,
+  { moved, entry }: Move,
+  action: Exclude<Action, 'submit'>,
+): Promise<Dossier> {
+  const { id: requestId, status, currentStep, round, employeeId } = moved;
+  const actions = [...dossier.actions, entry];
+  const onward =
+    status === 'pending' && moved.route ? withStepOpened(moved.route, currentStep, actions, round) : null;
+  const request = { ...moved, route: onward ?? moved.route, waitingSince: onward ? now : null };
+  const nextApprovers = onward?.steps[currentStep - 1]?.approvers ?? [];
+  const isOutcome = status === 'approved' || status === 'rejected' || status === 'returned';
+  const by = { requestId, actorId: actor.id, at: now };
+  await Promise.all([
+    updateProgress(scope, request),
+    insertAction(scope, entry),
+    closeAssignments(scope, { ...by, decision: action === 'withdraw' ? null : action }),
+    ...handOver(scope, request, nextApprovers, now),
+    isOutcome &&
+      insertNotification(scope, { ...by, employeeId, event: status, round, comment: entry.comment }),
+  ]);
+  return { ...dossier, request, actions, inInbox: nextApprovers.some(({ id }) => id === actor.id) };
+}
+
+/** Checks that this caller may take this action on this version, and works out where it leads. */
+function planMove({ actor, now }: Call, dossier: Dossier, { action, version, comment }: ActionOrder): Move {
+  const { request } = dossier;
+  const steps = request.route?.steps ?? [];
+  const progress = advance(request, action, steps.length);
+  if (version !== request.version || !progress) throw alreadyProcessed();
+  const byApplicant = action === 'submit' || action === 'withdraw';
+  if (relationOf(dossier, actor.id) !== (byApplicant ? 'applicant' : 'currentApprover')) {
+    throw new Refusal('notYourStep', 'This request is not waiting for you');
+  }
+  refuseIfAny(commentErrors(action, comment));
+  const step = byApplicant ? 0 : request.currentStep;
+  return {
+    moved: { ...request, ...progress, version: version + 1 },
+    entry: {
+      requestId: request.id,
+      version: version + 1,
+      action,
+      round: request.round,
+      step,
+      role: steps[step - 1]?.role ?? null,
+      actorId: actor.id,
+      comment: comment || null,
+      detail: null,
+      at: now,
+    },
+  };
+}
+
+export function actOnRequest(backend: Backend, actor: Actor, order: ActionOrder): Promise<AnyRequest> {
+  return change(
+    backend,
+    actor,
+    order,
+    (scope) => lockApplicantOf(scope, { requestId: order.id }),
+    async (call, dossier) => {
+      if (!dossier) throw notFound();
+      const move = planMove(call, dossier, order);
+      const { action } = order;
+      return view(
+        call,
+        await (action === 'submit'
+          ? startRound(call, dossier, move)
+          : leaveStep(call, dossier, move, action)),
+      );
+    },
+  );
+}

@@ -1,0 +1,65 @@
+/** The frame around every change to a request: the lock, the idempotency key and the one transaction. */
+import { hash } from 'node:crypto';
+import { subDays } from 'date-fns/subDays';
+import type { Scope } from '../../storage/database';
+import { deleteRepliesBefore, insertReply, selectReply } from '../../storage/requests/replies';
+import { type Actor, type Backend, writing } from '../backend';
+import { Refusal, notFound } from '../refusal';
+import type { Call } from './examine';
+import { type RequestAddress, findDossier } from './read';
+import type { Dossier } from './view';
+
+const replyDays = 30;
+
+export interface ChangeOrder extends RequestAddress {
+  idempotencyKey?: string;
+}
+
+export function alreadyProcessed(): Refusal {
+  return new Refusal('alreadyProcessed', 'This request was already processed');
+}
+
+function keyReused(): Refusal {
+  return new Refusal('invalid', 'This idempotency key was used for a different call', {
+    errors: [{ path: 'Idempotency-Key', code: 'repeated' }],
+  });
+}
+
+/** `lock` answers a row when it took the applicant's lock. `work` gets no dossier when the caller can read none. */
+export function change<Answer>(
+  backend: Backend,
+  actor: Actor,
+  order: ChangeOrder,
+  lock: (scope: Scope) => Promise<unknown[]>,
+  work: (call: Call, dossier: Dossier | undefined) => Promise<Answer>,
+): Promise<Answer> {
+  const { idempotencyKey: key, ...content } = order;
+  const fingerprint = key === undefined ? '' : hash('sha256', JSON.stringify(content), 'base64');
+  return writing(backend, actor, async (scope) => {
+    // Sent together, and run in this order: everything after the lock sees what its last holder wrote.
+    const [locked, [reply], dossier] = await Promise.all([
+      lock(scope),
+      key === undefined ? [] : selectReply(scope, { employeeId: actor.id, key }),
+      findDossier(scope, actor.id, order),
+    ]);
+    if (reply) {
+      if (reply.fingerprint !== fingerprint) throw keyReused();
+      return reply.answer as Answer;
+    }
+    if (locked.length === 0) throw notFound();
+    const now = backend.now();
+    const directory = await backend.directories.at(scope, dossier?.revision ?? actor.revision);
+    const answer = await work({ scope, actor, directory, now }, dossier);
+    if (key !== undefined) {
+      const kept = await insertReply(scope, { employeeId: actor.id, key, fingerprint, answer, at: now });
+      if (kept.length === 0) throw keyReused();
+    }
+    return answer;
+  });
+}
+
+/** After this a repeated call meets the version check, so it still changes nothing. */
+export async function pruneReplies(backend: Backend): Promise<void> {
+  const before = subDays(backend.now(), replyDays);
+  await backend.database.connect((connection) => deleteRepliesBefore(connection, { before }));
+}

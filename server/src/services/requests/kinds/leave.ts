@@ -1,0 +1,19 @@
+import type { LeaveFields } from '@expense-approval/core/contracts/fields';
+import { reviewLeave } from '@expense-approval/core/rules/leave';
+import { leaveLedger } from '../counted';
+import { type RequestKind, namesOf } from './kind';
+
+export const leaveKind: RequestKind<LeaveFields> = {
+  outline: ({ reason, leaveTypeId, start, end }, { leaveTypes }) => ({
+    title: reason,
+    leaveTypeId,
+    startDate: start,
+    endDate: end,
+    words: namesOf(leaveTypes, leaveTypeId),
+  }),
+
+  review: async (leave, { scope, employeeId, requestId, reference }) =>
+    reviewLeave(leave, { requestId, reference, ledger: await leaveLedger(scope, employeeId) }),
+
+  present: (leave, detail) => ({ ...detail, ...leave, type: 'leave', days: detail.total }),
+};

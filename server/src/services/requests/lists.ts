@@ -1,0 +1,124 @@
+import { daySchema, idSchema, momentSchema } from '@expense-approval/core/contracts/primitives';
+import type {
+  InboxPage,
+  InboxQuery,
+  ListQuery,
+  RequestPage,
+} from '@expense-approval/core/contracts/requests';
+import { type RequestType, requestTypes } from '@expense-approval/core/contracts/vocabulary';
+import { limits } from '@expense-approval/core/limits';
+import * as z from 'zod';
+import {
+  type Position,
+  type Search,
+  selectInboxPage,
+  selectOwnPage,
+  selectPendingCounts,
+} from '../../storage/requests/lists';
+import { type Actor, type Backend, reading } from '../backend';
+import { invalid } from '../refusal';
+import { standingOf } from './standing';
+
+type Cursor = Position & { type: RequestType };
+
+const cursorSchema = z.tuple([
+  z.enum(requestTypes),
+  momentSchema.refine((at) => daySchema.safeParse(at.slice(0, 10)).success),
+  idSchema,
+]);
+
+const nilId = '00000000-0000-0000-0000-000000000000';
+const beforeAll: Position = { at: '-infinity', id: nilId };
+const afterAll: Position = { at: 'infinity', id: nilId };
+
+function readCursor(cursor: string | undefined): Cursor | undefined {
+  if (cursor === undefined) return undefined;
+  const parsed = cursorSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
+  if (!parsed.success) throw invalid([{ path: 'cursor', code: 'invalid' }]);
+  const [type, at, id] = parsed.data;
+  return { type, at, id };
+}
+
+function paged<Row extends { id: string; type: RequestType }, Item>(
+  rows: Row[],
+  sortedBy: (row: Row) => Date | null,
+  itemOf: (row: Row) => Item,
+): { items: Item[]; nextCursor: string | null } {
+  const last = rows.length > limits.pageSize ? rows[limits.pageSize - 1] : undefined;
+  return {
+    items: rows.slice(0, limits.pageSize).map(itemOf),
+    nextCursor: last
+      ? Buffer.from([last.type, sortedBy(last)?.toISOString(), last.id].join(' ')).toString('base64url')
+      : null,
+  };
+}
+
+/** `EX-1042`, `ex1042` and `1042` also find the request with that number. */
+function searchFor(typed = ''): Search {
+  const text = typed.toLowerCase();
+  const digits = /^(?:[a-z]{2}-?)?(\d{1,9})$/.exec(text.normalize('NFKC'))?.[1];
+  return { text, serial: digits ? Number(digits) : null };
+}
+
+export function listRequests(
+  backend: Backend,
+  actor: Actor,
+  type: RequestType,
+  query: ListQuery,
+): Promise<RequestPage> {
+  const position = readCursor(query.cursor) ?? afterAll;
+  const filter = {
+    ...position,
+    ...searchFor(query.q),
+    employeeId: actor.id,
+    type,
+    status: query.status ?? null,
+  };
+  return reading(backend, actor, async (scope) => {
+    const rows = await selectOwnPage(scope, filter);
+    const directory = await backend.directories.at(scope, rows[0]?.revision ?? actor.revision);
+    return paged(
+      rows,
+      (row) => row.createdAt,
+      (row) => ({ ...standingOf(row, directory), ...row.headline }),
+    );
+  });
+}
+
+export function listInbox(
+  backend: Backend,
+  actor: Actor,
+  { tab = 'pending', type, cursor, q }: InboxQuery,
+): Promise<InboxPage> {
+  const from = readCursor(cursor);
+  const pending = tab === 'pending';
+  const shelf = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
+  return reading(backend, actor, async (scope) => {
+    const applicantIds = q ? (await backend.directories.at(scope, actor.revision)).idsOfPeopleNamed(q) : [];
+    const [rows, tallies] = await Promise.all([
+      shelf[q ? 'search' : 'browse'](scope, {
+        ...(from ?? (pending ? beforeAll : afterAll)),
+        ...searchFor(q),
+        approverId: actor.id,
+        firstType: type ?? from?.type ?? 'trip',
+        lastType: type ?? 'leave',
+        applicantIds,
+      }),
+      selectPendingCounts(scope, { approverId: actor.id }),
+    ]);
+    const directory = await backend.directories.at(scope, rows[0]?.revision ?? actor.revision);
+    const counts = { trip: 0, expense: 0, leave: 0 };
+    for (const tally of tallies) counts[tally.type] = tally.count;
+    const page = paged(
+      rows,
+      (row) => (pending ? row.openedAt : row.decidedAt),
+      (row) => ({
+        ...standingOf(row, directory),
+        ...row.headline,
+        decision: row.decision,
+        decidedAt: row.decidedAt?.toISOString() ?? null,
+      }),
+    );
+    return { ...page, counts };
+  });
+}

@@ -1,0 +1,50 @@
+/** What the device needs in order to run the same checks while someone types, also offline. */
+import { dayIn, yearOf } from '@expense-approval/core/calendar';
+import type {
+  LeaveBalance,
+  LeaveLedger,
+  Reference,
+  Spending,
+} from '@expense-approval/core/contracts/reference';
+import { leaveBalance } from '@expense-approval/core/rules/leave';
+import { selectLatestClaims } from '../../storage/requests/counted';
+import { type Actor, type Backend, reading } from '../backend';
+import { countedClaim, countedTrips, leaveLedger } from './counted';
+
+/** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
+const syncedClaims = 200;
+
+export function readReference(backend: Backend, actor: Actor): Promise<Reference> {
+  return reading(backend, actor, async (scope) =>
+    (await backend.directories.at(scope, actor.revision)).referenceFor(actor.id),
+  );
+}
+
+export function readSpending(backend: Backend, actor: Actor): Promise<Spending> {
+  return reading(backend, actor, async (scope) => {
+    const [trips, claims] = await Promise.all([
+      countedTrips(scope, actor.id),
+      selectLatestClaims(scope, { employeeId: actor.id, count: syncedClaims }),
+    ]);
+    return { trips, claims: claims.map(countedClaim) };
+  });
+}
+
+export function readLeaveLedger(backend: Backend, actor: Actor): Promise<LeaveLedger> {
+  return reading(backend, actor, (scope) => leaveLedger(scope, actor.id));
+}
+
+export function readLeaveBalances(
+  backend: Backend,
+  actor: Actor,
+  year?: number,
+): Promise<{ items: LeaveBalance[] }> {
+  return reading(backend, actor, async (scope) => {
+    const { leaveTypes, timeZone } = (await backend.directories.at(scope, actor.revision)).referenceFor(
+      actor.id,
+    );
+    const ledger = await leaveLedger(scope, actor.id);
+    const chosen = year ?? yearOf(dayIn(timeZone, backend.now()));
+    return { items: leaveTypes.map((type) => leaveBalance(type, chosen, ledger)) };
+  });
+}

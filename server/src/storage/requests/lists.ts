@@ -1,0 +1,156 @@
+/** Pages of requests, by keyset, so that a page costs the same however much lies behind it. */
+import type { Headline } from '@expense-approval/core/contracts/requests';
+import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
+import { limits } from '@expense-approval/core/limits';
+import { type SQL, type SQLWrapper, and, desc, eq, sql } from 'drizzle-orm';
+import { revisionOf } from '../directory';
+import { assignments, requests, rounds } from '../schema/requests';
+import { statement } from '../statement';
+import type { RequestRow } from './records';
+
+const standingColumns = {
+  id: requests.id,
+  type: requests.type,
+  serial: requests.serial,
+  status: requests.status,
+  version: requests.version,
+  currentStep: requests.currentStep,
+  employeeId: requests.employeeId,
+  route: requests.route,
+  createdAt: requests.createdAt,
+  submittedAt: requests.submittedAt,
+  waitingSince: requests.waitingSince,
+  exportedAt: requests.exportedAt,
+};
+export type StandingRow = Pick<RequestRow, keyof typeof standingColumns>;
+
+/** A count written into the SQL, since a plan made for an unknown limit expects to read far more. */
+function literal(count: number): number {
+  return sql.raw(String(count)) as unknown as number;
+}
+
+/** One row more than a page tells whether another page follows. */
+const pageAndOne = literal(limits.pageSize + 1);
+
+export interface Search {
+  /** Lower case. Empty matches everything. */
+  text: string;
+  serial: number | null;
+}
+
+export interface Position {
+  at: string;
+  id: string;
+}
+
+export const selectOwnPage = statement(
+  (orm, orgId, query: Search & Position & { employeeId: string; type: RequestType; status: Status | null }) =>
+    orm
+      .select({ ...standingColumns, headline: requests.headline, revision: revisionOf(orgId) })
+      .from(requests)
+      .where(
+        and(
+          eq(requests.orgId, orgId),
+          eq(requests.employeeId, query.employeeId),
+          eq(requests.type, query.type),
+          sql`(${requests.createdAt}, ${requests.id}) < (${query.at}, ${query.id})`,
+          sql`${requests.status} = coalesce(${query.status}, ${requests.status})`,
+          sql`(strpos(${requests.searchText}, ${query.text}) > 0 or ${requests.serial} = ${query.serial})`,
+        ),
+      )
+      .orderBy(desc(requests.createdAt), desc(requests.id))
+      .limit(pageAndOne),
+);
+
+export interface InboxFilter extends Search, Position {
+  approverId: string;
+  /** The types from the first to the last, in the inbox's order. */
+  firstType: RequestType;
+  lastType: RequestType;
+  applicantIds: string[];
+}
+
+type OrderColumns = Record<'type' | 'openedAt' | 'decidedAt' | 'requestId', SQLWrapper>;
+
+interface Shelf {
+  holds: (filter: InboxFilter) => SQL;
+  order: (columns: OrderColumns) => SQL;
+}
+
+const decided: Shelf = {
+  holds: ({ at, id }) =>
+    sql`not open and decided_at is not null and (decided_at, request_id) < (${at}, ${id})`,
+  order: ({ decidedAt, requestId }) => sql`${decidedAt} desc, ${requestId} desc`,
+};
+
+const shelves = {
+  pending: {
+    holds: ({ firstType, lastType, at, id }) =>
+      sql`open and (type, opened_at, request_id) > (${firstType}, ${at}, ${id}) and type <= ${lastType}`,
+    order: ({ type, openedAt, requestId }) => sql`${type}, ${openedAt}, ${requestId}`,
+  },
+  decided,
+  decidedOfType: {
+    ...decided,
+    holds: (filter) => sql`${decided.holds(filter)} and type = ${filter.firstType}`,
+  },
+} satisfies Record<string, Shelf>;
+
+/** A search reads no further than this into an inbox, so that years of decisions cannot make it slow. */
+const searchDepth = literal(10_000);
+
+// The owner of a returned request may be editing it, and those edits are theirs alone.
+const submittedHeadline = sql<Headline>`case when ${requests.status} = 'returned'
+  then (select headline from ${rounds} where request_id = requests.id and rounds.round = requests.round)
+  else ${requests.headline} end`;
+
+function matches({ text, serial, applicantIds }: InboxFilter): SQL {
+  return sql`(${requests.serial} = ${serial} or ${requests.employeeId} = any(${applicantIds})
+    or strpos(case when ${requests.status} = 'returned' then lower((${submittedHeadline}) ->> 'title')
+      else ${requests.searchText} end, ${text}) > 0)`;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
+function inboxStatement(shelf: Shelf, searching: boolean) {
+  return statement((orm, orgId, filter: InboxFilter) => {
+    const held = orm
+      .select()
+      .from(assignments)
+      .where(and(eq(assignments.approverId, filter.approverId), shelf.holds(filter)))
+      .orderBy(shelf.order(assignments))
+      .limit(searching ? searchDepth : pageAndOne)
+      .as('held');
+    return orm
+      .select({
+        ...standingColumns,
+        headline: submittedHeadline,
+        openedAt: held.openedAt,
+        decision: held.decision,
+        decidedAt: held.decidedAt,
+        revision: revisionOf(orgId),
+      })
+      .from(held)
+      .innerJoin(requests, eq(requests.id, held.requestId))
+      .where(and(eq(requests.orgId, orgId), searching ? matches(filter) : undefined))
+      .orderBy(shelf.order(held))
+      .limit(pageAndOne);
+  });
+}
+
+function inboxStatements(shelf: Shelf): Record<'browse' | 'search', ReturnType<typeof inboxStatement>> {
+  return { browse: inboxStatement(shelf, false), search: inboxStatement(shelf, true) };
+}
+
+export const selectInboxPage = {
+  pending: inboxStatements(shelves.pending),
+  decided: inboxStatements(shelves.decided),
+  decidedOfType: inboxStatements(shelves.decidedOfType),
+};
+
+export const selectPendingCounts = statement((orm, _, { approverId }: { approverId: string }) =>
+  orm
+    .select({ type: assignments.type, count: sql<number>`count(*)::int` })
+    .from(assignments)
+    .where(and(eq(assignments.approverId, approverId), sql`open`))
+    .groupBy(assignments.type),
+);

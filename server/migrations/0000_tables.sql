@@ -272,6 +272,7 @@ ALTER TABLE "rounds" ADD CONSTRAINT "rounds_request_id_requests_id_fk" FOREIGN K
 CREATE INDEX "sessions_by_employee" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
 CREATE INDEX "assignments_pending" ON "assignments" USING btree ("approver_id","type","opened_at","request_id") WHERE open;--> statement-breakpoint
 CREATE INDEX "assignments_closed" ON "assignments" USING btree ("approver_id","decided_at","request_id") WHERE not open;--> statement-breakpoint
+CREATE INDEX "assignments_decided" ON "assignments" USING btree ("approver_id","type","decided_at","request_id") WHERE not open and decided_at is not null;--> statement-breakpoint
 CREATE INDEX "attachments_by_content" ON "attachments" USING btree ("sha256","org_id","owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_employee" ON "notifications" USING btree ("employee_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_mail_due" ON "notifications" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint

@@ -1,5 +1,6 @@
+import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
 import type { Database, Scope } from '../storage/database';
-import type { DirectoryCache } from './directory';
+import { DirectoryCache } from './directory';
 
 export interface Logger {
   info: (fields: object, message: string) => void;
@@ -14,6 +15,24 @@ export interface Backend {
   directories: DirectoryCache;
   now: () => Date;
   log: Logger;
+  mailer: Mailer;
+  /** Where people reach the server, for links in mail. */
+  publicUrl: string;
+}
+
+type BackendSettings = MailSettings & Pick<Backend, 'database' | 'log'> & Partial<Pick<Backend, 'now'>>;
+
+export function createBackend(settings: BackendSettings): Backend {
+  const { database, dataFolder, publicUrl, log, now = () => new Date() } = settings;
+  return {
+    database,
+    dataFolder,
+    publicUrl,
+    log,
+    now,
+    directories: new DirectoryCache(),
+    mailer: createMailer(settings),
+  };
 }
 
 /** The signed-in employee, read afresh for every call. */
@@ -22,6 +41,8 @@ export interface Actor {
   orgId: string;
   /** The organisation's directory revision at that reading. */
   revision: number;
+  /** Until when this session may open payslips. */
+  reverifiedUntil?: Date | null;
 }
 
 type Scoped<Result> = (scope: Scope) => Promise<Result>;

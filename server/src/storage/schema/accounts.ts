@@ -1,6 +1,6 @@
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { moment } from '../columns';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { document, moment } from '../columns';
 import { employees } from './organisation';
 
 /** What an employee sets for themselves. Imports never touch it. There is no row until something is set. */
@@ -27,3 +27,25 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_by_employee').on(table.employeeId)],
 );
+
+/** The lockout and the emailed code of one address, whether or not it is an employee's. */
+export const signInGuards = pgTable('sign_in_guards', {
+  emailHash: text().primaryKey(),
+  /** Moments, in milliseconds. */
+  failures: document<number[]>().notNull(),
+  lockedUntil: moment(),
+  codeRequests: document<number[]>().notNull(),
+  codeHash: text(),
+  codeExpiresAt: moment(),
+  codeTries: integer().notNull(),
+  touchedAt: moment().notNull(),
+});
+
+export const deviceTokens = pgTable('device_tokens', {
+  token: text().primaryKey(),
+  employeeId: uuid()
+    .notNull()
+    .references(() => employees.id),
+  platform: text().notNull(),
+  updatedAt: moment().notNull(),
+});

@@ -1,0 +1,98 @@
+import {
+  type SignedIn,
+  codeRequestSchema,
+  codeVerifySchema,
+  loginSchema,
+  passwordResetSchema,
+  reverifiedSchema,
+  reverifySchema,
+  signedInSchema,
+} from '@expense-approval/core/contracts/account';
+import type { FastifyReply } from 'fastify';
+import { requestCode } from '../../services/accounts/codes';
+import { reverify } from '../../services/accounts/reverify';
+import { endSession } from '../../services/accounts/sessions';
+import {
+  type NewSession,
+  resetPassword,
+  signInWithCode,
+  signInWithPassword,
+} from '../../services/accounts/sign-in';
+import { callsPerMinute, limitByAddress } from '../rate-limits';
+import { type Routes, noContent } from '../routing';
+import { handOver, sessionCookie } from '../session';
+
+export const authRoutes: Routes = (app, { backend }, done) => {
+  const failures = limitByAddress(app, callsPerMinute.failedSignIns);
+  const codeRequests = limitByAddress(app, callsPerMinute.codeRequests);
+  const config = { public: true } as const;
+  const response = { 200: signedInSchema };
+
+  /** Counted as a failure until it succeeds, so that tries sent at once are all counted. */
+  async function attempt(reply: FastifyReply, signIn: () => Promise<NewSession>): Promise<SignedIn> {
+    await failures.spend(reply.request);
+    const session = await signIn();
+    await failures.refund(reply.request);
+    return handOver(backend, reply, session);
+  }
+
+  app.post(
+    '/auth/login',
+    { config, schema: { summary: 'Sign in with a password', body: loginSchema, response } },
+    ({ body }, reply) => attempt(reply, () => signInWithPassword(backend, body)),
+  );
+
+  app.post(
+    '/auth/code/request',
+    {
+      config,
+      schema: { summary: 'Email a one-time code', body: codeRequestSchema, response: { 202: noContent } },
+    },
+    async (request, reply) => {
+      await codeRequests.spend(request);
+      await requestCode(backend, request.body);
+      return reply.status(202).send();
+    },
+  );
+
+  app.post(
+    '/auth/code/verify',
+    { config, schema: { summary: 'Sign in with an emailed code', body: codeVerifySchema, response } },
+    ({ body }, reply) => attempt(reply, () => signInWithCode(backend, body)),
+  );
+
+  app.post(
+    '/auth/password/reset',
+    {
+      config,
+      schema: {
+        summary: 'Set a password with an emailed code, and sign in',
+        body: passwordResetSchema,
+        response,
+      },
+    },
+    ({ body }, reply) => attempt(reply, () => resetPassword(backend, body)),
+  );
+
+  app.post(
+    '/auth/reverify',
+    {
+      schema: {
+        summary: 'Let this session open payslips for five minutes',
+        body: reverifySchema,
+        response: { 200: reverifiedSchema },
+      },
+    },
+    ({ actor, body }) => reverify(backend, actor, body),
+  );
+
+  app.post(
+    '/auth/logout',
+    { schema: { summary: 'End this session', response: { 204: noContent } } },
+    async ({ actor }, reply) => {
+      await endSession(backend, actor);
+      return reply.clearCookie(sessionCookie).status(204).send();
+    },
+  );
+  done();
+};

@@ -1,0 +1,92 @@
+import { idSchema } from '@expense-approval/core/contracts/primitives';
+import { fileRefSchema } from '@expense-approval/core/contracts/requests';
+import { limits } from '@expense-approval/core/limits';
+import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { fileTooLarge } from '../../services/files/content';
+import { openFile, storeFile } from '../../services/files/files';
+import { Refusal } from '../../services/refusal';
+import { callsPerMinute, limitBySession } from '../rate-limits';
+import { type Routes, noContent } from '../routing';
+
+const bytesSchema = z.instanceof(Buffer, { error: 'required' }).meta({ type: 'string', format: 'binary' });
+
+const uploadSchema = z.strictObject({
+  file: bytesSchema,
+  id: idSchema.optional().describe('Chosen by the client, it makes the upload safe to repeat'),
+});
+
+/** The type is one of four that were checked by content, and the policy lets nothing in a file run or load. */
+const fileHeaders = {
+  'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox; frame-ancestors 'self'",
+  // Kept only by the reader's own browser, which must ask again, as whoever is then signed in, before each use.
+  'cache-control': 'private, no-cache',
+};
+
+async function readForm(request: FastifyRequest): Promise<void> {
+  if (!request.isMultipart()) throw new Refusal('unsupportedType', 'Send the file as multipart/form-data');
+  const fields = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) {
+      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+      throw fileTooLarge(limits.pdfBytes);
+    throw new Refusal('malformed', 'Send a form with one `file` and, if you wish, an `id`');
+  }
+  request.body = Object.fromEntries(fields);
+}
+
+export const fileRoutes: Routes = (app, { backend }, done) => {
+  const uploads = limitBySession(app, callsPerMinute.uploads);
+  app.register(multipart, {
+    limits: { fileSize: limits.pdfBytes, files: 1, fields: 4, parts: 5, fieldSize: limits.title },
+  });
+
+  app.post(
+    '/files',
+    {
+      preValidation: [uploads.spend, readForm],
+      schema: {
+        summary: 'Upload a receipt or an attachment: JPEG, PNG, WebP or PDF',
+        consumes: ['multipart/form-data'],
+        body: uploadSchema,
+        response: { 200: fileRefSchema },
+      },
+    },
+    ({ actor, body }) => storeFile(backend, actor, { id: body.id, bytes: body.file }),
+  );
+
+  app.get(
+    '/files/:id',
+    {
+      schema: {
+        summary: 'The bytes of a file',
+        params: z.object({ id: idSchema }),
+        produces: ['image/*', 'application/pdf'],
+        response: { 200: bytesSchema, 304: noContent },
+        querystring: z.object({
+          size: z.literal('thumb').optional().describe('A small JPEG, if the file is an image'),
+        }),
+      },
+    },
+    async ({ actor, params, query, headers }, reply) => {
+      const file = await openFile(backend, actor, params.id, query.size);
+      const etag = `"${file.tag}"`;
+      if (headers['if-none-match'] === etag)
+        return reply
+          .headers({ ...fileHeaders, etag })
+          .status(304)
+          .send();
+      const { mime, bytes } = await file.read();
+      const disposition = `inline; filename="${params.id}.${mime.split('/')[1]}"`;
+      return reply
+        .headers({ ...fileHeaders, etag, 'content-disposition': disposition })
+        .type(mime)
+        .send(bytes);
+    },
+  );
+  done();
+};

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { checkHealth } from '../../services/health';
+import type { Routes } from '../routing';
+
+export const healthRoutes: Routes = (app, { backend }, done) => {
+  app.get(
+    '/health',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Whether the server and its database answer',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    () => checkHealth(backend),
+  );
+  done();
+};

@@ -1,0 +1,94 @@
+import type { NotificationEvent } from '@expense-approval/core/contracts/account';
+import type { Headline } from '@expense-approval/core/contracts/requests';
+import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { type Wording, wordedFor } from './wording';
+
+export interface RequestNews {
+  event: NotificationEvent;
+  type: RequestType;
+  number: string;
+  actorName: string;
+  headline: Headline;
+  /** The trip's city or the leave's type, when it is one of the organisation's. */
+  listed: { name: string; nameZh: string | null } | undefined;
+  currency: string;
+  comment: string | null;
+  link: string;
+}
+
+const english = {
+  types: { trip: 'trip request', expense: 'expense claim', leave: 'leave request' },
+  events: {
+    assigned: (who: string, what: string) => `${who}'s ${what} is waiting for your approval`,
+    approved: (who: string, what: string) => `${who} approved your ${what}`,
+    rejected: (who: string, what: string) => `${who} rejected your ${what}`,
+    returned: (who: string, what: string) => `${who} returned your ${what} for changes`,
+  },
+  title: { trip: 'Purpose: ', expense: 'Title: ', leave: 'Reason: ' },
+  total: { trip: 'Estimate: ', expense: 'Amount: ', leave: 'Days: ' },
+  destination: 'Destination: ',
+  leaveType: 'Leave type: ',
+  dates: 'Dates: ',
+  overStandard: 'It goes over the spending standard.',
+  comment: 'Comment:',
+  open: 'Open it:',
+};
+
+const chinese: typeof english = {
+  types: { trip: '出差申请', expense: '报销单', leave: '请假申请' },
+  events: {
+    assigned: (who, what) => `${who}的${what} 等待您审批`,
+    approved: (who, what) => `${who}已批准您的${what}`,
+    rejected: (who, what) => `${who}已拒绝您的${what}`,
+    returned: (who, what) => `${who}已退回您的${what}，请修改`,
+  },
+  title: { trip: '出差事由：', expense: '标题：', leave: '请假事由：' },
+  total: { trip: '预计费用：', expense: '金额：', leave: '天数：' },
+  destination: '目的地：',
+  leaveType: '假期类型：',
+  dates: '日期：',
+  overStandard: '含超标项目。',
+  comment: '审批意见：',
+  open: '查看详情：',
+};
+
+const amounts = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
+const lineBreaks = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
+
+/** So that what someone typed cannot pass for a line of ours. */
+function oneLine(text: string): string {
+  return text.replace(lineBreaks, ' ');
+}
+
+function quoted(text: string): string[] {
+  return text.split(lineBreaks).map((line) => `> ${line}`);
+}
+
+function word(news: RequestNews, language: Language): Wording {
+  const { type, headline, listed, comment } = news;
+  const words = language === 'zh' ? chinese : english;
+  const listedName = (language === 'zh' ? listed?.nameZh : null) ?? listed?.name;
+  const subject = oneLine(words.events[news.event](news.actorName, `${words.types[type]} ${news.number}`));
+  const days = [...new Set([headline.startDate, headline.endDate])].filter(Boolean);
+  const facts: [label: string, value: string | null | undefined][] = [
+    [words.title[type], headline.title],
+    [type === 'leave' ? words.leaveType : words.destination, listedName ?? headline.destinationName],
+    [words.dates, days.join(' – ')],
+    [
+      words.total[type],
+      type === 'leave' ? `${headline.total}` : `${news.currency} ${amounts.format(headline.total)}`,
+    ],
+  ];
+  const paragraphs = [
+    [subject],
+    facts.flatMap(([label, value]) => (value ? label + oneLine(value) : [])),
+    headline.overStandard && news.event === 'assigned' ? [words.overStandard] : [],
+    comment ? [words.comment, ...quoted(comment)] : [],
+    [words.open, news.link],
+  ];
+  return { subject, text: paragraphs.flatMap((lines) => lines.join('\n') || []).join('\n\n') };
+}
+
+export function requestMail(language: Language | null, news: RequestNews): Wording {
+  return wordedFor(language, (chosen) => word(news, chosen));
+}

@@ -1,0 +1,75 @@
+import { addMinutes, subMinutes } from 'date-fns';
+import { type Account, selectActiveAccount, updateAccounts } from '../../storage/accounts';
+import type { Connection } from '../../storage/database';
+import { type Guard, updateGuard } from '../../storage/sign-in-guards';
+import type { Backend } from '../backend';
+import { Refusal } from '../refusal';
+import { peekAtGuard, secondsUntil, underGuard } from './guard';
+import { matchesSlowHash, slowHash } from './secrets';
+
+const lockout = { failures: 5, minutes: 15 };
+
+export const cleanSlate = { failures: [], lockedUntil: null };
+
+export function wrongPassword(): Refusal {
+  return new Refusal('wrongPassword', 'The email or password is wrong');
+}
+
+function lockoutOf(guard: Guard | undefined, now: Date): Refusal | undefined {
+  if (!guard?.lockedUntil || guard.lockedUntil <= now) return undefined;
+  const retryAfterSeconds = secondsUntil(guard.lockedUntil.getTime(), now);
+  return new Refusal('locked', 'Too many wrong passwords', { retryAfterSeconds });
+}
+
+function afterFailure(guard: Guard, now: Date): Pick<Guard, 'failures' | 'lockedUntil'> {
+  const windowStart = subMinutes(now, lockout.minutes).getTime();
+  const failures = [...guard.failures.filter((at) => at > windowStart), now.getTime()];
+  return {
+    failures,
+    lockedUntil: failures.length < lockout.failures ? null : addMinutes(now, lockout.minutes),
+  };
+}
+
+/**
+ * Does `grant` if the password is right. The slow comparison comes first and holds nothing; its result is told
+ * only under the guard, so of many guesses sent at once no more than five learn anything.
+ */
+export async function withPassword<Result>(
+  backend: Backend,
+  { email, password }: { email: string; password: string },
+  grant: (connection: Connection, account: Account, now: Date) => Promise<Result>,
+): Promise<Result> {
+  const comparedHash = await backend.database.connect(async (connection) => {
+    const locked = lockoutOf(await peekAtGuard(connection, email), backend.now());
+    if (locked) throw locked;
+    return (await selectActiveAccount(connection, email))?.passwordHash;
+  });
+  const matches = await matchesSlowHash(password, comparedHash);
+
+  return underGuard<Result>(backend, email, async (connection, guard, now) => {
+    const locked = lockoutOf(guard, now);
+    if (locked) return locked;
+    // Read again, as a reset may have replaced the password during the comparison.
+    const account = await selectActiveAccount(connection, email);
+    if (matches && account && account.passwordHash === comparedHash) {
+      await updateGuard(connection, guard, cleanSlate);
+      return grant(connection, account, now);
+    }
+    const failed = afterFailure(guard, now);
+    await updateGuard(connection, guard, failed);
+    if (failed.lockedUntil) backend.log.warn({ employeeId: account?.id }, 'Sign-in locked');
+    return wrongPassword();
+  });
+}
+
+/** For the program's own use. The employees share one hash, so that thousands take no longer than one. */
+export async function setPassword(
+  backend: Backend,
+  employeeIds: readonly string[],
+  password: string,
+): Promise<void> {
+  const passwordHash = await slowHash(password);
+  await backend.database.transaction((connection) =>
+    updateAccounts(connection, employeeIds, { passwordHash }),
+  );
+}

@@ -1,0 +1,32 @@
+import type { Me, Preferences } from '@expense-approval/core/contracts/account';
+import { selectStanding, updateAccounts } from '../../storage/accounts';
+import { type Actor, type Backend, reading, writing } from '../backend';
+import { notFound } from '../refusal';
+
+export function readMe(backend: Backend, actor: Actor): Promise<Me> {
+  return reading(backend, actor, async (scope) => {
+    const directory = await backend.directories.at(scope, actor.revision);
+    const [standing] = await selectStanding(scope, { employeeId: actor.id });
+    if (!standing) throw notFound();
+
+    const { trip, expense, leave, approvals, hadAssignment, ...preferences } = standing;
+    const { id, orgId, name, email, departmentId, grade, managerId, roles, active } = directory.employee(
+      actor.id,
+    );
+    const { name: department, costCentre } = directory.departmentOf(id);
+    const { name: orgName, industry } = directory.organisation;
+    const placing = { orgId, orgName, industry, departmentId, department, costCentre, grade, managerId };
+    return {
+      employee: { id, name, email, roles, active, ...placing, ...preferences },
+      isApprover: roles.includes('approver') || approvals > 0 || hadAssignment,
+      badges: { trip, expense, leave, approvals },
+    };
+  });
+}
+
+export async function changePreferences(backend: Backend, actor: Actor, change: Preferences): Promise<Me> {
+  if (Object.keys(change).length > 0) {
+    await writing(backend, actor, (scope) => updateAccounts(scope, [actor.id], change));
+  }
+  return readMe(backend, actor);
+}

@@ -1,0 +1,55 @@
+import { addSeconds } from 'date-fns';
+import type { Connection, Scope } from '../../storage/database';
+import {
+  deleteSession,
+  deleteSessionsOfInactive,
+  insertSession,
+  selectSession,
+} from '../../storage/sessions';
+import type { Actor, Backend } from '../backend';
+import { Refusal } from '../refusal';
+import { randomToken, sha256 } from './secrets';
+
+export const sessionSeconds = 30 * 24 * 60 * 60;
+
+export interface SessionActor extends Actor {
+  tokenHash: string;
+}
+
+export async function authenticate(backend: Backend, token: string | undefined): Promise<SessionActor> {
+  if (token) {
+    const tokenHash = sha256(token);
+    const [session] = await backend.database.connect((connection) =>
+      selectSession(connection, { tokenHash }),
+    );
+    if (session && session.expiresAt > backend.now()) {
+      const { id, orgId, revision, reverifiedUntil } = session;
+      return { id, orgId, revision, reverifiedUntil, tokenHash };
+    }
+  }
+  throw new Refusal('unauthenticated', 'Sign in first');
+}
+
+export async function issueSession(connection: Connection, employeeId: string, now: Date): Promise<string> {
+  const token = randomToken();
+  await insertSession(connection, {
+    tokenHash: sha256(token),
+    employeeId,
+    expiresAt: addSeconds(now, sessionSeconds),
+  });
+  return token;
+}
+
+/** A token with no questions asked, for the program's own use. */
+export function startSession(backend: Backend, employeeId: string): Promise<string> {
+  return backend.database.connect((connection) => issueSession(connection, employeeId, backend.now()));
+}
+
+export function endSession(backend: Backend, { tokenHash }: SessionActor): Promise<void> {
+  return backend.database.connect((connection) => deleteSession(connection, tokenHash));
+}
+
+/** An inactive employee's sessions are refused anyway. This keeps them ended if the employee comes back. */
+export function endSessionsOfInactive(scope: Scope): Promise<void> {
+  return deleteSessionsOfInactive(scope);
+}

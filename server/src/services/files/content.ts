@@ -1,0 +1,77 @@
+import { limits } from '@expense-approval/core/limits';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp, { type Metadata } from 'sharp';
+import { Refusal } from '../refusal';
+
+export interface Content {
+  mime: string;
+  bytes: Buffer;
+}
+
+const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];
+const thumbnailPixels = 320;
+
+function tooLarge(title: string, limit: number): Refusal {
+  return new Refusal('tooLarge', title, { errors: [{ path: 'file', code: 'tooLarge', limit }] });
+}
+
+export function fileTooLarge(limit: number): Refusal {
+  return tooLarge('An image may have 1 MB and a PDF 5 MB', limit);
+}
+
+function unsupported(title: string): Refusal {
+  return new Refusal('unsupportedType', title, { errors: [{ path: 'file', code: 'invalid' }] });
+}
+
+function refuseAsDamaged(): never {
+  throw unsupported('The image is damaged or incomplete');
+}
+
+/** Any of these can say where a photo was taken. */
+function hasAnnotations({ exif, xmp, iptc, comments }: Metadata): boolean {
+  return Boolean(exif ?? xmp ?? iptc ?? comments);
+}
+
+/** Encodes the picture alone, turned upright, at the best quality that keeps it within the limit. */
+async function withoutAnnotations(bytes: Buffer, { format }: Metadata): Promise<Buffer> {
+  const lossless = format === 'png' ? [undefined] : [];
+  for (const quality of [...lossless, 90, 75, 55, 35]) {
+    const encoded = await sharp(bytes)
+      .autoOrient()
+      .toFormat(format, { quality })
+      .toBuffer()
+      .catch(refuseAsDamaged);
+    if (encoded.length <= limits.imageBytes) return encoded;
+  }
+  throw fileTooLarge(limits.imageBytes);
+}
+
+async function acceptImage(bytes: Buffer): Promise<Buffer> {
+  if (bytes.length > limits.imageBytes) throw fileTooLarge(limits.imageBytes);
+  // Only the header is read here, so a small file that claims a huge picture is never decoded.
+  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseAsDamaged);
+  if (Math.max(metadata.width, metadata.height) > limits.imagePixels) {
+    throw tooLarge(`An image may have ${limits.imagePixels} pixels on its longer side`, limits.imagePixels);
+  }
+  if (hasAnnotations(metadata)) return withoutAnnotations(bytes, metadata);
+  await sharp(bytes).raw().toBuffer().catch(refuseAsDamaged);
+  return bytes;
+}
+
+/** What is kept of an upload. Its name and its declared type count for nothing. */
+export async function acceptContent(bytes: Buffer): Promise<Content> {
+  const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
+  if (imageTypes.includes(mime)) return { mime, bytes: await acceptImage(bytes) };
+  if (mime !== 'application/pdf') throw unsupported('Only JPEG, PNG, WebP and PDF files are accepted');
+  if (bytes.length > limits.pdfBytes) throw fileTooLarge(limits.pdfBytes);
+  return { mime, bytes };
+}
+
+export async function thumbnailOf(image: Buffer): Promise<Content> {
+  const bytes = await sharp(image)
+    .resize(thumbnailPixels, thumbnailPixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+  return { mime: 'image/jpeg', bytes };
+}

@@ -1,0 +1,95 @@
+import { limits } from '@expense-approval/core/limits';
+import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { preferenceColumns } from './accounts';
+import type { Connection } from './database';
+import { accounts } from './schema/accounts';
+import { employees, organisations } from './schema/organisation';
+import { notifications, requests, rounds } from './schema/requests';
+import { statement, unscopedStatement } from './statement';
+
+const actors = alias(employees, 'actors');
+
+const noticeColumns = {
+  id: notifications.id,
+  event: notifications.event,
+  requestId: notifications.requestId,
+  type: requests.type,
+  // Only a submitted request is notified of, and that has a serial.
+  serial: sql<number>`${requests.serial}`,
+  actorName: actors.name,
+};
+
+export const selectLatestNotifications = statement((orm, orgId, { employeeId }: { employeeId: string }) =>
+  orm
+    .select({ ...noticeColumns, at: notifications.at })
+    .from(notifications)
+    .innerJoin(requests, eq(requests.id, notifications.requestId))
+    .innerJoin(actors, eq(actors.id, notifications.actorId))
+    .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
+    .where(
+      and(
+        eq(notifications.employeeId, employeeId),
+        eq(requests.orgId, orgId),
+        preferenceColumns.notifyByPush,
+      ),
+    )
+    .orderBy(desc(notifications.id))
+    .limit(limits.pageSize),
+);
+
+/**
+ * Takes due mail of every organisation by putting it off until `until`. No other process takes it meanwhile,
+ * and if this one dies it falls due again.
+ */
+export const claimDueMail = unscopedStatement(
+  (orm, values: { now: string; until: string; count: number }) => {
+    const due = orm.$with('due').as(
+      orm
+        .select({ id: notifications.id })
+        .from(notifications)
+        .where(sql`${notifications.mailDueAt} <= ${values.now}`)
+        .orderBy(notifications.mailDueAt)
+        .limit(values.count)
+        .for('update', { skipLocked: true }),
+    );
+    return orm
+      .with(due)
+      .update(notifications)
+      .set({ mailDueAt: sql`${values.until}`, mailAttempts: sql`${notifications.mailAttempts} + 1` })
+      .where(sql`${notifications.id} = any(array(select id from ${due}))`)
+      .returning({ id: notifications.id });
+  },
+);
+
+export const selectQueuedMail = unscopedStatement((orm, { ids }: { ids: number[] }) =>
+  orm
+    .select({
+      ...noticeColumns,
+      ...preferenceColumns,
+      recipientId: notifications.employeeId,
+      orgId: requests.orgId,
+      revision: organisations.revision,
+      headline: rounds.headline,
+      comment: notifications.comment,
+      attempts: notifications.mailAttempts,
+    })
+    .from(notifications)
+    .innerJoin(requests, eq(requests.id, notifications.requestId))
+    .innerJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, notifications.round)))
+    .innerJoin(organisations, eq(organisations.id, requests.orgId))
+    .innerJoin(actors, eq(actors.id, notifications.actorId))
+    .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
+    .where(sql`${notifications.id} = any(${ids})`)
+    .orderBy(notifications.id),
+);
+export type QueuedMail = Awaited<ReturnType<typeof selectQueuedMail>>[number];
+
+/** Null takes the mail off the queue. */
+export async function setMailDue({ orm }: Connection, ids: number[], mailDueAt: Date | null): Promise<void> {
+  await orm.update(notifications).set({ mailDueAt }).where(inArray(notifications.id, ids));
+}
+
+export async function deleteSentNotificationsBefore({ orm }: Connection, moment: Date): Promise<void> {
+  await orm.delete(notifications).where(and(isNull(notifications.mailDueAt), lt(notifications.at, moment)));
+}

@@ -12,11 +12,21 @@ export class Unreadable {
 
 export type CellReader<Value> = (text: string) => Value | Unreadable;
 
+/** Stands for a formula that was saved without its result. */
+export const uncalculated = '#UNCALCULATED';
+
+/** What a spreadsheet shows in place of a value, which no column may take for one. */
+export function spreadsheetError(cell: string): Unreadable | undefined {
+  if (cell === uncalculated)
+    return new Unreadable('is a formula with no result; open the file and save it again');
+  const isError = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#+)$/.test(cell);
+  return isError ? new Unreadable('is a spreadsheet error, not a value') : undefined;
+}
+
 const shortText = textSchema(limits.title);
-const spreadsheetError = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
 
 export const text: CellReader<string> = (cell) => {
-  if (spreadsheetError.test(cell)) return new Unreadable('is a spreadsheet error, not a value');
+  if (cell.includes('\uFFFD')) return new Unreadable('lost characters when it was saved in another encoding');
   const { error } = shortText.safeParse(cell);
   if (!error) return cell.replace(/\s+/g, ' ');
   return new Unreadable(

@@ -31,12 +31,14 @@ export const day: CellReader<Day> = (cell) => {
   return first ?? new Unreadable('is not a date with a four-digit year, such as 2027-03-01');
 };
 
+const notAMonth = new Unreadable('is not a month with a four-digit year, such as 2027-03');
+
 /** A spreadsheet turns a typed month into its first day, so that day stands for the month. */
 export const month: CellReader<string> = (cell) => {
+  if (/^\d{4}\.1$/.test(cell))
+    return new Unreadable('may be January, or October with its zero dropped by a spreadsheet; write 2027-01');
   const first = readings(cell, monthFormats)[0] ?? day(cell);
-  return typeof first === 'string' && first.endsWith('-01')
-    ? first.slice(0, 7)
-    : new Unreadable('is not a month with a four-digit year, such as 2027-03');
+  return typeof first === 'string' && first.endsWith('-01') ? first.slice(0, 7) : notAMonth;
 };
 
 const quarterPatterns = [
@@ -53,9 +55,7 @@ export const period: CellReader<string> = (cell) => {
   if (year && daySchema.safeParse(`${year}-01-01`).success)
     return quarter ? `${year}-Q${'一二三四'.indexOf(quarter) + 1 || quarter}` : year;
   const asMonth = month(cell);
-  return asMonth instanceof Unreadable
-    ? new Unreadable('is not a period such as 2027-03, 2027-Q1 or 2027')
-    : asMonth;
+  return asMonth === notAMonth ? new Unreadable('is not a period such as 2027-03, 2027-Q1 or 2027') : asMonth;
 };
 
 /** A time as it was written, which is the organisation's unless it carries an offset. */

@@ -1,7 +1,7 @@
 /** Turns tables of text into typed rows, with no look at the database. */
 import { setImmediate as pause } from 'node:timers/promises';
 import { unique } from '@expense-approval/core/collections';
-import { Unreadable } from './cells';
+import { Unreadable, spreadsheetError } from './cells';
 import { type Place, type Progress, type Remarks, type TableSummary, quoted } from './report';
 import { type Column, type SheetName, type Values, sheetNamed, sheetNames, sheets } from './sheets';
 import { spellings } from './spelling';
@@ -70,7 +70,7 @@ function remembering({ read, need, empty }: Column<unknown>): (cell: string) => 
   return (cell) => {
     if (!answers.has(cell)) {
       const text = trimmed(cell);
-      if (text) answers.set(cell, read(text));
+      if (text) answers.set(cell, spreadsheetError(text) ?? read(text));
       else answers.set(cell, need === 'optional' ? empty : new Unreadable('is empty'));
     }
     return answers.get(cell);
@@ -133,6 +133,7 @@ export async function readRows(
     const name = sheetNamed(table.name);
     if (!name) {
       remarks.problem(table, null, `Its name must say what it holds: ${sheetNames.join(', ')}`);
+      summaries.push({ file: table.file, rows: table.rows.length, names: [] });
       continue;
     }
     const read = await readTable(table, sheets[name], remarks, onProgress);

@@ -22,6 +22,7 @@ export interface ImportReport {
   /** With any of these, nothing was stored. */
   problems: ImportProblem[];
   warnings: string[];
+  /** One for each table, in the order given. */
   tables: TableSummary[];
   counts: Partial<Record<SheetName, Counts>>;
   /** Open approval steps that went to other people. */

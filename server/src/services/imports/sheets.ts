@@ -2,7 +2,7 @@
 import type { EmployeeRole } from '@expense-approval/core/contracts/vocabulary';
 import { type CellReader, code, currency, email, reference, text, timeZone, yesOrNo } from './cells';
 import { day, month, period, time } from './date-cells';
-import { spellings } from './spelling';
+import { bare, spellings } from './spelling';
 import * as values from './values';
 
 export interface Column<Value> {
@@ -125,7 +125,7 @@ export const sheetNames = Object.keys(sheets) as SheetName[];
 type ValuesIn<Columns> = { [Key in keyof Columns]: Columns[Key] extends Column<infer Value> ? Value : never };
 export type Values<Name extends SheetName> = ValuesIn<(typeof sheets)[Name]>;
 
-export const sheetNamed = spellings<SheetName>({
+const sheetMeant = spellings<SheetName>({
   organisation: 'organization organisations company 组织 公司 企业 组织信息 公司信息',
   departments: 'department 部门 部门表',
   employees: 'employee staff 员工 员工表 人员 员工名单 花名册 员工花名册',
@@ -138,3 +138,8 @@ export const sheetNamed = spellings<SheetName>({
   payslips: 'payslip 工资单 工资条',
   'indicator-values': 'indicatorValue indicators 指标 指标值 指标数据',
 });
+
+/** What a file or worksheet of this name holds. A number or date before or after the name is ignored. */
+export function sheetNamed(name: string): SheetName | undefined {
+  return sheetMeant(bare(name).replace(/^[\d年月日]+|[\d年月日]+$/g, ''));
+}

@@ -1,0 +1,122 @@
+/** The parts of an .xlsx file (ECMA-376), as text, so that a worksheet can be written as its rows arrive. */
+import type { CellKind, CellValue, Columns } from './columns';
+
+const declaration = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const schemas = 'http://schemas.openxmlformats.org';
+const main = `xmlns="${schemas}/spreadsheetml/2006/main"`;
+const officeRelations = `${schemas}/officeDocument/2006/relationships`;
+const spreadsheetType = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+
+/** Positions in `cellXfs` below. */
+const styleOf = { number: 0, text: 1, money: 2, day: 3, header: 4 };
+const styles = `${declaration}<styleSheet ${main}>
+<numFmts count="1"><numFmt numFmtId="164" formatCode="yyyy\\-mm\\-dd"/></numFmts>
+<fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
+<fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
+<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
+<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
+<cellXfs count="5">
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" quotePrefix="1"/>
+<xf numFmtId="4" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+<xf numFmtId="164" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+<xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
+</cellXfs>
+<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
+</styleSheet>`;
+
+export function sheetPath(index: number): string {
+  return `xl/worksheets/sheet${index + 1}.xml`;
+}
+
+function relations(targets: [type: string, target: string][]): string {
+  const items = targets.map(
+    ([type, target], index) =>
+      `<Relationship Id="rId${index + 1}" Type="${officeRelations}/${type}" Target="${target}"/>`,
+  );
+  return `${declaration}<Relationships xmlns="${schemas}/package/2006/relationships">${items.join('')}</Relationships>`;
+}
+
+/** Everything but the worksheets, by its path in the archive. */
+export function fixedParts(sheetNames: readonly string[]): Record<string, string> {
+  const override = (path: string, type: string): string =>
+    `<Override PartName="/${path}" ContentType="${spreadsheetType}.${type}+xml"/>`;
+  const sheets = sheetNames.map(
+    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  return {
+    '[Content_Types].xml': [
+      `${declaration}<Types xmlns="${schemas}/package/2006/content-types">`,
+      '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
+      '<Default Extension="xml" ContentType="application/xml"/>',
+      override('xl/workbook.xml', 'sheet.main'),
+      override('xl/styles.xml', 'styles'),
+      ...sheetNames.map((_, index) => override(sheetPath(index), 'worksheet')),
+      '</Types>',
+    ].join(''),
+    '_rels/.rels': relations([['officeDocument', 'xl/workbook.xml']]),
+    'xl/workbook.xml': `${declaration}<workbook ${main} xmlns:r="${officeRelations}"><bookViews><workbookView/></bookViews><sheets>${sheets.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': relations([
+      ...sheetNames.map((_, index): [string, string] => ['worksheet', sheetPath(index).replace('xl/', '')]),
+      ['styles', 'styles.xml'],
+    ]),
+    'xl/styles.xml': styles,
+  };
+}
+
+/** Markup, characters that XML forbids, and text that looks like the format's own escape for those. */
+const special = /[&<>]|[^\t\n -\uFFFD]|_(?=x[\da-fA-F]{4}_)/g;
+const entities: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+
+function escaped(text: string): string {
+  return text.replace(
+    special,
+    (character) =>
+      entities[character] ?? `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+}
+
+const millisecondsPerDay = 86_400_000;
+/** The serial number that a spreadsheet gives 1 January 1970. */
+const epochSerial = 25_569;
+
+function cellXml(address: string, kind: CellKind | 'header', value: CellValue): string {
+  if (value === null || value === '') return '';
+  const start = `<c r="${address}" s="${styleOf[kind]}"`;
+  if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
+  if (kind === 'day') return `${start}><v>${Date.parse(value) / millisecondsPerDay + epochSerial}</v></c>`;
+  // An inline string is never a formula, whatever it starts with.
+  return `${start} t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
+}
+
+export interface SheetXml<Row> {
+  start: string;
+  /** The next rows. */
+  rows: (rows: readonly Row[]) => string;
+  end: string;
+}
+
+/** A worksheet of at most 26 columns, under a bold header that stays in view. */
+export function sheetXml<Row extends Record<keyof Row, CellValue>>(columns: Columns<Row>): SheetXml<Row> {
+  const keys = Object.keys(columns) as (keyof Row & string)[];
+  const letters = keys.map((_, index) => String.fromCharCode(65 + index));
+  let rowNumber = 0;
+  const rowXml = (cell: (address: string, key: keyof Row & string) => string): string => {
+    rowNumber++;
+    return `<row r="${rowNumber}">${keys.map((key, index) => cell(`${letters[index]}${rowNumber}`, key)).join('')}</row>`;
+  };
+  const widths = keys.map(
+    (key, index) => `<col min="${index + 1}" max="${index + 1}" width="${columns[key][1]}" customWidth="1"/>`,
+  );
+  return {
+    start: [
+      `${declaration}<worksheet ${main}><sheetViews><sheetView workbookViewId="0">`,
+      '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>',
+      `<cols>${widths.join('')}</cols><sheetData>`,
+      rowXml((address, key) => cellXml(address, 'header', key)),
+    ].join(''),
+    rows: (rows) =>
+      rows.map((row) => rowXml((address, key) => cellXml(address, columns[key][0], row[key]))).join(''),
+    end: '</sheetData></worksheet>',
+  };
+}

@@ -1,0 +1,106 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import type { Writable } from 'node:stream';
+import { sum, zero } from '@expense-approval/core/money';
+import type { ExportLine } from '../services/exports/claim-lines';
+import type { LineWriter } from './export-files/columns';
+import { csvWriter } from './export-files/csv';
+import { workbookWriter } from './export-files/workbook';
+import { CommandFailure, describeFailure } from './failure';
+import { runOperation, tell } from './run-operation';
+import type { Settings } from './settings';
+import { writeWholeFile } from './whole-file';
+import { counted } from './wording';
+
+interface Options {
+  org?: string;
+  batch?: string;
+  out?: string;
+}
+
+type WriterOn = (output: Writable) => LineWriter;
+
+const writers: Record<string, WriterOn> = { '.csv': csvWriter, '.xlsx': workbookWriter };
+
+/** Thrown only to leave no file behind. */
+class NothingToExport extends Error {}
+
+/** What has gone out so far. */
+class Tally {
+  batch: number | undefined;
+  private claims = 0;
+  private lines = 0;
+  private total = zero;
+  private currency = '';
+
+  add(lines: readonly ExportLine[]): void {
+    this.claims += lines.filter(({ line }) => line === 1).length;
+    this.lines += lines.length;
+    this.total = this.total.plus(sum(lines.map(({ baseAmount }) => baseAmount)));
+    this.currency = lines[0]?.baseCurrency ?? this.currency;
+  }
+
+  toString(): string {
+    const size = `${counted(this.claims, 'claim')}, ${counted(this.lines, 'line')}`;
+    return `Batch ${this.batch}: ${size}, ${this.currency} ${this.total.toFixed(2)}`;
+  }
+}
+
+function batchNumber(typed: string | undefined): number | undefined {
+  if (typed === undefined) return undefined;
+  if (!/^\d{1,9}$/.test(typed)) throw new CommandFailure('--batch must be the number of an earlier batch.');
+  return Number(typed);
+}
+
+/** Everything that can be known to be wrong with the path is refused before a batch is made. */
+async function writeNewFile(
+  path: string,
+  write: (output: Writable, writerOn: WriterOn) => Promise<void>,
+): Promise<void> {
+  const writerOn = writers[extname(path).toLowerCase()];
+  if (!writerOn) throw new CommandFailure('--out must end in .csv or .xlsx.');
+  if (existsSync(path)) throw new CommandFailure(`${path} already exists. Move it, or choose another name.`);
+  await writeWholeFile(path, async (output) => {
+    await write(output, writerOn);
+    // Takes the name, or fails if another export has taken it meanwhile.
+    await writeFile(path, '', { flag: 'wx' });
+  });
+}
+
+export async function exportClaims(settings: Settings, { org, batch, out }: Options): Promise<void> {
+  const request = { org, batch: batchNumber(batch) };
+  const tally = new Tally();
+
+  async function write(output: Writable, writerOn: WriterOn): Promise<void> {
+    let writer: LineWriter | undefined;
+    await runOperation(settings, 'export', request, {
+      onPage: async (page) => {
+        if ('batch' in page) {
+          tally.batch = page.batch;
+          tell(`Writing batch ${page.batch}`);
+        } else {
+          await (writer ??= writerOn(output)).write(page.lines);
+          tally.add(page.lines);
+        }
+      },
+    });
+    if (!writer) throw new NothingToExport();
+    await writer.finish();
+  }
+
+  try {
+    // A failed write rejects as well; unheard, the event would end the process before the advice below.
+    process.stdout.on('error', () => undefined);
+    await (out === undefined ? write(process.stdout, csvWriter) : writeNewFile(out, write));
+    tell(out === undefined ? `${tally}` : `${tally}, in ${out}`);
+  } catch (error) {
+    if (error instanceof NothingToExport)
+      return tell('No approved claims are waiting, so no batch was made.');
+    if (tally.batch === undefined) throw error;
+    const again = `export claims${org ? ` --org ${org}` : ''} --batch ${tally.batch}`;
+    throw new CommandFailure(
+      `${describeFailure(error)}\nBatch ${tally.batch} is kept, but was not written whole. Write it again with: ${again}`,
+    );
+  }
+}

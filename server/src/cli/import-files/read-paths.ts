@@ -1,0 +1,94 @@
+import { readFile, readdir, stat } from 'node:fs/promises';
+import { basename, extname, join, parse, resolve } from 'node:path';
+import { limits } from '@expense-approval/core/limits';
+import { Remarks } from '../../services/imports/report';
+import { sheetNamed } from '../../services/imports/sheets';
+import type { Table } from '../../services/imports/table';
+import { readCsv } from './csv';
+import { UnreadableFile } from './unreadable-file';
+
+export interface ReadTable extends Table {
+  /** Its encoding, or `xlsx`. */
+  format: string;
+}
+
+const textExtension = /^\.(?:csv|tsv|txt)$/i;
+const workbookExtension = /^\.xls[xm]$/i;
+const otherSpreadsheetExtension = /^\.(?:xls|xlsb|ods|et|numbers)$/i;
+/** Notes, and what Excel, LibreOffice and file managers leave in a folder. */
+const neverData = /^(?:\.|~\$|readme|说明|thumbs\.db$|desktop\.ini$)/i;
+
+async function workbookTables(path: string, bytes: Buffer, remarks: Remarks): Promise<ReadTable[]> {
+  const { readWorkbook } = await import('./workbook');
+  const worksheets = (await readWorkbook(bytes)).filter(({ name }) => !neverData.test(name));
+  const named = worksheets.filter(({ name }) => sheetNamed(name));
+  const first = worksheets.find(({ hidden }) => !hidden);
+  if (!first && named.length === 0) throw new UnreadableFile('It is empty');
+  // With no worksheet named for what it holds, the file's name speaks for the first.
+  const chosen = named.length > 0 ? named : worksheets.filter((worksheet) => worksheet === first);
+  remarks.warnOf(
+    `${basename(path)} has worksheets that were not imported, since their names are not those of import files`,
+    worksheets.filter((worksheet) => !chosen.includes(worksheet)).map(({ name }) => name),
+  );
+  return chosen.map(({ name, rows }) => ({
+    file: `${basename(path)} [${name}]`,
+    name: named.length > 0 ? name : parse(path).name,
+    rows,
+    format: 'xlsx',
+  }));
+}
+
+async function fileTables(
+  path: string,
+  encoding: string | undefined,
+  remarks: Remarks,
+): Promise<ReadTable[]> {
+  const isWorkbook = workbookExtension.test(extname(path));
+  if (!isWorkbook && !textExtension.test(extname(path))) throw new UnreadableFile('Save it as .xlsx or .csv');
+  if ((await stat(path)).size > limits.importFileBytes)
+    throw new UnreadableFile(`It is over the limit of ${limits.importFileBytes / 1024 ** 2} MB. Split it`);
+  const bytes = await readFile(path);
+  if (isWorkbook) return workbookTables(path, bytes, remarks);
+  const { rows, encoding: format } = readCsv(bytes, encoding);
+  return [{ file: basename(path), name: parse(path).name, rows, format }];
+}
+
+async function filesAt(path: string, remarks: Remarks): Promise<string[]> {
+  if (!(await stat(path)).isDirectory()) return [path];
+  const names = (await readdir(path)).filter((name) => !neverData.test(name)).sort();
+  const data = names.filter((name) =>
+    [textExtension, workbookExtension, otherSpreadsheetExtension].some((kind) => kind.test(extname(name))),
+  );
+  if (data.length === 0) throw new UnreadableFile('This folder has no .csv or .xlsx files');
+  remarks.warnOf(
+    `${path} also holds what is not a .csv or .xlsx file, and was not imported`,
+    names.filter((name) => !data.includes(name)),
+  );
+  return data.map((name) => join(path, name));
+}
+
+/** Reads folders, files and workbooks into tables of text. A file named twice is read once. */
+export async function readPaths(
+  paths: readonly string[],
+  encoding?: string,
+): Promise<{ tables: ReadTable[]; remarks: Remarks }> {
+  const remarks = new Remarks();
+  const reporting = <Item>(file: string, reading: Promise<Item[]>): Promise<Item[]> =>
+    reading.catch((error: NodeJS.ErrnoException) => {
+      if (error instanceof UnreadableFile)
+        remarks.problem({ file, row: error.row ?? undefined }, null, error.message);
+      else if (error.code === 'ENOENT') remarks.problem({ file }, null, 'There is no such file or folder');
+      else if (error.syscall) remarks.problem({ file }, null, `It cannot be opened (${error.code})`);
+      else throw error;
+      return [];
+    });
+
+  const files = new Set<string>();
+  for (const path of paths) {
+    for (const file of await reporting(path, filesAt(path, remarks))) files.add(resolve(file));
+  }
+  const tables: ReadTable[] = [];
+  for (const file of files)
+    tables.push(...(await reporting(basename(file), fileTables(file, encoding, remarks))));
+  return { tables, remarks };
+}

@@ -1,0 +1,64 @@
+import type { ImportProblem, ImportReport } from '../services/imports/report';
+import { sheetNamed } from '../services/imports/sheets';
+import { CommandFailure } from './failure';
+import { type ReadTable, readPaths } from './import-files/read-paths';
+import { runOperation, tell } from './run-operation';
+import type { Settings } from './settings';
+import { counted } from './wording';
+
+interface Options {
+  org?: string;
+  dryRun?: boolean;
+  encoding?: string;
+}
+
+function checkEncoding(encoding: string | undefined): void {
+  try {
+    new TextDecoder(encoding);
+  } catch {
+    throw new CommandFailure(`There is no encoding ${encoding}. Try utf-8, gbk, big5 or windows-1252.`);
+  }
+}
+
+function refuseIfAny(problems: readonly ImportProblem[]): void {
+  if (problems.length === 0) return;
+  for (const { file, row, column, message } of problems) {
+    const place = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+    tell(place ? `${place}: ${message}` : message);
+  }
+  throw new CommandFailure(`${counted(problems.length, 'problem')}. Nothing was imported.`);
+}
+
+function printReading(tables: readonly ReadTable[], report: ImportReport): void {
+  for (const [index, { file, rows, names }] of report.tables.entries()) {
+    const examples = names.length > 0 ? `, such as ${names.join('; ')}` : '';
+    console.log(`Read ${file} as ${tables[index]?.format}: ${counted(rows, 'row')}${examples}`);
+  }
+}
+
+function printChanges({ counts, moved }: ImportReport): void {
+  for (const [sheet, { added, updated, unchanged, removed }] of Object.entries(counts)) {
+    const gone = removed > 0 ? `, ${removed} removed` : '';
+    console.log(`${sheet}: ${added} added, ${updated} updated, ${unchanged} unchanged${gone}`);
+  }
+  if (moved > 0) console.log(`${counted(moved, 'pending request')} moved to other approvers`);
+}
+
+export async function importFiles(
+  settings: Settings,
+  paths: readonly string[],
+  { org, dryRun, encoding }: Options,
+): Promise<void> {
+  checkEncoding(encoding);
+  const { tables, remarks } = await readPaths(paths, encoding);
+  refuseIfAny(remarks.problems);
+
+  // Without an organisation file nothing can go into a new store, so a missing one is a mistyped address.
+  const create = tables.some(({ name }) => sheetNamed(name) === 'organisation');
+  const report = await runOperation(settings, 'import', { tables, org, dryRun }, { create });
+  printReading(tables, report);
+  printChanges(report);
+  for (const warning of [...remarks.warnings, ...report.warnings]) tell(`Warning: ${warning}`);
+  refuseIfAny(report.problems);
+  console.log(dryRun ? 'Dry run: nothing was stored.' : 'Imported.');
+}

@@ -31,8 +31,8 @@ const resources: Routes[] = [
 export interface AppSettings {
   /** The app's web build. Without it only the API is served. */
   webFolder?: string;
-  /** The addresses or ranges of proxies whose X-Forwarded headers are believed, separated by commas. */
-  trustProxy?: string;
+  /** The addresses or ranges of proxies whose X-Forwarded headers are believed. */
+  trustProxy?: string | string[];
 }
 
 /** Fixed, because helmet works its headers out anew on every call. Only the web app needs all of those. */

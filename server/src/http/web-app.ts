@@ -41,10 +41,14 @@ export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { fold
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    // These come from size and time, which two releases of the page can share. Unhashed files are all small.
+    etag: false,
+    lastModified: false,
     dotfiles: 'ignore',
     setHeaders(response, path) {
       const lasting = contentHash.test(relative(root, path));
       response.setHeader('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
     },
   });
 

@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { fileTooLarge } from '../../services/files/content';
-import { openFile, storeFile } from '../../services/files/files';
+import { type OpenFile, openFile, storeFile } from '../../services/files/files';
 import { Refusal } from '../../services/refusal';
 import { callsPerMinute, limitBySession } from '../rate-limits';
 import { type Routes, noContent } from '../routing';
@@ -17,12 +17,18 @@ const uploadSchema = z.strictObject({
   id: idSchema.optional().describe('Chosen by the client, it makes the upload safe to repeat'),
 });
 
-/** The type is one of four that were checked by content, and the policy lets nothing in a file run or load. */
-const fileHeaders = {
-  'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox; frame-ancestors 'self'",
-  // Kept only by the reader's own browser, which must ask again, as whoever is then signed in, before each use.
-  'cache-control': 'private, no-cache',
-};
+/** The type is one of four that were checked by content, and the policy lets nothing in a file run. */
+function headersFor(id: string, { mime, tag }: OpenFile): Record<string, string> {
+  // Some browsers' PDF viewers count as a plug-in, which a sandbox would block.
+  const confinement = mime === 'application/pdf' ? "object-src 'self'" : 'sandbox';
+  return {
+    'content-security-policy': `default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'; ${confinement}`,
+    'content-disposition': `inline; filename="${id}.${mime.split('/')[1]}"`,
+    // Kept only by the reader's own browser, which must ask again, as whoever is then signed in, before each use.
+    'cache-control': 'private, no-cache',
+    etag: `"${tag}"`,
+  };
+}
 
 async function readForm(request: FastifyRequest): Promise<void> {
   if (!request.isMultipart()) throw new Refusal('unsupportedType', 'Send the file as multipart/form-data');
@@ -74,18 +80,10 @@ export const fileRoutes: Routes = (app, { backend }, done) => {
     },
     async ({ actor, params, query, headers }, reply) => {
       const file = await openFile(backend, actor, params.id, query.size);
-      const etag = `"${file.tag}"`;
-      if (headers['if-none-match'] === etag)
-        return reply
-          .headers({ ...fileHeaders, etag })
-          .status(304)
-          .send();
-      const { mime, bytes } = await file.read();
-      const disposition = `inline; filename="${params.id}.${mime.split('/')[1]}"`;
-      return reply
-        .headers({ ...fileHeaders, etag, 'content-disposition': disposition })
-        .type(mime)
-        .send(bytes);
+      const fileHeaders = headersFor(params.id, file);
+      if (headers['if-none-match'] === fileHeaders.etag) return reply.headers(fileHeaders).status(304).send();
+      const bytes = await file.read();
+      return reply.headers(fileHeaders).type(file.mime).send(bytes);
     },
   );
   done();

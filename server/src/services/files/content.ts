@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../refusal';
 
-export interface Content {
+interface Content {
   mime: string;
   bytes: Buffer;
 }
@@ -67,11 +67,10 @@ export async function acceptContent(bytes: Buffer): Promise<Content> {
   return { mime, bytes };
 }
 
-export async function thumbnailOf(image: Buffer): Promise<Content> {
-  const bytes = await sharp(image)
+export function thumbnailOf(image: Buffer): Promise<Buffer> {
+  return sharp(image)
     .resize(thumbnailPixels, thumbnailPixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
-  return { mime: 'image/jpeg', bytes };
 }

@@ -5,7 +5,7 @@ import { insertFile, selectOwnFile, selectReadableFile } from '../../storage/fil
 import { sha256 } from '../accounts/secrets';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { invalid, notFound } from '../refusal';
-import { type Content, acceptContent, thumbnailOf } from './content';
+import { acceptContent, thumbnailOf } from './content';
 
 type Person = Pick<Actor, 'id' | 'orgId'>;
 
@@ -33,7 +33,8 @@ export async function storeFile(
 export interface OpenFile {
   /** Differs whenever the content would. */
   tag: string;
-  read: () => Promise<Content>;
+  mime: string;
+  read: () => Promise<Buffer>;
 }
 
 export async function openFile(
@@ -49,9 +50,10 @@ export async function openFile(
   const reduced = size === 'thumb' && file.mime.startsWith('image/');
   return {
     tag: reduced ? `${file.sha256}-thumb` : file.sha256,
+    mime: reduced ? 'image/jpeg' : file.mime,
     async read() {
       const bytes = await readStoredFile(backend.dataFolder, file.storageId);
-      return reduced ? thumbnailOf(bytes) : { mime: file.mime, bytes };
+      return reduced ? thumbnailOf(bytes) : bytes;
     },
   };
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/kit/Button';
+import { Icon, type IconName } from '@/components/kit/Icon';
+import { Text } from '@/components/kit/Text';
+import { colors, space } from '@/constants/theme';
+
+interface Props {
+  icon: IconName;
+  message?: string;
+  action: { label: string; busy?: boolean; onPress(): void };
+}
+
+/** Takes the place of a file that the viewer cannot draw itself. */
+export function ViewerMessage({ icon, message, action }: Props): ReactNode {
+  return (
+    <View style={styles.centre}>
+      <Icon name={icon} size={72} color={colors.onBrand} />
+      {message ? (
+        <Text role="alert" color="onBrand" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      <Button variant="secondary" style={styles.button} {...action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, padding: space.xl },
+  message: { textAlign: 'center' },
+  button: { minWidth: 200 },
+});

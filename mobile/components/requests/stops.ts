@@ -1,0 +1,74 @@
+import type { Standing, TimelineEntry } from '@expense-approval/core/contracts/requests';
+import type { RouteStep, SkippedStep } from '@expense-approval/core/contracts/route';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useI18n } from '@/hooks/useI18n';
+import { useRouteWords } from '@/hooks/useRouteWords';
+import type { Stop } from './Trail';
+
+const marks: Record<TimelineEntry['action'], Pick<Stop, 'icon' | 'tone'>> = {
+  submit: { icon: 'send-outline', tone: 'neutral' },
+  withdraw: { icon: 'undo-variant', tone: 'neutral' },
+  reassign: { icon: 'account-switch-outline', tone: 'neutral' },
+  approve: { icon: 'check', tone: 'success' },
+  return: { icon: 'undo-variant', tone: 'warning' },
+  reject: { icon: 'close', tone: 'error' },
+};
+
+interface Stops {
+  /** The skipped steps that would have come just before that position. */
+  skippedBefore(position: number, skipped: readonly SkippedStep[]): Stop[];
+  /** A step that nobody has acted on; with `since`, the one that has the request. */
+  open(step: RouteStep & Partial<Standing['waitingOn']>, position: number): Stop;
+  done(entry: TimelineEntry): Stop;
+}
+
+/** Words the steps of a route and the entries of a timeline as stops of a trail. */
+export function useStops(type: RequestType): Stops {
+  const { t, formatMoment } = useI18n();
+  const { quantity } = useHeadlineWords();
+  const words = useRouteWords();
+
+  function happening({ action, round, actorName, from = [], to = [] }: TimelineEntry): string {
+    if (action !== 'reassign') {
+      return t(`requests.route.did.${action === 'submit' && round > 1 ? 'resubmit' : action}`, {
+        name: actorName ?? '',
+      });
+    }
+    const move = to.length === 0 ? 'unassigned' : from.length === 0 ? 'assigned' : 'reassigned';
+    return t(`requests.route.${move}`, { from: words.anyOf(from), to: words.anyOf(to) });
+  }
+
+  return {
+    skippedBefore: (position, skipped) =>
+      skipped
+        .filter(({ beforeStep }) => beforeStep === position)
+        .map(({ role, reason, amountOver }) => ({
+          icon: 'skip-next-outline',
+          title: t('requests.route.skipped', { role: t(`vocabulary.approverRole.${role}`) }),
+          notes: [t(`requests.route.why.${reason}`, { threshold: quantity(type, amountOver ?? 0) })],
+        })),
+    open({ role, approvers, standIn, since }, position) {
+      const notes = [words.step(position, role, standIn && approvers.length > 0)];
+      if (since) notes.push(t('requests.route.waitingSince', { since: formatMoment(since) }));
+      if (approvers.length === 0) {
+        return {
+          icon: 'alert-circle-outline',
+          tone: 'error',
+          title: t('requests.route.nobody'),
+          notes: [...notes, t('requests.route.nobodyHint')],
+        };
+      }
+      const title = words.anyOf(approvers);
+      return since
+        ? { icon: 'clock-outline', tone: 'info', title, notes }
+        : { icon: 'account-outline', title, notes };
+    },
+    done: (entry) => ({
+      ...marks[entry.action],
+      title: happening(entry),
+      notes: [...(entry.role ? [words.step(entry.step, entry.role)] : []), formatMoment(entry.at)],
+      comment: entry.comment,
+    }),
+  };
+}

@@ -1,0 +1,65 @@
+import type { Finding, Notice } from '@expense-approval/core/contracts/assessment';
+import type { Category } from '@expense-approval/core/contracts/vocabulary';
+import { difference } from '@expense-approval/core/money';
+import { useBaseMoney } from './useBaseMoney';
+import { useI18n } from './useI18n';
+
+type Lines = readonly { id: string }[];
+
+interface FindingWords {
+  finding(finding: Finding): { title: string; detail: string };
+  /** Given the claim's lines, it says which of them the notice is about. */
+  notice(notice: Notice, lines?: Lines): string;
+  noStandard(categories: readonly Category[]): string;
+  /** Those lines by their numbers in the claim; empty when none is in it. */
+  lineNumbers(ids: readonly string[], lines: Lines): string;
+}
+
+export function useFindingWords(): FindingWords {
+  const { t, formatDayRange, formatMonth } = useI18n();
+  const money = useBaseMoney();
+  const separator = t('findings.separator');
+
+  function figures({ limit = 0, value = 0 }: { limit?: number; value?: number }): Record<string, string> {
+    return { limit: money(limit), value: money(value), excess: money(difference(value, limit)) };
+  }
+
+  function titleOf({ kind, category, from, to = from }: Finding): string {
+    const when = from && to ? (kind === 'month' ? formatMonth(from) : formatDayRange(from, to)) : '';
+    const item = kind === 'night' && from !== to ? 'nights' : kind;
+    return t(`findings.item.${item}`, { category: t(`vocabulary.category.${category}`), when });
+  }
+
+  function detailOf({ kind, allowedClass, chosenClass, ...amounts }: Finding): string {
+    if (!allowedClass || !chosenClass) return t(`findings.excess.${kind}`, figures(amounts));
+    return t('findings.excess.transportClass', {
+      allowed: t(`vocabulary.transportClass.${allowedClass}`),
+      chosen: t(`vocabulary.transportClass.${chosenClass}`),
+    });
+  }
+
+  function lineNumbers(ids: readonly string[], lines: Lines): string {
+    const numbers = lines.flatMap(({ id }, index) => (ids.includes(id) ? index + 1 : []));
+    return numbers.length > 0
+      ? t('findings.lines', { count: numbers.length, numbers: numbers.join(separator) })
+      : '';
+  }
+
+  return {
+    finding: (finding) => ({ title: titleOf(finding), detail: detailOf(finding) }),
+    notice({ kind, number = '', lines: ids = [], ...amounts }, lines = []) {
+      const sentence = t(`findings.notice.${kind}`, { ...figures(amounts), number });
+      const notice =
+        number && kind.startsWith('duplicate')
+          ? t('findings.alsoIn', { notice: sentence, number })
+          : sentence;
+      const about = lineNumbers(ids, lines);
+      return about ? t('findings.aboutLines', { lines: about, notice }) : notice;
+    },
+    noStandard: (categories) =>
+      t('findings.noStandardFor', {
+        categories: categories.map((category) => t(`vocabulary.category.${category}`)).join(separator),
+      }),
+    lineNumbers,
+  };
+}

@@ -1,0 +1,58 @@
+import type { Headline, Standing } from '@expense-approval/core/contracts/requests';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { useBaseMoney } from './useBaseMoney';
+import { useI18n } from './useI18n';
+import { useReference } from './useReference';
+
+type Named = { name: string; nameZh?: string | null };
+type Subject = Partial<Pick<Headline, 'destinationCityId' | 'destinationName' | 'leaveTypeId'>>;
+type Searchable = Headline & Partial<Pick<Standing, 'number' | 'applicant'>>;
+
+interface HeadlineWords {
+  /** A destination or a type of leave. */
+  subject(request: Subject): string | null;
+  /** A trip or a leave request goes by its subject, with its purpose or reason below; a claim by its title. */
+  titles(request: Subject & { title: string }): { title: string; subtitle: string };
+  dates(request: Pick<Headline, 'startDate' | 'endDate'>): string | null;
+  /** Money, or days of leave. */
+  quantity(type: RequestType, total: number): string;
+  matches(request: Searchable, search: string): boolean;
+}
+
+const folded = (text: string): string => text.normalize('NFKC').toLowerCase();
+
+export function useHeadlineWords(): HeadlineWords {
+  const { t, nameOf, formatDay, formatDayRange, formatDays } = useI18n();
+  const reference = useReference().data;
+  const money = useBaseMoney();
+
+  function recordOf({ destinationCityId, destinationName, leaveTypeId }: Subject): Named | undefined {
+    if (leaveTypeId) return reference?.leaveTypes.find(({ id }) => id === leaveTypeId);
+    if (destinationCityId) return reference?.cities.find(({ id }) => id === destinationCityId);
+    return destinationName ? { name: destinationName } : undefined;
+  }
+
+  function subject(request: Subject): string | null {
+    const record = recordOf(request);
+    return record ? nameOf(record) : null;
+  }
+
+  return {
+    subject,
+    titles(request) {
+      const title = subject(request);
+      return title
+        ? { title, subtitle: request.title }
+        : { title: request.title || t('requests.list.untitled'), subtitle: '' };
+    },
+    dates: ({ startDate, endDate }) =>
+      startDate && (endDate ? formatDayRange(startDate, endDate) : formatDay(startDate)),
+    quantity: (type, total) => (type === 'leave' ? formatDays(total) : money(total)),
+    matches(request, search) {
+      if (!search) return true;
+      const record = recordOf(request);
+      const texts = [request.title, request.number, request.applicant?.name, record?.name, record?.nameZh];
+      return texts.some((text) => text && folded(text).includes(folded(search)));
+    },
+  };
+}

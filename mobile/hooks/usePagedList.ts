@@ -1,0 +1,100 @@
+import type { RequestPage, RequestSummary } from '@expense-approval/core/contracts/requests';
+import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { callApi } from '@/services/http';
+import { pollMs, synced } from '@/services/queries';
+import { useDebounced } from './useDebounced';
+import { useHeadlineWords } from './useHeadlineWords';
+import { useOnline } from './useOnline';
+import { usePrefetchedDetails } from './usePrefetchedDetails';
+
+const typingPauseMs = 250;
+
+interface Source {
+  queryKey: QueryKey;
+  path: string;
+  query?: Record<string, string | null>;
+  /** Asks again every so often while its screen is in view. */
+  poll?: boolean;
+}
+
+interface Narrowing {
+  source: Source;
+  filter: { status?: Status | null; type?: RequestType | null };
+  search: string;
+}
+
+type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+export interface PagedList<Page extends RequestPage> {
+  query: Pages<Page>;
+  items: Page['items'];
+  /** The first page of the list with no filter or search. */
+  firstPage: Page | undefined;
+  isNarrowed: boolean;
+}
+
+function usePages<Page extends RequestPage>(
+  { queryKey, path, query, poll }: Source,
+  options: { enabled?: boolean; gcTime?: number; meta?: typeof synced },
+): Pages<Page> {
+  const inView = useIsFocused();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callApi<Page>('GET', path, { query: { ...query, cursor }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: poll && inView ? pollMs : false,
+    ...options,
+  });
+}
+
+/** A request that moves between the fetches of two pages can be on both. */
+function itemsOf<Page extends RequestPage>(data: InfiniteData<Page> | undefined): Page['items'] {
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+/**
+ * A list of requests. Only the whole list is synced. A filter or search is answered from that copy at
+ * once, and offline, and by the server as soon as it can.
+ */
+export function usePagedList<Page extends RequestPage>({
+  source,
+  filter,
+  search,
+}: Narrowing): PagedList<Page> {
+  const online = useOnline();
+  const { matches } = useHeadlineWords();
+  const typed = search.trim();
+  const q = useDebounced(typed, typingPauseMs);
+  const isNarrowed = Boolean(typed || filter.status || filter.type);
+  const asked = { ...filter, q: typed };
+
+  const whole = usePages<Page>(source, { meta: synced });
+  const narrowed = usePages<Page>(
+    { ...source, queryKey: [...source.queryKey, asked], query: { ...source.query, ...asked } },
+    { enabled: isNarrowed && q === typed, gcTime: 0 },
+  );
+  const firstPage = whole.data?.pages[0];
+  usePrefetchedDetails(firstPage?.items);
+
+  const fits = (item: RequestSummary): boolean =>
+    item.status === (filter.status ?? item.status) &&
+    item.type === (filter.type ?? item.type) &&
+    matches(item, typed);
+  const answered = isNarrowed && narrowed.data;
+  return {
+    query: isNarrowed && (online || answered) ? narrowed : whole,
+    items: answered ? itemsOf(answered) : itemsOf(whole.data).filter(fits),
+    firstPage,
+    isNarrowed,
+  };
+}

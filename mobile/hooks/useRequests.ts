@@ -1,0 +1,82 @@
+import type {
+  AnyRequest,
+  RequestOf,
+  RequestPage,
+  RequestSummary,
+} from '@expense-approval/core/contracts/requests';
+import {
+  requestPaths,
+  type Action,
+  type RequestType,
+  type Status,
+} from '@expense-approval/core/contracts/vocabulary';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { ApiProblem, callApi } from '@/services/http';
+import { refreshAfterChange } from '@/services/queries';
+import { rememberRequest, requestKeys, requestPath, requestQuery } from '@/services/request-cache';
+import { usePagedList, type PagedList } from './usePagedList';
+
+export function useRequest<Type extends RequestType>(
+  type: Type,
+  id: string,
+): UseQueryResult<RequestOf[Type]> {
+  return useQuery(requestQuery(type, id));
+}
+
+export function useRequestList(
+  type: RequestType,
+  status: Status | null,
+  search: string,
+): PagedList<RequestPage> {
+  return usePagedList({
+    source: { queryKey: requestKeys.lists(type), path: `/${requestPaths[type]}` },
+    filter: { status },
+    search,
+  });
+}
+
+export interface Move {
+  action: Exclude<Action, 'submit'>;
+  /** The version that the user was looking at, which need not be the latest that this device knows. */
+  version: number;
+  comment?: string;
+}
+
+/** Whether the server refused because the request has moved on, so that trying again cannot help. */
+export function isOvertaken(error: unknown): boolean {
+  return (
+    error instanceof ApiProblem &&
+    ['alreadyProcessed', 'notYourStep', 'notFound'].includes(error.problem.code)
+  );
+}
+
+export function useRequestAction(
+  target: Pick<RequestSummary, 'type' | 'id'>,
+): UseMutationResult<AnyRequest, Error, Move> {
+  const client = useQueryClient();
+  // A repeat of a move keeps its key, so a lost reply is answered again and not refused as already processed.
+  const [keys] = useState(() => new Map<string, string>());
+  return useMutation({
+    mutationFn({ action, ...body }: Move) {
+      const path = `${requestPath(target)}/${action}`;
+      const move = JSON.stringify([path, body]);
+      const idempotencyKey = keys.get(move) ?? randomUUID();
+      keys.set(move, idempotencyKey);
+      return callApi<AnyRequest>('POST', path, { body, idempotencyKey });
+    },
+    onSuccess: (request) => rememberRequest(client, request),
+    onError(error) {
+      if (!isOvertaken(error)) return;
+      void client.invalidateQueries({ queryKey: requestKeys.detail(target.id) });
+      void refreshAfterChange(client);
+    },
+  });
+}

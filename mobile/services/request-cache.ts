@@ -1,0 +1,53 @@
+import type { AnyRequest, RequestOf } from '@expense-approval/core/contracts/requests';
+import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
+import type { QueryClient, QueryFunction, QueryKey } from '@tanstack/react-query';
+import { ApiProblem, callApi } from './http';
+import { queryKeys, refreshAfterChange, synced } from './queries';
+
+export const requestKeys = {
+  detail: (id: string) => ['request', id] as const,
+  lists: (type: RequestType) => [...queryKeys.requests, type] as const,
+};
+
+/** The same in the API and among the app's routes. */
+export function requestPath({ type, id }: { type: RequestType; id: string }): string {
+  return `/${requestPaths[type]}/${encodeURIComponent(id)}`;
+}
+
+export function requestQuery<Type extends RequestType>(
+  type: Type,
+  id: string,
+): { queryKey: QueryKey; queryFn: QueryFunction<RequestOf[Type]>; meta: typeof synced } {
+  return {
+    queryKey: requestKeys.detail(id),
+    async queryFn({ client, queryKey, signal }) {
+      try {
+        return await callApi<RequestOf[Type]>('GET', requestPath({ type, id }), { signal });
+      } catch (error) {
+        // What this user may no longer read must not stay readable offline.
+        if (error instanceof ApiProblem && error.problem.code === 'notFound') {
+          client.getQueryCache().find({ queryKey })?.setState({ data: undefined });
+        }
+        throw error;
+      }
+    },
+    meta: synced,
+  };
+}
+
+/** `setQueryData` alone would leave a new entry out of the synced copy. */
+export function keepSynced(client: QueryClient, queryKey: QueryKey, data: unknown): void {
+  client.getQueryCache().build(client, { queryKey, meta: synced });
+  client.setQueryData(queryKey, data);
+}
+
+/** Takes the server's answer to a save or an action as the detail, and refreshes what it may have altered. */
+export function rememberRequest(client: QueryClient, request: AnyRequest): void {
+  const queryKey = requestKeys.detail(request.id);
+  void client.cancelQueries({ queryKey });
+  keepSynced(client, queryKey, request);
+  // A draft is saved at every pause in typing, and shows nowhere but in its list.
+  if (request.status === 'draft')
+    void client.invalidateQueries({ queryKey: requestKeys.lists(request.type) });
+  else void refreshAfterChange(client);
+}

@@ -14,6 +14,10 @@ export function requestPath({ type, id }: { type: RequestType; id: string }): st
   return `/${requestPaths[type]}/${encodeURIComponent(id)}`;
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiProblem && error.problem.code === 'notFound';
+}
+
 export function requestQuery<Type extends RequestType>(
   type: Type,
   id: string,
@@ -25,7 +29,7 @@ export function requestQuery<Type extends RequestType>(
         return await callApi<RequestOf[Type]>('GET', requestPath({ type, id }), { signal });
       } catch (error) {
         // What this user may no longer read must not stay readable offline.
-        if (error instanceof ApiProblem && error.problem.code === 'notFound') {
+        if (isNotFound(error)) {
           client.getQueryCache().find({ queryKey })?.setState({ data: undefined });
         }
         throw error;

@@ -1,0 +1,103 @@
+import type { InboxItem } from '@expense-approval/core/contracts/requests';
+import { requestTypes, type RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { InboxRow } from '@/components/approvals/InboxRow';
+import { InboxTabs } from '@/components/approvals/InboxTabs';
+import { ListFrame } from '@/components/frames/ListFrame';
+import { ChipRow } from '@/components/kit/Chips';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { IconButton } from '@/components/kit/IconButton';
+import { SearchField } from '@/components/kit/SearchField';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { reviewLink } from '@/components/requests/links';
+import { NoMatches } from '@/components/requests/NoMatches';
+import { space } from '@/constants/theme';
+import { useInbox, type InboxTab } from '@/hooks/useApprovals';
+import { useI18n } from '@/hooks/useI18n';
+
+export default function ApprovalsScreen(): ReactNode {
+  const { t, formatNumber } = useI18n();
+  const router = useRouter();
+  const [tab, setTab] = useState<InboxTab>('pending');
+  const [type, setType] = useState<RequestType | null>(null);
+  // Null while the search field is put away.
+  const [search, setSearch] = useState<string | null>(null);
+  const { query, items, firstPage, isNarrowed } = useInbox(tab, type, search ?? '');
+  const counts = tab === 'pending' && !search ? firstPage?.counts : undefined;
+
+  function groupName(group: RequestType): string {
+    const label = t(`approvals.groups.${group}`);
+    return counts ? t('approvals.counted', { label, total: formatNumber(counts[group]) }) : label;
+  }
+
+  function renderItem(item: InboxItem, index: number): ReactElement {
+    const opensGroup = tab === 'pending' && !type && items[index - 1]?.type !== item.type;
+    return (
+      <View style={styles.item}>
+        {opensGroup && <SectionTitle>{groupName(item.type)}</SectionTitle>}
+        <InboxRow item={item} isDone={tab === 'done'} onPress={() => router.push(reviewLink(item, type))} />
+      </View>
+    );
+  }
+
+  function clear(): void {
+    setType(null);
+    setSearch(null);
+  }
+
+  const filters = (
+    <>
+      <View style={styles.tabs}>
+        <InboxTabs value={tab} onChange={setTab} />
+        {search === null ? (
+          <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearch('')} />
+        ) : (
+          <IconButton icon="close" label={t('approvals.closeSearch')} onPress={() => setSearch(null)} />
+        )}
+      </View>
+      {search !== null && (
+        <SearchField autoFocus label={t('approvals.search')} value={search} onChangeText={setSearch} />
+      )}
+      <ChipRow
+        label={t('approvals.type')}
+        options={[
+          { value: null, label: t('common.all') },
+          ...requestTypes.map((value) => ({ value, label: groupName(value) })),
+        ]}
+        value={type}
+        onChange={setType}
+      />
+    </>
+  );
+
+  return (
+    <ListFrame
+      isTab
+      title={t('approvals.title')}
+      count={counts && counts.trip + counts.expense + counts.leave}
+      filters={filters}
+      query={query}
+      items={items}
+      keyOf={({ id }) => id}
+      renderItem={renderItem}
+      empty={
+        isNarrowed ? (
+          <NoMatches onClear={clear} />
+        ) : (
+          <EmptyState
+            icon={tab === 'pending' ? 'check-circle-outline' : 'history'}
+            title={t(`approvals.empty.${tab}`)}
+            message={t(`approvals.emptyHint.${tab}`)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
+  item: { gap: space.sm },
+});

@@ -1,0 +1,140 @@
+import { fieldErrorsOf } from '@expense-approval/core/contracts/problem';
+import { actionBodySchema, type AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { Decision } from '@expense-approval/core/contracts/vocabulary';
+import { commentErrors } from '@expense-approval/core/rules/status';
+import { notificationAsync } from 'expo-haptics';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { ButtonRow } from '@/components/kit/ButtonRow';
+import { ConfirmDialog } from '@/components/kit/Dialog';
+import { useI18n } from '@/hooks/useI18n';
+import { useKeptComment } from '@/hooks/useKeptComment';
+import { useOnline } from '@/hooks/useOnline';
+import { isOvertaken, useRequestAction } from '@/hooks/useRequests';
+import { isNotFound } from '@/services/request-cache';
+import { showToast } from '@/services/toast';
+import { CommentField } from './CommentField';
+import { Overtaken } from './Overtaken';
+
+/** Longer than a double tap, whose second half would otherwise decide a request that nobody has read. */
+const settlingMs = 700;
+
+interface Props {
+  request: AnyRequest;
+  /** The version that the approver has read. A decision is about that one, and no later one. */
+  seenVersion: number;
+  onSeen(): void;
+  hasNext: boolean;
+  onFinished(): void;
+}
+
+export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished }: Props): ReactNode {
+  const { t, describeError, describeFault } = useI18n();
+  const online = useOnline();
+  const field = useRef<TextInput>(null);
+  const [comment, setComment] = useKeptComment(request.id);
+  const [tried, setTried] = useState<Decision | null>(null);
+  const [askingToReject, setAskingToReject] = useState(false);
+  const [settledVersion, setSettledVersion] = useState<number>();
+  const { mutate, reset, isPending, isSuccess, error, variables } = useRequestAction(request);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledVersion(seenVersion), settlingMs);
+    return () => clearTimeout(timer);
+  }, [seenVersion]);
+
+  function faultFor(action: Decision): string | undefined {
+    const { error: unfit } = actionBodySchema.safeParse({ version: seenVersion, comment });
+    const [fault] = unfit ? fieldErrorsOf(unfit) : commentErrors(action, comment);
+    return fault && describeFault(fault);
+  }
+
+  function send(action: Decision): void {
+    setAskingToReject(false);
+    mutate(
+      { action, version: seenVersion, comment: comment.trim() || undefined },
+      {
+        onSuccess() {
+          setComment('');
+          void notificationAsync();
+          showToast(t(`approvals.decided.${action}`, { number: request.number ?? '' }));
+          onFinished();
+        },
+        // When the request is gone, so is this bar.
+        onError: (failure) => isNotFound(failure) && showToast(t('approvals.noLongerYours')),
+      },
+    );
+  }
+
+  function decide(action: Decision): void {
+    setTried(action);
+    if (faultFor(action)) field.current?.focus();
+    else if (action === 'reject') setAskingToReject(true);
+    else send(action);
+  }
+
+  function acknowledge(): void {
+    reset();
+    setAskingToReject(false);
+    onSeen();
+  }
+
+  const isSending = isPending || isSuccess;
+  const hasMoved = request.version !== seenVersion || !request.allowed.includes('approve');
+  if (!isSending && (hasMoved || isOvertaken(error))) {
+    return (
+      <Overtaken
+        request={request}
+        isReloaded={hasMoved}
+        refusal={error}
+        comment={comment}
+        hasNext={hasNext}
+        onSeen={acknowledge}
+        onSkip={onFinished}
+      />
+    );
+  }
+
+  function button(action: Decision, variant: 'primary' | 'secondary' | 'destructive'): ReactNode {
+    const busy = isSending && variables?.action === action;
+    const disabled = !busy && (isSending || !online || settledVersion !== seenVersion);
+    return (
+      <Button
+        variant={variant}
+        label={t(`vocabulary.action.${action}`)}
+        busy={busy}
+        disabled={disabled}
+        onPress={() => decide(action)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {error && <Banner tone="error" message={describeError(error)} />}
+      <CommentField
+        ref={field}
+        value={comment}
+        onChangeText={setComment}
+        error={tried ? faultFor(tried) : undefined}
+      />
+      <ButtonRow>
+        {button('reject', 'destructive')}
+        {button('return', 'secondary')}
+        {button('approve', 'primary')}
+      </ButtonRow>
+      <ConfirmDialog
+        destructive
+        visible={askingToReject}
+        title={t('approvals.rejectTitle')}
+        message={t('approvals.rejectMessage', { name: request.applicant.name })}
+        confirmLabel={t('vocabulary.action.reject')}
+        disabled={!online}
+        onConfirm={() => send('reject')}
+        onCancel={() => setAskingToReject(false)}
+      />
+    </>
+  );
+}

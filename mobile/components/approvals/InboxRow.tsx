@@ -1,0 +1,46 @@
+import type { InboxItem } from '@expense-approval/core/contracts/requests';
+import type { ReactNode } from 'react';
+import { IconNote } from '@/components/requests/IconNote';
+import { RequestCard } from '@/components/requests/RequestCard';
+import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useI18n } from '@/hooks/useI18n';
+
+const decisionIcons = { approve: 'check', reject: 'close', return: 'undo-variant' } as const;
+
+export function InboxRow({
+  item,
+  isDone,
+  onPress,
+}: {
+  item: InboxItem;
+  isDone: boolean;
+  onPress(): void;
+}): ReactNode {
+  const { t, formatMomentDay } = useI18n();
+  const words = useHeadlineWords();
+  const { type, decision, decidedAt } = item;
+  const about = [
+    t(`vocabulary.requestType.${type}`),
+    words.subject(item),
+    type === 'leave' ? words.dates(item) : item.title,
+  ];
+  return (
+    <RequestCard
+      title={item.applicant.name}
+      quantity={words.quantity(type, item.total)}
+      subtitle={about.filter(Boolean).join(' · ')}
+      date={t('requests.list.submitted', { day: formatMomentDay(item.submittedAt ?? item.createdAt) })}
+      status={isDone ? item.status : undefined}
+      overStandard={item.overStandard}
+      footer={
+        decision &&
+        decidedAt && (
+          <IconNote icon={decisionIcons[decision]}>
+            {t(`approvals.youDid.${decision}`, { when: formatMomentDay(decidedAt) })}
+          </IconNote>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

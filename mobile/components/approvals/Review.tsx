@@ -1,0 +1,56 @@
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { DetailFrame } from '@/components/frames/DetailFrame';
+import { RequestBody } from '@/components/requests/detail/RequestBody';
+import { useQueue } from '@/hooks/useApprovals';
+import { useI18n } from '@/hooks/useI18n';
+import { useRequest } from '@/hooks/useRequests';
+import { DecisionBar } from './DecisionBar';
+
+interface Props {
+  type: RequestType;
+  id: string;
+  /** The type that the inbox was narrowed to. */
+  only: RequestType | null;
+}
+
+/** One request before its approver. Key it by the request's id: what was seen and typed belongs to that one. */
+export function Review({ type, id, only }: Props): ReactNode {
+  const { t } = useI18n();
+  const router = useRouter();
+  const query = useRequest(type, id);
+  const { next, strikeOff } = useQueue(id, only);
+  const [seenVersion, setSeenVersion] = useState<number>();
+  if (seenVersion === undefined && query.data?.allowed.includes('approve'))
+    setSeenVersion(query.data.version);
+
+  function moveOn(): void {
+    strikeOff();
+    // The same screen takes the next request, so that no transition stands between the two.
+    if (next) router.setParams({ kind: requestPaths[next.type], id: next.id });
+    else router.dismissTo('/approvals');
+  }
+
+  return (
+    <DetailFrame<AnyRequest>
+      title={t(`requests.${type}.one`)}
+      parent="/approvals"
+      query={query}
+      actions={(request) =>
+        seenVersion !== undefined && (
+          <DecisionBar
+            request={request}
+            seenVersion={seenVersion}
+            onSeen={() => setSeenVersion(request.version)}
+            hasNext={next !== undefined}
+            onFinished={moveOn}
+          />
+        )
+      }
+    >
+      {(request) => <RequestBody request={request} />}
+    </DetailFrame>
+  );
+}

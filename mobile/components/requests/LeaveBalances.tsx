@@ -1,0 +1,91 @@
+import { dayIn, yearOf } from '@expense-approval/core/calendar';
+import type { LeaveBalance } from '@expense-approval/core/contracts/reference';
+import { leaveBalance } from '@expense-approval/core/rules/leave';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Unloaded } from '@/components/frames/Unloaded';
+import { Card } from '@/components/kit/Card';
+import { OptionPills } from '@/components/kit/Chips';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useLeaveLedger } from '@/hooks/useLeaveLedger';
+import { useReference } from '@/hooks/useReference';
+import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+
+const parts = ['entitled', 'used', 'pending'] as const;
+
+function BalanceCard({ name, balance }: { name: string; balance: LeaveBalance }): ReactNode {
+  const { t, formatNumber } = useI18n();
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.account}>
+        <Text variant="cardTitle">{name}</Text>
+        <View style={styles.parts}>
+          {parts.map((part) => (
+            <Text
+              key={part}
+              variant="meta"
+              color="secondary"
+            >{`${t(`requests.balances.${part}`)} ${formatNumber(balance[part])}`}</Text>
+          ))}
+        </View>
+      </View>
+      <View style={styles.remaining}>
+        <Text variant="heading" color={balance.remaining > 0 ? 'brandText' : 'muted'}>
+          {formatNumber(balance.remaining)}
+        </Text>
+        <Text variant="meta" color="secondary">
+          {t('requests.balances.remaining')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+/** A card for each type of leave, for this year or the next. */
+export function LeaveBalances(): ReactNode {
+  const { t, nameOf } = useI18n();
+  const reference = useReference();
+  const ledger = useLeaveLedger();
+  const [yearsAhead, setYearsAhead] = useState(0);
+  useRefreshOnFocus(ledger.refetch);
+
+  if (!reference.data) return <Unloaded query={reference} />;
+  if (!ledger.data) return <Unloaded query={ledger} />;
+
+  const thisYear = yearOf(dayIn(reference.data.timeZone, new Date()));
+  const years = [0, 1].map((value) => ({ value, label: String(thisYear + value) }));
+  return (
+    <>
+      <SectionTitle
+        trailing={
+          <OptionPills
+            label={t('requests.balances.year')}
+            options={years}
+            value={yearsAhead}
+            onChange={setYearsAhead}
+          />
+        }
+      >
+        {t('requests.balances.title')}
+      </SectionTitle>
+      {reference.data.leaveTypes.map((type) => (
+        <BalanceCard
+          key={type.id}
+          name={nameOf(type)}
+          balance={leaveBalance(type, thisYear + yearsAhead, ledger.data)}
+        />
+      ))}
+      <SectionTitle>{t('requests.balances.requests')}</SectionTitle>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  account: { flex: 1, gap: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  remaining: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,90 @@
+import type { Status } from '@expense-approval/core/contracts/vocabulary';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { Pill, StatusPill } from '@/components/kit/Pill';
+import { Text } from '@/components/kit/Text';
+import { colors, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+
+export function StandingPills({
+  status,
+  overStandard,
+}: {
+  status?: Status;
+  overStandard: boolean;
+}): ReactNode {
+  const { t } = useI18n();
+  return (
+    <View style={styles.pills}>
+      {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
+      {status && <StatusPill status={status} />}
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  quantity: string;
+  subtitle: string;
+  date: string;
+  status?: Status;
+  overStandard: boolean;
+  /** Under a rule, at the bottom. */
+  footer?: ReactNode;
+  onPress(): void;
+}
+
+/** A row of a request list or of the inbox. */
+export function RequestCard({
+  title,
+  quantity,
+  subtitle,
+  date,
+  footer,
+  onPress,
+  ...standing
+}: Props): ReactNode {
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.heading}>
+        <View style={styles.top}>
+          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="cardTitle" style={styles.quantity}>
+            {quantity}
+          </Text>
+        </View>
+        {subtitle ? (
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.bottom}>
+        <Text variant="meta" color="secondary">
+          {date}
+        </Text>
+        <StandingPills {...standing} />
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  top: { flexDirection: 'row', gap: space.md },
+  title: { flex: 1 },
+  quantity: { maxWidth: '60%', textAlign: 'right' },
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
+  footer: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,123 @@
+import { statuses, type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ListFrame } from '@/components/frames/ListFrame';
+import { Button } from '@/components/kit/Button';
+import { ChipRow } from '@/components/kit/Chips';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { SearchField } from '@/components/kit/SearchField';
+import type { DraftRow } from '@/hooks/useDrafts';
+import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useI18n } from '@/hooks/useI18n';
+import { useRequestRows, type RequestRow } from '@/hooks/useRequestRows';
+import { requestPath } from '@/services/request-cache';
+import { IconNote } from './IconNote';
+import { formLink, typeIcons } from './links';
+import { NoMatches } from './NoMatches';
+import { RequestCard } from './RequestCard';
+import { WaitingNote } from './WaitingNote';
+
+const draftMarks = [
+  { mark: 'refused', icon: 'alert-circle-outline', color: 'danger' },
+  { mark: 'conflictCopy', icon: 'content-copy', color: 'warning' },
+  { mark: 'waiting', icon: 'cloud-upload-outline', color: 'brandText' },
+] as const satisfies { mark: keyof DraftRow; icon: string; color: string }[];
+
+function ListRow({ row }: { row: RequestRow }): ReactNode {
+  const { t, formatMomentDay } = useI18n();
+  const words = useHeadlineWords();
+  const router = useRouter();
+  const { type, id, status, sent, draft } = row;
+  const marks = draftMarks.filter(({ mark }) => draft?.[mark]);
+
+  function lastTouched(): string {
+    if (draft) return t('requests.list.edited', { day: formatMomentDay(draft.editedAt) });
+    if (!sent) return '';
+    const day = formatMomentDay(sent.submittedAt ?? sent.createdAt);
+    return t(sent.submittedAt ? 'requests.list.submitted' : 'requests.list.created', { day });
+  }
+
+  // The detail shows the server's copy, which lacks what has not been uploaded.
+  const opensForm = draft && (status === 'draft' || marks.length > 0);
+  return (
+    <RequestCard
+      {...words.titles(row)}
+      quantity={row.total > 0 ? words.quantity(type, row.total) : ''}
+      date={(type !== 'expense' && words.dates(row)) || lastTouched()}
+      status={status}
+      overStandard={row.overStandard}
+      footer={
+        sent?.waitingOn ? (
+          <WaitingNote step={sent.waitingOn} />
+        ) : (
+          marks.length > 0 &&
+          marks.map(({ mark, ...look }) => (
+            <IconNote key={mark} {...look}>
+              {t(`requests.list.${mark}`)}
+            </IconNote>
+          ))
+        )
+      }
+      onPress={() => router.push(opensForm ? formLink(type, { id }) : requestPath(row))}
+    />
+  );
+}
+
+/** The applicant's requests of one type. `intro` goes above them, and makes way for a search or filter. */
+export function RequestList({ type, intro }: { type: RequestType; intro?: ReactNode }): ReactNode {
+  const { t } = useI18n();
+  const router = useRouter();
+  const [status, setStatus] = useState<Status | null>(null);
+  const [search, setSearch] = useState('');
+  const { query, rows, isNarrowed } = useRequestRows(type, status, search);
+  const add = { label: t(`requests.${type}.add`), onPress: () => router.push(formLink(type)) };
+  const isEmpty = query.data !== undefined && rows.length === 0 && !isNarrowed;
+
+  function clear(): void {
+    setStatus(null);
+    setSearch('');
+  }
+
+  const filters = (
+    <>
+      <SearchField label={t(`requests.${type}.search`)} value={search} onChangeText={setSearch} />
+      <ChipRow
+        label={t('requests.list.status')}
+        options={[
+          { value: null, label: t('common.all') },
+          ...statuses.map((value) => ({ value, label: t(`vocabulary.status.${value}`) })),
+        ]}
+        value={status}
+        onChange={setStatus}
+      />
+    </>
+  );
+
+  return (
+    <ListFrame
+      title={t(`requests.${type}.list`)}
+      count={query.hasNextPage ? `${rows.length}+` : rows.length}
+      // Cards above the empty state can push its button out of view.
+      add={isEmpty && !intro ? undefined : add}
+      filters={!isEmpty && filters}
+      intro={!isNarrowed && intro}
+      query={query}
+      items={rows}
+      keyOf={({ id }) => id}
+      renderItem={(row) => <ListRow row={row} />}
+      empty={
+        isNarrowed ? (
+          <NoMatches onClear={clear} />
+        ) : (
+          <EmptyState
+            icon={typeIcons[type]}
+            title={t(`requests.${type}.empty`)}
+            message={t(`requests.${type}.emptyHint`)}
+          >
+            {!intro && <Button {...add} />}
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

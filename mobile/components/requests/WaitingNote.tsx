@@ -1,0 +1,19 @@
+import type { Standing } from '@expense-approval/core/contracts/requests';
+import type { ReactNode } from 'react';
+import { useI18n } from '@/hooks/useI18n';
+import { useRouteWords } from '@/hooks/useRouteWords';
+import { IconNote } from './IconNote';
+
+/** Who has a pending request, and since when. */
+export function WaitingNote({ step }: { step: NonNullable<Standing['waitingOn']> }): ReactNode {
+  const { t, formatMomentDay } = useI18n();
+  const people = useRouteWords().anyOf(step.approvers);
+  const since = formatMomentDay(step.since);
+  return people ? (
+    <IconNote icon="clock-outline">{t('requests.waitingOn', { people, since })}</IconNote>
+  ) : (
+    <IconNote icon="alert-circle-outline" color="danger">
+      {t('requests.waitingOnNobody', { since })}
+    </IconNote>
+  );
+}

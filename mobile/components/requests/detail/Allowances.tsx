@@ -1,0 +1,40 @@
+import type { Allowance } from '@expense-approval/core/contracts/assessment';
+import { roundMoney, sum } from '@expense-approval/core/money';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
+import { useBaseMoney } from '@/hooks/useBaseMoney';
+import { useI18n } from '@/hooks/useI18n';
+import { Part } from './Section';
+
+/** What the standards allow on a trip, category by category and together. */
+export function Allowances({ allowances }: { allowances: readonly Allowance[] }): ReactNode {
+  const { t } = useI18n();
+  const money = useBaseMoney();
+  return (
+    <>
+      {allowances.map(({ category, limit, unit, allowance }) => (
+        <View key={category} style={styles.row}>
+          <View style={styles.standard}>
+            <Text variant="small">{t(`vocabulary.category.${category}`)}</Text>
+            <Text variant="meta" color="secondary">
+              {t('requests.detail.perUnit', { limit: money(limit), unit: t(`vocabulary.unit.${unit}`) })}
+            </Text>
+          </View>
+          <Text>{money(allowance)}</Text>
+        </View>
+      ))}
+      <Part>
+        <Row
+          strong
+          label={t('requests.detail.total')}
+          value={money(roundMoney(sum(allowances.map(({ allowance }) => allowance))))}
+        />
+      </Part>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md }, standard: { flex: 1 } });

@@ -1,0 +1,131 @@
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { ButtonRow } from '@/components/kit/ButtonRow';
+import { ConfirmDialog } from '@/components/kit/Dialog';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
+import { isOvertaken, useRequestAction } from '@/hooks/useRequests';
+import { discardDraft } from '@/services/drafts';
+import { showToast } from '@/services/toast';
+import { formLink, listLink } from '../links';
+
+interface RemovalProps {
+  kind: 'withdraw' | 'delete';
+  label: string;
+  perform(): Promise<unknown>;
+  onDone?(): void;
+}
+
+/** A destructive button that asks first. A failure that a retry could mend stays in the question. */
+function Removal({ kind, label, perform, onDone }: RemovalProps): ReactNode {
+  const { t, describeError } = useI18n();
+  const online = useOnline();
+  const [asking, setAsking] = useState(false);
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: perform,
+    onSuccess: () =>
+      showToast(t(kind === 'delete' ? 'requests.actions.deleted' : 'requests.actions.withdrawn')),
+    onError(failure) {
+      if (!isOvertaken(failure)) return;
+      showToast(describeError(failure));
+      setAsking(false);
+    },
+  });
+
+  function ask(): void {
+    reset();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      <Button variant="destructive" label={label} disabled={!online} onPress={ask} />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={t(`requests.actions.${kind}Title`)}
+        message={t(`requests.actions.${kind}Message`)}
+        confirmLabel={label}
+        busy={isPending}
+        disabled={!online}
+        onConfirm={() => mutate(undefined, { onSuccess: onDone })}
+        onCancel={() => setAsking(false)}
+      >
+        {error && <Banner tone="error" message={describeError(error)} />}
+      </ConfirmDialog>
+    </>
+  );
+}
+
+function offersFor({
+  type,
+  status,
+  allowed,
+}: AnyRequest): Record<'edit' | 'delete' | 'withdraw' | 'claim' | 'copy', boolean> {
+  return {
+    edit: allowed.includes('edit'),
+    delete: allowed.includes('delete'),
+    withdraw: allowed.includes('withdraw'),
+    claim: type === 'trip' && status === 'approved',
+    copy: status === 'rejected' || status === 'withdrawn',
+  };
+}
+
+export function hasApplicantActions(request: AnyRequest): boolean {
+  return Object.values(offersFor(request)).includes(true);
+}
+
+export function ApplicantActions({ request }: { request: AnyRequest }): ReactNode {
+  const { t } = useI18n();
+  const router = useRouter();
+  const { type, id, version, status } = request;
+  const goBack = useGoBack(listLink(type));
+  const { mutateAsync: act } = useRequestAction(request);
+  const offers = offersFor(request);
+  return (
+    <ButtonRow>
+      {offers.delete && (
+        <Removal
+          kind="delete"
+          label={t('common.delete')}
+          perform={() => discardDraft(type, id)}
+          onDone={goBack}
+        />
+      )}
+      {offers.withdraw && (
+        <Removal
+          kind="withdraw"
+          label={t('vocabulary.action.withdraw')}
+          perform={() => act({ action: 'withdraw', version })}
+        />
+      )}
+      {offers.edit && (
+        <Button
+          icon="pencil-outline"
+          label={t(status === 'returned' ? 'requests.actions.editReturned' : 'common.edit')}
+          onPress={() => router.push(formLink(type, { id }))}
+        />
+      )}
+      {offers.claim && (
+        <Button
+          icon="receipt-text-outline"
+          label={t('requests.actions.claim')}
+          onPress={() => router.push(formLink('expense', { tripId: id }))}
+        />
+      )}
+      {offers.copy && (
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label={t('requests.actions.copy')}
+          onPress={() => router.push(formLink(type, { copyOf: id }))}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,102 @@
+import { groupBy } from '@expense-approval/core/collections';
+import type { AnyRequest, Change } from '@expense-approval/core/contracts/requests';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/kit/Icon';
+import { Pill } from '@/components/kit/Pill';
+import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
+import { useFindingWords } from '@/hooks/useFindingWords';
+import { useI18n } from '@/hooks/useI18n';
+import { Folded } from '../Folded';
+import { Quote } from '../Quote';
+import { useFieldWords } from './field-words';
+import { Part, Section } from './Section';
+
+function OneChange({ request, change }: { request: AnyRequest; change: Change }): ReactNode {
+  const { t } = useI18n();
+  const words = useFieldWords(request);
+  if (!('field' in change)) {
+    const added = change.kind === 'lineAdded';
+    return (
+      <View style={styles.values}>
+        <Pill
+          tone={added ? 'success' : 'error'}
+          icon={added ? 'plus' : 'minus'}
+          label={t(added ? 'requests.changes.added' : 'requests.changes.removed')}
+        />
+        <Text variant="small" style={styles.value}>
+          {[words.lineAmount(change.line), change.line.description].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    );
+  }
+
+  const field = words.label(change.field);
+  const before = words.value(change.field, change.before) ?? t('requests.changes.empty');
+  const worded = words.value(change.field, change.after) ?? t('requests.changes.empty');
+  // As many files as before read the same, though they are other files.
+  const after = worded === before ? t('requests.changes.replaced', { value: worded }) : worded;
+  return (
+    <View accessible role="group" aria-label={t('requests.changes.fromTo', { field, before, after })}>
+      <Text variant="meta" color="secondary">
+        {field}
+      </Text>
+      <View style={styles.values}>
+        <Text variant="small" color="secondary" style={[styles.value, styles.struck]}>
+          {before}
+        </Text>
+        <Icon name="arrow-right" size={16} />
+        <Text variant="label" style={styles.value}>
+          {after}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** After a resubmit: what the approver asked for, and what was changed, field by field and line by line. */
+export function Changes({ request }: { request: AnyRequest }): ReactNode {
+  const { t } = useI18n();
+  const { lineNumbers } = useFindingWords();
+  const { lineTitle } = useFieldWords(request);
+  const returned = request.timeline.filter(({ action }) => action === 'return').at(-1);
+  if (!returned || request.status !== 'pending') return null;
+
+  const lines = request.type === 'expense' ? request.lines : [];
+  const groups = [...groupBy(request.changes, (change) => ('line' in change ? change.line.id : '')).values()];
+
+  function headingOf(change: Change | undefined): ReactNode {
+    if (!change || !('line' in change)) return null;
+    return (
+      <Text variant="label">
+        {[lineNumbers([change.line.id], lines), lineTitle(change.line)].filter(Boolean).join(' · ')}
+      </Text>
+    );
+  }
+
+  return (
+    <Section title={t('requests.changes.title')}>
+      <Quote label={t('requests.detail.returnedBy', { name: returned.actorName ?? '' })}>
+        {returned.comment ?? ''}
+      </Quote>
+      {groups.length === 0 && <Text variant="small">{t('requests.changes.none')}</Text>}
+      <Folded items={groups} first={10}>
+        {(changes, index) => (
+          <Part key={index} isFirst={index === 0}>
+            {headingOf(changes[0])}
+            {changes.map((change, position) => (
+              <OneChange key={position} request={request} change={change} />
+            ))}
+          </Part>
+        )}
+      </Folded>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  value: { flexShrink: 1, maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,102 @@
+import type { Claim } from '@expense-approval/core/contracts/requests';
+import { baseAmount, roundMoney } from '@expense-approval/core/money';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '@/components/kit/Pill';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { Thumbnails } from '@/components/receipts/Thumbnails';
+import { colors, radius, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { Folded } from '../Folded';
+import { useFieldWords } from './field-words';
+import { Part, Section } from './Section';
+
+/** A claim's lines with their receipts. The viewer pages through the receipts of all of them. */
+export function Lines({ claim }: { claim: Claim }): ReactNode {
+  const { t, formatDay, formatMoney, formatNumber } = useI18n();
+  const words = useFieldWords(claim);
+  if (claim.lines.length === 0) return null;
+
+  const mimes = new Map(claim.files.map(({ id, mime }) => [id, mime]));
+  const receipts = claim.lines.map((line, index) => {
+    const caption = `${t('findings.lines', { count: 1, numbers: index + 1 })} · ${words.lineTitle(line)}\n${words.lineAmount(line)}`;
+    return line.receiptFileIds.map((id) => ({ id, mime: mimes.get(id), caption }));
+  });
+  const gallery = receipts.flat();
+
+  function lineView(line: Claim['lines'][number], index: number): ReactNode {
+    const { category, date, nights, currency, fxRate, description } = line;
+    const when = [date && formatDay(date), nights && t('common.nights', { count: nights })]
+      .filter(Boolean)
+      .join(' · ');
+    const converted = formatMoney(roundMoney(baseAmount(line)), claim.currency);
+    return (
+      <Part key={line.id} isFirst={index === 0}>
+        <View style={styles.line}>
+          <View style={styles.number}>
+            <Text variant="chip" color="muted">
+              {index + 1}
+            </Text>
+          </View>
+          <View style={styles.body}>
+            <View>
+              <View style={styles.spread}>
+                <Text variant="section">{category ? t(`vocabulary.category.${category}`) : ''}</Text>
+                <Text variant="section">{words.lineAmount(line)}</Text>
+              </View>
+              <View style={styles.spread}>
+                <Text variant="meta" color="secondary">
+                  {when}
+                </Text>
+                {currency !== claim.currency && fxRate !== null && (
+                  <Text variant="meta" color="secondary">
+                    {t('requests.detail.converted', { rate: formatNumber(fxRate), amount: converted })}
+                  </Text>
+                )}
+              </View>
+            </View>
+            {description ? (
+              <Text selectable variant="small">
+                {description}
+              </Text>
+            ) : null}
+            <Thumbnails files={receipts[index] ?? []} gallery={gallery}>
+              {line.overStandard && (
+                <View style={styles.flag}>
+                  <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />
+                </View>
+              )}
+            </Thumbnails>
+          </View>
+        </View>
+      </Part>
+    );
+  }
+
+  return (
+    <Section title={t('requests.detail.lines', { count: claim.lines.length })}>
+      <Folded items={claim.lines} first={15}>
+        {lineView}
+      </Folded>
+      <Part>
+        <Row strong label={t('requests.detail.total')} value={formatMoney(claim.total, claim.currency)} />
+      </Part>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  number: {
+    minWidth: 22,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.canvas,
+  },
+  body: { flex: 1, gap: 6 },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  flag: { marginLeft: 'auto', justifyContent: 'flex-end', maxWidth: '100%' },
+});

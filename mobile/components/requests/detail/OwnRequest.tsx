@@ -1,0 +1,33 @@
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DetailFrame } from '@/components/frames/DetailFrame';
+import { useI18n } from '@/hooks/useI18n';
+import { useEmployee } from '@/hooks/useMe';
+import { useRequest } from '@/hooks/useRequests';
+import { listLink, reviewLink } from '../links';
+import { ApplicantActions, hasApplicantActions } from './ApplicantActions';
+import { RequestBody } from './RequestBody';
+
+/** The applicant's screen for the request that the route's `id` names. */
+export function OwnRequest({ type }: { type: RequestType }): ReactNode {
+  const { t } = useI18n();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const employee = useEmployee();
+  const query = useRequest(type, id);
+
+  // An applicant may well send their approver the address that they see.
+  if (query.data && query.data.employeeId !== employee.id) return <Redirect href={reviewLink(query.data)} />;
+
+  return (
+    <DetailFrame<AnyRequest>
+      title={t(`requests.${type}.one`)}
+      parent={listLink(type)}
+      query={query}
+      actions={(request) => hasApplicantActions(request) && <ApplicantActions request={request} />}
+    >
+      {(request) => <RequestBody request={request} />}
+    </DetailFrame>
+  );
+}

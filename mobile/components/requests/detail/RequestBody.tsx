@@ -1,0 +1,51 @@
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { isEditable } from '@expense-approval/core/rules/status';
+import type { ReactNode } from 'react';
+import { useI18n } from '@/hooks/useI18n';
+import { useEmployee } from '@/hooks/useMe';
+import { CommentBanner } from '../CommentBanner';
+import { NoticeList } from '../NoticeList';
+import { RouteSteps } from '../RouteSteps';
+import { Timeline } from '../Timeline';
+import { Allowances } from './Allowances';
+import { Changes } from './Changes';
+import { Facts } from './Facts';
+import { Findings } from './Findings';
+import { Lines } from './Lines';
+import { Section } from './Section';
+import { Spending } from './Spending';
+import { Summary } from './Summary';
+
+/** A whole request, the same for its applicant and its approvers, with what bears on a decision first. */
+export function RequestBody({ request }: { request: AnyRequest }): ReactNode {
+  const { t } = useI18n();
+  const isOwn = useEmployee().id === request.employeeId;
+  const claim = request.type === 'expense' ? request : undefined;
+  return (
+    <>
+      <CommentBanner request={request} />
+      <Summary request={request} isOwn={isOwn} />
+      <Findings request={request} />
+      <NoticeList notices={request.notices} noStandard={request.noStandard} lines={claim?.lines} />
+      <Changes request={request} />
+      <Spending request={request} isOwn={isOwn} />
+      {claim && <Lines claim={claim} />}
+      <Facts request={request} />
+      {request.allowances.length > 0 && request.spending.length === 0 && (
+        <Section title={t('requests.detail.allowances')}>
+          <Allowances allowances={request.allowances} />
+        </Section>
+      )}
+      {request.timeline.length > 0 && (
+        <Section title={t('requests.route.timeline')}>
+          <Timeline request={request} />
+        </Section>
+      )}
+      {isOwn && isEditable(request.status) && request.route.length > 0 && (
+        <Section title={t('requests.route.title')}>
+          <RouteSteps type={request.type} steps={request.route} />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { Text } from '@/components/kit/Text';
+import { colors, space } from '@/constants/theme';
+import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useI18n } from '@/hooks/useI18n';
+import { IconNote } from '../IconNote';
+import { StandingPills } from '../RequestCard';
+import { WaitingNote } from '../WaitingNote';
+
+/** What it is, how much, whose, and where it stands. */
+export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolean }): ReactNode {
+  const { t } = useI18n();
+  const words = useHeadlineWords();
+  const { type, total, number, status, applicant, waitingOn, allowed } = request;
+  const title =
+    (request.type === 'expense' ? request.title : words.subject(request)) || t('requests.list.untitled');
+  const dates =
+    request.type !== 'expense' &&
+    words.dates(request.type === 'trip' ? request : { startDate: request.start, endDate: request.end });
+  const waiting = waitingOn && !allowed.includes('approve') && <WaitingNote step={waitingOn} />;
+  return (
+    <Card>
+      <View>
+        <View style={styles.spread}>
+          <Text role="heading" aria-level={2} variant="heading" style={styles.shrink}>
+            {title}
+          </Text>
+          {total > 0 && (
+            <Text variant="heading" color="brandText" style={styles.shrink}>
+              {words.quantity(type, total)}
+            </Text>
+          )}
+        </View>
+        {dates ? (
+          <Text variant="small" color="muted">
+            {dates}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.spread, styles.standing]}>
+        {number ? (
+          <Text selectable variant="meta" color="secondary">
+            {number}
+          </Text>
+        ) : null}
+        <StandingPills status={status} overStandard={request.findings.length > 0} />
+      </View>
+      {(!isOwn || waiting) && (
+        <View style={styles.people}>
+          {!isOwn && (
+            <IconNote icon="account-outline" color="text">
+              {[applicant.name, applicant.department, applicant.grade].join(' · ')}
+            </IconNote>
+          )}
+          {waiting}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  standing: { rowGap: space.xs },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
+  people: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,68 @@
+import type { Line } from '@expense-approval/core/contracts/fields';
+import type { AnyRequest, FieldValue } from '@expense-approval/core/contracts/requests';
+import { useBaseMoney } from '@/hooks/useBaseMoney';
+import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useI18n } from '@/hooks/useI18n';
+import type { TextKey } from '@/i18n/translate';
+
+interface FieldWords {
+  label(field: string): string;
+  /** Null for a field that is empty. */
+  value(field: string, value: FieldValue): string | null;
+  /** `Meals · 2 Mar 2027` */
+  lineTitle(line: Line): string;
+  /** In the currency that it was paid in. */
+  lineAmount(line: Line): string;
+}
+
+/** Words any field of a request by its name, for the detail and for what changed since a return. */
+export function useFieldWords(request: AnyRequest): FieldWords {
+  const { t, formatDay, formatMoney, formatNumber } = useI18n();
+  const { subject } = useHeadlineWords();
+  const money = useBaseMoney();
+
+  function worded(field: string, text: string): string | null {
+    switch (field) {
+      case 'destinationCityId':
+      case 'cityId':
+        return subject({ destinationCityId: text });
+      case 'leaveTypeId':
+        return subject({ leaveTypeId: text });
+      case 'tripId':
+        return (
+          request.spending.find(({ tripId }) => tripId === text)?.number ?? t('requests.changes.otherTrip')
+        );
+      case 'date':
+      case 'start':
+      case 'end':
+      case 'startDate':
+      case 'endDate':
+        return formatDay(text);
+      case 'category':
+      case 'transportClass':
+        return t(`vocabulary.${field}.${text}` as TextKey);
+      case 'startHalf':
+      case 'endHalf':
+        return t(`vocabulary.half.${text}` as TextKey);
+      case 'attachmentId':
+        return t('requests.changes.files', { count: 1 });
+      default:
+        return text;
+    }
+  }
+
+  return {
+    label: (field) => t(`requests.fields.${field}` as TextKey),
+    value(field, value) {
+      if (!value) return null;
+      if (Array.isArray(value)) return t('requests.changes.files', { count: value.length });
+      if (typeof value === 'string') return worded(field, value);
+      if (field === 'amount') return formatMoney(value, '').trim();
+      return field === 'hotelRate' || field === 'estimatedTotal' ? money(value) : formatNumber(value);
+    },
+    lineTitle: ({ category, date }) =>
+      [category && t(`vocabulary.category.${category}`), date && formatDay(date)].filter(Boolean).join(' · '),
+    lineAmount: ({ amount, currency }) =>
+      amount === null ? '' : formatMoney(amount, currency ?? request.currency),
+  };
+}

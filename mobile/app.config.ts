@@ -1,9 +1,12 @@
+// Lets this file import the app's TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { colors } from './constants/colors.ts';
-import { nativeTexts } from './i18n/native.ts';
+import { colors } from './constants/colors';
+import { nativeTexts } from './i18n/native';
 
 const { en, zh } = nativeTexts;
+const markImage = './assets/images/mark.png';
 const applicationId = process.env.APP_ID ?? 'com.example.expenseapproval';
 
 const config: ExpoConfig = {
@@ -11,9 +14,14 @@ const config: ExpoConfig = {
   slug: 'expense-approval',
   scheme: 'expenseapproval',
   version,
+  icon: './assets/images/icon.png',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: applicationId, supportsTablet: true },
-  android: { package: applicationId, allowBackup: false },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: markImage, monochromeImage: markImage, backgroundColor: colors.brand },
+  },
   web: { output: 'single', themeColor: colors.brand },
   locales: {
     en: { ios: en, android: { app_name: en.CFBundleDisplayName } },
@@ -23,7 +31,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-secure-store',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
-    ['expo-notifications', { color: colors.brand }],
+    ['expo-notifications', { color: colors.brand, icon: './assets/images/notification.png' }],
+    ['expo-splash-screen', { image: markImage, imageWidth: 220, backgroundColor: colors.brand }],
     ['expo-local-authentication', { faceIDPermission: en.NSFaceIDUsageDescription }],
     [
       'expo-image-picker',

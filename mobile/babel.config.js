@@ -1,4 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  // Keeps the Paper components that the app does not use out of its bundles.
+  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
+});

@@ -1,14 +1,22 @@
 import { ThemeProvider } from '@react-navigation/native';
-import { Stack } from 'expo-router';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { ToastHost } from '@/components/kit/ToastHost';
+import { fontFiles } from '@/constants/fonts';
 import { navigationTheme, paperTheme } from '@/constants/theme';
-import { LanguageProvider } from '@/contexts/language';
+import { deviceLanguage, LanguageProvider } from '@/contexts/language';
 import { SessionProvider, useSession } from '@/contexts/session';
 import { useDeviceSignals } from '@/hooks/useDeviceSignals';
+import { useI18n } from '@/hooks/useI18n';
+import { useLinkAfterSignIn } from '@/hooks/useLinkAfterSignIn';
+import { translatorFor } from '@/i18n/translate';
+import { describePage, keepPageCurrent } from '@/services/page';
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -19,31 +27,49 @@ const paperSettings = {
 /** The one gate: a route under `(signed-in)` does not exist for someone who is not. */
 function Routes(): ReactNode {
   const signedIn = useSession().employee !== null;
+  const { t, language } = useI18n();
+  useLinkAfterSignIn(signedIn);
+  useEffect(() => describePage(language, t('common.appName')), [language, t]);
+
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={signedIn}>
-        <Stack.Screen name="(signed-in)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <StatusBar style={signedIn ? 'dark' : 'light'} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {/* Keyed, so that one user's message is not left for the next. */}
+      <ToastHost key={String(signedIn)} />
+    </>
   );
 }
 
 export default function RootLayout(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
   useDeviceSignals();
+  useEffect(keepPageCurrent, []);
+
   return (
     <ThemeProvider value={navigationTheme}>
       <PaperProvider theme={paperTheme} settings={paperSettings}>
-        <StatusBar style="dark" />
         <LanguageProvider>
-          <SessionProvider>
-            <Routes />
-            <ToastHost />
-          </SessionProvider>
+          <SessionProvider>{(fontsLoaded || fontError) && <Routes />}</SessionProvider>
         </LanguageProvider>
       </PaperProvider>
     </ThemeProvider>
+  );
+}
+
+/** Stands outside every provider, since one of them may be what failed. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const t = translatorFor(deviceLanguage());
+  return (
+    <EmptyState icon="alert-circle-outline" title={t('home.crashed')} message={t('home.crashedHint')}>
+      <Button label={t('common.retry')} onPress={retry} />
+    </EmptyState>
   );
 }

@@ -1,9 +1,4 @@
-import type { TextStyle } from 'react-native';
-
-export type Typefaces = Record<
-  'regular' | 'bold',
-  { fontFamily: string; fontWeight: TextStyle['fontWeight'] & ('normal' | '600') }
->;
+type Typefaces = Record<'regular' | 'bold', { fontFamily: string; fontWeight: 'normal' | '600' }>;
 
 /** Android finds a loaded font only by its own name, so each weight is a family. */
 export const fonts: Typefaces = {
@@ -11,4 +6,7 @@ export const fonts: Typefaces = {
   bold: { fontFamily: 'NotoSansSC-SemiBold', fontWeight: 'normal' },
 };
 
-export const fontFiles: Record<string, number> = {};
+export const fontFiles: Record<string, number> = {
+  [fonts.regular.fontFamily]: require('@/assets/fonts/NotoSansSC-Regular.ttf'),
+  [fonts.bold.fontFamily]: require('@/assets/fonts/NotoSansSC-SemiBold.ttf'),
+};

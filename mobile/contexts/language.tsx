@@ -1,42 +1,63 @@
 import { languages, type Language } from '@expense-approval/core/contracts/vocabulary';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { wordingFor, type Wording } from '@/i18n/wording';
 
 const storageKey = 'language';
 
-export interface LanguageChoice extends Wording {
-  setLanguage(language: Language): void;
+interface Setting {
+  language: Language;
+  /** Chosen on this device, and not yet saved to the account. */
+  unsent: boolean;
 }
 
-function known(code: string | null | undefined): Language | undefined {
-  return languages.find((language) => language === code);
+export interface LanguageChoice extends Wording, Setting {
+  chooseLanguage(language: Language): void;
+  /** Takes the language that the account has. */
+  adoptLanguage(language: Language): void;
 }
 
 export function deviceLanguage(): Language {
-  return getLocales().flatMap(({ languageCode }) => known(languageCode) ?? [])[0] ?? 'en';
+  return (
+    getLocales().flatMap(({ languageCode }) => languages.filter((known) => known === languageCode))[0] ?? 'en'
+  );
 }
 
 export const LanguageContext = createContext<LanguageChoice | null>(null);
 
 export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
-  const [language, setCurrent] = useState<Language>();
+  const [setting, setSetting] = useState<Setting>();
 
   useEffect(() => {
-    void AsyncStorage.getItem(storageKey).then((stored) => setCurrent(known(stored) ?? deviceLanguage()));
+    void AsyncStorage.getItem(storageKey)
+      .then((stored) => JSON.parse(stored ?? 'null') as Setting | null)
+      .catch(() => null)
+      .then((stored) => setSetting(stored ?? { language: deviceLanguage(), unsent: false }));
+  }, []);
+
+  const keep = useCallback((next: Setting) => {
+    setSetting(next);
+    void AsyncStorage.setItem(storageKey, JSON.stringify(next));
   }, []);
 
   const choice = useMemo(
-    () =>
-      language && {
-        ...wordingFor(language),
-        setLanguage(chosen: Language) {
-          setCurrent(chosen);
-          void AsyncStorage.setItem(storageKey, chosen);
-        },
+    (): LanguageChoice | undefined =>
+      setting && {
+        ...wordingFor(setting.language),
+        unsent: setting.unsent,
+        chooseLanguage: (language) => keep({ language, unsent: true }),
+        adoptLanguage: (language) => keep({ language, unsent: false }),
       },
-    [language],
+    [setting, keep],
   );
 
   return choice && <LanguageContext value={choice}>{children}</LanguageContext>;

@@ -1,3 +1,56 @@
 import { defineTexts } from './texts';
 
-export const home = defineTexts({ en: {}, zh: {} });
+export const home = defineTexts({
+  en: {
+    title: 'Home',
+    greeting: 'Hello, %{name}',
+    inProgress: '%{label}, %{count} in progress',
+    waiting: '%{label}, %{count} pending',
+    tabs: 'Main navigation',
+    tiles: {
+      travel: 'Travel',
+      expenses: 'Expenses',
+      leave: 'Leave',
+      payslips: 'Payslips',
+      dashboards: 'Dashboards',
+      approvals: 'Approvals',
+    },
+    notification: {
+      assigned: '%{name} sent %{number} for your approval',
+      approved: '%{name} approved %{number}',
+      rejected: '%{name} rejected %{number}',
+      returned: '%{name} returned %{number} for changes',
+    },
+    notFound: 'Page not found',
+    notFoundHint: 'The link may be incomplete or out of date.',
+    goHome: 'Go to Home',
+    crashed: 'Something went wrong',
+    crashedHint: 'Your drafts are safe on this device.',
+  },
+  zh: {
+    title: '首页',
+    greeting: '你好，%{name}',
+    inProgress: '%{label}，%{count} 项进行中',
+    waiting: '%{label}，%{count} 项待审批',
+    tabs: '主导航',
+    tiles: {
+      travel: '出差',
+      expenses: '报销',
+      leave: '请假',
+      payslips: '工资单',
+      dashboards: '看板',
+      approvals: '审批',
+    },
+    notification: {
+      assigned: '%{name} 提交了 %{number}，等待你审批',
+      approved: '%{name} 已同意 %{number}',
+      rejected: '%{name} 驳回了 %{number}',
+      returned: '%{name} 退回了 %{number}，请修改',
+    },
+    notFound: '页面不存在',
+    notFoundHint: '链接可能不完整或已失效。',
+    goHome: '回到首页',
+    crashed: '出错了',
+    crashedHint: '你的草稿仍保存在本设备上。',
+  },
+});

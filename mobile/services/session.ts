@@ -1,5 +1,6 @@
 import type { Employee, SignedIn } from '@expense-approval/core/contracts/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { credentialOutlivesSignOut, restoreCredential, saveCredential } from './credential';
 import { ApiProblem, callApi } from './http';
 import { restoreServerAddress } from './server-address';
@@ -66,6 +67,9 @@ export async function forgetSession(userId: string): Promise<void> {
     saveCredential(null),
     AsyncStorage.removeItem(employeeStorageKey),
     wipeSyncedCopy(userId),
+    // Receipts that were looked at.
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
   ]);
 }
 

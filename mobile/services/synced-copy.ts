@@ -35,7 +35,7 @@ function asAnswered({ promise, ...query }: StoredQuery): StoredQuery {
   return { ...query, state: { ...query.state, ...settled, fetchStatus: 'idle' } };
 }
 
-export function serializeWithinBound(client: PersistedClient): string {
+function serializeWithinBound(client: PersistedClient): string {
   let room = mostCharacters;
   const queries = client.clientState.queries
     .map(asAnswered)

@@ -1,0 +1,156 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const home = (page: Page) => page.getByRole('heading', { name: 'Hello, Chen Lu 陈露' });
+
+async function tryPassword(page: Page, email: string, password: string) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await Promise.all([page.waitForResponse('**/auth/login'), button(page, 'Sign in').click()]);
+}
+
+async function askForCode(page: Page, company, link: string) {
+  await button(page, link).click();
+  await page.getByLabel('Email', { exact: true }).fill(company.email('employee'));
+  await button(page, 'Send code').click();
+  await expect(page.getByLabel('Code', { exact: true })).toBeFocused();
+  return /\b\d{6}\b/.exec((await company.mailTo('employee')).at(-1).text)![0];
+}
+
+async function resetPassword(page: Page, company, newPassword: string) {
+  await page.getByLabel('Code', { exact: true }).fill(await askForCode(page, company, 'Forgot password'));
+  await page.getByLabel('New password').fill(newPassword);
+  await button(page, 'Set password and sign in').click();
+}
+
+async function signOut(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+test('acceptance 11: after Forgot password with the emailed code, the new password works and the old one fails', async ({
+  page,
+  company,
+}) => {
+  await page.goto('/');
+  await resetPassword(page, company, 'lettersonly');
+  await expect(page.getByRole('alert')).toHaveText('Use at least 8 characters, with a letter and a digit');
+  await expectAccessible(page);
+  await page.getByLabel('New password').fill('a-new-one-42');
+  await page.keyboard.press('Enter');
+  await expect(home(page)).toBeVisible();
+  await signOut(page);
+
+  await tryPassword(page, company.email('employee'), company.password);
+  await expect(page.getByRole('alert')).toContainText('Wrong email or password.');
+  await tryPassword(page, company.email('employee'), 'a-new-one-42');
+  await expect(home(page)).toBeVisible();
+});
+
+test('five wrong passwords lock out the right one too, until a reset', async ({ page, company }) => {
+  await page.goto('/');
+  for (let attempt = 1; attempt <= 5; attempt++)
+    await tryPassword(page, company.email('employee'), `wrong-${attempt}`);
+  await tryPassword(page, company.email('employee'), company.password);
+  await expect(page.getByRole('alert')).toContainText(
+    /Locked after too many failed attempts\. Try again in 1[45] minutes/,
+  );
+
+  await resetPassword(page, company, 'a-new-one-42');
+  await expect(home(page)).toBeVisible();
+});
+
+test('a spent code is shown as expired, and a new one is offered after 60 seconds', async ({
+  page,
+  company,
+}) => {
+  await page.clock.install();
+  await page.goto('/');
+  const code = await askForCode(page, company, 'Sign in with an emailed code');
+  await company.nobody.ok('POST', '/auth/code/verify', { email: company.email('employee'), code });
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('This code has expired. Ask for a new one.');
+
+  await expect(page.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
+  await page.clock.fastForward(60_000);
+  await expect(button(page, 'Send a new code')).toBeEnabled();
+});
+
+test('a link from a mail asks for sign-in, then opens its request, with Home behind it', async ({
+  page,
+  company,
+}) => {
+  const trip = await (await company.as('employee')).submitTrip();
+  await page.goto(`/app/approvals/trips/${trip.id}`);
+  await tryPassword(page, company.email('manager'), company.password);
+  await expect(button(page, 'Approve')).toBeVisible();
+  await expect(page).toHaveURL(`/app/approvals/trips/${trip.id}`);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: 'Approvals, 1 pending' })).toBeVisible();
+});
+
+test('no script can read the session', async ({ page, context, company }) => {
+  await page.goto('/');
+  await tryPassword(page, company.email('employee'), company.password);
+  await expect(home(page)).toBeVisible();
+  const cookies = await context.cookies();
+  expect(cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);
+  expect(await page.evaluate(() => document.cookie + JSON.stringify(localStorage))).not.toContain(
+    cookies[0].value,
+  );
+});
+
+test('signing out while offline ends the session as soon as the server is back', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await signIn('employee');
+  await expect(home(page)).toBeVisible();
+  await context.setOffline(true);
+  await signOut(page);
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await page.request.get('/me', { headers: { 'x-session': 'cookie' } })).status())
+    .toBe(401);
+  await page.goto('/app/trips');
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('another tab does not stay on a user who has signed out', async ({ page, context, signIn }) => {
+  await signIn('employee');
+  const other = await context.newPage();
+  await other.goto('/app/');
+  await expect(home(other)).toBeVisible();
+  await signOut(page);
+  await expect(button(other, 'Sign in')).toBeVisible();
+});
+
+test('sign-in, Home and Profile are accessible, and the language chosen at sign-in reaches the account', async ({
+  page,
+  company,
+}) => {
+  await page.goto('/');
+  await page.getByRole('radio', { name: '中文' }).click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hans');
+  await expectAccessible(page);
+  await page.getByLabel('邮箱', { exact: true }).fill(company.email('manager'));
+  await page.getByLabel('密码', { exact: true }).fill(company.password);
+  await button(page, '登录').click();
+  await expect(button(page, '审批')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: '我的' }).click();
+  await expect(page.getByRole('switch', { name: '邮件通知' })).toBeChecked();
+  await expectAccessible(page);
+
+  const manager = await company.as('manager');
+  await expect.poll(async () => (await manager.get('/me')).employee.language).toBe('zh');
+  expect(
+    await page.evaluate(() =>
+      [...document.fonts].some((font) => font.unicodeRange.includes('3000') && font.status === 'loaded'),
+    ),
+  ).toBe(true);
+});

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { ConfirmDialog } from '@/components/kit/Dialog';
+import { useI18n } from '@/hooks/useI18n';
+import { useSignOut } from '@/hooks/useSignOut';
+import { unsentDraftCount } from '@/services/drafts';
+
+export function SignOutButton(): ReactNode {
+  const { t, describeError } = useI18n();
+  const signOut = useSignOut();
+  const [unsent, setUnsent] = useState(0);
+
+  function askOrSignOut(): void {
+    const count = unsentDraftCount();
+    if (count > 0) setUnsent(count);
+    else signOut.mutate();
+  }
+
+  return (
+    <>
+      {signOut.error && <Banner tone="error" message={describeError(signOut.error)} />}
+      <Button
+        variant="destructive"
+        icon="logout"
+        label={t('profile.signOut')}
+        busy={signOut.isPending}
+        onPress={askOrSignOut}
+      />
+      <ConfirmDialog
+        destructive
+        visible={unsent > 0}
+        title={t('profile.unsentTitle')}
+        message={t('profile.unsent', { count: unsent })}
+        confirmLabel={t('profile.signOutAnyway')}
+        onCancel={() => setUnsent(0)}
+        onConfirm={() => {
+          setUnsent(0);
+          signOut.mutate();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  codeRequestSchema,
+  codeVerifySchema,
+  loginSchema,
+  passwordResetSchema,
+} from '@expense-approval/core/contracts/account';
+import { fieldErrorsOf, type FieldError } from '@expense-approval/core/contracts/problem';
+import { useEffect, useState } from 'react';
+import type * as z from 'zod';
+import { useSession } from '@/contexts/session';
+import { ApiProblem, callApi } from '@/services/http';
+import { useI18n } from './useI18n';
+
+const resendAfterMs = 60_000;
+
+/** The three ways in. The last two first need an emailed code. */
+const methods = {
+  password: { path: '/auth/login', schema: loginSchema },
+  code: { path: '/auth/code/verify', schema: codeVerifySchema },
+  reset: { path: '/auth/password/reset', schema: passwordResetSchema },
+} as const;
+
+export type SignInMethod = keyof typeof methods;
+
+const blank = { email: '', password: '', code: '', newPassword: '' };
+type FieldName = keyof typeof blank;
+
+export interface SignInForm {
+  method: SignInMethod;
+  /** The address that a code was sent to, once one was. */
+  sentTo: string | null;
+  secondsUntilResend: number;
+  busy: 'signIn' | 'sendCode' | null;
+  failure: unknown;
+  field(name: FieldName): { value: string; error: string | undefined; onChangeText(text: string): void };
+  switchTo(method: SignInMethod): void;
+  sendCode(): Promise<void>;
+  signIn(): Promise<void>;
+}
+
+function useSecondsUntil(moment: number): number {
+  const [, setLastTick] = useState(0);
+  const seconds = Math.max(0, Math.ceil((moment - Date.now()) / 1000));
+  const counting = seconds > 0;
+
+  useEffect(() => {
+    if (!counting) return;
+    const timer = setInterval(() => setLastTick(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [counting]);
+
+  return seconds;
+}
+
+export function useSignInForm(): SignInForm {
+  const session = useSession();
+  const { language, describeFault } = useI18n();
+  const [method, setMethod] = useState<SignInMethod>('password');
+  const [values, setValues] = useState(blank);
+  const [faults, setFaults] = useState<FieldError[]>([]);
+  const [failure, setFailure] = useState<unknown>(null);
+  const [busy, setBusy] = useState<SignInForm['busy']>(null);
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [lastCode, setLastCode] = useState({ email: '', resendAt: 0 });
+  const secondsUntilResend = useSecondsUntil(lastCode.resendAt);
+
+  async function attempt<Body>(
+    task: SignInForm['busy'],
+    schema: z.ZodType<Body> & { shape: object },
+    send: (body: Body) => Promise<void>,
+  ): Promise<void> {
+    if (busy) return;
+    const parsed = schema.safeParse(
+      Object.fromEntries(Object.entries(values).filter(([name]) => name in schema.shape)),
+    );
+    setFailure(null);
+    setFaults(parsed.error ? fieldErrorsOf(parsed.error) : []);
+    if (!parsed.success) return;
+    setBusy(task);
+    try {
+      await send(parsed.data);
+    } catch (error) {
+      setFailure(error);
+      if (error instanceof ApiProblem) setFaults(error.problem.errors);
+    }
+    setBusy(null);
+  }
+
+  return {
+    method,
+    sentTo,
+    secondsUntilResend,
+    busy,
+    failure,
+
+    field(name) {
+      const fault = faults.find(({ path }) => path === name);
+      return {
+        value: values[name],
+        error: fault && describeFault(fault),
+        onChangeText(text) {
+          setValues((current) => ({ ...current, [name]: text }));
+          setFaults((current) => current.filter(({ path }) => path !== name));
+        },
+      };
+    },
+
+    switchTo(next) {
+      setMethod(next);
+      setSentTo(null);
+      setFaults([]);
+      setFailure(null);
+    },
+
+    sendCode: () =>
+      attempt('sendCode', codeRequestSchema, async ({ email }) => {
+        // One code serves both methods, so the one just sent is still the one to type.
+        if (email !== lastCode.email || secondsUntilResend === 0) {
+          await callApi('POST', '/auth/code/request', { body: { email, language } });
+          setLastCode({ email, resendAt: Date.now() + resendAfterMs });
+          setValues((current) => ({ ...current, code: '' }));
+        }
+        setSentTo(email);
+      }),
+
+    signIn: () =>
+      attempt<object>('signIn', methods[method].schema, (body) => session.signIn(methods[method].path, body)),
+  };
+}

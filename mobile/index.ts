@@ -1,0 +1,2 @@
+import './services/runtime-setup';
+import 'expo-router/entry';

@@ -1,0 +1,31 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
+
+const untranspiled =
+  'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural';
+
+/** Every test runs twice: with iOS's modules and with Android's. */
+function projectFor({ watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    // The presets' own Babel options do not reach core and the server's test support, outside this folder.
+    transform: Object.fromEntries(
+      Object.entries(preset.transform).map(([files, use]) => [
+        files,
+        use[0] === 'babel-jest'
+          ? [use[0], { ...use[1], configFile: require.resolve('./babel.config.js') }]
+          : use,
+      ]),
+    ),
+    transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(projectFor),
+  globalSetup: '<rootDir>/tests/support/start-server.js',
+  globalTeardown: '<rootDir>/tests/support/stop-server.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,117 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { device, launchAs, navigate, newCompany, restartApp, setConnected, storedText } from './support/app';
+import { press, signInWith, signOut } from './support/steps';
+
+const purpose = 'Quarterly review in confidence';
+
+async function launchWithSyncedTrip(company) {
+  await (await company.as('employee')).submitTrip({ purpose });
+  await launchAs(company, 'employee');
+  await press('Travel, 1 in progress');
+  await screen.findByText(new RegExp(purpose));
+  await waitFor(() => expect(storedText()).toContain(purpose));
+  await waitFor(() => expect(storedText()).toContain('baseCurrency'));
+}
+
+async function typeDraftOffline(text) {
+  await setConnected(false);
+  navigate('/trips/form');
+  fireEvent.changeText(await screen.findByLabelText('Purpose'), text);
+  await waitFor(() => expect(storedText()).toContain(text));
+  navigate('/');
+}
+
+test('a cold start with no network opens signed in, on the last synced copy, and recovers by itself', async () => {
+  const company = await newCompany();
+  await launchWithSyncedTrip(company);
+
+  device.connected = false;
+  await restartApp('/trips');
+  await screen.findByText(new RegExp(purpose));
+  await screen.findByText('Offline');
+
+  await (await company.as('employee')).submitTrip({ purpose: 'Filed from another device' });
+  device.connected = true;
+  await screen.findByText(/Filed from another device/);
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('a server that answers 502 through its proxy counts as offline', async () => {
+  const company = await newCompany();
+  device.intercept = async () => new Response('<h1>Bad gateway</h1>', { status: 502 });
+  await launchAs(company, 'employee');
+  await screen.findByText('Offline');
+  expect(screen.getByText('Hello, Chen Lu 陈露')).toBeOnTheScreen();
+});
+
+test('sign-out ends the session on the server, and a second user sees nothing of the first', async () => {
+  const company = await newCompany();
+  await launchWithSyncedTrip(company);
+  const first = await company.as('employee');
+  const token = device.secureStore.get('session-token')!;
+
+  navigate('/');
+  await signOut();
+  await screen.findByLabelText('Password');
+  expect((await company.clientWith(token).call('GET', '/me')).status).toBe(401);
+  expect(device.secureStore.size).toBe(0);
+
+  await signInWith(company.email('newcomer'), company.password);
+  await press('Travel');
+  await waitFor(() => expect(storedText()).toContain('"requests"'));
+  expect(screen.queryByText(new RegExp(purpose))).toBeNull();
+  for (const trace of [purpose, first.id, company.email('employee')])
+    expect(storedText()).not.toContain(trace);
+});
+
+test('sign-out asks before it deletes an unsent draft, and works offline', async () => {
+  const company = await newCompany();
+  await launchWithSyncedTrip(company);
+  await typeDraftOffline('Typed on the train');
+
+  await signOut();
+  await screen.findByText(/^1 draft has changes that are only on this device/);
+  await press('Cancel');
+  expect(storedText()).toContain('Typed on the train');
+
+  await press('Sign out');
+  await press('Sign out anyway');
+  await screen.findByLabelText('Password');
+  expect(device.secureStore.size).toBe(0);
+  expect([...device.storage.keys()]).toEqual(['language']);
+});
+
+test('an expired session returns to sign-in, and keeps the drafts for that user', async () => {
+  const company = await newCompany();
+  await launchWithSyncedTrip(company);
+  await typeDraftOffline('Typed on the train');
+
+  await company.clientWith(device.secureStore.get('session-token')!).ok('POST', '/auth/logout');
+  await setConnected(true);
+  await screen.findByText('Your session has ended. Sign in again.');
+  await waitFor(() => expect(storedText()).not.toContain(purpose));
+
+  await signInWith(company.email('employee'), company.password);
+  const employee = await company.as('employee');
+  await waitFor(async () =>
+    expect(JSON.stringify(await employee.get('/trips?status=draft'))).toContain('Typed on the train'),
+  );
+});
+
+test('a language chosen offline reaches the account later, and the next device takes it from there', async () => {
+  const company = await newCompany();
+  const employee = await company.as('employee');
+  await launchAs(company, 'employee', '/profile');
+  await waitFor(async () => expect((await employee.get('/me')).employee.language).toBe('en'));
+  await setConnected(false);
+  await press('中文', 'radio');
+  await screen.findByText('退出登录');
+
+  await setConnected(true);
+  await waitFor(async () => expect((await employee.get('/me')).employee.language).toBe('zh'));
+  await waitFor(() => expect(device.storage.get('language')).toContain('"unsent":false'));
+
+  device.storage.delete('language');
+  await restartApp('/profile');
+  await screen.findByText('退出登录');
+});

@@ -1,0 +1,61 @@
+/** The phone under the app. It outlives a restart of the app, and is new for every test. */
+import { EventEmitter } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+type Permission = 'granted' | 'denied' | 'undetermined';
+
+export interface Call {
+  method: string;
+  path: string;
+  headers: Record<string, string>;
+}
+
+function newDevice() {
+  const folder = mkdtempSync(join(tmpdir(), 'expense-approval-device-'));
+  for (const name of ['document', 'cache']) mkdirSync(join(folder, name));
+  return {
+    folder,
+    storage: new Map<string, string>(),
+    secureStore: new Map<string, string>(),
+    events: new EventEmitter(),
+    languageCode: 'en',
+    /** The link that the app was started with. */
+    link: null as string | null,
+    connected: true,
+    /** Every call that the app tried. */
+    calls: [] as Call[],
+    /** Stands between the app and the server: call `send`, throw, or do both to lose a reply. */
+    intercept: null as null | ((call: Call, send: () => Promise<Response>) => Promise<Response>),
+    permissions: { camera: 'granted', library: 'granted', notifications: 'granted' } as Record<
+      string,
+      Permission
+    >,
+    /** What the next picker answers; nothing means that the user cancels. */
+    picked: [] as { uri: string; mimeType: string }[],
+    tray: [] as { title: string; data: any }[],
+    iconBadge: 0,
+  };
+}
+
+// On the global object, which a restart of the app's modules leaves alone.
+export const device: ReturnType<typeof newDevice> = (globalThis.testDevice ??= {});
+
+export function resetDevice() {
+  Object.assign(device, newDevice());
+}
+
+export function discardDevice() {
+  rmSync(device.folder, { recursive: true, force: true });
+}
+
+export function listen(event: string, listener: (value: any) => void) {
+  const { events } = device;
+  events.on(event, listener);
+  return { remove: () => void events.off(event, listener) };
+}
+
+export function permissionFor(name: string) {
+  return { status: device.permissions[name], granted: device.permissions[name] === 'granted' };
+}

@@ -1,0 +1,46 @@
+/** Only the device is stood in for. The app, its router and the server are the real ones. */
+import { cleanup, configure } from '@testing-library/react-native';
+import { installNetwork } from './device/network';
+import { discardDevice, resetDevice } from './device/state';
+
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => jest.requireActual('./device/modules').asyncStorage,
+);
+jest.mock('expo-secure-store', () => jest.requireActual('./device/modules').secureStore);
+jest.mock('expo-network', () => jest.requireActual('./device/modules').network);
+jest.mock('expo-localization', () => jest.requireActual('./device/modules').localization);
+jest.mock('expo-crypto', () => jest.requireActual('./device/modules').crypto);
+jest.mock('expo-notifications', () => jest.requireActual('./device/modules').notifications);
+jest.mock('expo-file-system', () => jest.requireActual('./device/file-system'));
+jest.mock('expo-image-picker', () => jest.requireActual('./device/pictures').imagePicker);
+jest.mock('expo-document-picker', () => jest.requireActual('./device/pictures').documentPicker);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./device/pictures').imageManipulator);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `expenseapproval://${path}`,
+  addEventListener: () => ({ remove() {} }),
+  useLinkingURL: () => jest.requireActual('./device/state').device.link,
+}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '1.0.0', extra: { apiUrl: JSON.parse(process.env.TEST_SERVER!).url } } },
+}));
+
+installNetwork();
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it likes, so updates cannot all be wrapped in `act`.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(message))) logError(message, ...rest);
+};
+
+beforeEach(resetDevice);
+
+afterEach(() => {
+  cleanup();
+  discardDevice();
+});

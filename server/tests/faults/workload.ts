@@ -1,0 +1,145 @@
+/** What the clients do. They share a few applicants, dates and open requests, so that they often collide. */
+import { pathOf } from '../support/client';
+import { codes } from '../support/sample-company';
+import type { Chance } from './chance';
+import type { Network } from './network';
+import type { Person } from './store';
+
+/** Between them they meet every kind of route: skipped steps, a stand-in, and one approver twice. */
+const applicantCodes = [codes.employee, codes.newcomer, codes.head, codes.finance2, codes.ceo];
+const mostOpenRequests = 30;
+const operationsPerYear = 400;
+
+export class Workload {
+  network: Network;
+  people: Person[];
+  reference: any;
+  /** The latest that any client has seen of each request that can still move. */
+  open = new Map<string, any>();
+  seenVersions = new Map<string, number>();
+
+  constructor(network: Network, people: Person[], reference) {
+    this.network = network;
+    this.people = people;
+    this.reference = reference;
+  }
+
+  person(id: string) {
+    return this.people.find((person) => person.id === id);
+  }
+
+  notice(request) {
+    if (!request || request.version <= (this.seenVersions.get(request.id) ?? 0)) return;
+    this.seenVersions.set(request.id, request.version);
+    if (['draft', 'pending', 'returned'].includes(request.status)) this.open.set(request.id, request);
+    else this.open.delete(request.id);
+  }
+
+  async upload(by: Person, chance: Chance) {
+    const id = chance.uuid();
+    const body = new FormData();
+    body.set('id', id);
+    body.set('file', new Blob([`%PDF-1.4\n% ${id}\n%%EOF\n`]), 'receipt.pdf');
+    await this.network.write('upload', { by, method: 'POST', path: '/files', body }, chance);
+    return id;
+  }
+
+  /** The year moves on as the run does, so that balances and daily limits never stay used up. */
+  async fieldsFor(type: string, by: Person, chance: Chance) {
+    const year = 2028 + (Math.floor(this.network.journal.length / operationsPerYear) % 150);
+    const march = (day: number) => `${year}-03-${day + 10}`;
+    const mark = chance.uuid();
+    if (type === 'leave') {
+      const first = chance.below(14);
+      const leaveTypeId = this.reference.leaveTypes.find(({ name }) => name === 'Annual leave').id;
+      const startHalf = chance.pick(['full', 'pm']);
+      return {
+        leaveTypeId,
+        start: march(first),
+        startHalf,
+        end: march(first + chance.below(8)),
+        reason: mark,
+      };
+    }
+    if (type === 'trip') {
+      return {
+        destinationCityId: chance.pick<any>(this.reference.cities).id,
+        purpose: mark,
+        startDate: `${year}-06-01`,
+        endDate: `${year}-06-03`,
+        transportClass: 'coach',
+        estimatedTotal: chance.pick([900, 12_000]),
+        costCentre: 'CC-100',
+      };
+    }
+    const receiptFileIds = [await this.upload(by, chance)];
+    const lines = Array.from({ length: 1 + chance.below(2) }, () => ({
+      id: chance.uuid(),
+      date: march(chance.below(3)),
+      category: 'other',
+      amount: 30 + chance.below(40),
+      receiptFileIds,
+      overReason: chance.pick([null, 'Urgent courier', 'Urgent courier']),
+    }));
+    return { title: mark, lines };
+  }
+
+  async change(name: string, request, by: Person, body: object, chance: Chance) {
+    const path = pathOf(request) + (name === 'save' ? '' : `/${name}`);
+    const method = name === 'save' ? 'PUT' : 'POST';
+    const call = {
+      by,
+      method,
+      path,
+      key: chance.uuid(),
+      body: { ...body, version: request.version },
+    } as const;
+    const { status, answer } = await this.network.write(name, call, chance);
+    if (status === 200) this.notice(answer);
+    if (status === 409) this.notice(await this.network.read(by, pathOf(request), chance));
+    // The applicant gives up on half of what the rules refuse.
+    if (status === 422 && chance.below(2) === 0) this.open.delete(request.id);
+    return status === 200 ? answer : undefined;
+  }
+
+  async save(request, by: Person, chance: Chance) {
+    return this.change('save', request, by, await this.fieldsFor(request.type, by, chance), chance);
+  }
+
+  act(action: string, request, by: Person, chance: Chance) {
+    return this.change(action, request, by, { comment: chance.uuid() }, chance);
+  }
+
+  /** One or two new requests of one person and type, submitted together. */
+  async file(chance: Chance) {
+    const by = chance.pick(this.people.filter(({ code }) => applicantCodes.includes(code)));
+    const type = chance.pick(['trip', 'expense', 'expense', 'leave', 'leave']);
+    const blanks = Array.from({ length: 1 + chance.below(2) }, () => ({
+      id: chance.uuid(),
+      type,
+      version: 0,
+    }));
+    const drafts = await Promise.all(blanks.map((blank) => this.save(blank, by, chance)));
+    await Promise.all(drafts.map((draft) => draft && this.act('submit', draft, by, chance)));
+  }
+
+  move(request, chance: Chance) {
+    const owner = this.person(request.employeeId);
+    if (request.status !== 'pending')
+      return chance.below(3) === 0
+        ? this.save(request, owner, chance)
+        : this.act('submit', request, owner, chance);
+    const roll = chance.below(20);
+    if (roll < 2) return this.act('withdraw', request, owner, chance);
+    // Now and then someone tries to approve their own request, or one that is not at their step.
+    if (roll < 4) return this.act('approve', request, roll === 2 ? owner : chance.pick(this.people), chance);
+    const approver = this.person(chance.pick<any>(request.waitingOn.approvers).id);
+    return this.act(roll < 6 ? 'reject' : roll < 9 ? 'return' : 'approve', request, approver, chance);
+  }
+
+  async step(chance: Chance) {
+    if (chance.below(mostOpenRequests) >= this.open.size) return this.file(chance);
+    const request = chance.pick([...this.open.values()]);
+    await Promise.all(Array.from({ length: chance.pick([1, 1, 1, 2]) }, () => this.move(request, chance)));
+  }
+}

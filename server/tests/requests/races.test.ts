@@ -1,0 +1,135 @@
+/** The embedded database runs one transaction at a time, so only PostgreSQL can show a race. */
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { describe, expect, vi } from 'vitest';
+import { codes } from '../support/sample-company';
+import { actionsOf, flagsOf, inboxOf, outcome, setting, test } from './fixtures';
+
+/**
+ * Leaves nothing to luck: holds back every write to requests until all the calls, started in this order, are
+ * waiting. Without the product's locks each would by then have read a world without the others.
+ */
+async function atOnce({ backend: { database } }, ...calls: (() => Promise<any>)[]) {
+  const answers = [];
+  await database.transaction(async ({ orm }) => {
+    await orm.execute(sql`lock table requests in exclusive mode`);
+    for (const call of calls) {
+      answers.push(call());
+      await vi.waitUntil(
+        async () => {
+          const waiting = await orm.execute(sql`select from pg_locks
+            where not granted and database = (select oid from pg_database where datname = current_database())`);
+          return waiting.rowCount >= answers.length;
+        },
+        { timeout: 30_000, interval: 10 },
+      );
+    }
+  });
+  return Promise.all(answers);
+}
+
+const submitting = (who, drafts) => drafts.map((draft) => () => who.tryTo(draft, 'submit'));
+
+describe.runIf(process.env.DATABASE_URL)('at the same instant', () => {
+  async function twoClaimsOnOneTrip(company, employee, overReason) {
+    const { id: tripId } = await company.approvedTrip();
+    const draft = async (date) =>
+      employee.save('expense', await employee.claimFields([{ amount: 200, date, overReason }], { tripId }));
+    return submitting(employee, [await draft('2027-03-01'), await draft('2027-03-02')]);
+  }
+
+  test('two claims on one trip cannot both pass with no reason', async ({ server, company, employee }) => {
+    const answers = await atOnce(server, ...(await twoClaimsOnOneTrip(company, employee, null)));
+    expect(answers.map(outcome)).toEqual(['200', '422 reasonRequired']);
+  });
+
+  test('two claims on one trip cannot both pass unflagged', async ({ server, company, employee }) => {
+    const answers = await atOnce(server, ...(await twoClaimsOnOneTrip(company, employee, 'With a client')));
+    expect(answers.map(({ body }) => flagsOf(body))).toEqual([[false], [true]]);
+  });
+
+  test.for([
+    ['overdraw a balance', { start: '2027-07-05', end: '2027-07-08' }, '422 insufficientBalance'],
+    ['overlap', { start: '2027-03-18', end: '2027-03-19' }, '422 overlap'],
+  ])('two leave requests cannot %s', async ([, second, refusal], { server, employee }) => {
+    const draft = async (dates) => employee.save('leave', await employee.leaveFields(dates));
+    const drafts = [await draft({ end: '2027-03-18' }), await draft(second)];
+    expect((await atOnce(server, ...submitting(employee, drafts))).map(outcome)).toEqual(['200', refusal]);
+  });
+
+  test('of two finance approvers, one decides', async ({ server, employee, manager, finance, finance2 }) => {
+    const trip = await manager.act(await employee.submitTrip(), 'approve');
+    const answers = await atOnce(
+      server,
+      () => finance.tryTo(trip, 'approve'),
+      () => finance2.tryTo(trip, 'reject', 'No'),
+    );
+    expect(answers.map(outcome)).toEqual(['200', '409 alreadyProcessed']);
+    expect(actionsOf(await employee.reload(trip))).toEqual(['submit', 'approve', 'approve']);
+  });
+
+  test.for([
+    ['approve', 'withdraw'],
+    ['withdraw', 'approve'],
+  ])('%s shuts out %s', async (order, { server, employee, manager, finance }) => {
+    const trip = await employee.submitTrip();
+    const calls = order.map(
+      (action) => () => (action === 'approve' ? manager : employee).tryTo(trip, action),
+    );
+    expect((await atOnce(server, ...calls)).map(outcome)).toEqual(['200', '409 alreadyProcessed']);
+    expect(actionsOf(await employee.reload(trip))).toEqual(['submit', order[0]]);
+    expect(await inboxOf(finance)).toEqual(order[0] === 'approve' ? [trip.id] : []);
+  });
+
+  test('of two edits of one draft, one is told that it changed', async ({ server, employee }) => {
+    const { id } = await employee.save('trip', {});
+    const edit = (purpose) => () => employee.call('PUT', `/trips/${id}`, { purpose, version: 1 });
+    expect((await atOnce(server, edit('Phone'), edit('Laptop'))).map(outcome)).toEqual([
+      '200',
+      '409 draftChanged',
+    ]);
+  });
+
+  test('a retry waits for the call that it repeats, and gets its answer', async ({
+    server,
+    employee,
+    manager,
+  }) => {
+    const trip = await employee.submitTrip();
+    const key = { 'idempotency-key': randomUUID() };
+    const approve = () => manager.tryTo(trip, 'approve', null, key);
+    const [first, retry] = await atOnce(server, approve, approve);
+    expect([retry.status, retry.body]).toEqual([200, first.body]);
+  });
+
+  describe('as an import that gives the applicant a new manager', () => {
+    const importing = (company) => () => company.import(setting('manager', { employee: codes.hr }));
+
+    test('an approval that came first stands', async ({ server, company, employee, manager, hr }) => {
+      const trip = await employee.submitTrip();
+      const [answer] = await atOnce(server, () => manager.tryTo(trip, 'approve'), importing(company));
+      expect([outcome(answer), await inboxOf(hr)]).toEqual(['200', []]);
+      expect(actionsOf(await employee.reload(trip))).toEqual(['submit', 'approve']);
+    });
+
+    test('an approval that came second is refused', async ({ server, company, employee, manager, hr }) => {
+      const trip = await employee.submitTrip();
+      const [, answer] = await atOnce(server, importing(company), () => manager.tryTo(trip, 'approve'));
+      expect([outcome(answer), await inboxOf(hr)]).toEqual(['404 notFound', [trip.id]]);
+    });
+
+    test.for(['first', 'second'])(
+      'a submit that came %s reaches the new manager',
+      async (place, { server, company, employee, manager, hr }) => {
+        const waiting = await employee.submitTrip();
+        const draft = await employee.save('trip', await employee.tripFields());
+        const calls = [...submitting(employee, [draft]), importing(company)];
+        await atOnce(server, ...(place === 'first' ? calls : calls.reverse()));
+        expect([new Set(await inboxOf(hr)), await inboxOf(manager)]).toEqual([
+          new Set([waiting.id, draft.id]),
+          [],
+        ]);
+      },
+    );
+  });
+});

@@ -1,0 +1,34 @@
+import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
+import { approvedTrips } from '@expense-approval/core/rules/outlays';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ClaimForm } from '@/components/forms/claim/ClaimForm';
+import { FormLoader } from '@/components/forms/FormLoader';
+import { useTripName } from '@/hooks/forms/useTripName';
+import { useSpending } from '@/hooks/useSpending';
+import { blankLine, firstLineFor, todayFor } from '@/services/drafts/starting-values';
+import type { ClaimValues } from '@/services/drafts/values';
+
+export default function ClaimFormScreen(): ReactNode {
+  const { tripId = null } = useLocalSearchParams<{ tripId?: string }>();
+  const nameOfTrip = useTripName();
+  const query = useSpending();
+
+  function blank(reference: Reference, spending: Spending): ClaimValues | undefined {
+    const trip = approvedTrips(spending.trips).find(({ id }) => id === tripId);
+    const today = todayFor(reference);
+    const { baseCurrency } = reference;
+    if (trip)
+      return {
+        title: nameOfTrip(trip),
+        tripId,
+        cityId: null,
+        lines: [firstLineFor(trip, spending, baseCurrency, today)],
+      };
+    // A trip that was approved a moment ago is not in the synced copy yet.
+    if (tripId && query.isFetching) return undefined;
+    return { title: '', tripId, cityId: null, lines: [blankLine(today, baseCurrency)] };
+  }
+
+  return <FormLoader type="expense" history={query} blank={blank} form={ClaimForm} />;
+}

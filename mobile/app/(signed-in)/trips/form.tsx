@@ -1,0 +1,19 @@
+import { tripFieldsSchema } from '@expense-approval/core/contracts/fields';
+import type { ReactNode } from 'react';
+import { FormLoader } from '@/components/forms/FormLoader';
+import { TripForm } from '@/components/forms/TripForm';
+import { useEmployee } from '@/hooks/useMe';
+import { useSpending } from '@/hooks/useSpending';
+import { valuesOf } from '@/services/drafts/values';
+
+export default function TripFormScreen(): ReactNode {
+  const { costCentre } = useEmployee();
+  return (
+    <FormLoader
+      type="trip"
+      history={useSpending()}
+      blank={() => valuesOf('trip', { ...tripFieldsSchema.parse({}), costCentre })}
+      form={TripForm}
+    />
+  );
+}

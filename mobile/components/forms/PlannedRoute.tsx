@@ -1,0 +1,35 @@
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { type Route, missingRole } from '@expense-approval/core/rules/route';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/kit/Banner';
+import { Card } from '@/components/kit/Card';
+import { RouteSteps } from '@/components/requests/RouteSteps';
+import { useI18n } from '@/hooks/useI18n';
+import { FormSection } from './layout';
+import { memoByValue } from './memo-by-value';
+
+/** Who will be asked to approve, as the request stands now. */
+export const PlannedRoute = memoByValue(function PlannedRoute({
+  type,
+  route,
+}: {
+  type: RequestType;
+  route: Route;
+}): ReactNode {
+  const { t } = useI18n();
+  const unfilled = missingRole(route);
+  return (
+    <FormSection title={t('requests.route.title')}>
+      {unfilled ? (
+        <Banner
+          tone="error"
+          message={t('problems.noApproverFor', { role: t(`vocabulary.approverRole.${unfilled}`) })}
+        />
+      ) : (
+        <Card>
+          <RouteSteps type={type} steps={route.steps} skipped={route.skipped} />
+        </Card>
+      )}
+    </FormSection>
+  );
+});

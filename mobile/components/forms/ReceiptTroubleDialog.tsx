@@ -1,0 +1,43 @@
+import { limits } from '@expense-approval/core/limits';
+import { openSettings } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/kit/Button';
+import { ConfirmDialog, Dialog } from '@/components/kit/Dialog';
+import { useI18n } from '@/hooks/useI18n';
+import type { ReceiptTrouble } from '@/services/receipts/capture';
+
+const figures = { receipts: limits.receiptsPerLine, megabytes: limits.pdfBytes / 1024 / 1024 };
+
+export function ReceiptTroubleDialog({
+  troubles,
+  onClose,
+}: {
+  troubles: readonly ReceiptTrouble[];
+  onClose(): void;
+}): ReactNode {
+  const { t } = useI18n();
+  const [first] = troubles;
+  if (!first) return null;
+  const message = troubles.map((trouble) => t(`receipts.trouble.${trouble}`, figures)).join('\n\n');
+
+  if (first === 'cameraDenied' || first === 'libraryDenied') {
+    return (
+      <ConfirmDialog
+        visible
+        title={t('receipts.deniedTitle')}
+        message={message}
+        confirmLabel={t('receipts.openSettings')}
+        onCancel={onClose}
+        onConfirm={() => {
+          onClose();
+          void openSettings();
+        }}
+      />
+    );
+  }
+  return (
+    <Dialog visible title={t('receipts.troubleTitle')} message={message} onCancel={onClose}>
+      <Button label={t('common.close')} onPress={onClose} />
+    </Dialog>
+  );
+}

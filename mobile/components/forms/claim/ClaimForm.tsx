@@ -1,0 +1,95 @@
+import type { ClaimFields } from '@expense-approval/core/contracts/fields';
+import type { Spending } from '@expense-approval/core/contracts/reference';
+import { limits } from '@expense-approval/core/limits';
+import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
+import { isReason } from '@expense-approval/core/rules/review';
+import { type ReactNode, useCallback } from 'react';
+import { FieldAnchor } from '@/components/fields/anchors';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { useClaimLines } from '@/hooks/forms/useClaimLines';
+import { useRequestForm } from '@/hooks/forms/useRequestForm';
+import { useI18n } from '@/hooks/useI18n';
+import { todayFor } from '@/services/drafts/starting-values';
+import type { FormProps } from '../FormLoader';
+import { FormSection } from '../layout';
+import { RequestFormFrame } from '../RequestFormFrame';
+import { ClaimHeading } from './ClaimHeading';
+import { ClaimOutcome } from './ClaimOutcome';
+import { FoldedLine } from './FoldedLine';
+import { LineEditor } from './LineEditor';
+
+export function ClaimForm({
+  opened,
+  reference,
+  history: spending,
+}: FormProps<'expense', Spending>): ReactNode {
+  const { t, formatMoney, describeFault } = useI18n();
+  const { baseCurrency } = reference;
+  const review = useCallback(
+    (claim: ClaimFields, requestId: string) =>
+      reviewClaim(
+        { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) },
+        { requestId, reference, spending, today: todayFor(reference) },
+      ),
+    [reference, spending, baseCurrency],
+  );
+  const form = useRequestForm(opened, review);
+  const lines = useClaimLines(form, reference, spending);
+  const { values, assessment } = form;
+  const flagged = flaggedLineIds(assessment.findings);
+  const faulty = new Set(
+    form.shownErrors.flatMap(({ path, code }) => (code === 'reasonRequired' ? [] : path.split('.')[1])),
+  );
+  const refusedId = form.draft.refusal?.fileId ?? '';
+  const linesError = form.shownErrors.find(({ path }) => path === 'lines');
+  const isFull = values.lines.length >= limits.linesPerClaim;
+
+  return (
+    <RequestFormFrame
+      form={form}
+      reference={reference}
+      focus={lines.openId}
+      summary={formatMoney(assessment.total, baseCurrency)}
+    >
+      <ClaimHeading {...{ form, reference, spending }} />
+      <FormSection title={t('requests.detail.lines', { count: values.lines.length })}>
+        {values.lines.map((line, index) =>
+          line.id === lines.openId ? (
+            <LineEditor
+              key={line.id}
+              canCopy={!isFull}
+              {...{ form, lines, line, index, reference, spending }}
+            />
+          ) : (
+            <FoldedLine
+              key={line.id}
+              id={line.id}
+              position={index + 1}
+              category={line.category}
+              date={line.date}
+              description={line.description}
+              amount={form.fields.lines[index]?.amount ?? null}
+              currency={line.currency ?? baseCurrency}
+              receiptCount={line.receiptFileIds.length}
+              flag={!flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained'}
+              isFaulty={faulty.has(String(index)) || line.receiptFileIds.includes(refusedId)}
+              onOpen={lines.open}
+            />
+          ),
+        )}
+        <FieldAnchor name="lines">
+          <Button
+            variant="secondary"
+            icon={isFull ? undefined : 'plus'}
+            label={isFull ? t('forms.claim.full', { count: limits.linesPerClaim }) : t('forms.claim.addLine')}
+            disabled={isFull}
+            onPress={lines.add}
+          />
+        </FieldAnchor>
+        {linesError && <Banner tone="error" message={describeFault(linesError)} />}
+      </FormSection>
+      <ClaimOutcome form={form} openId={lines.openId} />
+    </RequestFormFrame>
+  );
+}

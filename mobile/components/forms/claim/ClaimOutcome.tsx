@@ -1,0 +1,89 @@
+import type { Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { Text } from '@/components/kit/Text';
+import { FindingNote } from '@/components/requests/FindingNote';
+import { Folded } from '@/components/requests/Folded';
+import { NoticeList } from '@/components/requests/NoticeList';
+import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
+import type { RequestForm } from '@/hooks/forms/useRequestForm';
+import { useTripName } from '@/hooks/forms/useTripName';
+import { useFindingWords } from '@/hooks/useFindingWords';
+import { useI18n } from '@/hooks/useI18n';
+import { FormSection, OverStandardPanel } from '../layout';
+import { memoByValue } from '../memo-by-value';
+
+type Lines = readonly { id: string }[];
+
+const Findings = memoByValue(function Findings({
+  findings,
+  lines,
+}: {
+  findings: Finding[];
+  lines: Lines;
+}): ReactNode {
+  const { t } = useI18n();
+  const { lineNumbers } = useFindingWords();
+  if (findings.length === 0) return null;
+  return (
+    <FormSection title={t('findings.overStandard')}>
+      <OverStandardPanel>
+        <Folded items={findings} first={8}>
+          {(finding, position) => (
+            <FindingNote key={position} finding={finding}>
+              <Text variant="meta" color="warning" style={styles.underWords}>
+                {lineNumbers(finding.lines, lines)}
+              </Text>
+            </FindingNote>
+          )}
+        </Folded>
+      </OverStandardPanel>
+    </FormSection>
+  );
+});
+
+const Notices = memoByValue(NoticeList);
+
+const TripBars = memoByValue(function TripBars({ spending }: { spending: TripSpending }): ReactNode {
+  const { t } = useI18n();
+  const nameOfTrip = useTripName();
+  return (
+    <FormSection title={t('requests.detail.spending')}>
+      <Card>
+        <Text variant="meta" color="secondary">{`${spending.number} · ${nameOfTrip(spending)}`}</Text>
+        <TripSpendingBars spending={spending} />
+      </Card>
+    </FormSection>
+  );
+});
+
+/** Below the lines, so that nothing above the field being typed in changes its height. */
+export function ClaimOutcome({
+  form,
+  openId,
+}: {
+  form: RequestForm<'expense'>;
+  openId: string | null;
+}): ReactNode {
+  const { findings, notices, noStandard, spending } = form.assessment;
+  const lines = form.values.lines.map(({ id }) => ({ id }));
+  // Only the server can compare files, and it knows the claim as last saved.
+  const reusedReceipts = (form.saved?.notices ?? []).filter(
+    (notice) => notice.kind === 'duplicateReceipt' && lines.some(({ id }) => notice.lines?.includes(id)),
+  );
+  return (
+    <>
+      <Findings
+        findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
+        lines={lines}
+      />
+      <Notices notices={[...notices, ...reusedReceipts]} noStandard={noStandard} lines={lines} />
+      {spending.map((trip) => (
+        <TripBars key={trip.tripId} spending={trip} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ underWords: { marginLeft: 28, marginTop: -6 } });

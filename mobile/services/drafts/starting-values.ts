@@ -1,0 +1,57 @@
+/** What a form or a line starts with, so that people type only what the app cannot know. */
+import { type Day, dayIn } from '@expense-approval/core/calendar';
+import { lineSchema } from '@expense-approval/core/contracts/fields';
+import type { CountedTrip, Reference, Spending } from '@expense-approval/core/contracts/reference';
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { countedOutlays, covers, unclaimedStay } from '@expense-approval/core/rules/outlays';
+import { randomUUID } from 'expo-crypto';
+import { type LineValues, type ValuesOf, asTyped, lineValues, valuesOf } from './values';
+
+export function todayFor({ timeZone }: Reference): Day {
+  return dayIn(timeZone, new Date());
+}
+
+export function blankLine(date: Day | null, currency: string | null): LineValues {
+  return { ...lineValues(lineSchema.parse({ id: randomUUID() })), date, currency };
+}
+
+/** Today, unless the claim is for a trip that today is not part of. */
+export function likelyDate(trip: CountedTrip | undefined, today: Day): Day {
+  return trip && !covers(trip, today) ? trip.startDate : today;
+}
+
+/** The hotel bill when the trip planned one and nights are still unclaimed. */
+export function firstLineFor(
+  trip: CountedTrip,
+  spending: Spending,
+  currency: string,
+  today: Day,
+): LineValues {
+  const stay = trip.hotelRate === null ? null : unclaimedStay(trip, countedOutlays(spending));
+  return stay
+    ? { ...blankLine(stay.date, currency), category: 'hotel', nights: String(stay.nights) }
+    : blankLine(likelyDate(trip, today), currency);
+}
+
+/** Without the receipts and the reason, which belong to the one expense. */
+export function copyOfLine(line: LineValues): LineValues {
+  return { ...line, id: randomUUID(), receiptFileIds: [], overReason: '' };
+}
+
+export function copyOfRequest<Type extends RequestType>(type: Type, request: AnyRequest): ValuesOf[Type] {
+  const fields =
+    request.type === 'expense'
+      ? { ...request, lines: request.lines.map((line) => ({ ...line, id: randomUUID() })) }
+      : request;
+  return valuesOf(request.type, fields) as ValuesOf[Type];
+}
+
+/** From this claim's latest line in that currency, or else from the latest claim that had one. */
+export function lastRateFor(currency: string, lines: readonly LineValues[], spending: Spending): string {
+  const here = lines.filter((line) => line.currency === currency && line.fxRate !== '').at(-1);
+  const earlier = spending.claims
+    .flatMap((claim) => [...claim.lines].reverse())
+    .find((line) => line.currency === currency);
+  return here?.fxRate ?? asTyped(earlier?.fxRate ?? null);
+}

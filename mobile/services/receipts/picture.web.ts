@@ -1,0 +1,29 @@
+import type { LocalFile, Picture } from './types';
+
+/** On a canvas: expo-image-manipulator's web build resamples in JavaScript, and freezes the page on a photo. */
+export async function openPicture({ uri }: LocalFile): Promise<Picture> {
+  const original = await createImageBitmap(await (await fetch(uri)).blob());
+  let lastAttempt = '';
+  return {
+    width: original.width,
+    height: original.height,
+    async encode({ width, height }, quality) {
+      const canvas = new OffscreenCanvas(width, height);
+      const context = canvas.getContext('2d');
+      if (!context) throw new Error('The browser gave no canvas');
+      // JPEG would turn a transparent ground black.
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, width, height);
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(original, 0, 0, width, height);
+      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      URL.revokeObjectURL(lastAttempt);
+      lastAttempt = URL.createObjectURL(blob);
+      return { uri: lastAttempt, mime: blob.type, bytes: blob.size };
+    },
+    release() {
+      original.close();
+      URL.revokeObjectURL(uri);
+    },
+  };
+}

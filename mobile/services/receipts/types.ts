@@ -1,0 +1,31 @@
+export const pdfMime = 'application/pdf';
+
+export interface LocalFile {
+  uri: string;
+  mime: string;
+}
+
+export interface SizedFile extends LocalFile {
+  bytes: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A decoded picture, already upright. Encoding it anew leaves out all metadata, the location included. */
+export interface Picture extends Size {
+  encode(size: Size, quality: number): Promise<SizedFile>;
+  release(): void;
+}
+
+/** Where one user's receipts stay for as long as a draft on this device names them. */
+export interface Vault {
+  keep(fileId: string, file: LocalFile): Promise<void>;
+  find(fileId: string): Promise<LocalFile | null>;
+  /** The file as this platform's FormData takes it. */
+  asFormPart(fileId: string): Promise<Blob | null>;
+  list(): Promise<string[]>;
+  remove(fileIds: readonly string[]): Promise<void>;
+}

@@ -15,6 +15,17 @@ interface FindingWords {
   lineNumbers(ids: readonly string[], lines: Lines): string;
 }
 
+/** `1, 2, 3, 4, 7, 8` as `1–4, 7, 8`. */
+function inRuns(numbers: readonly number[]): (string | number)[] {
+  const runs: number[][] = [];
+  for (const number of numbers) {
+    const run = runs.at(-1);
+    if (run?.at(-1) === number - 1) run.push(number);
+    else runs.push([number]);
+  }
+  return runs.flatMap<string | number>((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run));
+}
+
 export function useFindingWords(): FindingWords {
   const { t, formatDayRange, formatMonth } = useI18n();
   const money = useBaseMoney();
@@ -41,7 +52,7 @@ export function useFindingWords(): FindingWords {
   function lineNumbers(ids: readonly string[], lines: Lines): string {
     const numbers = lines.flatMap(({ id }, index) => (ids.includes(id) ? index + 1 : []));
     return numbers.length > 0
-      ? t('findings.lines', { count: numbers.length, numbers: numbers.join(separator) })
+      ? t('findings.lines', { count: numbers.length, numbers: inRuns(numbers).join(separator) })
       : '';
   }
 

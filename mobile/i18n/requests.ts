@@ -24,7 +24,7 @@ export const requests = defineTexts({
       add: 'New leave request',
       search: 'Search leave requests',
       empty: 'No leave requests yet',
-      emptyHint: 'Your requests appear here, with who has them.',
+      emptyHint: 'Ask for time off, and follow its approval here.',
     },
     list: {
       status: 'Status',
@@ -124,7 +124,7 @@ export const requests = defineTexts({
       waitingSince: 'Waiting since %{since}',
       skipped: '%{role}: skipped',
       why: {
-        belowThreshold: 'Only needed from %{threshold}',
+        belowThreshold: 'Only needed for %{threshold} or more',
         applicant: 'The applicant can’t approve their own request',
         noManager: 'The applicant has no manager',
       },
@@ -289,7 +289,7 @@ export const requests = defineTexts({
       waitingSince: '%{since} 起等待审批',
       skipped: '%{role}：已跳过',
       why: {
-        belowThreshold: '达到 %{threshold} 才需审批',
+        belowThreshold: '%{threshold}及以上才需审批',
         applicant: '申请人不能审批自己的申请',
         noManager: '申请人没有直属上级',
       },

@@ -1,4 +1,4 @@
-import { useId, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { boxStyles } from '@/components/fields/TextField';
 import { Text } from '@/components/kit/Text';
@@ -16,6 +16,7 @@ interface Props {
 export function CommentField({ error, ...input }: Props): ReactNode {
   const { t } = useI18n();
   const errorId = useId();
+  const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
       <TextInput
@@ -30,9 +31,12 @@ export function CommentField({ error, ...input }: Props): ReactNode {
         style={[
           boxStyles.box,
           styles.input,
+          focused && !error && boxStyles.focused,
           input.value !== '' && styles.grown,
           Boolean(error) && boxStyles.invalid,
         ]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         {...input}
       />
       {error ? (
@@ -53,6 +57,8 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.field,
     textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   grown: { height: 80 },
 });

@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
+import { inboxLink } from '@/components/requests/links';
 import { useQueue } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequest } from '@/hooks/useRequests';
@@ -30,13 +31,13 @@ export function Review({ type, id, only }: Props): ReactNode {
     strikeOff();
     // The same screen takes the next request, so that no transition stands between the two.
     if (next) router.setParams({ kind: requestPaths[next.type], id: next.id });
-    else router.dismissTo('/approvals');
+    else router.dismissTo(inboxLink);
   }
 
   return (
     <DetailFrame<AnyRequest>
       title={t(`requests.${type}.one`)}
-      parent="/approvals"
+      parent={inboxLink}
       query={query}
       actions={(request) =>
         seenVersion !== undefined && (

@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
+import { showToast } from '@/services/toast';
 import { useFileSource, type ShownFile } from './shown-file';
-
-const Viewer = lazy(() => import('./Viewer'));
+import type * as viewer from './Viewer';
 
 export const thumbnailSize = 64;
 
@@ -44,7 +44,16 @@ interface Props {
 /** A wrapping row of small pictures, each of which opens full-screen. */
 export function Thumbnails({ files, gallery = files, onRemove, children }: Props): ReactNode {
   const { t } = useI18n();
-  const [opened, setOpened] = useState<number | null>(null);
+  const [opened, setOpened] = useState<{ Viewer: typeof viewer.Viewer; index: number }>();
+
+  // A browser fetches the viewer's code on first use, which can fail like any other call.
+  function open(file: ShownFile): void {
+    import('./Viewer').then(
+      ({ Viewer }) => setOpened({ Viewer, index: gallery.indexOf(file) }),
+      () => showToast(t('requests.files.failed')),
+    );
+  }
+
   return (
     <View style={[styles.row, onRemove && styles.roomy]}>
       {files.map((file, index) => (
@@ -52,7 +61,7 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
           <Tappable
             aria-label={t('requests.files.open', { position: index + 1, count: files.length })}
             style={styles.tile}
-            onPress={() => setOpened(gallery.indexOf(file))}
+            onPress={() => open(file)}
           >
             <Preview file={file} />
           </Tappable>
@@ -70,10 +79,13 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
         </View>
       ))}
       {children}
-      {opened !== null && (
-        <Suspense>
-          <Viewer files={gallery} index={opened} onIndex={setOpened} onClose={() => setOpened(null)} />
-        </Suspense>
+      {opened && (
+        <opened.Viewer
+          files={gallery}
+          index={opened.index}
+          onIndex={(index) => setOpened({ ...opened, index })}
+          onClose={() => setOpened(undefined)}
+        />
       )}
     </View>
   );

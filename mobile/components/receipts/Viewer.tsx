@@ -88,7 +88,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
 }
 
 /** Receipts and attachments, full-screen and one at a time. */
-export default function Viewer(props: Props): ReactNode {
+export function Viewer(props: Props): ReactNode {
   const { t } = useI18n();
   const file = props.files[props.index];
   if (!file) return null;

@@ -86,6 +86,6 @@ export function LeaveBalances(): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   account: { flex: 1, gap: space.xs },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   remaining: { alignItems: 'flex-end' },
 });

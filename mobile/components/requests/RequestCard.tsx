@@ -75,9 +75,9 @@ export function RequestCard({
 
 const styles = StyleSheet.create({
   heading: { gap: 2 },
-  top: { flexDirection: 'row', gap: space.md },
-  title: { flex: 1 },
-  quantity: { maxWidth: '60%', textAlign: 'right' },
+  top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  quantity: { maxWidth: '100%' },
   bottom: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: 'auto', gap: 6 },
   footer: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -20,7 +20,10 @@ export function formLink(
   return { pathname: `/${requestPaths[type]}/form`, params };
 }
 
+// These two name their groups. Without, the router takes the start of `/approvals` for the base, `/app`, and cuts it off.
+export const inboxLink: Href = '/(signed-in)/(tabs)/approvals';
+
 /** With `only`, the requests that follow it are of that type alone. */
 export function reviewLink(request: { type: RequestType; id: string }, only?: RequestType | null): Href {
-  return `/approvals${requestPath(request)}${only ? `?only=${only}` : ''}`;
+  return `/(signed-in)/approvals${requestPath(request)}${only ? `?only=${only}` : ''}`;
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
 import { Pill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
-import { space } from '@/constants/theme';
 import { useFindingWords } from '@/hooks/useFindingWords';
 import { useI18n } from '@/hooks/useI18n';
 import { Folded } from '../Folded';

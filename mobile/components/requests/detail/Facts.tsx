@@ -89,11 +89,13 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
           <Text selectable>{prose}</Text>
         </View>
       ) : null}
-      <Part isFirst={!prose}>
-        {shown.map(([label, value]) => (
-          <Row key={label} label={label} value={value} />
-        ))}
-      </Part>
+      {shown.length > 0 && (
+        <Part isFirst={!prose}>
+          {shown.map(([label, value]) => (
+            <Row key={label} label={label} value={value} />
+          ))}
+        </Part>
+      )}
       {type === 'leave' && request.files.length > 0 && (
         <Part>
           <Text variant="small" color="secondary">

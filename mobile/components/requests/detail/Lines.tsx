@@ -2,13 +2,13 @@ import type { Claim } from '@expense-approval/core/contracts/requests';
 import { baseAmount, roundMoney } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill } from '@/components/kit/Pill';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { colors, radius, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Folded } from '../Folded';
+import { IconNote } from '../IconNote';
 import { useFieldWords } from './field-words';
 import { Part, Section } from './Section';
 
@@ -61,13 +61,12 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
                 {description}
               </Text>
             ) : null}
-            <Thumbnails files={receipts[index] ?? []} gallery={gallery}>
-              {line.overStandard && (
-                <View style={styles.flag}>
-                  <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />
-                </View>
-              )}
-            </Thumbnails>
+            {line.overStandard && (
+              <IconNote icon="alert-outline" color="warning">
+                {t('findings.overStandard')}
+              </IconNote>
+            )}
+            <Thumbnails files={receipts[index] ?? []} gallery={gallery} />
           </View>
         </View>
       </Part>
@@ -98,5 +97,4 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 6 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
-  flag: { marginLeft: 'auto', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -5,18 +5,20 @@ import { Card } from '@/components/kit/Card';
 import { Text } from '@/components/kit/Text';
 import { colors, space } from '@/constants/theme';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
-import { useI18n } from '@/hooks/useI18n';
 import { IconNote } from '../IconNote';
 import { StandingPills } from '../RequestCard';
 import { WaitingNote } from '../WaitingNote';
 
+function ownWordsOf(request: AnyRequest): string {
+  if (request.type === 'expense') return request.title;
+  return request.type === 'trip' ? request.purpose : request.reason;
+}
+
 /** What it is, how much, whose, and where it stands. */
 export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolean }): ReactNode {
-  const { t } = useI18n();
   const words = useHeadlineWords();
   const { type, total, number, status, applicant, waitingOn, allowed } = request;
-  const title =
-    (request.type === 'expense' ? request.title : words.subject(request)) || t('requests.list.untitled');
+  const { title } = words.titles({ ...request, title: ownWordsOf(request) });
   const dates =
     request.type !== 'expense' &&
     words.dates(request.type === 'trip' ? request : { startDate: request.start, endDate: request.end });
@@ -25,7 +27,7 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
     <Card>
       <View>
         <View style={styles.spread}>
-          <Text role="heading" aria-level={2} variant="heading" style={styles.shrink}>
+          <Text role="heading" aria-level={2} variant="heading" numberOfLines={4} style={styles.shrink}>
             {title}
           </Text>
           {total > 0 && (

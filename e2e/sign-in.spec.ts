@@ -89,7 +89,9 @@ test('a link from a mail asks for sign-in, then opens its request, with Home beh
   await expect(button(page, 'Approve')).toBeVisible();
   await expect(page).toHaveURL(`/app/approvals/trips/${trip.id}`);
   await button(page, 'Back').click();
-  await expect(page.getByRole('button', { name: 'Approvals, 1 pending' })).toBeVisible();
+  await page.getByRole('button', { name: 'Approvals, 1 pending' }).click();
+  await expect(page).toHaveURL('/app/approvals');
+  await expect(page.getByText('Chen Lu 陈露').first()).toBeVisible();
 });
 
 test('no script can read the session', async ({ page, context, company }) => {

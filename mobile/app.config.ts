@@ -43,7 +43,8 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { baseUrl: '/app' },
+  // Set by scripts/export-web.ts alone: a phone's links have no base.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { apiUrl: process.env.API_URL ?? '' },
 };
 

@@ -18,7 +18,13 @@ async function runExpoExport(outDir: string): Promise<void> {
   await promisify(execFile)(process.execPath, [cli, 'export', '--platform', 'web', '--output-dir', outDir], {
     cwd: mobile,
     maxBuffer: Infinity,
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      WEB_BASE_PATH: base,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
   await rm(join(outDir, 'metadata.json'), { force: true });
 }

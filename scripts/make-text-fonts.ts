@@ -46,7 +46,10 @@ for (const [weight, name] of [
     [`public/fonts/chinese-${weight}.woff2`, chinese, 'woff2'],
   ] as const;
   for (const [path, text, targetFormat] of cuts) {
-    await writeFile(join(mobile, path), await subsetFont(whole, text, { targetFormat }));
+    await writeFile(
+      join(mobile, path),
+      await subsetFont(whole, text, { targetFormat, keepFeatures: ['kern'] }),
+    );
   }
 }
 

@@ -16,7 +16,7 @@ import { useDeviceSignals } from '@/hooks/useDeviceSignals';
 import { useI18n } from '@/hooks/useI18n';
 import { useLinkAfterSignIn } from '@/hooks/useLinkAfterSignIn';
 import { translatorFor } from '@/i18n/translate';
-import { describePage, keepPageCurrent } from '@/services/page';
+import { describePage, keepPageCurrent, reloadIfOutdated } from '@/services/page';
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -67,6 +67,8 @@ export default function RootLayout(): ReactNode {
 /** Stands outside every provider, since one of them may be what failed. */
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const t = translatorFor(deviceLanguage());
+  // A part of the old release may be what could not be loaded.
+  useEffect(reloadIfOutdated, []);
   return (
     <EmptyState icon="alert-circle-outline" title={t('home.crashed')} message={t('home.crashedHint')}>
       <Button label={t('common.retry')} onPress={retry} />

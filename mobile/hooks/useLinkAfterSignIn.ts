@@ -1,6 +1,7 @@
 import { useLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { routeOf } from '@/services/links';
 
 /** What precedes the app's own path: the web app's base, Expo Go's, or the app's scheme. */
 const linkPrefix = /^(https?:\/\/[^/]+(\/app\b)?|exps?:\/\/[^/]+(\/--)?|[\w-]+:)\/*/;
@@ -20,7 +21,7 @@ export function useLinkAfterSignIn(signedIn: boolean): void {
     // The signed-in routes exist only from the render after this one.
     const timer = setTimeout(() => {
       waiting.current = null;
-      if (!landingPaths.test(path)) router.push(`/${path}`);
+      if (!landingPaths.test(path)) router.push(routeOf(`/${path}`));
     });
     return () => clearTimeout(timer);
   }, [url, signedIn]);

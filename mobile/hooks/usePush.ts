@@ -3,6 +3,7 @@ import { requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { routeOf } from '@/services/links';
 import { pushChannelOf } from '@/services/push/local-channel';
 import {
   askToNotify,
@@ -17,7 +18,7 @@ import { useI18n } from './useI18n';
 import { useEmployee, useMe } from './useMe';
 
 function linkOf({ event, type, requestId }: Notification): string {
-  return `${event === 'assigned' ? '/approvals' : ''}/${requestPaths[type]}/${requestId}`;
+  return routeOf(`${event === 'assigned' ? '/approvals' : ''}/${requestPaths[type]}/${requestId}`);
 }
 
 /** Mounted once for the signed-in user: registers the device, announces messages, and keeps the icon's badge. */

@@ -7,7 +7,7 @@ import { translatorFor, type Translate } from './translate';
 export interface Wording extends DateWording {
   t: Translate;
   language: Language;
-  /** `CNY 1,280.50` */
+  /** `CNY 1,280.50`, which never breaks over lines. */
   formatMoney(amount: number, currency: string): string;
   /** `1,280.5`, with at most that many decimal places. */
   formatNumber(value: number, places?: number): string;
@@ -44,7 +44,7 @@ export function wordingFor(language: Language): Wording {
   return {
     t,
     language,
-    formatMoney: (amount, currency) => `${currency} ${cents.format(amount)}`,
+    formatMoney: (amount, currency) => `${currency}\u00a0${cents.format(amount)}`,
     formatNumber,
     ...dateWording(language),
     formatDays: (count) => t('common.days', { count }),

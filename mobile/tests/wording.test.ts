@@ -40,8 +40,8 @@ test.each([
 });
 
 test('money has its currency and both cents, up to the largest amount', () => {
-  expect(en.formatMoney(1280.5, 'CNY')).toBe('CNY 1,280.50');
-  expect(zh.formatMoney(9_999_999_999.99, 'USD')).toBe('USD 9,999,999,999.99');
+  expect(en.formatMoney(1280.5, 'CNY')).toBe('CNY\u00a01,280.50');
+  expect(zh.formatMoney(9_999_999_999.99, 'USD')).toBe('USD\u00a09,999,999,999.99');
 });
 
 test('only exactly one day is singular', () => {

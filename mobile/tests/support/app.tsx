@@ -1,5 +1,5 @@
 /** Runs the whole app, through its real router, on the test's device. */
-import { act, cleanup, render, waitFor, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -48,7 +48,8 @@ export async function launchAs(company: Company, who: string, path = '/') {
 
 /** Kills the app and starts it again: all that it held in memory is gone, and the device is as it was. */
 export async function restartApp(path = '/') {
-  cleanup();
+  await cleanupAsync();
+  device.run = {};
   jest.resetModules();
   for (const [name, module] of testRenderer) jest.doMock(name, () => module);
   await launchApp(path);

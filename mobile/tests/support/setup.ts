@@ -1,5 +1,5 @@
 /** Only the device is stood in for. The app, its router and the server are the real ones. */
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { installNetwork } from './device/network';
 import { discardDevice, resetDevice } from './device/state';
 
@@ -40,7 +40,7 @@ console.error = (message, ...rest) => {
 
 beforeEach(resetDevice);
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   discardDevice();
 });

@@ -1,10 +1,11 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/home/TabBar';
 
 // Off by default in a browser, where the keyboard could then reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export default function TabsLayout(): ReactNode {
   return (

@@ -11,6 +11,7 @@ import { column, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee, useMe } from '@/hooks/useMe';
 import type { TextKey } from '@/i18n/translate';
+import { routeOf } from '@/services/links';
 import { reloadIfOutdated } from '@/services/page';
 
 const tiles: { href: string; text: TextKey; icon: IconName; badge?: keyof Me['badges'] }[] = [
@@ -24,7 +25,7 @@ const tiles: { href: string; text: TextKey; icon: IconName; badge?: keyof Me['ba
 
 export default function HomeScreen(): ReactNode {
   const { t } = useI18n();
-  const { name, department, orgName } = useEmployee();
+  const { name, orgName } = useEmployee();
   const me = useMe();
   const refresh = useRefresh(me);
   useFocusEffect(reloadIfOutdated);
@@ -36,7 +37,7 @@ export default function HomeScreen(): ReactNode {
           {t('home.greeting', { name })}
         </Text>
         <Text variant="small" color="muted" numberOfLines={2}>
-          {orgName} · {department}
+          {orgName}
         </Text>
       </View>
       {refresh.button}
@@ -57,7 +58,7 @@ export default function HomeScreen(): ReactNode {
               count > 0 ? t(isInbox ? 'home.waiting' : 'home.inProgress', { label, count }) : label;
             return (
               <View key={href} style={styles.cell}>
-                <Tile {...{ icon, label, count, spoken }} onPress={() => router.navigate(href)} />
+                <Tile {...{ icon, label, count, spoken }} onPress={() => router.navigate(routeOf(href))} />
               </View>
             );
           })}

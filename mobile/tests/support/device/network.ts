@@ -26,7 +26,9 @@ async function deviceFetch(url: string, init: any = {}) {
   device.calls.push(call);
   if (!device.connected) throw new TypeError('Network request failed');
   const send = () => nodeFetch(url, { ...init, body: sendable(init.body) });
-  return device.intercept ? device.intercept(call, send) : send();
+  const { run } = device;
+  const reply = device.intercept ? device.intercept(call, send) : send();
+  return reply.finally(() => device.run === run || new Promise(() => {}));
 }
 
 export function installNetwork() {

@@ -23,6 +23,8 @@ function newDevice() {
     languageCode: 'en',
     /** The link that the app was started with. */
     link: null as string | null,
+    /** Stands for one run of the app. A reply to an earlier run reaches nobody. */
+    run: {},
     connected: true,
     /** Every call that the app tried. */
     calls: [] as Call[],
@@ -47,6 +49,7 @@ export function resetDevice() {
 }
 
 export function discardDevice() {
+  device.run = {};
   rmSync(device.folder, { recursive: true, force: true });
 }
 

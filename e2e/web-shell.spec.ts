@@ -1,6 +1,6 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { writeServiceWorker } from '../scripts/export-web';
+import { writeServiceWorker } from '../scripts/service-worker';
 import { spawnTestServer } from '../server/tests/support/remote';
 import { expect, shellCached, test } from './support/fixtures';
 import { projectRoot, webFolder } from './support/start-server';

@@ -6,12 +6,11 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { generateSW } from 'workbox-build';
 import { colors } from '../mobile/constants/colors';
 import { nativeTexts } from '../mobile/i18n/native';
+import { base, writeServiceWorker } from './service-worker';
 
 const mobile = fileURLToPath(new URL('../mobile', import.meta.url));
-const base = '/app/';
 
 async function runExpoExport(outDir: string): Promise<void> {
   const cli = createRequire(join(mobile, 'package.json')).resolve('expo/bin/cli');
@@ -45,28 +44,6 @@ async function writeManifest(outDir: string): Promise<void> {
     })),
   };
   await writeFile(join(outDir, 'manifest.json'), JSON.stringify(manifest));
-}
-
-/** Only the app's own files are cached. The API is outside its base, and always goes to the network. */
-export async function writeServiceWorker(outDir: string): Promise<void> {
-  const { warnings } = await generateSW({
-    swDest: join(outDir, 'sw.js'),
-    globDirectory: outDir,
-    globPatterns: ['index.html', 'manifest.json', '_expo/**/*.{js,css}', 'assets/**/*.ttf', 'fonts/latin-*'],
-    // These names hold a hash, so the copy that the page has just fetched can be used.
-    dontCacheBustURLsMatching: /^(_expo|assets)\//,
-    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
-    navigateFallback: `${base}index.html`,
-    // Over a megabyte, so kept only on devices that have shown Chinese.
-    runtimeCaching: [{ urlPattern: /\/app\/fonts\/chinese-/, handler: 'StaleWhileRevalidate' }],
-    skipWaiting: true,
-    clientsClaim: true,
-    cleanupOutdatedCaches: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    mode: 'production',
-  });
-  if (warnings.length > 0) throw new Error(`The offline shell is incomplete: ${warnings.join(' ')}`);
 }
 
 async function writeCompressedTwins(outDir: string): Promise<void> {

@@ -1,6 +1,9 @@
 import { dayToLocalDate, localDateToDay, type Day } from '@expense-approval/core/calendar';
 import type { ReactNode } from 'react';
-import { DatePickerModal, en, registerTranslation, zh } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation, zh } from 'react-native-paper-dates';
+import { FullScreenModal } from '@/components/frames/FullScreenModal';
+import { colors, column, radius, sizes } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 registerTranslation('en', en);
@@ -23,18 +26,28 @@ export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode
   }
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={language}
-      label={label}
-      animationType="none"
-      startWeekOnMonday
-      allowEditing={false}
-      date={day ? dayToLocalDate(day) : undefined}
-      onChange={pick}
-      onConfirm={pick}
-      onDismiss={onClose}
-    />
+    <FullScreenModal title={label} onClose={onClose}>
+      <View style={styles.card}>
+        <Calendar
+          mode="single"
+          locale={language}
+          startWeekOnMonday
+          date={day ? dayToLocalDate(day) : undefined}
+          onChange={pick}
+        />
+      </View>
+    </FullScreenModal>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    ...column,
+    flex: 1,
+    maxWidth: sizes.dialog,
+    maxHeight: 440,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+});

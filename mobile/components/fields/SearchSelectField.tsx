@@ -1,11 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { HeaderBar } from '@/components/frames/Header';
-import { Screen } from '@/components/frames/Screen';
+import { useId, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { FullScreenModal } from '@/components/frames/FullScreenModal';
 import type { Option } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
-import { IconButton } from '@/components/kit/IconButton';
 import { SearchField } from '@/components/kit/SearchField';
 import { column, radius, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
@@ -43,12 +40,13 @@ function fold(text = ''): string {
 
 function SearchList<Value>({
   title,
+  listId,
   options,
   value,
   onChange,
   onFreeText,
   onClose,
-}: ListProps<Value> & { title: string; onClose(): void }): ReactNode {
+}: ListProps<Value> & { title: string; listId: string; onClose(): void }): ReactNode {
   const { t } = useI18n();
   const [typed, setTyped] = useState('');
   const sought = fold(typed);
@@ -80,48 +78,38 @@ function SearchList<Value>({
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <Screen
-          header={
-            <HeaderBar
-              title={title}
-              leading={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-            />
-          }
-        >
-          <View style={styles.body}>
-            <SearchField
-              autoFocus
-              label={t('common.search')}
-              value={typed}
-              onChangeText={setTyped}
-              onSubmitEditing={() => sought && choose(rows[0])}
-            />
-            {rows.length === 0 ? (
-              <EmptyState icon="magnify" title={t('common.noMatches')} />
-            ) : (
-              <FlatList
-                role={optionListRole}
-                aria-label={title}
-                data={rows}
-                initialNumToRender={20}
-                keyboardShouldPersistTaps="handled"
-                style={styles.list}
-                renderItem={({ item }) => (
-                  <OptionRow
-                    label={item.label}
-                    detail={item.detail}
-                    selected={item.selected}
-                    onPress={() => choose(item)}
-                  />
-                )}
+    <FullScreenModal title={title} onClose={onClose}>
+      <View style={styles.body}>
+        <SearchField
+          autoFocus
+          label={t('common.search')}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => sought && choose(rows[0])}
+        />
+        {rows.length === 0 ? (
+          <EmptyState icon="magnify" title={t('common.noMatches')} />
+        ) : (
+          <FlatList
+            id={listId}
+            role={optionListRole}
+            aria-label={title}
+            data={rows}
+            initialNumToRender={20}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+            renderItem={({ item }) => (
+              <OptionRow
+                label={item.label}
+                detail={item.detail}
+                selected={item.selected}
+                onPress={() => choose(item)}
               />
             )}
-          </View>
-        </Screen>
-      </SafeAreaProvider>
-    </Modal>
+          />
+        )}
+      </View>
+    </FullScreenModal>
   );
 }
 
@@ -136,6 +124,7 @@ export function SearchSelectField<Value>({
   disabled,
   ...field
 }: Props<Value>): ReactNode {
+  const listId = useId();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -145,13 +134,13 @@ export function SearchSelectField<Value>({
         shown={(value === null && freeText) || chosen?.label}
         invalid={Boolean(field.error)}
         onPress={() => setOpen(true)}
-        {...{ placeholder, open, disabled }}
+        {...{ placeholder, open, disabled, listId }}
       />
       {open && (
         <SearchList
           title={field.label}
           onClose={() => setOpen(false)}
-          {...{ options, value, onChange, onFreeText }}
+          {...{ listId, options, value, onChange, onFreeText }}
         />
       )}
     </Field>

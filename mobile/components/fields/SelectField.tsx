@@ -1,4 +1,4 @@
-import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createContext, useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type CellRendererProps, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { OptionPills, type ChoiceProps, type Option } from '@/components/kit/Chips';
@@ -37,6 +37,7 @@ export function SelectField<Value>({
   ...field
 }: SelectProps<Value>): ReactNode {
   const dropdown = useRef<IDropdownRef>(null);
+  const listId = useId();
   const [open, setOpen] = useState(false);
   // The dropdown writes to the objects that it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -62,6 +63,7 @@ export function SelectField<Value>({
             style={styles.anchor}
             containerStyle={styles.list}
             flatListProps={{
+              id: listId,
               role: optionListRole,
               'aria-label': field.label,
               initialNumToRender: 30,
@@ -77,7 +79,7 @@ export function SelectField<Value>({
           shown={options.find((option) => option.value === value)?.label}
           invalid={Boolean(field.error)}
           onPress={() => dropdown.current?.open()}
-          {...{ placeholder, open, disabled }}
+          {...{ placeholder, open, disabled, listId }}
         />
       </View>
     </Field>

@@ -17,18 +17,28 @@ interface BoxProps {
   placeholder?: string;
   invalid: boolean;
   open: boolean;
+  listId: string;
   disabled?: boolean;
   onPress(): void;
 }
 
 /** The closed face of a field that opens a list. */
-export function ChoiceBox({ label, shown, placeholder, invalid, open, ...rest }: BoxProps): ReactNode {
+export function ChoiceBox({
+  label,
+  shown,
+  placeholder,
+  invalid,
+  open,
+  listId,
+  ...rest
+}: BoxProps): ReactNode {
   const { t } = useI18n();
   return (
     <Tappable
       role="combobox"
       aria-label={label}
       aria-expanded={open}
+      aria-controls={open ? listId : undefined}
       aria-invalid={invalid}
       // A browser reads a combobox's content as its value; a phone must be told.
       accessibilityValue={Platform.select({ native: { text: shown } })}

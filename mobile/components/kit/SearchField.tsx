@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     ...typography.input,
     lineHeight: undefined,
     color: colors.text,
+    outlineColor: colors.brand,
     minHeight: sizes.target,
     paddingLeft: 40,
     paddingRight: sizes.target,

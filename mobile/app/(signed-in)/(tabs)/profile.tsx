@@ -31,7 +31,7 @@ export default function ProfileScreen(): ReactNode {
             </View>
             <View style={styles.names}>
               <Text variant="barTitle">{name}</Text>
-              <Text variant="small" color="secondary">
+              <Text variant="meta" color="secondary">
                 {email}
               </Text>
             </View>

@@ -5,7 +5,7 @@ import { preferenceColumns } from './accounts';
 import type { Connection } from './database';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
-import { notifications, requests, rounds } from './schema/requests';
+import { assignments, notifications, requests, rounds } from './schema/requests';
 import { statement, unscopedStatement } from './statement';
 
 const actors = alias(employees, 'actors');
@@ -20,6 +20,10 @@ const noticeColumns = {
   actorName: actors.name,
 };
 
+/** An approver who was replaced has lost the request, and is told no more about it. */
+const stillConcerned = sql<boolean>`(${notifications.event} <> 'assigned' or exists (select from ${assignments}
+  where ${assignments.requestId} = ${notifications.requestId} and ${assignments.approverId} = ${notifications.employeeId}))`;
+
 export const selectLatestNotifications = statement((orm, orgId, { employeeId }: { employeeId: string }) =>
   orm
     .select({ ...noticeColumns, at: notifications.at })
@@ -32,6 +36,7 @@ export const selectLatestNotifications = statement((orm, orgId, { employeeId }: 
         eq(notifications.employeeId, employeeId),
         eq(requests.orgId, orgId),
         preferenceColumns.notifyByPush,
+        stillConcerned,
       ),
     )
     .orderBy(desc(notifications.id))
@@ -67,6 +72,7 @@ export const selectQueuedMail = unscopedStatement((orm, { ids }: { ids: number[]
     .select({
       ...noticeColumns,
       ...preferenceColumns,
+      stillConcerned,
       recipientId: notifications.employeeId,
       orgId: requests.orgId,
       revision: organisations.revision,

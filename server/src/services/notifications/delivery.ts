@@ -22,7 +22,7 @@ function linkTo(publicUrl: string, { event, type, requestId }: QueuedMail): stri
 async function sendIfWanted(backend: Backend, mail: QueuedMail): Promise<void> {
   const directory = await reading(backend, mail, (scope) => backend.directories.at(scope, mail.revision));
   const { id, name, email, active } = directory.employee(mail.recipientId);
-  if (!active || !mail.notifyByEmail) return;
+  if (!active || !mail.notifyByEmail || !mail.stillConcerned) return;
 
   const { cities, leaveTypes, baseCurrency } = directory.referenceFor(id);
   const { destinationCityId, leaveTypeId } = mail.headline;

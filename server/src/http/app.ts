@@ -7,10 +7,13 @@ import { notFound } from '../services/refusal';
 import { describeRoutes } from './openapi';
 import { problemHandler, sendProblem, validateWithZod } from './problems';
 import { authRoutes } from './routes/auth';
+import { dashboardRoutes } from './routes/dashboards';
 import { fileRoutes } from './routes/files';
 import { healthRoutes } from './routes/health';
+import { indicatorRoutes } from './routes/indicators';
 import { meRoutes } from './routes/me';
 import { notificationRoutes } from './routes/notifications';
+import { payslipRoutes } from './routes/payslips';
 import { referenceRoutes } from './routes/reference';
 import { requestRoutes } from './routes/requests';
 import type { Routes } from './routing';
@@ -20,10 +23,13 @@ import { webApp } from './web-app';
 const resources: Routes[] = [
   // One line a resource.
   authRoutes,
+  dashboardRoutes,
   fileRoutes,
   healthRoutes,
+  indicatorRoutes,
   meRoutes,
   notificationRoutes,
+  payslipRoutes,
   referenceRoutes,
   requestRoutes,
 ];

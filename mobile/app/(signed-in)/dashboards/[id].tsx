@@ -1,0 +1,77 @@
+import type { PeriodChoice } from '@expense-approval/core/contracts/dashboards';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { CardGrid } from '@/components/dashboards/CardGrid';
+import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
+import { DetailFrame } from '@/components/frames/DetailFrame';
+import { Unloaded } from '@/components/frames/Unloaded';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { IconButton } from '@/components/kit/IconButton';
+import { useDashboard } from '@/hooks/useDashboards';
+import { useI18n } from '@/hooks/useI18n';
+import { useIndicators, useReadings } from '@/hooks/useIndicators';
+import { dashboardPath } from '@/services/dashboards';
+
+export default function DashboardView(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useI18n();
+  const router = useRouter();
+  const [choice, setChoice] = useState<PeriodChoice>({ granularity: 'month' });
+  const { dashboard, query: list } = useDashboard(id);
+  const library = useIndicators();
+  const readings = useReadings(dashboardPath(id), choice);
+  const { refetch: refetchList } = list;
+  const { refetch: refetchReadings } = readings;
+  const refetch = useCallback(
+    () => Promise.all([refetchList(), refetchReadings()]),
+    [refetchList, refetchReadings],
+  );
+  const query = {
+    data: dashboard,
+    error: readings.error ?? list.error,
+    fetchStatus: readings.fetchStatus,
+    refetch,
+  };
+  const openLibrary = (): void => router.push({ pathname: '/dashboards/library', params: { id } });
+
+  return (
+    <DetailFrame
+      title={dashboard?.name ?? t('dashboards.list')}
+      parent="/dashboards"
+      query={query}
+      trailing={
+        dashboard && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('dashboards.edit')}
+            onPress={() => router.push({ pathname: '/dashboards/arrange', params: { id } })}
+          />
+        )
+      }
+    >
+      {({ cards }) =>
+        cards.length === 0 ? (
+          <EmptyState icon="chart-line" title={t('dashboards.noCards')} message={t('dashboards.noCardsHint')}>
+            <Button label={t('dashboards.library.open')} onPress={openLibrary} />
+          </EmptyState>
+        ) : (
+          <>
+            <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
+            {readings.data && library.data ? (
+              <CardGrid cards={cards} readings={readings.data} />
+            ) : (
+              <Unloaded query={readings.data ? library : readings} />
+            )}
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={t('dashboards.library.open')}
+              onPress={openLibrary}
+            />
+          </>
+        )
+      }
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,90 @@
+import { dashboardNameSchema } from '@expense-approval/core/contracts/dashboards';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { CardEditor } from '@/components/dashboards/CardEditor';
+import { NameDialog } from '@/components/dashboards/NameDialog';
+import { DetailFrame } from '@/components/frames/DetailFrame';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { ConfirmDialog } from '@/components/kit/Dialog';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { Text } from '@/components/kit/Text';
+import { useDashboard, useDeleteDashboard, useEditDashboard } from '@/hooks/useDashboards';
+import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
+import { dashboardPath } from '@/services/dashboards';
+
+export default function ArrangeDashboard(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t, describeError } = useI18n();
+  const router = useRouter();
+  const offline = !useOnline();
+  const { dashboard, query, gone } = useDashboard(id);
+  const edit = useEditDashboard(id);
+  const deletion = useDeleteDashboard(id);
+  const [asking, setAsking] = useState<'name' | 'delete' | null>(null);
+  const close = (): void => setAsking(null);
+
+  useEffect(() => {
+    if (gone) router.dismissTo('/dashboards');
+  }, [gone, router]);
+
+  return (
+    <DetailFrame
+      title={t('dashboards.edit')}
+      parent={dashboardPath(id)}
+      query={{ ...query, data: dashboard }}
+    >
+      {(shown) => (
+        <>
+          <Text variant="heading">{shown.name}</Text>
+          <Button
+            variant="secondary"
+            label={t('dashboards.rename')}
+            disabled={offline}
+            onPress={() => setAsking('name')}
+          />
+          <SectionTitle>{t('dashboards.cards.title')}</SectionTitle>
+          {shown.cards.map((card) => (
+            <CardEditor key={card.indicatorId} dashboard={shown} card={card} />
+          ))}
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('dashboards.library.open')}
+            onPress={() => router.push({ pathname: '/dashboards/library', params: { id } })}
+          />
+          <Button
+            variant="destructive"
+            label={t('dashboards.delete')}
+            disabled={offline}
+            onPress={() => setAsking('delete')}
+          />
+          {asking === 'name' && (
+            <NameDialog
+              title={t('dashboards.rename')}
+              label={t('dashboards.name')}
+              confirmLabel={t('common.save')}
+              initial={shown.name}
+              schema={dashboardNameSchema}
+              save={(name) => edit.mutateAsync({ kind: 'rename', name })}
+              onClose={close}
+            />
+          )}
+          <ConfirmDialog
+            destructive
+            visible={asking === 'delete'}
+            title={t('dashboards.deleteTitle', { name: shown.name })}
+            message={t('dashboards.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            busy={deletion.isPending}
+            onConfirm={deletion.mutate}
+            onCancel={close}
+          >
+            {deletion.error && <Banner tone="error" message={describeError(deletion.error)} />}
+          </ConfirmDialog>
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  indicatorCategories,
+  industries,
+  type IndicatorFilter,
+} from '@expense-approval/core/contracts/dashboards';
+import { searchIndicators } from '@expense-approval/core/indicators/search';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { LibraryRow } from '@/components/dashboards/LibraryRow';
+import { ListFrame } from '@/components/frames/ListFrame';
+import { Banner } from '@/components/kit/Banner';
+import { ChipRow } from '@/components/kit/Chips';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { SearchField } from '@/components/kit/SearchField';
+import { useCardAdder } from '@/hooks/useCardAdder';
+import { useI18n } from '@/hooks/useI18n';
+import { useIndicators } from '@/hooks/useIndicators';
+import { dashboardPath } from '@/services/dashboards';
+
+export default function IndicatorLibrary(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useI18n();
+  const router = useRouter();
+  const query = useIndicators();
+  const adder = useCardAdder(id);
+  const [filter, setFilter] = useState<IndicatorFilter>({});
+  const items = searchIndicators(query.data ?? [], filter);
+
+  return (
+    <ListFrame
+      title={t('dashboards.library.title')}
+      count={items.length}
+      parent={dashboardPath(id)}
+      filters={
+        <>
+          <SearchField
+            label={t('dashboards.library.search')}
+            value={filter.q ?? ''}
+            onChangeText={(q) => setFilter({ ...filter, q })}
+          />
+          <ChipRow
+            label={t('dashboards.library.category')}
+            options={[undefined, ...indicatorCategories].map((value) => ({
+              value,
+              label: t(value ? `dashboards.category.${value}` : 'dashboards.library.allCategories'),
+            }))}
+            value={filter.category}
+            onChange={(category) => setFilter({ ...filter, category })}
+          />
+          <ChipRow
+            label={t('dashboards.library.industry')}
+            options={[undefined, ...industries].map((value) => ({
+              value,
+              label: t(value ? `dashboards.industry.${value}` : 'dashboards.library.allIndustries'),
+            }))}
+            value={filter.industry}
+            onChange={(industry) => setFilter({ ...filter, industry })}
+          />
+          {adder.fullMessage && <Banner tone="info" message={adder.fullMessage} />}
+        </>
+      }
+      query={query}
+      items={items}
+      keyOf={({ code }) => code}
+      renderItem={(indicator) => (
+        <LibraryRow
+          indicator={indicator}
+          adder={adder}
+          onPreview={() =>
+            router.push({ pathname: '/dashboards/preview', params: { id, code: indicator.code } })
+          }
+        />
+      )}
+      empty={<EmptyState icon="magnify" title={t('common.noMatches')} />}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { industries, type PeriodChoice } from '@expense-approval/core/contracts/dashboards';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { IndicatorCard } from '@/components/dashboards/IndicatorCard';
+import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
+import { DetailFrame } from '@/components/frames/DetailFrame';
+import { Unloaded } from '@/components/frames/Unloaded';
+import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
+import { Card } from '@/components/kit/Card';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { useCardAdder } from '@/hooks/useCardAdder';
+import { useI18n } from '@/hooks/useI18n';
+import { useIndicators, useReadings } from '@/hooks/useIndicators';
+
+export default function IndicatorPreview(): ReactNode {
+  const { id, code } = useLocalSearchParams<{ id: string; code: string }>();
+  const { t, language } = useI18n();
+  const [choice, setChoice] = useState<PeriodChoice>({ granularity: 'month' });
+  const library = useIndicators();
+  const readings = useReadings(`/indicators/${encodeURIComponent(code)}`, choice);
+  const adder = useCardAdder(id);
+  const added = adder.has(code);
+  const data = library.data?.find((each) => each.code === code);
+
+  return (
+    <DetailFrame
+      title={data?.name[language] ?? t('dashboards.library.title')}
+      parent={{ pathname: '/dashboards/library', params: { id } }}
+      query={library.data ? { ...readings, data } : { ...library, data }}
+      actions={() => (
+        <>
+          {!added && adder.fullMessage && <Banner tone="info" message={adder.fullMessage} />}
+          <Button
+            icon={added ? 'check' : 'plus'}
+            label={t(added ? 'dashboards.library.added' : 'dashboards.library.addToDashboard')}
+            disabled={added || adder.disabled}
+            onPress={() => adder.add(code)}
+          />
+        </>
+      )}
+    >
+      {(indicator) => (
+        <>
+          <Text color="muted">{indicator.definition[language]}</Text>
+          <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
+          {readings.data ? (
+            <IndicatorCard
+              title={indicator.name[language]}
+              indicator={indicator}
+              reading={readings.data.items[0]}
+              currency={readings.data.currency}
+            />
+          ) : (
+            <Unloaded query={readings} />
+          )}
+          <Card>
+            <Row
+              label={t('dashboards.library.category')}
+              value={t(`dashboards.category.${indicator.category}`)}
+            />
+            <Row
+              label={t('dashboards.library.industry')}
+              value={
+                indicator.industryTags.length === industries.length
+                  ? t('dashboards.library.allIndustries')
+                  : indicator.industryTags.map((tag) => t(`dashboards.industry.${tag}`)).join(' · ')
+              }
+            />
+            <Row
+              label={t('dashboards.library.better')}
+              value={t(indicator.higherIsBetter ? 'dashboards.library.higher' : 'dashboards.library.lower')}
+            />
+            <Row label={t('dashboards.library.rollUp')} value={t(`dashboards.rollUp.${indicator.rollUp}`)} />
+            <Row label={t('dashboards.library.code')} value={indicator.code} />
+          </Card>
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import { isMonth } from '@expense-approval/core/indicators/periods';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { FormFrame } from '@/components/frames/FormFrame';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { PayslipLock } from '@/components/payslips/PayslipLock';
+import { PayslipSheet } from '@/components/payslips/PayslipSheet';
+import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
+import { endVerification, isVerified } from '@/services/payslips/verification';
+
+export default function Payslip(): ReactNode {
+  const { period } = useLocalSearchParams<{ period: string }>();
+  const { t, formatMonth } = useI18n();
+  const online = useOnline();
+  const [lockedAgain, setLockedAgain] = useState(false);
+  const [open, setOpen] = useState(isVerified);
+  const lock = useCallback(() => {
+    endVerification();
+    setOpen(false);
+    setLockedAgain(true);
+  }, []);
+
+  if (!isMonth(period)) return <Redirect href="/payslips" />;
+  // While offline no sheet is mounted to see the app go to the background.
+  if (open && !online) setOpen(false);
+
+  return (
+    <FormFrame title={formatMonth(period)} parent="/payslips">
+      {!online && (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t('payslips.offline')}
+          message={t('payslips.offlineHint')}
+        />
+      )}
+      {online && open && <PayslipSheet key={period} period={period} onLock={lock} />}
+      {online && !open && <PayslipLock prompt={!lockedAgain} onVerified={() => setOpen(true)} />}
+    </FormFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListFrame } from '@/components/frames/ListFrame';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { LinkCard } from '@/components/kit/LinkCard';
+import { useI18n } from '@/hooks/useI18n';
+import { usePayslipMonths } from '@/hooks/usePayslips';
+
+export default function Payslips(): ReactNode {
+  const { t, formatMonth, formatMomentDay } = useI18n();
+  const router = useRouter();
+  const query = usePayslipMonths();
+  return (
+    <ListFrame
+      title={t('payslips.list')}
+      query={query}
+      items={query.data?.items ?? []}
+      keyOf={({ period }) => period}
+      renderItem={({ period, publishedAt }) => (
+        <LinkCard
+          icon="lock-outline"
+          title={formatMonth(period)}
+          detail={t('payslips.published', { date: formatMomentDay(publishedAt) })}
+          onPress={() => router.push(`/payslips/${period}`)}
+        />
+      )}
+      empty={
+        <EmptyState icon="wallet-outline" title={t('payslips.empty')} message={t('payslips.emptyHint')} />
+      }
+    />
+  );
+}

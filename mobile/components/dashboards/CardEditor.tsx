@@ -1,0 +1,98 @@
+import {
+  cardTitleSchema,
+  type Card as DashboardCard,
+  type Dashboard,
+} from '@expense-approval/core/contracts/dashboards';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { ConfirmDialog } from '@/components/kit/Dialog';
+import { IconButton } from '@/components/kit/IconButton';
+import { Text } from '@/components/kit/Text';
+import { colors, space } from '@/constants/theme';
+import { useEditDashboard } from '@/hooks/useDashboards';
+import { useI18n } from '@/hooks/useI18n';
+import { useCardNames } from '@/hooks/useIndicators';
+import { useOnline } from '@/hooks/useOnline';
+import { NameDialog } from './NameDialog';
+
+/** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */
+export function CardEditor({ dashboard, card }: { dashboard: Dashboard; card: DashboardCard }): ReactNode {
+  const { t } = useI18n();
+  const offline = !useOnline();
+  const edit = useEditDashboard(dashboard.id);
+  const [asking, setAsking] = useState<'title' | 'remove' | null>(null);
+  const name = useCardNames().titleOf(card);
+  const { indicatorId, order } = card;
+  const move = (to: number): void => edit.mutate({ kind: 'moveCard', indicatorId, to });
+  const close = (): void => setAsking(null);
+
+  return (
+    <Card style={styles.row}>
+      <Text variant="label" style={styles.name}>
+        {name}
+      </Text>
+      <IconButton
+        icon="arrow-up"
+        size={20}
+        label={t('dashboards.cards.up', { name })}
+        disabled={offline || order === 0}
+        onPress={() => move(order - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        size={20}
+        label={t('dashboards.cards.down', { name })}
+        disabled={offline || order === dashboard.cards.length - 1}
+        onPress={() => move(order + 1)}
+      />
+      <IconButton
+        icon="pencil-outline"
+        size={20}
+        label={t('dashboards.cards.rename', { name })}
+        disabled={offline}
+        onPress={() => setAsking('title')}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        size={20}
+        color={colors.danger}
+        label={t('dashboards.cards.remove', { name })}
+        disabled={offline}
+        onPress={() => setAsking('remove')}
+      />
+      {asking === 'title' && (
+        <NameDialog
+          title={t('dashboards.cards.rename', { name })}
+          label={t('dashboards.cards.field')}
+          hint={t('dashboards.cards.fieldHint')}
+          confirmLabel={t('common.save')}
+          initial={card.title ?? ''}
+          schema={cardTitleSchema}
+          save={(title) => edit.mutateAsync({ kind: 'renameCard', indicatorId, title })}
+          onClose={close}
+        />
+      )}
+      <ConfirmDialog
+        destructive
+        visible={asking === 'remove'}
+        title={t('dashboards.cards.removeTitle', { name })}
+        message={t('dashboards.cards.removeMessage')}
+        confirmLabel={t('common.remove')}
+        onConfirm={() => edit.mutate({ kind: 'removeCard', indicatorId })}
+        onCancel={close}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
+  },
+  name: { flex: 1 },
+});

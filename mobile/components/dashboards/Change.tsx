@@ -1,0 +1,56 @@
+import type { Reading } from '@expense-approval/core/contracts/dashboards';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '@/components/kit/Pill';
+import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useReadingWords } from '@/hooks/useReadingWords';
+
+function ChangePill({
+  percent,
+  higherIsBetter,
+}: {
+  percent: number | null;
+  higherIsBetter: boolean;
+}): ReactNode {
+  const { t, formatNumber } = useI18n();
+  if (percent === null) return <Pill label="—" />;
+  if (percent === 0) return <Pill label="0%" />;
+  const rose = percent > 0;
+  const better = rose === higherIsBetter;
+  const verdict = t(better ? 'dashboards.reading.better' : 'dashboards.reading.worse');
+  return (
+    <Pill
+      tone={better ? 'success' : 'error'}
+      icon={rose ? 'arrow-up' : 'arrow-down'}
+      label={`${rose ? '+' : ''}${formatNumber(percent, 2)}% · ${verdict}`}
+    />
+  );
+}
+
+export function Change({
+  reading,
+  higherIsBetter,
+}: {
+  reading: Reading;
+  higherIsBetter: boolean;
+}): ReactNode {
+  const { t } = useI18n();
+  const { periodName } = useReadingWords();
+  const { partial, period } = reading.previous;
+  return (
+    <View style={styles.row}>
+      <ChangePill percent={reading.changePercent} higherIsBetter={higherIsBetter} />
+      <Text variant="meta" color="secondary">
+        {t(partial ? 'dashboards.reading.againstPartial' : 'dashboards.reading.against', {
+          period: periodName(period),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

@@ -1,0 +1,53 @@
+import type { Indicator } from '@expense-approval/core/contracts/dashboards';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { IconButton } from '@/components/kit/IconButton';
+import { Pill } from '@/components/kit/Pill';
+import { Tappable } from '@/components/kit/Tappable';
+import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
+import type { CardAdder } from '@/hooks/useCardAdder';
+import { useI18n } from '@/hooks/useI18n';
+
+export function LibraryRow({
+  indicator,
+  adder,
+  onPreview,
+}: {
+  indicator: Indicator;
+  adder: CardAdder;
+  onPreview(): void;
+}): ReactNode {
+  const { t, language } = useI18n();
+  const name = indicator.name[language];
+  return (
+    <Card style={styles.row}>
+      <Tappable
+        aria-label={t('dashboards.library.preview', { name })}
+        onPress={onPreview}
+        style={styles.words}
+      >
+        <Text variant="cardTitle">{name}</Text>
+        <Text variant="meta" color="secondary">
+          {indicator.definition[language]}
+        </Text>
+      </Tappable>
+      {adder.has(indicator.code) ? (
+        <Pill tone="success" icon="check" label={t('dashboards.library.added')} />
+      ) : (
+        <IconButton
+          icon="plus"
+          label={t('dashboards.library.add', { name })}
+          disabled={adder.disabled}
+          onPress={() => adder.add(indicator.code)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.md },
+  words: { flex: 1, gap: 2, padding: space.lg, paddingRight: 0 },
+});

@@ -1,0 +1,74 @@
+import type { PeriodChoice, Readings } from '@expense-approval/core/contracts/dashboards';
+import { granularities, shiftPeriod } from '@expense-approval/core/indicators/periods';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OptionPills } from '@/components/kit/Chips';
+import { IconButton } from '@/components/kit/IconButton';
+import { Text } from '@/components/kit/Text';
+import { colors, radius, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { useReadingWords } from '@/hooks/useReadingWords';
+
+interface Props {
+  choice: PeriodChoice;
+  /** Missing while the choice loads. */
+  readings: Readings | undefined;
+  onChange(choice: PeriodChoice): void;
+}
+
+export function PeriodPicker({
+  choice: { granularity, period: chosen },
+  readings,
+  onChange,
+}: Props): ReactNode {
+  const { t } = useI18n();
+  const { periodName } = useReadingWords();
+  const period = chosen ?? readings?.period ?? '';
+  const step = (steps: number): void => onChange({ granularity, period: shiftPeriod(period, steps) });
+  return (
+    <View style={styles.picker}>
+      <OptionPills
+        label={t('dashboards.period.label')}
+        options={granularities.map((value) => ({ value, label: t(`dashboards.period.${value}`) }))}
+        value={granularity ?? null}
+        onChange={(value) => onChange({ granularity: value })}
+      />
+      <View style={styles.stepper}>
+        <IconButton
+          icon="chevron-left"
+          label={t('dashboards.period.earlier')}
+          disabled={!readings || period <= readings.firstPeriod}
+          onPress={() => step(-1)}
+        />
+        <Text variant="label" aria-live="polite" style={styles.period}>
+          {period && periodName(period)}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('dashboards.period.later')}
+          disabled={!readings || period >= readings.lastPeriod}
+          onPress={() => step(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xl,
+    rowGap: space.sm,
+  },
+  stepper: {
+    flexGrow: 1,
+    flexBasis: 220,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  period: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,101 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { PasswordField } from '@/components/fields/TextField';
+import { Button } from '@/components/kit/Button';
+import { Card } from '@/components/kit/Card';
+import { Icon } from '@/components/kit/Icon';
+import { Text } from '@/components/kit/Text';
+import { colors, sizes, space } from '@/constants/theme';
+import { useI18n } from '@/hooks/useI18n';
+import { ApiProblem } from '@/services/http';
+import { canUnlockSecret, unlockSecret } from '@/services/payslips/biometrics';
+import {
+  isVerified,
+  isWrongProof,
+  verifyWithPassword,
+  verifyWithSecret,
+} from '@/services/payslips/verification';
+
+interface Props {
+  /** Asks for biometrics at once, when the user has just chosen this payslip. */
+  prompt: boolean;
+  onVerified(): void;
+}
+
+export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
+  const { t, describeError, describeFault } = useI18n();
+  const [password, setPassword] = useState('');
+  const [error, setError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  const [biometrics, setBiometrics] = useState(false);
+
+  function describeRefusal(failure: unknown): string {
+    if (isWrongProof(failure)) return `${t('payslips.wrongPassword')} ${t('payslips.noPassword')}`;
+    const fault = failure instanceof ApiProblem && failure.problem.errors[0];
+    return fault ? describeFault(fault) : describeError(failure);
+  }
+
+  async function attempt(verify: () => Promise<void>): Promise<void> {
+    if (busy) return;
+    setBusy(true);
+    setError(undefined);
+    await verify().catch((failure: unknown) => setError(describeRefusal(failure)));
+    setBusy(false);
+    if (isVerified()) onVerified();
+  }
+
+  function submitPassword(): void {
+    if (password === '') setError(describeFault({ code: 'required' }));
+    else void attempt(() => verifyWithPassword(password));
+  }
+
+  function askBiometrics(): void {
+    void attempt(async () => {
+      const secret = await unlockSecret(t('payslips.locked'), t('common.cancel'));
+      if (secret) await verifyWithSecret(secret);
+      setBiometrics(await canUnlockSecret());
+    });
+  }
+
+  const offerBiometrics = useEffectEvent((available: boolean) => {
+    setBiometrics(available);
+    if (available && prompt && AppState.currentState !== 'background') askBiometrics();
+  });
+  useEffect(() => void canUnlockSecret().then((available) => offerBiometrics(available)), []);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.intro}>
+        <Icon name="lock-outline" size={32} color={colors.brand} />
+        <Text variant="barTitle">{t('payslips.locked')}</Text>
+        <Text variant="small" color="secondary" style={styles.centred}>
+          {t('payslips.lockedHint')}
+        </Text>
+      </View>
+      <PasswordField
+        label={t('payslips.password')}
+        value={password}
+        error={error}
+        enterKeyHint="go"
+        onChangeText={setPassword}
+        onSubmitEditing={submitPassword}
+      />
+      <Button label={t('payslips.show')} busy={busy} onPress={submitPassword} />
+      {biometrics && (
+        <Button
+          variant="secondary"
+          icon="fingerprint"
+          label={t('payslips.useBiometrics')}
+          disabled={busy}
+          onPress={askBiometrics}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '100%', maxWidth: sizes.dialog, alignSelf: 'center', gap: space.lg, padding: space.gutter },
+  intro: { alignItems: 'center', gap: space.xs },
+  centred: { textAlign: 'center' },
+});

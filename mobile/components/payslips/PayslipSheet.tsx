@@ -1,0 +1,51 @@
+import type { PayslipLine } from '@expense-approval/core/contracts/payslips';
+import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+import { Unloaded } from '@/components/frames/Unloaded';
+import { Card } from '@/components/kit/Card';
+import { Row } from '@/components/kit/Row';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { Text } from '@/components/kit/Text';
+import { useI18n } from '@/hooks/useI18n';
+import { useOpenPayslip } from '@/hooks/usePayslips';
+
+export function PayslipSheet({ period, onLock }: { period: string; onLock(): void }): ReactNode {
+  const { t, formatMoney, formatMomentDay } = useI18n();
+  const query = useOpenPayslip(period, onLock);
+  if (!query.data) return <Unloaded query={query} />;
+  const { currency, gross, deductions, net, lines, publishedAt } = query.data;
+
+  const section = (kind: PayslipLine['kind'], totalLabel: string, total: number): ReactNode => (
+    <>
+      <SectionTitle>{t(`payslips.${kind}`)}</SectionTitle>
+      <Card>
+        {lines.map(
+          (line, index) =>
+            line.kind === kind && (
+              <Row key={index} label={line.label} value={formatMoney(line.amount, currency)} />
+            ),
+        )}
+        {lines.some((line) => line.kind === kind) && <Divider />}
+        <Row strong label={totalLabel} value={formatMoney(total, currency)} />
+      </Card>
+    </>
+  );
+
+  return (
+    <>
+      <Card>
+        <Text variant="small" color="secondary">
+          {t('payslips.net')}
+        </Text>
+        <Text variant="listTitle" color="brandText">
+          {formatMoney(net, currency)}
+        </Text>
+        <Text variant="meta" color="secondary">
+          {t('payslips.published', { date: formatMomentDay(publishedAt) })}
+        </Text>
+      </Card>
+      {section('earning', t('payslips.gross'), gross)}
+      {section('deduction', t('payslips.totalDeductions'), deductions)}
+    </>
+  );
+}

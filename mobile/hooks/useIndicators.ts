@@ -1,0 +1,49 @@
+import type { Card, Indicator, PeriodChoice, Readings } from '@expense-approval/core/contracts/dashboards';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callApi } from '@/services/http';
+import { synced } from '@/services/queries';
+import { useI18n } from './useI18n';
+
+/** Leaves time for the call itself within the 15 seconds in which a new value must show. */
+const readingsPollMs = 10_000;
+const libraryFreshMs = 60 * 60 * 1000;
+
+export function useIndicators(): UseQueryResult<Indicator[]> {
+  return useQuery({
+    queryKey: ['indicators'],
+    queryFn: async ({ signal }) =>
+      (await callApi<{ items: Indicator[] }>('GET', '/indicators', { signal })).items,
+    staleTime: libraryFreshMs,
+    meta: synced,
+  });
+}
+
+export function useCardNames(): {
+  indicatorOf(code: string): Indicator | undefined;
+  titleOf(card: Card): string;
+} {
+  const { language } = useI18n();
+  const library = useIndicators().data;
+  const indicatorOf = (code: string): Indicator | undefined => library?.find((each) => each.code === code);
+  return {
+    indicatorOf,
+    titleOf: ({ title, indicatorId }) => title ?? indicatorOf(indicatorId)?.name[language] ?? indicatorId,
+  };
+}
+
+export function readingsKey(path: string): string[] {
+  return ['readings', path];
+}
+
+/** `path` is a dashboard's or an indicator's. */
+export function useReadings(path: string, choice: PeriodChoice): UseQueryResult<Readings> {
+  const onTop = useIsFocused();
+  return useQuery({
+    queryKey: [...readingsKey(path), choice],
+    queryFn: ({ signal }) => callApi<Readings>('GET', `${path}/readings`, { query: choice, signal }),
+    refetchInterval: onTop && readingsPollMs,
+    // Periods that were only stepped through would crowd requests out of the synced copy.
+    meta: choice.period ? undefined : synced,
+  });
+}

@@ -1,0 +1,22 @@
+import type { Dashboard } from '@expense-approval/core/contracts/dashboards';
+import { applyEdit, type DashboardEdit } from '@expense-approval/core/indicators/edits';
+import { ApiProblem, callApi } from './http';
+
+export function dashboardPath(id: string): string {
+  return `/dashboards/${encodeURIComponent(id)}`;
+}
+
+export function putDashboard({ id, ...body }: Dashboard): Promise<Dashboard> {
+  return callApi('PUT', dashboardPath(id), { body });
+}
+
+/** Applies the edit to the server's copy, not the one on screen, so that it undoes nothing done elsewhere. */
+export async function sendEdit(id: string, edit: DashboardEdit, triesLeft = 3): Promise<Dashboard> {
+  try {
+    return await putDashboard(applyEdit(await callApi<Dashboard>('GET', dashboardPath(id)), edit));
+  } catch (error) {
+    const overtaken = error instanceof ApiProblem && error.problem.code === 'draftChanged';
+    if (overtaken && triesLeft > 1) return sendEdit(id, edit, triesLeft - 1);
+    throw error;
+  }
+}

@@ -2,6 +2,7 @@ import type * as native from './page';
 import { employeeStorageKey } from './session';
 
 const base = process.env.EXPO_BASE_URL ?? '';
+const historySettlesMs = 250;
 let outdated = false;
 
 export const describePage: typeof native.describePage = (language, title) => {
@@ -47,5 +48,6 @@ export const keepPageCurrent: typeof native.keepPageCurrent = () => {
 };
 
 export const reloadIfOutdated: typeof native.reloadIfOutdated = () => {
-  if (outdated) window.location.reload();
+  // Going back to Home moves through the browser's history, which would cancel a reload begun at once.
+  if (outdated) setTimeout(() => window.location.reload(), historySettlesMs);
 };

@@ -16,6 +16,7 @@ jest.mock('expo-file-system', () => jest.requireActual('./device/file-system'));
 jest.mock('expo-image-picker', () => jest.requireActual('./device/pictures').imagePicker);
 jest.mock('expo-document-picker', () => jest.requireActual('./device/pictures').documentPicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./device/pictures').imageManipulator);
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

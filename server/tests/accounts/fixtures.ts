@@ -28,6 +28,7 @@ function signInForm(company, client: Client) {
     client.call('POST', path, { email: company.email(who), ...body }, headers);
   const form = {
     login: (who, typed = password, headers?) => post('/auth/login', who, { password: typed }, headers),
+    loginAs: (email) => client.call('POST', '/auth/login', { email, password }),
     askForCode: (who, body = {}) => post('/auth/code/request', who, body),
     verify: (who, code) => post('/auth/code/verify', who, { code }),
     reset: (who, code, newPassword) => post('/auth/password/reset', who, { code, newPassword }),

@@ -6,10 +6,10 @@ import { secondServer, tally, test, times } from './fixtures';
 describe('a password', () => {
   test('gives a token and the employee, whatever the case and spaces of the email', async ({
     company,
-    signIn: _,
+    signIn,
   }) => {
     const email = `  ${company.email('employee').toUpperCase()} `;
-    const { token, employee } = await company.nobody.ok('POST', '/auth/login', { email, password });
+    const { token, employee } = (await signIn.loginAs(email)).body;
     expect(employee).toMatchObject({
       name: 'Chen Lu 陈露',
       grade: 'G3',

@@ -1,0 +1,79 @@
+/** One employee's records, an approver who holds their requests, and everyone who must not reach them. */
+import { randomUUID } from 'node:crypto';
+import { setPassword } from '../../src/services/accounts/passwords';
+import { leaving, setting } from '../requests/fixtures';
+import { Company } from '../support/company';
+import { codes, password } from '../support/sample-company';
+
+/** In every record of the owner's. */
+const marker = 'Confidential-7431';
+const [pay, revenue] = ['18273.64', '91827364'];
+
+export async function setScene(server) {
+  const newCompany = () => Company.create(server.url, server.control, { withPasswords: false });
+  const [company, otherCompany] = [await newCompany(), await newCompany()];
+  const owner = await company.as('employee');
+  const outsiders = {
+    nobody: company.nobody,
+    colleague: await company.as('newcomer'),
+    'manager off the route': await company.as('head'),
+    'former approver': await company.as('manager'),
+    admin: await company.as('admin'),
+    'deactivated user': await company.as('hr'),
+    "another organisation's admin": await otherCompany.as('admin'),
+  };
+  await setPassword(
+    server.backend,
+    Object.values({ ...outsiders, owner }).flatMap(({ id }) => id || []),
+    password,
+  );
+
+  const fileId = await owner.receipt();
+  const fields = {
+    trip: await owner.tripFields({ purpose: marker }),
+    expense: await owner.claimFields([{ amount: 20, receiptFileIds: [fileId] }], { title: marker }),
+    leave: await owner.leaveFields({ reason: marker, attachmentId: fileId }),
+  };
+  const [drafts, pending]: Record<string, any>[] = [{}, {}];
+  for (const [type, typed] of Object.entries(fields)) {
+    pending[type] = await owner.submit(type, typed);
+    drafts[type] = await owner.save(
+      type,
+      type === 'leave' ? { ...typed, start: '2027-03-22', end: '2027-03-22' } : typed,
+    );
+  }
+
+  // The requests pass from the manager to hr@, who then leaves, and so to the ceo.
+  await company.import(setting('manager', { employee: codes.hr }));
+  await company.import(leaving('hr'));
+  for (const type of Object.keys(pending)) pending[type] = await owner.reload(pending[type]);
+
+  const deviceToken = randomUUID();
+  await owner.ok('POST', '/device-tokens', { token: deviceToken, platform: 'ios' });
+
+  const cards = [{ indicatorId: 'revenue', title: marker }];
+  const dashboard = await owner.ok('PUT', `/dashboards/${randomUUID()}`, { name: marker, cards, version: 0 });
+  await company.import({
+    payslips: `employee,period,publishedAt,label,kind,amount\n${codes.employee},2024-05,2024-06-05,${marker},earning,${pay}`,
+    'indicator-values': `indicator,period,value\nrevenue,2024-05,${revenue}`,
+  });
+
+  const records = [dashboard, ...Object.values(drafts), ...Object.values(pending)];
+  const secrets: string[] = [marker, pay, fileId, ...records.map(({ id }) => id)];
+  return {
+    company,
+    owner,
+    approver: await company.as('ceo'),
+    outsiders,
+    fields,
+    drafts,
+    pending,
+    fileId,
+    deviceToken,
+    dashboard,
+    secrets,
+    companySecrets: [revenue, company.code, owner.id],
+  };
+}
+
+export type Scene = Awaited<ReturnType<typeof setScene>>;

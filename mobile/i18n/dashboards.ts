@@ -92,7 +92,7 @@ export const dashboards = defineTexts({
     },
   },
   zh: {
-    list: '经营看板',
+    list: '看板',
     create: '新建看板',
     confirmCreate: '创建',
     name: '名称',

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PasswordField } from '@/components/fields/TextField';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
@@ -28,6 +28,7 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
   const [biometrics, setBiometrics] = useState(false);
+  const promptDue = useRef(prompt);
 
   function describeRefusal(failure: unknown): string {
     if (isWrongProof(failure)) return `${t('payslips.wrongPassword')} ${t('payslips.noPassword')}`;
@@ -57,11 +58,12 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
     });
   }
 
-  const offerBiometrics = useEffectEvent((available: boolean) => {
-    setBiometrics(available);
-    if (available && prompt && AppState.currentState !== 'background') askBiometrics();
+  useEffect(() => void canUnlockSecret().then(setBiometrics), []);
+  useEffect(() => {
+    if (!biometrics || !promptDue.current) return;
+    promptDue.current = false;
+    askBiometrics();
   });
-  useEffect(() => void canUnlockSecret().then((available) => offerBiometrics(available)), []);
 
   return (
     <Card style={styles.card}>

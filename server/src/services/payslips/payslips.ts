@@ -1,6 +1,7 @@
 import type { Payslip, PayslipLine, PayslipMonth } from '@expense-approval/core/contracts/payslips';
 import { difference, roundMoney, sum } from '@expense-approval/core/money';
 import { selectPayslip, selectPayslipMonths } from '../../storage/payslips';
+import type { SessionActor } from '../accounts/sessions';
 import { type Actor, type Backend, reading } from '../backend';
 import { Refusal, notFound } from '../refusal';
 
@@ -18,11 +19,7 @@ export async function listPayslips(backend: Backend, actor: Actor): Promise<{ it
 }
 
 /** There is no way to name anyone's payslip but the actor's own. */
-export async function openPayslip(
-  backend: Backend,
-  actor: Actor & { reverifiedUntil: Date | null },
-  period: string,
-): Promise<Payslip> {
+export async function openPayslip(backend: Backend, actor: SessionActor, period: string): Promise<Payslip> {
   const now = backend.now();
   const visibleForSeconds = ((actor.reverifiedUntil ?? now).getTime() - now.getTime()) / 1000;
   if (visibleForSeconds <= 0) throw new Refusal('reverifyRequired', 'Verify again to open a payslip');

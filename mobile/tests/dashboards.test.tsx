@@ -1,0 +1,106 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
+import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
+import { appModule, device, launchAs, newCompany } from './support/app';
+import { press } from './support/steps';
+
+async function dashboardOf(...codes: string[]) {
+  const company = await newCompany();
+  await company.import(figures);
+  const employee = await company.as('employee');
+  const id = randomUUID();
+  const path = `/dashboards/${id}`;
+  await employee.ok('PUT', path, {
+    name: 'Sales',
+    cards: codes.map((indicatorId) => ({ indicatorId })),
+    version: 0,
+  });
+  const savedOrder = async () => (await employee.get(path)).cards.map((card) => card.indicatorId);
+  return { company, employee, id, path, savedOrder };
+}
+
+const card = (title: string) => within(screen.getByLabelText(title));
+
+test('cards word their change, "—" and "No data", and a pull brings new values', async () => {
+  const { company, path } = await dashboardOf('netProfit', 'leavers', 'safetyIncidents', 'headcount');
+  await launchAs(company, 'employee', path);
+  await screen.findByText('CNY 60,000.00');
+  expect(card('Net profit').getByText('+150% · Better')).toBeTruthy();
+  expect(card('Leavers').getByText('+25% · Worse')).toBeTruthy();
+  expect(card('Safety incidents').getByText('—')).toBeTruthy();
+  expect(card('Headcount').getByText('No data')).toBeTruthy();
+
+  await company.import(indicatorValues('headcount,2024-12,218'));
+  const pull = screen.UNSAFE_getAllByType(appModule('react-native').RefreshControl).at(-1)!;
+  await act(() => pull.props.onRefresh());
+  await screen.findByText('218 people');
+
+  await press('Quarter', 'radio');
+  await screen.findByText('CNY -60,000.00');
+  expect(card('Net profit').getByText('Partial')).toBeTruthy();
+});
+
+test('quick edits show at once, and lose neither each other nor one made on another device', async () => {
+  const { company, employee, id, path, savedOrder } = await dashboardOf('revenue', 'netProfit', 'headcount');
+  await launchAs(company, 'employee', `/dashboards/arrange?id=${id}`);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  device.intercept = async (call, send) => {
+    if (call.method === 'PUT') await held;
+    return send();
+  };
+  await press('Move Headcount up');
+  await screen.findByRole('button', { name: 'Move Net profit down', disabled: true });
+  await press('Move Headcount up');
+  await screen.findByRole('button', { name: 'Move Headcount up', disabled: true });
+
+  const { cards, version } = await employee.get(path);
+  await employee.ok('PUT', path, { name: 'Sales', cards: [...cards, { indicatorId: 'leavers' }], version });
+  release();
+  await screen.findByText('Leavers');
+  await waitFor(async () =>
+    expect(await savedOrder()).toEqual(['headcount', 'revenue', 'netProfit', 'leavers']),
+  );
+});
+
+test('a name that could not be saved stays in its dialog', async () => {
+  const { company, id } = await dashboardOf('revenue');
+  await launchAs(company, 'employee', `/dashboards/arrange?id=${id}`);
+  await press('Rename Revenue');
+  fireEvent.changeText(screen.getByLabelText('Card title'), 'Turnover');
+  device.intercept = async (call, send) =>
+    call.method === 'PUT' ? new Response('', { status: 500 }) : send();
+  await press('Save');
+  await screen.findByText('Something went wrong on the server. Try again.');
+  expect(screen.getByDisplayValue('Turnover')).toBeTruthy();
+});
+
+test.each([
+  [
+    [-120_000, 60_000],
+    [-200_000, -100_000, 0, 100_000],
+  ],
+  [[218], [0, 100, 200, 300]],
+  [[-3], [-3, -2, -1, 0]],
+  [
+    [0, 0],
+    [0, 1],
+  ],
+  [
+    [212, 218],
+    [212, 214, 216, 218],
+  ],
+])('the axis for %j is %j', (values, ticks) => {
+  expect(axisTicks(values)).toEqual(ticks);
+});
+
+test('a line breaks at a gap, and a gauge widens for a value outside 0–100', () => {
+  const at = (x) => ({ x, y: 0 });
+  expect(brokenLine([null, at(1), at(2), null, at(4)])).toBe('M1 0L2 0M4 0');
+  expect([40, 112, -5].map(gaugeRange)).toEqual([
+    [0, 100],
+    [0, 150],
+    [-50, 100],
+  ]);
+});

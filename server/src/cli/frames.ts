@@ -1,0 +1,40 @@
+import type { Readable, Writable } from 'node:stream';
+import { deserialize, serialize } from 'node:v8';
+
+const lengthBytes = 4;
+
+/** Resolves once the stream has passed the bytes on, which is what makes a fast writer wait. */
+export function writeBytes(stream: Writable, bytes: Uint8Array): Promise<void> {
+  return new Promise((resolve, reject) =>
+    stream.write(bytes, (error) => (error ? reject(error) : resolve())),
+  );
+}
+
+export function writeFrame(stream: Writable, value: unknown): Promise<void> {
+  const body = serialize(value);
+  const length = Buffer.alloc(lengthBytes);
+  length.writeUInt32BE(body.length);
+  return writeBytes(stream, Buffer.concat([length, body]));
+}
+
+export async function* readFrames<Frame>(stream: Readable): AsyncGenerator<Frame> {
+  let chunks: Buffer[] = [];
+  let held = 0;
+  let bodyBytes: number | undefined;
+  for await (const chunk of stream as AsyncIterable<Buffer>) {
+    chunks.push(chunk);
+    held += chunk.length;
+    while (held >= (bodyBytes ?? lengthBytes)) {
+      const bytes = Buffer.concat(chunks);
+      const part = bytes.subarray(0, bodyBytes ?? lengthBytes);
+      chunks = [bytes.subarray(part.length)];
+      held -= part.length;
+      if (bodyBytes === undefined) {
+        bodyBytes = part.readUInt32BE();
+      } else {
+        bodyBytes = undefined;
+        yield deserialize(part) as Frame;
+      }
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import { pruneAccounts } from '../services/accounts/prune';
+import type { Backend } from '../services/backend';
+import { loggable } from '../services/faults';
+import { pruneReplies } from '../services/requests/change';
+
+const everyMilliseconds = 60 * 60_000;
+
+/** Removes expired records now and every hour. Several processes may do so. Returns the function that stops it. */
+export function startHousekeeping(backend: Backend): () => Promise<void> {
+  const sweep = async (): Promise<void> => {
+    for (const prune of [pruneAccounts, pruneReplies]) {
+      await prune(backend).catch((error) =>
+        backend.log.error({ causes: loggable(error) }, 'Housekeeping failed'),
+      );
+    }
+  };
+  let sweeping = sweep();
+  const timer = setInterval(() => (sweeping = sweeping.then(sweep)), everyMilliseconds);
+  return () => {
+    clearInterval(timer);
+    return sweeping;
+  };
+}

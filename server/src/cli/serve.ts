@@ -1,0 +1,58 @@
+import cluster from 'node:cluster';
+import type { Logger } from 'pino';
+import { outboxFolder } from '../mail/mailer';
+import type { Backend } from '../services/backend';
+import { storeContents } from '../services/demo/contents';
+import { CommandFailure } from './failure';
+import { logCrashes } from './lifetime';
+import { createLog } from './log';
+import { type Listener, hasWebApp, runServer, urlOf, withBackend } from './server';
+import type { Settings } from './settings';
+import { superviseWorkers } from './workers';
+
+async function checkSetUp(
+  backend: Backend,
+  { smtpUrl, publicUrl, dataFolder }: Settings,
+  log: Logger,
+): Promise<void> {
+  const contents = await storeContents(backend);
+  if (contents === 'demo') {
+    throw new CommandFailure(
+      'This store holds the demo company, whose passwords are public. Run demo, or choose another data folder or database.',
+    );
+  }
+  if (contents === 'nothing') log.warn({}, 'Nobody can sign in until an organisation is imported');
+  if (!smtpUrl) log.warn({}, `SMTP_URL is not set, so mail is written to ${outboxFolder(dataFolder)}`);
+  else if (!publicUrl)
+    log.warn({}, 'PUBLIC_URL is not set, so links in mail name the address that the server listens on');
+  if (!hasWebApp()) log.warn({}, 'The web app has not been built, so only the API is served');
+}
+
+export async function serve(
+  settings: Settings,
+  { workers, ...listener }: Listener & { workers: number },
+): Promise<void> {
+  const { databaseUrl, dataFolder } = settings;
+  if (workers > 1 && !databaseUrl)
+    throw new CommandFailure('Several workers need PostgreSQL. Set DATABASE_URL.');
+  const log = createLog(settings.logLevel, process.stdout);
+  logCrashes(log);
+  const run = { settings, listener, log };
+  const announce = (url: string): void =>
+    log.info({ url, engine: databaseUrl ? 'postgres' : 'embedded', dataFolder, workers }, 'Listening');
+
+  if (cluster.worker) {
+    // Its channel to the primary would keep it alive.
+    await withBackend(settings, log, (backend) => runServer(backend, run)).finally(() =>
+      cluster.worker?.disconnect(),
+    );
+  } else if (workers > 1) {
+    await withBackend(settings, log, (backend) => checkSetUp(backend, settings, log));
+    await superviseWorkers(workers, log, (port) => announce(urlOf({ ...listener, port })));
+  } else {
+    await withBackend(settings, log, async (backend) => {
+      await checkSetUp(backend, settings, log);
+      await runServer(backend, { ...run, onListening: announce });
+    });
+  }
+}

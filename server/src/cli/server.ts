@@ -1,0 +1,106 @@
+/** One serving process, as `serve`, each of its workers and `demo` run it. */
+import { existsSync } from 'node:fs';
+import { type AddressInfo, isIPv6 } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { webFolder } from '../assets';
+import { buildApp } from '../http/app';
+import { type Backend, createBackend } from '../services/backend';
+import { loggable } from '../services/faults';
+import { startMailDelivery } from '../services/notifications/delivery';
+import { openDatabase } from '../storage/open';
+import { answerCommands } from './control-socket';
+import { CommandFailure } from './failure';
+import { startHousekeeping } from './housekeeping';
+import { untilToldToStop } from './lifetime';
+import { takeStore } from './reach-store';
+import type { Settings } from './settings';
+
+export interface Listener {
+  host: string;
+  port: number;
+}
+
+export function urlOf({ host, port }: Listener): string {
+  const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
+}
+
+export function hasWebApp(): boolean {
+  return existsSync(webFolder);
+}
+
+/** Opens the store, creating and migrating it as needed, for as long as `use` runs. */
+export async function withBackend(
+  settings: Settings,
+  log: Logger,
+  use: (backend: Backend) => Promise<void>,
+): Promise<void> {
+  const database = await takeStore({
+    dataFolder: settings.dataFolder,
+    open: () =>
+      openDatabase(settings, (error) =>
+        log.error({ causes: loggable(error) }, 'The database reported a fault'),
+      ),
+    onWait: (line) => log.warn({}, line),
+  });
+  try {
+    await use(
+      createBackend({ ...settings, database, log, publicUrl: settings.publicUrl ?? 'http://localhost' }),
+    );
+  } finally {
+    await database.close();
+  }
+}
+
+/** The route's pattern and not its address, which can hold a search or a device token. */
+function logCalls(app: FastifyInstance, log: Logger): void {
+  app.addHook('onResponse', async ({ method, routeOptions, actor }, { statusCode, elapsedTime }) => {
+    const milliseconds = Math.round(elapsedTime);
+    log.debug(
+      { method, route: routeOptions.url, status: statusCode, milliseconds, employeeId: actor?.id },
+      'Answered',
+    );
+  });
+}
+
+async function listen(app: FastifyInstance, { host, port }: Listener): Promise<string> {
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new CommandFailure(`Port ${port} is in use. Choose another with --port.`)
+      : error;
+  });
+  return urlOf({ host, port: (app.server.address() as AddressInfo).port });
+}
+
+interface Run {
+  settings: Settings;
+  listener: Listener;
+  log: Logger;
+  onListening?: (url: string) => void;
+}
+
+/** Serves until a signal comes, then finishes the calls, commands and mail under way. */
+export async function runServer(
+  backend: Backend,
+  { settings, listener, log, onListening }: Run,
+): Promise<void> {
+  const toldToStop = untilToldToStop(log);
+  const app = await buildApp(backend, {
+    webFolder: hasWebApp() ? webFolder : undefined,
+    trustProxy: settings.trustProxy,
+  });
+  if (log.isLevelEnabled('debug')) logCalls(app, log);
+
+  const stops = [async (): Promise<void> => app.close()];
+  try {
+    if (backend.database.engine === 'embedded') stops.push(await answerCommands(backend));
+    const url = await listen(app, listener);
+    backend.publicUrl = settings.publicUrl ?? url;
+    stops.push(startHousekeeping(backend), startMailDelivery(backend).stop);
+    onListening?.(url);
+    await toldToStop;
+  } finally {
+    for (const stop of stops) await stop();
+  }
+}

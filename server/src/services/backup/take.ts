@@ -1,0 +1,69 @@
+import { selectStorageIds } from '../../storage/backup-files';
+import type { Connection } from '../../storage/database';
+import { listTables, readRows, readSequences } from '../../storage/dump';
+import { readStoredFile } from '../../storage/file-store';
+import { migrationLevel } from '../../storage/migrate';
+import type { Backend } from '../backend';
+import { type BackupEntry, type Manifest, type Summary, backupFormat } from './format';
+
+type Add = (entry: BackupEntry) => Promise<void>;
+
+export interface BackupReport {
+  records: number;
+  files: number;
+  /** Files that have a record but are not in the data folder. */
+  missingFiles: string[];
+}
+
+function jsonEntry(name: string, value: Manifest | Summary): BackupEntry {
+  return { name, bytes: Buffer.from(JSON.stringify(value, null, 2)) };
+}
+
+async function addRecords(connection: Connection, takenAt: Date, add: Add): Promise<number> {
+  const tables = await listTables(connection);
+  await add(
+    jsonEntry('manifest.json', {
+      program: 'expense-approval',
+      format: backupFormat,
+      level: await migrationLevel(connection),
+      takenAt: takenAt.toISOString(),
+      columns: Object.fromEntries(
+        tables.map(({ name, columns }) => [name, columns.map((column) => column.name)]),
+      ),
+    }),
+  );
+  let records = 0;
+  for (const table of tables) {
+    let page = 0;
+    for await (const rows of readRows(connection, table)) {
+      await add({ name: `records/${table.name}/${++page}.jsonl`, bytes: Buffer.from(rows.join('\n')) });
+      records += rows.length;
+    }
+  }
+  return records;
+}
+
+/** Records are those of one moment. Files never change, so they follow with the database free again. */
+export async function takeBackup(
+  { database, dataFolder, now }: Pick<Backend, 'database' | 'dataFolder' | 'now'>,
+  add: Add,
+): Promise<BackupReport> {
+  const { records, storageIds, sequences } = await database.snapshot(async (connection) => ({
+    records: await addRecords(connection, now(), add),
+    storageIds: await selectStorageIds(connection),
+    sequences: await readSequences(connection),
+  }));
+
+  const missingFiles: string[] = [];
+  for (const storageId of storageIds) {
+    const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
+      // One lost receipt must not stop every later backup.
+      if (error.code !== 'ENOENT') throw error;
+      missingFiles.push(storageId);
+    });
+    if (bytes) await add({ name: `files/${storageId}`, bytes });
+  }
+  const files = storageIds.length - missingFiles.length;
+  await add(jsonEntry('summary.json', { records, files, sequences }));
+  return { records, files, missingFiles };
+}

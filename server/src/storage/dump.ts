@@ -1,0 +1,98 @@
+/**
+ * Every record of a store, as text that any PostgreSQL reads back exactly. Tables come from the catalogue
+ * and not from a list, so a new one cannot be forgotten and an older store's are known too.
+ */
+import { type SQL, sql } from 'drizzle-orm';
+import type { Connection } from './database';
+import { migrationsTable } from './migrate';
+
+export type Table = { name: string; columns: { name: string; type: string }[] };
+export type Sequence = { name: string; lastValue: string | null };
+
+const rowsPerPage = 500;
+const ownSchema = sql`(select oid from pg_namespace where nspname = current_schema())`;
+
+function list(items: SQL[]): SQL {
+  return sql.join(items, sql`, `);
+}
+
+export async function listTables({ orm }: Connection): Promise<Table[]> {
+  const { rows } = await orm.execute<Table>(sql`
+    select relname as name,
+      json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod)) order by attname) as columns
+    from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relnamespace = ${ownSchema} and relkind = 'r' and relname <> ${migrationsTable}
+      and attnum > 0 and not attisdropped and attgenerated = ''
+    group by relname order by relname`);
+  return rows;
+}
+
+/** Pages of rows. A row is a JSON array of its columns' text forms. Needs a transaction. */
+export async function* readRows({ orm }: Connection, table: Table): AsyncGenerator<string[]> {
+  const values = list(table.columns.map(({ name }) => sql`${sql.identifier(name)}::text`));
+  await orm.execute(sql`set local datestyle = 'ISO'`);
+  await orm.execute(
+    sql`declare dump no scroll cursor for select to_json(array[${values}])::text as row from ${sql.identifier(table.name)}`,
+  );
+  for (;;) {
+    const { rows } = await orm.execute<{ row: string }>(sql.raw(`fetch ${rowsPerPage} from dump`));
+    if (rows.length === 0) break;
+    yield rows.map(({ row }) => row);
+  }
+  await orm.execute(sql`close dump`);
+}
+
+export async function insertRows({ orm }: Connection, table: Table, rows: string[]): Promise<void> {
+  const names = list(table.columns.map(({ name }) => sql`${sql.identifier(name)}`));
+  const values = list(table.columns.map(({ type }, index) => sql.raw(`(item ->> ${index})::${type}`)));
+  await orm.execute(sql`
+    insert into ${sql.identifier(table.name)} (${names}) overriding system value
+    select ${values} from jsonb_array_elements(${`[${rows.join(',')}]`}::jsonb) as item`);
+}
+
+export async function readSequences({ orm }: Connection): Promise<Sequence[]> {
+  const { rows } = await orm.execute<Sequence>(sql`
+    select sequencename as name, last_value::text as "lastValue"
+    from pg_sequences where schemaname = current_schema() order by sequencename`);
+  return rows;
+}
+
+export async function setSequences({ orm }: Connection, sequences: Sequence[]): Promise<void> {
+  for (const { name, lastValue } of sequences) {
+    if (lastValue !== null) await orm.execute(sql`select setval(quote_ident(${name}), ${lastValue})`);
+  }
+}
+
+/** Also keeps every table locked until the transaction ends, so that the answer stays true. */
+export async function holdsRecords(connection: Connection): Promise<boolean> {
+  for (const { name } of await listTables(connection)) {
+    await connection.orm.execute(sql`lock table ${sql.identifier(name)} in exclusive mode`);
+    const { rows } = await connection.orm.execute(sql`select 1 from ${sql.identifier(name)} limit 1`);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
+
+/** Lets tables be filled in any order. Adding the keys back checks every reference. */
+export async function withoutForeignKeys<Result>(
+  { orm }: Connection,
+  fill: () => Promise<Result>,
+): Promise<Result> {
+  const { rows: keys } = await orm.execute<{ drop: string; add: string }>(sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+    from pg_constraint where connamespace = ${ownSchema} and contype = 'f'`);
+  for (const { drop } of keys) await orm.execute(sql.raw(drop));
+  // A table with checks still waiting cannot be altered.
+  await orm.execute(sql`set constraints all immediate`);
+  const result = await fill();
+  for (const { add } of keys) await orm.execute(sql.raw(add));
+  return result;
+}
+
+/** Without statistics, the first plans on freshly filled tables are poor. */
+export async function analyseTables(connection: Connection): Promise<void> {
+  for (const { name } of await listTables(connection)) {
+    await connection.orm.execute(sql`analyze ${sql.identifier(name)}`);
+  }
+}

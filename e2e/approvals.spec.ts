@@ -16,7 +16,7 @@ test('acceptance 3: after the manager approves, the trip is pending at step 2 an
   const employee = await company.as('employee');
   const trip = await employee.submitTrip();
   const page = await signIn('manager', '/approvals');
-  await button(page, /Chen Lu.*CNY 3,000\.00.*Trip · Beijing/).click();
+  await button(page, /Chen Lu.*CNY\s3,000\.00.*Trip · Beijing/).click();
   await button(page, 'Approve').click();
   await expect(page.getByText('Nothing is waiting for you')).toBeVisible();
   expect(await employee.reload(trip)).toMatchObject({ status: 'pending', currentStep: 2 });
@@ -147,8 +147,8 @@ test('a returned claim shows the comment on top, and its approver then sees what
   await expect(changes).toContainText('Claim your own share only');
   await expect(section(page, 'Title changed from March expenses to March, corrected')).toBeVisible();
   await expect(section(page, 'Amount changed from 150.00 to 75.00')).toBeVisible();
-  await expect(changes).toContainText(/Added\s*CNY 45\.00 · Taxi/);
-  await expect(changes).toContainText(/Removed\s*CNY 30\.00 · Umbrella/);
+  await expect(changes).toContainText(/Added\s*CNY\s45\.00 · Taxi/);
+  await expect(changes).toContainText(/Removed\s*CNY\s30\.00 · Umbrella/);
   await expect(button(page, 'Approve')).toBeEnabled();
   await expectAccessible(page);
 });
@@ -174,7 +174,7 @@ test('a request that moves to a stand-in says so in its timeline, and its former
     /Moved from Zhou Min 周敏 to Tang Yu 唐雨/,
     /Moved from Tang Yu 唐雨 to Gao Yuan 高远/,
     /Gao Yuan 高远\s*Step 1 · Manager \(stand-in\)\s*Waiting since/,
-    /Department head: skipped\s*Only needed for CNY 10,000\.00 or more/,
+    /Department head: skipped\s*Only needed for CNY\s10,000\.00 or more/,
     /(Xu Lan 许兰 or He Ping 何平|He Ping 何平 or Xu Lan 许兰)\s*Step 2 · Finance/,
   ]);
 });

@@ -42,14 +42,14 @@ test('an approved trip shows what is left of each allowance, and leads to its cl
   await (await company.as('employee')).submitClaim([hotel, meal], { tripId: trip.id });
   const page = await signIn('employee', pathOf(trip));
   const bar = (name) => page.getByRole('progressbar', { name });
-  await expect(bar('Hotel')).toHaveAttribute('aria-valuetext', 'CNY 100.00 over');
-  await expect(bar('Meals')).toHaveAttribute('aria-valuetext', 'Only CNY 48.00 left');
-  await expect(bar('Against the estimate')).toHaveAttribute('aria-valuetext', 'CNY 1,648.00 left');
+  await expect(bar('Hotel')).toHaveAttribute('aria-valuetext', 'CNY\u00a0100.00 over');
+  await expect(bar('Meals')).toHaveAttribute('aria-valuetext', 'Only CNY\u00a048.00 left');
+  await expect(bar('Against the estimate')).toHaveAttribute('aria-valuetext', 'CNY\u00a01,648.00 left');
   await expectAccessible(page);
 
   await page.getByRole('link', { name: /March expenses/ }).click();
   await expect(page.getByRole('group', { name: 'Expenses (2)' })).toContainText(
-    /USD 35\.00.*× 7\.2 = CNY 252\.00/,
+    /USD\s35\.00.*× 7\.2 = CNY\s252\.00/,
   );
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Claim expenses' }).click();

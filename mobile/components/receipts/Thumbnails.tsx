@@ -7,6 +7,7 @@ import { colors, radius, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 import { showToast } from '@/services/toast';
+import { loadViewer } from './load-viewer';
 import { useFileSource, type ShownFile } from './shown-file';
 import type * as viewer from './Viewer';
 
@@ -46,10 +47,9 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
   const { t } = useI18n();
   const [opened, setOpened] = useState<{ Viewer: typeof viewer.Viewer; index: number }>();
 
-  // A browser fetches the viewer's code on first use, which can fail like any other call.
   function open(file: ShownFile): void {
-    import('./Viewer').then(
-      ({ Viewer }) => setOpened({ Viewer, index: gallery.indexOf(file) }),
+    loadViewer().then(
+      (Viewer) => setOpened({ Viewer, index: gallery.indexOf(file) }),
       () => showToast(t('requests.files.failed')),
     );
   }

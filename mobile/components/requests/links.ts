@@ -1,6 +1,7 @@
 import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components/kit/Icon';
+import { routeOf } from '@/services/links';
 import { requestPath } from '@/services/request-cache';
 
 export const typeIcons: Record<RequestType, IconName> = {
@@ -20,10 +21,9 @@ export function formLink(
   return { pathname: `/${requestPaths[type]}/form`, params };
 }
 
-// These two name their groups. Without, the router takes the start of `/approvals` for the base, `/app`, and cuts it off.
-export const inboxLink: Href = '/(signed-in)/(tabs)/approvals';
+export const inboxLink: Href = routeOf('/approvals');
 
 /** With `only`, the requests that follow it are of that type alone. */
 export function reviewLink(request: { type: RequestType; id: string }, only?: RequestType | null): Href {
-  return `/(signed-in)/approvals${requestPath(request)}${only ? `?only=${only}` : ''}`;
+  return routeOf(`/approvals${requestPath(request)}${only ? `?only=${only}` : ''}`);
 }

@@ -1,0 +1,5 @@
+import { Viewer } from './Viewer';
+
+export function loadViewer(): Promise<typeof Viewer> {
+  return Promise.resolve(Viewer);
+}

@@ -1,5 +1,4 @@
 import { setImmediate as pause } from 'node:timers/promises';
-import { selectRevision } from '../../storage/directory';
 import { addToBatch, lockExports, selectBatchPage, selectLastBatch } from '../../storage/exports';
 import { selectOrganisations } from '../../storage/imports';
 import { type Backend, reading, writing } from '../backend';
@@ -66,7 +65,8 @@ export async function exportClaims(backend: Backend, request: ExportRequest, sen
   if (batch === null) return;
 
   const directory = await reading(backend, owner, async (scope) => {
-    const [current = organisation] = await selectRevision(scope, {});
+    // Read again, so that the directory knows everyone who has a claim in the batch.
+    const current = (await selectOrganisations(scope)).find(({ id }) => id === scope.orgId) ?? organisation;
     return backend.directories.at(scope, current.revision);
   });
   for (let afterSerial = 0; ; await pause()) {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { credentialOutlivesSignOut, restoreCredential, saveCredential } from './credential';
 import { ApiProblem, callApi } from './http';
+import { saveSecret } from './payslips/biometrics';
 import { restoreServerAddress } from './server-address';
 import { wipeSyncedCopy } from './synced-copy';
 
@@ -65,6 +66,7 @@ export async function startSession(path: SignInPath, body: object): Promise<Empl
 export async function forgetSession(userId: string): Promise<void> {
   await Promise.all([
     saveCredential(null),
+    saveSecret(null),
     AsyncStorage.removeItem(employeeStorageKey),
     wipeSyncedCopy(userId),
     // Receipts that were looked at.

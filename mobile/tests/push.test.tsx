@@ -85,5 +85,7 @@ test('turning push off saves the setting and unregisters the device; a failed sa
     call.method === 'PATCH' ? new Response('', { status: 500 }) : send();
   fireEvent(screen.getByLabelText('Email notifications'), 'valueChange', false);
   await screen.findByText('Something went wrong on the server. Try again.');
-  expect(screen.getByLabelText('Email notifications')).toBeChecked();
+  // The native switch calls it `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByLabelText('Email notifications').props;
+  expect(value ?? on).toBe(true);
 });

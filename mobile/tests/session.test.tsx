@@ -49,6 +49,7 @@ test('sign-out ends the session on the server, and a second user sees nothing of
   await launchWithSyncedTrip(company);
   const first = await company.as('employee');
   const token = device.secureStore.get('session-token')!;
+  device.secureStore.set('device-secret', 'unlocks payslips');
 
   navigate('/');
   await signOut();

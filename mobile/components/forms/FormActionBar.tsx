@@ -2,18 +2,19 @@ import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
 import { ButtonRow } from '@/components/kit/ButtonRow';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
+import { useKeyboardShown } from '@/hooks/forms/useKeyboardShown';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 import type { Wording } from '@/i18n/wording';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import { ApiProblem } from '@/services/http';
+import { Button } from './controls';
 
 const progressIcons = {
   untouched: 'pencil-outline',
@@ -62,6 +63,8 @@ export function FormActionBar<Type extends RequestType>({
   const wording = useI18n();
   const { t } = wording;
   const online = useOnline();
+  // On a small phone the keyboard and the buttons together would leave no room for the field.
+  const isTyping = useKeyboardShown();
   const { doing, missingReasons } = form;
   const progress = progressOf(form.draft, form.isStored, form.storageFailed, online);
   const trouble = troubleOf(form, wording);
@@ -70,51 +73,66 @@ export function FormActionBar<Type extends RequestType>({
   return (
     <>
       {trouble && <Banner tone="error" message={trouble} />}
-      {missingReasons.length > 0 && (
-        <Tappable style={styles.blocker} onPress={() => form.reveal(missingReasons)}>
-          <Icon name="alert-outline" size={18} color={tones.warning.text} />
-          <Text variant="label" color="warning" style={styles.grow}>
-            {t('forms.reasonsMissing', { count: missingReasons.length })}
-          </Text>
-          <Icon name="chevron-right" color={tones.warning.text} />
-        </Tappable>
-      )}
       <View style={styles.status}>
-        <Icon name={progressIcons[progress]} size={16} color={colors.secondary} />
-        <Text variant="meta" color="secondary" style={styles.grow}>
-          {t(`forms.progress.${progress}`)}
-        </Text>
+        {missingReasons.length > 0 ? (
+          <Tappable style={styles.target} onPress={() => form.reveal(missingReasons)}>
+            <View style={styles.blocker}>
+              <Icon name="alert-outline" size={16} color={tones.warning.text} />
+              <Text variant="chip" color="warning" style={styles.grow}>
+                {t('forms.reasonsMissing', { count: missingReasons.length })}
+              </Text>
+              <Icon name="chevron-right" size={16} color={tones.warning.text} />
+            </View>
+          </Tappable>
+        ) : (
+          <>
+            <Icon name={progressIcons[progress]} size={16} color={colors.secondary} />
+            <Text variant="meta" color="secondary" style={styles.grow}>
+              {t(`forms.progress.${progress}`)}
+            </Text>
+          </>
+        )}
         {summary ? <Text variant="section">{summary}</Text> : null}
       </View>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('forms.saveDraft')}
-          busy={doing === 'save'}
-          disabled={isOccupied || doing === 'submit'}
-          onPress={() => void form.save()}
-        />
-        <Button
-          label={t('vocabulary.action.submit')}
-          busy={doing === 'submit'}
-          disabled={!online || isOccupied || doing === 'save' || missingReasons.length > 0}
-          onPress={() => void form.submit()}
-        />
-      </ButtonRow>
+      {!isTyping && (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('forms.saveDraft')}
+            busy={doing === 'save'}
+            disabled={isOccupied || doing === 'submit'}
+            onPress={() => void form.save()}
+          />
+          <Button
+            label={t('vocabulary.action.submit')}
+            busy={doing === 'submit'}
+            disabled={!online || isOccupied || doing === 'save' || missingReasons.length > 0}
+            onPress={() => void form.submit()}
+          />
+        </ButtonRow>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  blocker: {
+  // As high with the blocker as without it, so that a warning never pushes the bar over the field.
+  status: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     minHeight: sizes.target,
-    paddingHorizontal: space.md,
+    marginVertical: -space.sm,
+  },
+  target: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
+  blocker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
     borderRadius: radius.field,
     backgroundColor: tones.warning.fill,
   },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   grow: { flex: 1 },
 });

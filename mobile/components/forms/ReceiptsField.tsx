@@ -11,6 +11,7 @@ import { colors, radius, space } from '@/constants/theme';
 import type { Capturing } from '@/hooks/forms/useReceiptCapture';
 import { useI18n } from '@/hooks/useI18n';
 import { type ReceiptSource, receiptSources } from '@/services/receipts/pick';
+import { memoByValue } from './memo-by-value';
 
 const sourceIcons: Record<ReceiptSource, IconName> = {
   camera: 'camera-outline',
@@ -29,7 +30,7 @@ interface Props extends FieldProps {
   onRemove(fileId: string): void;
 }
 
-export function ReceiptsField({
+export const ReceiptsField = memoByValue(function ReceiptsField({
   fileIds,
   limit,
   uploaded,
@@ -87,7 +88,7 @@ export function ReceiptsField({
       />
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sources: { flexDirection: 'row', gap: space.sm },

@@ -9,6 +9,8 @@ import { DateField } from '@/components/fields/DateField';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { SelectField } from '@/components/fields/SelectField';
 import { DecimalField, TextField } from '@/components/fields/TextField';
+import { Card } from '@/components/kit/Card';
+import { Text } from '@/components/kit/Text';
 import { Allowances } from '@/components/requests/detail/Allowances';
 import { FindingNote } from '@/components/requests/FindingNote';
 import { NoticeList } from '@/components/requests/NoticeList';
@@ -70,7 +72,7 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
           placeholder={t('forms.trip.destinationPlaceholder')}
           hint={
             values.destinationName && !values.destinationCityId
-              ? t('forms.trip.unlisted', { tier })
+              ? t('forms.trip.unlisted', { tier: tier ?? '' })
               : undefined
           }
           error={form.errorAt('destinationName') ?? form.errorAt('destinationCityId')}
@@ -125,7 +127,12 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
         label={t('requests.fields.estimatedTotal')}
         unit={currency}
       />
-      <Allowances allowances={assessment.allowances} />
+      {assessment.allowances.length > 0 && (
+        <Card>
+          <Text variant="label">{t('requests.detail.allowances')}</Text>
+          <Allowances allowances={assessment.allowances} />
+        </Card>
+      )}
       <NoticeList notices={assessment.notices} noStandard={assessment.noStandard} />
       <SelectField
         {...form.choice('costCentre')}

@@ -5,6 +5,7 @@ import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
+import { memoByValue } from './memo-by-value';
 
 export function FormSection({
   title,
@@ -44,7 +45,13 @@ export function OverStandardPanel({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Something the app can fill in with one tap. */
-export function Suggestion({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+export const Suggestion = memoByValue(function Suggestion({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}): ReactNode {
   return (
     <Tappable style={styles.suggestion} onPress={onPress}>
       <Icon name="plus" size={16} color={colors.brandText} />
@@ -53,7 +60,7 @@ export function Suggestion({ label, onPress }: { label: string; onPress(): void 
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },

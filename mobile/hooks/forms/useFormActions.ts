@@ -5,7 +5,7 @@ import { isEditable } from '@expense-approval/core/rules/status';
 import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useRouter } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useI18n } from '@/hooks/useI18n';
 import { requestPath, requestQuery } from '@/services/request-cache';
 import { isOnline } from '@/services/connectivity';
@@ -48,11 +48,6 @@ export function useFormActions<Type extends RequestType>(
   const { draft, isStored } = editor.state();
   const listPath = `/${requestPaths[draft.type]}`;
 
-  // By way of an effect, so that an answer that comes after the user has left moves nobody.
-  useEffect(() => {
-    if (exit && isFocused) router.dismissTo(exit);
-  }, [exit, isFocused, router]);
-
   function leave(path: string, message: string): void {
     showToast(message);
     setExit(path);
@@ -61,17 +56,18 @@ export function useFormActions<Type extends RequestType>(
   // The one way out after a submit, whether its reply came, was lost, or it happened on another device.
   const settled =
     saved && !isStored && saved.version > draft.version && !isEditable(saved.status) ? saved : undefined;
-  const leaveSettled = useEffectEvent((request: AnyRequest) => {
-    editor.close();
-    const { number } = request;
-    leave(
-      requestPath(request),
-      triedToSubmit.current ? t('forms.submitted', { number }) : t('problems.alreadyProcessed'),
-    );
-  });
   useEffect(() => {
-    if (settled) leaveSettled(settled);
-  }, [settled]);
+    if (!settled) return;
+    editor.close();
+    const number = settled.number ?? '';
+    showToast(triedToSubmit.current ? t('forms.submitted', { number }) : t('problems.alreadyProcessed'));
+  }, [settled, editor, t]);
+
+  // By way of an effect, so that an answer that comes after the user has left moves nobody.
+  const destination = settled ? requestPath(settled) : exit;
+  useEffect(() => {
+    if (destination && isFocused) router.dismissTo(destination);
+  }, [destination, isFocused, router]);
 
   async function run(action: Doing, task: () => Promise<void>): Promise<void> {
     setDoing(action);

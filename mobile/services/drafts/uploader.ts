@@ -15,7 +15,11 @@ export class Uploader {
   private failedRounds = 0;
 
   constructor(private readonly store: DraftStore) {
-    const unsubscribe = subscribeToConnectivity(() => this.sendNow());
+    const unsubscribe = subscribeToConnectivity((online) => {
+      if (!online) return;
+      this.sendNow();
+      void this.refresh();
+    });
     store.signal.addEventListener('abort', () => {
       unsubscribe();
       clearTimeout(this.timer);

@@ -1,13 +1,13 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import { approvedTrips } from '@expense-approval/core/rules/outlays';
 import { type ReactNode, useMemo } from 'react';
-import { SearchSelectField } from '@/components/fields/SearchSelectField';
-import { TextField } from '@/components/fields/TextField';
 import { useCityOptions } from '@/hooks/forms/useCityOptions';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
+import { useTripName } from '@/hooks/forms/useTripName';
 import { useI18n } from '@/hooks/useI18n';
 import { likelyDate, todayFor } from '@/services/drafts/starting-values';
-import { useTripName } from '@/hooks/forms/useTripName';
+import { SearchSelectField, TextField } from '../controls';
+import { FieldRow } from '../layout';
 
 interface Props {
   form: RequestForm<'expense'>;
@@ -46,22 +46,23 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
         label={t('requests.fields.title')}
         placeholder={t('forms.claim.titlePlaceholder')}
       />
-      <SearchSelectField
-        {...form.choice('tripId')}
-        optional
-        label={t('requests.fields.tripId')}
-        options={[{ value: null, label: t('forms.claim.noTrip') }, ...tripOptions]}
-        onChange={link}
-      />
-      {(tripId === null || cityId !== null) && (
+      <FieldRow>
         <SearchSelectField
-          {...form.choice('cityId')}
+          {...form.choice('tripId')}
           optional
-          label={t('requests.fields.cityId')}
-          hint={cityId ? undefined : t('forms.claim.cityHint')}
-          options={[{ value: null, label: t('forms.claim.noCity') }, ...cities]}
+          label={t('requests.fields.tripId')}
+          options={[{ value: null, label: t('forms.claim.noTrip') }, ...tripOptions]}
+          onChange={link}
         />
-      )}
+        {(tripId === null || cityId !== null) && (
+          <SearchSelectField
+            {...form.choice('cityId')}
+            optional
+            label={t('requests.fields.cityId')}
+            options={[{ value: null, label: t('forms.claim.noCity') }, ...cities]}
+          />
+        )}
+      </FieldRow>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Text } from '@/components/kit/Text';
@@ -66,7 +66,8 @@ export function ClaimOutcome({
   form: RequestForm<'expense'>;
   openId: string | null;
 }): ReactNode {
-  const { findings, notices, noStandard, spending } = form.assessment;
+  // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
+  const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
   const lines = form.values.lines.map(({ id }) => ({ id }));
   // Only the server can compare files, and it knows the claim as last saved.
   const reusedReceipts = (form.saved?.notices ?? []).filter(

@@ -15,14 +15,9 @@ import { cityTier, standardFor, tripTier } from '@expense-approval/core/rules/st
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
-import { DateField } from '@/components/fields/DateField';
-import { SearchSelectField } from '@/components/fields/SearchSelectField';
-import { SelectField } from '@/components/fields/SelectField';
-import { DecimalField, TextField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/Button';
+import { DecimalField } from '@/components/fields/TextField';
 import { Card } from '@/components/kit/Card';
 import { ConfirmDialog } from '@/components/kit/Dialog';
-import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import { colors, space } from '@/constants/theme';
@@ -30,6 +25,7 @@ import type { ClaimLines } from '@/hooks/forms/useClaimLines';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import type { LineValues } from '@/services/drafts/values';
+import { Button, DateField, IconButton, SearchSelectField, SelectField, TextField } from '../controls';
 import { FieldRow, Suggestion } from '../layout';
 import { ReceiptsField } from '../ReceiptsField';
 import { LineReason } from './LineReason';
@@ -146,7 +142,16 @@ export function LineEditor({
       !trip && standard.unit === 'perTrip'
         ? t('forms.claim.perMonth')
         : t(`vocabulary.unit.${standard.unit}`);
-    return t('forms.standardPer', { amount: formatMoney(standard.limitAmount, baseCurrency), unit });
+    const isLowest =
+      !trip &&
+      form.values.cityId === null &&
+      new Set(
+        reference.standards.filter((other) => other.category === category).map((other) => other.limitAmount),
+      ).size > 1;
+    return t(isLowest ? 'forms.claim.lowestStandard' : 'forms.standardPer', {
+      amount: formatMoney(standard.limitAmount, baseCurrency),
+      unit,
+    });
   }
 
   return (
@@ -191,7 +196,7 @@ export function LineEditor({
           <DecimalField
             {...form.text(`${at}.fxRate`)}
             label={t('requests.fields.fxRate')}
-            unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: line.currency })}
+            unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: line.currency ?? '' })}
             hint={
               converted > 0
                 ? t('forms.claim.converted', { amount: formatMoney(converted, baseCurrency) })

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+import { createRequire } from 'node:module';
+import { expect } from './fixtures';
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export async function choose(page: Page, label: string, option: string | RegExp) {
+  await page.getByRole('combobox', { name: label, exact: true }).click();
+  await page.getByRole('option', { name: option }).first().click();
+}
+
+export async function attach(page: Page, source: string, files: { buffer: Buffer; mimeType: string }[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  const named = files.map((file, index) => ({ name: `receipt-${index}`, ...file }));
+  // Handing the browser tens of megabytes takes longer than any other action.
+  await (await chooser).setFiles(named, { timeout: 60_000 });
+}
+
+/** Presses Submit or Save draft, and answers the id of the request whose detail it leads to. */
+export async function finish(page: Page, name: string) {
+  await button(page, name).click();
+  await expect(page).toHaveURL(/\/(trips|claims|leave-requests)\/[\da-f-]{36}$/);
+  return page.url().slice(-36);
+}
+
+/** One area of the app's own texts, in both languages. The app is CommonJS to Node, so it is required. */
+export const textsOf = (area: string) => createRequire(import.meta.url)(`../../mobile/i18n/${area}.ts`)[area];

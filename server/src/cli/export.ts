@@ -91,7 +91,7 @@ export async function exportClaims(settings: Settings, { org, batch, out }: Opti
 
   try {
     // A failed write rejects as well; unheard, the event would end the process before the advice below.
-    process.stdout.on('error', () => undefined);
+    if (out === undefined) process.stdout.on('error', () => undefined);
     await (out === undefined ? write(process.stdout, csvWriter) : writeNewFile(out, write));
     tell(out === undefined ? `${tally}` : `${tally}, in ${out}`);
   } catch (error) {

@@ -2,7 +2,7 @@ import type { Employee } from '@expense-approval/core/contracts/account';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createQueryClient } from '@/services/queries';
-import { openSyncedCopy } from '@/services/synced-copy';
+import { closeSyncedCopy, openSyncedCopy } from '@/services/synced-copy';
 
 export const AccountContext = createContext<Employee | null>(null);
 
@@ -15,6 +15,7 @@ export function AccountProvider({
   const [syncedCopy] = useState(() => openSyncedCopy(employee.id));
 
   useEffect(() => () => void client.cancelQueries(), [client]);
+  useEffect(() => () => closeSyncedCopy(employee.id), [employee.id]);
 
   return (
     <AccountContext value={employee}>

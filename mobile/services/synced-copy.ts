@@ -72,7 +72,11 @@ export function openSyncedCopy(userId: string): Omit<PersistQueryClientOptions, 
   };
 }
 
+export function closeSyncedCopy(userId: string): void {
+  if (writer === userId) writer = undefined;
+}
+
 export async function wipeSyncedCopy(userId: string): Promise<void> {
-  writer = undefined;
+  closeSyncedCopy(userId);
   await AsyncStorage.removeItem(storageKey(userId));
 }

@@ -1,19 +1,24 @@
 import { expect, test } from 'vitest';
 import { runFaults } from './run';
 
-test('concurrent clients, lost replies and kill -9 break no invariant', { timeout: 300_000 }, async () => {
-  const report = await runFaults({
-    seed: 'short',
-    operations: 800,
-    kills: 3,
-    clusterUrl: process.env.DATABASE_URL,
-  });
-  expect(report.violations).toEqual([]);
+test(
+  'concurrent clients, lost replies and kill -9 break no invariant',
+  { timeout: 300_000 },
+  async ({ signal }) => {
+    const report = await runFaults({
+      seed: 'short',
+      operations: 800,
+      kills: 3,
+      clusterUrl: process.env.TEST_DATABASE_URL,
+      signal,
+    });
+    expect(report.violations).toEqual([]);
 
-  // A run in which little happened would prove nothing.
-  expect(Object.keys(report.acknowledged).join()).toBe('approve,reject,return,save,submit,upload,withdraw');
-  expect(Object.keys(report.refused)).toEqual(
-    expect.arrayContaining(['alreadyProcessed', 'notYourStep', 'overlap']),
-  );
-  expect(Math.min(report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(0);
-});
+    // A run in which little happened would prove nothing.
+    expect(Object.keys(report.acknowledged).join()).toBe('approve,reject,return,save,submit,upload,withdraw');
+    expect(Object.keys(report.refused)).toEqual(
+      expect.arrayContaining(['alreadyProcessed', 'notYourStep', 'overlap']),
+    );
+    expect(Math.min(report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(0);
+  },
+);

@@ -14,7 +14,7 @@ export class Fleet {
   store: StoreAddress;
   running = new Set<ChildProcess>();
   urls = new Map<ChildProcess, string>();
-  /** Set when a process ends by itself, which ends the run. */
+  /** What ended the run early, such as a process that exited by itself. */
   crash?: Error;
 
   constructor(store: StoreAddress) {

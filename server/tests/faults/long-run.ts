@@ -15,13 +15,19 @@ const program = new Command('test:faults')
   .option('--kills <count>', 'times to kill a server', count, 50);
 const { engine: only, seed, operations, kills } = program.parse().opts();
 
+const interruption = new AbortController();
+const { signal } = interruption;
+for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => interruption.abort());
+
 for (const engine of only ? [only] : engines) {
   console.log(`${engine}: ${operations} operations, ${kills} kills, seed ${seed}`);
   const given = process.env.DATABASE_URL;
   const cluster = engine === 'postgres' && !given ? await startCluster() : undefined;
   const clusterUrl = engine === 'postgres' ? given || cluster.url : undefined;
   const started = performance.now();
-  const report = await runFaults({ seed, operations, kills, clusterUrl }).finally(() => cluster?.stop());
+  const report = await runFaults({ seed, operations, kills, clusterUrl, signal }).finally(() =>
+    cluster?.stop(),
+  );
   const { violations, ...figures } = report;
   console.log({ ...figures, seconds: Math.round((performance.now() - started) / 1000) });
   console.log([...violations, `${violations.length} violations`].join('\n'));

@@ -14,6 +14,8 @@ export interface Plan {
   kills: number;
   /** Where to create a database for two processes to share. Without it, one process runs the embedded one. */
   clusterUrl?: string;
+  /** Ends the run early, leaving no process or store behind. */
+  signal?: AbortSignal;
 }
 
 const clients = 12;
@@ -33,6 +35,7 @@ async function workThroughKills(workload: Workload, fleet: Fleet, { seed, operat
   async function killer(chance: Chance) {
     for (let kill = 1; kill <= kills; kill++) {
       while (journal.length < kill * gap && going()) await pause(1 + chance.below(5));
+      if (fleet.crash) return;
       restAt = (kill + 0.5) * gap;
       await fleet.kill(chance.pick([...fleet.running]));
       await fleet.start();
@@ -56,6 +59,7 @@ function tally(writes: Write[], keyOf: (write: Write) => string) {
 export async function runFaults(plan: Plan) {
   const store = await createStore(plan.clusterUrl);
   const fleet = new Fleet(store);
+  plan.signal?.addEventListener('abort', () => (fleet.crash = new Error('Interrupted')));
   const network = new Network(fleet);
   const chance = new Chance(plan.seed);
   try {

@@ -30,7 +30,7 @@ async function atOnce({ backend: { database } }, ...calls: (() => Promise<any>)[
 
 const submitting = (who, drafts) => drafts.map((draft) => () => who.tryTo(draft, 'submit'));
 
-describe.runIf(process.env.DATABASE_URL)('at the same instant', () => {
+describe.runIf(process.env.TEST_DATABASE_URL)('at the same instant', () => {
   async function twoClaimsOnOneTrip(company, employee, overReason) {
     const { id: tripId } = await company.approvedTrip();
     const draft = async (date) =>

@@ -16,7 +16,7 @@ import { FormSection } from '../layout';
 import { RequestFormFrame } from '../RequestFormFrame';
 import { ClaimHeading } from './ClaimHeading';
 import { ClaimOutcome } from './ClaimOutcome';
-import { FoldedLine } from './FoldedLine';
+import { FoldedLine, LineRun } from './FoldedLine';
 import { LineEditor } from './LineEditor';
 
 export function ClaimForm({
@@ -44,6 +44,24 @@ export function ClaimForm({
   const refusedId = form.draft.refusal?.fileId ?? '';
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
   const isFull = values.lines.length >= limits.linesPerClaim;
+  const openIndex = values.lines.findIndex(({ id }) => id === lines.openId);
+  const openLine = values.lines[openIndex];
+  const folded = values.lines.map((line, index) => (
+    <FoldedLine
+      key={line.id}
+      id={line.id}
+      position={index + 1}
+      category={line.category}
+      date={line.date}
+      description={line.description}
+      amount={form.fields.lines[index]?.amount ?? null}
+      currency={line.currency ?? baseCurrency}
+      receiptCount={line.receiptFileIds.length}
+      flag={!flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained'}
+      isFaulty={faulty.has(String(index)) || line.receiptFileIds.includes(refusedId)}
+      onOpen={lines.open}
+    />
+  ));
 
   return (
     <RequestFormFrame
@@ -54,30 +72,17 @@ export function ClaimForm({
     >
       <ClaimHeading {...{ form, reference, spending }} />
       <FormSection title={t('requests.detail.lines', { count: values.lines.length })}>
-        {values.lines.map((line, index) =>
-          line.id === lines.openId ? (
-            <LineEditor
-              key={line.id}
-              canCopy={!isFull}
-              {...{ form, lines, line, index, reference, spending }}
-            />
-          ) : (
-            <FoldedLine
-              key={line.id}
-              id={line.id}
-              position={index + 1}
-              category={line.category}
-              date={line.date}
-              description={line.description}
-              amount={form.fields.lines[index]?.amount ?? null}
-              currency={line.currency ?? baseCurrency}
-              receiptCount={line.receiptFileIds.length}
-              flag={!flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained'}
-              isFaulty={faulty.has(String(index)) || line.receiptFileIds.includes(refusedId)}
-              onOpen={lines.open}
-            />
-          ),
+        <LineRun>{openLine ? folded.slice(0, openIndex) : folded}</LineRun>
+        {openLine && (
+          <LineEditor
+            key={openLine.id}
+            line={openLine}
+            index={openIndex}
+            canCopy={!isFull}
+            {...{ form, lines, reference, spending }}
+          />
         )}
+        <LineRun>{openLine ? folded.slice(openIndex + 1) : []}</LineRun>
         <FieldAnchor name="lines">
           <Button
             variant="secondary"

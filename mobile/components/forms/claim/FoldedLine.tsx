@@ -1,6 +1,6 @@
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import { type ReactNode, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { Pill } from '@/components/kit/Pill';
@@ -60,8 +60,18 @@ export const FoldedLine = memo(function FoldedLine(line: Props): ReactNode {
   );
 });
 
+/** The folded lines on one side of the open one. */
+export function LineRun({ children }: { children: ReactNode[] }): ReactNode {
+  return children.length > 0 ? <View style={styles.run}>{children}</View> : null;
+}
+
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: space.md },
+  run: {
+    marginBottom: -space.sm,
+    // As flex items, a browser would lay every line out again at each keystroke in the open one.
+    ...(Platform.select({ web: { display: 'block' } }) as ViewStyle | undefined),
+  },
+  card: { gap: 2, paddingVertical: space.md, marginBottom: space.sm, width: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },

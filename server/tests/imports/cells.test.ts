@@ -27,5 +27,6 @@ test.each([
   ['amount', '12,5'],
   ['amount', '1.200'],
   ['amount', '0'],
+  ['indicatorValue', '1.23E+11'],
   ['amount', '10000000000'],
 ])('the %s %s is refused', (kind, text) => expect(readers[kind](text)).toBeInstanceOf(Unreadable));

@@ -58,7 +58,7 @@ const test = base.extend<Fixtures>({
       request('expense', { title: '三月', lines: lines.map(line), ...fields }, approvers),
     );
   },
-  exported: ({ store, org, folder, printed: _ }, use) =>
+  exported: ({ store, org, folder }, use) =>
     use(async (name, batch) => {
       await exportCommand(store.settings, { org: org.code, out: join(folder, name), batch });
       return readFile(join(folder, name));

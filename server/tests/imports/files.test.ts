@@ -6,7 +6,7 @@ import { importFiles } from '../../src/cli/import';
 import { test as base } from './fixtures';
 
 const test = base.extend<{ load: (files: Record<string, string | Uint8Array>) => Promise<void> }>({
-  load: ({ store, org, folder, printed: _ }, use) =>
+  load: ({ store, org, folder }, use) =>
     use(async (files) => {
       for (const [name, content] of Object.entries(files)) await writeFile(join(folder, name), content);
       await importFiles(store.settings, [folder], { org: org.code });

@@ -62,11 +62,14 @@ export const test = base.extend<Fixtures>({
     await mkdir(folder);
     await use(folder);
   },
-  printed: async ({}, use) => {
-    const lines: string[] = [];
-    for (const method of ['log', 'error'] as const)
-      vi.spyOn(console, method).mockImplementation((line) => void lines.push(line));
-    await use(() => lines.join('\n'));
-    vi.restoreAllMocks();
-  },
+  printed: [
+    async ({}, use) => {
+      const lines: string[] = [];
+      for (const method of ['log', 'error'] as const)
+        vi.spyOn(console, method).mockImplementation((line) => void lines.push(line));
+      await use(() => lines.join('\n'));
+      vi.restoreAllMocks();
+    },
+    { auto: true },
+  ],
 });

@@ -71,6 +71,14 @@ test('every problem is reported at once with its place, and nothing is stored', 
   expect(await org.rows('cities', "name = 'Lhasa'")).toEqual([]);
 });
 
+test('a curly apostrophe or a decomposed accent makes no new record or change', async ({ org }) => {
+  const { counts } = await org.import({
+    cities: 'name,tier\nXi’an,2',
+    employees: `code,name\n0005,${'Noé Müller'.normalize('NFD')}`,
+  });
+  expect(counts).toMatchObject({ cities: { added: 0 }, employees: { unchanged: 1 } });
+});
+
 test('two people can swap addresses', async ({ org }) => {
   await org.import({ employees: `code,email\n0001,${org.email('head')}\n0002,${org.email('ceo')}` });
   expect(await org.rows('employees', "code = '0001'")).toMatchObject([{ email: org.email('head') }]);

@@ -28,7 +28,7 @@ const shortText = textSchema(limits.title);
 export const text: CellReader<string> = (cell) => {
   if (cell.includes('\uFFFD')) return new Unreadable('lost characters when it was saved in another encoding');
   const { error } = shortText.safeParse(cell);
-  if (!error) return cell.replace(/\s+/g, ' ');
+  if (!error) return cell.normalize('NFC').replace(/\s+/g, ' ');
   return new Unreadable(
     error.issues[0]?.message === 'tooLong'
       ? `is longer than ${limits.title} characters`
@@ -84,6 +84,8 @@ export function number({ places, least, most, suffix }: NumberRule): CellReader<
       return new Unreadable('has a comma that may be a decimal mark; write decimals with a point');
     if (fault?.code === 'notWhole') return new Unreadable('is not a whole number');
     if (fault?.code === 'tooManyDecimals') return new Unreadable(`has more than ${places} decimal places`);
+    if (/^-?[\d.]+E[+-]\d+$/i.test(cell))
+      return new Unreadable('has an exponent, so a spreadsheet may have rounded it; write it in full');
     if (typeof value !== 'number') return new Unreadable('is not a number');
     return value >= least && value <= most
       ? value

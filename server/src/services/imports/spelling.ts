@@ -1,6 +1,12 @@
-/** A key as people mean it: letter case, full-width forms and runs of spaces make no difference. */
+/** A key as people mean it: letter case, full-width forms, curly marks and runs of spaces make no difference. */
 export function folded(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[‐–—]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** A header or keyword with nothing but its letters and digits, so that `Cost centre` is `costCentre`. */

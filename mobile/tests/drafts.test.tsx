@@ -249,9 +249,11 @@ test('deleting a draft takes it off the server, and its receipts off the device'
 
 // Devices hold unsent work in this format. Add a fixture for a new format; never change this one.
 test('a draft stored in format 1 opens as typed, and its unanswered save is finished', async () => {
-  device.storage.set(`draft/${employee.id}/${storedDraft.id}`, JSON.stringify(storedDraft));
+  // Request ids are unique across the server, which both platforms' runs share.
+  const id = randomUUID();
+  device.storage.set(`draft/${employee.id}/${id}`, JSON.stringify({ ...storedDraft, id }));
   device.storage.set(`draft/${employee.id}/${randomUUID()}`, '{"format":1,"id":"cut off');
-  await launchAs(company, 'employee', `/claims/form?id=${storedDraft.id}`);
+  await launchAs(company, 'employee', `/claims/form?id=${id}`);
   await screen.findByDisplayValue('12,5');
   await screen.findByText('Use a point for decimals, such as 12.5');
   await allSaved();

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, shellCached, test } from './support/fixtures';
-import { button, choose, field, finish } from './support/forms';
+import { button, choose, field, finish, rulesSynced } from './support/forms';
 
 test('acceptance 2: a hotel rate of 650 raises a warning, and Submit is blocked until it has a reason', async ({
   page,
@@ -92,7 +92,7 @@ test('acceptance 10: a draft saved offline is kept on the device and uploads onc
   const employee = await company.as('employee');
   await signIn('employee', '/trips/form');
   await shellCached(page);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('baseCurrency'));
+  await rulesSynced(page);
   await context.setOffline(true);
   await choose(page, 'Destination', 'Beijing');
   await field(page, 'Purpose').fill('Typed on the train');

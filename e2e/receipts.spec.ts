@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, shellCached, test } from './support/fixtures';
-import { attach, button, choose, field, finish } from './support/forms';
+import { attach, button, choose, field, finish, rulesSynced } from './support/forms';
 
 const jpeg = (buffer) => ({ buffer, mimeType: 'image/jpeg' });
 const plain = (width, height, background: any = 'white') =>
@@ -94,7 +94,7 @@ test('a PDF over 5 MB and an unreadable picture are refused at once, and a small
   });
   await signIn('employee', '/claims/form');
   await shellCached(page);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('baseCurrency'));
+  await rulesSynced(page);
   await context.setOffline(true);
   await attach(page, 'PDF', [pdf(5 * 1024 * 1024 + 1), pdf(2000)]);
   await expect(page.getByText('A PDF can be at most 5 MB')).toBeVisible();

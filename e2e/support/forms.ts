@@ -27,3 +27,10 @@ export async function finish(page: Page, name: string) {
 
 /** One area of the app's own texts, in both languages. The app is CommonJS to Node, so it is required. */
 export const textsOf = (area: string) => createRequire(import.meta.url)(`../../mobile/i18n/${area}.ts`)[area];
+
+/** Waits until what a form's live check reads is stored, so that the form can be opened offline. */
+export async function rulesSynced(page: Page) {
+  await page.waitForFunction(() =>
+    ['["reference"]', '["spending"]'].every((key) => Object.values(localStorage).join().includes(key)),
+  );
+}

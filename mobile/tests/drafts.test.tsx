@@ -40,6 +40,8 @@ async function onlyDraft(kind) {
 }
 
 const allSaved = () => screen.findByText('All changes saved');
+const rulesSynced = () =>
+  waitFor(() => ['["reference"]', '["spending"]'].forEach((key) => expect(storedText()).toContain(key)));
 const storedDrafts = () => [...device.storage.keys()].filter((key) => key.startsWith('draft/'));
 
 async function addPhotos(count) {
@@ -64,7 +66,7 @@ function breakCalls(method, path: RegExp, pick: (nth: number) => 'unsent' | 'rep
 test('acceptance 10: a draft saved in airplane mode survives a restart and uploads once back online', async () => {
   await launchAs(company, 'employee', '/trips/form');
   await screen.findByLabelText('Purpose');
-  await waitFor(() => expect(storedText()).toContain('baseCurrency'));
+  await rulesSynced();
   await setConnected(false);
   await type('Purpose', 'Audit the Chengdu plant');
   await type('Estimated total', '１,280.50');
@@ -164,7 +166,7 @@ test('a synced draft opens offline, and shows a newer copy from another device o
   const trip = await employee.save('trip', await employee.tripFields({ purpose: 'Original' }));
   await launchAs(company, 'employee', `/trips/form?id=${trip.id}`);
   await allSaved();
-  await waitFor(() => expect(storedText()).toContain('baseCurrency'));
+  await rulesSynced();
   await setConnected(false);
   await employee.save('trip', await employee.tripFields({ purpose: 'From the laptop' }), trip);
   await restartApp(`/trips/form?id=${trip.id}`);

@@ -1,0 +1,183 @@
+import { existsSync } from 'node:fs';
+import { readFile, readdir, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { readArchive } from '../../src/cli/archive';
+import { readSettings } from '../../src/cli/settings';
+import { openBackup, restoreBackup } from '../../src/services/backup/restore';
+import { readStoredFile } from '../../src/storage/file-store';
+import { readMigrations } from '../../src/storage/migrate';
+import { openEngine } from '../../src/storage/open';
+import { createStore, enrol, select, withBackend } from '../faults/store';
+import { run, signInToDemo, startServer } from './program';
+
+const clusterUrl = process.env.TEST_DATABASE_URL;
+const slow = { timeout: 240_000 };
+
+async function newStore() {
+  const store = await createStore(clusterUrl);
+  onTestFinished(store.remove);
+  return store;
+}
+
+/** Read without the backup's own code, so that a fault there cannot hide itself. */
+function everythingIn(store) {
+  return withBackend(store, async (backend) => {
+    await select(backend, "set timezone = 'UTC'");
+    const contents = {};
+    for (const { tablename } of await select(
+      backend,
+      "select tablename from pg_tables where schemaname = 'public'",
+    )) {
+      contents[tablename] = (await select(backend, `select t::text as line from ${tablename} t`))
+        .map(({ line }) => line)
+        .sort();
+    }
+    const ids = await select(backend, 'select storage_id from files order by id');
+    const bytes = await Promise.all(
+      ids.map(async ({ storage_id }) =>
+        (await readStoredFile(store.dataFolder, storage_id)).toString('base64'),
+      ),
+    );
+    const sequences = await select(backend, 'select sequencename, last_value from pg_sequences order by 1');
+    return { contents, bytes, sequences };
+  });
+}
+
+describe('an embedded demo', slow, () => {
+  let scratch, source, demo, file;
+  beforeAll(async () => {
+    scratch = await createStore();
+    // Longer than a socket's path may be.
+    source = { dataFolder: join(scratch.dataFolder, 'long'.repeat(30)) };
+    file = join(scratch.dataFolder, 'backup.tar.gz');
+    demo = await startServer(source, ['demo']);
+  }, slow.timeout);
+  afterAll(async () => {
+    await demo.stop();
+    await scratch.remove();
+  });
+
+  test('has every type of request in every status, and inboxes to work through', async () => {
+    const employee = await signInToDemo(demo.url, 'employee');
+    for (const path of ['/trips', '/claims', '/leave-requests']) {
+      const statuses = (await employee.get(path)).items.map(({ status }) => status);
+      expect(new Set(statuses)).toEqual(
+        new Set(['draft', 'pending', 'returned', 'approved', 'rejected', 'withdrawn']),
+      );
+    }
+    for (const who of ['manager', 'finance']) {
+      const { items } = await (await signInToDemo(demo.url, who)).get('/approvals');
+      expect(new Set(items.map(({ overStandard }) => overStandard))).toEqual(new Set([true, false]));
+    }
+    expect(existsSync(join(source.dataFolder, 'outbox'))).toBe(false);
+  });
+
+  test('refuses a second server on its folder', async () => {
+    expect(await run(source, 'serve', '--port', '0')).toEqual({
+      code: 1,
+      output: expect.stringContaining('already running'),
+    });
+  });
+
+  test('is backed up while serving, and restores with every record and file', async () => {
+    expect(await run(source, 'backup', file)).toMatchObject({ code: 0 });
+    expect((await stat(file)).mode & 0o777).toBe(0o600);
+    expect((await stat(join(source.dataFolder, 'control'))).mode & 0o777).toBe(0o700);
+    expect(await demo.stop()).toMatchObject({ code: 0 });
+
+    const target = await newStore();
+    const damaged = `${file}.damaged`;
+    await writeFile(damaged, (await readFile(file)).subarray(0, -4));
+    expect(await run(target, 'restore', damaged)).toEqual({
+      code: 1,
+      output: expect.stringContaining('damaged'),
+    });
+    expect(existsSync(join(target.dataFolder, 'files'))).toBe(false);
+
+    expect(await run(target, 'restore', file)).toMatchObject({ code: 0 });
+    const original = await everythingIn(source);
+    expect(original.bytes.length).toBeGreaterThan(10);
+    expect(await everythingIn(target)).toEqual(original);
+    expect(await run(target, 'restore', file)).toEqual({
+      code: 1,
+      output: expect.stringContaining('not empty'),
+    });
+  });
+
+  test('is never served as a real company', async () => {
+    await demo.stop();
+    expect(await run(source, 'serve', '--port', '0')).toEqual({
+      code: 1,
+      output: expect.stringContaining('demo company'),
+    });
+  });
+});
+
+describe('the committed backups', slow, async () => {
+  const folder = join(import.meta.dirname, 'fixtures');
+  const files = (await readdir(folder)).map((name) => join(folder, name));
+
+  test.each(files)('%s restores, is migrated on, and can be worked in', async (file) => {
+    const store = await newStore();
+    const database = await openEngine(store, console.error);
+    const later = [...readMigrations(), ['alter table requests add column later text']];
+    await restoreBackup({ ...store, database }, await openBackup(readArchive(file), later)).finally(
+      database.close,
+    );
+    await expect(withBackend(store, async () => undefined)).rejects.toThrow('newer release');
+
+    const current = await newStore();
+    expect(await run(current, 'restore', file)).toMatchObject({ code: 0 });
+    const demo = await startServer(current, ['demo']);
+    try {
+      const manager = await signInToDemo(demo.url, 'manager');
+      const claim = await manager.reload((await manager.get('/approvals?type=expense')).items[0]);
+      expect(await manager.get(`/files/${claim.files[0].id}`)).toHaveLength(claim.files[0].sizeBytes);
+      expect(await manager.act(claim, 'approve')).toMatchObject({ currentStep: 2 });
+    } finally {
+      await demo.stop();
+    }
+  });
+
+  test('one from a newer release is refused', async () => {
+    await expect(openBackup(readArchive(files[0]), readMigrations().slice(0, 1))).rejects.toThrow(
+      'newer release',
+    );
+  });
+});
+
+test('a backup of a mistyped store creates neither a store nor a file', slow, async () => {
+  const store = await newStore();
+  const mistyped = { ...store, dataFolder: join(store.dataFolder, 'mistyped') };
+  const { code, output } = await run(mistyped, 'backup', join(store.dataFolder, 'backup.tar.gz'));
+  expect([code, output]).toEqual([1, expect.stringMatching(/^[^\n]*no store[^\n]*\n$/)]);
+  expect(await readdir(store.dataFolder)).toEqual([]);
+});
+
+test('the demo refuses a store with real data', slow, async () => {
+  const store = await newStore();
+  await withBackend(store, enrol);
+  expect(await run(store, 'demo', '--port', '0')).toEqual({
+    code: 1,
+    output: expect.stringContaining('real data'),
+  });
+});
+
+test.runIf(clusterUrl)('workers share one port and all stop at a signal', slow, async () => {
+  const server = await startServer(await newStore(), ['serve', '--workers', '2']);
+  const health = await fetch(`${server.url}/health`).finally(server.stop);
+  const { code, output } = await server.stop();
+  const lines = output
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect([health.status, code]).toEqual([200, 0]);
+  expect(lines.filter(({ msg }) => msg === 'Stopping')).toHaveLength(3);
+});
+
+test('a bad setting is named, and its value is not repeated', () => {
+  expect(() => readSettings({ data: 'data' }, { SMTP_URL: 'me:secret@mail' })).toThrow(
+    /^SMTP_URL must(?!.*secret)/,
+  );
+});

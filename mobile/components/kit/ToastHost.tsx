@@ -8,8 +8,8 @@ import { Text } from './Text';
 
 const shownMs = 4_000;
 const shownWithActionMs = 8_000;
-/** Clears the tab bar and a screen's action bar. */
-const bottomClearance = 88;
+/** Clears the tab bar and an action bar, the approver's with its comment field included. */
+const bottomClearance = 140;
 
 /** Touches pass through to the screen, so that a message never holds up the next action. */
 export function ToastHost(): ReactNode {

@@ -7,7 +7,7 @@ export const payslips = defineTexts({
     empty: 'No payslips yet',
     emptyHint: 'Each month’s payslip appears here once your company publishes it.',
     locked: 'Confirm it’s you',
-    lockedHint: 'Amounts stay hidden until you do. It lasts 5 minutes.',
+    lockedHint: 'Your payslips then stay open for five minutes.',
     password: 'Password',
     wrongPassword: 'Wrong password.',
     noPassword: 'Never set a password? Sign out and use “Forgot password”.',

@@ -1,5 +1,6 @@
 /** A backup's entries as a .tar.gz, which ordinary tools open and whose checksum shows damage. */
-import { open } from 'node:fs/promises';
+import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
 import type { Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -32,9 +33,10 @@ export async function writeArchive<Result>(
 }
 
 export async function* readArchive(path: string): AsyncGenerator<BackupEntry> {
-  const file = await open(path);
+  const file = createReadStream(path);
+  await once(file, 'open');
   const archive = extract();
-  const read = pipeline(file.createReadStream(), createGunzip(), archive);
+  const read = pipeline(file, createGunzip(), archive);
   // Awaited below. Until then a failure shows in the loop, and must not count as unhandled.
   read.catch(() => undefined);
   try {

@@ -257,6 +257,7 @@ CREATE TABLE "rounds" (
 	"round" integer NOT NULL,
 	"fields" json NOT NULL,
 	"headline" json NOT NULL,
+	"search_text" text NOT NULL,
 	"assessment" json NOT NULL,
 	"files" json NOT NULL,
 	CONSTRAINT "rounds_key" PRIMARY KEY("request_id","round")

@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/tests/**', 'e2e/**'];
+const tests = ['**/tests/**', 'e2e/**', 'playwright.config.ts'];
 
 /** Imports run one way: cli → http → services → storage, app → components → hooks → services, all → core. */
 function forbidImports(files, regex, message) {

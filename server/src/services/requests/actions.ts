@@ -56,13 +56,13 @@ async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: 
   const role = missingRole(route);
   if (role) throw new Refusal('noApprover', `Nobody can approve the ${role} step`, { missingRole: role });
 
-  const { headline } = content;
+  const { headline, searchText } = content;
   const round = moved.round + 1;
   const request = { ...moved, round, route, headline, submittedAt: now, waitingSince: now };
   const entry = { ...bare, round, detail: { skipped: route.skipped } };
   const [[numbered]] = await Promise.all([
     updateSubmitted(scope, request),
-    insertRound(scope, { requestId, round, fields, headline, assessment, files }),
+    insertRound(scope, { requestId, round, fields, headline, searchText, assessment, files }),
     files.length > 0 && insertAttachments(scope, { requestId, round, fileIds: files.map(({ id }) => id) }),
     insertAction(scope, entry),
     ...handOver(scope, request, route.steps[0]?.approvers ?? [], now),

@@ -20,8 +20,8 @@ export const insertAction = statement(
 );
 
 export const insertRound = statement(
-  (orm, _, { requestId, round, fields, headline, assessment, files }: RoundRow) =>
-    orm.insert(rounds).values({ requestId, round, fields, headline, assessment, files }),
+  (orm, _, { requestId, round, fields, headline, searchText, assessment, files }: RoundRow) =>
+    orm.insert(rounds).values({ requestId, round, fields, headline, searchText, assessment, files }),
 );
 
 export const insertAttachments = statement(

@@ -99,15 +99,16 @@ const shelves = {
 /** A search reads no further than this into an inbox, so that years of decisions cannot make it slow. */
 const searchDepth = literal(10_000);
 
-// The owner of a returned request may be editing it, and those edits are theirs alone.
-const submittedHeadline = sql<Headline>`case when ${requests.status} = 'returned'
-  then (select headline from ${rounds} where request_id = requests.id and rounds.round = requests.round)
-  else ${requests.headline} end`;
+/** The owner of a returned request may be editing it, and those edits are theirs alone. */
+function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
+  return sql`case when ${requests.status} = 'returned'
+    then (select ${rounds[column]} from ${rounds} where request_id = requests.id and rounds.round = requests.round)
+    else ${requests[column]} end`;
+}
 
 function matches({ text, serial, applicantIds }: InboxFilter): SQL {
   return sql`(${requests.serial} = ${serial} or ${requests.employeeId} = any(${applicantIds})
-    or strpos(case when ${requests.status} = 'returned' then lower((${submittedHeadline}) ->> 'title')
-      else ${requests.searchText} end, ${text}) > 0)`;
+    or strpos(${asSubmitted('searchText')}, ${text}) > 0)`;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
@@ -123,7 +124,7 @@ function inboxStatement(shelf: Shelf, searching: boolean) {
     return orm
       .select({
         ...standingColumns,
-        headline: submittedHeadline,
+        headline: asSubmitted<Headline>('headline'),
         openedAt: held.openedAt,
         decision: held.decision,
         decidedAt: held.decidedAt,

@@ -84,6 +84,7 @@ export const rounds = pgTable(
     round: integer().notNull(),
     fields: document<Fields>().notNull(),
     headline: document<Headline>().notNull(),
+    searchText: text().notNull(),
     assessment: document<Assessment>().notNull(),
     files: document<FileRef[]>().notNull(),
   },

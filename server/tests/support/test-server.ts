@@ -1,0 +1,90 @@
+/** The real server on a store of its own, with a real SMTP listener. PostgreSQL when TEST_DATABASE_URL is set. */
+import { hash, randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { buildApp } from '../../src/http/app';
+import { setPassword } from '../../src/services/accounts/passwords';
+import { startSession } from '../../src/services/accounts/sessions';
+import { type Backend, createBackend } from '../../src/services/backend';
+import { importTables } from '../../src/services/imports/import-tables';
+import { tableOf } from '../../src/services/imports/table';
+import { deliverDueMail } from '../../src/services/notifications/delivery';
+import { openDatabase } from '../../src/storage/open';
+import { employees } from '../../src/storage/schema/organisation';
+import { createStore } from '../faults/store';
+import type { Control, ReceivedMail } from './company';
+import { type Sheets, password, rowsOf, sampleSheets } from './sample-company';
+import { startSmtp } from './smtp';
+
+/** Grey bars that follow from the text, so that equal texts give equal files and others do not. */
+function drawReceipt(text: string): Promise<Buffer> {
+  return sharp(hash('sha256', text, 'buffer'), { raw: { width: 2, height: 16, channels: 1 } })
+    .resize(240, 320, { fit: 'fill', kernel: 'nearest' })
+    .jpeg()
+    .toBuffer();
+}
+
+function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 'setClock'> {
+  const people = (where) =>
+    backend.database.connect(async ({ orm }) => orm.select().from(employees).where(where));
+  const load = (sheets: Sheets, org?: string) =>
+    importTables(
+      backend,
+      Object.entries(sheets).map(([name, sheet]) => tableOf(name, rowsOf(sheet))),
+      { org },
+    );
+  return {
+    async createCompany(sheets, withPasswords) {
+      const code = `c${randomUUID().slice(0, 8)}`;
+      const { orgId, problems } = await load({ ...sampleSheets(code), ...sheets });
+      if (problems.length > 0) throw new Error(JSON.stringify(problems));
+      const ids = (await people(eq(employees.orgId, orgId))).map(({ id }) => id);
+      if (withPasswords) await setPassword(backend, ids, password);
+      return code;
+    },
+    importSheets: (org, sheets) => load(sheets, org),
+    async session(email) {
+      const [{ id }] = await people(eq(employees.email, email));
+      return { id, token: await startSession(backend, id) };
+    },
+    emailOf: async (id) => (await people(eq(employees.id, id)))[0].email,
+    async mailTo(email) {
+      await deliverDueMail(backend);
+      return received.filter(({ to }) => to === email);
+    },
+    drawReceipt: async (text) => (await drawReceipt(text)).toString('base64'),
+  };
+}
+
+export async function startTestServer({ webFolder, port = 0 }: { webFolder?: string; port?: number } = {}) {
+  const store = await createStore(process.env.TEST_DATABASE_URL);
+  const smtp = await startSmtp();
+  const database = await openDatabase(store, console.error);
+  let clockOffset = 0;
+  const backend = createBackend({
+    ...store,
+    database,
+    // Standard output is kept for the line that gives the server's address.
+    log: { info: () => undefined, warn: console.error, error: console.error },
+    publicUrl: 'http://localhost',
+    smtpUrl: smtp.url,
+    now: () => new Date(Date.now() + clockOffset),
+  });
+  const app = await buildApp(backend, { webFolder });
+  const url = await app.listen({ host: '127.0.0.1', port });
+  backend.publicUrl = url;
+
+  const control: Control = {
+    ...controlOf(backend, smtp.received),
+    async setClock(moment) {
+      clockOffset = moment ? Date.parse(moment) - Date.now() : 0;
+    },
+  };
+  async function stop() {
+    await app.close();
+    await database.close();
+    await smtp.stop();
+    await store.remove();
+  }
+  return { url, backend, control, stop };
+}

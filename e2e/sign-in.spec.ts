@@ -15,6 +15,8 @@ async function askForCode(page: Page, company, link: string) {
   await page.getByLabel('Email', { exact: true }).fill(company.email('employee'));
   await button(page, 'Send code').click();
   await expect(page.getByLabel('Code', { exact: true })).toBeFocused();
+  // The server answers before it sends, so that the wait does not tell which addresses it knows.
+  await expect.poll(() => company.mailTo('employee')).not.toEqual([]);
   return /\b\d{6}\b/.exec((await company.mailTo('employee')).at(-1).text)![0];
 }
 

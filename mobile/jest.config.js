@@ -27,5 +27,6 @@ module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(projectFor),
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
-  testTimeout: 120_000,
+  // A worker's first test also compiles the whole app.
+  testTimeout: 300_000,
 };

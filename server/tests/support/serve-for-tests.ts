@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
-import { startTestServer } from './test-server';
+import { keepAliveTimeout, startTestServer } from './test-server';
 
 const { values } = parseArgs({
   options: { web: { type: 'string' }, port: { type: 'string', default: '0' } },
@@ -15,7 +15,7 @@ const server = await startTestServer({
   port: Number(values.port),
 });
 
-const controlServer = createServer(async (request, response) => {
+const controlServer = createServer({ keepAliveTimeout }, async (request, response) => {
   try {
     const answer = await server.control[request.url.slice(1)](...((await json(request)) as unknown[]));
     response.end(JSON.stringify(answer ?? null));

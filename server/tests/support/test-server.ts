@@ -16,10 +16,13 @@ import type { Control, ReceivedMail } from './company';
 import { type Sheets, password, rowsOf, sampleSheets } from './sample-company';
 import { startSmtp } from './smtp';
 
+/** A test that is busy compiling would miss the closing of an idle connection, and then reuse it. */
+export const keepAliveTimeout = 30 * 60_000;
+
 /** Grey bars that follow from the text, so that equal texts give equal files and others do not. */
 function drawReceipt(text: string): Promise<Buffer> {
   return sharp(hash('sha256', text, 'buffer'), { raw: { width: 2, height: 16, channels: 1 } })
-    .resize(240, 320, { fit: 'fill', kernel: 'nearest' })
+    .resize(600, 800, { fit: 'fill', kernel: 'nearest' })
     .jpeg()
     .toBuffer();
 }
@@ -71,6 +74,7 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
     now: () => new Date(Date.now() + clockOffset),
   });
   const app = await buildApp(backend, { webFolder });
+  app.server.keepAliveTimeout = keepAliveTimeout;
   const url = await app.listen({ host: '127.0.0.1', port });
   backend.publicUrl = url;
 

@@ -52,6 +52,12 @@ export function rememberRequest(client: QueryClient, request: AnyRequest): void 
   keepSynced(client, queryKey, request);
   // A draft is saved at every pause in typing, and shows nowhere but in its list.
   if (request.status === 'draft')
-    void client.invalidateQueries({ queryKey: requestKeys.lists(request.type) });
-  else void refreshAfterChange(client);
+    return void client.invalidateQueries({ queryKey: requestKeys.lists(request.type) });
+  void refreshAfterChange(client);
+  // A claim moves its trips' bars without raising their versions, so nothing else renews their synced copies.
+  for (const { tripId } of request.spending) {
+    if (tripId !== request.id && client.getQueryData(requestKeys.detail(tripId))) {
+      void client.prefetchQuery({ ...requestQuery('trip', tripId), staleTime: 0 });
+    }
+  }
 }

@@ -62,6 +62,7 @@ export function RequestFormFrame<Type extends RequestType>({
           />
         )
       }
+      locked={form.doing === 'submit'}
       actions={<FormActionBar form={form} summary={summary} />}
     >
       {saved && <CommentBanner request={saved} />}

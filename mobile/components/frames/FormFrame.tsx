@@ -17,11 +17,13 @@ interface Props extends BackProps {
   title: string;
   trailing?: ReactNode;
   actions?: ReactNode;
+  /** While what it holds is being sent for good, when a further edit could not go with it. */
+  locked?: boolean;
   children: ReactNode;
   ref?: Ref<FormFrameHandle>;
 }
 
-export function FormFrame({ actions, children, ref, ...header }: Props): ReactNode {
+export function FormFrame({ actions, locked, children, ref, ...header }: Props): ReactNode {
   const [anchors] = useState(() => new Map<string, View>());
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -65,7 +67,7 @@ export function FormFrame({ actions, children, ref, ...header }: Props): ReactNo
         onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
       >
-        <View ref={content} collapsable={false} style={styles.content}>
+        <View ref={content} collapsable={false} style={[styles.content, locked && styles.locked]}>
           <AnchorsContext value={anchors}>{children}</AnchorsContext>
         </View>
       </ScrollView>
@@ -73,4 +75,8 @@ export function FormFrame({ actions, children, ref, ...header }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, content: { ...contentStyle, gap: space.lg } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  content: { ...contentStyle, gap: space.lg },
+  locked: { pointerEvents: 'none' },
+});

@@ -12,14 +12,20 @@ export interface Capturing {
 }
 
 /** Held by the form, not by a field, which may be folded away while its photos are still being shrunk. */
-export function useReceiptCapture(): Capturing {
+export function useReceiptCapture(followDraft: (onChange: () => void) => () => void): Capturing {
   const [filesLeft, onProgress] = useState(0);
   const [troubles, setTroubles] = useState<ReceiptTrouble[]>([]);
   return {
     filesLeft,
     troubles,
     async capture(source, room, onKept) {
-      setTroubles(await captureReceipts({ source, room, vault: receiptVault(), onProgress, onKept }));
+      // Even once closed, the form keeps up with its draft, or a late photo would bring back its old values.
+      const stopFollowing = followDraft(() => undefined);
+      setTroubles(
+        await captureReceipts({ source, room, vault: receiptVault(), onProgress, onKept }).finally(
+          stopFollowing,
+        ),
+      );
     },
     dismissTroubles: () => setTroubles([]),
   };

@@ -4,17 +4,18 @@ import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Review } from '@expense-approval/core/rules/review';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { type DefaultValues, type UseFormReturn, get, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { requestQuery } from '@/services/request-cache';
 import { adoptRequest } from '@/services/drafts';
-import type { Draft } from '@/services/drafts/draft';
+import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { EditorState } from '@/services/drafts/editor';
 import { readValues } from '@/services/drafts/reading';
 import type { ValuesOf } from '@/services/drafts/values';
 import { verdictOn } from '@/services/drafts/verdict';
+import { queryKeys } from '@/services/queries';
 import { useAutosave } from './useAutosave';
 import { type FieldBindings, useFieldBindings } from './useFieldBindings';
 import { type FormActions, useFormActions } from './useFormActions';
@@ -63,7 +64,17 @@ export function useRequestForm<Type extends RequestType>(
     [reading, review, id, objection, values],
   );
   const bindings = useFieldBindings(form, values, errors, showsOmissions);
-  const receipts = useReceiptCapture();
+  const receipts = useReceiptCapture(editor.subscribe);
+
+  // The server judged these very values otherwise, so the device's standards or spending are out of date.
+  const client = useQueryClient();
+  const isSynced = saved?.version === version && !hasUnsentEdits(state.draft);
+  const isOutdated = isSynced && JSON.stringify(saved.findings) !== JSON.stringify(assessment.findings);
+  useEffect(() => {
+    if (!isOutdated) return;
+    for (const queryKey of [queryKeys.reference, queryKeys.spending])
+      void client.invalidateQueries({ queryKey });
+  }, [isOutdated, version, client]);
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();

@@ -3,7 +3,6 @@ import type { Problem } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
-import { isEditable } from '@expense-approval/core/rules/status';
 import { readValues } from './reading';
 import { type ValuesOf, valuesOf } from './values';
 
@@ -57,10 +56,10 @@ export function draftFrom<Type extends RequestType>(origin: Origin<Type>): Draft
   };
 }
 
-/** Undefined for a request that is past editing. */
+/** Undefined for a request that is past editing, or is someone else's. */
 export function draftOfRequest(request: AnyRequest): Draft | undefined {
   const { id, type, status, version, files } = request;
-  if (!isEditable(status)) return undefined;
+  if (!request.allowed.includes('edit')) return undefined;
   const draft = draftFrom({ id, type, status, version, values: valuesOf(type, request) });
   return { ...draft, uploadedFileIds: files.map((file) => file.id) };
 }

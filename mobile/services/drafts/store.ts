@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Vault } from '../receipts/types';
 import { vaultOf } from '../receipts/vault';
 import { type Draft, draftFormat, draftOfRequest, filesOf, hasUnsentEdits } from './draft';
+import { watchOtherTabs } from './other-tabs';
 import { serialQueue } from './serial-queue';
 
 export type DraftEvent =
@@ -53,6 +54,7 @@ export class DraftStore {
     readonly announce: (event: DraftEvent) => void,
   ) {
     this.vault = vaultOf(userId);
+    watchOtherTabs((key, text) => this.takeOver(key, text), this.signal);
   }
 
   /** Aborts when the user signs out. */
@@ -110,6 +112,22 @@ export class DraftStore {
     if (known && (hasUnsentEdits(known) || known.version >= request.version)) return;
     const draft = draftOfRequest(request);
     await (draft ? this.put(draft) : this.remove(request.id));
+  }
+
+  /** Follows another tab's write, so that neither tab writes its older copy over the other's. */
+  private takeOver(key: string, text: string | null): void {
+    const prefix = prefixOf(this.userId);
+    if (!key.startsWith(prefix)) return;
+    const id = key.slice(prefix.length);
+    const [ours, theirs] = [this.get(id), decode(text)];
+    if (ours && theirs && hasUnsentEdits(ours) && theirs.revision < ours.revision) {
+      // That tab was uploading while this one typed. At revision 0 it took another device's copy instead.
+      const { values, revision, editedAt } = ours;
+      return void this.put(theirs.revision === 0 ? ours : { ...theirs, values, revision, editedAt });
+    }
+    if (theirs) this.drafts.set(id, theirs);
+    else this.drafts.delete(id);
+    this.announce({ kind: 'changed' });
   }
 
   private write(id: string): Promise<void> {

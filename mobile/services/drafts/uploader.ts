@@ -1,6 +1,7 @@
 import { isOnline, subscribeToConnectivity } from '../connectivity';
 import { hasUnsentEdits, isWaiting } from './draft';
 import { refreshDraft, sendDraft } from './exchange';
+import { inOneTab } from './other-tabs';
 import { type SerialQueue, serialQueue } from './serial-queue';
 import type { DraftStore } from './store';
 
@@ -10,7 +11,8 @@ const longestRetryMs = 60_000;
 
 /** Decides when drafts go to the server. Everything that talks to it about a draft takes its turn here. */
 export class Uploader {
-  readonly inTurn: SerialQueue = serialQueue();
+  private readonly queue = serialQueue();
+  readonly inTurn: SerialQueue = (task) => this.queue(() => inOneTab(task));
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failedRounds = 0;
 

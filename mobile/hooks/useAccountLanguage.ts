@@ -12,7 +12,11 @@ export function useAccountLanguage(): void {
   const toAdopt = unsent ? null : accountLanguage;
 
   useEffect(() => {
-    if (toAdopt === null && online) mutate({ language }, { onSuccess: () => adoptLanguage(language) });
+    // A slow answer about an earlier choice must not undo a later one.
+    let isLatest = true;
+    if (toAdopt === null && online)
+      mutate({ language }, { onSuccess: () => isLatest && adoptLanguage(language) });
     if (toAdopt !== null && toAdopt !== language) adoptLanguage(toAdopt);
+    return () => void (isLatest = false);
   }, [toAdopt, language, online, mutate, adoptLanguage]);
 }

@@ -1,7 +1,7 @@
 import { unique } from '@expense-approval/core/collections';
 import type { Backend } from '../../src/services/backend';
 import { pathOf, paths } from '../support/client';
-import type { Chance } from './chance';
+import type { Chance } from '../../../scripts/chance';
 import type { Evidence } from './invariants';
 import type { Network } from './network';
 import { type Person, select } from './store';

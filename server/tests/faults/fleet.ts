@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { StoreAddress } from '../../src/storage/open';
-import type { Chance } from './chance';
+import type { Chance } from '../../../scripts/chance';
 
 const program = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const projectRoot = fileURLToPath(new URL('../../..', import.meta.url));

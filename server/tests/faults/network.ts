@@ -1,6 +1,6 @@
 /** Calls over a bad connection, made as the app makes them: again and again under one key, until answered. */
 import { isDeepStrictEqual } from 'node:util';
-import type { Chance } from './chance';
+import type { Chance } from '../../../scripts/chance';
 import type { Fleet } from './fleet';
 import type { Person } from './store';
 

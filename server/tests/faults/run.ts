@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { groupBy } from '@expense-approval/core/collections';
-import { Chance } from './chance';
+import { Chance } from '../../../scripts/chance';
 import { countRows, readBack } from './evidence';
 import { Fleet } from './fleet';
 import { violationsIn } from './invariants';

@@ -1,7 +1,7 @@
 /** What the clients do. They share a few applicants, dates and open requests, so that they often collide. */
 import { pathOf } from '../support/client';
 import { codes } from '../support/sample-company';
-import type { Chance } from './chance';
+import type { Chance } from '../../../scripts/chance';
 import type { Network } from './network';
 import type { Person } from './store';
 

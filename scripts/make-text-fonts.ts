@@ -37,7 +37,7 @@ const chinese = withoutQuotes(commonChinese() + ownWording).replace(/[\0-\u2fff]
 
 for (const [weight, name] of [
   [400, 'Regular'],
-  [600, 'SemiBold'],
+  [700, 'Bold'],
 ] as const) {
   const whole = await readFile(join(source, `${weight}${name}`, `NotoSansSC_${weight}${name}.ttf`));
   const cuts = [

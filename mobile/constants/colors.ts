@@ -32,7 +32,7 @@ export const tones = {
   error: { fill: '#FEE2E2', text: '#991B1B' },
 } as const;
 
-export const chartColors = { primary: colors.brand, good: '#16A34A', caution: '#D97706' } as const;
+export const chartColors = { primary: colors.brand, caution: '#D97706' } as const;
 
 export const brandGradient = [colors.brand, '#6B73E0', '#8B5CF6'] as const;
 

@@ -4,7 +4,7 @@ const fontFamily = '"App Noto Sans SC", system-ui, sans-serif';
 
 export const fonts: typeof native.fonts = {
   regular: { fontFamily, fontWeight: 'normal' },
-  bold: { fontFamily, fontWeight: '600' },
+  bold: { fontFamily, fontWeight: '700' },
 };
 
 /** The page's style sheet declares the files, so that text never waits for them. */

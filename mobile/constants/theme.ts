@@ -12,7 +12,14 @@ export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export const radius = { field: 10, card: 12, chip: 16, sheet: 24, round: 999 } as const;
-export const sizes = { target: 44, control: 48, column: 680, dialog: 400, chart: 160 } as const;
+export const sizes = {
+  target: 44,
+  control: 48,
+  tallControl: 52,
+  column: 680,
+  dialog: 400,
+  chart: 160,
+} as const;
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const typography = {
@@ -28,6 +35,9 @@ export const typography = {
   meta: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
   chip: { ...fonts.bold, fontSize: 12, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far text follows the phone's text size. What is large already, or stays on the screen, grows less. */
+export const textGrowth = { body: 2, limited: 1.4 } as const;
 
 /** Keeps content in a readable column on a wide screen. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;

@@ -1,8 +1,8 @@
 import type { Notification } from '@expense-approval/core/contracts/account';
 import { requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { routeOf } from '@/services/links';
 import { pushChannelOf } from '@/services/push/local-channel';
 import {
@@ -28,6 +28,8 @@ export function usePush(): void {
   const { id, notifyByPush } = useEmployee();
   const waiting = useMe().data?.badges.approvals ?? 0;
   const channel = pushChannelOf(id);
+  const pathname = usePathname();
+  const isOnScreen = useEffectEvent((requestId: string) => pathname.endsWith(requestId));
 
   // As queries, both wait while offline and stop while the app is in the background.
   const registration = useQuery({
@@ -51,6 +53,7 @@ export function usePush(): void {
     () =>
       channel.onMessage(async (message) => {
         void refreshAfterChange(client);
+        if (isOnScreen(message.requestId)) return;
         const text = t(`home.notification.${message.event}`, {
           name: message.actorName,
           number: message.number,

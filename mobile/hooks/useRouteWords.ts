@@ -11,10 +11,10 @@ interface RouteWords {
 export function useRouteWords(): RouteWords {
   const { t } = useI18n();
   return {
-    anyOf: (people) => people.map(({ name }) => name).join(t('requests.route.or')),
+    anyOf: (people) => people.map(({ name }) => name).join(t('route.or')),
     step(position, role, standIn) {
-      const step = t('requests.route.step', { step: position, role: t(`vocabulary.approverRole.${role}`) });
-      return standIn ? t('requests.route.standIn', { step }) : step;
+      const step = t('route.step', { step: position, role: t(`vocabulary.approverRole.${role}`) });
+      return standIn ? t('route.standIn', { step }) : step;
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
 import { I18n } from 'i18n-js';
 import { approvals } from './approvals';
+import { changes } from './changes';
 import { common } from './common';
 import { dashboards } from './dashboards';
 import { faults } from './faults';
@@ -12,12 +13,14 @@ import { problems } from './problems';
 import { profile } from './profile';
 import { receipts } from './receipts';
 import { requests } from './requests';
+import { route } from './route';
 import { signIn } from './sign-in';
 import type { KeysOf } from './texts';
 import { vocabulary } from './vocabulary';
 
 export const areas = {
   approvals,
+  changes,
   common,
   dashboards,
   faults,
@@ -29,6 +32,7 @@ export const areas = {
   profile,
   receipts,
   requests,
+  route,
   signIn,
   vocabulary,
 };

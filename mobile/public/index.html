@@ -21,9 +21,9 @@
       }
       @font-face {
         font-family: 'App Noto Sans SC';
-        font-weight: 600;
+        font-weight: 700;
         font-display: swap;
-        src: url('/app/fonts/latin-600.woff2') format('woff2');
+        src: url('/app/fonts/latin-700.woff2') format('woff2');
         unicode-range: U+0-2FFF;
       }
       @font-face {
@@ -35,9 +35,9 @@
       }
       @font-face {
         font-family: 'App Noto Sans SC';
-        font-weight: 600;
+        font-weight: 700;
         font-display: swap;
-        src: url('/app/fonts/chinese-600.woff2') format('woff2');
+        src: url('/app/fonts/chinese-700.woff2') format('woff2');
         unicode-range: U+3000-FFFF;
       }
       html,
@@ -51,6 +51,19 @@
       }
       #root {
         display: flex;
+      }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+      /* Room for a field's label and its error when the page scrolls to it. */
+      input,
+      textarea {
+        scroll-margin-block: 32px;
+      }
+      /* The calendar hides its list of years with this class, opacity 0, which leaves them as tab stops. */
+      #calendar [class*='orgf3d'] {
+        visibility: hidden;
       }
       /* Inside the control, where no scrolling row or rounded card can clip it; two tones, for any ground. */
       :focus-visible:not(input, textarea) {

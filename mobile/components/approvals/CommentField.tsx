@@ -1,8 +1,8 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { boxStyles } from '@/components/fields/TextField';
-import { Text } from '@/components/kit/Text';
-import { colors, radius, sizes, space, typography } from '@/constants/theme';
+import { boxStyle } from '@/components/fields/box';
+import { FieldNote } from '@/components/fields/Field';
+import { colors, space, textGrowth, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
   ref: Ref<TextInput>;
 }
 
-/** One line high until it has text, so that the action bar leaves room to read. */
+/** Grows with its text to three lines at most, so that the action bar leaves room to read. */
 export function CommentField({ error, ...input }: Props): ReactNode {
   const { t } = useI18n();
   const errorId = useId();
@@ -27,23 +27,13 @@ export function CommentField({ error, ...input }: Props): ReactNode {
         placeholder={t('approvals.commentHint')}
         placeholderTextColor={colors.secondary}
         selectionColor={colors.brand}
-        maxFontSizeMultiplier={1.5}
-        style={[
-          boxStyles.box,
-          styles.input,
-          focused && !error && boxStyles.focused,
-          input.value !== '' && styles.grown,
-          Boolean(error) && boxStyles.invalid,
-        ]}
+        maxFontSizeMultiplier={textGrowth.limited}
+        style={[boxStyle({ focused, invalid: Boolean(error) }), styles.input]}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...input}
       />
-      {error ? (
-        <Text id={errorId} role="alert" aria-live="polite" variant="meta" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldNote id={errorId} error={error} />
     </View>
   );
 }
@@ -52,13 +42,11 @@ const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: {
     ...typography.input,
-    height: sizes.control,
+    maxHeight: 96,
     color: colors.text,
     padding: space.md,
-    borderRadius: radius.field,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  grown: { height: 80 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
-import { colors, sizes, space } from '@/constants/theme';
+import { colors, sizes, space, textGrowth } from '@/constants/theme';
 import type { InboxTab } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -26,7 +26,11 @@ export function InboxTabs({
           style={[styles.tab, tab === value && styles.selected]}
           onPress={() => onChange(tab)}
         >
-          <Text variant="section" color={tab === value ? 'brandText' : 'muted'}>
+          <Text
+            variant="section"
+            color={tab === value ? 'brandText' : 'muted'}
+            maxFontSizeMultiplier={textGrowth.limited}
+          >
             {t(`approvals.tabs.${tab}`)}
           </Text>
         </Tappable>

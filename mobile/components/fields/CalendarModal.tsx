@@ -1,13 +1,25 @@
 import { dayToLocalDate, localDateToDay, type Day } from '@expense-approval/core/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation, zh } from 'react-native-paper-dates';
 import { FullScreenModal } from '@/components/frames/FullScreenModal';
-import { colors, column, radius, sizes } from '@/constants/theme';
+import { colors, column, paperTheme, radius, sizes, space, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 registerTranslation('en', en);
 registerTranslation('zh', zh);
+
+/** The calendar's own choices are a faint month and days of 12 points. */
+const theme = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: colors.text },
+  fonts: {
+    ...paperTheme.fonts,
+    bodySmall: { ...paperTheme.fonts.bodySmall, ...typography.body },
+    titleSmall: { ...paperTheme.fonts.titleSmall, ...typography.cardTitle },
+  },
+};
 
 interface Props {
   label: string;
@@ -27,20 +39,25 @@ export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode
 
   return (
     <FullScreenModal title={label} onClose={onClose}>
-      <View style={styles.card}>
-        <Calendar
-          mode="single"
-          locale={language}
-          startWeekOnMonday
-          date={day ? dayToLocalDate(day) : undefined}
-          onChange={pick}
-        />
+      <View style={styles.page}>
+        <View id="calendar" style={styles.card}>
+          <ThemeProvider theme={theme}>
+            <Calendar
+              mode="single"
+              locale={language}
+              startWeekOnMonday
+              date={day ? dayToLocalDate(day) : undefined}
+              onChange={pick}
+            />
+          </ThemeProvider>
+        </View>
       </View>
     </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, paddingHorizontal: space.md },
   card: {
     ...column,
     flex: 1,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { HelperText } from 'react-native-paper';
 import { Text } from '@/components/kit/Text';
-import { space } from '@/constants/theme';
+import { space, textGrowth, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { FieldAnchor } from './anchors';
 
@@ -14,6 +15,33 @@ export interface FieldProps {
   hint?: string;
   optional?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+const unanimated = { animation: { scale: 0 } };
+
+/** A control's error, which is announced, or else its hint. */
+export function FieldNote({
+  id,
+  error,
+  hint,
+}: Pick<FieldProps, 'error' | 'hint'> & { id?: string }): ReactNode {
+  if (!error && !hint) return null;
+  const type = error ? 'error' : 'info';
+  return (
+    <HelperText
+      key={type}
+      id={id}
+      type={type}
+      role={error ? 'alert' : undefined}
+      aria-live={error ? 'polite' : undefined}
+      padding="none"
+      theme={unanimated}
+      maxFontSizeMultiplier={textGrowth.body}
+      style={styles.note}
+    >
+      {error || hint}
+    </HelperText>
+  );
 }
 
 /** A label above any control, and its error or hint below. */
@@ -41,21 +69,14 @@ export function Field({
         )}
       </View>
       {children}
-      {error ? (
-        <Text key="error" id={noteId} role="alert" aria-live="polite" variant="meta" color="danger">
-          {error}
-        </Text>
-      ) : hint ? (
-        <Text id={noteId} variant="meta" color="muted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldNote id={noteId} error={error} hint={hint} />
     </FieldAnchor>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  note: { ...typography.meta, paddingVertical: 0 },
   label: { flexShrink: 1 },
 });

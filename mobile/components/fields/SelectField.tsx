@@ -1,11 +1,13 @@
 import { createContext, useId, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type CellRendererProps, type ViewStyle } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View, type CellRendererProps, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { OptionPills, type ChoiceProps, type Option } from '@/components/kit/Chips';
-import { colors, radius, shadows } from '@/constants/theme';
+import type { ChoiceProps, Option } from '@/components/kit/Chips';
+import { colors, radius, shadows, sizes } from '@/constants/theme';
 import { useProvided } from '@/contexts/required';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
+
+const tallestList = 300;
 
 const OpenListContext = createContext<{ value: unknown; choose(value: unknown): void } | null>(null);
 
@@ -37,10 +39,22 @@ export function SelectField<Value>({
   ...field
 }: SelectProps<Value>): ReactNode {
   const dropdown = useRef<IDropdownRef>(null);
+  const box = useRef<View>(null);
+  const [side, setSide] = useState<'top' | 'bottom'>('bottom');
   const listId = useId();
   const [open, setOpen] = useState(false);
   // The dropdown writes to the objects that it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+
+  /** Left to itself, the list drops into a gap that holds two options. */
+  function openList(): void {
+    box.current?.measureInWindow((_x, above, _width, height) => {
+      const below = Dimensions.get('window').height - above - height;
+      const needed = Math.min(tallestList, options.length * sizes.control);
+      setSide(below < needed && above > below ? 'top' : 'bottom');
+    });
+    dropdown.current?.open();
+  }
 
   function choose(chosen: Value): void {
     dropdown.current?.close();
@@ -49,7 +63,7 @@ export function SelectField<Value>({
 
   return (
     <Field {...field}>
-      <View>
+      <View ref={box} collapsable={false}>
         <OpenListContext value={{ value, choose }}>
           <Dropdown
             ref={dropdown}
@@ -59,7 +73,8 @@ export function SelectField<Value>({
             placeholder=""
             autoScroll={false}
             inverted={false}
-            maxHeight={300}
+            maxHeight={tallestList}
+            dropdownPosition={side}
             style={styles.anchor}
             containerStyle={styles.list}
             flatListProps={{
@@ -78,24 +93,10 @@ export function SelectField<Value>({
           label={field.label}
           shown={options.find((option) => option.value === value)?.label}
           invalid={Boolean(field.error)}
-          onPress={() => dropdown.current?.open()}
+          onPress={openList}
           {...{ placeholder, open, disabled, listId }}
         />
       </View>
-    </Field>
-  );
-}
-
-/** A choice among a few, as pills under a label. */
-export function PillsField<Value>({
-  options,
-  value,
-  onChange,
-  ...field
-}: FieldProps & ChoiceProps<Value>): ReactNode {
-  return (
-    <Field {...field}>
-      <OptionPills label={field.label} {...{ options, value, onChange }} />
     </Field>
   );
 }

@@ -2,13 +2,16 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
-import { colors, radius, sizes, space, typography } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
+import { boxStyle } from './box';
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Inside the box, on the right. */
   trailing?: ReactNode;
+  /** For a screen that is little more than its fields. */
+  tall?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +23,7 @@ export function TextField({
   optional,
   style,
   trailing,
+  tall,
   onFocus,
   onBlur,
   ...input
@@ -30,10 +34,9 @@ export function TextField({
     <Field {...{ label, name, error, hint, optional, style, noteId }}>
       <View
         style={[
-          boxStyles.box,
-          focused && boxStyles.focused,
-          Boolean(error) && boxStyles.invalid,
-          input.readOnly && boxStyles.disabled,
+          boxStyle({ focused, invalid: Boolean(error) }),
+          tall && styles.tall,
+          input.readOnly && styles.readOnly,
         ]}
       >
         <TextInput
@@ -42,7 +45,7 @@ export function TextField({
           aria-describedby={error || hint ? noteId : undefined}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.brand}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textGrowth.body}
           style={[
             styles.input,
             input.multiline && styles.multiline,
@@ -67,7 +70,7 @@ export function TextField({
 /** Holds the text as typed, for core's parsers to read. */
 export function DecimalField({ unit, ...field }: TextFieldProps & { unit?: string }): ReactNode {
   const trailing = unit ? (
-    <Text variant="small" color="muted" style={styles.unit}>
+    <Text variant="small" color="muted" maxFontSizeMultiplier={textGrowth.limited} style={styles.unit}>
       {unit}
     </Text>
   ) : undefined;
@@ -99,22 +102,9 @@ export function PasswordField(field: TextFieldProps): ReactNode {
   );
 }
 
-export const boxStyles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.control,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-  invalid: { borderColor: colors.danger },
-  disabled: { backgroundColor: colors.chip },
-});
-
 const styles = StyleSheet.create({
+  tall: { minHeight: sizes.tallControl },
+  readOnly: { backgroundColor: colors.chip },
   input: {
     ...typography.input,
     // iOS sets a single line off centre when it has a line height.

@@ -5,7 +5,7 @@ import { Tappable, type TappableProps } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { colors, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
-import { boxStyles } from './TextField';
+import { boxStyle } from './box';
 
 /** Browsers want options inside a listbox, a role that the phones do not have. */
 export const optionListRole = Platform.select({ web: 'listbox', default: 'list' }) as Role;
@@ -42,7 +42,7 @@ export function ChoiceBox({
       aria-invalid={invalid}
       // A browser reads a combobox's content as its value; a phone must be told.
       accessibilityValue={Platform.select({ native: { text: shown } })}
-      style={[boxStyles.box, styles.box, open && boxStyles.focused, invalid && boxStyles.invalid]}
+      style={[boxStyle({ focused: open, invalid }), styles.box]}
       {...rest}
     >
       <Text variant="input" color={shown ? 'text' : 'secondary'} numberOfLines={2} style={styles.grow}>

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/kit/ButtonRow';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
-import { colors, radius, sizes, space, tones } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth, tones } from '@/constants/theme';
 import { useKeyboardShown } from '@/hooks/forms/useKeyboardShown';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
@@ -78,7 +78,12 @@ export function FormActionBar<Type extends RequestType>({
           <Tappable style={styles.target} onPress={() => form.reveal(missingReasons)}>
             <View style={styles.blocker}>
               <Icon name="alert-outline" size={16} color={tones.warning.text} />
-              <Text variant="chip" color="warning" style={styles.grow}>
+              <Text
+                variant="chip"
+                color="warning"
+                maxFontSizeMultiplier={textGrowth.limited}
+                style={styles.grow}
+              >
                 {t('forms.reasonsMissing', { count: missingReasons.length })}
               </Text>
               <Icon name="chevron-right" size={16} color={tones.warning.text} />
@@ -87,12 +92,22 @@ export function FormActionBar<Type extends RequestType>({
         ) : (
           <>
             <Icon name={progressIcons[progress]} size={16} color={colors.secondary} />
-            <Text variant="meta" color="secondary" style={styles.grow}>
+            <Text
+              variant="meta"
+              color="secondary"
+              maxFontSizeMultiplier={textGrowth.limited}
+              numberOfLines={1}
+              style={styles.grow}
+            >
               {t(`forms.progress.${progress}`)}
             </Text>
           </>
         )}
-        {summary ? <Text variant="section">{summary}</Text> : null}
+        {summary ? (
+          <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
+            {summary}
+          </Text>
+        ) : null}
       </View>
       {!isTyping && (
         <ButtonRow>
@@ -120,11 +135,13 @@ const styles = StyleSheet.create({
   status: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
     minHeight: sizes.target,
     marginVertical: -space.sm,
   },
-  target: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
+  target: { flex: 1, minWidth: 140, minHeight: sizes.target, justifyContent: 'center' },
   blocker: {
     flexDirection: 'row',
     alignItems: 'center',

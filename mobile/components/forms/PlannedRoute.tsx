@@ -19,7 +19,7 @@ export const PlannedRoute = memoByValue(function PlannedRoute({
   const { t } = useI18n();
   const unfilled = missingRole(route);
   return (
-    <FormSection title={t('requests.route.title')}>
+    <FormSection title={t('route.title')}>
       {unfilled ? (
         <Banner
           tone="error"

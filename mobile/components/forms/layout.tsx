@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode, isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Tappable } from '@/components/kit/Tappable';
@@ -20,14 +20,21 @@ export function FormSection({
   );
 }
 
-/** Fields side by side. With `narrow`, the first takes most of the width. */
+/** The least that shows a whole date, and a whole currency code. */
+const dateWidth = 148;
+const currencyWidth = 96;
+
+/** Fields side by side. With `narrow`, the first takes most of the width. Large text stacks them. */
 export function FieldRow({ narrow, children }: PropsWithChildren<{ narrow?: boolean }>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const wide = { flexGrow: 2, flexShrink: 1, flexBasis: dateWidth * fontScale };
+  const slim = { flexGrow: 1, flexShrink: 1, flexBasis: currencyWidth * fontScale };
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((field, index) => (
-          <View key={field.key} style={narrow && index > 0 ? styles.narrow : styles.wide}>
+          <View key={field.key} style={narrow && index > 0 ? slim : wide}>
             {field}
           </View>
         ))}
@@ -64,9 +71,8 @@ export const Suggestion = memoByValue(function Suggestion({
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   wide: { flex: 1 },
-  narrow: { width: '36%' },
   panel: { gap: space.md, padding: space.md, borderRadius: radius.card, backgroundColor: tones.warning.fill },
   suggestion: {
     flexDirection: 'row',

@@ -1,12 +1,10 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
+import { FieldScrollView } from '@/components/kit/FieldScrollView';
 import { space } from '@/constants/theme';
 import { Header, type BackProps } from './Header';
 import { contentStyle, Screen } from './Screen';
-
-/** Leaves room for a field's label above it, and its error below. */
-const margin = 40;
 
 export interface FormFrameHandle {
   /** Scrolls to the topmost of these fields or anchors; names that are not on the screen are passed over. */
@@ -27,7 +25,6 @@ export function FormFrame({ actions, locked, children, ref, ...header }: Props):
   const [anchors] = useState(() => new Map<string, View>());
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const viewport = useRef({ top: 0, height: 0 });
 
   useImperativeHandle(ref, () => ({
     scrollToField(...names) {
@@ -45,32 +42,13 @@ export function FormFrame({ actions, locked, children, ref, ...header }: Props):
     },
   }));
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!content.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _width, height) => {
-        const lowestTop = y + height + margin - viewport.current.height;
-        if (lowestTop > viewport.current.top)
-          scroller.current?.scrollTo({ y: Math.min(lowestTop, y - margin) });
-      });
-    });
-    return () => subscription.remove();
-  }, []);
-
   return (
     <Screen header={<Header {...header} />} actions={actions}>
-      <ScrollView
-        ref={scroller}
-        contentContainerStyle={styles.grow}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
-        onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
-      >
+      <FieldScrollView ref={scroller} contentContainerStyle={styles.grow}>
         <View ref={content} collapsable={false} style={[styles.content, locked && styles.locked]}>
           <AnchorsContext value={anchors}>{children}</AnchorsContext>
         </View>
-      </ScrollView>
+      </FieldScrollView>
     </Screen>
   );
 }

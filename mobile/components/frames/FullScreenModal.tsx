@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/kit/IconButton';
+import { Overlay } from '@/components/kit/Overlay';
 import { useI18n } from '@/hooks/useI18n';
 import { HeaderBar } from './Header';
 import { Screen } from './Screen';
@@ -17,10 +17,10 @@ export function FullScreenModal({ title, onClose, children }: Props): ReactNode 
   const { t } = useI18n();
   const close = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <SafeAreaProvider>
         <Screen header={<HeaderBar title={title} leading={close} />}>{children}</Screen>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }

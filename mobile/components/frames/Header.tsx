@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
-import { column, sizes, space } from '@/constants/theme';
+import { column, sizes, space, textGrowth } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -57,7 +57,11 @@ export function LargeHeader({ title, count, trailing, isTab, ...back }: LargePro
         <Text role="heading" variant="listTitle" numberOfLines={1} style={styles.shrink}>
           {title}
         </Text>
-        {count ? <Text color="muted">{count}</Text> : null}
+        {count ? (
+          <Text color="muted" maxFontSizeMultiplier={textGrowth.limited}>
+            {count}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </View>

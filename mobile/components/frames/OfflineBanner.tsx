@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
-import { colors, space } from '@/constants/theme';
+import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 
@@ -12,10 +12,10 @@ export function OfflineBanner(): ReactNode {
   return (
     <View role="status" aria-live="polite" style={styles.strip}>
       <Icon name="cloud-off-outline" size={16} color={colors.onBrand} />
-      <Text variant="chip" color="onBrand">
+      <Text variant="chip" color="onBrand" maxFontSizeMultiplier={textGrowth.limited}>
         {t('common.offline')}
       </Text>
-      <Text variant="meta" color="onBrand">
+      <Text variant="meta" color="onBrand" maxFontSizeMultiplier={textGrowth.limited}>
         {t('common.offlineCopy')}
       </Text>
     </View>

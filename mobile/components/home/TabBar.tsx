@@ -5,7 +5,7 @@ import { CountBadge } from '@/components/kit/CountBadge';
 import { Icon } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
-import { colors, column, radius, sizes, space } from '@/constants/theme';
+import { colors, column, radius, sizes, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useMe } from '@/hooks/useMe';
 
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 <Icon name={selected ? icon : `${icon}-outline`} size={24} color={colors[ink]} />
                 <CountBadge count={count} style={styles.badge} />
               </View>
-              <Text variant="chip" color={ink} maxFontSizeMultiplier={1.4}>
+              <Text variant="chip" color={ink} maxFontSizeMultiplier={textGrowth.limited}>
                 {label}
               </Text>
             </Tappable>

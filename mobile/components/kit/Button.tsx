@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -58,7 +58,12 @@ export function Button({
         ) : (
           icon && <Icon name={icon} color={ink} />
         )}
-        <Text variant={isText ? 'label' : 'cardTitle'} color={look.text} style={styles.label}>
+        <Text
+          variant={isText ? 'label' : 'cardTitle'}
+          color={look.text}
+          maxFontSizeMultiplier={textGrowth.limited}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -17,8 +17,15 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-function chipsOf<Value>({ options, value, onChange }: ChoiceProps<Value>, large: boolean): ReactNode {
-  return options.map((option) => {
+function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  large,
+  style,
+}: ChoiceProps<Value> & { large?: boolean; style: ViewStyle }): ReactNode {
+  const chips = options.map((option) => {
     const on = option.value === value;
     return (
       <Tappable
@@ -36,10 +43,19 @@ function chipsOf<Value>({ options, value, onChange }: ChoiceProps<Value>, large:
       </Tappable>
     );
   });
+  return (
+    <View role="radiogroup" aria-label={label} style={style}>
+      {chips}
+    </View>
+  );
 }
 
 /** One sideways row of filters. It scrolls out to the screen's edges, past the gutter that it sits in. */
 export function ChipRow<Value>(props: ChoiceProps<Value>): ReactNode {
+  // A mouse cannot swipe, so there the chips wrap instead.
+  if (Platform.OS === 'web' && matchMedia('(pointer: fine)').matches) {
+    return <Chips {...props} style={styles.wrapped} />;
+  }
   return (
     <ScrollView
       horizontal
@@ -47,20 +63,14 @@ export function ChipRow<Value>(props: ChoiceProps<Value>): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={props.label} style={styles.row}>
-        {chipsOf(props, false)}
-      </View>
+      <Chips {...props} style={styles.row} />
     </ScrollView>
   );
 }
 
 /** A few options, all in view. */
 export function OptionPills<Value>(props: ChoiceProps<Value>): ReactNode {
-  return (
-    <View role="radiogroup" aria-label={props.label} style={styles.wrapped}>
-      {chipsOf(props, true)}
-    </View>
-  );
+  return <Chips {...props} large style={styles.wrapped} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius } from '@/constants/theme';
+import { colors, radius, textGrowth } from '@/constants/theme';
 import { Text } from './Text';
 
 /** Shows nothing at zero. */
@@ -8,7 +8,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="chip" color="onBrand" maxFontSizeMultiplier={1.3}>
+      <Text variant="chip" color="onBrand" maxFontSizeMultiplier={textGrowth.limited}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

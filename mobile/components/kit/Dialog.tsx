@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { FieldScrollView } from './FieldScrollView';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -15,19 +17,12 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** In a native modal, which holds keyboard focus and answers Escape and Android's back button. */
 export function Dialog({ visible, title, message, onCancel, children }: DialogProps): ReactNode {
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay transparent label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+        <FieldScrollView contentContainerStyle={styles.centre}>
           <Surface elevation={3} style={styles.surface}>
             <Text role="heading" aria-level={2} variant="barTitle">
               {title}
@@ -35,9 +30,9 @@ export function Dialog({ visible, title, message, onCancel, children }: DialogPr
             {message ? <Text color="muted">{message}</Text> : null}
             {children}
           </Surface>
-        </ScrollView>
+        </FieldScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -10,7 +10,7 @@ interface Props {
   strong?: boolean;
 }
 
-/** Label left, value right, inside a card. */
+/** Label left, value right, inside a card. A value that does not fit goes below its label. */
 export function Row({ label, value, strong }: Props): ReactNode {
   return (
     <View style={styles.row}>
@@ -31,8 +31,8 @@ export function Row({ label, value, strong }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.lg, paddingVertical: 2 },
-  label: { maxWidth: '55%', paddingTop: 1 },
-  value: { flex: 1, alignItems: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, paddingVertical: 2 },
+  label: { maxWidth: '100%', paddingTop: 1 },
+  value: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
   text: { textAlign: 'right', maxWidth: '100%' },
 });

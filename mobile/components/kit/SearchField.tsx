@@ -1,7 +1,7 @@
 import { limits } from '@expense-approval/core/limits';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, sizes, space, typography } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,7 +28,8 @@ export function SearchField({ label, ...input }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={limits.title}
-        style={styles.input}
+        maxFontSizeMultiplier={textGrowth.limited}
+        style={[styles.input, input.value !== '' && styles.clearable]}
         {...input}
       />
       <View style={styles.leading}>
@@ -58,12 +59,13 @@ const styles = StyleSheet.create({
     outlineColor: colors.brand,
     minHeight: sizes.target,
     paddingLeft: 40,
-    paddingRight: sizes.target,
+    paddingRight: space.md,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  clearable: { paddingRight: sizes.target },
   leading: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   trailing: { position: 'absolute', right: 0 },
 });

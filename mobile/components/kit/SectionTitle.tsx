@@ -15,6 +15,12 @@ export function SectionTitle({ children, trailing }: { children: string; trailin
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.sm },
-  title: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: space.sm,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

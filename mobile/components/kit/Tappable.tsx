@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { opacity } from '@/constants/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -8,11 +15,22 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   ref?: Ref<View>;
 }
 
+/** In a browser the Space bar should press these, but presses buttons only. */
+const pressedBySpace: TappableProps['role'][] = ['tab', 'radio', 'option', 'combobox'];
+
 /** Anything that can be pressed: a button unless `role` says otherwise, dimmed while pressed or disabled. */
 export function Tappable({ style, ...rest }: TappableProps): ReactNode {
+  const keys = pressedBySpace.includes(rest.role) && {
+    onKeyDown(event: GestureResponderEvent & { key: string }): void {
+      if (event.key !== ' ' || rest.disabled) return;
+      event.preventDefault();
+      rest.onPress?.(event);
+    },
+  };
   return (
     <Pressable
       role="button"
+      {...keys}
       style={({ pressed }) => [
         style,
         pressed && { opacity: opacity.pressed },

@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '@/constants/theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { colors, textGrowth, typography, type ColorName } from '@/constants/theme';
+
+type Variant = keyof typeof typography;
+
+const titles: Variant[] = ['listTitle', 'heading', 'barTitle'];
 
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: ColorName;
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...rest }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: colors[color] }, style]}
+      maxFontSizeMultiplier={titles.includes(variant) ? textGrowth.limited : textGrowth.body}
+      style={[styles.text, styles[variant], { color: colors[color] }, style]}
       {...rest}
     />
   );
 }
+
+// Without `minWidth`, a browser lets a long word push its row past the screen's edge.
+const styles = StyleSheet.create({ ...typography, text: { minWidth: 0 } });

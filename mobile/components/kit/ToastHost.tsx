@@ -1,17 +1,18 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, sizes, space } from '@/constants/theme';
+import { colors, radius, shadows, sizes, space, textGrowth } from '@/constants/theme';
 import { subscribeToToasts, type Toast } from '@/services/toast';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const shownMs = 4_000;
 const shownWithActionMs = 8_000;
-/** Clears the tab bar and an action bar, the approver's with its comment field included. */
-const bottomClearance = 140;
 
-/** Touches pass through to the screen, so that a message never holds up the next action. */
+/**
+ * Lies over the screen's title, clear of the back button, the content, the actions and the keyboard.
+ * Touches pass through, so that a message never holds up the next action.
+ */
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const insets = useSafeAreaInsets();
@@ -31,17 +32,17 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: insets.bottom + bottomClearance }]}>
+    <View aria-live="polite" style={[styles.host, { top: insets.top + space.xs }]}>
       {toast && (
         <View style={styles.toast}>
           <View style={styles.message}>
-            <Text variant="small" color="onBrand">
+            <Text variant="small" color="onBrand" maxFontSizeMultiplier={textGrowth.limited}>
               {toast.message}
             </Text>
           </View>
           {toast.action && (
             <Tappable onPress={act} style={styles.action}>
-              <Text variant="label" color="tint">
+              <Text variant="label" color="tint" maxFontSizeMultiplier={textGrowth.limited}>
                 {toast.action.label}
               </Text>
             </Tappable>
@@ -55,25 +56,28 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
+    left: sizes.control,
+    right: sizes.control,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.column - 2 * sizes.control,
+    minHeight: sizes.control,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md, pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs, pointerEvents: 'none' },
   action: {
     minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    paddingRight: space.md,
+    minWidth: sizes.target,
     pointerEvents: 'auto',
   },
 });

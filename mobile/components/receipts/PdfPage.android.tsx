@@ -53,8 +53,8 @@ export const PdfPage: typeof ios.PdfPage = ({ source }) => {
   return (
     <ViewerMessage
       icon="file-pdf-box"
-      message={failure ? t(`requests.files.${failure}`) : undefined}
-      action={{ label: t('requests.files.openPdf'), busy, onPress: open }}
+      message={failure ? t(`receipts.files.${failure}`) : undefined}
+      action={{ label: t('receipts.files.openPdf'), busy, onPress: open }}
     />
   );
 };

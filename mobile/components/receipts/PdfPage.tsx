@@ -12,7 +12,7 @@ export function PdfPage({ source }: { source: FileSource }): ReactNode {
     return (
       <ViewerMessage
         icon="file-pdf-box"
-        message={t('requests.files.failed')}
+        message={t('receipts.files.failed')}
         action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
       />
     );
@@ -21,7 +21,7 @@ export function PdfPage({ source }: { source: FileSource }): ReactNode {
     <WebView
       incognito
       startInLoadingState
-      aria-label={t('requests.files.pdf')}
+      aria-label={t('receipts.files.pdf')}
       source={source}
       javaScriptEnabled={false}
       // Whatever is off this list is handed to another app, so links are stopped below instead.

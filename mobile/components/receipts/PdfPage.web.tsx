@@ -9,7 +9,7 @@ export const PdfPage: typeof ios.PdfPage = ({ source }) => {
     <ViewerMessage
       icon="file-pdf-box"
       action={{
-        label: t('requests.files.openPdf'),
+        label: t('receipts.files.openPdf'),
         onPress: () => window.open(source.uri, '_blank', 'noopener'),
       }}
     />

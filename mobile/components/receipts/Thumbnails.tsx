@@ -11,7 +11,7 @@ import { loadViewer } from './load-viewer';
 import { useFileSource, type ShownFile } from './shown-file';
 import type * as viewer from './Viewer';
 
-export const thumbnailSize = 64;
+const thumbnailSize = 64;
 
 function Preview({ file }: { file: ShownFile }): ReactNode {
   const found = useFileSource(file, 'thumb');
@@ -38,19 +38,17 @@ interface Props {
   /** What the viewer pages through, when that is more than these files. It must hold these very objects. */
   gallery?: readonly ShownFile[];
   onRemove?(fileId: string): void;
-  /** More tiles for the end of the row. */
-  children?: ReactNode;
 }
 
 /** A wrapping row of small pictures, each of which opens full-screen. */
-export function Thumbnails({ files, gallery = files, onRemove, children }: Props): ReactNode {
+export function Thumbnails({ files, gallery = files, onRemove }: Props): ReactNode {
   const { t } = useI18n();
   const [opened, setOpened] = useState<{ Viewer: typeof viewer.Viewer; index: number }>();
 
   function open(file: ShownFile): void {
     loadViewer().then(
       (Viewer) => setOpened({ Viewer, index: gallery.indexOf(file) }),
-      () => showToast(t('requests.files.failed')),
+      () => showToast(t('receipts.files.failed')),
     );
   }
 
@@ -59,7 +57,7 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
       {files.map((file, index) => (
         <View key={file.id}>
           <Tappable
-            aria-label={t('requests.files.open', { position: index + 1, count: files.length })}
+            aria-label={t('receipts.files.open', { position: index + 1, count: files.length })}
             style={styles.tile}
             onPress={() => open(file)}
           >
@@ -67,7 +65,7 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
           </Tappable>
           {onRemove && (
             <Tappable
-              aria-label={t('requests.files.remove', { position: index + 1 })}
+              aria-label={t('receipts.files.remove', { position: index + 1 })}
               style={styles.remove}
               onPress={() => onRemove(file.id)}
             >
@@ -78,7 +76,6 @@ export function Thumbnails({ files, gallery = files, onRemove, children }: Props
           )}
         </View>
       ))}
-      {children}
       {opened && (
         <opened.Viewer
           files={gallery}

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/kit/IconButton';
+import { Overlay } from '@/components/kit/Overlay';
 import { Text } from '@/components/kit/Text';
 import { colors, column, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
@@ -30,7 +31,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
       <View style={styles.bar}>
         <IconButton icon="close" color={color} label={t('common.close')} onPress={onClose} />
         <Text aria-live="polite" variant="barTitle" color="onBrand">
-          {t('requests.files.position', { position: index + 1, count: files.length })}
+          {t('receipts.files.position', { position: index + 1, count: files.length })}
         </Text>
         <View style={styles.spacer} />
       </View>
@@ -42,7 +43,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
             <ZoomablePicture
               ref={zoom}
               source={found.source}
-              label={file.caption ?? t('requests.files.viewer')}
+              label={file.caption ?? t('receipts.files.viewer')}
             />
           ))}
       </View>
@@ -56,21 +57,21 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           icon="chevron-left"
           size={30}
           color={color}
-          label={t('requests.files.previous')}
+          label={t('receipts.files.previous')}
           disabled={index === 0}
           onPress={() => onIndex(index - 1)}
         />
         <IconButton
           icon="magnify-minus-outline"
           color={color}
-          label={t('requests.files.zoomOut')}
+          label={t('receipts.files.zoomOut')}
           disabled={noZoom}
           onPress={() => zoom.current?.step(-1)}
         />
         <IconButton
           icon="magnify-plus-outline"
           color={color}
-          label={t('requests.files.zoomIn')}
+          label={t('receipts.files.zoomIn')}
           disabled={noZoom}
           onPress={() => zoom.current?.step(1)}
         />
@@ -78,7 +79,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           icon="chevron-right"
           size={30}
           color={color}
-          label={t('requests.files.next')}
+          label={t('receipts.files.next')}
           disabled={index === files.length - 1}
           onPress={() => onIndex(index + 1)}
         />
@@ -93,14 +94,9 @@ export function Viewer(props: Props): ReactNode {
   const file = props.files[props.index];
   if (!file) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('requests.files.viewer')}
-      onRequestClose={props.onClose}
-    >
+    <Overlay label={t('receipts.files.viewer')} onClose={props.onClose}>
       <Pages {...props} file={file} />
-    </Modal>
+    </Overlay>
   );
 }
 

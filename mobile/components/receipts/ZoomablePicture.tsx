@@ -50,7 +50,7 @@ export function ZoomablePicture({
     return (
       <ViewerMessage
         icon="image-off-outline"
-        message={t('requests.files.failed')}
+        message={t('receipts.files.failed')}
         action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
       />
     );

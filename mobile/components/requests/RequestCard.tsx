@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Pill, StatusPill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
-import { colors, space } from '@/constants/theme';
+import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 export function StandingPills({
@@ -52,7 +52,7 @@ export function RequestCard({
           <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Text variant="cardTitle" style={styles.quantity}>
+          <Text variant="cardTitle" maxFontSizeMultiplier={textGrowth.limited} style={styles.quantity}>
             {quantity}
           </Text>
         </View>
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   heading: { gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
-  quantity: { maxWidth: '100%' },
+  quantity: { maxWidth: '100%', marginLeft: 'auto' },
   bottom: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,12 +31,12 @@ export function useStops(type: RequestType): Stops {
 
   function happening({ action, round, actorName, from = [], to = [] }: TimelineEntry): string {
     if (action !== 'reassign') {
-      return t(`requests.route.did.${action === 'submit' && round > 1 ? 'resubmit' : action}`, {
+      return t(`route.did.${action === 'submit' && round > 1 ? 'resubmit' : action}`, {
         name: actorName ?? '',
       });
     }
     const move = to.length === 0 ? 'unassigned' : from.length === 0 ? 'assigned' : 'reassigned';
-    return t(`requests.route.${move}`, { from: words.anyOf(from), to: words.anyOf(to) });
+    return t(`route.${move}`, { from: words.anyOf(from), to: words.anyOf(to) });
   }
 
   return {
@@ -45,18 +45,18 @@ export function useStops(type: RequestType): Stops {
         .filter(({ beforeStep }) => beforeStep === position)
         .map(({ role, reason, amountOver }) => ({
           icon: 'skip-next-outline',
-          title: t('requests.route.skipped', { role: t(`vocabulary.approverRole.${role}`) }),
-          notes: [t(`requests.route.why.${reason}`, { threshold: quantity(type, amountOver ?? 0) })],
+          title: t('route.skipped', { role: t(`vocabulary.approverRole.${role}`) }),
+          notes: [t(`route.why.${reason}`, { threshold: quantity(type, amountOver ?? 0) })],
         })),
     open({ role, approvers, standIn, since }, position) {
       const notes = [words.step(position, role, standIn && approvers.length > 0)];
-      if (since) notes.push(t('requests.route.waitingSince', { since: formatMoment(since) }));
+      if (since) notes.push(t('route.waitingSince', { since: formatMoment(since) }));
       if (approvers.length === 0) {
         return {
           icon: 'alert-circle-outline',
           tone: 'error',
-          title: t('requests.route.nobody'),
-          notes: [...notes, t('requests.route.nobodyHint')],
+          title: t('route.nobody'),
+          notes: [...notes, t('route.nobodyHint')],
         };
       }
       const title = words.anyOf(approvers);

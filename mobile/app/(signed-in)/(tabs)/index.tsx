@@ -1,13 +1,13 @@
 import type { Me } from '@expense-approval/core/contracts/account';
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRefresh } from '@/components/frames/refresh';
 import { contentStyle, Screen } from '@/components/frames/Screen';
 import { Tile } from '@/components/home/Tile';
 import type { IconName } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
-import { column, space } from '@/constants/theme';
+import { column, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee, useMe } from '@/hooks/useMe';
 import type { TextKey } from '@/i18n/translate';
@@ -28,6 +28,8 @@ export default function HomeScreen(): ReactNode {
   const { name, orgName } = useEmployee();
   const me = useMe();
   const refresh = useRefresh(me);
+  // In half the width, an enlarged label would break within its word.
+  const width = useWindowDimensions().fontScale > 1.3 ? '100%' : '50%';
   useFocusEffect(reloadIfOutdated);
 
   const header = (
@@ -36,7 +38,7 @@ export default function HomeScreen(): ReactNode {
         <Text role="heading" variant="listTitle" numberOfLines={2}>
           {t('home.greeting', { name })}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={2}>
+        <Text variant="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={textGrowth.limited}>
           {orgName}
         </Text>
       </View>
@@ -57,7 +59,7 @@ export default function HomeScreen(): ReactNode {
             const spoken =
               count > 0 ? t(isInbox ? 'home.waiting' : 'home.inProgress', { label, count }) : label;
             return (
-              <View key={href} style={styles.cell}>
+              <View key={href} style={[styles.cell, { width }]}>
                 <Tile {...{ icon, label, count, spoken }} onPress={() => router.navigate(routeOf(href))} />
               </View>
             );
@@ -82,5 +84,5 @@ const styles = StyleSheet.create({
   },
   greeting: { flex: 1, gap: 2 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -halfGap },
-  cell: { width: '50%', minHeight: 144, padding: halfGap },
+  cell: { minHeight: 144, padding: halfGap },
 });

@@ -5,7 +5,7 @@ import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { Pill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
-import { colors, space } from '@/constants/theme';
+import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 /** Plain values only, so that typing in one line draws none of the others again. */
@@ -33,7 +33,9 @@ export const FoldedLine = memo(function FoldedLine(line: Props): ReactNode {
         <Text variant="section" numberOfLines={1} style={styles.grow}>
           {`${line.position}. ${name}`}
         </Text>
-        <Text variant="section">{amount === null ? '—' : formatMoney(amount, line.currency)}</Text>
+        <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
+          {amount === null ? '—' : formatMoney(amount, line.currency)}
+        </Text>
       </View>
       <View style={styles.row}>
         <Text variant="meta" color="secondary" numberOfLines={1} style={styles.grow}>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
     ...(Platform.select({ web: { display: 'block' } }) as ViewStyle | undefined),
   },
   card: { gap: 2, paddingVertical: space.md, marginBottom: space.sm, width: '100%' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
 });

@@ -16,14 +16,14 @@ export function Allowances({ allowances }: { allowances: readonly Allowance[] })
   return (
     <>
       {allowances.map(({ category, limit, unit, allowance }) => (
-        <View key={category} style={styles.row}>
-          <View style={styles.standard}>
+        <View key={category}>
+          <View style={styles.row}>
             <Text variant="small">{t(`vocabulary.category.${category}`)}</Text>
-            <Text variant="meta" color="secondary">
-              {t('requests.detail.perUnit', { limit: money(limit), unit: t(`vocabulary.unit.${unit}`) })}
-            </Text>
+            <Text style={styles.amount}>{money(allowance)}</Text>
           </View>
-          <Text>{money(allowance)}</Text>
+          <Text variant="meta" color="secondary">
+            {t('requests.detail.perUnit', { limit: money(limit), unit: t(`vocabulary.unit.${unit}`) })}
+          </Text>
         </View>
       ))}
       <Part>
@@ -37,4 +37,7 @@ export function Allowances({ allowances }: { allowances: readonly Allowance[] })
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md }, standard: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  amount: { marginLeft: 'auto', maxWidth: '100%' },
+});

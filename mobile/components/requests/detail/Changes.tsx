@@ -22,7 +22,7 @@ function OneChange({ request, change }: { request: AnyRequest; change: Change })
         <Pill
           tone={added ? 'success' : 'error'}
           icon={added ? 'plus' : 'minus'}
-          label={t(added ? 'requests.changes.added' : 'requests.changes.removed')}
+          label={t(added ? 'changes.added' : 'changes.removed')}
         />
         <Text variant="small" style={styles.value}>
           {[words.lineAmount(change.line), change.line.description].filter(Boolean).join(' · ')}
@@ -32,12 +32,12 @@ function OneChange({ request, change }: { request: AnyRequest; change: Change })
   }
 
   const field = words.label(change.field);
-  const before = words.value(change.field, change.before) ?? t('requests.changes.empty');
-  const worded = words.value(change.field, change.after) ?? t('requests.changes.empty');
+  const before = words.value(change.field, change.before) ?? t('changes.empty');
+  const worded = words.value(change.field, change.after) ?? t('changes.empty');
   // As many files as before read the same, though they are other files.
-  const after = worded === before ? t('requests.changes.replaced', { value: worded }) : worded;
+  const after = worded === before ? t('changes.replaced', { value: worded }) : worded;
   return (
-    <View accessible role="group" aria-label={t('requests.changes.fromTo', { field, before, after })}>
+    <View accessible role="group" aria-label={t('changes.fromTo', { field, before, after })}>
       <Text variant="meta" color="secondary">
         {field}
       </Text>
@@ -75,11 +75,11 @@ export function Changes({ request }: { request: AnyRequest }): ReactNode {
   }
 
   return (
-    <Section title={t('requests.changes.title')}>
+    <Section title={t('changes.title')}>
       <Quote label={t('requests.detail.returnedBy', { name: returned.actorName ?? '' })}>
         {returned.comment ?? ''}
       </Quote>
-      {groups.length === 0 && <Text variant="small">{t('requests.changes.none')}</Text>}
+      {groups.length === 0 && <Text variant="small">{t('changes.none')}</Text>}
       <Folded items={groups} first={10}>
         {(changes, index) => (
           <Part key={index} isFirst={index === 0}>

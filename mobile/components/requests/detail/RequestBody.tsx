@@ -37,12 +37,12 @@ export function RequestBody({ request }: { request: AnyRequest }): ReactNode {
         </Section>
       )}
       {request.timeline.length > 0 && (
-        <Section title={t('requests.route.timeline')}>
+        <Section title={t('route.timeline')}>
           <Timeline request={request} />
         </Section>
       )}
       {isOwn && isEditable(request.status) && request.route.length > 0 && (
-        <Section title={t('requests.route.title')}>
+        <Section title={t('route.title')}>
           <RouteSteps type={request.type} steps={request.route} />
         </Section>
       )}

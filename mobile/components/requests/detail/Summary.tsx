@@ -2,6 +2,7 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
+import { Figure } from '@/components/kit/Figure';
 import { Text } from '@/components/kit/Text';
 import { colors, space } from '@/constants/theme';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
@@ -31,9 +32,9 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
             {title}
           </Text>
           {total > 0 && (
-            <Text variant="heading" color="brandText" style={styles.shrink}>
+            <Figure color="brandText" style={styles.shrink}>
               {words.quantity(type, total)}
-            </Text>
+            </Figure>
           )}
         </View>
         {dates ? (

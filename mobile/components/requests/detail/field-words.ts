@@ -29,9 +29,7 @@ export function useFieldWords(request: AnyRequest): FieldWords {
       case 'leaveTypeId':
         return subject({ leaveTypeId: text });
       case 'tripId':
-        return (
-          request.spending.find(({ tripId }) => tripId === text)?.number ?? t('requests.changes.otherTrip')
-        );
+        return request.spending.find(({ tripId }) => tripId === text)?.number ?? t('changes.otherTrip');
       case 'date':
       case 'start':
       case 'end':
@@ -45,7 +43,7 @@ export function useFieldWords(request: AnyRequest): FieldWords {
       case 'endHalf':
         return t(`vocabulary.half.${text}` as TextKey);
       case 'attachmentId':
-        return t('requests.changes.files', { count: 1 });
+        return t('changes.files', { count: 1 });
       default:
         return text;
     }
@@ -55,7 +53,7 @@ export function useFieldWords(request: AnyRequest): FieldWords {
     label: (field) => t(`requests.fields.${field}` as TextKey),
     value(field, value) {
       if (!value) return null;
-      if (Array.isArray(value)) return t('requests.changes.files', { count: value.length });
+      if (Array.isArray(value)) return t('changes.files', { count: value.length });
       if (typeof value === 'string') return worded(field, value);
       if (field === 'amount') return formatMoney(value, '').trim();
       return field === 'hotelRate' || field === 'estimatedTotal' ? money(value) : formatNumber(value);

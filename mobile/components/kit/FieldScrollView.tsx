@@ -1,0 +1,35 @@
+import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { revealFocusedField } from './reveal-focused-field';
+
+type Props = Omit<ScrollViewProps, 'onLayout' | 'onScroll'> & { ref?: Ref<ScrollView | null> };
+
+/**
+ * Scrolls the field being typed in back into view when the keyboard takes its room. It goes by its own
+ * height, not by the keyboard's events, which on Android come before the layout has changed.
+ */
+export function FieldScrollView({ ref, ...rest }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
+
+  function resize(height: number): void {
+    const shrank = height < viewport.current.height;
+    viewport.current.height = height;
+    if (shrank && scroller.current && content.current)
+      revealFocusedField(scroller.current, content.current, viewport.current);
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      innerViewRef={content as RefObject<View>}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout.height)}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { defineTexts } from './texts';
+
+export const route = defineTexts({
+  en: {
+    title: 'Approval route',
+    timeline: 'Timeline',
+    step: 'Step %{step} · %{role}',
+    standIn: '%{step} (stand-in)',
+    or: ' or ',
+    nobody: 'No approver',
+    nobodyHint: 'Ask your administrator to name one.',
+    waitingSince: 'Waiting since %{since}',
+    skipped: '%{role}: skipped',
+    why: {
+      belowThreshold: 'Only needed for %{threshold} or more',
+      applicant: 'The applicant can’t approve their own request',
+      noManager: 'The applicant has no manager',
+    },
+    did: {
+      submit: '%{name} submitted',
+      resubmit: '%{name} resubmitted',
+      withdraw: '%{name} withdrew',
+      approve: '%{name} approved',
+      reject: '%{name} rejected',
+      return: '%{name} returned it',
+    },
+    reassigned: 'Moved from %{from} to %{to}',
+    assigned: 'Assigned to %{to}',
+    unassigned: 'Taken from %{from}: no approver is left',
+  },
+  zh: {
+    title: '审批流程',
+    timeline: '审批记录',
+    step: '第 %{step} 步 · %{role}',
+    standIn: '%{step}（代审）',
+    or: ' 或 ',
+    nobody: '无审批人',
+    nobodyHint: '请联系管理员指定审批人。',
+    waitingSince: '%{since} 起等待审批',
+    skipped: '%{role}：已跳过',
+    why: {
+      belowThreshold: '%{threshold}及以上才需审批',
+      applicant: '申请人不能审批自己的申请',
+      noManager: '申请人没有直属上级',
+    },
+    did: {
+      submit: '%{name} 已提交',
+      resubmit: '%{name} 已重新提交',
+      withdraw: '%{name} 已撤回',
+      approve: '%{name} 已同意',
+      reject: '%{name} 已驳回',
+      return: '%{name} 已退回',
+    },
+    reassigned: '由 %{from} 转交给 %{to}',
+    assigned: '已转交给 %{to}',
+    unassigned: '%{from} 不再审批，暂无审批人',
+  },
+});

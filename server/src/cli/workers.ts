@@ -26,6 +26,7 @@ export async function superviseWorkers(
   const fork = (): Worker => {
     const worker = cluster.fork().on('error', () => undefined);
     living.add(worker);
+    worker.once('listening', () => log.info({ worker: worker.process.pid }, 'A worker is ready'));
     return worker.once('exit', (code, signal) => {
       living.delete(worker);
       if (stopping.signal.aborted) return;

@@ -1,12 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
-if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+import { chromiumOptions, phoneOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,13 +11,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    isMobile: true,
-    hasTouch: true,
-    locale: 'en-GB',
-    timezoneId: 'Asia/Shanghai',
+    ...phoneOptions,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: chromiumOptions(),
   },
 });

@@ -2,10 +2,9 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { Writable } from 'node:stream';
-import { sum, zero } from '@expense-approval/core/money';
-import type { ExportLine } from '../services/exports/claim-lines';
 import type { LineWriter } from './export-files/columns';
 import { csvWriter } from './export-files/csv';
+import { Tally } from './export-files/tally';
 import { workbookWriter } from './export-files/workbook';
 import { CommandFailure, describeFailure } from './failure';
 import { runOperation, tell } from './run-operation';
@@ -26,25 +25,8 @@ const writers: Record<string, WriterOn> = { '.csv': csvWriter, '.xlsx': workbook
 /** Thrown only to leave no file behind. */
 class NothingToExport extends Error {}
 
-/** What has gone out so far. */
-class Tally {
-  batch: number | undefined;
-  private claims = 0;
-  private lines = 0;
-  private total = zero;
-  private currency = '';
-
-  add(lines: readonly ExportLine[]): void {
-    this.claims += lines.filter(({ line }) => line === 1).length;
-    this.lines += lines.length;
-    this.total = this.total.plus(sum(lines.map(({ baseAmount }) => baseAmount)));
-    this.currency = lines[0]?.baseCurrency ?? this.currency;
-  }
-
-  toString(): string {
-    const size = `${counted(this.claims, 'claim')}, ${counted(this.lines, 'line')}`;
-    return `Batch ${this.batch}: ${size}, ${this.currency} ${this.total.toFixed(2)}`;
-  }
+function summaryOf({ claims, lines, currency, total }: Tally): string {
+  return `${counted(claims, 'claim')}, ${counted(lines, 'line')}, ${currency} ${total.toFixed(2)}`;
 }
 
 function batchNumber(typed: string | undefined): number | undefined {
@@ -71,17 +53,18 @@ async function writeNewFile(
 export async function exportClaims(settings: Settings, { org, batch, out }: Options): Promise<void> {
   const request = { org, batch: batchNumber(batch) };
   const tally = new Tally();
+  let written: number | undefined;
 
   async function write(output: Writable, writerOn: WriterOn): Promise<void> {
     let writer: LineWriter | undefined;
     await runOperation(settings, 'export', request, {
       onPage: async (page) => {
         if ('batch' in page) {
-          tally.batch = page.batch;
+          written = page.batch;
           tell(`Writing batch ${page.batch}`);
         } else {
           await (writer ??= writerOn(output)).write(page.lines);
-          tally.add(page.lines);
+          for (const line of page.lines) tally.add(line);
         }
       },
     });
@@ -93,14 +76,14 @@ export async function exportClaims(settings: Settings, { org, batch, out }: Opti
     // A failed write rejects as well; unheard, the event would end the process before the advice below.
     if (out === undefined) process.stdout.on('error', () => undefined);
     await (out === undefined ? write(process.stdout, csvWriter) : writeNewFile(out, write));
-    tell(out === undefined ? `${tally}` : `${tally}, in ${out}`);
+    tell(`Batch ${written}: ${summaryOf(tally)}${out === undefined ? '' : `, in ${out}`}`);
   } catch (error) {
     if (error instanceof NothingToExport)
       return tell('No approved claims are waiting, so no batch was made.');
-    if (tally.batch === undefined) throw error;
-    const again = `export claims${org ? ` --org ${org}` : ''} --batch ${tally.batch}`;
+    if (written === undefined) throw error;
+    const again = `export claims${org ? ` --org ${org}` : ''} --batch ${written}`;
     throw new CommandFailure(
-      `${describeFailure(error)}\nBatch ${tally.batch} is kept, but was not written whole. Write it again with: ${again}`,
+      `${describeFailure(error)}\nBatch ${written} is kept, but was not written whole. Write it again with: ${again}`,
     );
   }
 }

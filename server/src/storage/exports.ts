@@ -1,12 +1,14 @@
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
-import { and, eq, gt, inArray, isNull, max, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { type SQL, and, eq, max, sql } from 'drizzle-orm';
 import type { Scope } from './database';
+import { revisionOf } from './directory';
 import { actions, requests, rounds } from './schema/requests';
 
-export interface ExportedClaim {
+export type ExportedClaim = {
   serial: number;
+  /** Of the organisation's directory, which must be no older than the claim. */
+  revision: number;
   employeeId: string;
   fields: ClaimFields;
   findings: Finding[];
@@ -14,6 +16,12 @@ export interface ExportedClaim {
   tripCostCentre: string | null;
   /** Those of its last round, in order, each with the time in seconds since 1970. */
   approvals: [approverId: string, at: number][];
+};
+
+export interface Page {
+  batch: number;
+  afterSerial: number;
+  limit: number;
 }
 
 /** Literals, not parameters, or the planner could not use the partial index. */
@@ -32,69 +40,47 @@ export async function selectLastBatch({ orm, orgId }: Scope): Promise<number> {
   return found?.batch ?? 0;
 }
 
-/** Puts up to `limit` claims that are in no batch into this one, and counts them. The caller holds the lock. */
-export async function addToBatch(
-  { orm, orgId }: Scope,
-  { batch, at, limit }: { batch: number; at: Date; limit: number },
-): Promise<number> {
-  const waiting = orm
-    .select({ id: requests.id })
-    .from(requests)
-    .where(and(eq(requests.orgId, orgId), payable, isNull(requests.exportBatch)))
-    .orderBy(requests.exportBatch, requests.serial)
-    .limit(limit);
-  const added = await orm
-    .update(requests)
-    .set({ exportBatch: batch, exportedAt: at })
-    .where(inArray(requests.id, waiting))
-    .returning({ serial: requests.serial });
-  return added.length;
+const pageColumns = sql`id, serial, round, employee_id, trip_id`;
+
+/** The page is cut before the joins, so that its cost does not depend on the planner's idea of the batch's size. */
+async function claimsOn({ orm, orgId }: Scope, page: SQL): Promise<ExportedClaim[]> {
+  const { rows } = await orm.execute<ExportedClaim>(sql`
+    with page as (${page})
+    select page.serial, ${revisionOf(orgId)} as revision, page.employee_id as "employeeId", submitted.fields,
+      submitted.assessment -> 'findings' as findings,
+      trip.serial as "tripSerial", trip.fields ->> 'costCentre' as "tripCostCentre",
+      (select coalesce(json_agg(json_build_array(actor_id, date_part('epoch', at)) order by version), '[]')
+        from ${actions}
+        where request_id = page.id and round = page.round and action = 'approve') as approvals
+    from page
+    join ${rounds} submitted on submitted.request_id = page.id and submitted.round = page.round
+    left join ${requests} trip on trip.id = page.trip_id`);
+  // Here, and not in a sort that would carry every document through the database's memory.
+  return rows.sort((a, b) => a.serial - b.serial);
 }
 
-export function selectBatchPage(
-  { orm, orgId }: Scope,
-  { batch, afterSerial, limit }: { batch: number; afterSerial: number; limit: number },
+/** Ordered as the index of payable claims is, which keeps the planner from walking every request by serial. */
+function nextPayable(columns: SQL, { orgId }: Scope, condition: SQL, limit: number): SQL {
+  return sql`select ${columns} from ${requests} where org_id = ${orgId} and ${payable} and ${condition}
+    order by export_batch, serial limit ${limit}`;
+}
+
+/** Puts the next claims that are in no batch into this one. The caller holds the lock. */
+export function addBatchPage(
+  scope: Scope,
+  { batch, afterSerial, limit }: Page,
+  at: Date,
 ): Promise<ExportedClaim[]> {
-  // The page is cut before the joins, so that its cost does not depend on the planner's idea of the batch's size.
-  const page = orm
-    .select({
-      id: requests.id,
-      serial: requests.serial,
-      round: requests.round,
-      employeeId: requests.employeeId,
-      tripId: requests.tripId,
-    })
-    .from(requests)
-    .where(
-      and(
-        eq(requests.orgId, orgId),
-        payable,
-        eq(requests.exportBatch, batch),
-        gt(requests.serial, afterSerial),
-      ),
-    )
-    .orderBy(requests.serial)
-    .limit(limit)
-    .as('page');
-  const trips = alias(requests, 'trips');
-  return orm
-    .select({
-      serial: sql<number>`${page.serial}`,
-      employeeId: page.employeeId,
-      fields: sql<ClaimFields>`${rounds.fields}`,
-      findings: sql<Finding[]>`${rounds.assessment} -> 'findings'`,
-      tripSerial: trips.serial,
-      tripCostCentre: sql<string | null>`${trips.fields} ->> 'costCentre'`,
-      approvals: sql<ExportedClaim['approvals']>`(
-        select coalesce(
-          json_agg(json_build_array(${actions.actorId}, extract(epoch from ${actions.at})) order by ${actions.version}),
-          '[]')
-        from ${actions}
-        where ${actions.requestId} = ${page.id} and ${actions.round} = ${page.round}
-          and ${actions.action} = 'approve')`,
-    })
-    .from(page)
-    .innerJoin(rounds, and(eq(rounds.requestId, page.id), eq(rounds.round, page.round)))
-    .leftJoin(trips, eq(trips.id, page.tripId))
-    .orderBy(page.serial);
+  // By place, which saves a second index search. Only an export changes an approved claim, so none moves.
+  const waiting = nextPayable(sql`ctid`, scope, sql`export_batch is null and serial > ${afterSerial}`, limit);
+  return claimsOn(
+    scope,
+    sql`update ${requests} set export_batch = ${batch}, exported_at = ${at.toISOString()}
+      where ctid = any(array(${waiting})) returning ${pageColumns}`,
+  );
+}
+
+export function selectBatchPage(scope: Scope, { batch, afterSerial, limit }: Page): Promise<ExportedClaim[]> {
+  const inBatch = sql`(export_batch, serial) > (${batch}, ${afterSerial}) and export_batch <= ${batch}`;
+  return claimsOn(scope, nextPayable(pageColumns, scope, inBatch, limit));
 }

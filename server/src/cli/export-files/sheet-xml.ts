@@ -80,30 +80,46 @@ const millisecondsPerDay = 86_400_000;
 /** The serial number that a spreadsheet gives 1 January 1970. */
 const epochSerial = 25_569;
 
-function cellXml(address: string, kind: CellKind | 'header', value: CellValue): string {
-  if (value === null || value === '') return '';
-  const start = `<c r="${address}" s="${styleOf[kind]}"`;
+/** What follows a cell's address. */
+function cellXml(kind: CellKind | 'header', value: string | number): string {
+  // The first style is the default.
+  const start = styleOf[kind] === 0 ? '"' : `" s="${styleOf[kind]}"`;
   if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
   if (kind === 'day') return `${start}><v>${Date.parse(value) / millisecondsPerDay + epochSerial}</v></c>`;
   // An inline string is never a formula, whatever it starts with.
   return `${start} t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
 }
 
+/** Writes one column's cells. It remembers the last, since the lines of a claim repeat most of theirs. */
+function cellWriter(position: number, kind: CellKind | 'header'): (row: string, value: CellValue) => string {
+  const start = `<c r="${String.fromCharCode(65 + position)}`;
+  let lastValue: CellValue = null;
+  let lastXml = '';
+  return (row, value) => {
+    if (value === null || value === '') return '';
+    if (value !== lastValue) [lastValue, lastXml] = [value, cellXml(kind, value)];
+    return start + row + lastXml;
+  };
+}
+
 export interface SheetXml<Row> {
   start: string;
   /** The next rows. */
-  rows: (rows: readonly Row[]) => string;
+  rows: (rows: readonly Row[]) => Buffer;
   end: string;
 }
 
 /** A worksheet of at most 26 columns, under a bold header that stays in view. */
 export function sheetXml<Row extends Record<keyof Row, CellValue>>(columns: Columns<Row>): SheetXml<Row> {
   const keys = Object.keys(columns) as (keyof Row & string)[];
-  const letters = keys.map((_, index) => String.fromCharCode(65 + index));
-  let rowNumber = 0;
-  const rowXml = (cell: (address: string, key: keyof Row & string) => string): string => {
-    rowNumber++;
-    return `<row r="${rowNumber}">${keys.map((key, index) => cell(`${letters[index]}${rowNumber}`, key)).join('')}</row>`;
+  const cells = keys.map((key, position) => ({ key, write: cellWriter(position, columns[key][0]) }));
+  let rowCount = 1;
+  // Bytes at once, or the collector would copy a page's many small strings again and again.
+  const rowXml = (row: Row): Buffer => {
+    const number = String(++rowCount);
+    let xml = `<row r="${number}">`;
+    for (const { key, write } of cells) xml += write(number, row[key]);
+    return Buffer.from(`${xml}</row>`);
   };
   const widths = keys.map(
     (key, index) => `<col min="${index + 1}" max="${index + 1}" width="${columns[key][1]}" customWidth="1"/>`,
@@ -113,10 +129,9 @@ export function sheetXml<Row extends Record<keyof Row, CellValue>>(columns: Colu
       `${declaration}<worksheet ${main}><sheetViews><sheetView workbookViewId="0">`,
       '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>',
       `<cols>${widths.join('')}</cols><sheetData>`,
-      rowXml((address, key) => cellXml(address, 'header', key)),
+      `<row r="1">${keys.map((key, position) => cellWriter(position, 'header')('1', key)).join('')}</row>`,
     ].join(''),
-    rows: (rows) =>
-      rows.map((row) => rowXml((address, key) => cellXml(address, columns[key][0], row[key]))).join(''),
+    rows: (rows) => Buffer.concat(rows.map(rowXml)),
     end: '</sheetData></worksheet>',
   };
 }

@@ -1,12 +1,12 @@
 import { PassThrough, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { roundMoney, sum } from '@expense-approval/core/money';
 import { ZipFile } from 'yazl';
 import type { ExportLine } from '../../services/exports/claim-lines';
 import { CommandFailure } from '../failure';
 import { writeBytes } from '../frames';
 import { type Columns, type LineWriter, lineColumns } from './columns';
 import { fixedParts, sheetPath, sheetXml } from './sheet-xml';
+import { Tally } from './tally';
 
 type Total = Pick<ExportLine, 'employeeCode' | 'employeeName' | 'department' | 'baseCurrency'> & {
   claims: number;
@@ -24,19 +24,19 @@ const totalColumns: Columns<Total> = {
 
 const mostLines = 1_048_575;
 
-function addToTotals(totals: Map<string, Total>, line: ExportLine): void {
-  const { employeeCode, employeeName, department, baseCurrency } = line;
-  const entry = totals.get(employeeCode) ?? {
-    employeeCode,
-    employeeName,
-    department,
-    baseCurrency,
-    claims: 0,
-    total: 0,
-  };
-  if (line.line === 1) entry.claims++;
-  entry.total = roundMoney(sum([entry.total, line.baseAmount]));
-  totals.set(employeeCode, entry);
+/** Each employee's tally, with their first line. */
+type Tallies = Map<string, { first: ExportLine; tally: Tally }>;
+
+function addToTallies(tallies: Tallies, line: ExportLine): void {
+  const entry = tallies.get(line.employeeCode) ?? { first: line, tally: new Tally() };
+  entry.tally.add(line);
+  tallies.set(line.employeeCode, entry);
+}
+
+function totalsOf(tallies: Tallies): Total[] {
+  return [...tallies.values()]
+    .map(({ first, tally }) => ({ ...first, claims: tally.claims, total: tally.total.toNumber() }))
+    .sort((a, b) => (a.employeeCode < b.employeeCode ? -1 : 1));
 }
 
 /** A sheet of lines, compressed as they come, and a sheet of totals by employee. */
@@ -50,21 +50,23 @@ export function workbookWriter(output: Writable): LineWriter {
   sheetStream.write(sheet.start);
 
   const copying = pipeline(zip.outputStream, output, { end: false });
-  const totals = new Map<string, Total>();
+  const tallies: Tallies = new Map();
   let lineCount = 0;
   return {
     write: async (lines) => {
       lineCount += lines.length;
       if (lineCount > mostLines) throw new CommandFailure('A worksheet cannot hold so many lines. Use .csv.');
       // When the output fails, the archive stops reading and this write would wait for ever.
-      await Promise.race([writeBytes(sheetStream, Buffer.from(sheet.rows(lines))), copying]);
-      for (const line of lines) addToTotals(totals, line);
+      await Promise.race([writeBytes(sheetStream, sheet.rows(lines)), copying]);
+      for (const line of lines) addToTallies(tallies, line);
     },
     finish: () => {
       sheetStream.end(sheet.end);
       const { start, rows, end } = sheetXml<Total>(totalColumns);
-      const byCode = [...totals.values()].sort((a, b) => (a.employeeCode < b.employeeCode ? -1 : 1));
-      zip.addBuffer(Buffer.from(start + rows(byCode) + end), sheetPath(1));
+      zip.addBuffer(
+        Buffer.concat([Buffer.from(start), rows(totalsOf(tallies)), Buffer.from(end)]),
+        sheetPath(1),
+      );
       zip.end();
       return copying;
     },

@@ -46,20 +46,26 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
   const approvers = claim.approvals.map(([id]) => directory.employee(id).name).join('; ');
   const approvedAt = claim.approvals.at(-1)?.[1];
   const approvedOn = approvedAt === undefined ? null : dayIn(timeZone, new Date(approvedAt * 1000));
-  const baseAmounts = apportion(claim.fields.lines);
+  const claimNumber = requestNumber('expense', claim.serial);
+  const tripNumber = claim.tripSerial === null ? null : requestNumber('trip', claim.tripSerial);
+  const { title, lines } = claim.fields;
+  // Most claims have nothing to convert or round, and exact arithmetic is slow.
+  const baseAmounts = lines.every(({ fxRate }) => fxRate === 1)
+    ? lines.map(({ amount }) => amount)
+    : apportion(lines);
 
-  return claim.fields.lines.map((line, index) => {
-    const findings = claim.findings.filter(({ lines }) => lines.includes(line.id));
+  return lines.map((line, index) => {
+    const findings = claim.findings.filter((finding) => finding.lines.includes(line.id));
     return {
       batch,
-      claimNumber: requestNumber('expense', claim.serial),
-      claimTitle: claim.fields.title,
+      claimNumber,
+      claimTitle: title,
       employeeCode: employee.code,
       employeeName: employee.name,
       employeeEmail: employee.email,
       department: department.name,
       costCentre: claim.tripCostCentre || department.costCentre,
-      tripNumber: claim.tripSerial === null ? null : requestNumber('trip', claim.tripSerial),
+      tripNumber,
       line: index + 1,
       date: line.date,
       category: line.category,

@@ -1,5 +1,13 @@
 import { setImmediate as pause } from 'node:timers/promises';
-import { addToBatch, lockExports, selectBatchPage, selectLastBatch } from '../../storage/exports';
+import type { Scope } from '../../storage/database';
+import {
+  type ExportedClaim,
+  type Page,
+  addBatchPage,
+  lockExports,
+  selectBatchPage,
+  selectLastBatch,
+} from '../../storage/exports';
 import { selectOrganisations } from '../../storage/imports';
 import { type Backend, reading, writing } from '../backend';
 import { chooseOrganisation } from '../choose-organisation';
@@ -15,67 +23,78 @@ export interface ExportRequest {
   batch?: number;
 }
 
-type Send = (page: ExportPage) => Promise<void>;
+type Owner = { orgId: string };
+
+interface Claims {
+  batch: number;
+  claims: ExportedClaim[];
+}
 
 /** Each transaction and each page is this small, so that an embedded server answers its users in between. */
 const claimsAtOnce = 500;
 
-/** Null when no claim is waiting. Should it stop halfway, the claims that it did not reach wait for the next. */
-async function makeBatch(backend: Backend, owner: { orgId: string }, send: Send): Promise<number | null> {
-  const at = backend.now();
-  const fill = (known?: number): Promise<{ batch: number; added: number }> =>
-    writing(backend, owner, async (scope) => {
-      await lockExports(scope);
-      const batch = known ?? (await selectLastBatch(scope)) + 1;
-      return { batch, added: await addToBatch(scope, { batch, at, limit: claimsAtOnce }) };
-    });
-
-  const first = await fill();
-  if (first.added === 0) return null;
-  await send({ batch: first.batch });
-  for (let { added } = first; added === claimsAtOnce; { added } = await fill(first.batch)) await pause();
-  return first.batch;
+function pageAfter({ batch, claims }: Claims): Page {
+  return { batch, afterSerial: claims.at(-1)?.serial ?? 0, limit: claimsAtOnce };
 }
 
-async function findBatch(
-  backend: Backend,
-  owner: { orgId: string },
-  batch: number,
-  send: Send,
-): Promise<number> {
+/** A new batch grows as it is read. Should that stop halfway, the claims that it did not reach wait for the next. */
+function fillBatch(backend: Backend, owner: Owner, at: Date, previous?: Claims): Promise<Claims> {
+  const fill = async (scope: Scope): Promise<Claims> => {
+    const page = pageAfter(previous ?? { batch: (await selectLastBatch(scope)) + 1, claims: [] });
+    return { batch: page.batch, claims: await addBatchPage(scope, page, at) };
+  };
+  return writing(backend, owner, async (scope) => {
+    // Not awaited first: the statements that follow travel with it and queue behind it.
+    const [, filled] = await Promise.all([lockExports(scope), fill(scope)]);
+    return filled;
+  });
+}
+
+function readBatch(backend: Backend, owner: Owner, previous: Claims): Promise<Claims> {
+  return reading(backend, owner, async (scope) => ({
+    batch: previous.batch,
+    claims: await selectBatchPage(scope, pageAfter(previous)),
+  }));
+}
+
+async function refuseUnknownBatch(backend: Backend, owner: Owner, batch: number): Promise<void> {
   const last = await reading(backend, owner, selectLastBatch);
   if (batch < 1 || batch > last)
     throw new Refusal(
       'notFound',
       `There is no batch ${batch}. ${last ? `The last is ${last}.` : 'None has been made.'}`,
     );
-  await send({ batch });
-  return batch;
 }
 
 /** Sends a batch's lines in claim order, or nothing at all when no approved claim is waiting for one. */
-export async function exportClaims(backend: Backend, request: ExportRequest, send: Send): Promise<void> {
-  const organisation = chooseOrganisation(await backend.database.connect(selectOrganisations), request.org);
+export async function exportClaims(
+  backend: Backend,
+  { org, batch }: ExportRequest,
+  send: (page: ExportPage) => Promise<void>,
+): Promise<void> {
+  const organisation = chooseOrganisation(await backend.database.connect(selectOrganisations), org);
   if (typeof organisation === 'string') throw new Refusal('notFound', organisation);
   const owner = { orgId: organisation.id };
-  const batch =
-    request.batch === undefined
-      ? await makeBatch(backend, owner, send)
-      : await findBatch(backend, owner, request.batch, send);
-  if (batch === null) return;
+  if (batch !== undefined) await refuseUnknownBatch(backend, owner, batch);
+  const at = backend.now();
+  const next = (previous?: Claims): Promise<Claims> =>
+    batch === undefined
+      ? fillBatch(backend, owner, at, previous)
+      : readBatch(backend, owner, previous ?? { batch, claims: [] });
 
-  const directory = await reading(backend, owner, async (scope) => {
-    // Read again, so that the directory knows everyone who has a claim in the batch.
-    const current = (await selectOrganisations(scope)).find(({ id }) => id === scope.orgId) ?? organisation;
-    return backend.directories.at(scope, current.revision);
-  });
-  for (let afterSerial = 0; ; await pause()) {
-    const claims = await reading(backend, owner, (scope) =>
-      selectBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }),
+  let page = await next();
+  if (page.claims.length > 0) await send({ batch: page.batch });
+  while (page.claims[0]) {
+    const { batch: number, claims } = page;
+    const { revision } = page.claims[0];
+    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
+    // The database works on the next page while this one is written. Both end before a failure is told.
+    const following = next(page);
+    const sent = pause().then(() =>
+      send({ lines: claims.flatMap((claim) => linesOf(claim, number, directory)) }),
     );
-    const last = claims.at(-1);
-    if (!last) return;
-    await send({ lines: claims.flatMap((claim) => linesOf(claim, batch, directory)) });
-    afterSerial = last.serial;
+    await Promise.allSettled([sent, following]);
+    await sent;
+    page = await following;
   }
 }

@@ -9,7 +9,7 @@ import { extract, pack } from 'tar-stream';
 import type { BackupEntry } from '../services/backup/format';
 import { CommandFailure } from './failure';
 
-/** A running embedded server waits while its records are written, so speed counts for more than size. */
+/** Receipts are most of a backup and are compressed already, so speed counts for more than size. */
 const compressionLevel = 1;
 
 export async function writeArchive<Result>(

@@ -1,12 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { BackupEntry } from '../services/backup/format';
+import { type BackupReport, takeBackup } from '../services/backup/take';
+import type { Database } from '../storage/database';
+import { lockFolder } from '../storage/engines/folder-lock';
+import { openEngine } from '../storage/open';
 import { writeArchive } from './archive';
 import { CommandFailure } from './failure';
-import { runOperation } from './run-operation';
+import { whenFree } from './reach-store';
+import { reach, runOperation, tell, tellFailure } from './run-operation';
 import type { Settings } from './settings';
 import { writeWholeFile } from './whole-file';
 
+type Add = (entry: BackupEntry) => Promise<void>;
+
+function readAndClose(database: Database, { dataFolder }: Settings, add: Add): Promise<BackupReport> {
+  return takeBackup({ database, dataFolder, now: () => new Date() }, add).finally(database.close);
+}
+
+/** Lends a new folder, to one backup at a time. What an interrupted one left there is removed first. */
+async function withCopyFolder<Result>(
+  { dataFolder }: Settings,
+  use: (folder: string) => Promise<Result>,
+): Promise<Result> {
+  const parent = join(dataFolder, 'backing-up');
+  const copies = join(parent, 'copies');
+  const clear = (): Promise<void> => rm(copies, { recursive: true, force: true });
+  await mkdir(parent, { recursive: true, mode: 0o700 });
+  const unlock = await whenFree(parent, async () => lockFolder(parent), tell);
+  try {
+    await clear();
+    // Its name is new, since the server may still be copying for a backup that was interrupted.
+    const folder = join(copies, randomUUID());
+    await mkdir(folder, { recursive: true });
+    return await use(folder);
+  } finally {
+    await clear().finally(unlock);
+  }
+}
+
+/** The embedded database does one thing at a time, so a server's users would wait while it was read. */
+function readCopy(settings: Settings, add: Add): Promise<BackupReport> {
+  return withCopyFolder(settings, async (dataFolder) => {
+    if (await runOperation(settings, 'copy', dataFolder))
+      return readAndClose(await openEngine({ dataFolder }, tellFailure), settings, add);
+    tell(
+      'The disk has no room for a copy of the database, so the server pauses until the backup is written.',
+    );
+    return runOperation(settings, 'backup', null, { onPage: add });
+  });
+}
+
 export async function backUp(settings: Settings, file: string): Promise<void> {
   const { records, files, missingFiles } = await writeWholeFile(file, (stream) =>
-    writeArchive(stream, (add) => runOperation(settings, 'backup', null, { onPage: add })),
+    writeArchive(stream, async (add) => {
+      const reached = await reach(settings, { create: false });
+      if ('database' in reached) return readAndClose(reached.database, settings, add);
+      reached.server.destroy();
+      return readCopy(settings, add);
+    }),
   );
   console.log(`Wrote ${records} records and ${files} files to ${file}.`);
   if (missingFiles.length > 0) {

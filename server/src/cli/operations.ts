@@ -14,6 +14,7 @@ export interface Reporter<Page = never> {
  */
 const operations = {
   backup: () => import('./backup-operation'),
+  copy: () => import('./copy-operation'),
   export: () => import('./export-operation'),
   import: () => import('./import-operation'),
 };

@@ -13,24 +13,38 @@ interface Approach {
   onWait: (line: string) => void;
 }
 
-/** The database, or the server that has it. Waits while it is held by a command, or by a server still starting. */
-export async function reachStore({
-  dataFolder,
-  open,
-  onWait,
-}: Approach): Promise<{ database: Database } | { server: Socket }> {
+export type Reached = { database: Database } | { server: Socket };
+
+/** Tries again for as long as another process has the folder. */
+export async function whenFree<Result>(
+  folder: string,
+  take: () => Promise<Result>,
+  onWait: Approach['onWait'],
+): Promise<Result> {
   const deadline = Date.now() + patienceMilliseconds;
   for (let attempt = 0; ; attempt++) {
     try {
-      return { database: await open() };
+      return await take();
     } catch (error) {
       if (!(error instanceof FolderInUse) || Date.now() > deadline) throw error;
     }
-    const server = await connectToServer(dataFolder);
-    if (server) return { server };
-    if (attempt === 0) onWait(`Waiting for another process to finish with ${dataFolder}`);
+    if (attempt === 0) onWait(`Waiting for another process to finish with ${folder}`);
     await pause(250);
   }
+}
+
+/** The database, or the server that has it. Waits while it is held by a command, or by a server still starting. */
+export function reachStore({ dataFolder, open, onWait }: Approach): Promise<Reached> {
+  const take = async (): Promise<Reached> => {
+    try {
+      return { database: await open() };
+    } catch (error) {
+      const server = error instanceof FolderInUse && (await connectToServer(dataFolder));
+      if (!server) throw error;
+      return { server };
+    }
+  };
+  return whenFree(dataFolder, take, onWait);
 }
 
 /** For work that a running server cannot do on a command's behalf. */

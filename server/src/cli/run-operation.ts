@@ -9,7 +9,7 @@ import {
   type ResultOf,
   perform,
 } from './operations';
-import { reachStore } from './reach-store';
+import { type Reached, reachStore } from './reach-store';
 import type { Settings } from './settings';
 
 interface Options<Page> {
@@ -27,6 +27,14 @@ export function tellFailure(error: unknown): void {
   tell(describeFailure(error));
 }
 
+export function reach(settings: Settings, options: { create: boolean }): Promise<Reached> {
+  return reachStore({
+    dataFolder: settings.dataFolder,
+    open: () => openDatabase(settings, tellFailure, options),
+    onWait: tell,
+  });
+}
+
 /** Runs the operation in this process, or in the embedded server when one has the data folder. */
 export async function runOperation<Name extends OperationName>(
   settings: Settings,
@@ -39,11 +47,7 @@ export async function runOperation<Name extends OperationName>(
     progress: tell,
     send: async (page) => onPage?.(page as PageOf<Name>),
   };
-  const reached = await reachStore({
-    dataFolder: settings.dataFolder,
-    open: () => openDatabase(settings, tellFailure, { create }),
-    onWait: tell,
-  });
+  const reached = await reach(settings, { create });
   if ('server' in reached) return (await performInServer(reached.server, call, reporter)) as ResultOf<Name>;
 
   try {

@@ -1,43 +1,56 @@
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import type { Connection } from './database';
 import { syncFolder } from './disk';
-import { filesFolder, storedFilePath, writeStoredFile } from './file-store';
+import { readPages } from './dump';
+import { filesFolder, storedFilePath } from './file-store';
 import { files } from './schema/files';
 
-export async function selectStorageIds({ orm }: Connection): Promise<string[]> {
-  const rows = await orm.select({ storageId: files.storageId }).from(files).orderBy(files.storageId);
-  return rows.map(({ storageId }) => storageId);
+/** A disk syncs many files in the time of one. */
+const writesAtOnce = 16;
+
+export function readStorageIds(connection: Connection): AsyncGenerator<string[]> {
+  return readPages(connection, sql`select distinct ${files.storageId} from ${files}`);
 }
 
 /** Holds a backup's files aside until all of it has been read, so that a damaged one replaces nothing. */
 export class StagedFiles {
-  readonly storageIds: string[] = [];
+  count = 0;
   private readonly staging: string;
+  private readonly folders = new Set<string>();
+  private readonly writes: Promise<void>[] = [];
 
   constructor(private readonly dataFolder: string) {
     this.staging = join(dataFolder, 'restoring');
   }
 
   async add(storageId: string, bytes: Buffer): Promise<void> {
-    await writeStoredFile(this.staging, storageId, bytes);
-    this.storageIds.push(storageId);
+    const path = storedFilePath(this.staging, storageId);
+    if (!this.folders.has(dirname(path))) await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    this.folders.add(dirname(path));
+    const write = writeFile(path, bytes, { mode: 0o600, flush: true });
+    // Awaited in its turn. Until then a failure must not count as unhandled.
+    write.catch(() => undefined);
+    this.count++;
+    if (this.writes.push(write) >= writesAtOnce) await this.writes.shift();
   }
 
   async moveIntoPlace(): Promise<void> {
-    const folders = new Set<string>();
-    for (const storageId of this.storageIds) {
-      const path = storedFilePath(this.dataFolder, storageId);
-      if (!folders.has(dirname(path))) await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      folders.add(dirname(path));
-      await rename(storedFilePath(this.staging, storageId), path);
-    }
-    if (folders.size === 0) return;
-    for (const folder of [...folders, filesFolder(this.dataFolder), this.dataFolder])
+    await Promise.all(this.writes);
+    for (const staged of this.folders) {
+      const folder = join(filesFolder(this.dataFolder), basename(staged));
+      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await Promise.all(
+        (await readdir(staged)).map((name) => rename(join(staged, name), join(folder, name))),
+      );
       await syncFolder(folder);
+    }
+    if (this.count > 0) await Promise.all([filesFolder(this.dataFolder), this.dataFolder].map(syncFolder));
   }
 
-  discard(): Promise<void> {
-    return rm(this.staging, { recursive: true, force: true });
+  async discard(): Promise<void> {
+    await Promise.allSettled(this.writes);
+    await rm(this.staging, { recursive: true, force: true });
   }
 }

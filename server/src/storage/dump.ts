@@ -27,19 +27,31 @@ export async function listTables({ orm }: Connection): Promise<Table[]> {
   return rows;
 }
 
-/** Pages of rows. A row is a JSON array of its columns' text forms. Needs a transaction. */
-export async function* readRows({ orm }: Connection, table: Table): AsyncGenerator<string[]> {
-  const values = list(table.columns.map(({ name }) => sql`${sql.identifier(name)}::text`));
-  await orm.execute(sql`set local datestyle = 'ISO'`);
-  await orm.execute(
-    sql`declare dump no scroll cursor for select to_json(array[${values}])::text as row from ${sql.identifier(table.name)}`,
-  );
-  for (;;) {
-    const { rows } = await orm.execute<{ row: string }>(sql.raw(`fetch ${rowsPerPage} from dump`));
-    if (rows.length === 0) break;
-    yield rows.map(({ row }) => row);
+/** Pages of a query whose one column is text. Needs a transaction. The next page is read while this one is used. */
+export async function* readPages({ orm }: Connection, query: SQL): AsyncGenerator<string[]> {
+  await orm.execute(sql`declare dump no scroll cursor for select * from (${query}) as dumped (line)`);
+  const fetchPage = async (): Promise<string[]> => {
+    const { rows } = await orm.execute<{ line: string }>(sql.raw(`fetch ${rowsPerPage} from dump`));
+    return rows.map(({ line }) => line);
+  };
+  for (let page = await fetchPage(); page.length > 0;) {
+    const next = fetchPage();
+    // Awaited below. Until then a failure must not count as unhandled.
+    next.catch(() => undefined);
+    yield page;
+    page = await next;
   }
   await orm.execute(sql`close dump`);
+}
+
+/** A row is a JSON array of its columns' text forms. */
+export async function* readRows(connection: Connection, table: Table): AsyncGenerator<string[]> {
+  const values = list(table.columns.map(({ name }) => sql`${sql.identifier(name)}::text`));
+  await connection.orm.execute(sql`set local datestyle = 'ISO'`);
+  yield* readPages(
+    connection,
+    sql`select to_json(array[${values}])::text from ${sql.identifier(table.name)}`,
+  );
 }
 
 export async function insertRows({ orm }: Connection, table: Table, rows: string[]): Promise<void> {
@@ -73,21 +85,42 @@ export async function holdsRecords(connection: Connection): Promise<boolean> {
   return false;
 }
 
-/** Lets tables be filled in any order. Adding the keys back checks every reference. */
-export async function withoutForeignKeys<Result>(
+/** Drops what the query lists, as the commands `drop` and `add`, and adds it back after the work. */
+async function without<Result>(
   { orm }: Connection,
+  listing: SQL,
   fill: () => Promise<Result>,
 ): Promise<Result> {
-  const { rows: keys } = await orm.execute<{ drop: string; add: string }>(sql`
-    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
-      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-    from pg_constraint where connamespace = ${ownSchema} and contype = 'f'`);
-  for (const { drop } of keys) await orm.execute(sql.raw(drop));
+  const { rows } = await orm.execute<{ drop: string; add: string }>(listing);
+  for (const { drop } of rows) await orm.execute(sql.raw(drop));
   // A table with checks still waiting cannot be altered.
   await orm.execute(sql`set constraints all immediate`);
   const result = await fill();
-  for (const { add } of keys) await orm.execute(sql.raw(add));
+  for (const { add } of rows) await orm.execute(sql.raw(add));
   return result;
+}
+
+function constraintsOf(kinds: SQL): SQL {
+  return sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+    from pg_constraint where connamespace = ${ownSchema} and contype in (${kinds})`;
+}
+
+/** Lets tables be filled in any order. Adding the keys back checks every reference. */
+export function withoutForeignKeys<Result>(
+  connection: Connection,
+  fill: () => Promise<Result>,
+): Promise<Result> {
+  return without(connection, constraintsOf(sql`'f'`), fill);
+}
+
+/** An index is built far sooner from a full table than row by row. Foreign keys must be off. */
+export function withoutIndexes<Result>(connection: Connection, fill: () => Promise<Result>): Promise<Result> {
+  const indexes = sql`
+    select format('drop index %s', oid::regclass) as drop, pg_get_indexdef(oid) as add
+    from pg_class where relnamespace = ${ownSchema} and relkind = 'i'`;
+  return without(connection, constraintsOf(sql`'p', 'u'`), () => without(connection, indexes, fill));
 }
 
 /** Without statistics, the first plans on freshly filled tables are poor. */

@@ -13,7 +13,7 @@ export interface StoreAddress {
 
 type OnError = (error: Error) => void;
 
-function embeddedFolder(dataFolder: string): string {
+export function embeddedFolder(dataFolder: string): string {
   return join(dataFolder, 'database');
 }
 

@@ -9,6 +9,7 @@ import {
   listTables,
   setSequences,
   withoutForeignKeys,
+  withoutIndexes,
 } from '../../storage/dump';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';
@@ -77,24 +78,24 @@ async function load(
   }
 
   let records = 0;
+  let storing = Promise.resolve();
   let summary: Summary | undefined;
   for await (const entry of entries) {
     const [kind, name = ''] = entry.name.split('/');
     const table = tables.get(name);
     if (kind === 'records' && table) {
       const rows = entry.bytes.toString().split('\n');
-      await insertRows(connection, table, rows).catch((error: Error) => {
-        // Classes 22 and 23 are PostgreSQL's for values and constraints. Anything else is not the backup's fault.
-        const { code = '' } = (error.cause ?? {}) as { code?: string };
-        throw /^2[23]/.test(code) ? damaged(`${entry.name} cannot be read`) : error;
-      });
+      // The next page is unpacked while the database stores this one.
+      await storing;
+      storing = insertRows(connection, table, rows);
+      storing.catch(() => undefined);
       records += rows.length;
-    } else if (kind === 'files' && /^[0-9a-f]+$/.test(name)) await staged.add(name, entry.bytes);
+    } else if (kind === 'files' && /^[0-9a-f]{32}$/.test(name)) await staged.add(name, entry.bytes);
     else if (kind === 'summary.json') summary = parseEntry(summarySchema, entry);
     else throw damaged(`it holds ${JSON.stringify(entry.name)}`);
   }
-  if (summary?.records !== records || summary.files !== staged.storageIds.length)
-    throw damaged('part of it is missing');
+  await storing;
+  if (summary?.records !== records || summary.files !== staged.count) throw damaged('part of it is missing');
   return summary;
 }
 
@@ -118,7 +119,15 @@ export function restoreBackup(
 
     const staged = new StagedFiles(dataFolder);
     try {
-      const summary = await withoutForeignKeys(connection, () => load(connection, backup, staged));
+      // What an interrupted restore left must not be moved in with this one's files.
+      await staged.discard();
+      const summary = await withoutForeignKeys(connection, () =>
+        withoutIndexes(connection, () => load(connection, backup, staged)),
+      ).catch((error: Error) => {
+        // Classes 22 and 23 are PostgreSQL's for values and constraints. Anything else is not the backup's fault.
+        const { code = '' } = (error.cause ?? {}) as { code?: string };
+        throw /^2[23]/.test(code) ? damaged('some of its records cannot be stored') : error;
+      });
       await setSequences(connection, summary.sequences);
       await migrate(connection, migrations);
       await analyseTables(connection);

@@ -1,4 +1,4 @@
-import { selectStorageIds } from '../../storage/backup-files';
+import { readStorageIds } from '../../storage/backup-files';
 import type { Connection } from '../../storage/database';
 import { listTables, readRows, readSequences } from '../../storage/dump';
 import { readStoredFile } from '../../storage/file-store';
@@ -43,27 +43,38 @@ async function addRecords(connection: Connection, takenAt: Date, add: Add): Prom
   return records;
 }
 
-/** Records are those of one moment. Files never change, so they follow with the database free again. */
-export async function takeBackup(
+async function addFiles(
+  connection: Connection,
+  dataFolder: string,
+  add: Add,
+): Promise<Omit<BackupReport, 'records'>> {
+  let files = 0;
+  const missingFiles: string[] = [];
+  for await (const storageIds of readStorageIds(connection)) {
+    for (const storageId of storageIds) {
+      const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
+        // One lost receipt must not stop every later backup.
+        if (error.code !== 'ENOENT') throw error;
+        missingFiles.push(storageId);
+      });
+      if (!bytes) continue;
+      await add({ name: `files/${storageId}`, bytes });
+      files++;
+    }
+  }
+  return { files, missingFiles };
+}
+
+/** Every record as of one moment, and the files that those records name. */
+export function takeBackup(
   { database, dataFolder, now }: Pick<Backend, 'database' | 'dataFolder' | 'now'>,
   add: Add,
 ): Promise<BackupReport> {
-  const { records, storageIds, sequences } = await database.snapshot(async (connection) => ({
-    records: await addRecords(connection, now(), add),
-    storageIds: await selectStorageIds(connection),
-    sequences: await readSequences(connection),
-  }));
-
-  const missingFiles: string[] = [];
-  for (const storageId of storageIds) {
-    const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
-      // One lost receipt must not stop every later backup.
-      if (error.code !== 'ENOENT') throw error;
-      missingFiles.push(storageId);
-    });
-    if (bytes) await add({ name: `files/${storageId}`, bytes });
-  }
-  const files = storageIds.length - missingFiles.length;
-  await add(jsonEntry('summary.json', { records, files, sequences }));
-  return { records, files, missingFiles };
+  return database.snapshot(async (connection) => {
+    const records = await addRecords(connection, now(), add);
+    const sequences = await readSequences(connection);
+    const { files, missingFiles } = await addFiles(connection, dataFolder, add);
+    await add(jsonEntry('summary.json', { records, files, sequences }));
+    return { records, files, missingFiles };
+  });
 }

@@ -3,16 +3,9 @@ import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, staffSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import type { Scope } from '../../storage/database';
-import {
-  type PendingRow,
-  closeAssignment,
-  deleteUndecidedAssignment,
-  selectPending,
-} from '../../storage/requests/assignments';
-import { insertAction } from '../../storage/requests/history';
-import { updateProgress } from '../../storage/requests/records';
+import { type PendingRow, selectPending } from '../../storage/requests/assignments';
+import { type Move, saveMoves } from '../../storage/requests/moves';
 import type { Directory } from '../directory';
-import { handOver } from './hand-over';
 
 interface Replacement {
   position: number;
@@ -39,47 +32,28 @@ function replacementsFor(request: PendingRow, route: Route, directory: Directory
   });
 }
 
-async function replace(
-  scope: Scope,
-  request: PendingRow,
-  route: Route,
-  replacements: Replacement[],
-  at: Date,
-): Promise<void> {
-  const { id: requestId, round, currentStep } = request;
-  const current = replacements.find(({ position }) => position === currentStep);
+function moveOf(request: PendingRow, route: Route, replacements: Replacement[], at: Date): Move {
+  const current = replacements.find(({ position }) => position === request.currentStep);
   const holders = current?.step.approvers ?? [];
   const leaving = absentFrom(holders, current?.from ?? []);
   const arriving = absentFrom(current?.from ?? [], holders);
   const changedHands = current !== undefined && arriving.length === holders.length;
-  await Promise.all([
-    updateProgress(scope, {
+  return {
+    request: {
       ...request,
       route,
       version: request.version + replacements.length,
       waitingSince: changedHands ? at : request.waitingSince,
-    }),
-    ...replacements.map(({ position, from, step }, index) =>
-      insertAction(scope, {
-        requestId,
-        version: request.version + index + 1,
-        action: 'reassign',
-        round,
-        step: position,
-        role: step.role,
-        actorId: null,
-        comment: null,
-        detail: { from, to: step.approvers },
-        at,
-      }),
-    ),
-    // Whoever once decided on the request keeps it among their done items; anyone else loses it.
-    ...leaving.flatMap(({ id: approverId }) => [
-      deleteUndecidedAssignment(scope, { requestId, approverId }),
-      closeAssignment(scope, { requestId, approverId }),
-    ]),
-    ...handOver(scope, request, arriving, at),
-  ]);
+    },
+    actions: replacements.map(({ position, from, step }, index) => ({
+      version: request.version + index + 1,
+      step: position,
+      role: step.role,
+      detail: { from, to: step.approvers },
+    })),
+    leaving: leaving.map(({ id }) => id),
+    arriving: arriving.map(({ id }) => id),
+  };
 }
 
 /** Moves open steps to the right people after a change of people. The caller holds the organisation's lock. */
@@ -88,7 +62,7 @@ export async function reassignOpenSteps(
   directory: Directory,
   now: Date,
 ): Promise<{ moved: number; withoutApprover: string[] }> {
-  let moved = 0;
+  const moves: Move[] = [];
   const withoutApprover: string[] = [];
   for (const request of await selectPending(scope, {})) {
     const { route, type, serial } = request;
@@ -97,12 +71,10 @@ export async function reassignOpenSteps(
     const steps = route.steps.map(
       (stored, index) => replacements.find(({ position }) => position === index + 1)?.step ?? stored,
     );
-    if (replacements.length > 0) {
-      await replace(scope, request, { ...route, steps }, replacements, now);
-      moved += 1;
-    }
+    if (replacements.length > 0) moves.push(moveOf(request, { ...route, steps }, replacements, now));
     if (steps.some(({ approvers }) => approvers.length === 0))
       withoutApprover.push(requestNumber(type, serial));
   }
-  return { moved, withoutApprover };
+  await saveMoves(scope, moves, now);
+  return { moved: moves.length, withoutApprover };
 }

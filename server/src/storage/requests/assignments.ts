@@ -1,5 +1,5 @@
 import type { Decision } from '@expense-approval/core/contracts/vocabulary';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { actions, assignments, requests } from '../schema/requests';
 import { statement } from '../statement';
 
@@ -39,25 +39,6 @@ export const closeAssignments = statement(
       })
       .where(and(eq(assignments.requestId, requestId), sql`${assignments.open}`));
   },
-);
-
-export const deleteUndecidedAssignment = statement((orm, _, { requestId, approverId }: Holder) =>
-  orm
-    .delete(assignments)
-    .where(
-      and(
-        eq(assignments.requestId, requestId),
-        eq(assignments.approverId, approverId),
-        isNull(assignments.decision),
-      ),
-    ),
-);
-
-export const closeAssignment = statement((orm, _, { requestId, approverId }: Holder) =>
-  orm
-    .update(assignments)
-    .set({ open: false })
-    .where(and(eq(assignments.requestId, requestId), eq(assignments.approverId, approverId))),
 );
 
 /** Every pending request of the organisation, with who has approved it in this round. */

@@ -72,14 +72,6 @@ export async function selectEmailsTakenElsewhere({ orm, orgId }: Scope, emails: 
   return found.map(({ email }) => email);
 }
 
-/** Frees these employees' addresses until their new ones are saved, so that two people can swap. */
-export async function releaseEmails({ orm, orgId }: Scope, ids: string[]): Promise<void> {
-  await orm
-    .update(employees)
-    .set({ email: sql`${employees.id}::text` })
-    .where(and(eq(employees.orgId, orgId), sql`${employees.id} = any(${sql.param(ids)}::uuid[])`));
-}
-
 export function selectEntitlements({ orm, orgId }: Scope, years: number[]): Promise<EntitlementRow[]> {
   return orm
     .select()

@@ -5,6 +5,7 @@ import { Remarks } from '../../services/imports/report';
 import { sheetNamed } from '../../services/imports/sheets';
 import type { Table } from '../../services/imports/table';
 import { readCsv } from './csv';
+import { readText } from './text';
 import { UnreadableFile } from './unreadable-file';
 
 export interface ReadTable extends Table {
@@ -49,8 +50,8 @@ async function fileTables(
     throw new UnreadableFile(`It is over the limit of ${limits.importFileBytes / 1024 ** 2} MB. Split it`);
   const bytes = await readFile(path);
   if (isWorkbook) return workbookTables(path, bytes, remarks);
-  const { rows, encoding: format } = readCsv(bytes, encoding);
-  return [{ file: basename(path), name: parse(path).name, rows, format }];
+  const { text, encoding: format } = readText(bytes, encoding);
+  return [{ file: basename(path), name: parse(path).name, rows: readCsv(text), format }];
 }
 
 async function filesAt(path: string, remarks: Remarks): Promise<string[]> {

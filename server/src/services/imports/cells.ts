@@ -79,7 +79,7 @@ export function number({ places, least, most, suffix }: NumberRule): CellReader<
       .replace(/(\.\d*?)0+$/, '$1')
       .replace(/^\((.+)\)$/, '-$1');
     // 1.200 is twelve hundred in much of Europe, so its zeros are not taken for padding.
-    const { value, fault } = parseDecimal(/^[1-9]\d{0,2}\.\d{3}$/.test(cell) ? cell : digits, places);
+    const { value, fault } = parseDecimal(/^\D*[1-9]\d{0,2}\.\d{3}$/.test(cell) ? cell : digits, places);
     if (fault?.code === 'ambiguousComma')
       return new Unreadable('has a comma that may be a decimal mark; write decimals with a point');
     if (fault?.code === 'notWhole') return new Unreadable('is not a whole number');

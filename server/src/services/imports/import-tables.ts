@@ -44,7 +44,7 @@ async function applyRows(
   remarks: Remarks,
 ): Promise<Outcome> {
   await lockImports(connection);
-  const chosen = await planOrganisation(connection, rows.organisation, options, remarks);
+  const chosen = await planOrganisation(connection, rows, options, remarks);
   if (!chosen) return refused;
   const { organisation, before } = chosen;
   const scope = { ...connection, orgId: organisation.id };
@@ -55,7 +55,7 @@ async function applyRows(
   const plan = await planImport(scope, rows, { organisation, stored, now }, remarks);
   if (remarks.problems.length > 0) return refused;
   warnOfGaps(plan, stored, remarks);
-  const counts = await savePlan(scope, plan, stored, options.onProgress);
+  const counts = await savePlan(scope, plan, options.onProgress);
   if (!counts.employees && !counts.departments) return { orgId: scope.orgId, counts, moved: 0 };
 
   // Also when nobody changed, so that a request left with no approver is tried again.

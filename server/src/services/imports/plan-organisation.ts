@@ -4,8 +4,8 @@ import type { OrganisationRow } from '../../storage/directory';
 import { selectOrganisations } from '../../storage/imports';
 import { chooseOrganisation } from '../choose-organisation';
 import { merge } from './merge';
-import type { Row } from './read-rows';
-import { type Remarks, quoted } from './report';
+import type { Rows } from './read-rows';
+import { type Remarks, quoted, someOf } from './report';
 import { folded } from './spelling';
 
 export interface OrganisationPlan {
@@ -16,7 +16,7 @@ export interface OrganisationPlan {
 /** Which organisation the import is for. Null, with a problem, when that cannot be told. */
 export async function planOrganisation(
   connection: Connection,
-  [row, ...others]: readonly Row<'organisation'>[],
+  { organisation: [row, ...others], employees }: Rows,
   { org, demo = false }: { org?: string; demo?: boolean },
   remarks: Remarks,
 ): Promise<OrganisationPlan | null> {
@@ -37,6 +37,18 @@ export async function planOrganisation(
   }
 
   for (const other of others) remarks.problem(other, 'code', 'An import is for one organisation');
+  const { code, name = '' } = row.values;
+  if (code && stored.length > 0 && !stored.some((known) => folded(known.code) === folded(code))) {
+    const codes = someOf(stored.map((known) => known.code));
+    // With other people under another name it is another company. Anything less may be a mistyped code.
+    const isDistinct = employees.length > 0 && !stored.some((known) => folded(known.name) === folded(name));
+    if (!isDistinct && org === undefined) {
+      const message = `There is no organisation ${quoted(code)}, only ${codes}. Correct the code, or give --org ${code} to add another organisation`;
+      remarks.problem(row, 'code', message);
+      return null;
+    }
+    remarks.warn(`${quoted(code)} is a new organisation, beside ${codes}`);
+  }
   const fresh = (): Partial<OrganisationRow> => ({ id: randomUUID(), revision: 1, demo, timeZone: 'UTC' });
   const [merged] = merge(
     { sheet: 'organisation', rows: [row], stored, key: ['code'], fresh },

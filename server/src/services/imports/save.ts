@@ -1,13 +1,5 @@
-import { setImmediate as pause } from 'node:timers/promises';
 import type { Scope } from '../../storage/database';
-import type { DirectoryRows } from '../../storage/directory';
-import {
-  type Counts,
-  deleteOtherChainSteps,
-  raiseRevision,
-  releaseEmails,
-  upserts,
-} from '../../storage/imports';
+import { type Counts, deleteOtherChainSteps, raiseRevision, upserts } from '../../storage/imports';
 import type { Plan } from './plan';
 import type { ImportReport, Progress } from './report';
 import type { SheetName } from './sheets';
@@ -17,7 +9,6 @@ const recordsAtOnce = 2000;
 export async function savePlan(
   scope: Scope,
   { organisations, people, policy, entitlements, payslips, indicatorValues }: Plan,
-  stored: DirectoryRows,
   onProgress?: (progress: Progress) => void,
 ): Promise<ImportReport['counts']> {
   const counts: ImportReport['counts'] = {};
@@ -33,17 +24,10 @@ export async function savePlan(
       total.added += added;
       total.updated += updated;
       total.unchanged += unchanged;
-      // The embedded database never yields by itself, and the server has sockets to answer.
-      await pause();
     }
   }
 
   const employees = people.employees.map(({ record }) => record);
-  const emailBefore = new Map(stored.employees.map(({ id, email }) => [id, email]));
-  await releaseEmails(
-    scope,
-    employees.filter(({ id, email }) => (emailBefore.get(id) ?? email) !== email).map(({ id }) => id),
-  );
   await save('organisation', organisations, upserts.organisations);
   await save('departments', people.departments, upserts.departments);
   await save('employees', employees, upserts.employees);

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Connection } from './database';
 import { deviceTokens } from './schema/accounts';
 
@@ -17,4 +17,8 @@ export async function deleteDeviceToken(
   await orm
     .delete(deviceTokens)
     .where(and(eq(deviceTokens.token, token), eq(deviceTokens.employeeId, employeeId)));
+}
+
+export async function deleteDeviceTokensBefore({ orm }: Connection, moment: Date): Promise<void> {
+  await orm.delete(deviceTokens).where(lt(deviceTokens.updatedAt, moment));
 }

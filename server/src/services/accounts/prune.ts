@@ -1,17 +1,24 @@
-import { subDays } from 'date-fns';
+import { subDays, subSeconds } from 'date-fns';
+import { deleteDeviceTokensBefore } from '../../storage/device-tokens';
 import { deleteSentNotificationsBefore } from '../../storage/notifications';
 import { deleteExpiredSessions } from '../../storage/sessions';
 import { deleteGuardsUntouchedSince } from '../../storage/sign-in-guards';
 import type { Backend } from '../backend';
+import { sessionSeconds } from './sessions';
 
 /** A guard's longest memory is the day over which it counts codes. */
 const keptDays = { guards: 2, notifications: 30 };
 
-/** Removes what no rule looks at any more. Unsent mail stays, however old. */
+/**
+ * Removes what no rule looks at any more. Unsent mail stays, however old. So does an upload that no request
+ * uses: a draft on a device may hold its id, and will not send it twice.
+ */
 export function pruneAccounts(backend: Backend): Promise<void> {
   const now = backend.now();
   return backend.database.connect(async (connection) => {
     await deleteExpiredSessions(connection, now);
+    // The session that registered such a token has ended, and the app registers again at the next sign-in.
+    await deleteDeviceTokensBefore(connection, subSeconds(now, sessionSeconds));
     await deleteGuardsUntouchedSince(connection, subDays(now, keptDays.guards));
     await deleteSentNotificationsBefore(connection, subDays(now, keptDays.notifications));
   });

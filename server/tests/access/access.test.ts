@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { problemSchema } from '@expense-approval/core/contracts/problem';
 import { afterAll, describe, expect } from 'vitest';
 import { secondServer } from '../accounts/fixtures';
-import { select } from '../faults/store';
+import { select } from '../support/store';
 import { outcome, test as base } from '../requests/fixtures';
 import { password } from '../support/sample-company';
 import { spoilt } from './bad-input';

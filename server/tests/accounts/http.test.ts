@@ -6,7 +6,7 @@ import pg from 'pg';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { callsPerMinute } from '../../src/http/rate-limits';
 import { createMailer } from '../../src/mail/mailer';
-import { select } from '../faults/store';
+import { select } from '../support/store';
 import { outcome } from '../requests/fixtures';
 import { password } from '../support/sample-company';
 import { startSmtp } from '../support/smtp';

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createMailer, outboxFolder } from '../../src/mail/mailer';
 import { deliverDueMail, startMailDelivery } from '../../src/services/notifications/delivery';
-import { select } from '../faults/store';
+import { select } from '../support/store';
 import { leaving, setting } from '../requests/fixtures';
 import { startSmtp } from '../support/smtp';
 import { secondServer, test, times } from './fixtures';

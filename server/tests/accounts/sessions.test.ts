@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { pruneAccounts } from '../../src/services/accounts/prune';
-import { select } from '../faults/store';
+import { select } from '../support/store';
 import { leaving, outcome, setting } from '../requests/fixtures';
 import { password } from '../support/sample-company';
 import { secondServer, test } from './fixtures';
@@ -101,6 +101,21 @@ describe('the store', () => {
     expect(await standing(current)).toBe('200');
     expect(outcome(await signIn.login('employee'))).toBe('429 locked');
     expect(await company.mailTo('manager')).toHaveLength(2);
+  });
+
+  test('keeps a device token for as long as the session that registered it can last', async ({
+    server,
+    employee,
+    wait,
+  }) => {
+    const register = (token) => employee.ok('POST', '/device-tokens', { token, platform: 'ios' });
+    await register('stale');
+    await register('in-use');
+    await wait(10);
+    await register('in-use');
+    await wait(30 * day - 5);
+    await pruneAccounts(server.backend);
+    expect(await select(server.backend, 'select token from device_tokens')).toEqual([{ token: 'in-use' }]);
   });
 });
 

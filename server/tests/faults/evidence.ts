@@ -4,7 +4,8 @@ import { pathOf, paths } from '../support/client';
 import type { Chance } from '../../../scripts/chance';
 import type { Evidence } from './invariants';
 import type { Network } from './network';
-import { type Person, select } from './store';
+import type { Person } from './people';
+import { select } from '../support/store';
 
 /** Reads everything back through the API, as the people it belongs to. */
 export async function readBack(network: Network, people: Person[], chance: Chance) {

@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Chance } from '../../../scripts/chance';
 import type { Fleet } from './fleet';
-import type { Person } from './store';
+import type { Person } from './people';
 
 export interface Call {
   by: Person;

@@ -1,11 +1,12 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { groupBy } from '@expense-approval/core/collections';
+import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { Chance } from '../../../scripts/chance';
 import { countRows, readBack } from './evidence';
 import { Fleet } from './fleet';
 import { violationsIn } from './invariants';
 import { Network, type Write } from './network';
-import { createStore, enrol, withBackend } from './store';
+import { enrol } from './people';
 import { Workload } from './workload';
 
 export interface Plan {

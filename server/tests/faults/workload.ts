@@ -3,7 +3,7 @@ import { pathOf } from '../support/client';
 import { codes } from '../support/sample-company';
 import type { Chance } from '../../../scripts/chance';
 import type { Network } from './network';
-import type { Person } from './store';
+import type { Person } from './people';
 
 /** Between them they meet every kind of route: skipped steps, a stand-in, and one approver twice. */
 const applicantCodes = [codes.employee, codes.newcomer, codes.head, codes.finance2, codes.ceo];

@@ -26,6 +26,7 @@ test.each([
   ['period', '2027.1'],
   ['amount', '12,5'],
   ['amount', '1.200'],
+  ['amount', '¥1.200'],
   ['amount', '0'],
   ['indicatorValue', '1.23E+11'],
   ['amount', '10000000000'],

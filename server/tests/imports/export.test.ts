@@ -9,7 +9,7 @@ import { exportClaims as exportCommand } from '../../src/cli/export';
 import { exportClaims } from '../../src/services/exports/export-claims';
 import { actOnRequest } from '../../src/services/requests/actions';
 import { saveRequest } from '../../src/services/requests/drafts';
-import { select } from '../faults/store';
+import { select } from '../support/store';
 import { placesOf, test as base } from './fixtures';
 
 interface Fixtures {
@@ -144,6 +144,30 @@ test('exports that run together give each claim once', async ({ claim, org, stor
     await Promise.all([1, 2, 3, 4].map(() => exportClaims(store.backend, { org: org.code }, send)));
   }
   expect(sent).toEqual(approved);
+});
+
+test('a batch of several pages has each claim once and in order, also when written again', async ({
+  claim,
+  exported,
+  store,
+}) => {
+  const { id } = await claim();
+  await select(
+    store.backend,
+    `with copies as (
+       insert into requests
+       select copy.* from requests source, generate_series(1, 1000) n, lateral json_populate_record(source,
+         json_build_object('id', md5(source.id::text || n), 'serial', 2000000 - n)) copy
+       where source.id = '${id}' returning id)
+     insert into rounds
+     select copy.* from rounds source, copies,
+       lateral json_populate_record(source, json_build_object('request_id', copies.id)) copy
+     where source.request_id = '${id}'`,
+  );
+  const csv = await exported('a.csv');
+  const serials = recordsOf(csv).map(({ claimNumber }) => Number(claimNumber.split('-')[1]));
+  expect(serials.slice(1)).toEqual(Array.from({ length: 1000 }, (_, index) => 1_999_000 + index));
+  expect((await exported('b.csv', '1')).equals(csv)).toBe(true);
 });
 
 test('the base currency is fixed once a request is submitted', async ({ claim, org }) => {

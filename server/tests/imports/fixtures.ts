@@ -3,31 +3,24 @@ import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test as base, vi } from 'vitest';
+import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { answerCommands } from '../../src/cli/control-socket';
 import type { Settings } from '../../src/cli/settings';
 import type { Backend } from '../../src/services/backend';
-import { importTables } from '../../src/services/imports/import-tables';
-import { tableOf } from '../../src/services/imports/table';
-import { createStore, select, withBackend } from '../faults/store';
-import { type Sheets, rowsOf, sampleSheets } from '../support/sample-company';
-
-export function tablesOf(sheets: Sheets) {
-  return Object.entries(sheets).map(([name, sheet]) => tableOf(name, rowsOf(sheet)));
-}
+import { addSampleCompany, importSheets, select } from '../support/store';
+import type { Sheets } from '../support/sample-company';
 
 export function placesOf({ problems }) {
   return problems.map(({ file, row, column }) => `${file} ${row} ${column}`);
 }
 
 export async function createOrg(backend: Backend) {
-  const code = `c${randomUUID().slice(0, 8)}`;
-  const id = (await importTables(backend, tablesOf(sampleSheets(code)))).orgId as string;
+  const { id, code } = await addSampleCompany(backend);
   return {
     id,
     code,
     email: (who: string) => `${who}@${code}.example.com`,
-    import: (sheets: Sheets, options = {}) =>
-      importTables(backend, tablesOf(sheets), { org: code, ...options }),
+    import: (sheets: Sheets, options = {}) => importSheets(backend, sheets, { org: code, ...options }),
     rows: (table: string, where = 'true') =>
       select(backend, `select * from ${table} where org_id = '${id}' and ${where}`),
     revision: async () =>
@@ -46,7 +39,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   store: [
     async ({}, use) => {
-      const store = await createStore(process.env.DATABASE_URL);
+      const store = await createStore(process.env.TEST_DATABASE_URL);
       await withBackend(store, async (backend) => {
         const stop = await answerCommands({ ...backend, log: { ...console, info: () => undefined } });
         await use({ backend, settings: { ...store, logLevel: 'error' } });

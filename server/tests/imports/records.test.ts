@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { createOrg, placesOf, test } from './fixtures';
 import { sampleSheets } from '../support/sample-company';
+import { createOrg, placesOf, test } from './fixtures';
 
 const people = 'code,name,email,department,grade,manager';
 
@@ -119,4 +119,25 @@ test('gaps are warned of', async ({ org }) => {
 test('the demo company does not go in beside real data', async ({ org }) => {
   const { problems } = await org.import(sampleSheets('demo'), { demo: true, org: undefined });
   expect(problems[0]?.message).toMatch(/holds real data/);
+});
+
+test('what may be a mistyped code adds no organisation unless --org says so', async ({ org }) => {
+  const mistyped = sampleSheets(`${org.code}x`);
+  const renaming = { organisation: mistyped.organisation.replace('Sample', 'Renamed') };
+  for (const sheets of [mistyped, renaming]) {
+    const report = await org.import(sheets, { org: undefined });
+    expect(placesOf(report)).toEqual(['organisation 2 code']);
+    expect(report.problems[0].message).toContain(`--org ${org.code}x`);
+  }
+  expect(await org.import(mistyped, { org: `${org.code}x` })).toMatchObject({
+    counts: { organisation: { added: 1 } },
+  });
+});
+
+test('a company with its own name and people is added, with a warning', async ({ org }) => {
+  const sheets = sampleSheets(`${org.code}y`);
+  const organisation = sheets.organisation.replace('Sample', 'Another');
+  const { counts, warnings } = await org.import({ ...sheets, organisation }, { org: undefined });
+  expect(counts.organisation?.added).toBe(1);
+  expect(warnings[0]).toMatch(/is a new organisation, beside/);
 });

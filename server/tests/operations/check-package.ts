@@ -5,7 +5,8 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { signInToDemo, startServer } from './program';
+import { launchServer } from '../../../scripts/launch';
+import { signInToDemo } from './program';
 
 const folder = await mkdtemp(join(tmpdir(), 'expense-approval-package-'));
 const env = Object.fromEntries(
@@ -46,8 +47,8 @@ try {
   for (const name of ['expo', 'react-native', 'metro', 'typescript']) {
     assert.ok(!existsSync(join(folder, 'node_modules', name)), `${name} is not installed`);
   }
-  const program = [join(folder, 'node_modules/.bin/expense-approval')];
-  const demo = await startServer({ dataFolder: join(folder, 'demo') }, ['demo'], program);
+  const program = join(folder, 'node_modules/.bin/expense-approval');
+  const demo = await launchServer([program], { dataFolder: join(folder, 'demo') }, ['demo']);
   await doMainJob(demo.url).finally(demo.stop);
   console.log('The installed package served the web app, and a trip and its claim were approved.');
 } finally {

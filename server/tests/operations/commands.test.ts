@@ -2,13 +2,14 @@ import { existsSync } from 'node:fs';
 import { readFile, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { readArchive } from '../../src/cli/archive';
 import { readSettings } from '../../src/cli/settings';
 import { openBackup, restoreBackup } from '../../src/services/backup/restore';
 import { readStoredFile } from '../../src/storage/file-store';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
-import { createStore, enrol, select, withBackend } from '../faults/store';
+import { addSampleCompany, select } from '../support/store';
 import { run, signInToDemo, startServer } from './program';
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
@@ -40,7 +41,13 @@ function everythingIn(store) {
       ),
     );
     const sequences = await select(backend, 'select sequencename, last_value from pg_sequences order by 1');
-    return { contents, bytes, sequences };
+    const definitions = await select(
+      backend,
+      `select indexdef from pg_indexes where schemaname = 'public' union all
+       select conname || pg_get_constraintdef(oid) from pg_constraint
+       where connamespace = 'public'::regnamespace and contype in ('p', 'u', 'f') order by 1`,
+    );
+    return { contents, bytes, sequences, definitions };
   });
 }
 
@@ -84,6 +91,7 @@ describe('an embedded demo', slow, () => {
     expect(await run(source, 'backup', file)).toMatchObject({ code: 0 });
     expect((await stat(file)).mode & 0o777).toBe(0o600);
     expect((await stat(join(source.dataFolder, 'control'))).mode & 0o777).toBe(0o700);
+    expect(await readdir(join(source.dataFolder, 'backing-up'))).toEqual(['lock']);
     expect(await demo.stop()).toMatchObject({ code: 0 });
 
     const target = await newStore();
@@ -157,7 +165,7 @@ test('a backup of a mistyped store creates neither a store nor a file', slow, as
 
 test('the demo refuses a store with real data', slow, async () => {
   const store = await newStore();
-  await withBackend(store, enrol);
+  await withBackend(store, addSampleCompany);
   expect(await run(store, 'demo', '--port', '0')).toEqual({
     code: 1,
     output: expect.stringContaining('real data'),

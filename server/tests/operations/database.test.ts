@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { openDatabase } from '../../src/storage/open';
-import { createStore, select, withBackend } from '../faults/store';
+import { select } from '../support/store';
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
 let store;

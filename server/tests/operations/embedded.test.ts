@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { turnsBetweenUpkeep } from '../../src/storage/engines/embedded';
 import { openDatabase } from '../../src/storage/open';
 import { FolderInUse } from '../../src/storage/store-error';
-import { createStore, select, withBackend } from '../faults/store';
+import { select } from '../support/store';
 
 describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', { timeout: 180_000 }, () => {
   let store;

@@ -1,8 +1,8 @@
 /** Backs up a fresh demo company as the fixture of the current schema. A released schema's fixture is never remade. */
 import assert from 'node:assert/strict';
 import { mkdir } from 'node:fs/promises';
+import { createStore } from '../../../scripts/scratch-store';
 import { readMigrations } from '../../src/storage/migrate';
-import { createStore } from '../faults/store';
 import { run, startServer } from './program';
 
 const folder = 'server/tests/operations/fixtures';

@@ -1,19 +1,18 @@
 /** The real server on a store of its own, with a real SMTP listener. PostgreSQL when TEST_DATABASE_URL is set. */
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
+import { createStore } from '../../../scripts/scratch-store';
 import { buildApp } from '../../src/http/app';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { startSession } from '../../src/services/accounts/sessions';
 import { type Backend, createBackend } from '../../src/services/backend';
-import { importTables } from '../../src/services/imports/import-tables';
-import { tableOf } from '../../src/services/imports/table';
 import { deliverDueMail } from '../../src/services/notifications/delivery';
 import { openDatabase } from '../../src/storage/open';
 import { employees } from '../../src/storage/schema/organisation';
-import { createStore } from '../faults/store';
+import { addSampleCompany, importSheets } from './store';
 import type { Control, ReceivedMail } from './company';
-import { type Sheets, password, rowsOf, sampleSheets } from './sample-company';
+import { password } from './sample-company';
 import { startSmtp } from './smtp';
 
 /** A test that is busy compiling would miss the closing of an idle connection, and then reuse it. */
@@ -30,22 +29,14 @@ function drawReceipt(text: string): Promise<Buffer> {
 function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 'setClock'> {
   const people = (where) =>
     backend.database.connect(async ({ orm }) => orm.select().from(employees).where(where));
-  const load = (sheets: Sheets, org?: string) =>
-    importTables(
-      backend,
-      Object.entries(sheets).map(([name, sheet]) => tableOf(name, rowsOf(sheet))),
-      { org },
-    );
   return {
     async createCompany(sheets, withPasswords) {
-      const code = `c${randomUUID().slice(0, 8)}`;
-      const { orgId, problems } = await load({ ...sampleSheets(code), ...sheets });
-      if (problems.length > 0) throw new Error(JSON.stringify(problems));
+      const { id: orgId, code } = await addSampleCompany(backend, sheets);
       const ids = (await people(eq(employees.orgId, orgId))).map(({ id }) => id);
       if (withPasswords) await setPassword(backend, ids, password);
       return code;
     },
-    importSheets: (org, sheets) => load(sheets, org),
+    importSheets: (org, sheets) => importSheets(backend, sheets, { org }),
     async session(email) {
       const [{ id }] = await people(eq(employees.email, email));
       return { id, token: await startSession(backend, id) };

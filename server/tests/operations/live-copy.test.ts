@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
+import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { run as copyInto } from '../../src/cli/copy-operation';
+import { select } from '../support/store';
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a copy made during writes and checkpoints is the database at one moment',
+  { timeout: 180_000 },
+  async () => {
+    const [source, copy] = [await createStore(), await createStore()];
+    onTestFinished(async () => void (await Promise.all([source.remove(), copy.remove()])));
+    let commits = 0;
+    let slots;
+    await withBackend(source, async (backend) => {
+      await select(backend, 'create table counter as select 0 as n');
+      await select(backend, 'create table entries (n int primary key, filler text)');
+      async function write() {
+        await backend.database.transaction(async ({ orm }) => {
+          await orm.execute(sql`update counter set n = n + 1`);
+          await orm.execute(sql`insert into entries select n, repeat(n::text, 1000) from counter`);
+        });
+        // Each new segment of the log lets the checkpoint discard the one before.
+        if (++commits % 100 === 1) await select(backend, 'select pg_switch_wal()');
+        if (commits % 10 === 1) await select(backend, 'checkpoint');
+      }
+      await write();
+      let copying = true;
+      const copied = copyInto(backend, copy.dataFolder).finally(() => (copying = false));
+      while (copying) await write();
+      expect(await copied).toBe(true);
+      slots = await select(backend, 'table pg_replication_slots');
+    });
+
+    const [found] = await withBackend(copy, (backend) =>
+      select(backend, 'select (table counter) as n, count(*)::int as count, max(n) from entries'),
+    );
+    expect(found).toEqual({ n: found.n, count: found.n, max: found.n });
+    expect(found.n).toBeGreaterThan(100);
+    expect(slots).toEqual([]);
+  },
+);

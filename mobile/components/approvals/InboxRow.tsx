@@ -1,5 +1,6 @@
 import type { InboxItem } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
+import { memoByValue } from '@/components/kit/memo-by-value';
 import { IconNote } from '@/components/requests/IconNote';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
@@ -7,7 +8,7 @@ import { useI18n } from '@/hooks/useI18n';
 
 const decisionIcons = { approve: 'check', reject: 'close', return: 'undo-variant' } as const;
 
-export function InboxRow({
+export const InboxRow = memoByValue(function InboxRow({
   item,
   isDone,
   onPress,
@@ -43,4 +44,4 @@ export function InboxRow({
       onPress={onPress}
     />
   );
-}
+});

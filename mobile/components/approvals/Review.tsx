@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
-import { inboxLink } from '@/components/requests/links';
+import { inboxLink } from '@/services/links';
 import { useQueue } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequest } from '@/hooks/useRequests';

@@ -7,11 +7,11 @@ import { Icon, type IconName } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, space, textGrowth } from '@/constants/theme';
 import type { Capturing } from '@/hooks/forms/useReceiptCapture';
 import { useI18n } from '@/hooks/useI18n';
 import { type ReceiptSource, receiptSources } from '@/services/receipts/pick';
-import { memoByValue } from './memo-by-value';
+import { memoByValue } from '@/components/kit/memo-by-value';
 
 const sourceIcons: Record<ReceiptSource, IconName> = {
   camera: 'camera-outline',
@@ -67,7 +67,7 @@ export const ReceiptsField = memoByValue(function ReceiptsField({
                 onPress={() => void receipts.capture(source, room, onAdd)}
               >
                 <Icon name={sourceIcons[source]} size={22} color={colors.brandText} />
-                <Text variant="chip" color="brandText">
+                <Text variant="chip" color="brandText" maxFontSizeMultiplier={textGrowth.limited}>
                   {t(`receipts.source.${source}`)}
                 </Text>
               </Tappable>

@@ -17,8 +17,7 @@ export function FieldScrollView({ ref, ...rest }: Props): ReactNode {
   function resize(height: number): void {
     const shrank = height < viewport.current.height;
     viewport.current.height = height;
-    if (shrank && scroller.current && content.current)
-      revealFocusedField(scroller.current, content.current, viewport.current);
+    if (shrank && scroller.current) revealFocusedField(scroller.current, content.current, viewport.current);
   }
 
   return (

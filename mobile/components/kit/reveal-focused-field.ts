@@ -6,9 +6,10 @@ const margin = 40;
 /** Does nothing for a field outside `content`, which cannot be measured against it. */
 export function revealFocusedField(
   scroller: ScrollView,
-  content: View,
+  content: View | null,
   viewport: { top: number; height: number },
 ): void {
+  if (!content) return;
   TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, y, _width, height) => {
     const lowestTop = y + height + margin - viewport.height;
     if (lowestTop > viewport.top) scroller.scrollTo({ y: Math.min(lowestTop, y - margin) });

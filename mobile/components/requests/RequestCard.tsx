@@ -85,6 +85,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: 'auto', gap: 6 },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    flexShrink: 1,
+    marginLeft: 'auto',
+    gap: 6,
+  },
   footer: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -5,17 +5,19 @@ import { ListFrame } from '@/components/frames/ListFrame';
 import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { memoByValue } from '@/components/kit/memo-by-value';
 import { SearchField } from '@/components/kit/SearchField';
 import type { DraftRow } from '@/hooks/useDrafts';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequestRows, type RequestRow } from '@/hooks/useRequestRows';
-import { requestPath } from '@/services/request-cache';
 import { IconNote } from './IconNote';
-import { formLink, typeIcons } from './links';
+import { formLink, requestPath } from '@/services/links';
 import { NoMatches } from './NoMatches';
 import { RequestCard } from './RequestCard';
 import { WaitingNote } from './WaitingNote';
+
+const typeIcons = { trip: 'airplane', expense: 'receipt-text-outline', leave: 'beach' } as const;
 
 const draftMarks = [
   { mark: 'refused', icon: 'alert-circle-outline', color: 'danger' },
@@ -23,7 +25,7 @@ const draftMarks = [
   { mark: 'waiting', icon: 'cloud-upload-outline', color: 'brandText' },
 ] as const satisfies { mark: keyof DraftRow; icon: string; color: string }[];
 
-function ListRow({ row }: { row: RequestRow }): ReactNode {
+const ListRow = memoByValue(function ListRow({ row }: { row: RequestRow }): ReactNode {
   const { t, formatMomentDay } = useI18n();
   const words = useHeadlineWords();
   const router = useRouter();
@@ -61,7 +63,7 @@ function ListRow({ row }: { row: RequestRow }): ReactNode {
       onPress={() => router.push(opensForm ? formLink(type, { id }) : requestPath(row))}
     />
   );
-}
+});
 
 /** The applicant's requests of one type. `intro` goes above them, and makes way for a search or filter. */
 export function RequestList({ type, intro }: { type: RequestType; intro?: ReactNode }): ReactNode {

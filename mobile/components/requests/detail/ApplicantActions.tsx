@@ -12,7 +12,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { isOvertaken, useRequestAction } from '@/hooks/useRequests';
 import { discardDraft } from '@/services/drafts';
 import { showToast } from '@/services/toast';
-import { formLink, listLink } from '../links';
+import { formLink, listPath } from '@/services/links';
 
 interface RemovalProps {
   kind: 'withdraw' | 'delete';
@@ -84,7 +84,7 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
   const { t } = useI18n();
   const router = useRouter();
   const { type, id, version, status } = request;
-  const goBack = useGoBack(listLink(type));
+  const goBack = useGoBack(listPath(type));
   const { mutateAsync: act } = useRequestAction(request);
   const offers = offersFor(request);
   return (

@@ -6,7 +6,7 @@ import { DetailFrame } from '@/components/frames/DetailFrame';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee } from '@/hooks/useMe';
 import { useRequest } from '@/hooks/useRequests';
-import { listLink, reviewLink } from '../links';
+import { listPath, reviewLink } from '@/services/links';
 import { ApplicantActions, hasApplicantActions } from './ApplicantActions';
 import { RequestBody } from './RequestBody';
 
@@ -23,7 +23,7 @@ export function OwnRequest({ type }: { type: RequestType }): ReactNode {
   return (
     <DetailFrame<AnyRequest>
       title={t(`requests.${type}.one`)}
-      parent={listLink(type)}
+      parent={listPath(type)}
       query={query}
       actions={(request) => hasApplicantActions(request) && <ApplicantActions request={request} />}
     >

@@ -10,7 +10,7 @@ import { colors, sizes, space } from '@/constants/theme';
 import { useBaseMoney } from '@/hooks/useBaseMoney';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
-import { requestPath } from '@/services/request-cache';
+import { requestPath } from '@/services/links';
 import { TripSpendingBars } from '../TripSpendingBars';
 import { Part, Section } from './Section';
 

@@ -123,6 +123,18 @@ export function withoutIndexes<Result>(connection: Connection, fill: () => Promi
   return without(connection, constraintsOf(sql`'p', 'u'`), () => without(connection, indexes, fill));
 }
 
+/** What triggers derive from rows comes with those rows, and must not be derived a second time. */
+export function withoutTriggers<Result>(
+  connection: Connection,
+  fill: () => Promise<Result>,
+): Promise<Result> {
+  const switches = sql`
+    select format('alter table %s disable trigger user', oid::regclass) as drop,
+      format('alter table %s enable trigger user', oid::regclass) as add
+    from pg_class where relnamespace = ${ownSchema} and relhastriggers`;
+  return without(connection, switches, fill);
+}
+
 /** Without statistics, the first plans on freshly filled tables are poor. */
 export async function analyseTables(connection: Connection): Promise<void> {
   for (const { name } of await listTables(connection)) {

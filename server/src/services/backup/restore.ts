@@ -10,6 +10,7 @@ import {
   setSequences,
   withoutForeignKeys,
   withoutIndexes,
+  withoutTriggers,
 } from '../../storage/dump';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';
@@ -122,7 +123,7 @@ export function restoreBackup(
       // What an interrupted restore left must not be moved in with this one's files.
       await staged.discard();
       const summary = await withoutForeignKeys(connection, () =>
-        withoutIndexes(connection, () => load(connection, backup, staged)),
+        withoutIndexes(connection, () => withoutTriggers(connection, () => load(connection, backup, staged))),
       ).catch((error: Error) => {
         // Classes 22 and 23 are PostgreSQL's for values and constraints. Anything else is not the backup's fault.
         const { code = '' } = (error.cause ?? {}) as { code?: string };

@@ -2,13 +2,14 @@ import { pruneAccounts } from '../services/accounts/prune';
 import type { Backend } from '../services/backend';
 import { loggable } from '../services/faults';
 import { pruneReplies } from '../services/requests/change';
+import { foldInboxCounts } from '../services/requests/lists';
 
 const everyMilliseconds = 60 * 60_000;
 
 /** Removes expired records now and every hour. Several processes may do so. Returns the function that stops it. */
 export function startHousekeeping(backend: Backend): () => Promise<void> {
   const sweep = async (): Promise<void> => {
-    for (const prune of [pruneAccounts, pruneReplies]) {
+    for (const prune of [pruneAccounts, pruneReplies, foldInboxCounts]) {
       await prune(backend).catch((error) =>
         backend.log.error({ causes: loggable(error) }, 'Housekeeping failed'),
       );

@@ -1,5 +1,5 @@
 import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
-import type { Database, Scope } from '../storage/database';
+import type { Database, Scope, Transaction } from '../storage/database';
 import { DirectoryCache } from './directory';
 
 export interface Logger {
@@ -45,12 +45,12 @@ export interface Actor {
   reverifiedUntil?: Date | null;
 }
 
-type Scoped<Result> = (scope: Scope) => Promise<Result>;
+export type WritingScope = Scope & Transaction;
 
 export function reading<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
-  work: Scoped<Result>,
+  work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
   return backend.database.connect(({ orm }) => work({ orm, orgId }));
 }
@@ -58,7 +58,7 @@ export function reading<Result>(
 export function writing<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
-  work: Scoped<Result>,
+  work: (scope: WritingScope) => Promise<Result>,
 ): Promise<Result> {
-  return backend.database.transaction(({ orm }) => work({ orm, orgId }));
+  return backend.database.transaction((transaction) => work({ ...transaction, orgId }));
 }

@@ -38,6 +38,7 @@ function known<Row>(rows: Map<string, Row>, id: string): Row {
 export class Directory {
   readonly organisation: OrganisationRow;
   private readonly employees: Map<string, EmployeeRow>;
+  private readonly lowerCaseNames: Person[];
   private readonly departments: Map<string, DepartmentRow>;
   private readonly standardsByGrade: Map<string, Standard[]>;
   private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
@@ -52,6 +53,7 @@ export class Directory {
 
     this.organisation = rows.organisation;
     this.employees = new Map(rows.employees.map((employee) => [employee.id, employee]));
+    this.lowerCaseNames = rows.employees.map(({ id, name }) => ({ id, name: name.toLowerCase() }));
     this.departments = new Map(rows.departments.map((department) => [department.id, department]));
     this.standardsByGrade = groupBy(rows.standards.map(withoutOrg), (standard) => standard.grade);
     this.offices = {
@@ -84,9 +86,7 @@ export class Directory {
 
   idsOfPeopleNamed(part: string): string[] {
     const sought = part.toLowerCase();
-    return [...this.employees.values()]
-      .filter(({ name }) => name.toLowerCase().includes(sought))
-      .map(({ id }) => id);
+    return this.lowerCaseNames.filter(({ name }) => name.includes(sought)).map(({ id }) => id);
   }
 
   approverPool(applicantId: string): ApproverPool {

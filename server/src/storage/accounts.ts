@@ -2,6 +2,7 @@ import type { Preferences } from '@expense-approval/core/contracts/account';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, eq, sql } from 'drizzle-orm';
 import type { Connection } from './database';
+import { pendingCountOf } from './requests/tallies';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
 import { assignments, requests } from './schema/requests';
@@ -66,7 +67,7 @@ export const selectStanding = statement((orm, orgId, { employeeId }: { employeeI
       trip: inProgress('trip'),
       expense: inProgress('expense'),
       leave: inProgress('leave'),
-      approvals: sql<number>`(select count(*)::int from ${assignments} where approver_id = ${employees.id} and open)`,
+      approvals: pendingCountOf(employees.id),
       hadAssignment: sql<boolean>`exists (select from ${assignments} where approver_id = ${employees.id} and not open)`,
     })
     .from(employees)

@@ -1,12 +1,12 @@
 import { limits } from '@expense-approval/core/limits';
-import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { preferenceColumns } from './accounts';
 import type { Connection } from './database';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
 import { assignments, notifications, requests, rounds } from './schema/requests';
-import { statement, unscopedStatement } from './statement';
+import { isAmong, statement, unscopedStatement } from './statement';
 
 const actors = alias(employees, 'actors');
 
@@ -86,15 +86,18 @@ export const selectQueuedMail = unscopedStatement((orm, { ids }: { ids: number[]
     .innerJoin(organisations, eq(organisations.id, requests.orgId))
     .innerJoin(actors, eq(actors.id, notifications.actorId))
     .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
-    .where(sql`${notifications.id} = any(${ids})`)
+    .where(isAmong(notifications.id, ids, 'bigint'))
     .orderBy(notifications.id),
 );
 export type QueuedMail = Awaited<ReturnType<typeof selectQueuedMail>>[number];
 
 /** Null takes the mail off the queue. */
-export async function setMailDue({ orm }: Connection, ids: number[], mailDueAt: Date | null): Promise<void> {
-  await orm.update(notifications).set({ mailDueAt }).where(inArray(notifications.id, ids));
-}
+export const setMailDue = unscopedStatement((orm, { ids, dueAt }: { ids: number[]; dueAt: Date | null }) =>
+  orm
+    .update(notifications)
+    .set({ mailDueAt: dueAt })
+    .where(isAmong(notifications.id, ids, 'bigint')),
+);
 
 export async function deleteSentNotificationsBefore({ orm }: Connection, moment: Date): Promise<void> {
   await orm.delete(notifications).where(and(isNull(notifications.mailDueAt), lt(notifications.at, moment)));

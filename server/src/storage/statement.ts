@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Connection, Orm, Scope } from './database';
 
 interface Prepared<Result> {
@@ -10,6 +10,17 @@ interface Preparable<Result> {
 
 /** Stands in for the values while the SQL is built, so the builder must not branch on them. */
 const placeholders = new Proxy({}, { get: (_, name: string) => sql.placeholder(name) });
+
+/** The subquery hides the list from the planner, which would otherwise plan the statement anew for each one. */
+export function isAmong(column: SQLWrapper, list: unknown[], type: 'uuid' | 'bigint' = 'uuid'): SQL {
+  const listType = sql.raw(`${type}[]`);
+  return sql`${column} = any((select ${list}::${listType})::${listType})`;
+}
+
+/** Whether a write failed because its key is taken. */
+export function isKeyTaken(error: Error): boolean {
+  return (error.cause as { code?: string } | undefined)?.code === '23505';
+}
 
 let statementCount = 0;
 

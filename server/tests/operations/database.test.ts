@@ -43,6 +43,20 @@ test('a transaction that swallowed a failed statement does not pass for committe
     await expect(swallowing).rejects.toThrow('rolled back');
   }));
 
+test.each([
+  ['in the database', ({ orm }) => Promise.resolve(orm.execute(sql`select 1 / 0`))],
+  ['before it is sent', ({ orm }) => (async () => orm.execute(sql`select ${{ n: 1n }}`))()],
+])('a write that travels with the commit and fails %s takes the rest with it', (_, failing) =>
+  withBackend(store, async (backend) => {
+    const doomed = backend.database.transaction(async (transaction) => {
+      await transaction.orm.execute(sql`create table half_done ()`);
+      transaction.commitWith(failing(transaction));
+    });
+    await expect(doomed).rejects.toThrow('Failed query');
+    expect(await select(backend, `select to_regclass('half_done') as found`)).toEqual([{ found: null }]);
+  }),
+);
+
 test.runIf(clusterUrl)('a connection lost while lent out fails its own work and no other', () =>
   withBackend(store, async (backend) => {
     const doomed = backend.database.transaction(async ({ orm }) => {

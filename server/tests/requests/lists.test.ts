@@ -1,4 +1,6 @@
 import { describe, expect } from 'vitest';
+import { foldInboxCounts } from '../../src/services/requests/lists';
+import { select } from '../support/store';
 import { idsOf, inboxOf, outcome, test } from './fixtures';
 
 /** Every page's ids, following the cursor. */
@@ -139,6 +141,31 @@ describe('the inbox', () => {
     expect((await pagesOf(manager, '/approvals?tab=pending', decideSome)).flat()).toEqual(idsOf(all));
     expect((await pagesOf(manager, '/approvals?tab=done')).flat()).toEqual(idsOf(all).reverse());
     expect((await pagesOf(manager, '/approvals?tab=done&type=trip')).flat()).toEqual(idsOf(trips).reverse());
+  });
+
+  test('is searched to its end, ten thousand decisions a call', async ({ server, employee, manager }) => {
+    const sought = await manager.act(await employee.submitTrip({ purpose: 'Zeppelin fair' }), 'approve');
+    const other = await manager.act(await employee.submitTrip(), 'approve');
+    await select(
+      server.backend,
+      `with copies as (
+        insert into requests (id, org_id, employee_id, type, status, version, round, current_step, fields, headline, search_text, created_at)
+        select gen_random_uuid(), org_id, employee_id, type, 'rejected', version, round, current_step, '{}', headline, search_text, created_at
+        from requests, generate_series(1, 10000) where id = '${other.id}' returning id)
+      insert into assignments select id, '${manager.id}', 'trip', false, '2028-01-01', 'reject', '2028-01-01' from copies`,
+    );
+    expect(await pagesOf(manager, '/approvals?tab=done&q=zeppelin')).toEqual([[], [sought.id]]);
+    expect(await pagesOf(manager, `/approvals?tab=done&q=${sought.number}`)).toEqual([[], [sought.id]]);
+  });
+
+  test('keeps its counts when housekeeping folds them', async ({ server, employee, manager }) => {
+    const trips = await inTurn(3, () => employee.submitTrip());
+    await employee.act(await employee.submitLeave(), 'withdraw');
+    await foldInboxCounts(server.backend);
+    const rows = `select type, change from inbox_tallies where approver_id = '${manager.id}'`;
+    expect(await select(server.backend, rows)).toEqual([{ type: 'trip', change: 3 }]);
+    await manager.act(trips[0], 'approve');
+    expect((await manager.get('/approvals')).counts).toEqual({ trip: 2, expense: 0, leave: 0 });
   });
 });
 

@@ -45,7 +45,7 @@ async function putOff(backend: Backend, { id, attempts }: QueuedMail, error: unk
     'A mail was not sent',
   );
   await backend.database.connect((connection) =>
-    setMailDue(connection, [id], addSeconds(backend.now(), seconds)),
+    setMailDue(connection, { ids: [id], dueAt: addSeconds(backend.now(), seconds) }),
   );
 }
 
@@ -73,7 +73,7 @@ async function deliverSome(backend: Backend): Promise<number> {
     ),
   );
   if (finished.length > 0)
-    await backend.database.connect((connection) => setMailDue(connection, finished, null));
+    await backend.database.connect((connection) => setMailDue(connection, { ids: finished, dueAt: null }));
   for (const [mail, error] of failed) await putOff(backend, mail, error);
   return finished.length;
 }

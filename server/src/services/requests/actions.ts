@@ -16,7 +16,7 @@ import {
 import { type RequestRow, updateProgress, updateSubmitted } from '../../storage/requests/records';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, alreadyProcessed, change } from './change';
+import { type ChangeOrder, type WritingCall, alreadyProcessed, change } from './change';
 import { type Call, examine } from './examine';
 import { handOver } from './hand-over';
 import { type Dossier, relationOf, view } from './view';
@@ -86,12 +86,12 @@ function withStepOpened(route: Route, position: number, actions: readonly Action
   return { ...route, steps };
 }
 
-async function leaveStep(
-  { scope, actor, now }: Call,
+function leaveStep(
+  { scope, actor, now }: WritingCall,
   dossier: Dossier,
   { moved, entry }: Move,
   action: Exclude<Action, 'submit'>,
-): Promise<Dossier> {
+): Dossier {
   const { id: requestId, status, currentStep, round, employeeId } = moved;
   const actions = [...dossier.actions, entry];
   const onward =
@@ -100,14 +100,15 @@ async function leaveStep(
   const nextApprovers = onward?.steps[currentStep - 1]?.approvers ?? [];
   const isOutcome = status === 'approved' || status === 'rejected' || status === 'returned';
   const by = { requestId, actorId: actor.id, at: now };
-  await Promise.all([
+  const writes = [
     updateProgress(scope, request),
     insertAction(scope, entry),
     closeAssignments(scope, { ...by, decision: action === 'withdraw' ? null : action }),
     ...handOver(scope, request, nextApprovers, now),
     isOutcome &&
       insertNotification(scope, { ...by, employeeId, event: status, round, comment: entry.comment }),
-  ]);
+  ];
+  scope.commitWith(Promise.all(writes));
   return { ...dossier, request, actions, inInbox: nextApprovers.some(({ id }) => id === actor.id) };
 }
 
@@ -152,9 +153,7 @@ export function actOnRequest(backend: Backend, actor: Actor, order: ActionOrder)
       const { action } = order;
       return view(
         call,
-        await (action === 'submit'
-          ? startRound(call, dossier, move)
-          : leaveStep(call, dossier, move, action)),
+        action === 'submit' ? await startRound(call, dossier, move) : leaveStep(call, dossier, move, action),
       );
     },
   );

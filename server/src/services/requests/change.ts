@@ -3,7 +3,8 @@ import { hash } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
 import { deleteRepliesBefore, insertReply, selectReply } from '../../storage/requests/replies';
-import { type Actor, type Backend, writing } from '../backend';
+import { isKeyTaken } from '../../storage/statement';
+import { type Actor, type Backend, type WritingScope, writing } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import type { Call } from './examine';
 import { type RequestAddress, findDossier } from './read';
@@ -13,6 +14,17 @@ const replyDays = 30;
 
 export interface ChangeOrder extends RequestAddress {
   idempotencyKey?: string;
+}
+
+export interface WritingCall extends Call {
+  scope: WritingScope;
+}
+
+/** For an insert whose key may be taken. */
+export function refusingTakenKey(insert: Promise<unknown>, refusal: () => Refusal): Promise<unknown> {
+  return insert.catch((error: Error) => {
+    throw isKeyTaken(error) ? refusal() : error;
+  });
 }
 
 export function alreadyProcessed(): Refusal {
@@ -31,7 +43,7 @@ export function change<Answer>(
   actor: Actor,
   order: ChangeOrder,
   lock: (scope: Scope) => Promise<unknown[]>,
-  work: (call: Call, dossier: Dossier | undefined) => Promise<Answer>,
+  work: (call: WritingCall, dossier: Dossier | undefined) => Promise<Answer>,
 ): Promise<Answer> {
   const { idempotencyKey: key, ...content } = order;
   const fingerprint = key === undefined ? '' : hash('sha256', JSON.stringify(content), 'base64');
@@ -51,8 +63,8 @@ export function change<Answer>(
     const directory = await backend.directories.at(scope, dossier?.revision ?? actor.revision);
     const answer = await work({ scope, actor, directory, now }, dossier);
     if (key !== undefined) {
-      const kept = await insertReply(scope, { employeeId: actor.id, key, fingerprint, answer, at: now });
-      if (kept.length === 0) throw keyReused();
+      const keeping = insertReply(scope, { employeeId: actor.id, key, fingerprint, answer, at: now });
+      scope.commitWith(refusingTakenKey(keeping, keyReused));
     }
     return answer;
   });

@@ -1,31 +1,34 @@
 /** An employee's pending and approved requests, in the form that core's rules count them. */
-import { type Day, monthOf, shiftDay } from '@expense-approval/core/calendar';
+import type { Day } from '@expense-approval/core/calendar';
+import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type {
   CountedClaim,
   CountedLeave,
   CountedTrip,
   LeaveLedger,
+  Spending,
 } from '@expense-approval/core/contracts/reference';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { Scope } from '../../storage/database';
 import {
-  type CountedClaimRow,
+  type CountedRow,
   selectCountedLeave,
   selectCountedTrips,
   selectEntitlements,
-  selectRelatedClaims,
+  selectLatestClaims,
+  selectSurroundings,
 } from '../../storage/requests/counted';
 
-export async function countedTrips(scope: Scope, employeeId: string): Promise<CountedTrip[]> {
-  const rows = await selectCountedTrips(scope, { employeeId });
+/** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
+const syncedClaims = 200;
+
+function countedTrip({ id, serial, status, fields }: CountedRow): CountedTrip {
   // Submit made sure of the dates and the estimate.
-  return rows.map(
-    ({ id, serial, status, fields }) =>
-      ({ id, number: requestNumber('trip', serial), status, ...fields }) as CountedTrip,
-  );
+  return { id, number: requestNumber('trip', serial), status, ...fields } as CountedTrip;
 }
 
-export function countedClaim({ id, serial, status, fields }: CountedClaimRow): CountedClaim {
+function countedClaim({ id, serial, status, ...row }: CountedRow): CountedClaim {
+  const fields = row.fields as ClaimFields;
   const lines = fields.lines.map(({ date, category, amount, currency, fxRate, nights }) => ({
     date,
     category,
@@ -44,27 +47,26 @@ export function countedClaim({ id, serial, status, fields }: CountedClaimRow): C
   };
 }
 
-function firstOfMonth(day: Day): Day {
-  return `${monthOf(day)}-01`;
+/** What the device counts against. */
+export async function latestSpending(scope: Scope, employeeId: string): Promise<Spending> {
+  const [trips, claims] = await Promise.all([
+    selectCountedTrips(scope, { employeeId }),
+    selectLatestClaims(scope, { employeeId, count: syncedClaims }),
+  ]);
+  return { trips: trips.map(countedTrip), claims: claims.map(countedClaim) };
 }
 
-/** Every claim that can share a night, a day, a month or one of these trips with these days. */
-export async function claimsAround(
+/** What the server counts against: whatever can share a night, a day, a month or a trip with the subject. */
+export async function spendingAround(
   scope: Scope,
   employeeId: string,
-  days: readonly Day[],
-  trips: readonly CountedTrip[],
-): Promise<CountedClaim[]> {
-  const edges = [...days, ...trips.flatMap((trip) => [trip.startDate, trip.endDate])].sort();
-  const [first, last] = [edges[0], edges.at(-1)];
-  if (!first || !last) return [];
-  const nextMonth = firstOfMonth(shiftDay(firstOfMonth(last), 31));
-  const window = {
-    from: firstOfMonth(first),
-    to: shiftDay(nextMonth, -1),
-    tripIds: trips.map(({ id }) => id),
+  { from = null, to = null, tripId = null }: { from?: Day | null; to?: Day | null; tripId?: string | null },
+): Promise<Spending> {
+  const rows = await selectSurroundings(scope, { employeeId, from, to, tripId });
+  return {
+    trips: rows.filter(({ type }) => type === 'trip').map(countedTrip),
+    claims: rows.filter(({ type }) => type === 'expense').map(countedClaim),
   };
-  return (await selectRelatedClaims(scope, { employeeId, ...window })).map(countedClaim);
 }
 
 export async function leaveLedger(scope: Scope, employeeId: string): Promise<LeaveLedger> {

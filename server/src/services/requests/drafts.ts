@@ -13,8 +13,8 @@ import {
 } from '../../storage/requests/records';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, alreadyProcessed, change } from './change';
-import { type Call, examine } from './examine';
+import { type ChangeOrder, type WritingCall, alreadyProcessed, change, refusingTakenKey } from './change';
+import { examine } from './examine';
 import { kinds } from './kinds';
 import type { RequestAddress } from './read';
 import { type Dossier, viewWorkingCopy } from './view';
@@ -32,11 +32,11 @@ function ownLock(actor: Actor): (scope: Scope) => Promise<unknown[]> {
   return (scope) => lockApplicant(scope, { employeeId: actor.id });
 }
 
-async function createDraft(
-  { scope, actor, now }: Call,
+function createDraft(
+  { scope, actor, now }: WritingCall,
   { id, type }: RequestAddress,
   content: Content,
-): Promise<Dossier> {
+): Dossier {
   const request: RequestRow = {
     id,
     orgId: scope.orgId,
@@ -55,7 +55,8 @@ async function createDraft(
     exportedAt: null,
     ...content,
   };
-  if ((await insertDraft(scope, request)).length === 0) throw notFound();
+  // The id can be taken only by a request that the caller may not read.
+  scope.commitWith(refusingTakenKey(insertDraft(scope, request), notFound));
   return {
     request,
     submitted: null,
@@ -66,9 +67,9 @@ async function createDraft(
   };
 }
 
-async function rewrite({ scope }: Call, dossier: Dossier, content: Content): Promise<Dossier> {
+function rewrite({ scope }: WritingCall, dossier: Dossier, content: Content): Dossier {
   const request = { ...dossier.request, ...content, version: dossier.request.version + 1 };
-  await updateContent(scope, request);
+  scope.commitWith(updateContent(scope, request));
   return { ...dossier, request };
 }
 
@@ -87,7 +88,7 @@ export function saveRequest(backend: Backend, actor: Actor, order: SaveOrder): P
     const refused = examination.errors.filter(({ code }) => refusedInDrafts.includes(code));
     if (refused.length > 0) throw invalid(refused);
     const { content } = examination;
-    const saved = await (dossier ? rewrite(call, dossier, content) : createDraft(call, order, content));
+    const saved = dossier ? rewrite(call, dossier, content) : createDraft(call, order, content);
     return viewWorkingCopy(call, saved, examination);
   });
 }

@@ -8,13 +8,8 @@ import type {
 import { type RequestType, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import * as z from 'zod';
-import {
-  type Position,
-  type Search,
-  selectInboxPage,
-  selectOwnPage,
-  selectPendingCounts,
-} from '../../storage/requests/lists';
+import { type Position, type Search, selectInboxPage, selectOwnPage } from '../../storage/requests/lists';
+import { foldTallies, selectPendingCounts } from '../../storage/requests/tallies';
 import { type Actor, type Backend, reading } from '../backend';
 import { invalid } from '../refusal';
 import { standingOf } from './standing';
@@ -39,14 +34,17 @@ function readCursor(cursor: string | undefined): Cursor | undefined {
   return { type, at, id };
 }
 
-function paged<Row extends { id: string; type: RequestType }, Item>(
+function paged<Row extends { id: string; type: RequestType; isAtDepth?: boolean; isMatch?: boolean }, Item>(
   rows: Row[],
   sortedBy: (row: Row) => Date | null,
   itemOf: (row: Row) => Item,
 ): { items: Item[]; nextCursor: string | null } {
-  const last = rows.length > limits.pageSize ? rows[limits.pageSize - 1] : undefined;
+  const last = rows.length > limits.pageSize ? rows[limits.pageSize - 1] : rows.find((row) => row.isAtDepth);
   return {
-    items: rows.slice(0, limits.pageSize).map(itemOf),
+    items: rows
+      .slice(0, limits.pageSize)
+      .filter((row) => row.isMatch !== false)
+      .map(itemOf),
     nextCursor: last
       ? Buffer.from([last.type, sortedBy(last)?.toISOString(), last.id].join(' ')).toString('base64url')
       : null,
@@ -121,4 +119,8 @@ export function listInbox(
     );
     return { ...page, counts };
   });
+}
+
+export function foldInboxCounts(backend: Backend): Promise<void> {
+  return backend.database.connect(foldTallies);
 }

@@ -7,12 +7,8 @@ import type {
   Spending,
 } from '@expense-approval/core/contracts/reference';
 import { leaveBalance } from '@expense-approval/core/rules/leave';
-import { selectLatestClaims } from '../../storage/requests/counted';
 import { type Actor, type Backend, reading } from '../backend';
-import { countedClaim, countedTrips, leaveLedger } from './counted';
-
-/** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
-const syncedClaims = 200;
+import { latestSpending, leaveLedger } from './counted';
 
 export function readReference(backend: Backend, actor: Actor): Promise<Reference> {
   return reading(backend, actor, async (scope) =>
@@ -21,13 +17,7 @@ export function readReference(backend: Backend, actor: Actor): Promise<Reference
 }
 
 export function readSpending(backend: Backend, actor: Actor): Promise<Spending> {
-  return reading(backend, actor, async (scope) => {
-    const [trips, claims] = await Promise.all([
-      countedTrips(scope, actor.id),
-      selectLatestClaims(scope, { employeeId: actor.id, count: syncedClaims }),
-    ]);
-    return { trips, claims: claims.map(countedClaim) };
-  });
+  return reading(backend, actor, (scope) => latestSpending(scope, actor.id));
 }
 
 export function readLeaveLedger(backend: Backend, actor: Actor): Promise<LeaveLedger> {

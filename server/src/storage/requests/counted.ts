@@ -1,12 +1,12 @@
 /** One employee's pending and approved requests: what the rules count a new one against. */
 import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
-import type { ClaimFields, LeaveFields, TripFields } from '@expense-approval/core/contracts/fields';
+import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, desc, eq, sql } from 'drizzle-orm';
 import { files } from '../schema/files';
 import { leaveEntitlements } from '../schema/organisation';
 import { attachments, requests, rounds } from '../schema/requests';
-import { statement } from '../statement';
+import { isAmong, statement } from '../statement';
 
 interface Owner {
   employeeId: string;
@@ -28,35 +28,52 @@ const identity = {
   serial: sql<number>`${requests.serial}`,
   status: sql<'pending' | 'approved'>`${requests.status}`,
 };
-const claimColumns = { ...identity, fields: sql<ClaimFields>`${requests.fields}` };
-export type CountedClaimRow = Awaited<ReturnType<typeof selectLatestClaims>>[number];
+const withFields = { ...identity, fields: requests.fields };
+export type CountedRow = Awaited<ReturnType<typeof selectLatestClaims>>[number];
 
 export const selectCountedTrips = statement((orm, orgId, { employeeId }: Owner) =>
   orm
-    .select({ ...identity, fields: sql<TripFields>`${requests.fields}` })
+    .select(withFields)
     .from(requests)
     .where(countedOf(orgId, employeeId, 'trip'))
     .orderBy(desc(requests.firstDay)),
 );
 
-/** Those with a line from `from` to `to`, or linked to one of the trips. */
-export const selectRelatedClaims = statement(
-  (orm, orgId, { employeeId, from, to, tripIds }: Owner & { from: string; to: string; tripIds: string[] }) =>
-    orm
-      .select(claimColumns)
-      .from(requests)
-      .where(
-        and(
-          countedOf(orgId, employeeId, 'expense'),
-          sql`(${requests.lastDay} >= ${from} and ${requests.firstDay} <= ${to} or ${requests.tripId} = any(${tripIds}))`,
-        ),
+/**
+ * All that can bear on the days from `from` to `to` and on one trip. The trips that they touch widen the days to
+ * whole months; then come the trips and claims in those months, the claims on those trips, and each claim's own trip.
+ */
+export const selectSurroundings = statement(
+  (orm, orgId, { employeeId, from, to, tripId }: Owner & Record<'from' | 'to' | 'tripId', string | null>) => {
+    // Spelled as the partial index spells it.
+    const own = sql`employee_id = ${employeeId} and type <> 'leave' and status in ('pending', 'approved')`;
+    const ids = sql`
+      with touched as (
+        select id, first_day, last_day from requests
+        where ${own} and type = 'trip' and last_day >= ${from} and first_day <= ${to}
+        union all select id, first_day, last_day from requests where id = ${tripId}
+      ), months as (
+        select date_trunc('month', least(${from}::date, min(first_day))::timestamp)::date as first,
+          (date_trunc('month', greatest(${to}::date, max(last_day))::timestamp) + interval '1 month')::date as after
+        from touched
+      ), near as (
+        select id, trip_id from requests
+        where ${own} and last_day >= (select first from months) and first_day < (select after from months)
+        union all select id, trip_id from requests where trip_id = any(array(select id from touched))
       )
-      .orderBy(desc(requests.createdAt)),
+      select unnest(array[id, trip_id]) from near`;
+    // `is true` keeps the planner to the ids, and off the index of all that the employee has.
+    return orm
+      .select({ ...withFields, type: requests.type })
+      .from(requests)
+      .where(and(sql`id = any(array(${ids}))`, eq(requests.orgId, orgId), sql`(${own}) is true`))
+      .orderBy(sql`case when type = 'trip' then first_day end desc, created_at desc`);
+  },
 );
 
 export const selectLatestClaims = statement((orm, orgId, { employeeId, count }: Owner & { count: number }) =>
   orm
-    .select(claimColumns)
+    .select(withFields)
     .from(requests)
     .where(countedOf(orgId, employeeId, 'expense'))
     .orderBy(desc(requests.createdAt))
@@ -106,6 +123,6 @@ export const selectOwnFiles = statement((orm, orgId, { employeeId, ids }: Owner 
       inColleaguesClaim: claimedBy(sql`attachments.owner_id <> files.owner_id`),
     })
     .from(files)
-    .where(and(eq(files.orgId, orgId), eq(files.ownerId, employeeId), sql`${files.id} = any(${ids})`));
+    .where(and(eq(files.orgId, orgId), eq(files.ownerId, employeeId), isAmong(files.id, ids)));
 });
 export type OwnFile = Awaited<ReturnType<typeof selectOwnFiles>>[number];

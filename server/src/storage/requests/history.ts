@@ -2,7 +2,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { files } from '../schema/files';
 import { actions, attachments, notifications, rounds } from '../schema/requests';
-import { statement } from '../statement';
+import { isAmong, statement } from '../statement';
 import type { RoundRow } from './records';
 
 export type ActionRow = typeof actions.$inferSelect;
@@ -37,7 +37,7 @@ export const insertAttachments = statement(
           sha256: files.sha256,
         })
         .from(files)
-        .where(and(eq(files.orgId, orgId), sql`${files.id} = any(${fileIds})`)),
+        .where(and(eq(files.orgId, orgId), isAmong(files.id, fileIds))),
     ),
 );
 

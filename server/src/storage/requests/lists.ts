@@ -2,7 +2,7 @@
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
-import { type SQL, type SQLWrapper, and, desc, eq, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { statement } from '../statement';
@@ -96,7 +96,7 @@ const shelves = {
   },
 } satisfies Record<string, Shelf>;
 
-/** A search reads no further than this into an inbox, so that years of decisions cannot make it slow. */
+/** One call searches no further into an inbox than this, so that years of decisions cannot make it slow. */
 const searchDepth = literal(10_000);
 
 /** The owner of a returned request may be editing it, and those edits are theirs alone. */
@@ -107,7 +107,7 @@ function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
 }
 
 function matches({ text, serial, applicantIds }: InboxFilter): SQL {
-  return sql`(${requests.serial} = ${serial} or ${requests.employeeId} = any(${applicantIds})
+  return sql`(${requests.serial} = ${serial} or ${requests.employeeId} in (select unnest(${applicantIds}::uuid[]))
     or strpos(${asSubmitted('searchText')}, ${text}) > 0)`;
 }
 
@@ -115,12 +115,20 @@ function matches({ text, serial, applicantIds }: InboxFilter): SQL {
 function inboxStatement(shelf: Shelf, searching: boolean) {
   return statement((orm, orgId, filter: InboxFilter) => {
     const held = orm
-      .select()
+      .select({
+        ...getTableColumns(assignments),
+        isAtDepth:
+          sql<boolean>`row_number() over (order by ${shelf.order(assignments)} rows unbounded preceding) = ${searchDepth}`.as(
+            'is_at_depth',
+          ),
+      })
       .from(assignments)
       .where(and(eq(assignments.approverId, filter.approverId), shelf.holds(filter)))
       .orderBy(shelf.order(assignments))
       .limit(searching ? searchDepth : pageAndOne)
       .as('held');
+    const isMatch = searching ? matches(filter) : sql`true`;
+    // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
       .select({
         ...standingColumns,
@@ -129,10 +137,12 @@ function inboxStatement(shelf: Shelf, searching: boolean) {
         decision: held.decision,
         decidedAt: held.decidedAt,
         revision: revisionOf(orgId),
+        isAtDepth: held.isAtDepth,
+        isMatch: sql<boolean>`${isMatch} is true`,
       })
       .from(held)
       .innerJoin(requests, eq(requests.id, held.requestId))
-      .where(and(eq(requests.orgId, orgId), searching ? matches(filter) : undefined))
+      .where(and(eq(requests.orgId, orgId), or(isMatch, held.isAtDepth)))
       .orderBy(shelf.order(held))
       .limit(pageAndOne);
   });
@@ -147,11 +157,3 @@ export const selectInboxPage = {
   decided: inboxStatements(shelves.decided),
   decidedOfType: inboxStatements(shelves.decidedOfType),
 };
-
-export const selectPendingCounts = statement((orm, _, { approverId }: { approverId: string }) =>
-  orm
-    .select({ type: assignments.type, count: sql<number>`count(*)::int` })
-    .from(assignments)
-    .where(and(eq(assignments.approverId, approverId), sql`open`))
-    .groupBy(assignments.type),
-);

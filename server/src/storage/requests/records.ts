@@ -46,24 +46,19 @@ function contentOf({ fields, headline, searchText, firstDay, lastDay, tripId }: 
   return { fields, headline, searchText, firstDay, lastDay, tripId };
 }
 
-/** Answers no row when the id is taken, which can only be by a request that the caller may not read. */
 export const insertDraft = statement((orm, orgId, row: RequestRow) =>
-  orm
-    .insert(requests)
-    .values({
-      id: row.id,
-      orgId,
-      employeeId: row.employeeId,
-      type: row.type,
-      status: row.status,
-      version: row.version,
-      round: row.round,
-      currentStep: row.currentStep,
-      createdAt: row.createdAt,
-      ...contentOf(row),
-    })
-    .onConflictDoNothing()
-    .returning({ id: requests.id }),
+  orm.insert(requests).values({
+    id: row.id,
+    orgId,
+    employeeId: row.employeeId,
+    type: row.type,
+    status: row.status,
+    version: row.version,
+    round: row.round,
+    currentStep: row.currentStep,
+    createdAt: row.createdAt,
+    ...contentOf(row),
+  }),
 );
 
 export const updateContent = statement((orm, orgId, row: RequestRow) =>

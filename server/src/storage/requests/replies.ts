@@ -11,13 +11,8 @@ export const selectReply = statement((orm, _, { employeeId, key }: Pick<Reply, '
     .where(and(eq(replies.employeeId, employeeId), eq(replies.key, key))),
 );
 
-/** Answers no row when the key was taken meanwhile. */
 export const insertReply = statement((orm, _, { employeeId, key, fingerprint, answer, at }: Reply) =>
-  orm
-    .insert(replies)
-    .values({ employeeId, key, fingerprint, answer, at })
-    .onConflictDoNothing()
-    .returning({ key: replies.key }),
+  orm.insert(replies).values({ employeeId, key, fingerprint, answer, at }),
 );
 
 export const deleteRepliesBefore = unscopedStatement((orm, { before }: { before: Date }) =>

@@ -62,6 +62,12 @@ export const requests = pgTable(
     index('requests_in_progress')
       .on(table.orgId, table.employeeId, table.type)
       .where(sql`status in ('pending', 'returned')`),
+    index('requests_counted_days')
+      .on(table.employeeId, table.lastDay, table.firstDay)
+      .where(sql`type <> 'leave' and status in ('pending', 'approved')`),
+    index('requests_by_trip')
+      .on(table.tripId)
+      .where(sql`trip_id is not null`),
     index('requests_payable')
       .on(table.orgId, table.exportBatch, table.serial)
       .where(sql`type = 'expense' and status = 'approved'`),
@@ -134,6 +140,16 @@ export const assignments = pgTable(
       .on(table.approverId, table.type, table.decidedAt, table.requestId)
       .where(sql`not open and decided_at is not null`),
   ],
+);
+
+/**
+ * An inbox's size is the sum of its rows, which is quicker than counting thousands. A trigger on `assignments` adds
+ * a row for each change, so writers never wait for each other, and housekeeping folds them into one.
+ */
+export const inboxTallies = pgTable(
+  'inbox_tallies',
+  { approverId: uuid().notNull(), type: requestType().notNull(), change: integer().notNull() },
+  (table) => [index('inbox_tallies_by_approver').on(table.approverId)],
 );
 
 /** The files of each submitted round: who may read them, and whether a receipt was claimed before. */

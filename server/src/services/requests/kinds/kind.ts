@@ -5,7 +5,6 @@ import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { AnyRequest, Headline, RequestDetail } from '@expense-approval/core/contracts/requests';
 import type { Review } from '@expense-approval/core/rules/review';
 import type { Scope } from '../../../storage/database';
-import type { OwnFile } from '../../../storage/requests/counted';
 
 export interface Subject {
   scope: Scope;
@@ -25,7 +24,7 @@ export interface RequestKind<Own extends Fields = Fields> {
   /** Fills in what goes without saying, and refuses what even a draft may not hold. */
   complete?(fields: Own, reference: Reference): Own;
   outline(fields: Own, reference: Reference): Outline;
-  review(fields: Own, subject: Subject & { today: Day; files: readonly OwnFile[] }): Promise<Review>;
+  review(fields: Own, subject: Subject & { today: Day }): Promise<Review>;
   /** What an approved request's stored assessment gains as time goes on. */
   follow?(assessment: Assessment, subject: Subject): Promise<Assessment>;
   present(fields: Own, detail: RequestDetail): AnyRequest;

@@ -2,7 +2,7 @@ import type { TripFields } from '@expense-approval/core/contracts/fields';
 import { overEstimateNotices } from '@expense-approval/core/rules/claim-notices';
 import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
 import { reviewTrip, tripReason } from '@expense-approval/core/rules/trip';
-import { claimsAround, countedTrips } from '../counted';
+import { spendingAround } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const tripKind: RequestKind<TripFields> = {
@@ -17,15 +17,16 @@ export const tripKind: RequestKind<TripFields> = {
     words: [destinationName, ...namesOf(cities, destinationCityId)],
   }),
 
-  review: async (trip, { scope, employeeId, requestId, reference }) =>
-    reviewTrip(trip, { requestId, reference, trips: await countedTrips(scope, employeeId) }),
+  async review(trip, { scope, employeeId, requestId, reference }) {
+    const { trips } = await spendingAround(scope, employeeId, { from: trip.startDate, to: trip.endDate });
+    return reviewTrip(trip, { requestId, reference, trips });
+  },
 
   async follow(assessment, { scope, employeeId, requestId, reference }) {
-    const trips = await countedTrips(scope, employeeId);
-    const trip = trips.find(({ id }) => id === requestId);
+    const around = await spendingAround(scope, employeeId, { tripId: requestId });
+    const trip = around.trips.find(({ id }) => id === requestId);
     if (!trip) return assessment;
-    const claims = await claimsAround(scope, employeeId, [], [trip]);
-    const spending = tripSpending(reference, trip, countedOutlays({ trips, claims }));
+    const spending = tripSpending(reference, trip, countedOutlays(around));
     return {
       ...assessment,
       spending: [spending],

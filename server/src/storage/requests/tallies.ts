@@ -1,0 +1,24 @@
+import { type SQL, type SQLWrapper, eq, sql } from 'drizzle-orm';
+import type { Connection } from '../database';
+import { inboxTallies } from '../schema/requests';
+import { statement } from '../statement';
+
+export const selectPendingCounts = statement((orm, _, { approverId }: { approverId: string }) =>
+  orm
+    .select({ type: inboxTallies.type, count: sql<number>`sum(change)::int` })
+    .from(inboxTallies)
+    .where(eq(inboxTallies.approverId, approverId))
+    .groupBy(inboxTallies.type),
+);
+
+export function pendingCountOf(approverId: SQLWrapper): SQL<number> {
+  return sql`(select coalesce(sum(change), 0)::int from ${inboxTallies} where approver_id = ${approverId})`;
+}
+
+/** One statement, so every reader sees the same sums before and after. */
+export async function foldTallies({ orm }: Connection): Promise<void> {
+  await orm.execute(sql`
+    with folded as (delete from ${inboxTallies} returning *)
+    insert into ${inboxTallies} (approver_id, type, change)
+    select approver_id, type, sum(change) from folded group by approver_id, type having sum(change) <> 0`);
+}

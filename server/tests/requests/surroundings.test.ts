@@ -58,3 +58,13 @@ test.for(['first', 'second'])(
     }
   },
 );
+
+test('a line that is linked to a far-off trip does not count against an ordinary day', async ({
+  company,
+  employee,
+}) => {
+  const trip = await company.approvedTrip('employee', { startDate: '2027-01-11', endDate: '2027-01-12' });
+  const meal = { date: '2027-03-10', amount: 90 };
+  await employee.submitClaim([meal], { tripId: trip.id });
+  expect((await employee.submitClaim([meal])).findings).toEqual([]);
+});

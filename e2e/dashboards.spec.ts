@@ -1,6 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { figures, indicatorValues } from '../server/tests/support/sample-figures';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field } from './support/forms';
+import * as keys from './support/keyboard';
+
+async function createDashboard(company, ...codes: string[]) {
+  const path = `/dashboards/${randomUUID()}`;
+  const employee = await company.as('employee');
+  const save = (version: number, ...kept: string[]) =>
+    employee.ok('PUT', path, { name: 'Sales', cards: kept.map((indicatorId) => ({ indicatorId })), version });
+  await company.import(figures);
+  await save(0, ...codes);
+  return { path, save };
+}
 
 test('acceptance 9: the order of a new dashboard’s cards outlasts a restart', async ({
   page,
@@ -8,7 +20,7 @@ test('acceptance 9: the order of a new dashboard’s cards outlasts a restart', 
   signIn,
   newDevice,
 }) => {
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name: string) => button(page, name).click();
   await company.import(figures);
   await signIn('employee', '/dashboards');
   await press('Create dashboard');
@@ -20,6 +32,7 @@ test('acceptance 9: the order of a new dashboard’s cards outlasts a restart', 
   await expectAccessible(page);
   await press('Preview Net profit');
   await expect(page.getByRole('group', { name: 'Net profit' })).toContainText('+150%');
+  await expectAccessible(page);
   await press('Add to dashboard');
   await press('Back');
   await press('Back');
@@ -36,7 +49,9 @@ test('acceptance 9: the order of a new dashboard’s cards outlasts a restart', 
   await expect(page.getByRole('group')).toHaveText([/^Net profit/, /^Revenue/]);
 
   const other = await signIn('employee', '/dashboards', await newDevice());
-  await other.getByRole('button', { name: /Sales/ }).click();
+  await expect(button(other, /Sales/)).toContainText('2 indicators');
+  await expectAccessible(other);
+  await button(other, /Sales/).click();
   await expect(other.getByRole('group')).toHaveText([/^Net profit/, /^Revenue/]);
 });
 
@@ -45,11 +60,8 @@ test('an open dashboard follows imports, steps through periods, and can be renam
   company,
   signIn,
 }) => {
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const path = `/dashboards/${randomUUID()}`;
-  const cards = [{ indicatorId: 'revenue' }, { indicatorId: 'headcount' }];
-  await company.import(figures);
-  await (await company.as('employee')).ok('PUT', path, { name: 'Sales', cards, version: 0 });
+  const press = (name: string) => button(page, name).click();
+  const { path } = await createDashboard(company, 'revenue', 'headcount');
   await signIn('employee', path);
   await expect(page.getByRole('group', { name: 'Headcount' })).toContainText('No data');
   await company.import(indicatorValues('headcount,2024-12,218'));
@@ -60,11 +72,14 @@ test('an open dashboard follows imports, steps through periods, and can be renam
   await press('Edit dashboard');
   await press('Rename Revenue');
   await page.getByLabel('Card title').fill('Turnover');
+  await expectAccessible(page);
   await press('Save');
   await press('Remove Headcount');
+  await expectAccessible(page);
   await press('Remove');
   await press('Rename dashboard');
   await page.getByRole('textbox', { name: 'Name' }).fill('Board');
+  await expectAccessible(page);
   await press('Save');
   await press('Back');
   await expect(page.getByRole('heading', { name: 'Board', exact: true })).toBeVisible();
@@ -72,6 +87,57 @@ test('an open dashboard follows imports, steps through periods, and can be renam
 
   await press('Edit dashboard');
   await press('Delete dashboard');
+  await expectAccessible(page);
   await press('Delete');
   await expect(page.getByText('No dashboards yet')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an open dashboard follows cards that are changed on another device', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { path, save } = await createDashboard(company, 'revenue', 'netProfit');
+  await signIn('employee', path);
+  await expect(page.getByRole('group')).toHaveText([/^Revenue.*4,810,000/, /^Net profit.*60,000/]);
+  await save(1, 'leavers', 'revenue');
+  await expect(page.getByRole('group')).toHaveText([/^Leavers.*5 people/, /^Revenue/]);
+});
+
+test('a dashboard can be made, filled, read and arranged by keyboard alone', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await company.import(figures);
+  await signIn('employee', '/dashboards');
+  await keys.expectFocusHeld(button(page, 'Create dashboard'));
+  await keys.press(button(page, 'Create dashboard'));
+  await keys.type(field(page, 'Name'), 'Sales');
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('No indicators yet')).toBeVisible();
+  await expectAccessible(page);
+
+  await keys.press(button(page, 'Add indicators'));
+  await keys.press(page.getByRole('radio', { name: 'Finance' }), 'Space');
+  await keys.press(button(page, 'Add Revenue'));
+  await keys.press(button(page, 'Add Net profit'));
+  await keys.type(page.getByRole('searchbox'), 'headcount');
+  await expect(page.getByText('No matching indicators')).toBeVisible();
+  await expectAccessible(page);
+  await keys.press(button(page, 'Back'));
+
+  await keys.press(button(page, 'Earlier period'));
+  await expect(page.getByRole('group')).toHaveText([/^Revenue.*4,385,000/, /^Net profit/]);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('group')).toHaveText([/^Revenue.*4,120,000/, /^Net profit.*No data/]);
+
+  await keys.press(button(page, 'Edit dashboard'));
+  for (const opener of ['Rename dashboard', 'Rename Revenue', 'Remove Revenue', 'Delete dashboard'])
+    await keys.expectFocusHeld(button(page, opener));
+  await keys.press(button(page, 'Move Revenue down'));
+  await keys.press(button(page, 'Back'));
+  await expect(page.getByRole('group')).toHaveText([/^Net profit/, /^Revenue/]);
 });

@@ -1,5 +1,7 @@
 import { payslips, payslipTrace } from '../server/tests/support/sample-figures';
 import { expect, expectAccessible, shellCached, test } from './support/fixtures';
+import { button } from './support/forms';
+import { press, tabTo, type } from './support/keyboard';
 
 test('acceptance 8: a payslip asks for verification, adds up, and leaves nothing in the browser', async ({
   page,
@@ -48,4 +50,33 @@ test('acceptance 8: a payslip asks for verification, adds up, and leaves nothing
   });
   await expect(page.getByText('Confirm it’s you')).toBeVisible();
   await expect(page.getByText(payslipTrace)).toHaveCount(0);
+});
+
+test('on a short screen a payslip is opened and read to its end by keyboard alone', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await signIn('employee', '/payslips');
+  await expect(page.getByText('No payslips yet')).toBeVisible();
+  await expectAccessible(page);
+  await company.import({ payslips });
+  await press(button(page, 'Refresh'));
+  await tabTo(button(page, /May 2024/));
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+
+  const password = page.getByLabel('Password', { exact: true });
+  await type(password, 'wrong');
+  await page.keyboard.press('Enter');
+  await expect(password).toHaveAccessibleDescription(/^Wrong password/);
+  await expectAccessible(page);
+  await tabTo(password);
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type(`${company.password}\n`);
+  await tabTo(page.getByRole('group', { name: 'May 2024' }));
+  await page.keyboard.press('End');
+  await expect(page.getByText('Total deductions')).toBeInViewport();
+  await expectAccessible(page);
 });

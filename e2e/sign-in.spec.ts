@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/forms';
+import { expectFocusHeld, press, type } from './support/keyboard';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const home = (page: Page) => page.getByRole('heading', { name: 'Hello, Chen Lu 陈露' });
 
 async function tryPassword(page: Page, email: string, password: string) {
@@ -13,6 +14,7 @@ async function tryPassword(page: Page, email: string, password: string) {
 async function askForCode(page: Page, company, link: string) {
   await button(page, link).click();
   await page.getByLabel('Email', { exact: true }).fill(company.email('employee'));
+  await expectAccessible(page);
   await button(page, 'Send code').click();
   await expect(page.getByLabel('Code', { exact: true })).toBeFocused();
   // The server answers before it sends, so that the wait does not tell which addresses it knows.
@@ -75,6 +77,7 @@ test('a spent code is shown as expired, and a new one is offered after 60 second
   await page.getByLabel('Code', { exact: true }).fill(code);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('This code has expired. Ask for a new one.');
+  await expectAccessible(page);
 
   await expect(page.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
   await page.clock.fastForward(60_000);
@@ -157,4 +160,53 @@ test('sign-in, Home and Profile are accessible, and the language chosen at sign-
       [...document.fonts].some((font) => font.unicodeRange.includes('3000') && font.status === 'loaded'),
     ),
   ).toBe(true);
+});
+
+test('with the keyboard open on a small phone, the field being typed in and then a refusal are in view', async ({
+  page,
+  company,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/');
+  const code = await askForCode(page, company, 'Forgot password');
+  await page.getByLabel('Code', { exact: true }).fill(code === '000000' ? '000001' : '000000');
+  await page.getByLabel('New password').fill('a-new-one-42');
+  await page.setViewportSize({ width: 360, height: 200 });
+  await expect(page.getByLabel('New password')).toBeInViewport({ ratio: 0.9 });
+  await button(page, 'Set password and sign in').click();
+  await expect(page.getByText(/^Wrong code/)).toBeInViewport({ ratio: 1 });
+});
+
+test('signing in, changing a setting and signing out work by keyboard alone', async ({ page, company }) => {
+  await page.goto('/');
+  await type(page.getByLabel('Email', { exact: true }), `${company.email('employee')}\n`);
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
+  await page.keyboard.type(`${company.password}\n`);
+  await press(page.getByRole('tab', { name: 'Profile' }));
+  await press(page.getByRole('switch', { name: 'Email notifications' }), 'Space');
+  const employee = await company.as('employee');
+  await expect.poll(async () => (await employee.get('/me')).employee.notifyByEmail).toBe(false);
+  await press(button(page, 'Sign out'));
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('signing out with an unsent draft asks first', async ({ page, signIn }) => {
+  await signIn('employee', '/trips/form');
+  await page.route('**/trips/*-*', (route) => route.fulfill({ status: 500 }));
+  await page.getByRole('textbox', { name: 'Purpose' }).fill('Not sent yet');
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await page.goto('/app/profile');
+  await expectFocusHeld(button(page, 'Sign out'));
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an unknown address says so, and leads on', async ({ page, signIn }) => {
+  await signIn('employee', '/no/such/page');
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await expectAccessible(page);
+  await press(button(page, 'Go to Home'));
+  await expect(home(page)).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/kit/Banner';
+import { FieldScrollView } from '@/components/kit/FieldScrollView';
 import { Text } from '@/components/kit/Text';
 import { LanguagePills } from '@/components/profile/LanguagePills';
 import { Mark } from '@/components/sign-in/Mark';
@@ -24,6 +25,7 @@ export default function SignInScreen(): ReactNode {
   const { t, describeError } = useI18n();
   const { expired } = useSession();
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
   const form = useSignInForm();
   const { title, intro } = headings[form.method];
   const Step = form.method === 'password' ? PasswordStep : form.sentTo ? CodeStep : EmailStep;
@@ -31,8 +33,8 @@ export default function SignInScreen(): ReactNode {
   return (
     <LinearGradient colors={brandGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.fill}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
+          ref={scroller}
           style={{ marginTop: insets.top }}
           contentContainerStyle={[styles.centre, { paddingBottom: insets.bottom + space.gutter }]}
         >
@@ -49,7 +51,10 @@ export default function SignInScreen(): ReactNode {
               </Text>
             </View>
             {form.failure ? (
-              <Banner tone="error" message={describeError(form.failure)} />
+              // With the keyboard open or large text, it may appear above what is in view.
+              <View onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y })}>
+                <Banner tone="error" message={describeError(form.failure)} />
+              </View>
             ) : (
               expired && <Banner tone="info" message={t('problems.unauthenticated')} />
             )}
@@ -59,7 +64,7 @@ export default function SignInScreen(): ReactNode {
               {serverAddressIsEditable && <ServerSetting />}
             </View>
           </View>
-        </ScrollView>
+        </FieldScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

@@ -9,7 +9,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { dashboardPath, putDashboard, sendEdit } from '@/services/dashboards';
+import { createDashboard, dashboardPath, sendEdit } from '@/services/dashboards';
 import { callApi } from '@/services/http';
 import { synced } from '@/services/queries';
 import { showToast } from '@/services/toast';
@@ -22,11 +22,12 @@ function editsKey(id: string): string[] {
   return ['dashboard-edits', id];
 }
 
-export function useDashboards(): UseQueryResult<Dashboard[]> {
+export function useDashboards(refetchInterval: number | false = false): UseQueryResult<Dashboard[]> {
   return useQuery({
     queryKey,
     queryFn: async ({ signal }) =>
       (await callApi<{ items: Dashboard[] }>('GET', '/dashboards', { signal })).items,
+    refetchInterval,
     meta: synced,
   });
 }
@@ -45,8 +46,8 @@ interface OneDashboard {
   gone: boolean;
 }
 
-export function useDashboard(id: string): OneDashboard {
-  const query = useDashboards();
+export function useDashboard(id: string, refetchInterval?: number | false): OneDashboard {
+  const query = useDashboards(refetchInterval);
   const unsent = useMutationState({
     filters: { mutationKey: editsKey(id), status: 'pending' },
     select: ({ state }) => state.variables as DashboardEdit,
@@ -81,7 +82,7 @@ export function useEditDashboard(id: string): UseMutationResult<Dashboard, Error
 export function useCreateDashboard(): UseMutationResult<Dashboard, Error, Pick<Dashboard, 'id' | 'name'>> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (named) => putDashboard({ ...named, cards: [], version: 0 }),
+    mutationFn: createDashboard,
     onSuccess: (saved) => changeList(client, (list) => [saved, ...list.filter(({ id }) => id !== saved.id)]),
   });
 }

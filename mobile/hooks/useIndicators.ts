@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '@/services/http';
 import { synced } from '@/services/queries';
+import { isNotFound } from '@/services/request-cache';
 import { useI18n } from './useI18n';
 
 /** Leaves time for the call itself within the 15 seconds in which a new value must show. */
@@ -36,14 +37,23 @@ export function readingsKey(path: string): string[] {
   return ['readings', path];
 }
 
+/** How often the screen asks again, while it is the one on top. */
+export function useReadingsInterval(): number | false {
+  return useIsFocused() && readingsPollMs;
+}
+
 /** `path` is a dashboard's or an indicator's. */
 export function useReadings(path: string, choice: PeriodChoice): UseQueryResult<Readings> {
-  const onTop = useIsFocused();
   return useQuery({
     queryKey: [...readingsKey(path), choice],
     queryFn: ({ signal }) => callApi<Readings>('GET', `${path}/readings`, { query: choice, signal }),
-    refetchInterval: onTop && readingsPollMs,
+    refetchInterval: useReadingsInterval(),
     // Periods that were only stepped through would crowd requests out of the synced copy.
     meta: choice.period ? undefined : synced,
   });
+}
+
+/** What the whole screen must say. A failure to load a period at all is shown in the place of its figures. */
+export function screenErrorOf({ data, error }: UseQueryResult<Readings>): Error | null {
+  return data || isNotFound(error) ? error : null;
 }

@@ -21,7 +21,7 @@ interface ReadingWords {
   periodName(period: Period): string;
   periodTick(period: Period): string;
   valueName(value: number, unit: Indicator['unit'], currency: string): string;
-  valueTick(value: number): string;
+  valueTick(value: number, unit: Indicator['unit']): string;
 }
 
 export function useReadingWords(): ReadingWords {
@@ -43,9 +43,9 @@ export function useReadingWords(): ReadingWords {
       unit === 'currency'
         ? formatMoney(value, currency)
         : t(`dashboards.unit.${unit}`, { value: formatNumber(value, 2), count: value }),
-    valueTick(value) {
+    valueTick(value, unit) {
       const [size, suffix] = magnitudes[language].find(([each]) => Math.abs(value) >= each) ?? [1, ''];
-      return formatNumber(value / size, 3) + suffix;
+      return formatNumber(value / size, 3) + suffix + (unit === 'percent' ? '%' : '');
     },
   };
 }

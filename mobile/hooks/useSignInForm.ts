@@ -86,9 +86,22 @@ export function useSignInForm(): SignInForm {
     setBusy(null);
   }
 
+  async function requestCode(email: string): Promise<void> {
+    try {
+      await callApi('POST', '/auth/code/request', { body: { email, language } });
+    } catch (error) {
+      // The app may have been closed for reading the mail, and the code in that mail still needs its field.
+      if (error instanceof ApiProblem && error.problem.code === 'tooManyRequests') setSentTo(email);
+      throw error;
+    }
+    setLastCode({ email, resendAt: Date.now() + resendAfterMs });
+    setValues((current) => ({ ...current, code: '' }));
+  }
+
   return {
     method,
-    sentTo,
+    // A code that was sent may be answered for after the user has gone back to their password.
+    sentTo: method === 'password' ? null : sentTo,
     secondsUntilResend,
     busy,
     failure,
@@ -115,11 +128,7 @@ export function useSignInForm(): SignInForm {
     sendCode: () =>
       attempt('sendCode', codeRequestSchema, async ({ email }) => {
         // One code serves both methods, so the one just sent is still the one to type.
-        if (email !== lastCode.email || secondsUntilResend === 0) {
-          await callApi('POST', '/auth/code/request', { body: { email, language } });
-          setLastCode({ email, resendAt: Date.now() + resendAfterMs });
-          setValues((current) => ({ ...current, code: '' }));
-        }
+        if (email !== lastCode.email || secondsUntilResend === 0) await requestCode(email);
         setSentTo(email);
       }),
 

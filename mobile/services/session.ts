@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { credentialOutlivesSignOut, restoreCredential, saveCredential } from './credential';
 import { ApiProblem, callApi } from './http';
 import { saveSecret } from './payslips/biometrics';
+import { endVerification } from './payslips/verification';
 import { restoreServerAddress } from './server-address';
 import { wipeSyncedCopy } from './synced-copy';
 
@@ -64,6 +65,7 @@ export async function startSession(path: SignInPath, body: object): Promise<Empl
 
 /** Leaves only the user's drafts on the device. */
 export async function forgetSession(userId: string): Promise<void> {
+  endVerification();
   await Promise.all([
     saveCredential(null),
     saveSecret(null),

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { randomUUID } from 'node:crypto';
 import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
 import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
-import { appModule, device, launchAs, newCompany } from './support/app';
+import { appModule, device, launchAs, newCompany, setConnected } from './support/app';
 import { press } from './support/steps';
 
 async function dashboardOf(...codes: string[]) {
@@ -76,6 +76,48 @@ test('a name that could not be saved stays in its dialog', async () => {
   expect(screen.getByDisplayValue('Turnover')).toBeTruthy();
 });
 
+test('creating again under another name, after a lost reply, makes one dashboard with that name', async () => {
+  const company = await newCompany();
+  await launchAs(company, 'employee', '/dashboards');
+  await press('Create dashboard');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sale');
+  device.intercept = async (call, send) => {
+    const response = await send();
+    return call.method === 'PUT' ? new Response('', { status: 500 }) : response;
+  };
+  await press('Create');
+  await screen.findByText('Something went wrong on the server. Try again.');
+
+  device.intercept = (_call, send) => send();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sales');
+  await press('Create');
+  await screen.findByText('No indicators yet');
+  expect((await (await company.as('employee')).get('/dashboards')).items).toMatchObject([{ name: 'Sales' }]);
+});
+
+test('offline, the arrows lead back from a period that is not on the device', async () => {
+  const { company, path } = await dashboardOf('revenue');
+  await launchAs(company, 'employee', path);
+  await screen.findByText('CNY 4,810,000.00');
+  await press('Earlier period');
+  await screen.findByText('CNY 4,385,000.00');
+  await setConnected(false);
+  await press('Earlier period');
+  await screen.findByText('Not on this device yet');
+  await press('Later period');
+  await screen.findByText('CNY 4,385,000.00');
+});
+
+test('figures that fail to load are reported once', async () => {
+  const { company, path } = await dashboardOf('revenue');
+  device.intercept = async (call, send) =>
+    call.path.includes('/readings') ? new Response('', { status: 500 }) : send();
+  await launchAs(company, 'employee', path);
+  await screen.findByRole('radio', { name: 'Month' });
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.getAllByText('Something went wrong on the server. Try again.')).toHaveLength(1);
+});
+
 test.each([
   [
     [-120_000, 60_000],
@@ -90,6 +132,14 @@ test.each([
   [
     [212, 218],
     [212, 214, 216, 218],
+  ],
+  [
+    [1_000_100, 1_000_300],
+    [1_000_000, 1_001_000],
+  ],
+  [
+    [0.0001, 0.0004],
+    [0, 0.001],
   ],
 ])('the axis for %j is %j', (values, ticks) => {
   expect(axisTicks(values)).toEqual(ticks);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { payslips, payslipTrace } from '../../server/tests/support/sample-figures';
 import { appModule, device, launchAs, newCompany, restartApp, setConnected, storedText } from './support/app';
-import { press } from './support/steps';
+import { press, signOut } from './support/steps';
 
 const mockSensor = { enrolled: false, recognises: true, prompts: 0 };
 jest.mock('expo-local-authentication', () => ({
@@ -84,6 +84,19 @@ test("a payslip locks when the server's window ends", async () => {
   await unlock();
   await screen.findByLabelText('Password');
   expect(screen.queryByText(net)).toBeNull();
+});
+
+test('signing out ends the verification, so the next user is asked afresh', async () => {
+  await launchAs(company, 'employee');
+  await press(/Payslips/);
+  await press(/May 2024/);
+  await enter();
+  await screen.findByText(net);
+  await press('Back');
+  await press('Back');
+  await signOut();
+  await screen.findByLabelText('Email');
+  expect(appModule('@/services/payslips/verification').isVerified()).toBe(false);
 });
 
 test('a payslip cannot be opened offline', async () => {

@@ -14,7 +14,8 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 async function emailedCode(company, who) {
   await screen.findByLabelText('Code');
-  return /\b\d{6}\b/.exec((await company.mailTo(who)).at(-1).text)![0];
+  // The server answers before it sends.
+  return waitFor(async () => /\b\d{6}\b/.exec((await company.mailTo(who)).at(-1).text)![0]);
 }
 
 test('the token goes to secure storage alone, is sent as a bearer, and outlives a restart', async () => {
@@ -76,6 +77,19 @@ test('an emailed code signs in, a wrong one does not, and a second cannot be ask
   await press('Sign in');
   await screen.findByText(/^Wrong code/);
   type('Code', code);
+  await press('Sign in');
+  await screen.findByText('Hello, Chen Lu 陈露');
+});
+
+test('a code can still be entered after the app was closed to read the mail', async () => {
+  const company = await newCompany();
+  await company.nobody.ok('POST', '/auth/code/request', { email: company.email('employee') });
+  await launchApp();
+  await press('Sign in with an emailed code');
+  type('Email', company.email('employee'));
+  await press('Send code');
+  await screen.findByText('Too many attempts. Try again in a minute.');
+  type('Code', await emailedCode(company, 'employee'));
   await press('Sign in');
   await screen.findByText('Hello, Chen Lu 陈露');
 });

@@ -1,3 +1,5 @@
+import { addMonths } from 'date-fns/addMonths';
+import { getQuarter } from 'date-fns/getQuarter';
 import { yearOf } from '../calendar';
 
 /** A month (`2027-01`), a quarter (`2027-Q1`) or a year (`2027`). Those of one granularity sort as text. */
@@ -26,21 +28,20 @@ export function placeInYear(period: Period): number {
   return Number(period.slice(5).replace('Q', '') || 1);
 }
 
-/** Its first month, counted from January of year 0. */
-function startOf(period: Period): number {
-  return yearOf(period) * 12 + (placeInYear(period) - 1) * monthsIn[granularityOf(period)];
+function startOf(period: Period): Date {
+  return new Date(yearOf(period), (placeInYear(period) - 1) * monthsIn[granularityOf(period)]);
 }
 
-function periodAt(monthCount: number, granularity: Granularity): Period {
-  const year = Math.floor(monthCount / 12);
-  const place = Math.floor((monthCount % 12) / monthsIn[granularity]) + 1;
-  if (granularity === 'year') return String(year);
-  return granularity === 'quarter' ? `${year}-Q${place}` : `${year}-${String(place).padStart(2, '0')}`;
+function periodAt(date: Date, granularity: Granularity): Period {
+  const year = String(date.getFullYear());
+  if (granularity === 'year') return year;
+  if (granularity === 'quarter') return `${year}-Q${getQuarter(date)}`;
+  return `${year}-${String(date.getMonth() + 1).padStart(2, '0')}`;
 }
 
 export function shiftPeriod(period: Period, steps: number): Period {
   const granularity = granularityOf(period);
-  return periodAt(startOf(period) + steps * monthsIn[granularity], granularity);
+  return periodAt(addMonths(startOf(period), steps * monthsIn[granularity]), granularity);
 }
 
 /** The month, quarter or year in which a period starts. */

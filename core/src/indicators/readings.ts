@@ -59,20 +59,20 @@ export function readIndicator(
   supplied: SuppliedValues,
   period: Period,
 ): Reading {
+  const wholes = new Map(chartedPeriods(period).map((at) => [at, rolledUp(rollUp, supplied, at)]));
   const pointAt = (at: Period): Point => {
-    const whole = rolledUp(rollUp, supplied, at);
-    const partial = whole !== null && whole.months < monthsIn[granularityOf(at)];
-    return { period: at, value: whole?.value.toNumber() ?? null, partial };
+    const whole = wholes.get(at);
+    if (!whole) return { period: at, value: null, partial: false };
+    return { period: at, value: whole.value.toNumber(), partial: whole.months < monthsIn[granularityOf(at)] };
   };
   const before = shiftPeriod(period, -1);
-  const current = rolledUp(rollUp, supplied, period);
-  const previous = rolledUp(rollUp, supplied, before);
+  const [current, previous] = [wholes.get(period), wholes.get(before)];
   return {
     indicatorId: code,
     current: pointAt(period),
     previous: pointAt(before),
-    changePercent: current && previous && changePercent(current.value, previous.value),
-    series: chartedPeriods(period).map(pointAt),
+    changePercent: current && previous ? changePercent(current.value, previous.value) : null,
+    series: [...wholes.keys()].map(pointAt),
   };
 }
 

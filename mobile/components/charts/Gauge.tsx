@@ -30,7 +30,9 @@ export function Gauge({ percent, width }: { percent: number; width: number }): R
       {percent < 0 ? arc(percent, 0, chartColors.caution) : arc(0, percent, chartColors.primary)}
       <Circle cx={at(percent).x} cy={at(percent).y} r={4} fill={colors.card} />
       {[low, high].map((end) => (
-        <AxisLabel key={end} x={at(end).x} y={sizes.chart - 4}>{`${valueTick(end)}%`}</AxisLabel>
+        <AxisLabel key={end} x={at(end).x} y={sizes.chart - 4}>
+          {valueTick(end, 'percent')}
+        </AxisLabel>
       ))}
     </Svg>
   );

@@ -1,4 +1,4 @@
-import type { Point } from '@expense-approval/core/contracts/dashboards';
+import type { Indicator, Point } from '@expense-approval/core/contracts/dashboards';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { chartColors, colors, sizes } from '@/constants/theme';
@@ -13,16 +13,17 @@ interface Props {
   kind: 'line' | 'bar';
   /** At least one has a value. */
   series: readonly Point[];
+  unit: Indicator['unit'];
   width: number;
 }
 
 /** Bars grow up or down from zero. A partial period is drawn hollow, and one with no value is left empty. */
-export function SeriesChart({ kind, series, width }: Props): ReactNode {
+export function SeriesChart({ kind, series, unit, width }: Props): ReactNode {
   const { periodTick, valueTick } = useReadingWords();
   const values = series.flatMap(({ value }) => value ?? []);
   const ticks = axisTicks(kind === 'bar' ? [0, ...values] : values);
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
-  const left = 14 + 0.6 * axisFontSize * Math.max(...ticks.map((tick) => valueTick(tick).length));
+  const left = 14 + 0.65 * axisFontSize * Math.max(...ticks.map((tick) => valueTick(tick, unit).length));
   const slot = (width - left - inset.right) / series.length;
   const xOf = (index: number): number => left + slot * (index + 0.5);
   const yOf = (value: number): number =>
@@ -53,7 +54,7 @@ export function SeriesChart({ kind, series, width }: Props): ReactNode {
             stroke={tick === 0 ? colors.secondary : colors.border}
           />
           <AxisLabel x={left - 6} y={yOf(tick) + 4} textAnchor="end">
-            {valueTick(tick)}
+            {valueTick(tick, unit)}
           </AxisLabel>
         </G>
       ))}

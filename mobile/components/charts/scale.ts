@@ -1,11 +1,18 @@
-/** Evenly spaced round values that enclose the given ones. There are always at least two. */
+function powerOfTenIn(value: number): number {
+  return 10 ** Math.floor(Math.log10(value));
+}
+
+/**
+ * Evenly spaced round values that enclose the given ones. There are always at least two, and they differ within
+ * the four digits or three decimal places that a label shows.
+ */
 export function axisTicks(values: readonly number[]): number[] {
   const flat = Math.min(...values) === Math.max(...values);
   const low = Math.min(...values, ...(flat ? [0] : []));
   const high = Math.max(...values, ...(flat ? [0] : []));
   if (low === high) return [0, 1];
-  const rough = (high - low) / 3;
-  const power = 10 ** Math.floor(Math.log10(rough));
+  const rough = Math.max((high - low) / 3, powerOfTenIn(Math.max(1, high, -low)) / 1000);
+  const power = powerOfTenIn(rough);
   const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
   const first = Math.floor(low / step);
   return Array.from({ length: Math.ceil(high / step) - first + 1 }, (_, index) =>

@@ -4,7 +4,7 @@ import {
   type Dashboard,
 } from '@expense-approval/core/contracts/dashboards';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { ConfirmDialog } from '@/components/kit/Dialog';
 import { IconButton } from '@/components/kit/IconButton';
@@ -32,35 +32,37 @@ export function CardEditor({ dashboard, card }: { dashboard: Dashboard; card: Da
       <Text variant="label" style={styles.name}>
         {name}
       </Text>
-      <IconButton
-        icon="arrow-up"
-        size={20}
-        label={t('dashboards.cards.up', { name })}
-        disabled={offline || order === 0}
-        onPress={() => move(order - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        size={20}
-        label={t('dashboards.cards.down', { name })}
-        disabled={offline || order === dashboard.cards.length - 1}
-        onPress={() => move(order + 1)}
-      />
-      <IconButton
-        icon="pencil-outline"
-        size={20}
-        label={t('dashboards.cards.rename', { name })}
-        disabled={offline}
-        onPress={() => setAsking('title')}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        size={20}
-        color={colors.danger}
-        label={t('dashboards.cards.remove', { name })}
-        disabled={offline}
-        onPress={() => setAsking('remove')}
-      />
+      <View style={styles.buttons}>
+        <IconButton
+          icon="arrow-up"
+          size={20}
+          label={t('dashboards.cards.up', { name })}
+          disabled={offline || order === 0}
+          onPress={() => move(order - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          size={20}
+          label={t('dashboards.cards.down', { name })}
+          disabled={offline || order === dashboard.cards.length - 1}
+          onPress={() => move(order + 1)}
+        />
+        <IconButton
+          icon="pencil-outline"
+          size={20}
+          label={t('dashboards.cards.rename', { name })}
+          disabled={offline}
+          onPress={() => setAsking('title')}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          size={20}
+          color={colors.danger}
+          label={t('dashboards.cards.remove', { name })}
+          disabled={offline}
+          onPress={() => setAsking('remove')}
+        />
+      </View>
       {asking === 'title' && (
         <NameDialog
           title={t('dashboards.cards.rename', { name })}
@@ -89,10 +91,12 @@ export function CardEditor({ dashboard, card }: { dashboard: Dashboard; card: Da
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 0,
     paddingVertical: space.sm,
     paddingRight: space.xs,
   },
-  name: { flex: 1 },
+  name: { maxWidth: '100%' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -5,10 +5,12 @@ import { Gauge } from '@/components/charts/Gauge';
 import { SeriesChart } from '@/components/charts/SeriesChart';
 import { Loading } from '@/components/frames/Unloaded';
 import { Card } from '@/components/kit/Card';
+import { Figure } from '@/components/kit/Figure';
 import { Pill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
 import { sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
 import { useReadingWords } from '@/hooks/useReadingWords';
 import { Change } from './Change';
 
@@ -38,7 +40,7 @@ function ReadingChart({ indicator: { chartType, unit }, reading, currency }: Fig
         (chartType === 'gauge' ? (
           <Gauge percent={reading.current.value ?? 0} width={width} />
         ) : (
-          <SeriesChart kind={chartType} series={reading.series} width={width} />
+          <SeriesChart kind={chartType} series={reading.series} unit={unit} width={width} />
         ))}
     </View>
   );
@@ -52,12 +54,10 @@ function ReadingBody(figures: Figures): ReactNode {
   return (
     <>
       {value === null ? (
-        <Text variant="heading" color="secondary">
-          {t('dashboards.reading.noData')}
-        </Text>
+        <Figure color="secondary">{t('dashboards.reading.noData')}</Figure>
       ) : (
         <>
-          <Text variant="heading">{valueName(value, indicator.unit, currency)}</Text>
+          <Figure>{valueName(value, indicator.unit, currency)}</Figure>
           <Change reading={reading} higherIsBetter={indicator.higherIsBetter} />
         </>
       )}
@@ -66,7 +66,12 @@ function ReadingBody(figures: Figures): ReactNode {
   );
 }
 
-/** The indicator or its reading is missing for a moment after a card is added. */
+function AwaitedReading(): ReactNode {
+  const { t } = useI18n();
+  return useOnline() ? <Loading /> : <Text color="secondary">{t('common.notSynced')}</Text>;
+}
+
+/** The reading is missing for a card that was added after the figures were last fetched. */
 export function IndicatorCard({
   title,
   indicator,
@@ -83,7 +88,7 @@ export function IndicatorCard({
         </Text>
         {reading?.current.partial && <Pill tone="warning" label={t('dashboards.reading.partial')} />}
       </View>
-      {indicator && reading ? <ReadingBody {...{ indicator, reading, currency }} /> : <Loading />}
+      {indicator && reading ? <ReadingBody {...{ indicator, reading, currency }} /> : <AwaitedReading />}
     </Card>
   );
 }

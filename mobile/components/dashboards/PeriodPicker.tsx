@@ -1,6 +1,6 @@
 import type { PeriodChoice, Readings } from '@expense-approval/core/contracts/dashboards';
 import { granularities, shiftPeriod } from '@expense-approval/core/indicators/periods';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OptionPills } from '@/components/kit/Chips';
 import { IconButton } from '@/components/kit/IconButton';
@@ -23,21 +23,26 @@ export function PeriodPicker({
 }: Props): ReactNode {
   const { t } = useI18n();
   const { periodName } = useReadingWords();
+  // Outlasts a period that is loading or out of reach, so that the arrows keep the focus and lead back from it.
+  const [range, setRange] = useState(readings);
+  if (readings && readings !== range) setRange(readings);
   const period = chosen ?? readings?.period ?? '';
   const step = (steps: number): void => onChange({ granularity, period: shiftPeriod(period, steps) });
   return (
     <View style={styles.picker}>
-      <OptionPills
-        label={t('dashboards.period.label')}
-        options={granularities.map((value) => ({ value, label: t(`dashboards.period.${value}`) }))}
-        value={granularity ?? null}
-        onChange={(value) => onChange({ granularity: value })}
-      />
+      <View style={styles.pills}>
+        <OptionPills
+          label={t('dashboards.period.label')}
+          options={granularities.map((value) => ({ value, label: t(`dashboards.period.${value}`) }))}
+          value={granularity ?? null}
+          onChange={(value) => onChange({ granularity: value })}
+        />
+      </View>
       <View style={styles.stepper}>
         <IconButton
           icon="chevron-left"
           label={t('dashboards.period.earlier')}
-          disabled={!readings || period <= readings.firstPeriod}
+          disabled={!period || !range || period <= range.firstPeriod}
           onPress={() => step(-1)}
         />
         <Text variant="label" aria-live="polite" style={styles.period}>
@@ -46,7 +51,7 @@ export function PeriodPicker({
         <IconButton
           icon="chevron-right"
           label={t('dashboards.period.later')}
-          disabled={!readings || period >= readings.lastPeriod}
+          disabled={!period || !range || period >= range.lastPeriod}
           onPress={() => step(1)}
         />
       </View>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     columnGap: space.xl,
     rowGap: space.sm,
   },
+  pills: { maxWidth: '100%' },
   stepper: {
     flexGrow: 1,
     flexBasis: 220,

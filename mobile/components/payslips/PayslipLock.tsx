@@ -69,7 +69,9 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
     <Card style={styles.card}>
       <View style={styles.intro}>
         <Icon name="lock-outline" size={32} color={colors.brand} />
-        <Text variant="barTitle">{t('payslips.locked')}</Text>
+        <Text role="heading" aria-level={2} variant="barTitle" style={styles.centred}>
+          {t('payslips.locked')}
+        </Text>
         <Text variant="small" color="secondary" style={styles.centred}>
           {t('payslips.lockedHint')}
         </Text>
@@ -79,7 +81,10 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
         value={password}
         error={error}
         enterKeyHint="go"
-        onChangeText={setPassword}
+        onChangeText={(typed) => {
+          setPassword(typed);
+          setError(undefined);
+        }}
         onSubmitEditing={submitPassword}
       />
       <Button label={t('payslips.show')} busy={busy} onPress={submitPassword} />

@@ -1,16 +1,19 @@
 import type { PayslipLine } from '@expense-approval/core/contracts/payslips';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Unloaded } from '@/components/frames/Unloaded';
 import { Card } from '@/components/kit/Card';
+import { Figure } from '@/components/kit/Figure';
 import { Row } from '@/components/kit/Row';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useOpenPayslip } from '@/hooks/usePayslips';
 
 export function PayslipSheet({ period, onLock }: { period: string; onLock(): void }): ReactNode {
-  const { t, formatMoney, formatMomentDay } = useI18n();
+  const { t, formatMoney, formatMonth, formatMomentDay } = useI18n();
   const query = useOpenPayslip(period, onLock);
   if (!query.data) return <Unloaded query={query} />;
   const { currency, gross, deductions, net, lines, publishedAt } = query.data;
@@ -32,20 +35,23 @@ export function PayslipSheet({ period, onLock }: { period: string; onLock(): voi
   );
 
   return (
-    <>
+    // It holds no control, and a keyboard scrolls only what has the focus.
+    <View role="group" aria-label={formatMonth(period)} tabIndex={0} style={styles.sheet}>
       <Card>
         <Text variant="small" color="secondary">
           {t('payslips.net')}
         </Text>
-        <Text variant="listTitle" color="brandText">
+        <Figure variant="listTitle" color="brandText">
           {formatMoney(net, currency)}
-        </Text>
+        </Figure>
         <Text variant="meta" color="secondary">
           {t('payslips.published', { date: formatMomentDay(publishedAt) })}
         </Text>
       </Card>
       {section('earning', t('payslips.gross'), gross)}
       {section('deduction', t('payslips.totalDeductions'), deductions)}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ sheet: { gap: space.md } });

@@ -54,7 +54,10 @@ export function ServerSetting(): ReactNode {
           autoCorrect={false}
           value={typed ?? ''}
           error={error}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            setTyped(text);
+            setError(undefined);
+          }}
           onSubmitEditing={save}
         />
       </ConfirmDialog>

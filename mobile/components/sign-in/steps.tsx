@@ -24,6 +24,7 @@ export function PasswordStep({ form }: Props): ReactNode {
   return (
     <>
       <TextField
+        tall
         label={t('signIn.email')}
         {...emailInput}
         {...form.field('email')}
@@ -32,6 +33,7 @@ export function PasswordStep({ form }: Props): ReactNode {
       />
       <View>
         <PasswordField
+          tall
           ref={password}
           label={t('signIn.password')}
           {...form.field('password')}
@@ -61,6 +63,7 @@ export function EmailStep({ form }: Props): ReactNode {
   return (
     <>
       <TextField
+        tall
         label={t('signIn.email')}
         {...emailInput}
         {...form.field('email')}
@@ -88,6 +91,7 @@ export function CodeStep({ form }: Props): ReactNode {
   return (
     <>
       <TextField
+        tall
         autoFocus
         label={t('signIn.code')}
         inputMode="numeric"
@@ -97,6 +101,7 @@ export function CodeStep({ form }: Props): ReactNode {
       />
       {resetting && (
         <PasswordField
+          tall
           ref={newPassword}
           label={t('signIn.newPassword')}
           hint={describeFault({ code: 'weakPassword', limit: limits.shortestPassword })}

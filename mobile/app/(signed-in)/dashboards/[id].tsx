@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
 import { useDashboard } from '@/hooks/useDashboards';
 import { useI18n } from '@/hooks/useI18n';
-import { useIndicators, useReadings } from '@/hooks/useIndicators';
+import { screenErrorOf, useIndicators, useReadings, useReadingsInterval } from '@/hooks/useIndicators';
 import { dashboardPath } from '@/services/dashboards';
 
 export default function DashboardView(): ReactNode {
@@ -18,7 +18,8 @@ export default function DashboardView(): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
   const [choice, setChoice] = useState<PeriodChoice>({ granularity: 'month' });
-  const { dashboard, query: list } = useDashboard(id);
+  // The figures follow the server's cards, so the cards on screen must too.
+  const { dashboard, query: list } = useDashboard(id, useReadingsInterval());
   const library = useIndicators();
   const readings = useReadings(dashboardPath(id), choice);
   const { refetch: refetchList } = list;
@@ -29,7 +30,7 @@ export default function DashboardView(): ReactNode {
   );
   const query = {
     data: dashboard,
-    error: readings.error ?? list.error,
+    error: screenErrorOf(readings) ?? list.error,
     fetchStatus: readings.fetchStatus,
     refetch,
   };

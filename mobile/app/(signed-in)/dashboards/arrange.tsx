@@ -1,14 +1,18 @@
 import { dashboardNameSchema } from '@expense-approval/core/contracts/dashboards';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CardEditor } from '@/components/dashboards/CardEditor';
 import { NameDialog } from '@/components/dashboards/NameDialog';
 import { DetailFrame } from '@/components/frames/DetailFrame';
 import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
+import { ButtonRow } from '@/components/kit/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { IconButton } from '@/components/kit/IconButton';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Text } from '@/components/kit/Text';
+import { space } from '@/constants/theme';
 import { useDashboard, useDeleteDashboard, useEditDashboard } from '@/hooks/useDashboards';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
@@ -34,32 +38,41 @@ export default function ArrangeDashboard(): ReactNode {
       title={t('dashboards.edit')}
       parent={dashboardPath(id)}
       query={{ ...query, data: dashboard }}
-    >
-      {(shown) => (
-        <>
-          <Text variant="heading">{shown.name}</Text>
+      actions={() => (
+        <ButtonRow>
           <Button
-            variant="secondary"
-            label={t('dashboards.rename')}
+            variant="destructive"
+            label={t('common.delete')}
+            accessibilityLabel={t('dashboards.delete')}
             disabled={offline}
-            onPress={() => setAsking('name')}
+            onPress={() => setAsking('delete')}
           />
-          <SectionTitle>{t('dashboards.cards.title')}</SectionTitle>
-          {shown.cards.map((card) => (
-            <CardEditor key={card.indicatorId} dashboard={shown} card={card} />
-          ))}
           <Button
-            variant="secondary"
             icon="plus"
             label={t('dashboards.library.open')}
             onPress={() => router.push({ pathname: '/dashboards/library', params: { id } })}
           />
-          <Button
-            variant="destructive"
-            label={t('dashboards.delete')}
-            disabled={offline}
-            onPress={() => setAsking('delete')}
-          />
+        </ButtonRow>
+      )}
+    >
+      {(shown) => (
+        <>
+          <View style={styles.heading}>
+            <Text variant="heading" style={styles.name}>
+              {shown.name}
+            </Text>
+            <IconButton
+              icon="pencil-outline"
+              label={t('dashboards.rename')}
+              disabled={offline}
+              onPress={() => setAsking('name')}
+            />
+          </View>
+          <SectionTitle>{t('dashboards.cards.title')}</SectionTitle>
+          {shown.cards.length === 0 && <Text color="muted">{t('dashboards.noCardsHint')}</Text>}
+          {shown.cards.map((card) => (
+            <CardEditor key={card.indicatorId} dashboard={shown} card={card} />
+          ))}
           {asking === 'name' && (
             <NameDialog
               title={t('dashboards.rename')}
@@ -88,3 +101,8 @@ export default function ArrangeDashboard(): ReactNode {
     </DetailFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  name: { flex: 1 },
+});

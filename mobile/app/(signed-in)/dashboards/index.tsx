@@ -36,6 +36,7 @@ export default function Dashboards(): ReactNode {
     <>
       <ListFrame
         title={t('dashboards.list')}
+        count={items.length}
         add={items.length > 0 ? { label: t('dashboards.create'), onPress: startCreating } : undefined}
         query={query}
         items={items}

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { LibraryRow } from '@/components/dashboards/LibraryRow';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { SearchField } from '@/components/kit/SearchField';
@@ -71,7 +72,15 @@ export default function IndicatorLibrary(): ReactNode {
           }
         />
       )}
-      empty={<EmptyState icon="magnify" title={t('common.noMatches')} />}
+      empty={
+        <EmptyState
+          icon="magnify"
+          title={t('dashboards.library.noMatches')}
+          message={t('requests.list.noMatchesHint')}
+        >
+          <Button variant="secondary" label={t('requests.list.clearFilters')} onPress={() => setFilter({})} />
+        </EmptyState>
+      }
     />
   );
 }

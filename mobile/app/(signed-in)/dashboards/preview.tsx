@@ -12,7 +12,7 @@ import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import { useCardAdder } from '@/hooks/useCardAdder';
 import { useI18n } from '@/hooks/useI18n';
-import { useIndicators, useReadings } from '@/hooks/useIndicators';
+import { screenErrorOf, useIndicators, useReadings } from '@/hooks/useIndicators';
 
 export default function IndicatorPreview(): ReactNode {
   const { id, code } = useLocalSearchParams<{ id: string; code: string }>();
@@ -28,7 +28,7 @@ export default function IndicatorPreview(): ReactNode {
     <DetailFrame
       title={data?.name[language] ?? t('dashboards.library.title')}
       parent={{ pathname: '/dashboards/library', params: { id } }}
-      query={library.data ? { ...readings, data } : { ...library, data }}
+      query={library.data ? { ...readings, data, error: screenErrorOf(readings) } : { ...library, data }}
       actions={() => (
         <>
           {!added && adder.fullMessage && <Banner tone="info" message={adder.fullMessage} />}

@@ -13,6 +13,7 @@ export default function Payslips(): ReactNode {
   return (
     <ListFrame
       title={t('payslips.list')}
+      count={query.data?.items.length}
       query={query}
       items={query.data?.items ?? []}
       keyOf={({ period }) => period}

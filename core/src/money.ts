@@ -12,6 +12,7 @@ export function sum(values: readonly (Decimal | number)[]): Decimal {
 
 /** The one rounding step: to cents, as a number that prints exactly. */
 export function roundMoney(value: Decimal): number {
+  if (value.decimalPlaces() <= 2) return value.toNumber();
   // A price spread over three nights recurs; settling its far digits first keeps an exact half a half.
   return value.toDecimalPlaces(30).toDecimalPlaces(2).toNumber();
 }
@@ -27,7 +28,8 @@ export interface Priced {
 
 /** A line in the base currency, unrounded. An unfinished line counts nothing. */
 export function baseAmount(line: Priced): Decimal {
-  return new Decimal(line.amount ?? 0).times(line.fxRate ?? 0);
+  const amount = new Decimal(line.amount ?? 0);
+  return line.fxRate === 1 ? amount : amount.times(line.fxRate ?? 0);
 }
 
 export function claimTotal(lines: readonly Priced[]): number {

@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createQueryClient } from '@/services/queries';
 import { closeSyncedCopy, openSyncedCopy } from '@/services/synced-copy';
+import { ReferenceProvider } from './reference';
 
 export const AccountContext = createContext<Employee | null>(null);
 
@@ -20,7 +21,7 @@ export function AccountProvider({
   return (
     <AccountContext value={employee}>
       <PersistQueryClientProvider client={client} persistOptions={syncedCopy}>
-        {children}
+        <ReferenceProvider>{children}</ReferenceProvider>
       </PersistQueryClientProvider>
     </AccountContext>
   );

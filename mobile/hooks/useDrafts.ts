@@ -7,10 +7,10 @@ import { reviewLeave } from '@expense-approval/core/rules/leave';
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
+import { useKnownReference } from '@/contexts/reference';
 import { listDrafts, refreshDrafts, subscribeToDrafts } from '@/services/drafts';
 import { type Draft, isWaiting } from '@/services/drafts/draft';
 import { readValues } from '@/services/drafts/reading';
-import { useReference } from './useReference';
 
 export interface DraftRow extends Pick<Draft, 'id' | 'type' | 'status' | 'editedAt'> {
   headline: Headline;
@@ -75,7 +75,7 @@ function rowOf<Type extends RequestType>(draft: Draft<Type>, reference?: Referen
 
 /** This device's drafts of one type as list rows, latest edit first. */
 export function useDrafts(type: RequestType): DraftRow[] {
-  const reference = useReference().data;
+  const reference = useKnownReference();
   const [drafts, setDrafts] = useState(listDrafts);
   // Only while in view: a list under an open form would otherwise be drawn again at every keystroke.
   useFocusEffect(

@@ -1,8 +1,11 @@
+import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { Headline, Standing } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { useMemo } from 'react';
+import { useKnownReference } from '@/contexts/reference';
+import type { Wording } from '@/i18n/wording';
 import { useBaseMoney } from './useBaseMoney';
 import { useI18n } from './useI18n';
-import { useReference } from './useReference';
 
 type Named = { name: string; nameZh?: string | null };
 type Subject = Partial<Pick<Headline, 'destinationCityId' | 'destinationName' | 'leaveTypeId'>>;
@@ -21,11 +24,11 @@ interface HeadlineWords {
 
 const folded = (text: string): string => text.normalize('NFKC').toLowerCase();
 
-export function useHeadlineWords(): HeadlineWords {
-  const { t, nameOf, formatDay, formatDayRange, formatDays } = useI18n();
-  const reference = useReference().data;
-  const money = useBaseMoney();
-
+function headlineWords(
+  { t, nameOf, formatDay, formatDayRange, formatDays }: Wording,
+  reference: Reference | undefined,
+  money: (amount: number) => string,
+): HeadlineWords {
   function recordOf({ destinationCityId, destinationName, leaveTypeId }: Subject): Named | undefined {
     if (leaveTypeId) return reference?.leaveTypes.find(({ id }) => id === leaveTypeId);
     if (destinationCityId) return reference?.cities.find(({ id }) => id === destinationCityId);
@@ -55,4 +58,11 @@ export function useHeadlineWords(): HeadlineWords {
       return texts.some((text) => text && folded(text).includes(folded(search)));
     },
   };
+}
+
+export function useHeadlineWords(): HeadlineWords {
+  const wording = useI18n();
+  const reference = useKnownReference();
+  const money = useBaseMoney();
+  return useMemo(() => headlineWords(wording, reference, money), [wording, reference, money]);
 }

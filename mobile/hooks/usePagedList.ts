@@ -13,6 +13,7 @@ import { useDebounced } from './useDebounced';
 import { useHeadlineWords } from './useHeadlineWords';
 import { useOnline } from './useOnline';
 import { usePrefetchedDetails } from './usePrefetchedDetails';
+import { useReference } from './useReference';
 
 const typingPauseMs = 250;
 
@@ -52,6 +53,8 @@ function usePages<Page extends RequestPage>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: poll && inView ? pollMs : false,
+    // A list under another screen is kept current, and drawn again when it comes back into view.
+    notifyOnChangeProps: inView ? undefined : [],
     ...options,
   });
 }
@@ -73,6 +76,8 @@ export function usePagedList<Page extends RequestPage>({
 }: Narrowing): PagedList<Page> {
   const online = useOnline();
   const { matches } = useHeadlineWords();
+  // A row may name a city or a type of leave that is new.
+  useReference();
   const typed = search.trim();
   const q = useDebounced(typed, typingPauseMs);
   const isNarrowed = Boolean(typed || filter.status || filter.type);

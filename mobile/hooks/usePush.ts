@@ -1,9 +1,8 @@
 import type { Notification } from '@expense-approval/core/contracts/account';
-import { requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { routeOf } from '@/services/links';
+import { requestPath, reviewLink } from '@/services/links';
 import { pushChannelOf } from '@/services/push/local-channel';
 import {
   askToNotify,
@@ -17,8 +16,8 @@ import { showToast } from '@/services/toast';
 import { useI18n } from './useI18n';
 import { useEmployee, useMe } from './useMe';
 
-function linkOf({ event, type, requestId }: Notification): string {
-  return routeOf(`${event === 'assigned' ? '/approvals' : ''}/${requestPaths[type]}/${requestId}`);
+function linkOf({ event, type, requestId: id }: Notification): string {
+  return event === 'assigned' ? reviewLink({ type, id }) : requestPath({ type, id });
 }
 
 /** Mounted once for the signed-in user: registers the device, announces messages, and keeps the icon's badge. */

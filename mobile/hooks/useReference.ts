@@ -8,7 +8,7 @@ export function useReference(): UseQueryResult<Reference> {
     queryKey: queryKeys.reference,
     queryFn: ({ signal }) => callApi<Reference>('GET', '/reference', { signal }),
     meta: synced,
-    // Every amount on a screen reads the currency from here.
+    // Every list, detail and form asks as it opens.
     staleTime: 10_000,
   });
 }

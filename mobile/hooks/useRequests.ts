@@ -4,12 +4,7 @@ import type {
   RequestPage,
   RequestSummary,
 } from '@expense-approval/core/contracts/requests';
-import {
-  requestPaths,
-  type Action,
-  type RequestType,
-  type Status,
-} from '@expense-approval/core/contracts/vocabulary';
+import type { Action, RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import {
   useMutation,
   useQuery,
@@ -21,13 +16,17 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ApiProblem, callApi } from '@/services/http';
 import { refreshAfterChange } from '@/services/queries';
-import { rememberRequest, requestKeys, requestPath, requestQuery } from '@/services/request-cache';
+import { listPath, requestPath } from '@/services/links';
+import { rememberRequest, requestKeys, requestQuery } from '@/services/request-cache';
 import { usePagedList, type PagedList } from './usePagedList';
+import { useReference } from './useReference';
 
 export function useRequest<Type extends RequestType>(
   type: Type,
   id: string,
 ): UseQueryResult<RequestOf[Type]> {
+  // The request may name a city or a type of leave that is new.
+  useReference();
   return useQuery(requestQuery(type, id));
 }
 
@@ -37,7 +36,7 @@ export function useRequestList(
   search: string,
 ): PagedList<RequestPage> {
   return usePagedList({
-    source: { queryKey: requestKeys.lists(type), path: `/${requestPaths[type]}` },
+    source: { queryKey: requestKeys.lists(type), path: listPath(type) },
     filter: { status },
     search,
   });

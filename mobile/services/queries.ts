@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { Unreachable } from './http';
 
 /** The first part of every key that more than one module must know. Add to it: `[...queryKeys.requests, type]`. */
@@ -32,10 +32,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+async function refresh(client: QueryClient, keys: readonly QueryKey[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => client.invalidateQueries({ queryKey })));
+}
+
 /** After any save, action or notification: everything that a request's change can alter. */
-export async function refreshAfterChange(client: QueryClient): Promise<void> {
+export function refreshAfterChange(client: QueryClient): Promise<void> {
   const { me, spending, leaveLedger, requests, inbox } = queryKeys;
-  await Promise.all(
-    [me, spending, leaveLedger, requests, inbox].map((queryKey) => client.invalidateQueries({ queryKey })),
-  );
+  return refresh(client, [me, spending, leaveLedger, requests, inbox]);
+}
+
+/** Everything that the forms' live checks read. */
+export function refreshRules(client: QueryClient): Promise<void> {
+  return refresh(client, [queryKeys.reference, queryKeys.spending, queryKeys.leaveLedger]);
 }

@@ -1,18 +1,14 @@
 import type { AnyRequest, RequestOf } from '@expense-approval/core/contracts/requests';
-import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { QueryClient, QueryFunction, QueryKey } from '@tanstack/react-query';
 import { ApiProblem, callApi } from './http';
+import { requestPath } from './links';
 import { queryKeys, refreshAfterChange, synced } from './queries';
 
 export const requestKeys = {
   detail: (id: string) => ['request', id] as const,
   lists: (type: RequestType) => [...queryKeys.requests, type] as const,
 };
-
-/** The same in the API and among the app's routes. */
-export function requestPath({ type, id }: { type: RequestType; id: string }): string {
-  return `/${requestPaths[type]}/${encodeURIComponent(id)}`;
-}
 
 export function isNotFound(error: unknown): boolean {
   return error instanceof ApiProblem && error.problem.code === 'notFound';

@@ -24,7 +24,7 @@ interface Stretch {
 function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
   const steps = new Map<Day, Decimal>();
   for (const outlay of outlays) {
-    const share = outlay.base.dividedBy(outlay.dayCount);
+    const share = outlay.dayCount === 1 ? outlay.base : outlay.base.dividedBy(outlay.dayCount);
     const until = dayAfter(outlay);
     steps.set(outlay.date, (steps.get(outlay.date) ?? zero).plus(share));
     steps.set(until, (steps.get(until) ?? zero).minus(share));

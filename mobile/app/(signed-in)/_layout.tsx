@@ -7,7 +7,6 @@ import { useDraftSync } from '@/hooks/useDraftSync';
 import { useLeaveLedger } from '@/hooks/useLeaveLedger';
 import { useMe } from '@/hooks/useMe';
 import { usePush } from '@/hooks/usePush';
-import { useReference } from '@/hooks/useReference';
 import { useSpending } from '@/hooks/useSpending';
 import { closeDrafts, openDrafts } from '@/services/drafts';
 
@@ -15,7 +14,6 @@ import { closeDrafts, openDrafts } from '@/services/drafts';
 function Upkeep(): ReactNode {
   useMe({ poll: true });
   // Fetched ahead of need, so that the forms' live checks work if the network goes.
-  useReference();
   useSpending();
   useLeaveLedger();
   useDraftSync();

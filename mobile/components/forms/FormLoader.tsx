@@ -1,5 +1,5 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
-import { type RequestType, requestPaths } from '@expense-approval/core/contracts/vocabulary';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { Redirect } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { FormFrame } from '@/components/frames/FormFrame';
@@ -9,7 +9,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { useReference } from '@/hooks/useReference';
 import type { Draft } from '@/services/drafts/draft';
 import type { ValuesOf } from '@/services/drafts/values';
-import { requestPath } from '@/services/request-cache';
+import { listPath, requestPath } from '@/services/links';
 
 export interface FormProps<Type extends RequestType, History> {
   opened: Draft<Type>;
@@ -46,7 +46,7 @@ export function FormLoader<Type extends RequestType, History>({
   if (isLoaded && draft) return <Form opened={draft} reference={reference} history={history} />;
   const awaited: Loadable[] = [referenceQuery, historyQuery];
   return (
-    <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={`/${requestPaths[type]}`}>
+    <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={listPath(type)}>
       <Unloaded query={awaited.find((query) => query.data === undefined) ?? source} />
     </FormFrame>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/kit/Card';
 import { RouteSteps } from '@/components/requests/RouteSteps';
 import { useI18n } from '@/hooks/useI18n';
 import { FormSection } from './layout';
-import { memoByValue } from './memo-by-value';
+import { memoByValue } from '@/components/kit/memo-by-value';
 
 /** Who will be asked to approve, as the request stands now. */
 export const PlannedRoute = memoByValue(function PlannedRoute({

@@ -1,5 +1,5 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
-import { type RequestType, requestPaths } from '@expense-approval/core/contracts/vocabulary';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { planRoute } from '@expense-approval/core/rules/route';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
@@ -10,6 +10,7 @@ import { CommentBanner } from '@/components/requests/CommentBanner';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import { acknowledgeConflict } from '@/services/drafts';
+import { listPath } from '@/services/links';
 import { Button, IconButton } from './controls';
 import { FormActionBar } from './FormActionBar';
 import { PlannedRoute } from './PlannedRoute';
@@ -51,7 +52,7 @@ export function RequestFormFrame<Type extends RequestType>({
     <FormFrame
       ref={frame}
       title={t(`requests.${type}.one`)}
-      parent={`/${requestPaths[type]}`}
+      parent={listPath(type)}
       trailing={
         form.isStored &&
         draft.status === 'draft' && (

@@ -5,7 +5,7 @@ import { SelectField as PlainSelectField } from '@/components/fields/SelectField
 import { TextField as PlainTextField } from '@/components/fields/TextField';
 import { Button as PlainButton } from '@/components/kit/Button';
 import { IconButton as PlainIconButton } from '@/components/kit/IconButton';
-import { memoByValue } from './memo-by-value';
+import { memoByValue } from '@/components/kit/memo-by-value';
 
 export const DateField = memoByValue(PlainDateField);
 export const SearchSelectField = memoByValue(PlainSearchSelectField);

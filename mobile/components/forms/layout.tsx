@@ -5,7 +5,7 @@ import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
-import { memoByValue } from './memo-by-value';
+import { memoByValue } from '@/components/kit/memo-by-value';
 
 export function FormSection({
   title,

@@ -1,21 +1,18 @@
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { type RequestType, requestPaths } from '@expense-approval/core/contracts/vocabulary';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { isEditable } from '@expense-approval/core/rules/status';
-import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useI18n } from '@/hooks/useI18n';
-import { requestPath, requestQuery } from '@/services/request-cache';
 import { isOnline } from '@/services/connectivity';
 import { discardDraft, flushDraft, refreshDrafts, submitDraft } from '@/services/drafts';
-import { hasUnsentEdits } from '@/services/drafts/draft';
+import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { DraftEditor } from '@/services/drafts/editor';
 import { readValues } from '@/services/drafts/reading';
-import { type Objection, substanceOf } from '@/services/drafts/verdict';
 import { ApiProblem, Unreachable } from '@/services/http';
-import { queryKeys } from '@/services/queries';
+import { listPath, requestPath } from '@/services/links';
 import { showToast } from '@/services/toast';
 
 type Doing = 'save' | 'submit' | 'discard';
@@ -24,7 +21,6 @@ export interface FormActions {
   doing: Doing | null;
   /** Why the last action failed, until the next edit. */
   failure: unknown;
-  objection: Objection | null;
   save(): Promise<void>;
   submit(): Promise<void>;
   discard(): Promise<void>;
@@ -35,18 +31,16 @@ export function useFormActions<Type extends RequestType>(
   editor: DraftEditor<Type>,
   saved: AnyRequest | undefined,
   reveal: (errors: readonly FieldError[]) => void,
+  heed: (refused: Draft<Type>, errors: FieldError[]) => Promise<void>,
 ): FormActions {
   const { t } = useI18n();
-  const client = useQueryClient();
   const router = useRouter();
   const isFocused = useIsFocused();
   const [doing, setDoing] = useState<Doing | null>(null);
   const [failure, setFailure] = useState<{ error: unknown; revision: number }>();
-  const [objection, setObjection] = useState<Objection | null>(null);
   const [exit, setExit] = useState<string>();
   const triedToSubmit = useRef(false);
   const { draft, isStored } = editor.state();
-  const listPath = `/${requestPaths[draft.type]}`;
 
   function leave(path: string, message: string): void {
     showToast(message);
@@ -92,26 +86,7 @@ export function useFormActions<Type extends RequestType>(
     if (faults.length > 0) reveal(faults);
     else if (kept.conflict && kept.id !== draft.id) return;
     else if (!hasUnsentEdits(kept)) leave(requestPath(kept), t('forms.saved'));
-    else if (!storageFailed) leave(listPath, t('forms.savedOffline'));
-  }
-
-  /** The device judged by stale standards or spending: takes the server's findings, and fetches both anew. */
-  async function heed(errors: FieldError[]): Promise<void> {
-    const { type, id, values } = editor.state().draft;
-    const [judged] = await Promise.all([
-      client
-        .fetchQuery({ ...requestQuery(type, id), networkMode: 'always', staleTime: 0 })
-        .catch(() => undefined),
-      ...[queryKeys.reference, queryKeys.spending, queryKeys.leaveLedger].map((queryKey) =>
-        client.refetchQueries({ queryKey, type: 'active' }),
-      ),
-    ]);
-    setObjection({
-      substance: substanceOf(readValues(type, values).fields),
-      errors,
-      findings: judged?.findings,
-    });
-    reveal(errors);
+    else if (!storageFailed) leave(listPath(draft.type), t('forms.savedOffline'));
   }
 
   async function submit(): Promise<void> {
@@ -122,7 +97,9 @@ export function useFormActions<Type extends RequestType>(
     } catch (error) {
       if (!(error instanceof ApiProblem)) throw error;
       triedToSubmit.current = false;
-      await (error.problem.status === 422 ? heed(error.problem.errors) : refreshDrafts());
+      const { status, errors } = error.problem;
+      if (status === 422) await heed(editor.state().draft, errors).then(() => reveal(errors));
+      else await refreshDrafts();
       throw error;
     }
   }
@@ -130,13 +107,12 @@ export function useFormActions<Type extends RequestType>(
   async function discard(): Promise<void> {
     await discardDraft(draft.type, draft.id);
     editor.close();
-    leave(listPath, t('requests.actions.deleted'));
+    leave(listPath(draft.type), t('requests.actions.deleted'));
   }
 
   return {
     doing,
     failure: failure?.revision === draft.revision ? failure.error : undefined,
-    objection,
     save: () => run('save', save),
     submit: () => run('submit', submit),
     discard: () => run('discard', discard),

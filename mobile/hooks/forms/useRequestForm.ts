@@ -3,29 +3,26 @@ import type { FieldsOf } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import type { Review } from '@expense-approval/core/rules/review';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { type DefaultValues, type UseFormReturn, get, useForm } from 'react-hook-form';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { type DefaultValues, type UseFormReturn, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { requestQuery } from '@/services/request-cache';
 import { adoptRequest } from '@/services/drafts';
-import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
+import type { Draft } from '@/services/drafts/draft';
 import type { EditorState } from '@/services/drafts/editor';
-import { readValues } from '@/services/drafts/reading';
 import type { ValuesOf } from '@/services/drafts/values';
-import { verdictOn } from '@/services/drafts/verdict';
-import { queryKeys } from '@/services/queries';
+import { requestQuery } from '@/services/request-cache';
 import { useAutosave } from './useAutosave';
 import { type FieldBindings, useFieldBindings } from './useFieldBindings';
 import { type FormActions, useFormActions } from './useFormActions';
 import { type Capturing, useReceiptCapture } from './useReceiptCapture';
+import { type Reviewer, useVerdict } from './useVerdict';
 
 export interface RequestForm<Type extends RequestType>
   extends
     EditorState<Type>,
     FieldBindings<ValuesOf[Type]>,
-    Omit<FormActions, 'objection'>,
+    FormActions,
     Pick<UseFormReturn<ValuesOf[Type]>, 'setValue' | 'getValues'> {
   values: ValuesOf[Type];
   fields: FieldsOf[Type];
@@ -39,10 +36,10 @@ export interface RequestForm<Type extends RequestType>
   reveal(errors: readonly FieldError[]): void;
 }
 
-/** What the three forms share. `review` is core's verdict for the type; keep its identity between renders. */
+/** What the three forms share. */
 export function useRequestForm<Type extends RequestType>(
   opened: Draft<Type>,
-  review: (fields: FieldsOf[Type], requestId: string) => Review,
+  review: Reviewer<Type>,
 ): RequestForm<Type> {
   const form = useForm<ValuesOf[Type]>({ defaultValues: opened.values as DefaultValues<ValuesOf[Type]> });
   const { editor, ...state } = useAutosave(opened, form);
@@ -56,32 +53,15 @@ export function useRequestForm<Type extends RequestType>(
     if (saved) void adoptRequest(saved);
   }, [saved]);
 
-  const { objection, ...actions } = useFormActions(editor, saved, reveal);
-  const reading = useMemo(() => readValues(type, values), [type, values]);
-  const { assessment, errors } = useMemo(
-    () =>
-      verdictOn(reading, review(reading.fields, id), objection, (path) => get(values, path, '') as string),
-    [reading, review, id, objection, values],
-  );
+  const { fields, assessment, errors, isBlocked, heed } = useVerdict(state.draft, saved, review);
+  const actions = useFormActions(editor, saved, reveal, heed);
   const bindings = useFieldBindings(form, values, errors, showsOmissions);
   const receipts = useReceiptCapture(editor.subscribe);
-
-  // The server judged these very values otherwise, so the device's standards or spending are out of date.
-  const client = useQueryClient();
-  const isSynced = saved?.version === version && !hasUnsentEdits(state.draft);
-  const isOutdated = isSynced && JSON.stringify(saved.findings) !== JSON.stringify(assessment.findings);
-  useEffect(() => {
-    if (!isOutdated) return;
-    for (const queryKey of [queryKeys.reference, queryKeys.spending])
-      void client.invalidateQueries({ queryKey });
-  }, [isOutdated, version, client]);
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setShowsOmissions(true);
-    // What only the server objected to may have been put right there, so it gets another try.
-    const own = errors.filter((error) => !objection?.errors.includes(error));
-    if (own.length > 0) reveal(errors);
+    if (isBlocked) reveal(errors);
     else await actions.submit();
   }
 
@@ -92,7 +72,7 @@ export function useRequestForm<Type extends RequestType>(
     setValue: form.setValue,
     getValues: form.getValues,
     values,
-    fields: reading.fields,
+    fields,
     assessment,
     saved,
     missingReasons: errors.filter(({ code }) => code === 'reasonRequired'),

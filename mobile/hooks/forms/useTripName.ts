@@ -1,5 +1,6 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
+import { useCallback } from 'react';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 
 type Trip = Pick<CountedTrip, 'destinationCityId' | 'destinationName' | 'startDate' | 'endDate'>;
@@ -7,5 +8,8 @@ type Trip = Pick<CountedTrip, 'destinationCityId' | 'destinationName' | 'startDa
 /** A trip by its place and dates, short enough to be a claim's title. */
 export function useTripName(): (trip: Trip) => string {
   const { subject, dates } = useHeadlineWords();
-  return (trip) => [...`${subject(trip) ?? ''} · ${dates(trip)}`].slice(0, limits.title).join('');
+  return useCallback(
+    (trip) => [...`${subject(trip) ?? ''} · ${dates(trip)}`].slice(0, limits.title).join(''),
+    [subject, dates],
+  );
 }

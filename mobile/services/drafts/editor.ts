@@ -1,4 +1,5 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { snapshotOf } from '../plain-data';
 import type { Draft } from './draft';
 import { couldNotStore, editDraft, findDraft, subscribeToDrafts } from './index';
 import type { ValuesOf } from './values';
@@ -43,10 +44,10 @@ export class DraftEditor<Type extends RequestType> {
 
   /** Stores the values if they are news. */
   async record(values: ValuesOf[Type]): Promise<void> {
-    const text = JSON.stringify(values);
-    if (this.isClosed || text === JSON.stringify(this.shown)) return;
     // A copy, because react-hook-form changes its own values in place.
-    this.shown = JSON.parse(text) as ValuesOf[Type];
+    const snapshot = snapshotOf(values, this.shown);
+    if (this.isClosed || snapshot === this.shown) return;
+    this.shown = snapshot;
     await editDraft(this.current.draft, this.shown);
   }
 

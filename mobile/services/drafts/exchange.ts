@@ -4,7 +4,7 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import { randomUUID } from 'expo-crypto';
 import { ApiProblem, callApi } from '../http';
-import { requestPath } from '../request-cache';
+import { requestPath } from '../links';
 import { type ConflictCause, type Draft, draftFrom, isWaiting } from './draft';
 import { readValues } from './reading';
 import type { DraftStore } from './store';

@@ -35,28 +35,19 @@ function read<Fields>(
   return { fields: schema.parse(input), faults: [...faults, ...fieldErrorsOf(result.error)] };
 }
 
-/** The lines of the claim that was read last, so that a keystroke reads one line and not two hundred. */
-let lastLines = new Map<string, Reading<Line>>();
+/** An unchanged line stays the same object, so a keystroke reads one line and not two hundred. */
+const lineReadings = new WeakMap<LineValues, Reading<Line>>();
 
-function readLines(lines: readonly LineValues[]): Reading<Line>[] {
-  const known = lastLines;
-  lastLines = new Map();
-  return lines.map((line) => {
-    const key = JSON.stringify(line);
-    const reading =
-      known.get(key) ??
-      read(
-        lineSchema,
-        { ...line, overReason: line.overReason || null },
-        {
-          amount: parseAmount(line.amount),
-          fxRate: parseRate(line.fxRate),
-          nights: parseNights(line.nights),
-        },
-      );
-    lastLines.set(key, reading);
-    return reading;
-  });
+function readLine(line: LineValues): Reading<Line> {
+  const known = lineReadings.get(line);
+  if (known) return known;
+  const reading = read(
+    lineSchema,
+    { ...line, overReason: line.overReason || null },
+    { amount: parseAmount(line.amount), fxRate: parseRate(line.fxRate), nights: parseNights(line.nights) },
+  );
+  lineReadings.set(line, reading);
+  return reading;
 }
 
 const readers: { [Type in RequestType]: (values: ValuesOf[Type]) => Reading<FieldsOf[Type]> } = {
@@ -67,7 +58,7 @@ const readers: { [Type in RequestType]: (values: ValuesOf[Type]) => Reading<Fiel
     }),
   expense({ lines, ...heading }) {
     const { fields, faults } = read(claimFieldsSchema, heading);
-    const readings = readLines(lines);
+    const readings = lines.map(readLine);
     const lineFaults = readings.flatMap((reading, index) =>
       reading.faults.map((fault) => ({ ...fault, path: `lines.${index}.${fault.path}` })),
     );

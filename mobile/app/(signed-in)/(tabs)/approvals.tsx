@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
 import { SearchField } from '@/components/kit/SearchField';
 import { SectionTitle } from '@/components/kit/SectionTitle';
-import { reviewLink } from '@/components/requests/links';
+import { reviewLink } from '@/services/links';
 import { NoMatches } from '@/components/requests/NoMatches';
 import { space } from '@/constants/theme';
 import { useInbox, type InboxTab } from '@/hooks/useApprovals';

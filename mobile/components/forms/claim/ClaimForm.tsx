@@ -1,8 +1,7 @@
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
-import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
-import { isReason } from '@expense-approval/core/rules/review';
+import { completeLine, reviewClaim } from '@expense-approval/core/rules/claim';
 import { type ReactNode, useCallback } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { Banner } from '@/components/kit/Banner';
@@ -16,8 +15,8 @@ import { FormSection } from '../layout';
 import { RequestFormFrame } from '../RequestFormFrame';
 import { ClaimHeading } from './ClaimHeading';
 import { ClaimOutcome } from './ClaimOutcome';
-import { FoldedLine, LineRun } from './FoldedLine';
 import { LineEditor } from './LineEditor';
+import { LineList } from './LineList';
 
 export function ClaimForm({
   opened,
@@ -37,31 +36,10 @@ export function ClaimForm({
   const form = useRequestForm(opened, review);
   const lines = useClaimLines(form, reference, spending);
   const { values, assessment } = form;
-  const flagged = flaggedLineIds(assessment.findings);
-  const faulty = new Set(
-    form.shownErrors.flatMap(({ path, code }) => (code === 'reasonRequired' ? [] : path.split('.')[1])),
-  );
-  const refusedId = form.draft.refusal?.fileId ?? '';
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
   const isFull = values.lines.length >= limits.linesPerClaim;
   const openIndex = values.lines.findIndex(({ id }) => id === lines.openId);
   const openLine = values.lines[openIndex];
-  const folded = values.lines.map((line, index) => (
-    <FoldedLine
-      key={line.id}
-      id={line.id}
-      position={index + 1}
-      category={line.category}
-      date={line.date}
-      description={line.description}
-      amount={form.fields.lines[index]?.amount ?? null}
-      currency={line.currency ?? baseCurrency}
-      receiptCount={line.receiptFileIds.length}
-      flag={!flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained'}
-      isFaulty={faulty.has(String(index)) || line.receiptFileIds.includes(refusedId)}
-      onOpen={lines.open}
-    />
-  ));
 
   return (
     <RequestFormFrame
@@ -72,17 +50,20 @@ export function ClaimForm({
     >
       <ClaimHeading {...{ form, reference, spending }} />
       <FormSection title={t('requests.detail.lines', { count: values.lines.length })}>
-        <LineRun>{openLine ? folded.slice(0, openIndex) : folded}</LineRun>
-        {openLine && (
-          <LineEditor
-            key={openLine.id}
-            line={openLine}
-            index={openIndex}
-            canCopy={!isFull}
-            {...{ form, lines, reference, spending }}
-          />
-        )}
-        <LineRun>{openLine ? folded.slice(openIndex + 1) : []}</LineRun>
+        <LineList
+          {...{ form, lines, baseCurrency }}
+          editor={
+            openLine && (
+              <LineEditor
+                key={openLine.id}
+                line={openLine}
+                index={openIndex}
+                canCopy={!isFull}
+                {...{ form, lines, reference, spending }}
+              />
+            )
+          }
+        />
         <FieldAnchor name="lines">
           <Button
             variant="secondary"

@@ -22,11 +22,17 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
   const trips = useMemo(() => approvedTrips(spending.trips).reverse(), [spending]);
   const { title, tripId, cityId, lines } = form.values;
   const linked = trips.find(({ id }) => id === tripId);
-  const tripOptions = trips.map((trip) => ({
-    value: trip.id,
-    label: nameOfTrip(trip),
-    detail: `${trip.number} · ${trip.purpose}`,
-  }));
+  const tripOptions = useMemo(
+    () => [
+      { value: null, label: t('forms.claim.noTrip') },
+      ...trips.map((trip) => ({
+        value: trip.id,
+        label: nameOfTrip(trip),
+        detail: `${trip.number} · ${trip.purpose}`,
+      })),
+    ],
+    [trips, nameOfTrip, t],
+  );
 
   function link(id: string | null): void {
     const trip = trips.find((candidate) => candidate.id === id);
@@ -51,7 +57,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
           {...form.choice('tripId')}
           optional
           label={t('requests.fields.tripId')}
-          options={[{ value: null, label: t('forms.claim.noTrip') }, ...tripOptions]}
+          options={tripOptions}
           onChange={link}
         />
         {(tripId === null || cityId !== null) && (

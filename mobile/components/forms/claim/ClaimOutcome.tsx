@@ -12,7 +12,7 @@ import { useTripName } from '@/hooks/forms/useTripName';
 import { useFindingWords } from '@/hooks/useFindingWords';
 import { useI18n } from '@/hooks/useI18n';
 import { FormSection, OverStandardPanel } from '../layout';
-import { memoByValue } from '../memo-by-value';
+import { memoByValue } from '@/components/kit/memo-by-value';
 
 type Lines = readonly { id: string }[];
 

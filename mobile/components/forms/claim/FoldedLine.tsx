@@ -1,6 +1,6 @@
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import { type ReactNode, memo } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { Pill } from '@/components/kit/Pill';
@@ -9,7 +9,7 @@ import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 /** Plain values only, so that typing in one line draws none of the others again. */
-interface Props {
+export interface LineSummary {
   id: string;
   position: number;
   category: Category | null;
@@ -20,10 +20,11 @@ interface Props {
   receiptCount: number;
   flag: 'explained' | 'unexplained' | null;
   isFaulty: boolean;
-  onOpen(id: string): void;
 }
 
-export const FoldedLine = memo(function FoldedLine(line: Props): ReactNode {
+export const FoldedLine = memo(function FoldedLine(
+  line: LineSummary & { onOpen(id: string): void },
+): ReactNode {
   const { t, formatDay, formatMoney } = useI18n();
   const { category, date, amount, receiptCount, flag, isFaulty } = line;
   const name = category ? t(`vocabulary.category.${category}`) : t('forms.claim.noCategory');
@@ -62,17 +63,7 @@ export const FoldedLine = memo(function FoldedLine(line: Props): ReactNode {
   );
 });
 
-/** The folded lines on one side of the open one. */
-export function LineRun({ children }: { children: ReactNode[] }): ReactNode {
-  return children.length > 0 ? <View style={styles.run}>{children}</View> : null;
-}
-
 const styles = StyleSheet.create({
-  run: {
-    marginBottom: -space.sm,
-    // As flex items, a browser would lay every line out again at each keystroke in the open one.
-    ...(Platform.select({ web: { display: 'block' } }) as ViewStyle | undefined),
-  },
   card: { gap: 2, paddingVertical: space.md, marginBottom: space.sm, width: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },

@@ -12,22 +12,21 @@ import {
   unclaimedStay,
 } from '@expense-approval/core/rules/outlays';
 import { cityTier, standardFor, tripTier } from '@expense-approval/core/rules/standards';
-import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { DecimalField } from '@/components/fields/TextField';
 import { Card } from '@/components/kit/Card';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { Text } from '@/components/kit/Text';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { ClaimLines } from '@/hooks/forms/useClaimLines';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import type { LineValues } from '@/services/drafts/values';
-import { Button, DateField, IconButton, SearchSelectField, SelectField, TextField } from '../controls';
+import { Button, DateField, SearchSelectField, SelectField, TextField } from '../controls';
 import { FieldRow, Suggestion } from '../layout';
 import { ReceiptsField } from '../ReceiptsField';
+import { LineHeader } from './LineHeader';
 import { LineReason } from './LineReason';
 
 export interface LineProps {
@@ -39,42 +38,6 @@ export interface LineProps {
 
 /** Those that travellers need most, ahead of the full list. */
 const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
-
-function LineHeader({ lines, line, index, canCopy }: LineProps & { canCopy: boolean }): ReactNode {
-  const { t } = useI18n();
-  const [isAsking, setIsAsking] = useState(false);
-  const hasContent = line.amount !== '' || line.description !== '' || line.receiptFileIds.length > 0;
-  const remove = (): void => lines.remove(line.id);
-  return (
-    <View style={styles.header}>
-      <Text role="heading" aria-level={3} variant="cardTitle" style={styles.grow}>
-        {t('forms.claim.line', { position: index + 1 })}
-      </Text>
-      <IconButton
-        icon="content-copy"
-        size={20}
-        label={t('forms.claim.copyLine')}
-        disabled={!canCopy}
-        onPress={() => lines.copy(line)}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        size={22}
-        color={colors.danger}
-        label={t('forms.claim.removeLine')}
-        onPress={hasContent ? () => setIsAsking(true) : remove}
-      />
-      <ConfirmDialog
-        destructive
-        visible={isAsking}
-        title={t('forms.claim.removeTitle')}
-        confirmLabel={t('common.remove')}
-        onConfirm={remove}
-        onCancel={() => setIsAsking(false)}
-      />
-    </View>
-  );
-}
 
 function StayOffer({
   form,
@@ -157,7 +120,13 @@ export function LineEditor({
   return (
     <FieldAnchor name={id}>
       <Card style={styles.card}>
-        <LineHeader {...props} canCopy={canCopy} />
+        <LineHeader
+          position={index + 1}
+          hasContent={line.amount !== '' || line.description !== '' || receiptFileIds.length > 0}
+          canCopy={canCopy}
+          onCopy={() => lines.copy(line)}
+          onRemove={() => lines.remove(id)}
+        />
         <SelectField
           {...form.choice(`${at}.category`)}
           label={t('requests.fields.category')}
@@ -233,6 +202,4 @@ export function LineEditor({
 
 const styles = StyleSheet.create({
   card: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xs },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
-  grow: { flex: 1 },
 });

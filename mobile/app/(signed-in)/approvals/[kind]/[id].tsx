@@ -2,7 +2,7 @@ import { requestPaths, requestTypes } from '@expense-approval/core/contracts/voc
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Review } from '@/components/approvals/Review';
-import { inboxLink } from '@/components/requests/links';
+import { inboxLink } from '@/services/links';
 
 export default function ApprovalDetailScreen(): ReactNode {
   const { kind, id, only } = useLocalSearchParams<{ kind: string; id: string; only?: string }>();

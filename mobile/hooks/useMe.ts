@@ -1,5 +1,6 @@
 import type { Employee, Me, Preferences } from '@expense-approval/core/contracts/account';
 import {
+  queryOptions,
   useMutation,
   useQuery,
   useQueryClient,
@@ -11,20 +12,21 @@ import { useProvided } from '@/contexts/required';
 import { callApi } from '@/services/http';
 import { pollMs, queryKeys, synced } from '@/services/queries';
 
+const meQuery = queryOptions({
+  queryKey: queryKeys.me,
+  queryFn: ({ signal }) => callApi<Me>('GET', '/me', { signal }),
+  meta: synced,
+  refetchOnMount: false,
+});
+
 export function useMe({ poll = false } = {}): UseQueryResult<Me> {
-  return useQuery({
-    queryKey: queryKeys.me,
-    queryFn: ({ signal }) => callApi<Me>('GET', '/me', { signal }),
-    meta: synced,
-    refetchInterval: poll && pollMs,
-    refetchOnMount: poll,
-  });
+  return useQuery({ ...meQuery, refetchInterval: poll && pollMs, refetchOnMount: poll });
 }
 
 /** The signed-in employee, known from the first render, also offline. */
 export function useEmployee(): Employee {
   const atSignIn = useProvided(AccountContext);
-  return useMe().data?.employee ?? atSignIn;
+  return useQuery({ ...meQuery, select: ({ employee }) => employee }).data ?? atSignIn;
 }
 
 export function useSavePreferences(): UseMutationResult<Me, Error, Preferences> {

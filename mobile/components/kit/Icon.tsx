@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { colors } from '@/constants/theme';
 import IconSet, { type IconName } from './icon-set';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({ name, size = 20, color = colors.muted }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.muted }: Props): ReactNode {
   return (
     <IconSet
       aria-hidden
@@ -22,4 +22,4 @@ export function Icon({ name, size = 20, color = colors.muted }: Props): ReactNod
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});

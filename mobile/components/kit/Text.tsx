@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, textGrowth, typography, type ColorName } from '@/constants/theme';
 
@@ -11,15 +11,23 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...rest }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...rest
+}: Props): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={titles.includes(variant) ? textGrowth.limited : textGrowth.body}
-      style={[styles.text, styles[variant], { color: colors[color] }, style]}
+      style={[styles.text, styles[variant], inks[color], style]}
       {...rest}
     />
   );
-}
+});
 
 // Without `minWidth`, a browser lets a long word push its row past the screen's edge.
 const styles = StyleSheet.create({ ...typography, text: { minWidth: 0 } });
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

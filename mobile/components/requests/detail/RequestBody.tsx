@@ -1,6 +1,6 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { isEditable } from '@expense-approval/core/rules/status';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee } from '@/hooks/useMe';
 import { CommentBanner } from '../CommentBanner';
@@ -17,7 +17,7 @@ import { Spending } from './Spending';
 import { Summary } from './Summary';
 
 /** A whole request, the same for its applicant and its approvers, with what bears on a decision first. */
-export function RequestBody({ request }: { request: AnyRequest }): ReactNode {
+export const RequestBody = memo(function RequestBody({ request }: { request: AnyRequest }): ReactNode {
   const { t } = useI18n();
   const isOwn = useEmployee().id === request.employeeId;
   const claim = request.type === 'expense' ? request : undefined;
@@ -48,4 +48,4 @@ export function RequestBody({ request }: { request: AnyRequest }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/forms';
+import { expect, expectAccessible, shellCached, test } from './support/fixtures';
+import { button, rulesSynced } from './support/forms';
 import { expectFocusHeld, press, type } from './support/keyboard';
 
 const home = (page: Page) => page.getByRole('heading', { name: 'Hello, Chen Lu 陈露' });
@@ -190,9 +190,11 @@ test('signing in, changing a setting and signing out work by keyboard alone', as
   await expect(button(page, 'Sign in')).toBeVisible();
 });
 
-test('signing out with an unsent draft asks first', async ({ page, signIn }) => {
+test('signing out with an unsent draft asks first', async ({ page, context, signIn }) => {
   await signIn('employee', '/trips/form');
-  await page.route('**/trips/*-*', (route) => route.fulfill({ status: 500 }));
+  await shellCached(page);
+  await rulesSynced(page);
+  await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Purpose' }).fill('Not sent yet');
   await button(page, 'Save draft').click();
   await expect(page.getByText('Waiting to upload')).toBeVisible();

@@ -20,7 +20,7 @@ const methods = {
   reset: { path: '/auth/password/reset', schema: passwordResetSchema },
 } as const;
 
-export type SignInMethod = keyof typeof methods;
+type SignInMethod = keyof typeof methods;
 
 const blank = { email: '', password: '', code: '', newPassword: '' };
 type FieldName = keyof typeof blank;

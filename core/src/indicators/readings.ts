@@ -12,7 +12,7 @@ import {
 } from './periods';
 
 /** One indicator's values as the organisation supplied them. */
-export type SuppliedValues = ReadonlyMap<Period, number>;
+type SuppliedValues = ReadonlyMap<Period, number>;
 
 interface Part {
   value: Decimal;

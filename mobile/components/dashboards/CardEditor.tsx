@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingRight: space.xs,
   },
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', paddingVertical: space.sm, paddingRight: space.sm },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -31,7 +31,7 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
   const promptDue = useRef(prompt);
 
   function describeRefusal(failure: unknown): string {
-    if (isWrongProof(failure)) return `${t('payslips.wrongPassword')} ${t('payslips.noPassword')}`;
+    if (isWrongProof(failure)) return t('payslips.wrongPassword');
     const fault = failure instanceof ApiProblem && failure.problem.errors[0];
     return fault ? describeFault(fault) : describeError(failure);
   }
@@ -69,7 +69,7 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
     <Card style={styles.card}>
       <View style={styles.intro}>
         <Icon name="lock-outline" size={32} color={colors.brand} />
-        <Text role="heading" aria-level={2} variant="barTitle" style={styles.centred}>
+        <Text role="heading" aria-level={2} variant="cardTitle" style={styles.centred}>
           {t('payslips.locked')}
         </Text>
         <Text variant="small" color="secondary" style={styles.centred}>

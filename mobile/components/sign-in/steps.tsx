@@ -1,5 +1,5 @@
 import { limits } from '@expense-approval/core/limits';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { PasswordField, TextField } from '@/components/fields/TextField';
 import { Button } from '@/components/kit/Button';
@@ -17,6 +17,10 @@ const emailInput = {
   autoCorrect: false,
   autoComplete: 'username',
 } as const;
+
+function LinkBelow(button: ComponentProps<typeof Button>): ReactNode {
+  return <Button variant="text" style={styles.below} {...button} />;
+}
 
 export function PasswordStep({ form }: Props): ReactNode {
   const { t } = useI18n();
@@ -47,12 +51,7 @@ export function PasswordStep({ form }: Props): ReactNode {
           style={styles.forgot}
         />
         <Button label={t('signIn.submit')} busy={form.busy === 'signIn'} onPress={form.signIn} />
-        <Button
-          variant="text"
-          label={t('signIn.useCode')}
-          onPress={() => form.switchTo('code')}
-          style={styles.below}
-        />
+        <LinkBelow label={t('signIn.useCode')} onPress={() => form.switchTo('code')} />
       </View>
     </>
   );
@@ -72,12 +71,7 @@ export function EmailStep({ form }: Props): ReactNode {
       />
       <View>
         <Button label={t('signIn.sendCode')} busy={form.busy === 'sendCode'} onPress={form.sendCode} />
-        <Button
-          variant="text"
-          label={t('signIn.usePassword')}
-          onPress={() => form.switchTo('password')}
-          style={styles.below}
-        />
+        <LinkBelow label={t('signIn.usePassword')} onPress={() => form.switchTo('password')} />
       </View>
     </>
   );
@@ -117,13 +111,11 @@ export function CodeStep({ form }: Props): ReactNode {
           busy={form.busy === 'signIn'}
           onPress={form.signIn}
         />
-        <Button
-          variant="text"
+        <LinkBelow
           label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
           disabled={seconds > 0}
           busy={form.busy === 'sendCode'}
           onPress={form.sendCode}
-          style={styles.below}
         />
         <Button variant="text" label={t('common.back')} onPress={() => form.switchTo(form.method)} />
       </View>

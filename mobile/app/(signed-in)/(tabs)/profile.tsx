@@ -30,7 +30,7 @@ export default function ProfileScreen(): ReactNode {
               </Text>
             </View>
             <View style={styles.names}>
-              <Text variant="barTitle">{name}</Text>
+              <Text variant="cardTitle">{name}</Text>
               <Text variant="meta" color="secondary">
                 {email}
               </Text>

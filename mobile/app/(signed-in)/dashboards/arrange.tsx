@@ -42,13 +42,11 @@ export default function ArrangeDashboard(): ReactNode {
         <ButtonRow>
           <Button
             variant="destructive"
-            label={t('common.delete')}
-            accessibilityLabel={t('dashboards.delete')}
+            label={t('dashboards.delete')}
             disabled={offline}
             onPress={() => setAsking('delete')}
           />
           <Button
-            icon="plus"
             label={t('dashboards.library.open')}
             onPress={() => router.push({ pathname: '/dashboards/library', params: { id } })}
           />

@@ -68,7 +68,9 @@ export const selectStanding = statement((orm, orgId, { employeeId }: { employeeI
       expense: inProgress('expense'),
       leave: inProgress('leave'),
       approvals: pendingCountOf(employees.id),
-      hadAssignment: sql<boolean>`exists (select from ${assignments} where approver_id = ${employees.id} and not open)`,
+      // Ordered, to keep to the index. For `exists` the planner scans the table, expecting an early match.
+      hadAssignment: sql<boolean>`(select true from ${assignments} where approver_id = ${employees.id} and not open
+        order by decided_at limit 1) is true`,
     })
     .from(employees)
     .leftJoin(accounts, eq(accounts.employeeId, employees.id))

@@ -15,6 +15,7 @@ export async function readBack(network: Network, people: Person[], chance: Chanc
     requests: [],
     files: new Map(),
     inboxes: new Map(),
+    badges: new Map(),
     balances: [],
   };
 
@@ -32,6 +33,7 @@ export async function readBack(network: Network, people: Person[], chance: Chanc
       person.id,
       (await allPages('/approvals')).map(({ id }) => id),
     );
+    found.badges.set(person.id, (await read('/me')).badges.approvals);
     for (const year of unique(own.flatMap(({ start }) => start?.slice(0, 4) ?? []))) {
       const { items } = await read(`/leave-balances?year=${year}`);
       found.balances.push(...items.map((balance) => ({ ...balance, employeeId: person.id })));

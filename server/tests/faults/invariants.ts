@@ -11,6 +11,8 @@ export interface Evidence {
   files: Map<string, string | undefined>;
   /** The ids in each person's pending inbox. */
   inboxes: Map<string, string[]>;
+  /** Each person's badge of pending approvals. */
+  badges: Map<string, number>;
   balances: any[];
   rows: { requests: number; files: number; outcomeNotifications: number };
 }
@@ -123,6 +125,15 @@ function pendingIsInAnInbox({ requests, inboxes }: Evidence) {
   });
 }
 
+function badgesCountInboxes({ inboxes, badges }: Evidence) {
+  return [...inboxes].flatMap(([person, { length }]) =>
+    unless(
+      badges.get(person) === length,
+      `${person} has ${length} pending and a badge of ${badges.get(person)}`,
+    ),
+  );
+}
+
 function balancesEqualRequests({ requests, balances }: Evidence) {
   return balances.flatMap(({ employeeId, leaveTypeId, year, entitled, used, pending, remaining }) => {
     const charged = requests.filter(
@@ -181,6 +192,7 @@ const invariants = {
   'Each step of each round has one decision': eachStepHasOneDecision,
   'Nobody decides their own request': nobodyDecidesTheirOwn,
   "Every pending request is in its approvers' inboxes": pendingIsInAnInbox,
+  'Badges count the inboxes': badgesCountInboxes,
   'Leave balances equal their requests, and are not overdrawn': balancesEqualRequests,
   'Leave never overlaps': leaveNeverOverlaps,
   'No excess is unflagged': noExcessIsUnflagged,

@@ -22,6 +22,7 @@ test.each([
 test.each([
   ['陈露', 'b3c2c2b6'],
   ['谢伟', 'd0bbceb0'],
+  ['毛量', 'c3abc1bf'],
   ['王玥', 'cdf5ab68'],
   ['黃強', 'fc538f8a'],
   ['是', 'cac7'],
@@ -39,4 +40,9 @@ test.each(['Иван', 'Dvořák', 'Νίκος', 'Jää'])('%s stays as it is in
 test('a file that reads well in two encodings is refused until one is named', () => {
   expect(() => nameIn(western('Öz'))).toThrow(/謟 \(GB18030\) or Öz \(windows-1252\).*--encoding/);
   expect(nameIn(western('Öz'), 'windows-1252')).toBe('Öz');
+});
+
+test('UTF-8 with a damaged byte is refused, although it is valid GBK', () => {
+  const damaged = Buffer.concat([Buffer.from('陈露 周敏 林青 许兰 何平 唐雨 M'), western('üller')]);
+  expect(() => nameIn(damaged)).toThrow('not valid');
 });

@@ -44,6 +44,7 @@ test("a workbook gives its dates, formulas' values and shown zeros", async ({ lo
 
 test.for<[string, string, string | Buffer, RegExp]>([
   ['bytes that do not decode', 'cities.csv', Buffer.from('name,tier\nA\x81,1', 'latin1'), /not valid/],
+  ['a control character', 'cities.csv', 'name,tier\n\x1b[32mA,1', /row 2, column name.*cannot be stored/],
   ['a name of no import file', 'citys.csv', lhasa, /citys.csv: Its name must say/],
   ['an unclosed quote', 'cities.csv', 'name,tier\n\n"A,1\nB,2', /row 3: A quotation mark/],
   ['a spreadsheet error', 'employees.csv', 'code,manager\n0004,#N/A', /row 2, column manager.*error/],

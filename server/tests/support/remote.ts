@@ -25,7 +25,7 @@ export async function spawnTestServer(projectRoot: string, webFolder?: string) {
   return { ...(JSON.parse(line) as RemoteServer), stop };
 }
 
-export function remoteControl({ controlUrl }: RemoteServer): Control {
+function remoteControl({ controlUrl }: RemoteServer): Control {
   const call =
     (name: keyof Control) =>
     async (...args: unknown[]) => {

@@ -39,12 +39,19 @@ function holdsOnlyGbkWords(bytes: Buffer): boolean {
   return rest !== raw && !/\P{ASCII}/u.test(rest);
 }
 
+function isDamagedUtf8(bytes: Buffer): boolean {
+  const text = bytes.toString();
+  const count = (pattern: RegExp): number => text.length - text.replace(pattern, '').length;
+  return text.startsWith('\uFEFF') || count(/\p{sc=Han}+/gu) > 3 * count(/\uFFFD+/g);
+}
+
 /** The readings that look like what a person wrote, in the encodings that spreadsheets save. */
 function likelyReadings(bytes: Buffer): (Decoded | undefined)[] {
   const guess = chardet.detect(bytes.subarray(0, sampleBytes));
   if (guess?.startsWith('UTF-16')) return [decode(bytes, guess)];
   const unicode = decode(bytes, 'UTF-8');
   if (unicode && !holdsOnlyGbkWords(bytes)) return [unicode];
+  if (isDamagedUtf8(bytes)) return [];
   const chinese = decode(bytes, 'GB18030');
   const western = decode(bytes, 'windows-1252');
   return [

@@ -82,19 +82,20 @@ export async function exportClaims(
       ? fillBatch(backend, owner, at, previous)
       : readBatch(backend, owner, previous ?? { batch, claims: [] });
 
+  async function sendLines({ batch, claims }: Claims): Promise<void> {
+    const revision = claims[0]?.revision ?? 0;
+    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
+    // Lets the statements for the next page leave, so that the database works on it while this one is written.
+    await pause();
+    await send({ lines: claims.flatMap((claim) => linesOf(claim, batch, directory)) });
+  }
+
   let page = await next();
   if (page.claims.length > 0) await send({ batch: page.batch });
-  while (page.claims[0]) {
-    const { batch: number, claims } = page;
-    const { revision } = page.claims[0];
-    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
-    // The database works on the next page while this one is written. Both end before a failure is told.
-    const following = next(page);
-    const sent = pause().then(() =>
-      send({ lines: claims.flatMap((claim) => linesOf(claim, number, directory)) }),
-    );
-    await Promise.allSettled([sent, following]);
-    await sent;
-    page = await following;
+  while (page.claims.length > 0) {
+    const both = [next(page), sendLines(page)] as const;
+    // The batch must have stopped growing before a failure is told.
+    await Promise.allSettled(both);
+    [page] = await Promise.all(both);
   }
 }

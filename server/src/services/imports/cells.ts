@@ -24,13 +24,14 @@ export function spreadsheetError(cell: string): Unreadable | undefined {
 }
 
 const shortText = textSchema(limits.title);
+const controlCharacter = /[^\P{Cc}\s]/u;
 
 export const text: CellReader<string> = (cell) => {
   if (cell.includes('\uFFFD')) return new Unreadable('lost characters when it was saved in another encoding');
   const { error } = shortText.safeParse(cell);
-  if (!error) return cell.normalize('NFC').replace(/\s+/g, ' ');
+  if (!error && !controlCharacter.test(cell)) return cell.normalize('NFC').replace(/\s+/g, ' ');
   return new Unreadable(
-    error.issues[0]?.message === 'tooLong'
+    error?.issues[0]?.message === 'tooLong'
       ? `is longer than ${limits.title} characters`
       : 'has characters that cannot be stored',
   );

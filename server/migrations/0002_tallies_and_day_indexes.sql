@@ -4,7 +4,10 @@ CREATE TABLE "inbox_tallies" (
 	"change" integer NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "attachments" DROP CONSTRAINT "attachments_request_id_requests_id_fk";
+--> statement-breakpoint
 CREATE INDEX "inbox_tallies_by_approver" ON "inbox_tallies" USING btree ("approver_id");--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_round" FOREIGN KEY ("request_id","round") REFERENCES "public"."rounds"("request_id","round") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "requests_counted_days" ON "requests" USING btree ("employee_id","last_day","first_day") WHERE type <> 'leave' and status in ('pending', 'approved');--> statement-breakpoint
 CREATE INDEX "requests_by_trip" ON "requests" USING btree ("trip_id") WHERE trip_id is not null;--> statement-breakpoint
 -- What Drizzle's schema cannot express.

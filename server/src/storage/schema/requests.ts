@@ -9,6 +9,7 @@ import {
   bigint,
   boolean,
   date,
+  foreignKey,
   index,
   integer,
   pgEnum,
@@ -157,7 +158,7 @@ export const attachments = pgTable(
   'attachments',
   {
     fileId: uuid().notNull(),
-    requestId: requestReference(),
+    requestId: uuid().notNull(),
     round: integer().notNull(),
     orgId: uuid().notNull(),
     ownerId: uuid().notNull(),
@@ -165,6 +166,12 @@ export const attachments = pgTable(
   },
   (table) => [
     primaryKey({ name: 'attachments_key', columns: [table.fileId, table.requestId, table.round] }),
+    // Not to the request, or deleting a draft would have to search this table.
+    foreignKey({
+      name: 'attachments_round',
+      columns: [table.requestId, table.round],
+      foreignColumns: [rounds.requestId, rounds.round],
+    }),
     index('attachments_by_content').on(table.sha256, table.orgId, table.ownerId),
   ],
 );

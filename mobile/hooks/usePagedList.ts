@@ -41,6 +41,15 @@ export interface PagedList<Page extends RequestPage> {
   isNarrowed: boolean;
 }
 
+/** A search of a long inbox can go through pages with nothing on them. */
+async function nextFilledPage<Page extends RequestPage>(
+  fetchPage: (cursor: string | null) => Promise<Page>,
+  cursor: string | null,
+): Promise<Page> {
+  const page = await fetchPage(cursor);
+  return page.items.length === 0 && page.nextCursor ? nextFilledPage(fetchPage, page.nextCursor) : page;
+}
+
 function usePages<Page extends RequestPage>(
   { queryKey, path, query, poll }: Source,
   options: { enabled?: boolean; gcTime?: number; meta?: typeof synced },
@@ -49,7 +58,10 @@ function usePages<Page extends RequestPage>(
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: cursor, signal }) =>
-      callApi<Page>('GET', path, { query: { ...query, cursor }, signal }),
+      nextFilledPage(
+        (from) => callApi<Page>('GET', path, { query: { ...query, cursor: from }, signal }),
+        cursor,
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: poll && inView ? pollMs : false,

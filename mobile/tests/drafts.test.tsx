@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -15,7 +15,7 @@ import {
   setConnected,
   storedText,
 } from './support/app';
-import { press, signInWith, signOut } from './support/steps';
+import { allSaved, press, signInWith, signOut, type } from './support/steps';
 
 let company;
 let employee;
@@ -24,10 +24,6 @@ beforeEach(async () => {
   company = await newCompany();
   employee = await company.as('employee');
 });
-
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function listed(kind) {
   return (await employee.get(`/${kind}`)).items;
@@ -39,7 +35,6 @@ async function onlyDraft(kind) {
   return employee.reload(items[0]);
 }
 
-const allSaved = () => screen.findByText('All changes saved');
 const rulesSynced = () =>
   waitFor(() => ['["reference"]', '["spending"]'].forEach((key) => expect(storedText()).toContain(key)));
 const storedDrafts = () => [...device.storage.keys()].filter((key) => key.startsWith('draft/'));

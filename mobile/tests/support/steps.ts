@@ -4,6 +4,14 @@ export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function allSaved() {
+  return screen.findByText('All changes saved');
+}
+
 export async function signInWith(email: string, password: string) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);

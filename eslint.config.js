@@ -4,9 +4,16 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/tests/**', 'e2e/**', 'playwright.config.ts'];
 
+/** What is shipped reaches no tooling, and app and server meet only in core. */
+const outsideProduct = {
+  regex: '(^|/)(bench|scripts|e2e|tests|server|mobile)/',
+  message: 'The product imports only core and its own workspace.',
+};
+
 /** Imports run one way: cli → http → services → storage, app → components → hooks → services, all → core. */
 function forbidImports(files, regex, message) {
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] } };
+  const patterns = [outsideProduct, ...(regex ? [{ regex, message }] : [])];
+  return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
 export default defineConfig(
@@ -47,6 +54,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  forbidImports(['server/src/**', 'mobile/**']),
   forbidImports(
     ['core/src/**'],
     '^(?!\\.|zod$|date-fns|decimal\\.js$)',
@@ -60,6 +68,11 @@ export default defineConfig(
     'Services know neither HTTP nor SQL.',
   ),
   forbidImports(['server/src/http/**'], '/(storage|cli)/|^drizzle-orm', 'Routes call services.'),
+  forbidImports(
+    ['mobile/{constants,i18n}/**'],
+    '/(app|components|contexts|hooks|services)/',
+    'Texts and tokens stand alone.',
+  ),
   forbidImports(['mobile/services/**'], '/(app|components|contexts|hooks)/', 'Services know no React tree.'),
   forbidImports(['mobile/{hooks,contexts}/**'], '/(app|components)/', 'Hooks know no components.'),
   forbidImports(['mobile/components/**'], '/app/', 'Components know no routes.'),

@@ -21,6 +21,17 @@ test.runIf(clusterUrl)('processes that start together migrate once', async () =>
   expect(await Promise.all([levels(), levels(), levels()])).toEqual(Array(3).fill([{ min: 1 }]));
 });
 
+test('every table that refers to requests has an index for it, so deleting a draft reads none of them whole', () =>
+  withBackend(store, async (backend) => {
+    const referrers = await select(
+      backend,
+      `select conrelid::regclass::text as name,
+        exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1] and indpred is null) as indexed
+      from pg_constraint where confrelid = 'requests'::regclass order by name`,
+    );
+    expect(referrers).toEqual(['actions', 'assignments', 'rounds'].map((name) => ({ name, indexed: true })));
+  }));
+
 test('statements sent together run in order', () =>
   withBackend(store, async ({ database }) => {
     const commands = [

@@ -69,11 +69,10 @@ export default defineConfig(
   ),
   forbidImports(['server/src/http/**'], '/(storage|cli)/|^drizzle-orm', 'Routes call services.'),
   forbidImports(
-    ['mobile/{constants,i18n}/**'],
-    '/(app|components|contexts|hooks|services)/',
-    'Texts and tokens stand alone.',
+    ['mobile/{services,i18n,constants}/**'],
+    '/(app|components|contexts|hooks)/',
+    'Services, texts and tokens know no React tree.',
   ),
-  forbidImports(['mobile/services/**'], '/(app|components|contexts|hooks)/', 'Services know no React tree.'),
   forbidImports(['mobile/{hooks,contexts}/**'], '/(app|components)/', 'Hooks know no components.'),
   forbidImports(['mobile/components/**'], '/app/', 'Components know no routes.'),
 );

@@ -76,7 +76,7 @@ export function addBatchPage(
   return claimsOn(
     scope,
     sql`update ${requests} set export_batch = ${batch}, exported_at = ${at.toISOString()}
-      where ctid = any(array(${waiting})) returning ${pageColumns}`,
+      where ctid = any(array(${waiting})) and export_batch is null returning ${pageColumns}`,
   );
 }
 

@@ -1,5 +1,4 @@
 import { setImmediate as pause } from 'node:timers/promises';
-import type { Scope } from '../../storage/database';
 import {
   type ExportedClaim,
   type Page,
@@ -38,16 +37,18 @@ function pageAfter({ batch, claims }: Claims): Page {
 }
 
 /** A new batch grows as it is read. Should that stop halfway, the claims that it did not reach wait for the next. */
-function fillBatch(backend: Backend, owner: Owner, at: Date, previous?: Claims): Promise<Claims> {
-  const fill = async (scope: Scope): Promise<Claims> => {
-    const page = pageAfter(previous ?? { batch: (await selectLastBatch(scope)) + 1, claims: [] });
-    return { batch: page.batch, claims: await addBatchPage(scope, page, at) };
-  };
-  return writing(backend, owner, async (scope) => {
-    // Not awaited first: the statements that follow travel with it and queue behind it.
-    const [, filled] = await Promise.all([lockExports(scope), fill(scope)]);
-    return filled;
+async function fillBatch(backend: Backend, owner: Owner, at: Date, previous?: Claims): Promise<Claims> {
+  const { batch, adding } = await writing(backend, owner, async (scope) => {
+    const locking = lockExports(scope);
+    scope.commitWith(locking);
+    const lastBatch = (): Promise<number> => locking.then(() => selectLastBatch(scope));
+    const page = pageAfter(previous ?? { batch: (await lastBatch()) + 1, claims: [] });
+    // The commit travels with it, so that the database waits for its disk while this process is busy.
+    const adding = addBatchPage(scope, page, at);
+    scope.commitWith(adding);
+    return { batch: page.batch, adding };
   });
+  return { batch, claims: await adding };
 }
 
 function readBatch(backend: Backend, owner: Owner, previous: Claims): Promise<Claims> {

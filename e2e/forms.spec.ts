@@ -205,3 +205,43 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Shanghai']) {
     expect((await employee.reload(claim)).lines).toMatchObject([{ date: '2027-03-01', amount: 63 }]);
   });
 }
+
+test('a destination that is not in the list is held to tier 3', async ({ page, signIn, company }) => {
+  await signIn('employee', '/trips/form');
+  await page.getByRole('combobox', { name: 'Destination' }).click();
+  await page.getByRole('searchbox').fill('Kashgar');
+  await page.getByRole('option', { name: /Kashgar/ }).click();
+  await expect(page.getByText('so tier 3 standards apply')).toBeVisible();
+  await field(page, 'Hotel rate per night').fill('400');
+  await expect(page.getByRole('alert').filter({ hasText: 'Hotel rate' })).toContainText('CNY 320.00');
+
+  const id = await finish(page, 'Save draft');
+  expect(await (await company.as('employee')).get(`/trips/${id}`)).toMatchObject({
+    destinationCityId: null,
+    destinationName: 'Kashgar',
+  });
+});
+
+test('one morning of leave is half a day, and a type without half days makes it whole', async ({
+  page,
+  signIn,
+  company,
+}) => {
+  await signIn('employee', '/leave-requests/form');
+  await fillLeave(page, '2027-03-15', '2027-03-15');
+  await choose(page, 'Starts', 'Morning');
+  await expect(page.getByRole('main')).toContainText('Working days0.5 days');
+
+  await choose(page, 'Leave type', 'Personal leave');
+  await expect(page.getByRole('main')).toContainText('Working days1 day');
+  await expect(page.getByRole('combobox', { name: 'Starts' })).toBeHidden();
+
+  await choose(page, 'Leave type', 'Annual leave');
+  await choose(page, 'Starts', 'Afternoon');
+  const id = await finish(page, 'Submit');
+  expect(await (await company.as('employee')).get(`/leave-requests/${id}`)).toMatchObject({
+    days: 0.5,
+    startHalf: 'pm',
+    endHalf: 'pm',
+  });
+});

@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { colors, type tones } from './colors';
 import { fonts } from './fonts';
@@ -41,6 +41,11 @@ export const textGrowth = { body: 2, limited: 1.4 } as const;
 
 /** Keeps content in a readable column on a wide screen. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
+
+/** CSS that a phone has no use for. */
+export function inBrowser(style: Record<string, string>): ViewStyle | undefined {
+  return Platform.select({ web: style });
+}
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,

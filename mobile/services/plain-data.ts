@@ -9,11 +9,14 @@ export function isSameData(first: unknown, second: unknown): boolean {
   if (first === second) return true;
   if (!hasParts(first) || !hasParts(second))
     return typeof first === 'function' && typeof second === 'function';
-  const names = Object.keys(first);
-  return (
-    names.length === Object.keys(second).length &&
-    names.every((name) => name in second && isSameData(first[name], second[name]))
-  );
+  if (Array.isArray(first) && Array.isArray(second))
+    return first.length === second.length && first.every((item, index) => isSameData(item, second[index]));
+  let count = 0;
+  for (const name in first) {
+    if (!(name in second) || !isSameData(first[name], second[name])) return false;
+    count++;
+  }
+  return count === Object.keys(second).length;
 }
 
 /** A copy of `data` that shares nothing with it, and shares every unchanged part with the previous copy. */

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
 import { FieldScrollView } from '@/components/kit/FieldScrollView';
-import { space } from '@/constants/theme';
+import { inBrowser, space } from '@/constants/theme';
 import { Header, type BackProps } from './Header';
 import { contentStyle, Screen } from './Screen';
 
@@ -54,7 +54,12 @@ export function FormFrame({ actions, locked, children, ref, ...header }: Props):
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  content: { ...contentStyle, gap: space.lg },
+  // In a flex column, a browser lays the whole form out twice at each keystroke.
+  grow: { flexGrow: 1, ...inBrowser({ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)' }) },
+  content: {
+    ...contentStyle,
+    gap: space.lg,
+    ...inBrowser({ alignSelf: 'stretch', marginHorizontal: 'auto' }),
+  },
   locked: { pointerEvents: 'none' },
 });

@@ -2,9 +2,9 @@ import { groupBy } from '@expense-approval/core/collections';
 import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import { isReason } from '@expense-approval/core/rules/review';
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { memoByValue } from '@/components/kit/memo-by-value';
-import { space } from '@/constants/theme';
+import { inBrowser, space } from '@/constants/theme';
 import type { ClaimLines } from '@/hooks/forms/useClaimLines';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { FoldedLine, type LineSummary } from './FoldedLine';
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingBottom: 0,
     // Otherwise a browser lays every line out again at each keystroke, and paints each again when they move.
-    ...(Platform.select({ web: { display: 'block', contain: 'content' } }) as ViewStyle | undefined),
+    ...inBrowser({ display: 'block', contain: 'content' }),
   },
 });

@@ -1,7 +1,7 @@
 import type { Notification } from '@expense-approval/core/contracts/account';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { requestPath, reviewLink } from '@/services/links';
 import { pushChannelOf } from '@/services/push/local-channel';
 import {
@@ -12,6 +12,7 @@ import {
   subscribeToNotificationTaps,
 } from '@/services/push/system-notifications';
 import { pollMs, refreshAfterChange } from '@/services/queries';
+import { requestKeys } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { useI18n } from './useI18n';
 import { useEmployee, useMe } from './useMe';
@@ -28,7 +29,10 @@ export function usePush(): void {
   const waiting = useMe().data?.badges.approvals ?? 0;
   const channel = pushChannelOf(id);
   const pathname = usePathname();
-  const isOnScreen = useEffectEvent((requestId: string) => pathname.endsWith(requestId));
+  const shownPath = useRef(pathname);
+  useEffect(() => {
+    shownPath.current = pathname;
+  }, [pathname]);
 
   // As queries, both wait while offline and stop while the app is in the background.
   const registration = useQuery({
@@ -52,7 +56,8 @@ export function usePush(): void {
     () =>
       channel.onMessage(async (message) => {
         void refreshAfterChange(client);
-        if (isOnScreen(message.requestId)) return;
+        void client.invalidateQueries({ queryKey: requestKeys.detail(message.requestId) });
+        if (shownPath.current.endsWith(message.requestId)) return;
         const text = t(`home.notification.${message.event}`, {
           name: message.actorName,
           number: message.number,

@@ -21,7 +21,7 @@ export class Unreachable extends Error {
   }
 }
 
-export interface CallOptions {
+interface CallOptions {
   body?: unknown;
   /** Empty values are left out. */
   query?: Record<string, string | number | boolean | null | undefined>;

@@ -1,4 +1,4 @@
-export interface Listeners<Value> {
+interface Listeners<Value> {
   /** Answers the function that unsubscribes. */
   subscribe(listener: (value: Value) => void): () => void;
   emit(value: Value): void;

@@ -11,12 +11,12 @@ import { Decimal } from '@expense-approval/core/money';
 
 type AsTyped<Fields, Names extends keyof Fields> = Omit<Fields, Names> & Record<Names, string>;
 
-export type TripValues = AsTyped<Omit<TripFields, 'reasons'>, 'hotelRate' | 'estimatedTotal'> & {
+type TripValues = AsTyped<Omit<TripFields, 'reasons'>, 'hotelRate' | 'estimatedTotal'> & {
   reasons: { hotel: string; transport: string };
 };
 export type LineValues = AsTyped<Line, 'amount' | 'fxRate' | 'nights' | 'overReason'>;
 export type ClaimValues = Omit<ClaimFields, 'lines'> & { lines: LineValues[] };
-export type LeaveValues = LeaveFields;
+type LeaveValues = LeaveFields;
 
 export interface ValuesOf {
   trip: TripValues;

@@ -143,6 +143,8 @@ describe('the committed backups', slow, async () => {
       const claim = await manager.reload((await manager.get('/approvals?type=expense')).items[0]);
       expect(await manager.get(`/files/${claim.files[0].id}`)).toHaveLength(claim.files[0].sizeBytes);
       expect(await manager.act(claim, 'approve')).toMatchObject({ currentStep: 2 });
+      const { items } = await manager.get('/approvals');
+      expect((await manager.get('/me')).badges.approvals).toBe(items.length);
     } finally {
       await demo.stop();
     }

@@ -11,7 +11,7 @@ const mailsAtOnce = 5;
 /** Far longer than the mailer's timeouts, so that a mail is sent twice only if its process died while sending. */
 const claimSeconds = 180;
 const retrySeconds = { first: 5, longest: 30 * 60 };
-const pollMilliseconds = { usual: 1000, afterFault: 5000 };
+const pollMilliseconds = { usual: 1000, longestRest: 250, afterFault: 5000 };
 
 function linkTo(publicUrl: string, { event, type, requestId }: QueuedMail): string {
   const area = event === 'assigned' ? 'app/approvals' : 'app';
@@ -79,14 +79,9 @@ async function deliverSome(backend: Backend): Promise<number> {
 }
 
 /** Goes on until nothing is due, or nothing gets through. Answers how many it took off the queue. */
-export async function deliverDueMail(backend: Backend, signal?: AbortSignal): Promise<number> {
-  let total = 0;
-  while (!signal?.aborted) {
-    const finished = await deliverSome(backend);
-    if (finished === 0) break;
-    total += finished;
-  }
-  return total;
+export async function deliverDueMail(backend: Backend): Promise<number> {
+  const finished = await deliverSome(backend);
+  return finished > 0 ? finished + (await deliverDueMail(backend)) : 0;
 }
 
 /** Any number of processes may do this at once. Stopping waits for the mail that is on its way. */
@@ -98,7 +93,10 @@ export function startMailDelivery(backend: Backend): { stop: () => Promise<void>
     while (!signal.aborted) {
       let wait = pollMilliseconds.usual;
       try {
-        await deliverDueMail(backend, signal);
+        const started = performance.now();
+        // A busy server is slow over a batch and so rests longer, which lets its calls go before its mail.
+        if ((await deliverSome(backend)) > 0)
+          wait = Math.min(3 * (performance.now() - started), pollMilliseconds.longestRest);
       } catch (error) {
         backend.log.error({ causes: loggable(error) }, 'The mail queue could not be worked on');
         wait = pollMilliseconds.afterFault;

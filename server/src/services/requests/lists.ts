@@ -1,16 +1,25 @@
 import { daySchema, idSchema, momentSchema } from '@expense-approval/core/contracts/primitives';
 import type {
+  Headline,
   InboxPage,
   InboxQuery,
   ListQuery,
   RequestPage,
+  RequestSummary,
 } from '@expense-approval/core/contracts/requests';
 import { type RequestType, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import * as z from 'zod';
-import { type Position, type Search, selectInboxPage, selectOwnPage } from '../../storage/requests/lists';
+import {
+  type Position,
+  type Search,
+  type StandingRow,
+  selectInboxPage,
+  selectOwnPage,
+} from '../../storage/requests/lists';
 import { foldTallies, selectPendingCounts } from '../../storage/requests/tallies';
 import { type Actor, type Backend, reading } from '../backend';
+import type { Directory } from '../directory';
 import { invalid } from '../refusal';
 import { standingOf } from './standing';
 
@@ -51,6 +60,11 @@ function paged<Row extends { id: string; type: RequestType; isAtDepth?: boolean;
   };
 }
 
+/** Spreading objects this wide would cost a tenth of a page's time. */
+function summaryOf(row: StandingRow & { headline: Headline }, directory: Directory): RequestSummary {
+  return Object.assign(standingOf(row, directory), row.headline);
+}
+
 /** `EX-1042`, `ex1042` and `1042` also find the request with that number. */
 function searchFor(typed = ''): Search {
   const text = typed.toLowerCase();
@@ -78,7 +92,7 @@ export function listRequests(
     return paged(
       rows,
       (row) => row.createdAt,
-      (row) => ({ ...standingOf(row, directory), ...row.headline }),
+      (row) => summaryOf(row, directory),
     );
   });
 }
@@ -110,12 +124,11 @@ export function listInbox(
     const page = paged(
       rows,
       (row) => (pending ? row.openedAt : row.decidedAt),
-      (row) => ({
-        ...standingOf(row, directory),
-        ...row.headline,
-        decision: row.decision,
-        decidedAt: row.decidedAt?.toISOString() ?? null,
-      }),
+      (row) =>
+        Object.assign(summaryOf(row, directory), {
+          decision: row.decision,
+          decidedAt: row.decidedAt?.toISOString() ?? null,
+        }),
     );
     return { ...page, counts };
   });

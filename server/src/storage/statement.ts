@@ -44,5 +44,5 @@ export function statement<Values extends object, Result>(
   const run = unscopedStatement((orm, values: Values & { orgId: string }) =>
     build(orm, values.orgId, values),
   );
-  return (scope, values) => run(scope, { ...values, orgId: scope.orgId });
+  return (scope, values) => run(scope, Object.assign({}, values, { orgId: scope.orgId }));
 }

@@ -187,7 +187,11 @@ describe('the timeline', () => {
     'is append-only in the table %s itself',
     async (table, { server, employee }) => {
       await employee.submitTrip();
-      for (const command of [`update ${table} set round = 9`, `delete from ${table}`, `truncate ${table}`]) {
+      for (const command of [
+        `update ${table} set round = 9`,
+        `delete from ${table}`,
+        `truncate ${table} cascade`,
+      ]) {
         const attempt = server.backend.database.transaction(async ({ orm }) => orm.execute(sql.raw(command)));
         await expect(attempt).rejects.toMatchObject({ cause: { message: `${table} is append-only` } });
       }

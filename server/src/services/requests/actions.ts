@@ -5,21 +5,13 @@ import type { Action } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
 import { lockApplicantOf } from '../../storage/locks';
-import { closeAssignments } from '../../storage/requests/assignments';
-import {
-  type ActionRow,
-  insertAction,
-  insertAttachments,
-  insertNotification,
-  insertRound,
-} from '../../storage/requests/history';
-import { type RequestRow, updateProgress, updateSubmitted } from '../../storage/requests/records';
+import type { ActionRow, Dossier, RequestRow } from '../../storage/requests/records';
+import { handOver, saveStepEnd, saveSubmit } from '../../storage/requests/transitions';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeOrder, type WritingCall, alreadyProcessed, change } from './change';
 import { type Call, examine } from './examine';
-import { handOver } from './hand-over';
-import { type Dossier, relationOf, view } from './view';
+import { relationOf, view } from './view';
 
 export interface ActionOrder extends ChangeOrder, ActionBody {
   action: Action;
@@ -48,7 +40,19 @@ function refuseIfAny(errors: FieldError[]): void {
   throw named && allNamed ? new Refusal(named, namedFaults[named], { errors }) : invalid(errors);
 }
 
-async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: Move): Promise<Dossier> {
+/** Puts the request in the inboxes of its current step, and answers whose they are. */
+function passOn({ scope, now }: WritingCall, request: RequestRow): string[] {
+  const step = request.status === 'pending' ? request.route?.steps[request.currentStep - 1] : undefined;
+  const approverIds = step?.approvers.map(({ id }) => id) ?? [];
+  if (approverIds.length > 0) scope.commitWith(handOver(scope, { ...request, approverIds, at: now }));
+  return approverIds;
+}
+
+async function startRound(
+  call: WritingCall,
+  dossier: Dossier,
+  { moved, entry: bare }: Move,
+): Promise<Dossier> {
   const { scope, now } = call;
   const { id: requestId, type, fields } = moved;
   const { errors, assessment, content, files, route } = await examine(call, type, requestId, fields);
@@ -60,13 +64,13 @@ async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: 
   const round = moved.round + 1;
   const request = { ...moved, round, route, headline, submittedAt: now, waitingSince: now };
   const entry = { ...bare, round, detail: { skipped: route.skipped } };
-  const [[numbered]] = await Promise.all([
-    updateSubmitted(scope, request),
-    insertRound(scope, { requestId, round, fields, headline, searchText, assessment, files }),
-    files.length > 0 && insertAttachments(scope, { requestId, round, fileIds: files.map(({ id }) => id) }),
-    insertAction(scope, entry),
-    ...handOver(scope, request, route.steps[0]?.approvers ?? [], now),
-  ]);
+  const fileIds = files.map(({ id }) => id);
+  const saving = saveSubmit(
+    scope,
+    Object.assign({ assessment, files, fileIds }, request, entry, { searchText }),
+  );
+  passOn(call, request);
+  const [numbered] = await saving;
   return {
     ...dossier,
     request: { ...request, ...numbered },
@@ -87,29 +91,21 @@ function withStepOpened(route: Route, position: number, actions: readonly Action
 }
 
 function leaveStep(
-  { scope, actor, now }: WritingCall,
+  call: WritingCall,
   dossier: Dossier,
   { moved, entry }: Move,
   action: Exclude<Action, 'submit'>,
 ): Dossier {
-  const { id: requestId, status, currentStep, round, employeeId } = moved;
+  const { scope, actor, now } = call;
+  const { status, currentStep, round } = moved;
   const actions = [...dossier.actions, entry];
   const onward =
     status === 'pending' && moved.route ? withStepOpened(moved.route, currentStep, actions, round) : null;
   const request = { ...moved, route: onward ?? moved.route, waitingSince: onward ? now : null };
-  const nextApprovers = onward?.steps[currentStep - 1]?.approvers ?? [];
-  const isOutcome = status === 'approved' || status === 'rejected' || status === 'returned';
-  const by = { requestId, actorId: actor.id, at: now };
-  const writes = [
-    updateProgress(scope, request),
-    insertAction(scope, entry),
-    closeAssignments(scope, { ...by, decision: action === 'withdraw' ? null : action }),
-    ...handOver(scope, request, nextApprovers, now),
-    isOutcome &&
-      insertNotification(scope, { ...by, employeeId, event: status, round, comment: entry.comment }),
-  ];
-  scope.commitWith(Promise.all(writes));
-  return { ...dossier, request, actions, inInbox: nextApprovers.some(({ id }) => id === actor.id) };
+  const decision = action === 'withdraw' ? null : action;
+  const outcome = status === 'approved' || status === 'rejected' || status === 'returned' ? status : null;
+  scope.commitWith(saveStepEnd(scope, Object.assign({ decision, outcome }, request, entry)));
+  return { ...dossier, request, actions, inInbox: passOn(call, request).includes(actor.id) };
 }
 
 /** Checks that this caller may take this action on this version, and works out where it leads. */

@@ -6,6 +6,7 @@ import type { Scope } from '../../storage/database';
 import { lockApplicant } from '../../storage/locks';
 import {
   type Content,
+  type Dossier,
   type RequestRow,
   deleteDraft,
   insertDraft,
@@ -17,7 +18,7 @@ import { type ChangeOrder, type WritingCall, alreadyProcessed, change, refusingT
 import { examine } from './examine';
 import { kinds } from './kinds';
 import type { RequestAddress } from './read';
-import { type Dossier, viewWorkingCopy } from './view';
+import { viewWorkingCopy } from './view';
 
 /** Faults that are not mere incompleteness, which even a draft may not have. */
 const refusedInDrafts: readonly FaultCode[] = ['tripNotApproved', 'tooLarge'];

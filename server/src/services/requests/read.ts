@@ -1,11 +1,10 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Scope } from '../../storage/database';
-import { selectActions } from '../../storage/requests/history';
-import { selectForReader } from '../../storage/requests/records';
+import { type Dossier, selectForReader } from '../../storage/requests/records';
 import { type Actor, type Backend, reading } from '../backend';
 import { notFound } from '../refusal';
-import { type Dossier, view } from './view';
+import { view } from './view';
 
 export interface RequestAddress {
   type: RequestType;
@@ -17,13 +16,8 @@ export async function findDossier(
   readerId: string,
   { type, id }: RequestAddress,
 ): Promise<Dossier | undefined> {
-  const [[record], actions] = await Promise.all([
-    selectForReader(scope, { id, readerId }),
-    selectActions(scope, { requestId: id }),
-  ]);
-  if (record?.request.type !== type) return undefined;
-  // Outside a transaction, an action may have landed between the two statements.
-  return { ...record, actions: actions.filter(({ version }) => version <= record.request.version) };
+  const [dossier] = await selectForReader(scope, { id, readerId });
+  return dossier?.request.type === type ? dossier : undefined;
 }
 
 export function readRequest(backend: Backend, actor: Actor, address: RequestAddress): Promise<AnyRequest> {

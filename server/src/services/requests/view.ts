@@ -5,16 +5,11 @@ import type { AnyRequest, FileRef, TimelineEntry } from '@expense-approval/core/
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { changesBetween } from '@expense-approval/core/rules/changes';
 import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
-import type { ActionRow } from '../../storage/requests/history';
-import type { RequestRecord } from '../../storage/requests/records';
+import type { ActionRow, Dossier } from '../../storage/requests/records';
 import type { Directory } from '../directory';
 import { type Call, type Examination, examine } from './examine';
 import { kinds } from './kinds';
 import { standingOf, withCurrentNames } from './standing';
-
-export interface Dossier extends RequestRecord {
-  actions: ActionRow[];
-}
 
 interface Shown {
   fields: Fields;
@@ -46,16 +41,17 @@ function disclosed(assessment: Assessment, relation: Relation): Assessment {
 function compose({ actor, directory }: Call, dossier: Dossier, shown: Shown): AnyRequest {
   const { request, submitted, earlierFields, actions } = dossier;
   const relation = relationOf(dossier, actor.id);
-  return kinds[request.type].present(shown.fields, {
-    ...standingOf(request, directory),
-    ...disclosed(shown.assessment, relation),
-    round: request.round,
-    route: shown.steps.map((step) => withCurrentNames(step, directory)),
-    timeline: actions.map((action) => timelineEntry(action, directory)),
-    changes: earlierFields && submitted ? changesBetween(earlierFields, submitted.fields) : [],
-    files: shown.files,
-    allowed: allowedFor(relation, request),
-  });
+  return kinds[request.type].present(
+    shown.fields,
+    Object.assign(standingOf(request, directory), disclosed(shown.assessment, relation), {
+      round: request.round,
+      route: shown.steps.map((step) => withCurrentNames(step, directory)),
+      timeline: actions.map((action) => timelineEntry(action, directory)),
+      changes: earlierFields && submitted ? changesBetween(earlierFields, submitted.fields) : [],
+      files: shown.files,
+      allowed: allowedFor(relation, request),
+    }),
+  );
 }
 
 export function viewWorkingCopy(

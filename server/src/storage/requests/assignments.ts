@@ -1,45 +1,17 @@
-import type { Decision } from '@expense-approval/core/contracts/vocabulary';
-import { and, eq, sql } from 'drizzle-orm';
-import { actions, assignments, requests } from '../schema/requests';
+import { type SQL, and, eq, sql } from 'drizzle-orm';
+import { actions, assignments, notifications, requests } from '../schema/requests';
 import { statement } from '../statement';
 
-type Assignment = typeof assignments.$inferSelect;
-type Holder = Pick<Assignment, 'requestId' | 'approverId'>;
-
-export const openAssignment = statement(
-  (orm, _, { requestId, approverId, type, openedAt }: Holder & Pick<Assignment, 'type' | 'openedAt'>) =>
-    orm
-      .insert(assignments)
-      .values({ requestId, approverId, type, openedAt, open: true })
-      .onConflictDoUpdate({
-        target: [assignments.requestId, assignments.approverId],
-        set: { open: true, openedAt },
-      }),
-);
-
-/** Takes the request out of every inbox, noting the decision on the row of whoever made one. */
-export const closeAssignments = statement(
-  (
-    orm,
-    _,
-    {
-      requestId,
-      actorId,
-      decision,
-      at,
-    }: { requestId: string; actorId: string; decision: Decision | null; at: Date },
-  ) => {
-    const isActor = eq(assignments.approverId, actorId);
-    return orm
-      .update(assignments)
-      .set({
-        open: false,
-        decision: sql`case when ${isActor} then ${decision} else ${assignments.decision} end`,
-        decidedAt: sql`case when ${isActor} then ${at} else ${assignments.decidedAt} end`,
-      })
-      .where(and(eq(assignments.requestId, requestId), sql`${assignments.open}`));
-  },
-);
+/** The writes that put requests in inboxes and tell of it. `holders` has id, type, round, applicant and approver. */
+export function arrivalsOf(holders: SQL, at: Date): SQL[] {
+  return [
+    sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at)
+      select id, approver, type, true, ${at} from ${holders}
+      on conflict (request_id, approver_id) do update set open = true, opened_at = excluded.opened_at`,
+    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at, mail_due_at)
+      select approver, id, 'assigned', applicant, round, ${at}, ${at} from ${holders}`,
+  ];
+}
 
 /** Every pending request of the organisation, with who has approved it in this round. */
 export const selectPending = statement((orm, orgId, _: object) =>

@@ -1,9 +1,9 @@
 /** Moves many requests to other approvers at once, since one leaver may have thousands waiting. */
 import { type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
-import { actions, assignments, notifications, requests } from '../schema/requests';
-import type { PendingRow } from './assignments';
-import type { ActionRow } from './history';
+import { actions, assignments, requests } from '../schema/requests';
+import { type PendingRow, arrivalsOf } from './assignments';
+import type { ActionRow } from './records';
 
 export interface Move {
   /** As it is to be stored. */
@@ -27,7 +27,7 @@ function holders(moves: readonly Move[], side: 'leaving' | 'arriving'): SQL {
   return given(rows, 'id uuid, type request_type, round int, applicant uuid, approver uuid');
 }
 
-function statementsFor(moves: readonly Move[], orgId: string, at: string): SQL[] {
+function statementsFor(moves: readonly Move[], orgId: string, at: Date): SQL[] {
   const progress = given(
     moves.map(({ request: { id, version, route, waitingSince } }) => ({ id, version, route, waitingSince })),
     'id uuid, version int, route json, "waitingSince" timestamptz',
@@ -48,17 +48,13 @@ function statementsFor(moves: readonly Move[], orgId: string, at: string): SQL[]
     // Whoever once decided on the request keeps it among their done items; anyone else loses it.
     sql`delete from ${assignments} using ${leaving} where ${isGiven} and decision is null`,
     sql`update ${assignments} set open = false from ${leaving} where ${isGiven}`,
-    sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at)
-      select id, approver, type, true, ${at} from ${arriving}
-      on conflict (request_id, approver_id) do update set open = true, opened_at = excluded.opened_at`,
-    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at, mail_due_at)
-      select approver, id, 'assigned', applicant, round, ${at}, ${at} from ${arriving}`,
+    ...arrivalsOf(arriving, at),
   ];
 }
 
 export async function saveMoves({ orm, orgId }: Scope, moves: readonly Move[], at: Date): Promise<void> {
   for (let done = 0; done < moves.length; done += movesAtOnce) {
-    const statements = statementsFor(moves.slice(done, done + movesAtOnce), orgId, at.toISOString());
+    const statements = statementsFor(moves.slice(done, done + movesAtOnce), orgId, at);
     await Promise.all(statements.map((statement) => orm.execute(statement)));
   }
 }

@@ -2,11 +2,21 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { revisionOf } from '../directory';
-import { assignments, requests, rounds } from '../schema/requests';
+import { actions, assignments, requests, rounds } from '../schema/requests';
 import { statement } from '../statement';
 
 export type RequestRow = typeof requests.$inferSelect;
 export type RoundRow = typeof rounds.$inferSelect;
+export type ActionRow = typeof actions.$inferSelect;
+
+function timelineFrom(entries: (Omit<ActionRow, 'at'> & { at: string })[]): ActionRow[] {
+  return entries.map((entry) => Object.assign(entry, { at: new Date(entry.at) }));
+}
+
+const timeline = sql`(
+  select coalesce(json_agg(entry), '[]') from (
+    select request_id as "requestId", version, action, round, step, role, actor_id as "actorId", comment, detail, at
+    from ${actions} where request_id = requests.id order by version) as entry)`.mapWith(timelineFrom);
 
 const earlierRounds = alias(rounds, 'earlier_rounds');
 
@@ -17,6 +27,7 @@ export const selectForReader = statement((orm, orgId, { id, readerId }: { id: st
       request: getTableColumns(requests),
       submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
       earlierFields: earlierRounds.fields,
+      actions: timeline,
       inInbox: assignments.open,
       revision: revisionOf(orgId),
     })
@@ -35,7 +46,8 @@ export const selectForReader = statement((orm, orgId, { id, readerId }: { id: st
       ),
     ),
 );
-export type RequestRecord = Awaited<ReturnType<typeof selectForReader>>[number];
+/** All that one reader's view of a request is made from. */
+export type Dossier = Awaited<ReturnType<typeof selectForReader>>[number];
 
 export type Content = Pick<
   RequestRow,
@@ -66,37 +78,6 @@ export const updateContent = statement((orm, orgId, row: RequestRow) =>
     .update(requests)
     .set({ version: row.version, ...contentOf(row) })
     .where(and(eq(requests.orgId, orgId), eq(requests.id, row.id))),
-);
-
-export type Progress = Pick<
-  RequestRow,
-  'id' | 'status' | 'version' | 'currentStep' | 'route' | 'waitingSince'
->;
-
-function progressOf({ status, version, currentStep, route, waitingSince }: Progress): Omit<Progress, 'id'> {
-  return { status, version, currentStep, route, waitingSince };
-}
-
-export const updateProgress = statement((orm, orgId, row: Progress) =>
-  orm
-    .update(requests)
-    .set(progressOf(row))
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, row.id))),
-);
-
-/** Starts a round, and numbers the request if it is the first. */
-export const updateSubmitted = statement((orm, orgId, row: RequestRow) =>
-  orm
-    .update(requests)
-    .set({
-      ...progressOf(row),
-      round: row.round,
-      headline: row.headline,
-      submittedAt: row.submittedAt,
-      serial: sql`coalesce(${requests.serial}, nextval('request_serials'))`,
-    })
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, row.id)))
-    .returning({ serial: requests.serial }),
 );
 
 export const deleteDraft = statement((orm, orgId, { id }: { id: string }) =>

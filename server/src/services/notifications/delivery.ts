@@ -90,19 +90,22 @@ export function startMailDelivery(backend: Backend): { stop: () => Promise<void>
   const { signal } = stopping;
 
   async function run(): Promise<void> {
+    let busyShare = 0;
     while (!signal.aborted) {
       let wait = pollMilliseconds.usual;
       try {
         const started = performance.now();
-        // A busy server is slow over a batch and so rests longer, which lets its calls go before its mail.
+        // Calls go before mail: the busier they kept the process during the last rest, the longer the next.
         if ((await deliverSome(backend)) > 0)
-          wait = Math.min(3 * (performance.now() - started), pollMilliseconds.longestRest);
+          wait = Math.min(3 * busyShare * (performance.now() - started), pollMilliseconds.longestRest);
       } catch (error) {
         backend.log.error({ causes: loggable(error) }, 'The mail queue could not be worked on');
         wait = pollMilliseconds.afterFault;
       }
+      const before = performance.eventLoopUtilization();
       // Rejects only when stopped.
       await pause(wait, undefined, { signal }).catch(() => undefined);
+      busyShare = performance.eventLoopUtilization(before).utilization;
     }
   }
 

@@ -1,24 +1,30 @@
 import type { Page } from '@playwright/test';
-import { pathOf } from '../server/tests/support/client';
+import { pathOf, type Client } from '../server/tests/support/client';
 import { codes } from '../server/tests/support/sample-company';
-import { expect, expectAccessible, shellCached, test } from './support/fixtures';
+import { expect, expectAccessible, shellCached, test as base } from './support/fixtures';
+import { button, field, synced } from './support/forms';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const test = base.extend<{ employee: Client; trip: any }>({
+  employee: async ({ company }, use) => use(await company.as('employee')),
+  /** The employee's, waiting for their manager. */
+  trip: async ({ employee }, use) => use(await employee.submitTrip()),
+});
+
 const section = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const commentBox = (page: Page) => page.getByRole('textbox', { name: 'Comment' });
+const commentBox = (page: Page) => field(page, 'Comment');
+const emptyInbox = (page: Page) => page.getByText('Nothing is waiting for you');
 const reviewPath = (request) => `/approvals${pathOf(request)}`;
 
 test('acceptance 3: after the manager approves, the trip is pending at step 2 and finance sees it', async ({
-  company,
+  employee,
+  trip,
   signIn,
   newDevice,
 }) => {
-  const employee = await company.as('employee');
-  const trip = await employee.submitTrip();
   const page = await signIn('manager', '/approvals');
   await button(page, /Chen Lu.*CNY\s3,000\.00.*Trip · Beijing/).click();
   await button(page, 'Approve').click();
-  await expect(page.getByText('Nothing is waiting for you')).toBeVisible();
+  await expect(emptyInbox(page)).toBeVisible();
   expect(await employee.reload(trip)).toMatchObject({ status: 'pending', currentStep: 2 });
 
   await page.getByRole('tab', { name: 'Done' }).click();
@@ -31,11 +37,10 @@ test('acceptance 3: after the manager approves, the trip is pending at step 2 an
 });
 
 test('acceptance 4: rejecting without a comment shows an error and changes nothing', async ({
-  company,
+  employee,
+  trip,
   signIn,
 }) => {
-  const employee = await company.as('employee');
-  const trip = await employee.submitTrip();
   const page = await signIn('manager', reviewPath(trip));
   await button(page, 'Reject').click();
   await expect(commentBox(page)).toHaveAccessibleDescription('A comment is required');
@@ -45,17 +50,16 @@ test('acceptance 4: rejecting without a comment shows an error and changes nothi
   await commentBox(page).fill('The visit can be a call');
   await button(page, 'Reject').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
-  await expect(page.getByText('Nothing is waiting for you')).toBeVisible();
+  await expect(emptyInbox(page)).toBeVisible();
   const { status, timeline } = await employee.reload(trip);
   expect([status, timeline.at(-1).comment]).toEqual(['rejected', 'The visit can be a call']);
 });
 
 test('acceptance 12: approving a request withdrawn on another device says "already processed" and reloads', async ({
-  company,
+  employee,
+  trip,
   signIn,
 }) => {
-  const employee = await company.as('employee');
-  const trip = await employee.submitTrip();
   const page = await signIn('manager', reviewPath(trip));
   await commentBox(page).fill('Have a good trip');
   await employee.act(trip, 'withdraw');
@@ -69,19 +73,15 @@ test('acceptance 12: approving a request withdrawn on another device says "alrea
 });
 
 test('a decision leads to the next pending request without a fetch, and a double tap decides only one', async ({
-  company,
+  employee,
+  trip,
   signIn,
 }) => {
-  const employee = await company.as('employee');
-  const trip = await employee.submitTrip();
   const claim = await employee.submitClaim();
   const page = await signIn('manager', '/approvals');
   await button(page, /Trip · Beijing/).click();
   await expect(button(page, 'Approve')).toBeEnabled();
-  await page.waitForFunction(
-    (id) => Object.values(localStorage).join().includes(`["request","${id}"]`),
-    claim.id,
-  );
+  await synced(page, ['request', claim.id]);
   await page.route(`**${pathOf(claim)}`, () => {});
 
   // The second tap lands at the worst moment: as soon as the next request is drawn.
@@ -107,11 +107,10 @@ test('a decision leads to the next pending request without a fetch, and a double
 });
 
 test('a returned claim shows the comment on top, and its approver then sees what changed', async ({
-  company,
+  employee,
   signIn,
   newDevice,
 }) => {
-  const employee = await company.as('employee');
   const fields = await employee.claimFields([
     { amount: 150, overReason: 'Dinner with the client' },
     { category: 'other', amount: 30, description: 'Umbrella' },
@@ -125,7 +124,7 @@ test('a returned claim shows the comment on top, and its approver then sees what
   await expectAccessible(page);
   await commentBox(page).fill('Claim your own share only');
   await button(page, 'Return').click();
-  await expect(page.getByText('Nothing is waiting for you')).toBeVisible();
+  await expect(emptyInbox(page)).toBeVisible();
 
   const own = await signIn('employee', pathOf(claim), await newDevice());
   await expect(own.getByRole('alert').first()).toHaveText(
@@ -155,11 +154,10 @@ test('a returned claim shows the comment on top, and its approver then sees what
 
 test('a request that moves to a stand-in says so in its timeline, and its former approver loses it', async ({
   company,
+  trip,
   signIn,
   newDevice,
 }) => {
-  const employee = await company.as('employee');
-  const trip = await employee.submitTrip();
   const page = await signIn('manager', reviewPath(trip));
   await expect(button(page, 'Approve')).toBeEnabled();
   await company.import({ employees: `code,manager\n${codes.employee},${codes.hr}` });
@@ -179,25 +177,28 @@ test('a request that moves to a stand-in says so in its timeline, and its former
   ]);
 });
 
-test('the link in an approver’s mail opens that request after signing in', async ({ company, page }) => {
-  await (await company.as('employee')).submitTrip();
+test('the link in an approver’s mail opens that request after signing in', async ({
+  company,
+  trip,
+  page,
+}) => {
   const [mail] = await company.mailTo('manager');
   await page.goto(/https?:\/\/\S+/.exec(mail.text)![0]);
   await page.getByLabel('Email', { exact: true }).fill(company.email('manager'));
   await page.getByLabel('Password', { exact: true }).fill(company.password);
   await button(page, 'Sign in').click();
 
-  await expect(page.getByRole('heading', { name: 'Beijing' })).toBeVisible();
+  await expect(page.getByText(trip.number)).toBeVisible();
   await button(page, 'Approve').click();
-  await expect(page.getByText('Nothing is waiting for you')).toBeVisible();
+  await expect(emptyInbox(page)).toBeVisible();
 });
 
 test('receipts open full-screen, zoom, and page through the whole claim', async ({
   company,
+  employee,
   signIn,
   context,
 }) => {
-  const employee = await company.as('employee');
   const pdf = (
     await employee.tryUpload(
       Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
@@ -240,16 +241,13 @@ test('receipts open full-screen, zoom, and page through the whole claim', async 
 });
 
 test('offline after a cold start, the inbox and an unopened request can be read but not decided', async ({
-  company,
+  employee,
   signIn,
   context,
 }) => {
-  const claim = await (await company.as('employee')).submitClaim();
+  const claim = await employee.submitClaim();
   const page = await signIn('manager', '/approvals');
-  await page.waitForFunction(
-    (id) => Object.values(localStorage).join().includes(`["request","${id}"]`),
-    claim.id,
-  );
+  await synced(page, ['request', claim.id]);
   await shellCached(page);
   await context.setOffline(true);
   await page.reload();

@@ -3,10 +3,11 @@ import { createRequire } from 'node:module';
 import { expect } from './fixtures';
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const select = (page: Page, name: string) => page.getByRole('combobox', { name, exact: true });
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export async function choose(page: Page, label: string, option: string | RegExp) {
-  await page.getByRole('combobox', { name: label, exact: true }).click();
+  await select(page, label).click();
   await page.getByRole('option', { name: option }).first().click();
 }
 
@@ -28,9 +29,16 @@ export async function finish(page: Page, name: string) {
 /** One area of the app's own texts, in both languages. The app is CommonJS to Node, so it is required. */
 export const textsOf = (area: string) => createRequire(import.meta.url)(`../../mobile/i18n/${area}.ts`)[area];
 
+/** Waits until the answer to that query is stored on the device. */
+export async function synced(page: Page, queryKey: string[]) {
+  await page.waitForFunction(
+    (key) => Object.values(localStorage).join().includes(key),
+    JSON.stringify(queryKey),
+  );
+}
+
 /** Waits until what a form's live check reads is stored, so that the form can be opened offline. */
 export async function rulesSynced(page: Page) {
-  await page.waitForFunction(() =>
-    ['["reference"]', '["spending"]'].every((key) => Object.values(localStorage).join().includes(key)),
-  );
+  await synced(page, ['reference']);
+  await synced(page, ['spending']);
 }

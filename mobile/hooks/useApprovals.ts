@@ -1,10 +1,11 @@
 import type { InboxPage, InboxQuery, RequestSummary } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect } from 'react';
 import { queryKeys } from '@/services/queries';
+import { prefetchDetail } from '@/services/request-cache';
+import { useOnline } from './useOnline';
 import { usePagedList, type PagedList } from './usePagedList';
-import { usePrefetchedDetails } from './usePrefetchedDetails';
 
 export type InboxTab = NonNullable<InboxQuery['tab']>;
 
@@ -30,7 +31,10 @@ export function useQueue(currentId: string, type: RequestType | null): Queue {
   const { items } = useInbox('pending', type);
   const position = items.findIndex(({ id }) => id === currentId);
   const next = items[position + 1] ?? items.find(({ id }) => id !== currentId);
-  usePrefetchedDetails(useMemo(() => next && [next], [next]));
+  const online = useOnline();
+  useEffect(() => {
+    if (next && online) void prefetchDetail(client, next);
+  }, [client, next, online]);
 
   function strikeOff(): void {
     client.setQueriesData<InfiniteData<InboxPage>>(

@@ -97,11 +97,17 @@ export function usePagedList<Page extends RequestPage>({
 
   const whole = usePages<Page>(source, { meta: synced });
   const narrowed = usePages<Page>(
-    { ...source, queryKey: [...source.queryKey, asked], query: { ...source.query, ...asked } },
+    // A search can read through years of decisions, which is too much to repeat unasked.
+    {
+      ...source,
+      poll: source.poll && !typed,
+      queryKey: [...source.queryKey, asked],
+      query: { ...source.query, ...asked },
+    },
     { enabled: isNarrowed && q === typed, gcTime: 0 },
   );
   const firstPage = whole.data?.pages[0];
-  usePrefetchedDetails(firstPage?.items);
+  usePrefetchedDetails(source.queryKey);
 
   const fits = (item: RequestSummary): boolean =>
     item.status === (filter.status ?? item.status) &&

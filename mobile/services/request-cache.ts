@@ -1,4 +1,4 @@
-import type { AnyRequest, RequestOf } from '@expense-approval/core/contracts/requests';
+import type { AnyRequest, RequestOf, RequestSummary } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { QueryClient, QueryFunction, QueryKey } from '@tanstack/react-query';
 import { ApiProblem, callApi } from './http';
@@ -56,4 +56,14 @@ export function rememberRequest(client: QueryClient, request: AnyRequest): void 
       void client.prefetchQuery({ ...requestQuery('trip', tripId), staleTime: 0 });
     }
   }
+}
+
+/** Unless the device already has that version. */
+export async function prefetchDetail(
+  client: QueryClient,
+  { type, id, version }: RequestSummary,
+): Promise<void> {
+  const query = requestQuery(type, id);
+  const known = client.getQueryData<AnyRequest>(query.queryKey);
+  if (!known || known.version < version) await client.prefetchQuery(query);
 }

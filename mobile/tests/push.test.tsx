@@ -72,6 +72,29 @@ test('with notifications denied the badges still move, and the message shows in 
   await screen.findByRole('button', { name: 'Open Settings' });
 });
 
+test('news of the request that is on the screen updates it, with no message', async () => {
+  const company = await newCompany();
+  const trip = await (await company.as('employee')).submitTrip();
+  const channel = await launchRegistered(company, 'employee', `/trips/${trip.id}`);
+  await screen.findByRole('button', { name: 'Withdraw' });
+
+  await (await company.as('manager')).act(trip, 'reject', 'Not this quarter');
+  await channel.collect();
+  await screen.findByText('Rejected by Zhou Min 周敏');
+  expect(device.tray).toEqual([]);
+});
+
+test('an inbox under another screen still fetches a new request, so that it opens offline', async () => {
+  const company = await newCompany();
+  const channel = await launchRegistered(company, 'manager', '/approvals');
+  await screen.findByText('Nothing is waiting for you');
+  await press('Profile', 'tab');
+
+  const trip = await (await company.as('employee')).submitTrip();
+  await channel.collect();
+  await waitFor(() => expect(called('GET', `/trips/${trip.id}`)).toBe(true));
+});
+
 test('turning push off saves the setting and unregisters the device; a failed save is shown and undone', async () => {
   const company = await newCompany();
   const manager = await company.as('manager');

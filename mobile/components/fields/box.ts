@@ -1,8 +1,11 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, sizes } from '@/constants/theme';
 
+/** Suits both a view and a text input. */
+type BoxStyle = (typeof styles)[keyof typeof styles];
+
 /** The outline of every field, which also draws its focus ring. */
-export function boxStyle({ focused, invalid }: { focused: boolean; invalid: boolean }): TextStyle[] {
+export function boxStyle({ focused, invalid }: { focused: boolean; invalid: boolean }): BoxStyle[] {
   if (invalid) return [styles.box, focused ? styles.invalidFocused : styles.invalid];
   return focused ? [styles.box, styles.focused] : [styles.box];
 }

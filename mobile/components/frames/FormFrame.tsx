@@ -42,10 +42,18 @@ export function FormFrame({ actions, locked, children, ref, ...header }: Props):
     },
   }));
 
+  // A browser's attribute, which React Native's types lack.
+  const closedToKeyboard = { inert: locked };
+
   return (
     <Screen header={<Header {...header} />} actions={actions}>
       <FieldScrollView ref={scroller} contentContainerStyle={styles.grow}>
-        <View ref={content} collapsable={false} style={[styles.content, locked && styles.locked]}>
+        <View
+          ref={content}
+          collapsable={false}
+          style={[styles.content, locked && styles.locked]}
+          {...closedToKeyboard}
+        >
           <AnchorsContext value={anchors}>{children}</AnchorsContext>
         </View>
       </FieldScrollView>

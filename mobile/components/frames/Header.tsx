@@ -58,7 +58,7 @@ export function LargeHeader({ title, count, trailing, isTab, ...back }: LargePro
           {title}
         </Text>
         {count ? (
-          <Text color="muted" maxFontSizeMultiplier={textGrowth.limited}>
+          <Text color="muted" maxFontSizeMultiplier={textGrowth.limited} style={styles.whole}>
             {count}
           </Text>
         ) : null}
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
   tab: { paddingLeft: space.gutter },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   shrink: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -24,7 +24,7 @@ export function Dialog({ visible, title, message, onCancel, children }: DialogPr
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <FieldScrollView contentContainerStyle={styles.centre}>
           <Surface elevation={3} style={styles.surface}>
-            <Text role="heading" aria-level={2} variant="barTitle">
+            <Text role="heading" aria-level={2} variant="barTitle" maxFontSizeMultiplier={textGrowth.body}>
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}

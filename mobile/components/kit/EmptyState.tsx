@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, space, textGrowth } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
       <View style={styles.disc}>
         <Icon name={icon} size={32} color={colors.brand} />
       </View>
-      <Text variant="barTitle" style={styles.centred}>
+      <Text variant="barTitle" maxFontSizeMultiplier={textGrowth.body} style={styles.centred}>
         {title}
       </Text>
       {message ? (

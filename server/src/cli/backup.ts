@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { BackupEntry } from '../services/backup/format';
-import { type BackupReport, takeBackup } from '../services/backup/take';
+import { type Add, type BackupReport, takeBackup } from '../services/backup/take';
 import type { Database } from '../storage/database';
 import { lockFolder } from '../storage/engines/folder-lock';
 import { openEngine } from '../storage/open';
@@ -12,8 +11,6 @@ import { whenFree } from './reach-store';
 import { reach, runOperation, tell, tellFailure } from './run-operation';
 import type { Settings } from './settings';
 import { writeWholeFile } from './whole-file';
-
-type Add = (entry: BackupEntry) => Promise<void>;
 
 function readAndClose(database: Database, { dataFolder }: Settings, add: Add): Promise<BackupReport> {
   return takeBackup({ database, dataFolder, now: () => new Date() }, add).finally(database.close);
@@ -41,15 +38,19 @@ async function withCopyFolder<Result>(
 }
 
 /** The embedded database does one thing at a time, so a server's users would wait while it was read. */
-function readCopy(settings: Settings, add: Add): Promise<BackupReport> {
-  return withCopyFolder(settings, async (dataFolder) => {
-    if (await runOperation(settings, 'copy', dataFolder))
-      return readAndClose(await openEngine({ dataFolder }, tellFailure), settings, add);
-    tell(
-      'The disk has no room for a copy of the database, so the server pauses until the backup is written.',
-    );
+async function readCopy(settings: Settings, add: Add): Promise<BackupReport> {
+  const readInServer = (why: string): Promise<BackupReport> => {
+    tell(`${why}, so the server pauses until the backup is written.`);
     return runOperation(settings, 'backup', null, { onPage: add });
-  });
+  };
+  const { uid } = await stat(settings.dataFolder);
+  // The server could not write into another user's folder, and later backups could not clear it.
+  if (uid !== (process.getuid?.() ?? uid)) return readInServer('The data folder belongs to another user');
+  return withCopyFolder(settings, async (dataFolder) =>
+    (await runOperation(settings, 'copy', dataFolder))
+      ? readAndClose(await openEngine({ dataFolder }, tellFailure), settings, add)
+      : readInServer('The disk has no room for a copy of the database'),
+  );
 }
 
 export async function backUp(settings: Settings, file: string): Promise<void> {

@@ -40,10 +40,36 @@ export async function selectLastBatch({ orm, orgId }: Scope): Promise<number> {
   return found?.batch ?? 0;
 }
 
-const pageColumns = sql`id, serial, round, employee_id, trip_id`;
+/** Ordered as the index of payable claims is, which keeps the planner from walking every request by serial. */
+function nextPayable(columns: SQL, { orgId }: Scope, condition: SQL, limit: number): SQL {
+  return sql`select ${columns} from ${requests} where org_id = ${orgId} and ${payable} and ${condition}
+    order by export_batch, serial limit ${limit}`;
+}
+
+/** Puts the next claims that are in no batch into this one, and answers the last one's serial. The caller holds the lock. */
+export async function addBatchPage(
+  scope: Scope,
+  { batch, afterSerial, limit }: Page,
+  at: Date,
+): Promise<number | null> {
+  // By place, which saves a second index search. Only an export changes an approved claim, so none moves.
+  const waiting = nextPayable(sql`ctid`, scope, sql`export_batch is null and serial > ${afterSerial}`, limit);
+  const { rows } = await scope.orm.execute<{ serial: number | null }>(sql`
+    with added as (
+      update ${requests} set export_batch = ${batch}, exported_at = ${at.toISOString()}
+      where ctid = any(array(${waiting})) and export_batch is null returning serial)
+    select max(serial) as serial from added`);
+  return rows[0]?.serial ?? null;
+}
 
 /** The page is cut before the joins, so that its cost does not depend on the planner's idea of the batch's size. */
-async function claimsOn({ orm, orgId }: Scope, page: SQL): Promise<ExportedClaim[]> {
+export async function selectBatchPage(
+  scope: Scope,
+  { batch, afterSerial, limit }: Page,
+): Promise<ExportedClaim[]> {
+  const { orm, orgId } = scope;
+  const inBatch = sql`(export_batch, serial) > (${batch}, ${afterSerial}) and export_batch <= ${batch}`;
+  const page = nextPayable(sql`id, serial, round, employee_id, trip_id`, scope, inBatch, limit);
   const { rows } = await orm.execute<ExportedClaim>(sql`
     with page as (${page})
     select page.serial, ${revisionOf(orgId)} as revision, page.employee_id as "employeeId", submitted.fields,
@@ -57,30 +83,4 @@ async function claimsOn({ orm, orgId }: Scope, page: SQL): Promise<ExportedClaim
     left join ${requests} trip on trip.id = page.trip_id`);
   // Here, and not in a sort that would carry every document through the database's memory.
   return rows.sort((a, b) => a.serial - b.serial);
-}
-
-/** Ordered as the index of payable claims is, which keeps the planner from walking every request by serial. */
-function nextPayable(columns: SQL, { orgId }: Scope, condition: SQL, limit: number): SQL {
-  return sql`select ${columns} from ${requests} where org_id = ${orgId} and ${payable} and ${condition}
-    order by export_batch, serial limit ${limit}`;
-}
-
-/** Puts the next claims that are in no batch into this one. The caller holds the lock. */
-export function addBatchPage(
-  scope: Scope,
-  { batch, afterSerial, limit }: Page,
-  at: Date,
-): Promise<ExportedClaim[]> {
-  // By place, which saves a second index search. Only an export changes an approved claim, so none moves.
-  const waiting = nextPayable(sql`ctid`, scope, sql`export_batch is null and serial > ${afterSerial}`, limit);
-  return claimsOn(
-    scope,
-    sql`update ${requests} set export_batch = ${batch}, exported_at = ${at.toISOString()}
-      where ctid = any(array(${waiting})) and export_batch is null returning ${pageColumns}`,
-  );
-}
-
-export function selectBatchPage(scope: Scope, { batch, afterSerial, limit }: Page): Promise<ExportedClaim[]> {
-  const inBatch = sql`(export_batch, serial) > (${batch}, ${afterSerial}) and export_batch <= ${batch}`;
-  return claimsOn(scope, nextPayable(pageColumns, scope, inBatch, limit));
 }

@@ -42,10 +42,10 @@ export async function hasRoomForCopy(folder: string): Promise<boolean> {
 }
 
 export async function copyWhileRunning(database: Database, from: string, to: string): Promise<void> {
-  // A slot stops checkpoints from discarding the log. A temporary one cannot outlive a crash.
+  // A slot stops checkpoints from discarding the log. A temporary one would go at anyone's first failed statement.
   const slot = `copy_${randomBytes(8).toString('hex')}`;
   const control = await database.connect(async ({ orm }) => {
-    await orm.execute(sql`select pg_create_physical_replication_slot(${slot}, true, true)`);
+    await orm.execute(sql`select pg_create_physical_replication_slot(${slot}, true)`);
     await orm.execute(sql`checkpoint`);
     // It says where the replay starts, so it must be older than every other file.
     return readFileSync(join(from, controlFile));
@@ -56,7 +56,6 @@ export async function copyWhileRunning(database: Database, from: string, to: str
     await copyFolder(join(from, logFolder), join(to, logFolder));
     await writeFile(join(to, controlFile), control);
   } finally {
-    // Fails if the slot was lost meanwhile, and then the copy cannot be trusted.
     await database.connect(({ orm }) => orm.execute(sql`select pg_drop_replication_slot(${slot})`));
   }
 }

@@ -146,24 +146,36 @@ test('exports that run together give each claim once', async ({ claim, org, stor
   expect(sent).toEqual(approved);
 });
 
-test('a batch of several pages has each claim once and in order, also when written again', async ({
-  claim,
-  exported,
-  store,
-}) => {
-  const { id } = await claim();
-  await select(
+function copyThousandTimes(store, { id }, belowSerial = 2_000_000) {
+  return select(
     store.backend,
     `with copies as (
        insert into requests
        select copy.* from requests source, generate_series(1, 1000) n, lateral json_populate_record(source,
-         json_build_object('id', md5(source.id::text || n), 'serial', 2000000 - n)) copy
+         json_build_object('id', md5(source.id::text || n), 'serial', ${belowSerial} - n)) copy
        where source.id = '${id}' returning id)
      insert into rounds
      select copy.* from rounds source, copies,
        lateral json_populate_record(source, json_build_object('request_id', copies.id)) copy
      where source.request_id = '${id}'`,
   );
+}
+
+test('a batch is whole although its reader fails at once', async ({ claim, exported, store, org }) => {
+  await copyThousandTimes(store, await claim(), 3_000_000);
+  const failing = exportClaims(store.backend, { org: org.code }, () =>
+    Promise.reject(new Error('Disk full')),
+  );
+  await expect(failing).rejects.toThrow('Disk full');
+  expect(recordsOf(await exported('a.csv', '1'))).toHaveLength(1001);
+});
+
+test('a batch of several pages has each claim once and in order, also when written again', async ({
+  claim,
+  exported,
+  store,
+}) => {
+  await copyThousandTimes(store, await claim());
   const csv = await exported('a.csv');
   const serials = recordsOf(csv).map(({ claimNumber }) => Number(claimNumber.split('-')[1]));
   expect(serials.slice(1)).toEqual(Array.from({ length: 1000 }, (_, index) => 1_999_000 + index));

@@ -5,7 +5,7 @@ import { run as copyInto } from '../../src/cli/copy-operation';
 import { select } from '../support/store';
 
 test.skipIf(process.env.TEST_DATABASE_URL)(
-  'a copy made during writes and checkpoints is the database at one moment',
+  'a copy made during writes, failed statements and checkpoints is the database at one moment',
   { timeout: 180_000 },
   async () => {
     const [source, copy] = [await createStore(), await createStore()];
@@ -23,6 +23,7 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
         // Each new segment of the log lets the checkpoint discard the one before.
         if (++commits % 100 === 1) await select(backend, 'select pg_switch_wal()');
         if (commits % 10 === 1) await select(backend, 'checkpoint');
+        if (commits % 10 === 2) await expect(select(backend, 'select 1 / 0')).rejects.toThrow();
       }
       await write();
       let copying = true;
@@ -39,4 +40,17 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
     expect(found.n).toBeGreaterThan(100);
     expect(slots).toEqual([]);
   },
+);
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a copy cut short by a crash does not keep the log for ever',
+  async () => {
+    const store = await createStore();
+    onTestFinished(store.remove);
+    await withBackend(store, (backend) =>
+      select(backend, `select pg_create_physical_replication_slot('copy_1', true)`),
+    );
+    expect(await withBackend(store, (backend) => select(backend, 'table pg_replication_slots'))).toEqual([]);
+  },
+  180_000,
 );

@@ -6,7 +6,7 @@ import { migrationLevel } from '../../storage/migrate';
 import type { Backend } from '../backend';
 import { type BackupEntry, type Manifest, type Summary, backupFormat } from './format';
 
-type Add = (entry: BackupEntry) => Promise<void>;
+export type Add = (entry: BackupEntry) => Promise<void>;
 
 export interface BackupReport {
   records: number;

@@ -1,7 +1,6 @@
 import { setImmediate as pause } from 'node:timers/promises';
 import {
   type ExportedClaim,
-  type Page,
   addBatchPage,
   lockExports,
   selectBatchPage,
@@ -22,81 +21,83 @@ export interface ExportRequest {
   batch?: number;
 }
 
+type Send = (page: ExportPage) => Promise<void>;
 type Owner = { orgId: string };
-
-interface Claims {
-  batch: number;
-  claims: ExportedClaim[];
-}
 
 /** Each transaction and each page is this small, so that an embedded server answers its users in between. */
 const claimsAtOnce = 500;
 
-function pageAfter({ batch, claims }: Claims): Page {
-  return { batch, afterSerial: claims.at(-1)?.serial ?? 0, limit: claimsAtOnce };
+interface Batch {
+  batch: number;
+  /** Settles when the batch has stopped growing. */
+  filled: Promise<void>;
 }
 
-/** A new batch grows as it is read. Should that stop halfway, the claims that it did not reach wait for the next. */
-async function fillBatch(backend: Backend, owner: Owner, at: Date, previous?: Claims): Promise<Claims> {
-  const { batch, adding } = await writing(backend, owner, async (scope) => {
-    const locking = lockExports(scope);
-    scope.commitWith(locking);
-    const lastBatch = (): Promise<number> => locking.then(() => selectLastBatch(scope));
-    const page = pageAfter(previous ?? { batch: (await lastBatch()) + 1, claims: [] });
-    // The commit travels with it, so that the database waits for its disk while this process is busy.
-    const adding = addBatchPage(scope, page, at);
-    scope.commitWith(adding);
-    return { batch: page.batch, adding };
-  });
-  return { batch, claims: await adding };
+/** It fills at its own pace, so that neither a slow nor a failed reader leaves it short. */
+async function startBatch(backend: Backend, owner: Owner): Promise<Batch | undefined> {
+  const at = backend.now();
+  const addPage = (afterSerial: number, known?: number): Promise<{ batch: number; last: number | null }> =>
+    writing(backend, owner, async (scope) => {
+      await lockExports(scope);
+      const batch = known ?? (await selectLastBatch(scope)) + 1;
+      return { batch, last: await addBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }, at) };
+    });
+  const { batch, last } = await addPage(0);
+  const fillAfter = async (serial: number | null): Promise<void> =>
+    serial === null ? undefined : fillAfter((await addPage(serial, batch)).last);
+  return last === null ? undefined : { batch, filled: fillAfter(last) };
 }
 
-function readBatch(backend: Backend, owner: Owner, previous: Claims): Promise<Claims> {
-  return reading(backend, owner, async (scope) => ({
-    batch: previous.batch,
-    claims: await selectBatchPage(scope, pageAfter(previous)),
-  }));
-}
-
-async function refuseUnknownBatch(backend: Backend, owner: Owner, batch: number): Promise<void> {
+async function findBatch(backend: Backend, owner: Owner, batch: number): Promise<Batch> {
   const last = await reading(backend, owner, selectLastBatch);
   if (batch < 1 || batch > last)
     throw new Refusal(
       'notFound',
       `There is no batch ${batch}. ${last ? `The last is ${last}.` : 'None has been made.'}`,
     );
+  return { batch, filled: Promise.resolve() };
+}
+
+async function sendBatch(
+  backend: Backend,
+  owner: Owner,
+  { batch, filled }: Batch,
+  send: Send,
+): Promise<void> {
+  async function pageAfter(afterSerial: number): Promise<ExportedClaim[]> {
+    const read = (): Promise<ExportedClaim[]> =>
+      reading(backend, owner, (scope) => selectBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }));
+    const claims = await read();
+    return claims.length > 0 ? claims : filled.then(read);
+  }
+
+  async function sendLines(claims: ExportedClaim[]): Promise<void> {
+    const revision = claims[0]?.revision ?? 0;
+    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
+    // Lets the statement for the next page leave, so that the database works on it while this one is written.
+    await pause();
+    await send({ lines: claims.flatMap((claim) => linesOf(claim, batch, directory)) });
+  }
+
+  await send({ batch });
+  for (let claims = await pageAfter(0); claims.length > 0;) {
+    [claims] = await Promise.all([pageAfter(claims.at(-1)?.serial ?? 0), sendLines(claims)]);
+  }
 }
 
 /** Sends a batch's lines in claim order, or nothing at all when no approved claim is waiting for one. */
 export async function exportClaims(
   backend: Backend,
   { org, batch }: ExportRequest,
-  send: (page: ExportPage) => Promise<void>,
+  send: Send,
 ): Promise<void> {
   const organisation = chooseOrganisation(await backend.database.connect(selectOrganisations), org);
   if (typeof organisation === 'string') throw new Refusal('notFound', organisation);
   const owner = { orgId: organisation.id };
-  if (batch !== undefined) await refuseUnknownBatch(backend, owner, batch);
-  const at = backend.now();
-  const next = (previous?: Claims): Promise<Claims> =>
-    batch === undefined
-      ? fillBatch(backend, owner, at, previous)
-      : readBatch(backend, owner, previous ?? { batch, claims: [] });
-
-  async function sendLines({ batch, claims }: Claims): Promise<void> {
-    const revision = claims[0]?.revision ?? 0;
-    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
-    // Lets the statements for the next page leave, so that the database works on it while this one is written.
-    await pause();
-    await send({ lines: claims.flatMap((claim) => linesOf(claim, batch, directory)) });
-  }
-
-  let page = await next();
-  if (page.claims.length > 0) await send({ batch: page.batch });
-  while (page.claims.length > 0) {
-    const both = [next(page), sendLines(page)] as const;
-    // The batch must have stopped growing before a failure is told.
-    await Promise.allSettled(both);
-    [page] = await Promise.all(both);
-  }
+  const chosen = await (batch === undefined ? startBatch(backend, owner) : findBatch(backend, owner, batch));
+  if (!chosen) return;
+  const both = [chosen.filled, sendBatch(backend, owner, chosen, send)];
+  // The batch must have stopped growing before a failure is told.
+  await Promise.allSettled(both);
+  await Promise.all(both);
 }

@@ -69,6 +69,7 @@ async function startRound(
     scope,
     Object.assign({ assessment, files, fileIds }, request, entry, { searchText }),
   );
+  scope.commitWith(saving);
   passOn(call, request);
   const [numbered] = await saving;
   return {

@@ -7,7 +7,7 @@ import type { FileRef } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import type { Scope } from '../../storage/database';
-import { type OwnFile, selectOwnFiles } from '../../storage/requests/counted';
+import { type OwnFile, selectOwnFiles } from '../../storage/requests/receipts';
 import { invalid } from '../refusal';
 
 function unknownFileErrors(fields: Fields, known: Set<string>): FieldError[] {

@@ -3,16 +3,15 @@ import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, desc, eq, sql } from 'drizzle-orm';
-import { files } from '../schema/files';
 import { leaveEntitlements } from '../schema/organisation';
-import { attachments, requests, rounds } from '../schema/requests';
-import { isAmong, statement } from '../statement';
+import { requests, rounds } from '../schema/requests';
+import { statement } from '../statement';
 
 interface Owner {
   employeeId: string;
 }
 
-const isCounted = sql`${requests.status} in ('pending', 'approved')`;
+export const isCounted = sql`${requests.status} in ('pending', 'approved')`;
 
 function countedOf(orgId: string, employeeId: string, type: RequestType): SQL | undefined {
   return and(
@@ -46,7 +45,7 @@ export const selectCountedTrips = statement((orm, orgId, { employeeId }: Owner) 
 export const selectSurroundings = statement(
   (orm, orgId, { employeeId, from, to, tripId }: Owner & Record<'from' | 'to' | 'tripId', string | null>) => {
     // Spelled as the partial index spells it.
-    const own = sql`employee_id = ${employeeId} and type <> 'leave' and status in ('pending', 'approved')`;
+    const own = sql`employee_id = ${employeeId} and type <> 'leave' and ${isCounted}`;
     const ids = sql`
       with touched as (
         select id, first_day, last_day from requests
@@ -104,25 +103,3 @@ export const selectEntitlements = statement((orm, orgId, { employeeId }: Owner) 
     .from(leaveEntitlements)
     .where(and(eq(leaveEntitlements.orgId, orgId), eq(leaveEntitlements.employeeId, employeeId))),
 );
-
-/** The employee's own files among `ids`, each with the serial of a counted claim that has the same bytes. */
-export const selectOwnFiles = statement((orm, orgId, { employeeId, ids }: Owner & { ids: string[] }) => {
-  const claimedBy = (whose: SQL): SQL<number | null> => sql`(
-    select serial from ${attachments}
-    join ${requests} on requests.id = attachments.request_id and requests.round = attachments.round
-    where attachments.sha256 = files.sha256 and attachments.org_id = files.org_id and ${whose}
-      and type = 'expense' and status in ('pending', 'approved')
-    limit 1)`;
-  return orm
-    .select({
-      id: files.id,
-      ownerId: files.ownerId,
-      mime: files.mime,
-      sizeBytes: files.sizeBytes,
-      inOwnClaim: claimedBy(sql`attachments.owner_id = files.owner_id`),
-      inColleaguesClaim: claimedBy(sql`attachments.owner_id <> files.owner_id`),
-    })
-    .from(files)
-    .where(and(eq(files.orgId, orgId), eq(files.ownerId, employeeId), isAmong(files.id, ids)));
-});
-export type OwnFile = Awaited<ReturnType<typeof selectOwnFiles>>[number];

@@ -7,7 +7,8 @@ import { useProvided } from '@/contexts/required';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
 
-const tallestList = 300;
+/** Ends halfway through an option, which shows that there are more. */
+const tallestList = 5.5 * sizes.control;
 
 const OpenListContext = createContext<{ value: unknown; choose(value: unknown): void } | null>(null);
 

@@ -34,11 +34,11 @@ export function parseDecimal(typed: string, places: number): Parsed {
   return { value: negative && size > 0 ? -size : size };
 }
 
-function parsePositive(typed: string, places: number, below: number): Parsed {
+function parsePositive(typed: string, places: number, below: number, limit = below): Parsed {
   const parsed = parseDecimal(typed, places);
   if (parsed.fault || parsed.value === null) return parsed;
   if (parsed.value <= 0) return { fault: { code: 'notPositive' } };
-  return parsed.value < below ? parsed : { fault: { code: 'tooLarge', limit: below } };
+  return parsed.value < below ? parsed : { fault: { code: 'tooLarge', limit } };
 }
 
 export function parseAmount(typed: string): Parsed {
@@ -50,5 +50,5 @@ export function parseRate(typed: string): Parsed {
 }
 
 export function parseNights(typed: string): Parsed {
-  return parsePositive(typed, 0, limits.spanDays + 1);
+  return parsePositive(typed, 0, limits.spanDays + 1, limits.spanDays);
 }

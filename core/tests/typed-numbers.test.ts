@@ -56,6 +56,7 @@ test('nights are a whole number from 1 to 366', () => {
     'notWhole',
     'tooLarge',
   ]);
+  expect(parseNights('367').fault?.limit).toBe(366);
 });
 
 test('a signed figure keeps its sign, and zero has none', () => {

@@ -18,7 +18,7 @@ export const findingSchema = z.object({
 });
 export type Finding = z.infer<typeof findingSchema>;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   kind: z.enum([
     'estimateOverAllowance',
     'overEstimate',

@@ -43,7 +43,7 @@ function lineErrors(line: Line, index: number, flagged: boolean): FieldError[] {
   return flagged ? [...errors, ...reasonErrors(`${prefix}overReason`, line.overReason)] : errors;
 }
 
-export function totalErrors(total: number): FieldError[] {
+function totalErrors(total: number): FieldError[] {
   return total < limits.amount ? [] : [{ path: 'lines', code: 'tooLarge', limit: limits.amount }];
 }
 

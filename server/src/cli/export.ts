@@ -53,13 +53,16 @@ async function writeNewFile(
 export async function exportClaims(settings: Settings, { org, batch, out }: Options): Promise<void> {
   const request = { org, batch: batchNumber(batch) };
   const tally = new Tally();
+  let lastBatch = 0;
   let written: number | undefined;
 
   async function write(output: Writable, writerOn: WriterOn): Promise<void> {
     let writer: LineWriter | undefined;
     await runOperation(settings, 'export', request, {
       onPage: async (page) => {
-        if ('batch' in page) {
+        if ('lastBatch' in page) {
+          lastBatch = page.lastBatch;
+        } else if ('batch' in page) {
           written = page.batch;
           tell(`Writing batch ${page.batch}`);
         } else {
@@ -78,8 +81,10 @@ export async function exportClaims(settings: Settings, { org, batch, out }: Opti
     await (out === undefined ? write(process.stdout, csvWriter) : writeNewFile(out, write));
     tell(`Batch ${written}: ${summaryOf(tally)}${out === undefined ? '' : `, in ${out}`}`);
   } catch (error) {
-    if (error instanceof NothingToExport)
-      return tell('No approved claims are waiting, so no batch was made.');
+    if (error instanceof NothingToExport) {
+      const last = lastBatch ? ` The last is batch ${lastBatch}.` : '';
+      return tell(`No approved claims are waiting, so no batch was made.${last}`);
+    }
     if (written === undefined) throw error;
     const again = `export claims${org ? ` --org ${org}` : ''} --batch ${written}`;
     throw new CommandFailure(

@@ -1,14 +1,8 @@
 import type { Readable, Writable } from 'node:stream';
 import { deserialize, serialize } from 'node:v8';
+import { writeBytes } from './write-bytes';
 
 const lengthBytes = 4;
-
-/** Resolves once the stream has passed the bytes on, which is what makes a fast writer wait. */
-export function writeBytes(stream: Writable, bytes: Uint8Array): Promise<void> {
-  return new Promise((resolve, reject) =>
-    stream.write(bytes, (error) => (error ? reject(error) : resolve())),
-  );
-}
 
 export function writeFrame(stream: Writable, value: unknown): Promise<void> {
   const body = serialize(value);

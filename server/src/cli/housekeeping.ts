@@ -6,11 +6,13 @@ import { foldInboxCounts } from '../services/requests/lists';
 
 const everyMilliseconds = 60 * 60_000;
 
-/** Removes expired records now and every hour. Several processes may do so. Returns the function that stops it. */
+const chores = [pruneAccounts, pruneReplies, foldInboxCounts];
+
+/** Does the chores now and every hour. Several processes may do so. Returns the function that stops it. */
 export function startHousekeeping(backend: Backend): () => Promise<void> {
   const sweep = async (): Promise<void> => {
-    for (const prune of [pruneAccounts, pruneReplies, foldInboxCounts]) {
-      await prune(backend).catch((error) =>
+    for (const chore of chores) {
+      await chore(backend).catch((error) =>
         backend.log.error({ causes: loggable(error) }, 'Housekeeping failed'),
       );
     }

@@ -9,7 +9,7 @@ import { Refusal, invalid, notFound } from '../services/refusal';
 /** A megabyte of unknown keys would otherwise be answered with many megabytes of errors. */
 const mostFieldErrors = 1000;
 
-export function refusalOfInput(error: z.ZodError): Refusal {
+function refusalOfInput(error: z.ZodError): Refusal {
   return invalid(fieldErrorsOf(error).slice(0, mostFieldErrors));
 }
 

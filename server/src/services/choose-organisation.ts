@@ -1,4 +1,5 @@
 import type { OrganisationRow } from '../storage/directory';
+import { folded } from './imports/spelling';
 
 /** The organisation that a command's `--org` means, or a sentence that says why there is none. */
 export function chooseOrganisation(all: readonly OrganisationRow[], code?: string): OrganisationRow | string {
@@ -8,7 +9,7 @@ export function chooseOrganisation(all: readonly OrganisationRow[], code?: strin
   if (code === undefined)
     return another ? `There are several organisations. Choose one with --org: ${codes}` : only;
   return (
-    all.find((organisation) => organisation.code.toLowerCase() === code.trim().toLowerCase()) ??
+    all.find((organisation) => folded(organisation.code) === folded(code)) ??
     `There is no organisation ${JSON.stringify(code)}. Choose from: ${codes}`
   );
 }

@@ -10,8 +10,11 @@ import { files } from './schema/files';
 /** A disk syncs many files in the time of one. */
 const writesAtOnce = 16;
 
-export function readStorageIds(connection: Connection): AsyncGenerator<string[]> {
-  return readPages(connection, sql`select distinct ${files.storageId} from ${files}`);
+export async function readStorageIds(connection: Connection): Promise<Set<string>> {
+  const storageIds = new Set<string>();
+  for await (const page of readPages(connection, sql`select ${files.storageId} from ${files}`))
+    for (const storageId of page) storageIds.add(storageId);
+  return storageIds;
 }
 
 /** Holds a backup's files aside until all of it has been read, so that a damaged one replaces nothing. */

@@ -1,5 +1,5 @@
 import { type SQL, eq, sql } from 'drizzle-orm';
-import type { Scope } from './database';
+import type { Connection, Scope } from './database';
 import {
   chainSteps,
   cities,
@@ -52,4 +52,8 @@ export async function selectDirectory({ orm, orgId }: Scope): Promise<DirectoryR
       .orderBy(leaveTypes.name),
     holidays: await orm.select().from(holidays).where(eq(holidays.orgId, orgId)).orderBy(holidays.date),
   };
+}
+
+export function selectOrganisations({ orm }: Connection): Promise<OrganisationRow[]> {
+  return orm.select().from(organisations).orderBy(organisations.code);
 }

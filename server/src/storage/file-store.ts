@@ -12,9 +12,13 @@ export function newStorageId(): string {
   return randomBytes(16).toString('hex');
 }
 
+export function isStorageId(name: string): boolean {
+  return /^[0-9a-f]{32}$/.test(name);
+}
+
 /** Throws on any name that we could not have generated, so that one from a backup cannot leave the folder. */
 export function storedFilePath(dataFolder: string, storageId: string): string {
-  if (!/^[0-9a-f]{32}$/.test(storageId)) throw new Error('Not the name of a stored file');
+  if (!isStorageId(storageId)) throw new Error('Not the name of a stored file');
   return join(filesFolder(dataFolder), storageId.slice(0, 2), storageId);
 }
 

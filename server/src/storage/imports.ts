@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { groupBy } from '@expense-approval/core/collections';
 import type { Connection, Scope } from './database';
-import type { DirectoryRows, OrganisationRow } from './directory';
+import type { DirectoryRows } from './directory';
 import { indicatorValues } from './schema/indicators';
 import {
   chainSteps,
@@ -42,10 +42,6 @@ export async function tentatively<Result>({ orm }: Connection, work: () => Promi
   const result = await work();
   await orm.execute(sql`rollback to savepoint tentative`);
   return result;
-}
-
-export function selectOrganisations({ orm }: Connection): Promise<OrganisationRow[]> {
-  return orm.select().from(organisations).orderBy(organisations.code);
 }
 
 export async function raiseRevision({ orm, orgId }: Scope): Promise<void> {

@@ -1,4 +1,4 @@
-import { startSession } from '../../src/services/accounts/sessions';
+import { startSession } from '../../../scripts/start-session';
 import type { Backend } from '../../src/services/backend';
 import { addSampleCompany, select } from '../support/store';
 

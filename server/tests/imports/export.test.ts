@@ -116,11 +116,17 @@ test('a workbook has real numbers and dates, and totals by employee', async ({ c
   expect(totals.rows.slice(1)).toEqual([['0004', 'Chen Lu 陈露', 'Sales East 华东销售部', 2, 0.3, 'CNY']]);
 });
 
-test('a batch can be written again, and nothing new makes no batch', async ({ claim, exported, folder }) => {
+test('a batch can be written again, and nothing new makes no batch', async ({
+  claim,
+  exported,
+  folder,
+  printed,
+}) => {
   await claim();
   const first = await exported('a.csv');
   await expect(exported('b.csv')).rejects.toThrow('ENOENT');
   expect(await readdir(folder)).toEqual(['a.csv']);
+  expect(printed()).toContain('no batch was made. The last is batch 1.');
   expect(await exported('c.csv', '1')).toEqual(first);
   await expect(exported('d.csv', '2')).rejects.toThrow('There is no batch 2');
   await claim();
@@ -161,11 +167,18 @@ function copyThousandTimes(store, { id }, belowSerial = 2_000_000) {
   );
 }
 
+test('no batch is made for a command that has gone', async ({ claim, exported, store, org }) => {
+  const { number } = await claim();
+  const abandoned = exportClaims(store.backend, { org: org.code }, () => Promise.reject(new Error('EPIPE')));
+  await expect(abandoned).rejects.toThrow('EPIPE');
+  expect(recordsOf(await exported('a.csv'))).toMatchObject([{ batch: '1', claimNumber: number }]);
+});
+
 test('a batch is whole although its reader fails at once', async ({ claim, exported, store, org }) => {
   await copyThousandTimes(store, await claim(), 3_000_000);
-  const failing = exportClaims(store.backend, { org: org.code }, () =>
-    Promise.reject(new Error('Disk full')),
-  );
+  const failing = exportClaims(store.backend, { org: org.code }, async (page) => {
+    if ('batch' in page) throw new Error('Disk full');
+  });
   await expect(failing).rejects.toThrow('Disk full');
   expect(recordsOf(await exported('a.csv', '1'))).toHaveLength(1001);
 });

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { ExportLine } from '../../services/exports/claim-lines';
 import { CommandFailure } from '../failure';
-import { writeBytes } from '../frames';
+import { writeBytes } from '../write-bytes';
 import { type Columns, type LineWriter, lineColumns } from './columns';
 import { fixedParts, sheetPath, sheetXml } from './sheet-xml';
 import { Tally } from './tally';

@@ -14,7 +14,7 @@ import { actOnRequest } from '../../services/requests/actions';
 import { discardDraft, saveRequest } from '../../services/requests/drafts';
 import { listInbox, listRequests } from '../../services/requests/lists';
 import { readRequest } from '../../services/requests/read';
-import type { Routes } from '../routing';
+import { type Routes, noContent } from '../routing';
 
 const params = z.object({ id: idSchema });
 const headers = z.object({
@@ -57,10 +57,14 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
       });
     });
 
-    app.delete(`${path}/:id`, { schema: { params } }, async (request, reply) => {
-      await discardDraft(backend, request.actor, { type, id: request.params.id });
-      return reply.code(204).send();
-    });
+    app.delete(
+      `${path}/:id`,
+      { schema: { params, response: { 204: noContent } } },
+      async (request, reply) => {
+        await discardDraft(backend, request.actor, { type, id: request.params.id });
+        return reply.code(204).send();
+      },
+    );
 
     for (const action of actions) {
       app.post(

@@ -40,11 +40,6 @@ export async function issueSession(connection: Connection, employeeId: string, n
   return token;
 }
 
-/** A token with no questions asked, for the program's own use. */
-export function startSession(backend: Backend, employeeId: string): Promise<string> {
-  return backend.database.connect((connection) => issueSession(connection, employeeId, backend.now()));
-}
-
 export function endSession(backend: Backend, { tokenHash }: SessionActor): Promise<void> {
   return backend.database.connect((connection) => deleteSession(connection, tokenHash));
 }

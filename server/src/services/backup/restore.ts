@@ -12,6 +12,7 @@ import {
   withoutIndexes,
   withoutTriggers,
 } from '../../storage/dump';
+import { isStorageId } from '../../storage/file-store';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';
 import type { Backend } from '../backend';
@@ -91,7 +92,7 @@ async function load(
       storing = insertRows(connection, table, rows);
       storing.catch(() => undefined);
       records += rows.length;
-    } else if (kind === 'files' && /^[0-9a-f]{32}$/.test(name)) await staged.add(name, entry.bytes);
+    } else if (kind === 'files' && isStorageId(name)) await staged.add(name, entry.bytes);
     else if (kind === 'summary.json') summary = parseEntry(summarySchema, entry);
     else throw damaged(`it holds ${JSON.stringify(entry.name)}`);
   }

@@ -44,37 +44,34 @@ async function addRecords(connection: Connection, takenAt: Date, add: Add): Prom
 }
 
 async function addFiles(
-  connection: Connection,
+  storageIds: Set<string>,
   dataFolder: string,
   add: Add,
 ): Promise<Omit<BackupReport, 'records'>> {
-  let files = 0;
   const missingFiles: string[] = [];
-  for await (const storageIds of readStorageIds(connection)) {
-    for (const storageId of storageIds) {
-      const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
-        // One lost receipt must not stop every later backup.
-        if (error.code !== 'ENOENT') throw error;
-        missingFiles.push(storageId);
-      });
-      if (!bytes) continue;
-      await add({ name: `files/${storageId}`, bytes });
-      files++;
-    }
+  for (const storageId of storageIds) {
+    const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
+      // One lost receipt must not stop every later backup.
+      if (error.code !== 'ENOENT') throw error;
+      missingFiles.push(storageId);
+    });
+    if (bytes) await add({ name: `files/${storageId}`, bytes });
   }
-  return { files, missingFiles };
+  return { files: storageIds.size - missingFiles.length, missingFiles };
 }
 
 /** Every record as of one moment, and the files that those records name. */
-export function takeBackup(
+export async function takeBackup(
   { database, dataFolder, now }: Pick<Backend, 'database' | 'dataFolder' | 'now'>,
   add: Add,
 ): Promise<BackupReport> {
-  return database.snapshot(async (connection) => {
-    const records = await addRecords(connection, now(), add);
-    const sequences = await readSequences(connection);
-    const { files, missingFiles } = await addFiles(connection, dataFolder, add);
-    await add(jsonEntry('summary.json', { records, files, sequences }));
-    return { records, files, missingFiles };
-  });
+  const { records, sequences, storageIds } = await database.snapshot(async (connection) => ({
+    records: await addRecords(connection, now(), add),
+    sequences: await readSequences(connection),
+    storageIds: await readStorageIds(connection),
+  }));
+  // Files never change, so the database is not held while they are read.
+  const { files, missingFiles } = await addFiles(storageIds, dataFolder, add);
+  await add(jsonEntry('summary.json', { records, files, sequences }));
+  return { records, files, missingFiles };
 }

@@ -1,4 +1,5 @@
 import { setImmediate as pause } from 'node:timers/promises';
+import { selectOrganisations } from '../../storage/directory';
 import {
   type ExportedClaim,
   addBatchPage,
@@ -6,14 +7,16 @@ import {
   selectBatchPage,
   selectLastBatch,
 } from '../../storage/exports';
-import { selectOrganisations } from '../../storage/imports';
 import { type Backend, reading, writing } from '../backend';
 import { chooseOrganisation } from '../choose-organisation';
 import { Refusal } from '../refusal';
 import { type ExportLine, linesOf } from './claim-lines';
 
-/** The batch comes first, as soon as it exists, so that whatever fails later the caller knows its number. */
-export type ExportPage = { batch: number } | { lines: ExportLine[] };
+/**
+ * In this order. The last batch goes before a new one is made, so that none is made for a caller who has gone.
+ * The new one goes as soon as it exists, so that whatever fails later the caller knows its number.
+ */
+export type ExportPage = { lastBatch: number } | { batch: number } | { lines: ExportLine[] };
 
 export interface ExportRequest {
   org?: string;
@@ -48,8 +51,7 @@ async function startBatch(backend: Backend, owner: Owner): Promise<Batch | undef
   return last === null ? undefined : { batch, filled: fillAfter(last) };
 }
 
-async function findBatch(backend: Backend, owner: Owner, batch: number): Promise<Batch> {
-  const last = await reading(backend, owner, selectLastBatch);
+function findBatch(batch: number, last: number): Batch {
   if (batch < 1 || batch > last)
     throw new Refusal(
       'notFound',
@@ -85,7 +87,7 @@ async function sendBatch(
   }
 }
 
-/** Sends a batch's lines in claim order, or nothing at all when no approved claim is waiting for one. */
+/** Sends a batch's lines in claim order, or none when no approved claim is waiting for one. */
 export async function exportClaims(
   backend: Backend,
   { org, batch }: ExportRequest,
@@ -94,7 +96,9 @@ export async function exportClaims(
   const organisation = chooseOrganisation(await backend.database.connect(selectOrganisations), org);
   if (typeof organisation === 'string') throw new Refusal('notFound', organisation);
   const owner = { orgId: organisation.id };
-  const chosen = await (batch === undefined ? startBatch(backend, owner) : findBatch(backend, owner, batch));
+  const lastBatch = await reading(backend, owner, selectLastBatch);
+  await send({ lastBatch });
+  const chosen = batch === undefined ? await startBatch(backend, owner) : findBatch(batch, lastBatch);
   if (!chosen) return;
   const both = [chosen.filled, sendBatch(backend, owner, chosen, send)];
   // The batch must have stopped growing before a failure is told.

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Connection } from '../../storage/database';
-import type { OrganisationRow } from '../../storage/directory';
-import { selectOrganisations } from '../../storage/imports';
+import { type OrganisationRow, selectOrganisations } from '../../storage/directory';
 import { chooseOrganisation } from '../choose-organisation';
 import { merge } from './merge';
 import type { Rows } from './read-rows';

@@ -16,7 +16,9 @@ export async function vacuumAndCheckpoint(database: Database): Promise<void> {
     await orm.execute(sql`select pg_stat_force_next_flush()`);
     return orm.execute<{ name: string; bloated: boolean }>(tablesDue);
   });
-  const commands = rows.map(({ name, bloated }) => `${bloated ? 'vacuum analyze' : 'analyze'} ${name}`);
+  // A backup may be copying a table's file, and Node's copy never ends if the file shrinks meanwhile.
+  const vacuum = 'vacuum (analyze, truncate false)';
+  const commands = rows.map(({ name, bloated }) => `${bloated ? vacuum : 'analyze'} ${name}`);
   for (const command of [...commands, 'checkpoint']) {
     await database.connect(({ orm }) => orm.execute(sql.raw(command)));
   }

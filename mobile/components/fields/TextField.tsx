@@ -32,13 +32,7 @@ export function TextField({
   const noteId = useId();
   return (
     <Field {...{ label, name, error, hint, optional, style, noteId }}>
-      <View
-        style={[
-          boxStyle({ focused, invalid: Boolean(error) }),
-          tall && styles.tall,
-          input.readOnly && styles.readOnly,
-        ]}
-      >
+      <View style={[boxStyle({ focused, invalid: Boolean(error) }), tall && styles.tall]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -104,7 +98,6 @@ export function PasswordField(field: TextFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   tall: { minHeight: sizes.tallControl },
-  readOnly: { backgroundColor: colors.chip },
   input: {
     ...typography.input,
     // iOS sets a single line off centre when it has a line height.

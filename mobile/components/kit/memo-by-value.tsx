@@ -27,7 +27,7 @@ class Relay {
 /**
  * Draws a component again only when its props differ in value, since rules, field bindings and lists
  * answer with fresh objects at every render. For components whose props are plain data and event
- * handlers, and so no elements.
+ * handlers, and so no elements. A function nested inside a prop is not kept up to date.
  */
 export function memoByValue<Component extends (props: never) => ReactNode>(component: Component): Component {
   const Drawn = memo(component as unknown as ComponentType<Props>, isSameData);

@@ -1,7 +1,7 @@
 import { groupBy } from '@expense-approval/core/collections';
 import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import { isReason } from '@expense-approval/core/rules/review';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { memoByValue } from '@/components/kit/memo-by-value';
 import { inBrowser, space } from '@/constants/theme';
@@ -48,6 +48,15 @@ const LineRun = memoByValue(function LineRun({
   );
 });
 
+/** A long claim opens on its first run. The others follow one by one, since a keystroke restarts what is half drawn. */
+function useDrawnCount(lineCount: number): number {
+  const [drawn, setDrawn] = useState(runLength);
+  useEffect(() => {
+    if (drawn < lineCount) startTransition(() => setDrawn(drawn + runLength));
+  }, [drawn, lineCount]);
+  return drawn;
+}
+
 interface Props {
   form: RequestForm<'expense'>;
   lines: ClaimLines;
@@ -57,10 +66,9 @@ interface Props {
 }
 
 export function LineList({ form, lines, baseCurrency, editor }: Props): ReactNode {
-  // A long claim opens on its first screenful, and the rest follows.
-  const drawn = useDeferredValue(Infinity, runLength);
-  const summaries = summariesOf(form, baseCurrency).slice(0, drawn);
-  const openIndex = summaries.findIndex(({ id }) => id === lines.openId);
+  const drawn = useDrawnCount(form.values.lines.length);
+  const openIndex = form.values.lines.findIndex(({ id }) => id === lines.openId);
+  const summaries = summariesOf(form, baseCurrency).slice(0, Math.max(drawn, openIndex + 1));
 
   function inRuns(folded: LineSummary[]): ReactElement[] {
     const runs = groupBy(folded, ({ position }) => Math.ceil(position / runLength));

@@ -245,3 +245,22 @@ test('one morning of leave is half a day, and a type without half days makes it 
     endHalf: 'pm',
   });
 });
+
+test('leave from a Monday morning to the Friday is 5 days, and a half once it ends on the Monday again', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('employee', '/leave-requests/form');
+  await choose(page, 'Leave type', 'Annual leave');
+  await field(page, 'Start date').fill('2027-03-15');
+  await choose(page, 'Starts', 'Morning');
+  await field(page, 'End date').fill('2027-03-19');
+  await expect(page.getByRole('main')).toContainText('Working days5 days');
+  await field(page, 'End date').fill('2027-03-15');
+  await expect(page.getByRole('main')).toContainText('Working days0.5 days');
+
+  await field(page, 'End date').fill('2027-03-18');
+  await choose(page, 'Ends', 'Morning');
+  await field(page, 'End date').fill('2027-03-19');
+  await expect(page.getByRole('main')).toContainText('Working days4.5 days');
+});

@@ -1,4 +1,4 @@
-import { yearOf } from '@expense-approval/core/calendar';
+import { type Day, yearOf } from '@expense-approval/core/calendar';
 import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { LeaveLedger } from '@expense-approval/core/contracts/reference';
@@ -73,9 +73,17 @@ export function LeaveForm({
     form.setValue('endHalf', 'full');
   }
 
-  function setStart(start: string | null): void {
+  /** The end follows the start's half only for as long as both are on one day. */
+  function setDays(start: Day | null, end: Day | null): void {
     form.setValue('start', start);
-    if (start && (values.end === null || values.end < start)) form.setValue('end', start);
+    form.setValue('end', end);
+    const willBeOneDay = start !== null && start === end;
+    if (isOneDay && !willBeOneDay && values.endHalf === values.startHalf) form.setValue('endHalf', 'full');
+    if (!isOneDay && willBeOneDay && values.endHalf === 'full') form.setValue('endHalf', values.startHalf);
+  }
+
+  function setStart(start: Day | null): void {
+    setDays(start, start && (values.end === null || values.end < start) ? start : values.end);
   }
 
   /** "Morning" on a one-day request means that half, and not from the morning to the end of the day. */
@@ -115,7 +123,12 @@ export function LeaveForm({
         )}
       </FieldRow>
       <FieldRow>
-        <DateField {...form.choice('end')} label={t('requests.fields.endDate')} openAt={values.start} />
+        <DateField
+          {...form.choice('end')}
+          label={t('requests.fields.endDate')}
+          openAt={values.start}
+          onChange={(end) => setDays(values.start, end)}
+        />
         {takesHalves && (
           <SelectField
             {...form.choice('endHalf')}

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
 import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
-import { appModule, device, launchAs, newCompany, setConnected } from './support/app';
-import { press } from './support/steps';
+import { device, launchAs, newCompany, setConnected } from './support/app';
+import { press, pullToRefresh } from './support/steps';
 
 async function dashboardOf(...codes: string[]) {
   const company = await newCompany();
@@ -32,8 +32,7 @@ test('cards word their change, "—" and "No data", and a pull brings new values
   expect(card('Headcount').getByText('No data')).toBeTruthy();
 
   await company.import(indicatorValues('headcount,2024-12,218'));
-  const pull = screen.UNSAFE_getAllByType(appModule('react-native').RefreshControl).at(-1)!;
-  await act(() => pull.props.onRefresh());
+  await pullToRefresh();
   await screen.findByText('218 people');
 
   await press('Quarter', 'radio');

@@ -10,7 +10,7 @@ import {
   setConnected,
   storedText,
 } from './support/app';
-import { press } from './support/steps';
+import { press, pullToRefresh } from './support/steps';
 
 const rows = () => screen.queryAllByRole('button', { name: /Purpose/ });
 const search = (text) => fireEvent.changeText(screen.getByLabelText('Search trips'), text);
@@ -172,4 +172,18 @@ test('Leave shows each balance for this year and the next, and a rejected reques
   await press('Copy to a new draft');
   expect(currentPath()).toMatch(/^\/leave-requests\/form/);
   expect(await screen.findByDisplayValue('Family visit')).toBeOnTheScreen();
+});
+
+test('a pull on Leave brings new balances and new types of leave', async () => {
+  const company = await newCompany();
+  await launchAs(company, 'employee', '/leave-requests');
+  await screen.findByLabelText('Annual leave');
+  await screen.findByText('No leave requests yet');
+  await company.import({
+    'leave-types': 'name,annualDays,allowHalfDay,requiresAttachment\nStudy leave,4,false,false',
+    'leave-balances': `employee,leaveType,year,entitled,used\n0004,Annual leave,${new Date().getFullYear()},20,1`,
+  });
+  await pullToRefresh();
+  await (await section('Annual leave')).findByText('Entitled 20');
+  await (await section('Study leave')).findByText('Entitled 4');
 });

@@ -25,6 +25,8 @@ interface Props<Item> extends BackProps {
   filters?: ReactNode;
   /** Scrolls with the list, above its first item. */
   intro?: ReactNode;
+  /** Asks again for what the intro shows, whenever the user refreshes the list. */
+  refreshIntro?(): unknown;
   /** A plain or an infinite query. */
   query: Loadable & Pageable;
   items: readonly Item[];
@@ -38,6 +40,7 @@ export function ListFrame<Item>({
   add,
   filters,
   intro,
+  refreshIntro,
   query,
   items,
   keyOf,
@@ -47,7 +50,7 @@ export function ListFrame<Item>({
 }: Props<Item>): ReactNode {
   const { t } = useI18n();
   const online = useOnline();
-  const refresh = useRefresh(query);
+  const refresh = useRefresh(query, refreshIntro);
   const hasMore = online && Boolean(query.hasNextPage);
   const failure = (query.data !== undefined || items.length > 0) && refresh.failure;
 

@@ -18,7 +18,7 @@ interface Refresh {
 }
 
 /** The ways in which a frame's data is asked for again, coming back to the screen included. */
-export function useRefresh(query: Loadable): Refresh {
+export function useRefresh(query: Loadable, refreshMore?: () => unknown): Refresh {
   const { t, describeError } = useI18n();
   const online = useOnline();
   const [asked, setAsked] = useState(false);
@@ -26,7 +26,7 @@ export function useRefresh(query: Loadable): Refresh {
 
   async function refresh(): Promise<void> {
     setAsked(true);
-    await (online ? query.refetch() : probeServer());
+    await (online ? Promise.all([query.refetch(), refreshMore?.()]) : probeServer());
     setAsked(false);
   }
 

@@ -65,8 +65,15 @@ const ListRow = memoByValue(function ListRow({ row }: { row: RequestRow }): Reac
   );
 });
 
-/** The applicant's requests of one type. `intro` goes above them, and makes way for a search or filter. */
-export function RequestList({ type, intro }: { type: RequestType; intro?: ReactNode }): ReactNode {
+interface Props {
+  type: RequestType;
+  /** Goes above the requests, and makes way for a search or filter. */
+  intro?: ReactNode;
+  refreshIntro?(): unknown;
+}
+
+/** The applicant's requests of one type. */
+export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
   const [status, setStatus] = useState<Status | null>(null);
@@ -103,6 +110,7 @@ export function RequestList({ type, intro }: { type: RequestType; intro?: ReactN
       add={isEmpty && !intro ? undefined : add}
       filters={!isEmpty && filters}
       intro={!isNarrowed && intro}
+      refreshIntro={refreshIntro}
       query={query}
       items={rows}
       keyOf={({ id }) => id}

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { appModule } from './app';
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -6,6 +7,11 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pullToRefresh() {
+  const control = screen.UNSAFE_getAllByType(appModule('react-native').RefreshControl).at(-1)!;
+  await act(() => control.props.onRefresh());
 }
 
 export function allSaved() {

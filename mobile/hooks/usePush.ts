@@ -11,8 +11,8 @@ import {
   showNotification,
   subscribeToNotificationTaps,
 } from '@/services/push/system-notifications';
-import { pollMs, refreshAfterChange } from '@/services/queries';
-import { requestKeys } from '@/services/request-cache';
+import { pollMs } from '@/services/queries';
+import { reloadRequest } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { useI18n } from './useI18n';
 import { useEmployee, useMe } from './useMe';
@@ -55,8 +55,7 @@ export function usePush(): void {
   useEffect(
     () =>
       channel.onMessage(async (message) => {
-        void refreshAfterChange(client);
-        void client.invalidateQueries({ queryKey: requestKeys.detail(message.requestId) });
+        reloadRequest(client, message.requestId);
         if (shownPath.current.endsWith(message.requestId)) return;
         const text = t(`home.notification.${message.event}`, {
           name: message.actorName,

@@ -14,10 +14,10 @@ import {
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { discardDraft } from '@/services/drafts';
 import { ApiProblem, callApi } from '@/services/http';
-import { refreshAfterChange } from '@/services/queries';
 import { listPath, requestPath } from '@/services/links';
-import { rememberRequest, requestKeys, requestQuery } from '@/services/request-cache';
+import { reloadRequest, rememberRequest, requestKeys, requestQuery } from '@/services/request-cache';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useReference } from './useReference';
 
@@ -57,9 +57,9 @@ export function isOvertaken(error: unknown): boolean {
   );
 }
 
-export function useRequestAction(
-  target: Pick<RequestSummary, 'type' | 'id'>,
-): UseMutationResult<AnyRequest, Error, Move> {
+type Target = Pick<RequestSummary, 'type' | 'id'>;
+
+export function useRequestAction(target: Target): UseMutationResult<AnyRequest, Error, Move> {
   const client = useQueryClient();
   // A repeat of a move keeps its key, so a lost reply is answered again and not refused as already processed.
   const [keys] = useState(() => new Map<string, string>());
@@ -73,9 +73,17 @@ export function useRequestAction(
     },
     onSuccess: (request) => rememberRequest(client, request),
     onError(error) {
-      if (!isOvertaken(error)) return;
-      void client.invalidateQueries({ queryKey: requestKeys.detail(target.id) });
-      void refreshAfterChange(client);
+      if (isOvertaken(error)) reloadRequest(client, target.id);
+    },
+  });
+}
+
+export function useDiscardDraft({ type, id }: Target): UseMutationResult<void, Error, void> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => discardDraft(type, id),
+    onError(error) {
+      if (isOvertaken(error)) reloadRequest(client, id);
     },
   });
 }

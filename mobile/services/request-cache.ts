@@ -58,6 +58,12 @@ export function rememberRequest(client: QueryClient, request: AnyRequest): void 
   }
 }
 
+/** For a request that was changed elsewhere. */
+export function reloadRequest(client: QueryClient, id: string): void {
+  void client.invalidateQueries({ queryKey: requestKeys.detail(id) });
+  void refreshAfterChange(client);
+}
+
 /** Unless the device already has that version. */
 export async function prefetchDetail(
   client: QueryClient,

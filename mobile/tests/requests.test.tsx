@@ -75,6 +75,25 @@ test('deleting a draft asks first, and takes it off the server and the list', as
   expect((await employee.call('GET', pathOf(draft))).status).toBe(404);
 });
 
+test.each([
+  ['detail', pathOf, 'Delete'],
+  ['form', ({ id }) => `/trips/form?id=${id}`, 'Delete draft'],
+])(
+  'deleting, from its %s, a draft that was submitted elsewhere says "already processed" and reloads',
+  async (_, linkTo, button) => {
+    const company = await newCompany();
+    const employee = await company.as('employee');
+    const draft = await employee.save('trip', await employee.tripFields());
+    await launchAs(company, 'employee', linkTo(draft));
+    await press(button);
+    await employee.act(draft, 'submit');
+    fireEvent.press((await section('Delete this draft?')).getByRole('button', { name: 'Delete' }));
+    await screen.findAllByText('This request was already processed');
+    await screen.findByRole('button', { name: 'Withdraw' });
+    expect(currentPath()).toBe(pathOf(draft));
+  },
+);
+
 test('withdrawing after an approver has acted says "already processed" and reloads', async () => {
   const company = await newCompany();
   const trip = await (await company.as('employee')).submitTrip();

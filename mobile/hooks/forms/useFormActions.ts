@@ -6,8 +6,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useI18n } from '@/hooks/useI18n';
+import { useDiscardDraft } from '@/hooks/useRequests';
 import { isOnline } from '@/services/connectivity';
-import { discardDraft, flushDraft, refreshDrafts, submitDraft } from '@/services/drafts';
+import { flushDraft, refreshDrafts, submitDraft } from '@/services/drafts';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { DraftEditor } from '@/services/drafts/editor';
 import { readValues } from '@/services/drafts/reading';
@@ -41,6 +42,7 @@ export function useFormActions<Type extends RequestType>(
   const [exit, setExit] = useState<string>();
   const triedToSubmit = useRef(false);
   const { draft, isStored } = editor.state();
+  const discarding = useDiscardDraft(draft);
 
   function leave(path: string, message: string): void {
     showToast(message);
@@ -105,7 +107,7 @@ export function useFormActions<Type extends RequestType>(
   }
 
   async function discard(): Promise<void> {
-    await discardDraft(draft.type, draft.id);
+    await discarding.mutateAsync();
     editor.close();
     leave(listPath(draft.type), t('requests.actions.deleted'));
   }

@@ -9,8 +9,7 @@ import { ConfirmDialog } from '@/components/kit/Dialog';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
-import { isOvertaken, useRequestAction } from '@/hooks/useRequests';
-import { discardDraft } from '@/services/drafts';
+import { isOvertaken, useDiscardDraft, useRequestAction } from '@/hooks/useRequests';
 import { showToast } from '@/services/toast';
 import { formLink, listPath } from '@/services/links';
 
@@ -86,16 +85,12 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
   const { type, id, version, status } = request;
   const goBack = useGoBack(listPath(type));
   const { mutateAsync: act } = useRequestAction(request);
+  const { mutateAsync: discard } = useDiscardDraft(request);
   const offers = offersFor(request);
   return (
     <ButtonRow>
       {offers.delete && (
-        <Removal
-          kind="delete"
-          label={t('common.delete')}
-          perform={() => discardDraft(type, id)}
-          onDone={goBack}
-        />
+        <Removal kind="delete" label={t('common.delete')} perform={() => discard()} onDone={goBack} />
       )}
       {offers.withdraw && (
         <Removal

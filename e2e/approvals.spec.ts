@@ -145,7 +145,7 @@ test('a returned claim shows the comment on top, and its approver then sees what
   const changes = section(page, 'Changed since it was returned');
   await expect(changes).toContainText('Claim your own share only');
   await expect(section(page, 'Title changed from March expenses to March, corrected')).toBeVisible();
-  await expect(section(page, 'Amount changed from 150.00 to 75.00')).toBeVisible();
+  await expect(section(page, 'Amount changed from CNY 150.00 to CNY 75.00')).toBeVisible();
   await expect(changes).toContainText(/Added\s*CNY\s45\.00 · Taxi/);
   await expect(changes).toContainText(/Removed\s*CNY\s30\.00 · Umbrella/);
   await expect(button(page, 'Approve')).toBeEnabled();

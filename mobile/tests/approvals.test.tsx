@@ -152,3 +152,19 @@ test('an approver who opens the applicant’s own address gets the decision scre
   await screen.findByRole('button', { name: 'Approve' });
   expect(currentPath()).toBe(reviewPath(trip));
 });
+
+test('a changed amount shows each figure in the currency that it was in', async () => {
+  const company = await newCompany();
+  const employee = await company.as('employee');
+  const fields = await employee.claimFields([{ amount: 60 }, { amount: 2, currency: 'EUR', fxRate: 8 }]);
+  const claim = await employee.submit('expense', fields);
+  const returned = await (await company.as('manager')).act(claim, 'return', 'Paid in dollars?');
+  const lines = [
+    { ...fields.lines[0], amount: 9, currency: 'USD', fxRate: 7.2 },
+    { ...fields.lines[1], amount: 3 },
+  ];
+  await employee.act(await employee.save('expense', { ...fields, lines }, returned), 'submit');
+  await launchAs(company, 'manager', reviewPath(claim));
+  await screen.findByLabelText('Amount changed from CNY 60.00 to USD 9.00');
+  expect(screen.getByLabelText('Amount changed from EUR 2.00 to EUR 3.00')).toBeOnTheScreen();
+});

@@ -12,6 +12,16 @@ import { Quote } from '../Quote';
 import { useFieldWords } from './field-words';
 import { Part, Section } from './Section';
 
+/** A line's currency may have changed along with its amount. */
+function currenciesOf({ changes }: AnyRequest, change: Change): { was?: string | null; is?: string | null } {
+  if (change.kind !== 'lineField') return {};
+  const { id, currency } = change.line;
+  const [was = currency] = changes.flatMap((other) =>
+    other.kind === 'lineField' && other.line.id === id && other.field === 'currency' ? other.before : [],
+  );
+  return { was: typeof was === 'string' ? was : null, is: currency };
+}
+
 function OneChange({ request, change }: { request: AnyRequest; change: Change }): ReactNode {
   const { t } = useI18n();
   const words = useFieldWords(request);
@@ -32,8 +42,9 @@ function OneChange({ request, change }: { request: AnyRequest; change: Change })
   }
 
   const field = words.label(change.field);
-  const before = words.value(change.field, change.before) ?? t('changes.empty');
-  const worded = words.value(change.field, change.after) ?? t('changes.empty');
+  const currency = currenciesOf(request, change);
+  const before = words.value(change.field, change.before, currency.was) ?? t('changes.empty');
+  const worded = words.value(change.field, change.after, currency.is) ?? t('changes.empty');
   // As many files as before read the same, though they are other files.
   const after = worded === before ? t('changes.replaced', { value: worded }) : worded;
   return (

@@ -1,14 +1,15 @@
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { AnyRequest, FieldValue } from '@expense-approval/core/contracts/requests';
-import { useBaseMoney } from '@/hooks/useBaseMoney';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
 import type { TextKey } from '@/i18n/translate';
 
+const amountFields = ['amount', 'hotelRate', 'estimatedTotal'];
+
 interface FieldWords {
   label(field: string): string;
-  /** Null for a field that is empty. */
-  value(field: string, value: FieldValue): string | null;
+  /** Null for a field that is empty. An amount is in the request's currency, unless another is given. */
+  value(field: string, value: FieldValue, currency?: string | null): string | null;
   /** `Meals · 2 Mar 2027` */
   lineTitle(line: Line): string;
   /** In the currency that it was paid in. */
@@ -19,7 +20,6 @@ interface FieldWords {
 export function useFieldWords(request: AnyRequest): FieldWords {
   const { t, formatDay, formatMoney, formatNumber } = useI18n();
   const { subject } = useHeadlineWords();
-  const money = useBaseMoney();
 
   function worded(field: string, text: string): string | null {
     switch (field) {
@@ -51,12 +51,12 @@ export function useFieldWords(request: AnyRequest): FieldWords {
 
   return {
     label: (field) => t(`requests.fields.${field}` as TextKey),
-    value(field, value) {
+    value(field, value, currency) {
       if (!value) return null;
       if (Array.isArray(value)) return t('changes.files', { count: value.length });
       if (typeof value === 'string') return worded(field, value);
-      if (field === 'amount') return formatMoney(value, '').trim();
-      return field === 'hotelRate' || field === 'estimatedTotal' ? money(value) : formatNumber(value);
+      if (!amountFields.includes(field)) return formatNumber(value);
+      return formatMoney(value, currency ?? request.currency);
     },
     lineTitle: ({ category, date }) =>
       [category && t(`vocabulary.category.${category}`), date && formatDay(date)].filter(Boolean).join(' · '),

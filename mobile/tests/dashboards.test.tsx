@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
 import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
 import { device, launchAs, newCompany, setConnected } from './support/app';
-import { press, pullToRefresh } from './support/steps';
+import { press, pullToRefresh, type } from './support/steps';
 
 async function dashboardOf(...codes: string[]) {
   const company = await newCompany();
@@ -61,6 +61,21 @@ test('quick edits show at once, and lose neither each other nor one made on anot
   await waitFor(async () =>
     expect(await savedOrder()).toEqual(['headcount', 'revenue', 'netProfit', 'leavers']),
   );
+});
+
+test.each([
+  ['hospitality', 'Hospitality', false],
+  ['Professional Services', 'Professional services', false],
+  ['制造业', 'Manufacturing', true],
+  ['Beekeeping', 'All industries', true],
+])('the library of a company in %s opens on %s, general indicators included', async (named, chip, makes) => {
+  const { company, id } = await dashboardOf();
+  await company.import({ organisation: `code,industry\n${company.code},${named}` });
+  await launchAs(company, 'employee', `/dashboards/library?id=${id}`);
+  await screen.findByText('Revenue');
+  expect(screen.getByRole('radio', { name: chip })).toBeChecked();
+  await type('Search indicators', 'yield');
+  expect(screen.queryByText('First-pass yield') !== null).toBe(makes);
 });
 
 test('a name that could not be saved stays in its dialog', async () => {

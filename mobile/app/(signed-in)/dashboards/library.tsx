@@ -1,3 +1,4 @@
+import { unique } from '@expense-approval/core/collections';
 import {
   indicatorCategories,
   industries,
@@ -16,6 +17,7 @@ import { SearchField } from '@/components/kit/SearchField';
 import { useCardAdder } from '@/hooks/useCardAdder';
 import { useI18n } from '@/hooks/useI18n';
 import { useIndicators } from '@/hooks/useIndicators';
+import { useOwnIndustry } from '@/hooks/useOwnIndustry';
 import { dashboardPath } from '@/services/dashboards';
 
 export default function IndicatorLibrary(): ReactNode {
@@ -24,7 +26,8 @@ export default function IndicatorLibrary(): ReactNode {
   const router = useRouter();
   const query = useIndicators();
   const adder = useCardAdder(id);
-  const [filter, setFilter] = useState<IndicatorFilter>({});
+  const ownIndustry = useOwnIndustry();
+  const [filter, setFilter] = useState<IndicatorFilter>({ industry: ownIndustry });
   const items = searchIndicators(query.data ?? [], filter);
 
   return (
@@ -50,7 +53,8 @@ export default function IndicatorLibrary(): ReactNode {
           />
           <ChipRow
             label={t('dashboards.library.industry')}
-            options={[undefined, ...industries].map((value) => ({
+            // The one that is on at the start comes early in the row, where it is in view.
+            options={unique([undefined, ownIndustry, ...industries]).map((value) => ({
               value,
               label: t(value ? `dashboards.industry.${value}` : 'dashboards.library.allIndustries'),
             }))}

@@ -62,6 +62,12 @@ test('a wrong password shows no amount, and the right one leaves none on the dev
   expect(readdirSync(device.folder, { recursive: true }).sort()).toEqual(['cache', 'document']);
 });
 
+test('no view around a payslip takes the focus, which would make it one item for a screen reader', async () => {
+  await unlock();
+  for (let view = screen.getByText(net).parent; view; view = view.parent)
+    expect(view.props.focusable ?? view.props.tabIndex === 0).toBe(false);
+});
+
 test('the app switcher covers a payslip, and the background locks it', async () => {
   const moveTo = watchAppState();
   await unlock();

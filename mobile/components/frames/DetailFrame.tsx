@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { tabStop } from '@/components/kit/tab-stop';
 import { Header, type BackProps } from './Header';
 import { useRefresh } from './refresh';
 import { contentStyle, Screen } from './Screen';
@@ -34,7 +35,7 @@ export function DetailFrame<Data>({ query, trailing, actions, children, ...heade
       actions={data !== undefined && actions?.(data)}
     >
       <ScrollView
-        tabIndex={0}
+        {...tabStop}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh.control}

@@ -7,6 +7,7 @@ import { Card } from '@/components/kit/Card';
 import { Figure } from '@/components/kit/Figure';
 import { Row } from '@/components/kit/Row';
 import { SectionTitle } from '@/components/kit/SectionTitle';
+import { tabStop } from '@/components/kit/tab-stop';
 import { Text } from '@/components/kit/Text';
 import { space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
@@ -35,8 +36,7 @@ export function PayslipSheet({ period, onLock }: { period: string; onLock(): voi
   );
 
   return (
-    // It holds no control, and a keyboard scrolls only what has the focus.
-    <View role="group" aria-label={formatMonth(period)} tabIndex={0} style={styles.sheet}>
+    <View role="group" aria-label={formatMonth(period)} {...tabStop} style={styles.sheet}>
       <Card>
         <Text variant="small" color="secondary">
           {t('payslips.net')}

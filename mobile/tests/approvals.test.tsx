@@ -9,7 +9,7 @@ import {
   setConnected,
   storedText,
 } from './support/app';
-import { press } from './support/steps';
+import { press, pullToRefresh, type } from './support/steps';
 
 const reviewPath = (request) => `/approvals${pathOf(request)}`;
 const comment = async (text) => fireEvent.changeText(await screen.findByLabelText('Comment'), text);
@@ -144,6 +144,34 @@ test.each(['a background refresh', 'the refusal of a stale decision'])(
     expect((await employee.reload(trip)).currentStep).toBe(2);
   },
 );
+
+async function readingReturnedTrip() {
+  const company = await newCompany();
+  const employee = await company.as('employee');
+  const trip = await (await company.as('manager')).act(await employee.submitTrip(), 'return', 'Too low');
+  await launchAs(company, 'manager', reviewPath(trip));
+  await screen.findByText('Returned by Zhou Min 周敏');
+  const edited = await employee.save('trip', await employee.tripFields({ estimatedTotal: 9000 }), trip);
+  return { trip, resubmit: () => employee.act(edited, 'submit') };
+}
+
+test('a returned request that is resubmitted while its approver reads it must be read again', async () => {
+  const { resubmit } = await readingReturnedTrip();
+  await resubmit();
+  await pullToRefresh();
+  await screen.findByText(/^This request changed after you opened it/);
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  await press('I’ve read it again');
+  await screen.findByRole('button', { name: 'Approve', disabled: false });
+});
+
+test('a request that was resubmitted before it is opened can be decided at once, whatever the synced copy', async () => {
+  const { trip, resubmit } = await readingReturnedTrip();
+  await waitFor(() => expect(storedText()).toContain(`["request","${trip.id}"]`));
+  await resubmit();
+  await restartApp(reviewPath(trip));
+  await screen.findByRole('button', { name: 'Approve', disabled: false });
+});
 
 test('an approver who opens the applicant’s own address gets the decision screen', async () => {
   const company = await newCompany();

@@ -24,7 +24,11 @@ export function Review({ type, id, only }: Props): ReactNode {
   const query = useRequest(type, id);
   const { next, strikeOff } = useQueue(id, only);
   const [seenVersion, setSeenVersion] = useState<number>();
-  if (seenVersion === undefined && query.data?.allowed.includes('approve'))
+  const [wasAsked, setWasAsked] = useState(false);
+  const isAsked = Boolean(query.data?.allowed.includes('approve'));
+  if (isAsked && !wasAsked) setWasAsked(true);
+  // A settled copy that is replaced as the screen opens has not been read.
+  if (seenVersion === undefined && query.data && (isAsked || !query.isFetching))
     setSeenVersion(query.data.version);
 
   function moveOn(): void {
@@ -40,6 +44,7 @@ export function Review({ type, id, only }: Props): ReactNode {
       parent={inboxLink}
       query={query}
       actions={(request) =>
+        wasAsked &&
         seenVersion !== undefined && (
           <DecisionBar
             request={request}

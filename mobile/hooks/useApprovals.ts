@@ -12,8 +12,9 @@ export type InboxTab = NonNullable<InboxQuery['tab']>;
 const inboxKey = (tab: InboxTab): readonly string[] => [...queryKeys.inbox, tab];
 
 export function useInbox(tab: InboxTab, type: RequestType | null, search = ''): PagedList<InboxPage> {
+  const isArchive = tab === 'done';
   return usePagedList({
-    source: { queryKey: inboxKey(tab), path: '/approvals', query: { tab }, poll: true },
+    source: { queryKey: inboxKey(tab), path: '/approvals', query: { tab }, poll: true, isArchive },
     filter: { type },
     search,
   });

@@ -13,7 +13,7 @@ import { useDebounced } from './useDebounced';
 import { useHeadlineWords } from './useHeadlineWords';
 import { useOnline } from './useOnline';
 import { usePrefetchedDetails } from './usePrefetchedDetails';
-import { useReference } from './useReference';
+import { useNamesOf } from './useReference';
 
 const typingPauseMs = 250;
 
@@ -23,6 +23,8 @@ interface Source {
   query?: Record<string, string | null>;
   /** Asks again every so often while its screen is in view. */
   poll?: boolean;
+  /** A search of it can read through years of requests, which is too much to repeat unasked. */
+  isArchive?: boolean;
 }
 
 interface Narrowing {
@@ -88,8 +90,6 @@ export function usePagedList<Page extends RequestPage>({
 }: Narrowing): PagedList<Page> {
   const online = useOnline();
   const { matches } = useHeadlineWords();
-  // A row may name a city or a type of leave that is new.
-  useReference();
   const typed = search.trim();
   const q = useDebounced(typed, typingPauseMs);
   const isNarrowed = Boolean(typed || filter.status || filter.type);
@@ -97,10 +97,9 @@ export function usePagedList<Page extends RequestPage>({
 
   const whole = usePages<Page>(source, { meta: synced });
   const narrowed = usePages<Page>(
-    // A search can read through years of decisions, which is too much to repeat unasked.
     {
       ...source,
-      poll: source.poll && !typed,
+      poll: source.poll && !(typed && source.isArchive),
       queryKey: [...source.queryKey, asked],
       query: { ...source.query, ...asked },
     },
@@ -114,10 +113,7 @@ export function usePagedList<Page extends RequestPage>({
     item.type === (filter.type ?? item.type) &&
     matches(item, typed);
   const answered = isNarrowed && narrowed.data;
-  return {
-    query: isNarrowed && (online || answered) ? narrowed : whole,
-    items: answered ? itemsOf(answered) : itemsOf(whole.data).filter(fits),
-    firstPage,
-    isNarrowed,
-  };
+  const items = answered ? itemsOf(answered) : itemsOf(whole.data).filter(fits);
+  useNamesOf(items);
+  return { query: isNarrowed && (online || answered) ? narrowed : whole, items, firstPage, isNarrowed };
 }

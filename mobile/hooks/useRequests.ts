@@ -19,15 +19,16 @@ import { ApiProblem, callApi } from '@/services/http';
 import { listPath, requestPath } from '@/services/links';
 import { reloadRequest, rememberRequest, requestKeys, requestQuery } from '@/services/request-cache';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useReference } from './useReference';
+import { useNamesOf } from './useReference';
 
 export function useRequest<Type extends RequestType>(
   type: Type,
   id: string,
 ): UseQueryResult<RequestOf[Type]> {
-  // The request may name a city or a type of leave that is new.
-  useReference();
-  return useQuery(requestQuery(type, id));
+  const query = useQuery(requestQuery(type, id));
+  const request: AnyRequest | undefined = query.data;
+  useNamesOf(request ? [request, ...request.spending] : []);
+  return query;
 }
 
 export function useRequestList(

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pollMs } from '@/services/queries';
 import { pathOf } from '../../server/tests/support/client';
 import {
   currentPath,
@@ -62,6 +63,38 @@ test('an inbox narrowed to one type leads only to requests of that type', async 
   await press('Approve');
   await screen.findByRole('radio', { name: 'Expenses (0)', checked: true });
   expect(screen.getByRole('radio', { name: 'Trips (1)' })).toBeOnTheScreen();
+});
+
+test('rows that arrive in an open inbox name a city and a type of leave that were just imported', async () => {
+  const company = await newCompany();
+  const employee = await company.as('employee');
+  await employee.submitTrip();
+  await launchAs(company, 'manager', '/approvals');
+  await screen.findByText(/^Trip · Beijing/);
+  await company.import({
+    cities: 'name,nameZh,tier\nDalian,大连,1',
+    'leave-types': 'name,annualDays,allowHalfDay,requiresAttachment\nStudy leave,4,false,false',
+  });
+  await employee.submitTrip({ destinationCityId: await employee.idOf('cities', 'Dalian') });
+  await employee.submitLeave({ leaveTypeId: await employee.idOf('leaveTypes', 'Study leave') });
+  await pullToRefresh();
+  await screen.findByText(/^Trip · Dalian/);
+  await screen.findByText(/^Leave · Study leave/);
+});
+
+test('a search of the pending requests drops one that is withdrawn meanwhile', async () => {
+  const company = await newCompany();
+  const employee = await company.as('employee');
+  const trip = await employee.submitTrip();
+  await launchAs(company, 'manager', '/approvals');
+  let searched = false;
+  device.intercept = (call, send) => send().finally(() => (searched ||= call.path.includes('q=Chen')));
+  await press('Search');
+  await type('Search by name, number or title', 'Chen');
+  await waitFor(() => expect(searched).toBe(true));
+  await screen.findByText(/^Trip · Beijing/);
+  await employee.act(trip, 'withdraw');
+  await screen.findByText('No matching requests', {}, { timeout: 2 * pollMs });
 });
 
 test('a blank or over-long comment is named beside the field, and nothing is sent', async () => {

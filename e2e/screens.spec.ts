@@ -148,6 +148,25 @@ test('a question, the searched Done tab and a failed load are accessible', async
   await expectAccessible(page);
 });
 
+test('news that offers to open a request leaves the header’s buttons free', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const trip = await (await company.as('employee')).submitTrip();
+  await page.clock.install();
+  await signIn('employee', '/trips');
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('"deliveredIds":['));
+  await (await company.as('manager')).act(trip, 'return', 'Which customer?');
+  await page.clock.fastForward(15_000);
+
+  const open = (await button(page, 'Open').boundingBox())!;
+  for (const name of ['Refresh', 'New trip request'])
+    expect((await button(page, name).boundingBox())!.x).toBeGreaterThanOrEqual(open.x + open.width);
+  await button(page, 'Open').click();
+  await expect(page).toHaveURL(`/app${pathOf(trip)}`);
+});
+
 test.describe('with a mouse', () => {
   test.use({ isMobile: false, hasTouch: false });
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, sizes, space, textGrowth } from '@/constants/theme';
+import { colors, column, radius, shadows, sizes, space, textGrowth } from '@/constants/theme';
 import { subscribeToToasts, type Toast } from '@/services/toast';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -9,9 +9,13 @@ import { Text } from './Text';
 const shownMs = 4_000;
 const shownWithActionMs = 8_000;
 
+/** A browser adds one for refreshing. */
+const mostHeaderButtons = Platform.OS === 'web' ? 2 : 1;
+
 /**
  * Lies over the screen's title, clear of the back button, the content, the actions and the keyboard.
- * Touches pass through, so that a message never holds up the next action.
+ * Touches pass through, so that a message never holds up the next action. One with a button of its own leaves the
+ * header's buttons clear too.
  */
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -34,9 +38,14 @@ export function ToastHost(): ReactNode {
   return (
     <View aria-live="polite" style={[styles.host, { top: insets.top + space.xs }]}>
       {toast && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, toast.action && styles.besideButtons]}>
           <View style={styles.message}>
-            <Text variant="small" color="onBrand" maxFontSizeMultiplier={textGrowth.limited}>
+            <Text
+              variant={toast.action ? 'meta' : 'small'}
+              color="onBrand"
+              numberOfLines={toast.action && 3}
+              maxFontSizeMultiplier={textGrowth.limited}
+            >
               {toast.message}
             </Text>
           </View>
@@ -54,24 +63,18 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: sizes.control,
-    right: sizes.control,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: { ...column, position: 'absolute', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
-    maxWidth: sizes.column - 2 * sizes.control,
+    marginHorizontal: sizes.control,
     minHeight: sizes.control,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
     pointerEvents: 'box-none',
   },
+  besideButtons: { marginRight: space.gutter + mostHeaderButtons * (sizes.target + space.xs) },
   message: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs, pointerEvents: 'none' },
   action: {
     minHeight: sizes.target,

@@ -28,6 +28,7 @@ export default function SignInScreen(): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const form = useSignInForm();
   const { title, intro } = headings[form.method];
+  const codeNews = form.noNewCode ? 'signIn.noNewCode' : 'signIn.codeSent';
   const Step = form.method === 'password' ? PasswordStep : form.sentTo ? CodeStep : EmailStep;
 
   return (
@@ -47,7 +48,7 @@ export default function SignInScreen(): ReactNode {
                 {t(title)}
               </Text>
               <Text variant="small" color="secondary" style={styles.centred}>
-                {form.sentTo ? t('signIn.codeSent', { email: form.sentTo }) : t(intro)}
+                {form.sentTo ? t(codeNews, { email: form.sentTo }) : t(intro)}
               </Text>
             </View>
             {form.failure ? (

@@ -29,6 +29,8 @@ export interface SignInForm {
   method: SignInMethod;
   /** The address that a code was sent to, once one was. */
   sentTo: string | null;
+  /** The latest request for a code failed, so only an earlier code can be entered. */
+  noNewCode: boolean;
   secondsUntilResend: number;
   busy: 'signIn' | 'sendCode' | null;
   failure: unknown;
@@ -61,6 +63,7 @@ export function useSignInForm(): SignInForm {
   const [failure, setFailure] = useState<unknown>(null);
   const [busy, setBusy] = useState<SignInForm['busy']>(null);
   const [sentTo, setSentTo] = useState<string | null>(null);
+  const [noNewCode, setNoNewCode] = useState(false);
   const [lastCode, setLastCode] = useState({ email: '', resendAt: 0 });
   const secondsUntilResend = useSecondsUntil(lastCode.resendAt);
 
@@ -90,6 +93,7 @@ export function useSignInForm(): SignInForm {
     try {
       await callApi('POST', '/auth/code/request', { body: { email, language } });
     } catch (error) {
+      setNoNewCode(true);
       // The app may have been closed for reading the mail, and the code in that mail still needs its field.
       if (error instanceof ApiProblem && error.problem.code === 'tooManyRequests') setSentTo(email);
       throw error;
@@ -102,6 +106,7 @@ export function useSignInForm(): SignInForm {
     method,
     // A code that was sent may be answered for after the user has gone back to their password.
     sentTo: method === 'password' ? null : sentTo,
+    noNewCode,
     secondsUntilResend,
     busy,
     failure,
@@ -130,6 +135,7 @@ export function useSignInForm(): SignInForm {
         // One code serves both methods, so the one just sent is still the one to type.
         if (email !== lastCode.email || secondsUntilResend === 0) await requestCode(email);
         setSentTo(email);
+        setNoNewCode(false);
       }),
 
     signIn: () =>

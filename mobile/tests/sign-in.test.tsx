@@ -71,6 +71,7 @@ test('an emailed code signs in, a wrong one does not, and a second cannot be ask
   type('Email', company.email('employee'));
   await press('Send code');
   const code = await emailedCode(company, 'employee');
+  expect(screen.getByText(/a code is on its way/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
 
   type('Code', code === '000000' ? '000001' : '000000');
@@ -89,6 +90,8 @@ test('a code can still be entered after the app was closed to read the mail', as
   type('Email', company.email('employee'));
   await press('Send code');
   await screen.findByText('Too many attempts. Try again in a minute.');
+  expect(screen.getByText(/^No new code was sent/)).toBeOnTheScreen();
+  expect(screen.queryByText(/on its way/)).toBeNull();
   type('Code', await emailedCode(company, 'employee'));
   await press('Sign in');
   await screen.findByText('Hello, Chen Lu 陈露');

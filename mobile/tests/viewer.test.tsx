@@ -44,6 +44,10 @@ test('an approver’s phone gets a receipt small first, then whole, and a PDF in
   const [small, whole] = await Promise.all(sources().map(bytesAt));
   expect(whole).toEqual(await employee.get(`/files/${photo}`));
   expect(small.length).toBeLessThan(whole.length);
+  expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.cachePolicy)).toEqual([
+    'memory',
+    'memory',
+  ]);
   expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
 
   await press('Next');

@@ -26,6 +26,7 @@ function Preview({ file }: { file: ShownFile }): ReactNode {
     <Image
       source={found.source}
       accessibilityLabel=""
+      cachePolicy="memory"
       contentFit="cover"
       style={StyleSheet.absoluteFill}
       onError={() => setFailedWhen({ online })}

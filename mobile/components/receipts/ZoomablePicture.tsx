@@ -75,6 +75,7 @@ export function ZoomablePicture({
           <Image
             source={source}
             accessibilityLabel={label}
+            cachePolicy="memory"
             contentFit="contain"
             allowDownscaling={false}
             style={styles.frame}

@@ -105,6 +105,13 @@ test('an open dashboard follows cards that are changed on another device', async
   await expect(page.getByRole('group')).toHaveText([/^Leavers.*5 people/, /^Revenue/]);
 });
 
+test('a long dashboard offers "Add indicators" without scrolling', async ({ page, company, signIn }) => {
+  const { path } = await createDashboard(company, 'revenue', 'netProfit', 'leavers', 'safetyIncidents');
+  await signIn('employee', path);
+  await expect(page.getByRole('img')).toHaveCount(4);
+  await expect(button(page, 'Add indicators')).toBeInViewport({ ratio: 1 });
+});
+
 test('a dashboard can be made, filled, read and arranged by keyboard alone', async ({
   page,
   company,

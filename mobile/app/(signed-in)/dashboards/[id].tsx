@@ -50,6 +50,9 @@ export default function DashboardView(): ReactNode {
           />
         )
       }
+      actions={({ cards }) =>
+        cards.length > 0 && <Button icon="plus" label={t('dashboards.library.open')} onPress={openLibrary} />
+      }
     >
       {({ cards }) =>
         cards.length === 0 ? (
@@ -64,12 +67,6 @@ export default function DashboardView(): ReactNode {
             ) : (
               <Unloaded query={readings.data ? library : readings} />
             )}
-            <Button
-              variant="secondary"
-              icon="plus"
-              label={t('dashboards.library.open')}
-              onPress={openLibrary}
-            />
           </>
         )
       }

@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { GestureRoot } from '@/components/kit/gesture-root';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { fontFiles } from '@/constants/fonts';
@@ -54,13 +55,15 @@ export default function RootLayout(): ReactNode {
   useEffect(keepPageCurrent, []);
 
   return (
-    <ThemeProvider value={navigationTheme}>
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
-        <LanguageProvider>
-          <SessionProvider>{(fontsLoaded || fontError) && <Routes />}</SessionProvider>
-        </LanguageProvider>
-      </PaperProvider>
-    </ThemeProvider>
+    <GestureRoot>
+      <ThemeProvider value={navigationTheme}>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
+          <LanguageProvider>
+            <SessionProvider>{(fontsLoaded || fontError) && <Routes />}</SessionProvider>
+          </LanguageProvider>
+        </PaperProvider>
+      </ThemeProvider>
+    </GestureRoot>
   );
 }
 

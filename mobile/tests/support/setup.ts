@@ -1,5 +1,6 @@
 /** Only the device is stood in for. The app, its router and the server are the real ones. */
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { installNetwork } from './device/network';
 import { discardDevice, resetDevice } from './device/state';
 

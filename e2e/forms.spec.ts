@@ -47,6 +47,8 @@ test('acceptance 5: a week with one holiday takes 4 days, leaving 4 pending and 
   signIn,
   company,
 }) => {
+  // Leave opens on the balances of the device's year.
+  await page.clock.setSystemTime('2027-05-01');
   await signIn('employee', '/leave-requests/form');
   await fillLeave(page, '2027-06-07', '2027-06-11');
   await expect(page.getByRole('main')).toContainText(/Working days4 days2027 balance after3 days/);
@@ -64,7 +66,14 @@ test('acceptance 5: a week with one holiday takes 4 days, leaving 4 pending and 
     pending: 4,
     remaining: 3,
   });
-  await page.goto('/app/leave-requests/form');
+  await page.goto('/app/leave-requests');
+  await expect(page.getByRole('group', { name: 'Annual leave' }).getByText(/\d/)).toHaveText([
+    'Entitled 10',
+    'Used 3',
+    'Pending 4',
+    '3',
+  ]);
+  await button(page, 'New leave request').click();
   await fillLeave(page, '2027-07-05', '2027-07-05');
   await expect(page.getByText('3 days remaining in 2027')).toBeVisible();
 });

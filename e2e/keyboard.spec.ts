@@ -99,6 +99,24 @@ test('every kind of dialog keeps the focus inside, and gives it back on Escape',
   await expectFocusHeld(select(page, 'Transport class'));
 });
 
+test('Tab skips the calendar’s years until they are shown', async ({ signIn }) => {
+  const page = await signIn('employee', '/trips/form');
+  await type(field(page, 'Start date'), '2027-03-01');
+  await press(button(page, 'Open calendar').first());
+  await tabTo(button(page, 'Close'));
+  const stops: string[] = [];
+  while (stops.at(-1) !== 'Close' && stops.length < 200) {
+    await page.keyboard.press('Tab');
+    stops.push(await page.locator(':focus').evaluate((stop) => stop.ariaLabel ?? stop.textContent));
+  }
+  expect(stops.filter((name) => /^\d{4}$/.test(name))).toEqual([]);
+  expect(stops).toEqual(expect.arrayContaining(['March 2027', 'Close']));
+
+  await press(button(page, 'March 2027'));
+  await button(page, '2028').press('Tab');
+  await expect(button(page, '2029')).toBeFocused();
+});
+
 test('Tab reaches no field while the form is being submitted', async ({ company, signIn }) => {
   const employee = await company.as('employee');
   const draft = await employee.save('trip', await employee.tripFields());

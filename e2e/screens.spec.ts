@@ -130,6 +130,22 @@ test('the leave screens, the calendar and the offline state are accessible', asy
   await expectAccessible(page);
 });
 
+test('the claims list, empty and full, and a claim’s detail are accessible', async ({ company, signIn }) => {
+  const page = await signIn('employee', '/claims');
+  await expect(page.getByText('No claims yet')).toBeVisible();
+  await expectAccessible(page);
+
+  const { id: tripId } = await company.approvedTrip();
+  const lines = [{ amount: 320, overReason: 'Dinner with the client' }, { category: 'entertainment' }];
+  await (await company.as('employee')).submitClaim(lines, { tripId });
+  await button(page, 'Refresh').click();
+  await expect(button(page, /March expenses/)).toContainText('Over standard');
+  await expectAccessible(page);
+  await button(page, /March expenses/).click();
+  await expect(page.getByRole('group', { name: 'Expenses (2)' })).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('a question, the searched Done tab and a failed load are accessible', async ({ company, signIn }) => {
   const trip = await (await company.as('employee')).submitTrip();
   const page = await signIn('manager', `/approvals${pathOf(trip)}`);

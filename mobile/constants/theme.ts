@@ -10,7 +10,7 @@ export { fonts };
 export type ColorName = keyof typeof colors;
 export type Tone = keyof typeof tones;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 } as const;
 export const radius = { field: 10, card: 12, chip: 16, sheet: 24, round: 999 } as const;
 export const sizes = {
   target: 44,

@@ -29,7 +29,7 @@ function inRuns(numbers: readonly number[]): (string | number)[] {
 export function useFindingWords(): FindingWords {
   const { t, formatDayRange, formatMonth } = useI18n();
   const money = useBaseMoney();
-  const separator = t('findings.separator');
+  const separator = t('common.listSeparator');
 
   function figures({ limit = 0, value = 0 }: { limit?: number; value?: number }): Record<string, string> {
     return { limit: money(limit), value: money(value), excess: money(difference(value, limit)) };

@@ -35,7 +35,6 @@ export const findings = defineTexts({
     alsoIn: '%{notice} See %{number}.',
     aboutLines: '%{lines}: %{notice}',
     lines: { one: 'Expense %{numbers}', other: 'Expenses %{numbers}' },
-    separator: ', ',
     noStandard: 'No standard set',
     noStandardFor: 'No standard set: %{categories}',
     bar: {
@@ -80,7 +79,6 @@ export const findings = defineTexts({
     alsoIn: '%{notice}见 %{number}。',
     aboutLines: '%{lines}：%{notice}',
     lines: '第 %{numbers} 笔',
-    separator: '、',
     noStandard: '未设置标准',
     noStandardFor: '未设置标准：%{categories}',
     bar: {

@@ -7,7 +7,6 @@ export const profile = defineTexts({
     department: 'Department',
     grade: 'Grade',
     role: 'Role',
-    listSeparator: ', ',
     language: 'Language',
     languageHint: 'Emails to you use this language too.',
     notifications: 'Notifications',
@@ -16,7 +15,6 @@ export const profile = defineTexts({
     notificationsHint:
       'For requests that need your approval, and for the outcome of yours. Badges always show.',
     denied: 'This phone blocks the app’s notifications. Badges still show what is waiting.',
-    openSettings: 'Open Settings',
     signOut: 'Sign out',
     unsentTitle: 'Sign out and lose unsent drafts?',
     unsent: {
@@ -32,7 +30,6 @@ export const profile = defineTexts({
     department: '部门',
     grade: '职级',
     role: '角色',
-    listSeparator: '、',
     language: '语言',
     languageHint: '发给你的邮件也会使用该语言。',
     notifications: '通知',
@@ -40,7 +37,6 @@ export const profile = defineTexts({
     byPush: '推送通知',
     notificationsHint: '有待审批的申请或你的申请有结果时通知你。角标始终显示。',
     denied: '本机已关闭此应用的通知权限，你仍可通过角标查看待办。',
-    openSettings: '打开设置',
     signOut: '退出登录',
     unsentTitle: '退出登录并放弃未上传的草稿？',
     unsent: '有 %{count} 份草稿的修改只保存在本设备上，退出登录后将被删除。',

@@ -7,7 +7,6 @@ export const receipts = defineTexts({
     removeTitle: 'Remove this file?',
     refusedFile: 'The server didn’t take file %{position}. Remove it and add another.',
     deniedTitle: 'Permission needed',
-    openSettings: 'Open Settings',
     troubleTitle: 'Not everything was added',
     trouble: {
       cameraDenied: 'To photograph a receipt, allow this app to use the camera in Settings.',
@@ -39,7 +38,6 @@ export const receipts = defineTexts({
     removeTitle: '移除这个文件？',
     refusedFile: '服务器未接收第 %{position} 个文件，请移除后重新添加。',
     deniedTitle: '需要授权',
-    openSettings: '打开设置',
     troubleTitle: '有文件未能添加',
     trouble: {
       cameraDenied: '如需拍摄票据，请在设置中允许本应用使用相机。',

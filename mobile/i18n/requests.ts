@@ -29,9 +29,6 @@ export const requests = defineTexts({
     list: {
       status: 'Status',
       noMatches: 'No matching requests',
-      noMatchesHint: 'Try other words or another filter.',
-      noMatchesOffline: 'Only what was synced to this device can be searched offline.',
-      clearFilters: 'Show all',
       untitled: 'Untitled',
       created: 'Created %{day}',
       edited: 'Edited %{day}',
@@ -142,9 +139,6 @@ export const requests = defineTexts({
     list: {
       status: '状态',
       noMatches: '没有符合条件的申请',
-      noMatchesHint: '请换个关键词或筛选条件。',
-      noMatchesOffline: '离线时只能搜索已同步到本设备的内容。',
-      clearFilters: '显示全部',
       untitled: '未命名',
       created: '%{day}创建',
       edited: '%{day}编辑',

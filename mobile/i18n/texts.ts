@@ -1,7 +1,7 @@
 /** A wording, with `%{name}` where a value goes. With two forms, the `count` value chooses between them. */
 type Phrase = string | { one: string; other: string };
 
-export interface Texts {
+interface Texts {
   [key: string]: string | Texts;
 }
 
@@ -13,7 +13,7 @@ export type KeysOf<Source> = {
   [Key in keyof Source & string]: Source[Key] extends Phrase ? Key : `${Key}.${KeysOf<Source[Key]>}`;
 }[keyof Source & string];
 
-export interface Area<English> {
+interface Area<English> {
   en: English;
   zh: SameKeys<English>;
 }

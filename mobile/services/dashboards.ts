@@ -10,7 +10,7 @@ function putDashboard({ id, ...body }: Dashboard): Promise<Dashboard> {
   return callApi('PUT', dashboardPath(id), { body });
 }
 
-function isOvertaken(error: unknown): boolean {
+function isStaleVersion(error: unknown): boolean {
   return error instanceof ApiProblem && error.problem.code === 'draftChanged';
 }
 
@@ -19,7 +19,7 @@ export async function sendEdit(id: string, edit: DashboardEdit, triesLeft = 3): 
   try {
     return await putDashboard(applyEdit(await callApi<Dashboard>('GET', dashboardPath(id)), edit));
   } catch (error) {
-    if (isOvertaken(error) && triesLeft > 1) return sendEdit(id, edit, triesLeft - 1);
+    if (isStaleVersion(error) && triesLeft > 1) return sendEdit(id, edit, triesLeft - 1);
     throw error;
   }
 }
@@ -29,7 +29,7 @@ export async function createDashboard({ id, name }: Pick<Dashboard, 'id' | 'name
     return await putDashboard({ id, name, cards: [], version: 0 });
   } catch (error) {
     // An earlier try, under another name, was saved and its reply lost.
-    if (isOvertaken(error)) return sendEdit(id, { kind: 'rename', name });
+    if (isStaleVersion(error)) return sendEdit(id, { kind: 'rename', name });
     throw error;
   }
 }

@@ -11,13 +11,12 @@ import { parseTypedDay } from './typed-day';
 interface Props extends FieldProps {
   value: Day | null;
   onChange(day: Day | null): void;
-  onBlur?(): void;
   /** Where the calendar opens while the field is empty, such as the start date for an end date. */
   openAt?: Day | null;
 }
 
 /** A tap opens the calendar; with a hardware keyboard the date can be typed. */
-export function DateField({ value, onChange, onBlur, openAt = null, error, ...field }: Props): ReactNode {
+export function DateField({ value, onChange, openAt = null, error, ...field }: Props): ReactNode {
   const { t, describeFault } = useI18n();
   const [typed, setTyped] = useState<string | null>(null);
   const [typing, setTyping] = useState(false);
@@ -47,7 +46,6 @@ export function DateField({ value, onChange, onBlur, openAt = null, error, ...fi
         onBlur={() => {
           setTyping(false);
           if (value !== null) setTyped(null);
-          onBlur?.();
         }}
         trailing={
           <IconButton

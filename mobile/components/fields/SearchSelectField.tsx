@@ -9,7 +9,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
 
-export interface SearchOption<Value> extends Option<Value> {
+interface SearchOption<Value> extends Option<Value> {
   /** A second line. It is searched too. */
   detail?: string;
   /** More words that find it, such as its name in the other language. */
@@ -28,7 +28,6 @@ interface Props<Value> extends FieldProps, ListProps<Value> {
   /** The free choice, shown while no option is chosen. */
   freeText?: string | null;
   placeholder?: string;
-  disabled?: boolean;
 }
 
 function fold(text = ''): string {
@@ -121,7 +120,6 @@ export function SearchSelectField<Value>({
   onFreeText,
   freeText,
   placeholder,
-  disabled,
   ...field
 }: Props<Value>): ReactNode {
   const listId = useId();
@@ -134,7 +132,7 @@ export function SearchSelectField<Value>({
         shown={(value === null && freeText) || chosen?.label}
         invalid={Boolean(field.error)}
         onPress={() => setOpen(true)}
-        {...{ placeholder, open, disabled, listId }}
+        {...{ placeholder, open, listId }}
       />
       {open && (
         <SearchList

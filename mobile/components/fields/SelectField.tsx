@@ -1,8 +1,8 @@
 import { createContext, useId, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Dimensions, Platform, StyleSheet, View, type CellRendererProps, type ViewStyle } from 'react-native';
+import { Dimensions, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import type { ChoiceProps, Option } from '@/components/kit/Chips';
-import { colors, radius, shadows, sizes } from '@/constants/theme';
+import { colors, inBrowser, radius, shadows, sizes } from '@/constants/theme';
 import { useProvided } from '@/contexts/required';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
@@ -27,7 +27,6 @@ function OptionCell({ item, onLayout }: CellRendererProps<Option<unknown>>): Rea
 
 interface SelectProps<Value> extends FieldProps, ChoiceProps<Value> {
   placeholder?: string;
-  disabled?: boolean;
 }
 
 /** A short list that drops from the field. For a long one, use `SearchSelectField`. */
@@ -36,7 +35,6 @@ export function SelectField<Value>({
   value,
   onChange,
   placeholder,
-  disabled,
   ...field
 }: SelectProps<Value>): ReactNode {
   const dropdown = useRef<IDropdownRef>(null);
@@ -95,7 +93,7 @@ export function SelectField<Value>({
           shown={options.find((option) => option.value === value)?.label}
           invalid={Boolean(field.error)}
           onPress={openList}
-          {...{ placeholder, open, disabled, listId }}
+          {...{ placeholder, open, listId }}
         />
       </View>
     </Field>
@@ -104,11 +102,7 @@ export function SelectField<Value>({
 
 const styles = StyleSheet.create({
   // The dropdown's own face only places the list: the box above it is what is seen, focused and read out.
-  anchor: {
-    ...StyleSheet.absoluteFillObject,
-    opacity: 0,
-    ...(Platform.select({ web: { visibility: 'hidden' } }) as ViewStyle),
-  },
+  anchor: { ...StyleSheet.absoluteFillObject, opacity: 0, ...inBrowser({ visibility: 'hidden' }) },
   list: {
     overflow: 'hidden',
     borderRadius: radius.field,

@@ -18,7 +18,6 @@ interface BoxProps {
   invalid: boolean;
   open: boolean;
   listId: string;
-  disabled?: boolean;
   onPress(): void;
 }
 
@@ -30,7 +29,7 @@ export function ChoiceBox({
   invalid,
   open,
   listId,
-  ...rest
+  onPress,
 }: BoxProps): ReactNode {
   const { t } = useI18n();
   return (
@@ -43,7 +42,7 @@ export function ChoiceBox({
       // A browser reads a combobox's content as its value; a phone must be told.
       accessibilityValue={Platform.select({ native: { text: shown } })}
       style={[boxStyle({ focused: open, invalid }), styles.box]}
-      {...rest}
+      onPress={onPress}
     >
       <Text variant="input" color={shown ? 'text' : 'secondary'} numberOfLines={2} style={styles.grow}>
         {shown ?? placeholder ?? t('common.choose')}

@@ -26,7 +26,7 @@ export function ReceiptTroubleDialog({
         visible
         title={t('receipts.deniedTitle')}
         message={message}
-        confirmLabel={t('receipts.openSettings')}
+        confirmLabel={t('common.openSettings')}
         onCancel={onClose}
         onConfirm={() => {
           onClose();

@@ -10,14 +10,12 @@ import { useI18n } from '@/hooks/useI18n';
 export interface BackProps {
   /** Where back leads when the screen was opened by a link or a reload. Home unless given. */
   parent?: Href;
-  /** Takes the place of going back, for a screen that must ask first. */
-  onBack?(): void;
 }
 
-function BackButton({ parent, onBack }: BackProps): ReactNode {
+function BackButton({ parent }: BackProps): ReactNode {
   const { t } = useI18n();
   const goBack = useGoBack(parent);
-  return <IconButton icon="chevron-left" size={30} label={t('common.back')} onPress={onBack ?? goBack} />;
+  return <IconButton icon="chevron-left" size={30} label={t('common.back')} onPress={goBack} />;
 }
 
 interface BarProps {
@@ -38,8 +36,8 @@ export function HeaderBar({ title, leading, trailing }: BarProps & { leading: Re
 }
 
 /** Back, and a centred title. */
-export function Header({ title, trailing, ...back }: BarProps & BackProps): ReactNode {
-  return <HeaderBar title={title} leading={<BackButton {...back} />} trailing={trailing} />;
+export function Header({ title, trailing, parent }: BarProps & BackProps): ReactNode {
+  return <HeaderBar title={title} leading={<BackButton parent={parent} />} trailing={trailing} />;
 }
 
 interface LargeProps extends BarProps, BackProps {
@@ -49,10 +47,10 @@ interface LargeProps extends BarProps, BackProps {
 }
 
 /** A large title on the left, for lists and tabs. */
-export function LargeHeader({ title, count, trailing, isTab, ...back }: LargeProps): ReactNode {
+export function LargeHeader({ title, count, trailing, isTab, parent }: LargeProps): ReactNode {
   return (
     <View style={[styles.bar, styles.large, isTab && styles.tab]}>
-      {!isTab && <BackButton {...back} />}
+      {!isTab && <BackButton parent={parent} />}
       <View style={styles.titles}>
         <Text role="heading" variant="listTitle" numberOfLines={1} style={styles.shrink}>
           {title}

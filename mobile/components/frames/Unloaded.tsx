@@ -8,7 +8,7 @@ import { colors, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 import { probeServer } from '@/services/connectivity';
-import { ApiProblem } from '@/services/http';
+import { isNotFound } from '@/services/request-cache';
 
 const slowAfterMs = 5_000;
 
@@ -67,7 +67,7 @@ export function Unloaded({ query }: { query: Loadable }): ReactNode {
 
 /** A query's data, unless the server has since said that it is gone or no longer this user's to read. */
 export function shownData<Data>({ data, error }: Loadable<Data>): Data | undefined {
-  return error instanceof ApiProblem && error.problem.code === 'notFound' ? undefined : data;
+  return isNotFound(error) ? undefined : data;
 }
 
 const styles = StyleSheet.create({

@@ -31,9 +31,9 @@ export function useRefresh(query: Loadable, refreshMore?: () => unknown): Refres
   }
 
   const refreshing = asked && query.fetchStatus === 'fetching';
-  const inBrowser = Platform.OS === 'web';
+  const cannotPull = Platform.OS === 'web';
   return {
-    control: inBrowser ? undefined : (
+    control: cannotPull ? undefined : (
       <RefreshControl
         refreshing={refreshing}
         onRefresh={refresh}
@@ -41,7 +41,7 @@ export function useRefresh(query: Loadable, refreshMore?: () => unknown): Refres
         colors={[colors.brand]}
       />
     ),
-    button: inBrowser && (
+    button: cannotPull && (
       <IconButton icon="refresh" label={t('common.refresh')} disabled={refreshing} onPress={refresh} />
     ),
     failure:

@@ -44,7 +44,7 @@ export function NotificationSettings(): ReactNode {
         <Banner tone="info" message={t('profile.denied')}>
           <Button
             variant="secondary"
-            label={t('profile.openSettings')}
+            label={t('common.openSettings')}
             onPress={() => Linking.openSettings()}
           />
         </Banner>

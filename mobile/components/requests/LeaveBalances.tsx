@@ -1,4 +1,4 @@
-import { dayIn, yearOf } from '@expense-approval/core/calendar';
+import { yearOf } from '@expense-approval/core/calendar';
 import type { LeaveBalance } from '@expense-approval/core/contracts/reference';
 import { leaveBalance } from '@expense-approval/core/rules/leave';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { useLeaveLedger } from '@/hooks/useLeaveLedger';
 import { useReference } from '@/hooks/useReference';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { todayFor } from '@/services/drafts/starting-values';
 
 const parts = ['entitled', 'used', 'pending'] as const;
 
@@ -55,7 +56,7 @@ export function LeaveBalances(): ReactNode {
   if (!reference.data) return <Unloaded query={reference} />;
   if (!ledger.data) return <Unloaded query={ledger} />;
 
-  const thisYear = yearOf(dayIn(reference.data.timeZone, new Date()));
+  const thisYear = yearOf(todayFor(reference.data));
   const years = [0, 1].map((value) => ({ value, label: String(thisYear + value) }));
   return (
     <>

@@ -2,6 +2,7 @@ import { statuses, type RequestType, type Status } from '@expense-approval/core/
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
+import { NoMatches } from '@/components/frames/NoMatches';
 import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
@@ -11,9 +12,8 @@ import type { DraftRow } from '@/hooks/useDrafts';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequestRows, type RequestRow } from '@/hooks/useRequestRows';
-import { IconNote } from './IconNote';
 import { formLink, requestPath } from '@/services/links';
-import { NoMatches } from './NoMatches';
+import { IconNote } from './IconNote';
 import { RequestCard } from './RequestCard';
 import { WaitingNote } from './WaitingNote';
 
@@ -117,7 +117,7 @@ export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
       renderItem={(row) => <ListRow row={row} />}
       empty={
         isNarrowed ? (
-          <NoMatches onClear={clear} />
+          <NoMatches title={t('requests.list.noMatches')} onClear={clear} />
         ) : (
           <EmptyState
             icon={typeIcons[type]}

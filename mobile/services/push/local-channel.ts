@@ -17,7 +17,7 @@ interface Registration {
   deliveredIds: number[] | null;
 }
 
-export interface LocalPushChannel extends PushChannel {
+interface LocalPushChannel extends PushChannel {
   /** Delivers what the server has that this device has not seen. */
   collect(): Promise<void>;
   emit(message: Notification): void;

@@ -6,16 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { InboxRow } from '@/components/approvals/InboxRow';
 import { InboxTabs } from '@/components/approvals/InboxTabs';
 import { ListFrame } from '@/components/frames/ListFrame';
+import { NoMatches } from '@/components/frames/NoMatches';
 import { ChipRow } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
 import { SearchField } from '@/components/kit/SearchField';
 import { SectionTitle } from '@/components/kit/SectionTitle';
-import { reviewLink } from '@/services/links';
-import { NoMatches } from '@/components/requests/NoMatches';
 import { space } from '@/constants/theme';
 import { useInbox, type InboxTab } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
+import { reviewLink } from '@/services/links';
 
 export default function ApprovalsScreen(): ReactNode {
   const { t, formatNumber } = useI18n();
@@ -84,7 +84,7 @@ export default function ApprovalsScreen(): ReactNode {
       renderItem={renderItem}
       empty={
         isNarrowed ? (
-          <NoMatches onClear={clear} />
+          <NoMatches title={t('requests.list.noMatches')} onClear={clear} />
         ) : (
           <EmptyState
             icon={tab === 'pending' ? 'check-circle-outline' : 'history'}

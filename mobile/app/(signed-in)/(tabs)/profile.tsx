@@ -38,7 +38,7 @@ export default function ProfileScreen(): ReactNode {
           </View>
           <Row label={t('profile.company')} value={orgName} />
           <Row label={t('profile.department')} value={department} />
-          <Row label={t('profile.role')} value={roleNames.join(t('profile.listSeparator'))} />
+          <Row label={t('profile.role')} value={roleNames.join(t('common.listSeparator'))} />
           <Row label={t('profile.grade')} value={grade} />
         </Card>
 

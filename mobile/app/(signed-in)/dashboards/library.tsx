@@ -9,10 +9,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LibraryRow } from '@/components/dashboards/LibraryRow';
 import { ListFrame } from '@/components/frames/ListFrame';
+import { NoMatches } from '@/components/frames/NoMatches';
 import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/Chips';
-import { EmptyState } from '@/components/kit/EmptyState';
 import { SearchField } from '@/components/kit/SearchField';
 import { useCardAdder } from '@/hooks/useCardAdder';
 import { useI18n } from '@/hooks/useI18n';
@@ -76,15 +75,7 @@ export default function IndicatorLibrary(): ReactNode {
           }
         />
       )}
-      empty={
-        <EmptyState
-          icon="magnify"
-          title={t('dashboards.library.noMatches')}
-          message={t('requests.list.noMatchesHint')}
-        >
-          <Button variant="secondary" label={t('requests.list.clearFilters')} onPress={() => setFilter({})} />
-        </EmptyState>
-      }
+      empty={<NoMatches title={t('dashboards.library.noMatches')} onClear={() => setFilter({})} />}
     />
   );
 }

@@ -4,12 +4,13 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 
-export function NoMatches({ onClear }: { onClear(): void }): ReactNode {
+/** Takes the place of a list that a search or filter has emptied. */
+export function NoMatches({ title, onClear }: { title: string; onClear(): void }): ReactNode {
   const { t } = useI18n();
   const hint = useOnline() ? 'noMatchesHint' : 'noMatchesOffline';
   return (
-    <EmptyState icon="magnify" title={t('requests.list.noMatches')} message={t(`requests.list.${hint}`)}>
-      <Button variant="secondary" label={t('requests.list.clearFilters')} onPress={onClear} />
+    <EmptyState icon="magnify" title={title} message={t(`common.${hint}`)}>
+      <Button variant="secondary" label={t('common.clearFilters')} onPress={onClear} />
     </EmptyState>
   );
 }

@@ -2,8 +2,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { queryKeys } from './queries';
+
+/**
+ * Named after the first release that wrote it, and not the app's version: a copy with any other mark is deleted,
+ * along with the comments kept in it and what drafts need to open offline.
+ */
+const copyFormat = '0.1.0';
 
 /** Android reads at most 2 MB in one value, and a Chinese character takes three bytes. */
 const mostCharacters = 600_000;
@@ -64,7 +69,7 @@ export function openSyncedCopy(userId: string): Omit<PersistQueryClientOptions, 
       },
     }),
     maxAge: maxAgeMs,
-    buster: Constants.expoConfig?.version,
+    buster: copyFormat,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.synced === true && state.data !== undefined,
       shouldDehydrateMutation: () => false,

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import storedCopy from './fixtures/synced-copy-0.1.0.json';
 import { device, launchAs, navigate, newCompany, restartApp, setConnected, storedText } from './support/app';
-import { press, signInWith, signOut } from './support/steps';
+import { press, signInWith, signOut, type } from './support/steps';
 
 const purpose = 'Quarterly review in confidence';
 
@@ -34,6 +35,26 @@ test('a cold start with no network opens signed in, on the last synced copy, and
   device.connected = true;
   await screen.findByText(/Filed from another device/);
   expect(screen.queryByText('Offline')).toBeNull();
+});
+
+// Devices hold this format. Add a fixture for a new one; never change this one.
+test('a synced copy written by 0.1.0 opens offline, with its kept comment and its standards', async () => {
+  const company = await newCompany();
+  const { id } = await company.as('manager');
+  device.storage.set(`synced-copy:${id}`, JSON.stringify({ ...storedCopy, timestamp: Date.now() }));
+  const [, tripId] = storedCopy.clientState.queries.find(
+    ({ queryKey }) => queryKey[0] === 'comment',
+  )!.queryKey;
+  device.connected = false;
+  await launchAs(company, 'manager', `/approvals/trips/${tripId}`);
+  expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Name the customer');
+  expect(screen.getByText('Visit the Beijing distributor')).toBeOnTheScreen();
+
+  navigate('/trips/form');
+  await press('Destination', 'combobox');
+  await press(/^Beijing/, 'option');
+  await type('Hotel rate per night', '5000');
+  await screen.findByLabelText('Reason for the hotel rate');
 });
 
 test('a server that answers 502 through its proxy counts as offline', async () => {

@@ -71,7 +71,7 @@ export function OptionRow({ label, detail, selected, ...rest }: OptionRowProps):
           {label}
         </Text>
         {detail ? (
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}

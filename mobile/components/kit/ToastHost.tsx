@@ -43,7 +43,6 @@ export function ToastHost(): ReactNode {
             <Text
               variant={toast.action ? 'meta' : 'small'}
               color="onBrand"
-              numberOfLines={toast.action && 3}
               maxFontSizeMultiplier={textGrowth.limited}
             >
               {toast.message}
@@ -62,22 +61,29 @@ export function ToastHost(): ReactNode {
   );
 }
 
+function roomForButtons(count: number): number {
+  return space.gutter + count * (sizes.target + space.xs);
+}
+
 const styles = StyleSheet.create({
   host: { ...column, position: 'absolute', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: sizes.control,
+    marginLeft: sizes.control,
+    marginRight: roomForButtons(1),
     minHeight: sizes.control,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
     pointerEvents: 'box-none',
   },
-  besideButtons: { marginRight: space.gutter + mostHeaderButtons * (sizes.target + space.xs) },
+  besideButtons: { marginRight: roomForButtons(mostHeaderButtons) },
   message: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs, pointerEvents: 'none' },
   action: {
-    minHeight: sizes.target,
+    // Stays within the header when a long message reaches below it.
+    alignSelf: 'stretch',
+    maxHeight: 60,
     justifyContent: 'center',
     paddingRight: space.md,
     minWidth: sizes.target,

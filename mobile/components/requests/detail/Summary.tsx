@@ -20,6 +20,8 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
   const words = useHeadlineWords();
   const { type, total, number, status, applicant, waitingOn, allowed } = request;
   const { title } = words.titles({ ...request, title: ownWordsOf(request) });
+  // A claim's title is shown nowhere else.
+  const mostLines = type === 'expense' ? undefined : 4;
   const dates =
     request.type !== 'expense' &&
     words.dates(request.type === 'trip' ? request : { startDate: request.start, endDate: request.end });
@@ -28,7 +30,13 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
     <Card>
       <View>
         <View style={styles.spread}>
-          <Text role="heading" aria-level={2} variant="heading" numberOfLines={4} style={styles.shrink}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            numberOfLines={mostLines}
+            style={styles.shrink}
+          >
             {title}
           </Text>
           {total > 0 && (

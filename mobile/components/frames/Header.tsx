@@ -6,6 +6,7 @@ import { Text } from '@/components/kit/Text';
 import { column, sizes, space, textGrowth } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
+import { useLargeText } from '@/hooks/useLargeText';
 
 export interface BackProps {
   /** Where back leads when the screen was opened by a link or a reload. Home unless given. */
@@ -48,14 +49,15 @@ interface LargeProps extends BarProps, BackProps {
 
 /** A large title on the left, for lists and tabs. */
 export function LargeHeader({ title, count, trailing, isTab, parent }: LargeProps): ReactNode {
+  const titleNeedsRoom = useLargeText();
   return (
     <View style={[styles.bar, styles.large, isTab && styles.tab]}>
       {!isTab && <BackButton parent={parent} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="listTitle" numberOfLines={1} style={styles.shrink}>
+        <Text role="heading" variant="listTitle" numberOfLines={2} style={styles.shrink}>
           {title}
         </Text>
-        {count ? (
+        {count && !titleNeedsRoom ? (
           <Text color="muted" maxFontSizeMultiplier={textGrowth.limited} style={styles.whole}>
             {count}
           </Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -36,7 +36,11 @@ function Chips<Value>({
         style={styles.target}
       >
         <View style={[styles.chip, large && styles.large, on && styles.on]}>
-          <Text variant={large ? 'label' : 'chip'} color={on ? 'onBrand' : 'muted'}>
+          <Text
+            variant={large ? 'label' : 'chip'}
+            color={on ? 'onBrand' : 'muted'}
+            maxFontSizeMultiplier={textGrowth.limited}
+          >
             {option.label}
           </Text>
         </View>

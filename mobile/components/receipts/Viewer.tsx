@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/kit/IconButton';
 import { Overlay } from '@/components/kit/Overlay';
 import { Text } from '@/components/kit/Text';
-import { colors, column, sizes, space } from '@/constants/theme';
+import { colors, column, sizes, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { PdfPage } from './PdfPage';
 import { useFileSource, type ShownFile } from './shown-file';
@@ -48,7 +48,13 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           ))}
       </View>
       {file.caption ? (
-        <Text variant="small" color="onBrand" numberOfLines={3} style={styles.caption}>
+        <Text
+          variant="small"
+          color="onBrand"
+          numberOfLines={3}
+          maxFontSizeMultiplier={textGrowth.limited}
+          style={styles.caption}
+        >
           {file.caption}
         </Text>
       ) : null}

@@ -1,7 +1,7 @@
 import type { Me } from '@expense-approval/core/contracts/account';
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRefresh } from '@/components/frames/refresh';
 import { contentStyle, Screen } from '@/components/frames/Screen';
 import { Tile } from '@/components/home/Tile';
@@ -9,6 +9,7 @@ import type { IconName } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
 import { column, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useEmployee, useMe } from '@/hooks/useMe';
 import type { TextKey } from '@/i18n/translate';
 import { routeOf } from '@/services/links';
@@ -29,7 +30,7 @@ export default function HomeScreen(): ReactNode {
   const me = useMe();
   const refresh = useRefresh(me);
   // In half the width, an enlarged label would break within its word.
-  const width = useWindowDimensions().fontScale > 1.3 ? '100%' : '50%';
+  const width = useLargeText() ? '100%' : '50%';
   useFocusEffect(reloadIfOutdated);
 
   const header = (

@@ -34,6 +34,8 @@ interface Batch {
   batch: number;
   /** Settles when the batch has stopped growing. */
   filled: Promise<void>;
+  /** The page that is being added, until the batch is whole. */
+  adding?: () => Promise<unknown> | undefined;
 }
 
 /** It fills at its own pace, so that neither a slow nor a failed reader leaves it short. */
@@ -46,9 +48,12 @@ async function startBatch(backend: Backend, owner: Owner): Promise<Batch | undef
       return { batch, last: await addBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }, at) };
     });
   const { batch, last } = await addPage(0);
-  const fillAfter = async (serial: number | null): Promise<void> =>
-    serial === null ? undefined : fillAfter((await addPage(serial, batch)).last);
-  return last === null ? undefined : { batch, filled: fillAfter(last) };
+  let adding: ReturnType<typeof addPage> | undefined;
+  async function fillAfter(serial: number | null): Promise<void> {
+    adding = serial === null ? undefined : addPage(serial, batch);
+    if (adding) await fillAfter((await adding).last);
+  }
+  return last === null ? undefined : { batch, filled: fillAfter(last), adding: () => adding };
 }
 
 function findBatch(batch: number, last: number): Batch {
@@ -63,14 +68,16 @@ function findBatch(batch: number, last: number): Batch {
 async function sendBatch(
   backend: Backend,
   owner: Owner,
-  { batch, filled }: Batch,
+  { batch, adding }: Batch,
   send: Send,
 ): Promise<void> {
   async function pageAfter(afterSerial: number): Promise<ExportedClaim[]> {
-    const read = (): Promise<ExportedClaim[]> =>
-      reading(backend, owner, (scope) => selectBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }));
-    const claims = await read();
-    return claims.length > 0 ? claims : filled.then(read);
+    // Asked first, or the last page could be added between the read and the question.
+    const underWay = adding?.();
+    const claims = await reading(backend, owner, (scope) =>
+      selectBatchPage(scope, { batch, afterSerial, limit: claimsAtOnce }),
+    );
+    return claims.length > 0 || !underWay ? claims : underWay.then(() => pageAfter(afterSerial));
   }
 
   async function sendLines(claims: ExportedClaim[]): Promise<void> {

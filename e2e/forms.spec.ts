@@ -273,3 +273,16 @@ test('leave from a Monday morning to the Friday is 5 days, and a half once it en
   await field(page, 'End date').fill('2027-03-19');
   await expect(page.getByRole('main')).toContainText('Working days4.5 days');
 });
+
+test('leave that is moved to another week keeps the end that was chosen', async ({ page, signIn }) => {
+  await signIn('employee', '/leave-requests/form');
+  await choose(page, 'Leave type', 'Annual leave');
+  await field(page, 'Start date').fill('2027-03-15');
+  await choose(page, 'Starts', 'Morning');
+  await field(page, 'End date').fill('2027-03-19');
+  await choose(page, 'Ends', 'Morning');
+  await field(page, 'Start date').fill('2027-03-22');
+  await expect(page.getByRole('main')).toContainText('Working days0.5 days');
+  await field(page, 'End date').fill('2027-03-26');
+  await expect(page.getByRole('main')).toContainText('Working days4.5 days');
+});

@@ -5,7 +5,7 @@ import type { LeaveLedger } from '@expense-approval/core/contracts/reference';
 import { type Half, halves } from '@expense-approval/core/contracts/vocabulary';
 import { difference } from '@expense-approval/core/money';
 import { leaveBalance, reviewLeave } from '@expense-approval/core/rules/leave';
-import { Fragment, type ReactNode, useCallback } from 'react';
+import { Fragment, type ReactNode, useCallback, useRef } from 'react';
 import { DateField } from '@/components/fields/DateField';
 import { SelectField } from '@/components/fields/SelectField';
 import { TextField } from '@/components/fields/TextField';
@@ -47,6 +47,11 @@ function Charges({ days, charges }: { days: number; charges: readonly LeaveCharg
   );
 }
 
+/** "Morning" on a one-day request means that half, and not from the morning to the end of the day. */
+function impliedEndHalf({ start, end, startHalf }: Pick<LeaveFields, 'start' | 'end' | 'startHalf'>): Half {
+  return start !== null && start === end ? startHalf : 'full';
+}
+
 export function LeaveForm({
   opened,
   reference,
@@ -64,32 +69,36 @@ export function LeaveForm({
   const halfOptions = halves.map((value) => ({ value, label: t(`vocabulary.half.${value}`) }));
   const takesHalves =
     leaveType?.allowHalfDay !== false || values.startHalf !== 'full' || values.endHalf !== 'full';
-  const isOneDay = values.start !== null && values.start === values.end;
+  const isEndHalfChosen = useRef(values.endHalf !== impliedEndHalf(values));
 
   function setType(id: string | null): void {
     form.setValue('leaveTypeId', id);
     if (reference.leaveTypes.find((type) => type.id === id)?.allowHalfDay) return;
     form.setValue('startHalf', 'full');
     form.setValue('endHalf', 'full');
+    isEndHalfChosen.current = false;
   }
 
-  /** The end follows the start's half only for as long as both are on one day. */
   function setDays(start: Day | null, end: Day | null): void {
     form.setValue('start', start);
     form.setValue('end', end);
-    const willBeOneDay = start !== null && start === end;
-    if (isOneDay && !willBeOneDay && values.endHalf === values.startHalf) form.setValue('endHalf', 'full');
-    if (!isOneDay && willBeOneDay && values.endHalf === 'full') form.setValue('endHalf', values.startHalf);
+    if (!isEndHalfChosen.current) form.setValue('endHalf', impliedEndHalf({ ...values, start, end }));
   }
 
   function setStart(start: Day | null): void {
     setDays(start, start && (values.end === null || values.end < start) ? start : values.end);
   }
 
-  /** "Morning" on a one-day request means that half, and not from the morning to the end of the day. */
   function setStartHalf(half: Half): void {
     form.setValue('startHalf', half);
-    if (isOneDay) form.setValue('endHalf', half);
+    if (values.start === null || values.start !== values.end) return;
+    form.setValue('endHalf', half);
+    isEndHalfChosen.current = false;
+  }
+
+  function setEndHalf(half: Half): void {
+    form.setValue('endHalf', half);
+    isEndHalfChosen.current = true;
   }
 
   return (
@@ -134,6 +143,7 @@ export function LeaveForm({
             {...form.choice('endHalf')}
             label={t('requests.fields.endHalf')}
             options={halfOptions}
+            onChange={setEndHalf}
           />
         )}
       </FieldRow>

@@ -40,7 +40,7 @@ async function withCopyFolder<Result>(
 /** The embedded database does one thing at a time, so a server's users would wait while it was read. */
 async function readCopy(settings: Settings, add: Add): Promise<BackupReport> {
   const readInServer = (why: string): Promise<BackupReport> => {
-    tell(`${why}, so the server pauses until the backup is written.`);
+    tell(`${why}, so the server pauses while the records are read.`);
     return runOperation(settings, 'backup', null, { onPage: add });
   };
   const { uid } = await stat(settings.dataFolder);

@@ -108,7 +108,7 @@ test('an open dashboard follows cards that are changed on another device', async
 test('a long dashboard offers "Add indicators" without scrolling', async ({ page, company, signIn }) => {
   const { path } = await createDashboard(company, 'revenue', 'netProfit', 'leavers', 'safetyIncidents');
   await signIn('employee', path);
-  await expect(page.getByRole('img')).toHaveCount(4);
+  await expect(page.getByRole('img', { name: /^Chart/ })).toHaveCount(4);
   await expect(button(page, 'Add indicators')).toBeInViewport({ ratio: 1 });
 });
 

@@ -1,7 +1,7 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { callApi } from '@/services/http';
 import { queryKeys, synced } from '@/services/queries';
 
@@ -20,11 +20,13 @@ type Naming = Partial<Pick<Headline, 'destinationCityId' | 'leaveTypeId'>> & { c
 /** Fetches the reference anew when these name a city or a type of leave that was imported since. */
 export function useNamesOf(requests: readonly Naming[]): void {
   const { data, refetch } = useReference();
-  const isNew = (id: string): boolean =>
-    data !== undefined && ![data.cities, data.leaveTypes].some((all) => all.some((each) => each.id === id));
+  const known = useMemo(
+    () => data && new Set([...data.cities, ...data.leaveTypes].map(({ id }) => id)),
+    [data],
+  );
   const newIds = requests
     .flatMap(({ destinationCityId, leaveTypeId, cityId }) => destinationCityId ?? leaveTypeId ?? cityId ?? [])
-    .filter(isNew)
+    .filter((id) => known && !known.has(id))
     .join();
   useEffect(() => {
     if (newIds) void refetch();

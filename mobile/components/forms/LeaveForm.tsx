@@ -47,9 +47,15 @@ function Charges({ days, charges }: { days: number; charges: readonly LeaveCharg
   );
 }
 
+type Span = Pick<LeaveFields, 'start' | 'end' | 'startHalf'>;
+
+function isOneDay({ start, end }: Span): boolean {
+  return start !== null && start === end;
+}
+
 /** "Morning" on a one-day request means that half, and not from the morning to the end of the day. */
-function impliedEndHalf({ start, end, startHalf }: Pick<LeaveFields, 'start' | 'end' | 'startHalf'>): Half {
-  return start !== null && start === end ? startHalf : 'full';
+function impliedEndHalf(span: Span): Half {
+  return isOneDay(span) ? span.startHalf : 'full';
 }
 
 export function LeaveForm({
@@ -91,7 +97,7 @@ export function LeaveForm({
 
   function setStartHalf(half: Half): void {
     form.setValue('startHalf', half);
-    if (values.start === null || values.start !== values.end) return;
+    if (!isOneDay(values)) return;
     form.setValue('endHalf', half);
     isEndHalfChosen.current = false;
   }

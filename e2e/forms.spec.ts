@@ -255,15 +255,19 @@ test('one morning of leave is half a day, and a type without half days makes it 
   });
 });
 
+async function fillMondayMorningToFriday(page) {
+  await choose(page, 'Leave type', 'Annual leave');
+  await field(page, 'Start date').fill('2027-03-15');
+  await choose(page, 'Starts', 'Morning');
+  await field(page, 'End date').fill('2027-03-19');
+}
+
 test('leave from a Monday morning to the Friday is 5 days, and a half once it ends on the Monday again', async ({
   page,
   signIn,
 }) => {
   await signIn('employee', '/leave-requests/form');
-  await choose(page, 'Leave type', 'Annual leave');
-  await field(page, 'Start date').fill('2027-03-15');
-  await choose(page, 'Starts', 'Morning');
-  await field(page, 'End date').fill('2027-03-19');
+  await fillMondayMorningToFriday(page);
   await expect(page.getByRole('main')).toContainText('Working days5 days');
   await field(page, 'End date').fill('2027-03-15');
   await expect(page.getByRole('main')).toContainText('Working days0.5 days');
@@ -276,10 +280,7 @@ test('leave from a Monday morning to the Friday is 5 days, and a half once it en
 
 test('leave that is moved to another week keeps the end that was chosen', async ({ page, signIn }) => {
   await signIn('employee', '/leave-requests/form');
-  await choose(page, 'Leave type', 'Annual leave');
-  await field(page, 'Start date').fill('2027-03-15');
-  await choose(page, 'Starts', 'Morning');
-  await field(page, 'End date').fill('2027-03-19');
+  await fillMondayMorningToFriday(page);
   await choose(page, 'Ends', 'Morning');
   await field(page, 'Start date').fill('2027-03-22');
   await expect(page.getByRole('main')).toContainText('Working days0.5 days');

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { pathOf } from '../server/tests/support/client';
 import { codes } from '../server/tests/support/sample-company';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, field, select, textsOf } from './support/forms';
+import { button, field, select, stored, textsOf } from './support/forms';
 
 const [approvals, requests, vocabulary] = ['approvals', 'requests', 'vocabulary'].map(textsOf);
 
@@ -172,7 +172,7 @@ test('news that offers to open a request leaves the header’s buttons free', as
   const trip = await (await company.as('employee')).submitTrip();
   await page.clock.install();
   await signIn('employee', '/trips');
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('"deliveredIds":['));
+  await stored(page, '"deliveredIds":[');
   await (await company.as('manager')).act(trip, 'return', 'Which customer?');
   await page.clock.fastForward(15_000);
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { writeServiceWorker } from '../scripts/service-worker';
 import { spawnTestServer } from '../server/tests/support/remote';
 import { expect, shellCached, test } from './support/fixtures';
+import { stored } from './support/forms';
 import { projectRoot, webFolder } from './support/start-server';
 
 test('a cold start with no network shows the last synced copy, and no answer of the API is in the shell’s cache', async ({
@@ -14,7 +15,7 @@ test('a cold start with no network shows the last synced copy, and no answer of 
   await (await company.as('employee')).submitTrip({ purpose: 'Read on the plane' });
   await signIn('employee', '/trips');
   await shellCached(page);
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('"queryKey":["requests"'));
+  await stored(page, '"queryKey":["requests"');
   const cached = await page.evaluate(async () => {
     const lists = await Promise.all(
       (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),

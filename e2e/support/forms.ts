@@ -29,13 +29,13 @@ export async function finish(page: Page, name: string) {
 /** One area of the app's own texts, in both languages. The app is CommonJS to Node, so it is required. */
 export const textsOf = (area: string) => createRequire(import.meta.url)(`../../mobile/i18n/${area}.ts`)[area];
 
-/** Waits until the answer to that query is stored on the device. */
-export async function synced(page: Page, queryKey: string[]) {
-  await page.waitForFunction(
-    (key) => Object.values(localStorage).join().includes(key),
-    JSON.stringify(queryKey),
-  );
+/** Waits until the device's storage holds that text. */
+export async function stored(page: Page, text: string) {
+  await page.waitForFunction((sought) => Object.values(localStorage).join().includes(sought), text);
 }
+
+/** Waits until the answer to that query is stored on the device. */
+export const synced = (page: Page, queryKey: string[]) => stored(page, JSON.stringify(queryKey));
 
 /** Waits until what a form's live check reads is stored, so that the form can be opened offline. */
 export async function rulesSynced(page: Page) {

@@ -1,6 +1,6 @@
 import type { Readable, Writable } from 'node:stream';
 import { deserialize, serialize } from 'node:v8';
-import { writeBytes } from './write-bytes';
+import { writeBytes } from '../spreadsheets/write/write-bytes';
 
 const lengthBytes = 4;
 

@@ -2,7 +2,7 @@ import type { Writable } from 'node:stream';
 import { Decimal } from '@expense-approval/core/money';
 import Papa from 'papaparse';
 import type { ExportLine } from '../../services/exports/claim-lines';
-import { writeBytes } from '../write-bytes';
+import { writeBytes } from './write-bytes';
 import { type LineWriter, lineColumns } from './columns';
 
 const keys = Object.keys(lineColumns) as (keyof ExportLine)[];

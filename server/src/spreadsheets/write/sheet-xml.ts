@@ -90,9 +90,14 @@ function cellXml(kind: CellKind | 'header', value: string | number): string {
   return `${start} t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
 }
 
+function columnLetters(position: number): string {
+  const last = String.fromCharCode(65 + (position % 26));
+  return position < 26 ? last : columnLetters(Math.floor(position / 26) - 1) + last;
+}
+
 /** Writes one column's cells. It remembers the last, since the lines of a claim repeat most of theirs. */
 function cellWriter(position: number, kind: CellKind | 'header'): (row: string, value: CellValue) => string {
-  const start = `<c r="${String.fromCharCode(65 + position)}`;
+  const start = `<c r="${columnLetters(position)}`;
   let lastValue: CellValue = null;
   let lastXml = '';
   return (row, value) => {
@@ -109,7 +114,7 @@ export interface SheetXml<Row> {
   end: string;
 }
 
-/** A worksheet of at most 26 columns, under a bold header that stays in view. */
+/** A worksheet under a bold header that stays in view. */
 export function sheetXml<Row extends Record<keyof Row, CellValue>>(columns: Columns<Row>): SheetXml<Row> {
   const keys = Object.keys(columns) as (keyof Row & string)[];
   const cells = keys.map((key, position) => ({ key, write: cellWriter(position, columns[key][0]) }));

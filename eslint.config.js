@@ -61,6 +61,11 @@ export default defineConfig(
     'Core is pure: no I/O, no platform.',
   ),
   forbidImports(['server/src/storage/**'], '/(services|http|cli|mail)/', 'Storage knows only core.'),
+  forbidImports(
+    ['server/src/spreadsheets/**'],
+    '/(services|http|cli|storage|mail|jobs)/',
+    'Spreadsheets know only core.',
+  ),
   forbidImports(['server/src/mail/**'], '/(services|http|cli|storage)/', 'Mail knows only core.'),
   forbidImports(
     ['server/src/services/**'],

@@ -1,7 +1,7 @@
+import { type ReadTable, readPaths } from '../services/imports/read-paths';
 import type { ImportProblem, ImportReport } from '../services/imports/report';
 import { sheetNamed } from '../services/imports/sheets';
 import { CommandFailure } from './failure';
-import { type ReadTable, readPaths } from './import-files/read-paths';
 import { runOperation, tell } from './run-operation';
 import type { Settings } from './settings';
 import { counted } from './wording';

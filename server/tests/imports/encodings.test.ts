@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readText } from '../../src/cli/import-files/text';
+import { readText } from '../../src/spreadsheets/read/text';
 
 const fileWith = (name: Buffer) => Buffer.concat([Buffer.from('code,name\n1,'), name, Buffer.from('\n')]);
 const nameIn = (name: Buffer, encoding?: string) => readText(fileWith(name), encoding).text.slice(12, -1);

@@ -3,6 +3,7 @@ import { currencySchema, textSchema } from '@expense-approval/core/contracts/pri
 import { limits } from '@expense-approval/core/limits';
 import { parseDecimal } from '@expense-approval/core/typed-numbers';
 import * as z from 'zod';
+import { uncalculated } from '../../spreadsheets/read/worksheet';
 import { folded, spellings } from './spelling';
 
 /** Why a cell cannot be read, worded to follow the cell's text. */
@@ -11,9 +12,6 @@ export class Unreadable {
 }
 
 export type CellReader<Value> = (text: string) => Value | Unreadable;
-
-/** Stands for a formula that was saved without its result. */
-export const uncalculated = '#UNCALCULATED';
 
 /** What a spreadsheet shows in place of a value, which no column may take for one. */
 export function spreadsheetError(cell: string): Unreadable | undefined {

@@ -1,14 +1,8 @@
 import { Decimal } from '@expense-approval/core/money';
 import { EncryptedFileError, formatValue } from 'hucre';
 import { type Cell, type CellValue, type Sheet, readXlsx } from 'hucre/xlsx';
-import { uncalculated } from '../../services/imports/cells';
 import { UnreadableFile } from './unreadable-file';
-
-export interface Worksheet {
-  name: string;
-  hidden: boolean;
-  rows: string[][];
-}
+import { type Worksheet, uncalculated } from './worksheet';
 
 /** A number format without its quoted words, escaped characters and bracketed colours or locales. */
 function placeholdersOf(format: string): string {

@@ -1,27 +1,23 @@
-import { readFile, readdir, stat } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { basename, extname, join, parse, resolve } from 'node:path';
-import { limits } from '@expense-approval/core/limits';
-import { Remarks } from '../../services/imports/report';
-import { sheetNamed } from '../../services/imports/sheets';
-import type { Table } from '../../services/imports/table';
-import { readCsv } from './csv';
-import { readText } from './text';
-import { UnreadableFile } from './unreadable-file';
+import { readSpreadsheet, textExtension, workbookExtension } from '../../spreadsheets/read/spreadsheet';
+import { UnreadableFile } from '../../spreadsheets/read/unreadable-file';
+import type { Worksheet } from '../../spreadsheets/read/worksheet';
+import { Remarks } from './report';
+import { sheetNamed } from './sheets';
+import type { Table } from './table';
 
 export interface ReadTable extends Table {
   /** Its encoding, or `xlsx`. */
   format: string;
 }
 
-const textExtension = /^\.(?:csv|tsv|txt)$/i;
-const workbookExtension = /^\.xls[xm]$/i;
 const otherSpreadsheetExtension = /^\.(?:xls|xlsb|ods|et|numbers)$/i;
 /** Notes, and what Excel, LibreOffice and file managers leave in a folder. */
 const neverData = /^(?:\.|~\$|readme|说明|thumbs\.db$|desktop\.ini$)/i;
 
-async function workbookTables(path: string, bytes: Buffer, remarks: Remarks): Promise<ReadTable[]> {
-  const { readWorkbook } = await import('./workbook');
-  const worksheets = (await readWorkbook(bytes)).filter(({ name }) => !neverData.test(name));
+function workbookTables(path: string, all: readonly Worksheet[], remarks: Remarks): ReadTable[] {
+  const worksheets = all.filter(({ name }) => !neverData.test(name));
   const named = worksheets.filter(({ name }) => sheetNamed(name));
   const first = worksheets.find(({ hidden }) => !hidden);
   if (!first && named.length === 0) throw new UnreadableFile('It is empty');
@@ -44,14 +40,9 @@ async function fileTables(
   encoding: string | undefined,
   remarks: Remarks,
 ): Promise<ReadTable[]> {
-  const isWorkbook = workbookExtension.test(extname(path));
-  if (!isWorkbook && !textExtension.test(extname(path))) throw new UnreadableFile('Save it as .xlsx or .csv');
-  if ((await stat(path)).size > limits.importFileBytes)
-    throw new UnreadableFile(`It is over the limit of ${limits.importFileBytes / 1024 ** 2} MB. Split it`);
-  const bytes = await readFile(path);
-  if (isWorkbook) return workbookTables(path, bytes, remarks);
-  const { text, encoding: format } = readText(bytes, encoding);
-  return [{ file: basename(path), name: parse(path).name, rows: readCsv(text), format }];
+  const { format, worksheets } = await readSpreadsheet(path, { encoding });
+  if (format === 'xlsx') return workbookTables(path, worksheets, remarks);
+  return worksheets.map(({ name, rows }) => ({ file: basename(path), name, rows, format }));
 }
 
 async function filesAt(path: string, remarks: Remarks): Promise<string[]> {

@@ -17,14 +17,18 @@ async function administer(clusterUrl: string, command: string): Promise<void> {
   await client.query(command).finally(() => client.end());
 }
 
+export function databaseUrlOf(clusterUrl: string, name: string): string {
+  return Object.assign(new URL(clusterUrl), { pathname: name }).href;
+}
+
 /** A database of its own in that cluster; with no cluster, an embedded one. */
-export async function createStore(clusterUrl?: string): Promise<ScratchStore> {
+export async function createStore(clusterUrl?: string, template = 'template1'): Promise<ScratchStore> {
   const dataFolder = await mkdtemp(join(tmpdir(), 'expense-approval-scratch-'));
   const name = `scratch_${randomUUID().replaceAll('-', '')}`;
-  if (clusterUrl) await administer(clusterUrl, `create database ${name}`);
+  if (clusterUrl) await administer(clusterUrl, `create database ${name} template ${template}`);
   return {
     dataFolder,
-    databaseUrl: clusterUrl && Object.assign(new URL(clusterUrl), { pathname: name }).href,
+    databaseUrl: clusterUrl && databaseUrlOf(clusterUrl, name),
     async remove() {
       if (clusterUrl) await administer(clusterUrl, `drop database ${name} with (force)`);
       await rm(dataFolder, { recursive: true });

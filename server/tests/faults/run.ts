@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { groupBy } from '@expense-approval/core/collections';
-import { withBackend, createStore } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
+import { createMigratedStore } from '../support/migrated-store';
 import { Chance } from '../../../scripts/chance';
 import { countRows, readBack } from './evidence';
 import { Fleet } from './fleet';
@@ -58,7 +59,7 @@ function tally(writes: Write[], keyOf: (write: Write) => string) {
 }
 
 export async function runFaults(plan: Plan) {
-  const store = await createStore(plan.clusterUrl);
+  const store = await createMigratedStore(plan.clusterUrl);
   const fleet = new Fleet(store);
   plan.signal?.addEventListener('abort', () => (fleet.crash = new Error('Interrupted')));
   const network = new Network(fleet);

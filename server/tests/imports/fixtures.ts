@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test as base, vi } from 'vitest';
-import { withBackend, createStore } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { answerCommands } from '../../src/cli/control-socket';
 import type { Settings } from '../../src/cli/settings';
 import type { Backend } from '../../src/services/backend';
+import { createMigratedStore } from '../support/migrated-store';
 import { addSampleCompany, importSheets, select } from '../support/store';
 import type { Sheets } from '../support/sample-company';
 
@@ -39,7 +40,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   store: [
     async ({}, use) => {
-      const store = await createStore(process.env.TEST_DATABASE_URL);
+      const store = await createMigratedStore(process.env.TEST_DATABASE_URL);
       await withBackend(store, async (backend) => {
         const stop = await answerCommands({ ...backend, log: { ...console, info: () => undefined } });
         await use({ backend, settings: { ...store, logLevel: 'error' } });

@@ -2,7 +2,6 @@
 import { hash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { createStore } from '../../../scripts/scratch-store';
 import { startSession } from '../../../scripts/start-session';
 import { buildApp } from '../../src/http/app';
 import { setPassword } from '../../src/services/accounts/passwords';
@@ -12,6 +11,7 @@ import { openDatabase } from '../../src/storage/open';
 import { employees } from '../../src/storage/schema/organisation';
 import { addSampleCompany, importSheets } from './store';
 import type { Control, ReceivedMail } from './company';
+import { createMigratedStore } from './migrated-store';
 import { password } from './sample-company';
 import { startSmtp } from './smtp';
 
@@ -51,7 +51,7 @@ function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 's
 }
 
 export async function startTestServer({ webFolder, port = 0 }: { webFolder?: string; port?: number } = {}) {
-  const store = await createStore(process.env.TEST_DATABASE_URL);
+  const store = await createMigratedStore(process.env.TEST_DATABASE_URL);
   const smtp = await startSmtp();
   const database = await openDatabase(store, console.error);
   let clockOffset = 0;

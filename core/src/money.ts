@@ -36,12 +36,26 @@ export function claimTotal(lines: readonly Priced[]): number {
   return roundMoney(sum(lines.map(baseAmount)));
 }
 
-/** Each line in cents, adding up to the claim's total: the largest line absorbs the rounding. */
+/**
+ * Each line in the base currency, rounded so that the lines add up to the claim's total. The largest line
+ * takes the difference, and what would put it below zero goes to the next largest.
+ */
 export function apportion(lines: readonly Priced[]): number[] {
-  const exact = lines.map(baseAmount);
-  const rounded = exact.map(roundMoney);
-  const remainder = new Decimal(roundMoney(sum(exact))).minus(sum(rounded));
-  const greatest = Decimal.max(zero, ...exact);
-  const largest = exact.findIndex((value) => value.eq(greatest));
-  return rounded.map((value, index) => (index === largest ? roundMoney(remainder.plus(value)) : value));
+  // Most claims have nothing to convert, and exact arithmetic is slow.
+  if (lines.every(({ fxRate }) => fxRate === 1)) return lines.map(({ amount }) => amount ?? 0);
+  const shares = lines.map(baseAmount).map((exact) => ({ exact, rounded: roundMoney(exact) }));
+  let remainder = new Decimal(claimTotal(lines)).minus(sum(shares.map(({ rounded }) => rounded)));
+  for (const share of [...shares].sort((a, b) => b.exact.comparedTo(a.exact))) {
+    const adjusted = remainder.plus(share.rounded);
+    share.rounded = adjusted.greaterThan(0) ? adjusted.toNumber() : 0;
+    remainder = adjusted.minus(share.rounded);
+  }
+  return shares.map(({ rounded }) => rounded);
+}
+
+const twoPlaces = new Intl.NumberFormat('en', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+
+/** `CNY 1,280.50`, as both English and Chinese write it. It never breaks over lines. */
+export function formatMoney(amount: number, currency: string): string {
+  return `${currency}\u00a0${twoPlaces.format(amount)}`;
 }

@@ -42,7 +42,12 @@ function flaggedByTheBook(lines: Line[], { tripId, cityId, others }) {
     ...entry,
     units: Math.round(entry.amount * 100) * Math.round(entry.fxRate * 1000) * 12,
     day: Number(entry.date.slice(-2)),
-    trip: trips.find((t) => (link ? t.id === link : t.startDate <= entry.date && entry.date <= t.endDate)),
+    trip: trips.find((t) =>
+      link
+        ? t.id === link
+        : t.startDate <= entry.date &&
+          (entry.category === 'hotel' ? entry.date < t.endDate : entry.date <= t.endDate),
+    ),
   });
   const own = lines.map(place(tripId));
   const all = [...own, ...others.flatMap((claim) => claim.lines.map(place(claim.tripId)))];
@@ -56,7 +61,15 @@ function flaggedByTheBook(lines: Line[], { tripId, cityId, others }) {
     const limit = { hotel: [500, 400, 320][tier - 1], meal: 100, other: 80, transport: 3000 }[category];
     const alike = all.filter((entry) => entry.category === category);
     const peers = alike.filter((entry) => entry.trip === on);
-    if (category === 'transport') return over(peers, limit);
+    const goesFirst = (entry) =>
+      entry.units === subject.units
+        ? entry.date + entry.id > subject.date + subject.id
+        : entry.units > subject.units;
+    if (category === 'transport')
+      return over(
+        peers.filter((entry) => !(own.includes(entry) && goesFirst(entry))),
+        limit,
+      );
     const sleepers = (night) => alike.filter(({ day, nights }) => day <= night && night < day + nights);
     const isDear = ({ day, nights }) =>
       category === 'hotel'
@@ -104,7 +117,7 @@ test('reordering lines changes neither the total nor which lines are flagged', (
   );
 });
 
-test('splitting each line in two flags both parts wherever the whole was flagged', () => {
+test('splitting each line in two changes no finding but for the lines that it names', () => {
   fc.assert(
     fc.property(anyLines, anySetting, fc.nat(), (lines, setting, cut) => {
       const parts = lines.flatMap((whole) => {
@@ -116,9 +129,12 @@ test('splitting each line in two flags both parts wherever the whole was flagged
           amount: part / 100,
         }));
       });
-      expect(review(parts, setting).flagged).toEqual(
-        review(lines, setting).flagged.flatMap((is) => [is, is]),
-      );
+      const [split, whole] = [review(parts, setting), review(lines, setting)];
+      const excesses = ({ findings }) => findings.map(({ lines: _, ...excess }) => excess);
+      expect(excesses(split)).toEqual(excesses(whole));
+      // Fares are blamed largest first, so a part may take another's place.
+      const exceptFares = (flags) => flags.filter((_, at) => parts[at].category !== 'transport');
+      expect(exceptFares(split.flagged)).toEqual(exceptFares(whole.flagged.flatMap((is) => [is, is])));
     }),
     seeded,
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { amountSchema, currencySchema, rateSchema } from '../src/contracts/primitives';
-import { apportion, claimTotal, difference } from '../src/money';
+import { apportion, claimTotal, difference, formatMoney } from '../src/money';
 import { seeded } from './sample';
 
 const priced = (...pairs: number[][]) => pairs.map(([amount, fxRate]) => ({ amount, fxRate }));
@@ -31,6 +31,19 @@ test('an excess is exact to the cent', () => expect(difference(500.01, 500)).toB
 test("the largest line absorbs an export's rounding difference", () => {
   expect(apportion(priced([2.01, 0.5], [20.01, 0.5], [4.01, 0.5]))).toEqual([1.01, 10, 2.01]);
   expect(apportion(priced([0.01, 0.5], [0.01, 0.5], [0.01, 0.5]))).toEqual([0, 0.01, 0.01]);
+});
+
+test('three dollar lines at 7.1 add up to 427.07', () => {
+  expect(apportion(priced([10.05, 7.1], [20.05, 7.1], [30.05, 7.1]))).toEqual([71.36, 142.36, 213.35]);
+});
+
+test('no line goes below zero, however many were rounded up', () => {
+  const halfCents = priced(...Array(6).fill([0.01, 0.5]));
+  expect(apportion(halfCents)).toEqual([0, 0, 0, 0.01, 0.01, 0.01]);
+});
+
+test('money is written with its currency and cents', () => {
+  expect(formatMoney(1280.5, 'CNY')).toBe('CNY\u00a01,280.50');
 });
 
 describe('any lines', () => {

@@ -1,6 +1,7 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { Headline, Standing } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { matchesSearch } from '@expense-approval/core/search';
 import { useMemo } from 'react';
 import { useKnownReference } from '@/contexts/reference';
 import type { Wording } from '@/i18n/wording';
@@ -21,8 +22,6 @@ interface HeadlineWords {
   quantity(type: RequestType, total: number): string;
   matches(request: Searchable, search: string): boolean;
 }
-
-const folded = (text: string): string => text.normalize('NFKC').toLowerCase();
 
 function headlineWords(
   { t, nameOf, formatDay, formatDayRange, formatDays }: Wording,
@@ -54,8 +53,8 @@ function headlineWords(
     matches(request, search) {
       if (!search) return true;
       const record = recordOf(request);
-      const texts = [request.title, request.number, request.applicant?.name, record?.name, record?.nameZh];
-      return texts.some((text) => text && folded(text).includes(folded(search)));
+      const texts = [request.title, request.applicant?.name, record?.name, record?.nameZh];
+      return matchesSearch(search, texts, request.number);
     },
   };
 }

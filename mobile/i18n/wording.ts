@@ -1,5 +1,6 @@
 import type { Fault } from '@expense-approval/core/contracts/problem';
 import { approverRoles, type Language } from '@expense-approval/core/contracts/vocabulary';
+import { formatMoney } from '@expense-approval/core/money';
 import { ApiProblem, Unreachable } from '@/services/http';
 import { dateWording, type DateWording } from './dates';
 import { translatorFor, type Translate } from './translate';
@@ -22,7 +23,6 @@ const locales: Record<Language, string> = { en: 'en-GB', zh: 'zh-CN' };
 export function wordingFor(language: Language): Wording {
   const t = translatorFor(language);
   const locale = locales[language];
-  const cents = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
   function formatNumber(value: number, places = 10): string {
     return value.toLocaleString(locale, { maximumFractionDigits: places });
@@ -44,7 +44,7 @@ export function wordingFor(language: Language): Wording {
   return {
     t,
     language,
-    formatMoney: (amount, currency) => `${currency}\u00a0${cents.format(amount)}`,
+    formatMoney,
     formatNumber,
     ...dateWording(language),
     formatDays: (count) => t('common.days', { count }),

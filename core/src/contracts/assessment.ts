@@ -36,7 +36,7 @@ const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-const allowanceSchema = z.object({
+export const allowanceSchema = z.object({
   category: z.enum(standardCategories),
   limit: z.number(),
   unit: z.enum(['perNight', 'perDay', 'perTrip']),

@@ -1,5 +1,6 @@
 /** What the rules need to know besides the request itself. The device keeps a copy for its live check. */
 import * as z from 'zod';
+import { allowanceSchema } from './assessment';
 import { lineSchema, leaveFieldsSchema, tripFieldsSchema } from './fields';
 import { filter } from './primitives';
 import { approverPoolSchema, chainSchema } from './route';
@@ -52,6 +53,7 @@ const countedTripSchema = z.object({
   startDate: z.string(),
   endDate: z.string(),
   estimatedTotal: z.number(),
+  allowances: z.array(allowanceSchema).optional().describe('The limits stored at its submit'),
 });
 export type CountedTrip = z.infer<typeof countedTripSchema>;
 

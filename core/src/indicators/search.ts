@@ -1,19 +1,12 @@
 import type { Indicator, IndicatorFilter } from '../contracts/dashboards';
-
-function folded(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}
+import { matchesSearch } from '../search';
 
 /** Every word must occur, in either language. Those matched by name come before those matched by definition. */
 export function searchIndicators(
   library: readonly Indicator[],
   { q = '', category, industry }: IndicatorFilter,
 ): Indicator[] {
-  const words = folded(q).split(/\s+/);
-  const matches = (...texts: string[]): boolean => {
-    const text = folded(texts.join(' '));
-    return words.every((word) => text.includes(word));
-  };
+  const matches = (...texts: string[]): boolean => matchesSearch(q, texts);
   const byName = ({ code, name }: Indicator): boolean => matches(code, name.en, name.zh);
   const found = library
     .filter((indicator) => !category || indicator.category === category)

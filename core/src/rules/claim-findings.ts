@@ -2,11 +2,11 @@
 import { type Day, monthOf, shiftDay } from '../calendar';
 import { groupBy } from '../collections';
 import type { Finding } from '../contracts/assessment';
-import type { CountedTrip, Standard } from '../contracts/reference';
+import type { CountedTrip } from '../contracts/reference';
 import type { Category } from '../contracts/vocabulary';
-import { type Decimal, roundMoney, zero } from '../money';
+import { type Decimal, roundMoney, sum, zero } from '../money';
 import { type Outlay, dayAfter, totalOf } from './outlays';
-import { type Policy, standardFor, tripAllowances, tripTier } from './standards';
+import { type LineStandard, type Policy, allowancesOf, lineStandard } from './standards';
 
 function ownLineIds(outlays: readonly Outlay[]): string[] {
   return outlays.flatMap((outlay) => outlay.lineId ?? []);
@@ -56,45 +56,63 @@ function nightFindings(own: readonly Outlay[], nights: readonly Stretch[], limit
   return findings;
 }
 
+/** The claim's largest lines, as few as leave the rest within the limit. */
+function largestLines(outlays: readonly Outlay[], limit: number): Outlay[] {
+  const largestFirst = outlays
+    .filter((outlay) => outlay.lineId !== null)
+    // Of equal lines the later is blamed, whatever their order in the claim.
+    .sort((a, b) => b.base.comparedTo(a.base) || (a.date + a.lineId < b.date + b.lineId ? 1 : -1));
+  const blamed = new Set<Outlay>();
+  let rest = sum(outlays.map((outlay) => outlay.base));
+  for (const outlay of largestFirst) {
+    if (roundMoney(rest) <= limit) break;
+    blamed.add(outlay);
+    rest = rest.minus(outlay.base);
+  }
+  return outlays.filter((outlay) => blamed.has(outlay));
+}
+
 /** A finding for each day or month whose total is over the limit. */
-function periodFindings(
-  kind: 'day' | 'month',
-  { category, limitAmount: limit }: Standard,
-  outlays: readonly Outlay[],
-): Finding[] {
+function periodFindings({ category, limit, unit }: LineStandard, outlays: readonly Outlay[]): Finding[] {
+  const kind = unit === 'perDay' ? 'day' : 'month';
   const periods = groupBy(outlays, ({ date }) => (kind === 'day' ? date : monthOf(date)));
   return [...periods].flatMap(([from, inPeriod]): Finding[] => {
-    const lines = ownLineIds(inPeriod);
-    const value = lines.length > 0 ? totalOf(inPeriod) : 0;
-    return value > limit ? [{ kind, category, limit, value, lines, from }] : [];
+    const value = ownLineIds(inPeriod).length > 0 ? totalOf(inPeriod) : 0;
+    if (value <= limit) return [];
+    const lines = ownLineIds(kind === 'day' ? inPeriod : largestLines(inPeriod, limit));
+    return [{ kind, category, limit, value, lines, from }];
   });
 }
 
-/** Blames the lines of the dear days or nights if they explain the excess, and else every line. */
+/**
+ * Blames the largest lines for a limit that is for the whole trip. For a daily or nightly one, it blames
+ * the lines of the days over it if they explain the excess, and else every line.
+ */
 function allowanceFindings(
   policy: Policy,
   trip: CountedTrip,
-  { category, cityTier }: Standard,
+  { category, unit }: LineStandard,
   outlays: readonly Outlay[],
-  dearDays: readonly Finding[],
+  daysOver: readonly Finding[],
 ): Finding[] {
-  const allowances = tripAllowances(policy, cityTier, trip.startDate, trip.endDate);
-  const limit = allowances.find((entry) => entry.category === category)?.allowance ?? Infinity;
+  const limit =
+    allowancesOf(policy, trip).find((entry) => entry.category === category)?.allowance ?? Infinity;
   const value = totalOf(outlays);
   if (value <= limit) return [];
-  const culprits = new Set<string | null>(dearDays.flatMap((finding) => finding.lines));
-  const isCulprit = ({ lineId }: Outlay): boolean => culprits.has(lineId);
-  const culpritsExplainIt = totalOf(outlays.filter((outlay) => !isCulprit(outlay))) <= limit;
+  const blaming = (blamed: readonly Outlay[]): Finding[] => [
+    { kind: 'allowance', category, limit, value, lines: ownLineIds(blamed), tripId: trip.id },
+  ];
+  if (unit === 'perTrip') return blaming(largestLines(outlays, limit));
+  const onDaysOver = new Set<string | null>(daysOver.flatMap((finding) => finding.lines));
+  if (totalOf(outlays.filter(({ lineId }) => !onDaysOver.has(lineId))) > limit) return blaming(outlays);
   // Those hotel lines already have a finding for their nights, which says the same more exactly.
-  if (culpritsExplainIt && category === 'hotel') return [];
-  const lines = ownLineIds(culpritsExplainIt ? outlays.filter(isCulprit) : outlays);
-  return [{ kind: 'allowance', category, limit, value, lines, tripId: trip.id }];
+  return category === 'hotel' ? [] : blaming(outlays.filter(({ lineId }) => onDaysOver.has(lineId)));
 }
 
 export function checkOutlays(
   policy: Policy,
   outlays: readonly Outlay[],
-  offTripTier: number | null,
+  claimCityId: string | null,
 ): { findings: Finding[]; noStandard: Category[] } {
   const findings: Finding[] = [];
   const noStandard = new Set<Category>();
@@ -103,20 +121,20 @@ export function checkOutlays(
     for (const [trip, group] of groupBy(ofCategory, (outlay) => outlay.trip)) {
       const own = group.filter((outlay) => outlay.lineId !== null);
       if (own.length === 0) continue;
-      const standard = standardFor(policy, trip ? tripTier(policy, trip) : offTripTier, category);
+      const standard = lineStandard(policy, category, trip, claimCityId);
       if (!standard) {
         noStandard.add(category);
       } else if (category === 'hotel') {
         // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none.
         nights ??= stretchesOf(ofCategory);
-        const dearNights = nightFindings(own, nights, standard.limitAmount);
-        findings.push(...dearNights);
-        if (trip) findings.push(...allowanceFindings(policy, trip, standard, group, dearNights));
+        const nightsOver = nightFindings(own, nights, standard.limit);
+        findings.push(...nightsOver);
+        if (trip) findings.push(...allowanceFindings(policy, trip, standard, group, nightsOver));
       } else if (trip) {
-        const dearDays = standard.unit === 'perDay' ? periodFindings('day', standard, group) : [];
-        findings.push(...allowanceFindings(policy, trip, standard, group, dearDays));
+        const daysOver = standard.unit === 'perDay' ? periodFindings(standard, group) : [];
+        findings.push(...allowanceFindings(policy, trip, standard, group, daysOver));
       } else {
-        findings.push(...periodFindings(standard.unit === 'perDay' ? 'day' : 'month', standard, group));
+        findings.push(...periodFindings(standard, group));
       }
     }
   }

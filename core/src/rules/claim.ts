@@ -10,7 +10,7 @@ import { checkOutlays } from './claim-findings';
 import { claimNotices } from './claim-notices';
 import { approvedTrips, countedOutlays, outlaysOf, tripSpending } from './outlays';
 import { type Review, missingFields, reasonErrors, unknownChoice } from './review';
-import { type Policy, cityTier } from './standards';
+import type { Policy } from './standards';
 
 export interface ClaimContext {
   requestId: string;
@@ -56,7 +56,7 @@ export function reviewClaim(
   const linked = approved.find((trip) => trip.id === claim.tripId);
   const own = outlaysOf(claim, approved, null);
   const outlays = [...own, ...countedOutlays(spending, requestId)];
-  const { findings, noStandard } = checkOutlays(reference, outlays, cityTier(reference, claim.cityId));
+  const { findings, noStandard } = checkOutlays(reference, outlays, claim.cityId);
   const trips = unique([linked, ...own.map((outlay) => outlay.trip)]).flatMap((trip) => trip ?? []);
   const bars = trips.map((trip) => tripSpending(reference, trip, outlays));
   const notices = claimNotices(outlays, bars, spending.trips, today);

@@ -2,10 +2,11 @@
 import { type Day, consecutiveDays, nightsBetween, shiftDay } from '../calendar';
 import { groupBy } from '../collections';
 import type { TripSpending } from '../contracts/assessment';
+import type { Line } from '../contracts/fields';
 import type { CountedClaim, CountedTrip, Spending } from '../contracts/reference';
 import { type Category, categories } from '../contracts/vocabulary';
 import { type Decimal, baseAmount, roundMoney, sum } from '../money';
-import { type Policy, tripAllowances, tripTier } from './standards';
+import { type Policy, allowancesOf } from './standards';
 
 export interface Outlay {
   /** Set on the lines of the claim under review. */
@@ -32,12 +33,15 @@ export function covers(trip: CountedTrip, date: Day): boolean {
   return trip.startDate <= date && date <= trip.endDate;
 }
 
+/** The claim's linked trip, or else the first that has the line's day or, for a hotel, its first night. */
 export function tripOfLine(
   approved: readonly CountedTrip[],
   linkedId: string | null,
-  date: Day,
+  { date, category }: Pick<Line, 'date' | 'category'>,
 ): CountedTrip | null {
-  return approved.find((trip) => (linkedId ? trip.id === linkedId : covers(trip, date))) ?? null;
+  if (linkedId) return approved.find((trip) => trip.id === linkedId) ?? null;
+  if (!date) return null;
+  return approved.find((trip) => covers(trip, date) && (category !== 'hotel' || date < trip.endDate)) ?? null;
 }
 
 type Filed = { tripId: string | null; lines: readonly (CountedClaim['lines'][number] & { id?: string })[] };
@@ -54,7 +58,7 @@ export function outlaysOf(
     return {
       lineId: claim ? null : (line.id ?? null),
       claim,
-      trip: tripOfLine(approved, filed.tripId, date),
+      trip: tripOfLine(approved, filed.tripId, line),
       date,
       category,
       dayCount: category === 'hotel' ? (line.nights ?? 1) : 1,
@@ -83,7 +87,7 @@ export function totalOf(outlays: readonly Outlay[]): number {
 /** Spent against allowed on one trip, for its bars. */
 export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonly Outlay[]): TripSpending {
   const onTrip = outlays.filter((outlay) => outlay.trip?.id === trip.id);
-  const allowances = tripAllowances(policy, tripTier(policy, trip), trip.startDate, trip.endDate);
+  const allowances = allowancesOf(policy, trip);
   return {
     tripId: trip.id,
     number: trip.number,

@@ -1,3 +1,4 @@
+import { searchChoices, spellsName } from '@expense-approval/core/search';
 import { useId, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { FullScreenModal } from '@/components/frames/FullScreenModal';
@@ -30,13 +31,6 @@ interface Props<Value> extends FieldProps, ListProps<Value> {
   placeholder?: string;
 }
 
-function fold(text = ''): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s'’-]/g, '');
-}
-
 function SearchList<Value>({
   title,
   listId,
@@ -48,11 +42,13 @@ function SearchList<Value>({
 }: ListProps<Value> & { title: string; listId: string; onClose(): void }): ReactNode {
   const { t } = useI18n();
   const [typed, setTyped] = useState('');
-  const sought = fold(typed);
-  const namesOf = ({ label, detail, keywords }: SearchOption<Value>): string[] =>
-    [label, detail, keywords].map(fold);
+  const namesOf = ({ label, detail, keywords }: SearchOption<Value>): (string | undefined)[] => [
+    label,
+    detail,
+    keywords,
+  ];
 
-  const found = options.filter((option) => namesOf(option).some((name) => name.includes(sought)));
+  const found = searchChoices(typed, options, namesOf);
   const rows = found.map(({ label, detail, value: own }) => ({
     key: String(own),
     label,
@@ -60,7 +56,7 @@ function SearchList<Value>({
     selected: own === value,
     choose: () => onChange(own),
   }));
-  if (onFreeText && sought && !found.some((option) => namesOf(option).includes(sought))) {
+  if (onFreeText && typed.trim() && !found.flatMap(namesOf).some((name) => spellsName(typed, name))) {
     const text = typed.trim();
     rows.push({
       key: ' typed',
@@ -84,7 +80,7 @@ function SearchList<Value>({
           label={t('common.search')}
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={() => sought && choose(rows[0])}
+          onSubmitEditing={() => typed.trim() && choose(rows[0])}
         />
         {rows.length === 0 ? (
           <EmptyState icon="magnify" title={t('common.noMatches')} />

@@ -1,6 +1,7 @@
 import type { NotificationEvent } from '@expense-approval/core/contracts/account';
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { formatMoney } from '@expense-approval/core/money';
 import { type Wording, wordedFor } from './wording';
 
 export interface RequestNews {
@@ -52,7 +53,6 @@ const chinese: typeof english = {
   open: '查看详情：',
 };
 
-const amounts = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
 const lineBreaks = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
 
 /** So that what someone typed cannot pass for a line of ours. */
@@ -74,10 +74,7 @@ function word(news: RequestNews, language: Language): Wording {
     [words.title[type], headline.title],
     [type === 'leave' ? words.leaveType : words.destination, listedName ?? headline.destinationName],
     [words.dates, days.join(' – ')],
-    [
-      words.total[type],
-      type === 'leave' ? `${headline.total}` : `${news.currency} ${amounts.format(headline.total)}`,
-    ],
+    [words.total[type], type === 'leave' ? `${headline.total}` : formatMoney(headline.total, news.currency)],
   ];
   const paragraphs = [
     [subject],

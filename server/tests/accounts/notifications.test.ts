@@ -33,7 +33,7 @@ describe('mail', () => {
       'Purpose: Visit the Beijing distributor',
       'Destination: Beijing',
       'Dates: 2027-03-01 – 2027-03-03',
-      'Estimate: CNY 3,000.00',
+      'Estimate: CNY\u00a03,000.00',
       'It goes over the spending standard.',
       'Open it:',
       `${server.backend.publicUrl}/app/approvals/trips/${trip.id}`,

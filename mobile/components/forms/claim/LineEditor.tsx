@@ -3,7 +3,7 @@ import type { CountedTrip, Reference, Spending } from '@expense-approval/core/co
 import { categories } from '@expense-approval/core/contracts/vocabulary';
 import { currencyCodes } from '@expense-approval/core/currencies';
 import { limits } from '@expense-approval/core/limits';
-import { claimTotal } from '@expense-approval/core/money';
+import { apportion } from '@expense-approval/core/money';
 import {
   approvedTrips,
   countedOutlays,
@@ -11,7 +11,7 @@ import {
   tripOfLine,
   unclaimedStay,
 } from '@expense-approval/core/rules/outlays';
-import { cityTier, standardFor, tripTier } from '@expense-approval/core/rules/standards';
+import { lineStandard } from '@expense-approval/core/rules/standards';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
@@ -86,34 +86,20 @@ export function LineEditor({
     [t],
   );
 
-  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, line.date ?? '');
+  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, line);
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
   const isForeign = line.currency !== null && line.currency !== baseCurrency;
-  const converted = claimTotal(form.fields.lines.slice(index, index + 1));
+  const converted = apportion(form.fields.lines)[index] ?? 0;
 
   function describeStandard(): string | undefined {
     if (!category) return undefined;
-    const standard = standardFor(
-      reference,
-      trip ? tripTier(reference, trip) : cityTier(reference, form.values.cityId),
-      category,
-    );
+    const standard = lineStandard(reference, category, trip, form.values.cityId);
     if (!standard) return t('findings.noStandard');
-    // Off a trip, a limit for each trip holds for each calendar month.
-    const unit =
-      !trip && standard.unit === 'perTrip'
-        ? t('forms.claim.perMonth')
-        : t(`vocabulary.unit.${standard.unit}`);
-    const isLowest =
-      !trip &&
-      form.values.cityId === null &&
-      new Set(
-        reference.standards.filter((other) => other.category === category).map((other) => other.limitAmount),
-      ).size > 1;
+    const { limit, unit, isLowest } = standard;
     return t(isLowest ? 'forms.claim.lowestStandard' : 'forms.standardPer', {
-      amount: formatMoney(standard.limitAmount, baseCurrency),
-      unit,
+      amount: formatMoney(limit, baseCurrency),
+      unit: unit === 'perMonth' ? t('forms.claim.perMonth') : t(`vocabulary.unit.${unit}`),
     });
   }
 

@@ -1,5 +1,5 @@
 import type { Claim } from '@expense-approval/core/contracts/requests';
-import { baseAmount, roundMoney } from '@expense-approval/core/money';
+import { apportion } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/kit/Row';
@@ -24,13 +24,14 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
     return line.receiptFileIds.map((id) => ({ id, mime: mimes.get(id), caption }));
   });
   const gallery = receipts.flat();
+  const baseAmounts = apportion(claim.lines);
 
   function lineView(line: Claim['lines'][number], index: number): ReactNode {
     const { category, date, nights, currency, fxRate, description } = line;
     const when = [date && formatDay(date), nights && t('common.nights', { count: nights })]
       .filter(Boolean)
       .join(' · ');
-    const converted = formatMoney(roundMoney(baseAmount(line)), claim.currency);
+    const converted = formatMoney(baseAmounts[index] ?? 0, claim.currency);
     return (
       <Part key={line.id} isFirst={index === 0}>
         <View style={styles.line}>

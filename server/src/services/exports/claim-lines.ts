@@ -49,10 +49,7 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
   const claimNumber = requestNumber('expense', claim.serial);
   const tripNumber = claim.tripSerial === null ? null : requestNumber('trip', claim.tripSerial);
   const { title, lines } = claim.fields;
-  // Most claims have nothing to convert or round, and exact arithmetic is slow.
-  const baseAmounts = lines.every(({ fxRate }) => fxRate === 1)
-    ? lines.map(({ amount }) => amount)
-    : apportion(lines);
+  const baseAmounts = apportion(lines);
 
   return lines.map((line, index) => {
     const findings = claim.findings.filter((finding) => finding.lines.includes(line.id));

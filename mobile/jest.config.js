@@ -1,7 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 
 const untranspiled =
-  'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural';
+  'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural|p-limit|yocto-queue';
 
 /** Every test runs twice: with iOS's modules and with Android's. */
 function projectFor({ watchPlugins, ...preset }) {

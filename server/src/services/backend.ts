@@ -1,5 +1,5 @@
 import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
-import type { Database, Scope, Transaction } from '../storage/database';
+import type { Database, Scope } from '../storage/database';
 import { DirectoryCache } from './directory';
 
 export interface Logger {
@@ -45,8 +45,6 @@ export interface Actor {
   reverifiedUntil?: Date | null;
 }
 
-export type WritingScope = Scope & Transaction;
-
 export function reading<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
@@ -58,7 +56,7 @@ export function reading<Result>(
 export function writing<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
-  work: (scope: WritingScope) => Promise<Result>,
+  work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
-  return backend.database.transaction((transaction) => work({ ...transaction, orgId }));
+  return backend.database.transaction(({ orm }) => work({ orm, orgId }));
 }

@@ -6,7 +6,7 @@ import { pendingCountOf } from './requests/tallies';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
 import { assignments, requests } from './schema/requests';
-import { statement } from './statement';
+import { type Placeholders, statement } from './statement';
 
 /** An employee who has set nothing has no row, and gets these defaults. */
 export const preferenceColumns = {
@@ -57,7 +57,7 @@ export async function updateAccounts(
 }
 
 /** The conditions are spelled as the partial indexes spell them, or a prepared plan could not use those. */
-export const selectStanding = statement((orm, orgId, { employeeId }: { employeeId: string }) => {
+export const selectStanding = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) => {
   const inProgress = (type: RequestType): SQL<number> =>
     sql`(select count(*)::int from ${requests} where org_id = ${employees.orgId} and employee_id = ${employees.id}
       and type = '${sql.raw(type)}' and status in ('pending', 'returned'))`;
@@ -74,5 +74,5 @@ export const selectStanding = statement((orm, orgId, { employeeId }: { employeeI
     })
     .from(employees)
     .leftJoin(accounts, eq(accounts.employeeId, employees.id))
-    .where(and(eq(employees.orgId, orgId), eq(employees.id, employeeId)));
+    .where(and(eq(employees.orgId, orgId), eq(employees.id, value('employeeId'))));
 });

@@ -1,8 +1,8 @@
 import type { Dashboard } from '@expense-approval/core/contracts/dashboards';
-import { type SQL, and, desc, eq } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, desc, eq } from 'drizzle-orm';
 import type { Scope } from './database';
 import { dashboards } from './schema/dashboards';
-import { statement } from './statement';
+import { type Placeholders, statement } from './statement';
 
 interface Key {
   ownerId: string;
@@ -16,29 +16,29 @@ const columns = {
   version: dashboards.version,
 };
 
-function ownedBy(orgId: string, ownerId: string): SQL | undefined {
+function ownedBy(orgId: Placeholder, ownerId: Placeholder): SQL | undefined {
   return and(eq(dashboards.orgId, orgId), eq(dashboards.ownerId, ownerId));
 }
 
-export const selectDashboards = statement((orm, orgId, { ownerId }: { ownerId: string }) =>
+export const selectDashboards = statement((orm, orgId, value: Placeholders<{ ownerId: string }>) =>
   orm
     .select(columns)
     .from(dashboards)
-    .where(ownedBy(orgId, ownerId))
+    .where(ownedBy(orgId, value('ownerId')))
     .orderBy(desc(dashboards.createdAt), dashboards.id),
 );
 
-export const selectDashboard = statement((orm, orgId, { ownerId, id }: Key) =>
+export const selectDashboard = statement((orm, orgId, value: Placeholders<Key>) =>
   orm
     .select(columns)
     .from(dashboards)
-    .where(and(ownedBy(orgId, ownerId), eq(dashboards.id, id))),
+    .where(and(ownedBy(orgId, value('ownerId')), eq(dashboards.id, value('id')))),
 );
 
-export const deleteDashboardRow = statement((orm, orgId, { ownerId, id }: Key) =>
+export const deleteDashboardRow = statement((orm, orgId, value: Placeholders<Key>) =>
   orm
     .delete(dashboards)
-    .where(and(ownedBy(orgId, ownerId), eq(dashboards.id, id)))
+    .where(and(ownedBy(orgId, value('ownerId')), eq(dashboards.id, value('id'))))
     .returning({ id: dashboards.id }),
 );
 

@@ -1,4 +1,4 @@
-import { type SQL, eq, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, eq, sql } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
 import {
   chainSteps,
@@ -27,7 +27,7 @@ export interface DirectoryRows {
 }
 
 /** Read beside rows that name people, so that the directory used to show them is no older than they are. */
-export function revisionOf(orgId: string): SQL<number> {
+export function revisionOf(orgId: string | Placeholder): SQL<number> {
   return sql`(select revision from ${organisations} where organisations.id = ${orgId})`;
 }
 

@@ -2,23 +2,25 @@ import { and, eq, exists, or } from 'drizzle-orm';
 import type { Scope } from './database';
 import { files } from './schema/files';
 import { assignments, attachments } from './schema/requests';
-import { statement } from './statement';
+import { type Placeholders, columnValues, statement } from './statement';
 
 export type FileRow = typeof files.$inferSelect;
 
 /** Answers no row when the id is taken. */
-export const insertFile = statement((orm, orgId, file: Omit<FileRow, 'orgId'>) =>
+export const insertFile = statement((orm, orgId, value: Placeholders<Omit<FileRow, 'orgId'>>) =>
   orm
     .insert(files)
     .values({
-      id: file.id,
       orgId,
-      ownerId: file.ownerId,
-      storageId: file.storageId,
-      mime: file.mime,
-      sizeBytes: file.sizeBytes,
-      sha256: file.sha256,
-      createdAt: file.createdAt,
+      ...columnValues(files, value, [
+        'id',
+        'ownerId',
+        'storageId',
+        'mime',
+        'sizeBytes',
+        'sha256',
+        'createdAt',
+      ]),
     })
     .onConflictDoNothing()
     .returning({ id: files.id }),
@@ -26,7 +28,8 @@ export const insertFile = statement((orm, orgId, file: Omit<FileRow, 'orgId'>) =
 
 /** A file is read by its owner, and by whoever has or had in their inbox a request that was sent with it. */
 export const selectReadableFile = statement(
-  (orm, orgId, { id, readerId }: { id: string; readerId: string }) => {
+  (orm, orgId, value: Placeholders<{ id: string; readerId: string }>) => {
+    const [id, readerId] = [value('id'), value('readerId')];
     const sentToReader = orm
       .select({ fileId: attachments.fileId })
       .from(attachments)

@@ -1,20 +1,20 @@
-import { type SQL, and, eq, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
 import { indicatorValues } from './schema/indicators';
-import { statement } from './statement';
+import { type Placeholders, statement } from './statement';
 
-function ofIndicators(orgId: string, codes: string[]): SQL | undefined {
+function ofIndicators(orgId: Placeholder, codes: Placeholder): SQL | undefined {
   return and(eq(indicatorValues.orgId, orgId), sql`${indicatorValues.indicator} = any(${codes}::text[])`);
 }
 
-export const selectSuppliedPeriods = statement((orm, orgId, { codes }: { codes: string[] }) =>
+export const selectSuppliedPeriods = statement((orm, orgId, value: Placeholders<{ codes: string[] }>) =>
   orm
     .selectDistinct({ period: indicatorValues.period })
     .from(indicatorValues)
-    .where(ofIndicators(orgId, codes)),
+    .where(ofIndicators(orgId, value('codes'))),
 );
 
 export const selectIndicatorValues = statement(
-  (orm, orgId, { codes, years }: { codes: string[]; years: number[] }) =>
+  (orm, orgId, value: Placeholders<{ codes: string[]; years: number[] }>) =>
     orm
       .select({
         indicator: indicatorValues.indicator,
@@ -23,6 +23,9 @@ export const selectIndicatorValues = statement(
       })
       .from(indicatorValues)
       .where(
-        and(ofIndicators(orgId, codes), sql`left(${indicatorValues.period}, 4)::int = any(${years}::int[])`),
+        and(
+          ofIndicators(orgId, value('codes')),
+          sql`left(${indicatorValues.period}, 4)::int = any(${value('years')}::int[])`,
+        ),
       ),
 );

@@ -6,7 +6,7 @@ import { type SQL, type SQLWrapper, and, eq, sql } from 'drizzle-orm';
 import type { Scope } from './database';
 import { employees } from './schema/organisation';
 import { requests } from './schema/requests';
-import { statement } from './statement';
+import { type Placeholders, statement } from './statement';
 
 function keyOf(id: SQLWrapper): SQL {
   return sql`hashtextextended(${id}::text, 0)`;
@@ -19,19 +19,19 @@ function locksOn(orgId: SQLWrapper, employeeId: SQLWrapper): { organisation: SQL
   };
 }
 
-export const lockApplicant = statement((orm, orgId, { employeeId }: { employeeId: string }) =>
+export const lockApplicant = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) =>
   orm
     .select(locksOn(employees.orgId, employees.id))
     .from(employees)
-    .where(and(eq(employees.orgId, orgId), eq(employees.id, employeeId))),
+    .where(and(eq(employees.orgId, orgId), eq(employees.id, value('employeeId')))),
 );
 
 /** Answers no row, and locks nothing, when there is no such request. */
-export const lockApplicantOf = statement((orm, orgId, { requestId }: { requestId: string }) =>
+export const lockApplicantOf = statement((orm, orgId, value: Placeholders<{ requestId: string }>) =>
   orm
     .select(locksOn(requests.orgId, requests.employeeId))
     .from(requests)
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, requestId))),
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, value('requestId')))),
 );
 
 export async function lockOrganisation({ orm, orgId }: Scope): Promise<void> {

@@ -6,7 +6,7 @@ import type { Connection } from './database';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
 import { assignments, notifications, requests, rounds } from './schema/requests';
-import { isAmong, statement, unscopedStatement } from './statement';
+import { type Placeholders, isAmong, statement, unscopedStatement } from './statement';
 
 const actors = alias(employees, 'actors');
 
@@ -24,23 +24,24 @@ const noticeColumns = {
 const stillConcerned = sql<boolean>`(${notifications.event} <> 'assigned' or exists (select from ${assignments}
   where ${assignments.requestId} = ${notifications.requestId} and ${assignments.approverId} = ${notifications.employeeId}))`;
 
-export const selectLatestNotifications = statement((orm, orgId, { employeeId }: { employeeId: string }) =>
-  orm
-    .select({ ...noticeColumns, at: notifications.at })
-    .from(notifications)
-    .innerJoin(requests, eq(requests.id, notifications.requestId))
-    .innerJoin(actors, eq(actors.id, notifications.actorId))
-    .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
-    .where(
-      and(
-        eq(notifications.employeeId, employeeId),
-        eq(requests.orgId, orgId),
-        preferenceColumns.notifyByPush,
-        stillConcerned,
-      ),
-    )
-    .orderBy(desc(notifications.id))
-    .limit(limits.pageSize),
+export const selectLatestNotifications = statement(
+  (orm, orgId, value: Placeholders<{ employeeId: string }>) =>
+    orm
+      .select({ ...noticeColumns, at: notifications.at })
+      .from(notifications)
+      .innerJoin(requests, eq(requests.id, notifications.requestId))
+      .innerJoin(actors, eq(actors.id, notifications.actorId))
+      .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
+      .where(
+        and(
+          eq(notifications.employeeId, value('employeeId')),
+          eq(requests.orgId, orgId),
+          preferenceColumns.notifyByPush,
+          stillConcerned,
+        ),
+      )
+      .orderBy(desc(notifications.id))
+      .limit(limits.pageSize),
 );
 
 /**
@@ -48,26 +49,26 @@ export const selectLatestNotifications = statement((orm, orgId, { employeeId }: 
  * and if this one dies it falls due again.
  */
 export const claimDueMail = unscopedStatement(
-  (orm, values: { now: string; until: string; count: number }) => {
+  (orm, value: Placeholders<{ now: string; until: string; count: number }>) => {
     const due = orm.$with('due').as(
       orm
         .select({ id: notifications.id })
         .from(notifications)
-        .where(sql`${notifications.mailDueAt} <= ${values.now}`)
+        .where(sql`${notifications.mailDueAt} <= ${value('now')}`)
         .orderBy(notifications.mailDueAt)
-        .limit(values.count)
+        .limit(value('count'))
         .for('update', { skipLocked: true }),
     );
     return orm
       .with(due)
       .update(notifications)
-      .set({ mailDueAt: sql`${values.until}`, mailAttempts: sql`${notifications.mailAttempts} + 1` })
+      .set({ mailDueAt: sql`${value('until')}`, mailAttempts: sql`${notifications.mailAttempts} + 1` })
       .where(sql`${notifications.id} = any(array(select id from ${due}))`)
       .returning({ id: notifications.id });
   },
 );
 
-export const selectQueuedMail = unscopedStatement((orm, { ids }: { ids: number[] }) =>
+export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ ids: number[] }>) =>
   orm
     .select({
       ...noticeColumns,
@@ -86,17 +87,18 @@ export const selectQueuedMail = unscopedStatement((orm, { ids }: { ids: number[]
     .innerJoin(organisations, eq(organisations.id, requests.orgId))
     .innerJoin(actors, eq(actors.id, notifications.actorId))
     .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
-    .where(isAmong(notifications.id, ids, 'bigint'))
+    .where(isAmong(notifications.id, value('ids'), 'bigint'))
     .orderBy(notifications.id),
 );
 export type QueuedMail = Awaited<ReturnType<typeof selectQueuedMail>>[number];
 
 /** Null takes the mail off the queue. */
-export const setMailDue = unscopedStatement((orm, { ids, dueAt }: { ids: number[]; dueAt: Date | null }) =>
-  orm
-    .update(notifications)
-    .set({ mailDueAt: dueAt })
-    .where(isAmong(notifications.id, ids, 'bigint')),
+export const setMailDue = unscopedStatement(
+  (orm, value: Placeholders<{ ids: number[]; dueAt: Date | null }>) =>
+    orm
+      .update(notifications)
+      .set({ mailDueAt: sql`${value('dueAt')}` })
+      .where(isAmong(notifications.id, value('ids'), 'bigint')),
 );
 
 export async function deleteSentNotificationsBefore({ orm }: Connection, moment: Date): Promise<void> {

@@ -2,12 +2,12 @@ import { and, eq, inArray, lte } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
 import { sessions } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
-import { unscopedStatement } from './statement';
+import { type Placeholders, unscopedStatement } from './statement';
 
 type SessionRow = typeof sessions.$inferSelect;
 
 /** Runs on every call, so it brings all that a call needs to know of its caller. */
-export const selectSession = unscopedStatement((orm, { tokenHash }: { tokenHash: string }) =>
+export const selectSession = unscopedStatement((orm, value: Placeholders<{ tokenHash: string }>) =>
   orm
     .select({
       id: employees.id,
@@ -19,7 +19,7 @@ export const selectSession = unscopedStatement((orm, { tokenHash }: { tokenHash:
     .from(sessions)
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .innerJoin(organisations, eq(organisations.id, employees.orgId))
-    .where(and(eq(sessions.tokenHash, tokenHash), employees.active)),
+    .where(and(eq(sessions.tokenHash, value('tokenHash')), employees.active)),
 );
 
 export async function selectDeviceSecretHash({ orm }: Connection, tokenHash: string): Promise<string | null> {

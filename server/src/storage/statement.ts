@@ -1,4 +1,6 @@
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+/** Drizzle's prepared statements, kept for each connection, for the queries that run on every call. */
+import { type Placeholder, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Connection, Orm, Scope } from './database';
 
 interface Prepared<Result> {
@@ -8,11 +10,23 @@ interface Preparable<Result> {
   prepare: (name: string) => Prepared<Result>;
 }
 
-/** Stands in for the values while the SQL is built, so the builder must not branch on them. */
-const placeholders = new Proxy({}, { get: (_, name: string) => sql.placeholder(name) });
+/** `sql.placeholder`, limited to the names of the values that a statement is called with. */
+export interface Placeholders<Values> {
+  (name: keyof Values & string): Placeholder;
+}
+
+/** For `values` and `set`: each named column takes the value of the same name. */
+export function columnValues<Values, Name extends keyof Values & string>(
+  table: Record<NoInfer<Name>, PgColumn>,
+  value: Placeholders<Values>,
+  names: readonly Name[],
+): Record<Name, SQL> {
+  const entries = names.map((name) => [name, sql`${sql.param(value(name), table[name])}`]);
+  return Object.fromEntries(entries);
+}
 
 /** The subquery hides the list from the planner, which would otherwise plan the statement anew for each one. */
-export function isAmong(column: SQLWrapper, list: unknown[], type: 'uuid' | 'bigint' = 'uuid'): SQL {
+export function isAmong(column: SQLWrapper, list: Placeholder, type: 'uuid' | 'bigint' = 'uuid'): SQL {
   const listType = sql.raw(`${type}[]`);
   return sql`${column} = any((select ${list}::${listType})::${listType})`;
 }
@@ -26,12 +40,12 @@ let statementCount = 0;
 
 /** A query that is built and planned once a connection. For the few that precede knowing the organisation. */
 export function unscopedStatement<Values extends object, Result>(
-  build: (orm: Orm, values: Values) => Preparable<Result>,
+  build: (orm: Orm, value: Placeholders<Values>) => Preparable<Result>,
 ): (connection: Connection, values: Values) => Promise<Result> {
   const name = `statement_${++statementCount}`;
   const byConnection = new WeakMap<Orm, Prepared<Result>>();
   return ({ orm }, values) => {
-    const prepared = byConnection.get(orm) ?? build(orm, placeholders as Values).prepare(name);
+    const prepared = byConnection.get(orm) ?? build(orm, sql.placeholder).prepare(name);
     byConnection.set(orm, prepared);
     return prepared.execute(values as Record<string, unknown>);
   };
@@ -39,10 +53,10 @@ export function unscopedStatement<Values extends object, Result>(
 
 /** The same within one organisation, whose id comes from the scope and never from the caller's values. */
 export function statement<Values extends object, Result>(
-  build: (orm: Orm, orgId: string, values: Values) => Preparable<Result>,
+  build: (orm: Orm, orgId: Placeholder, value: Placeholders<Values>) => Preparable<Result>,
 ): (scope: Scope, values: Values) => Promise<Result> {
-  const run = unscopedStatement((orm, values: Values & { orgId: string }) =>
-    build(orm, values.orgId, values),
+  const run = unscopedStatement<object, Result>((orm) =>
+    build(orm, sql.placeholder('orgId'), sql.placeholder),
   );
-  return (scope, values) => run(scope, Object.assign({}, values, { orgId: scope.orgId }));
+  return (scope, values) => run(scope, { ...values, orgId: scope.orgId });
 }

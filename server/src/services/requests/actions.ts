@@ -9,7 +9,7 @@ import type { ActionRow, Dossier, RequestRow } from '../../storage/requests/reco
 import { handOver, saveStepEnd, saveSubmit } from '../../storage/requests/transitions';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, type WritingCall, alreadyProcessed, change } from './change';
+import { type ChangeOrder, alreadyProcessed, change } from './change';
 import { type Call, examine } from './examine';
 import { relationOf, view } from './view';
 
@@ -41,18 +41,14 @@ function refuseIfAny(errors: FieldError[]): void {
 }
 
 /** Puts the request in the inboxes of its current step, and answers whose they are. */
-function passOn({ scope, now }: WritingCall, request: RequestRow): string[] {
+async function assignApprovers({ scope, now }: Call, request: RequestRow): Promise<string[]> {
   const step = request.status === 'pending' ? request.route?.steps[request.currentStep - 1] : undefined;
   const approverIds = step?.approvers.map(({ id }) => id) ?? [];
-  if (approverIds.length > 0) scope.commitWith(handOver(scope, { ...request, approverIds, at: now }));
+  if (approverIds.length > 0) await handOver(scope, { ...request, approverIds, at: now });
   return approverIds;
 }
 
-async function startRound(
-  call: WritingCall,
-  dossier: Dossier,
-  { moved, entry: bare }: Move,
-): Promise<Dossier> {
+async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: Move): Promise<Dossier> {
   const { scope, now } = call;
   const { id: requestId, type, fields } = moved;
   const { errors, assessment, content, files, route } = await examine(call, type, requestId, fields);
@@ -65,13 +61,11 @@ async function startRound(
   const request = { ...moved, round, route, headline, submittedAt: now, waitingSince: now };
   const entry = { ...bare, round, detail: { skipped: route.skipped } };
   const fileIds = files.map(({ id }) => id);
-  const saving = saveSubmit(
+  const [numbered] = await saveSubmit(
     scope,
     Object.assign({ assessment, files, fileIds }, request, entry, { searchText }),
   );
-  scope.commitWith(saving);
-  passOn(call, request);
-  const [numbered] = await saving;
+  await assignApprovers(call, request);
   return {
     ...dossier,
     request: { ...request, ...numbered },
@@ -91,12 +85,12 @@ function withStepOpened(route: Route, position: number, actions: readonly Action
   return { ...route, steps };
 }
 
-function leaveStep(
-  call: WritingCall,
+async function closeStep(
+  call: Call,
   dossier: Dossier,
   { moved, entry }: Move,
   action: Exclude<Action, 'submit'>,
-): Dossier {
+): Promise<Dossier> {
   const { scope, actor, now } = call;
   const { status, currentStep, round } = moved;
   const actions = [...dossier.actions, entry];
@@ -105,8 +99,8 @@ function leaveStep(
   const request = { ...moved, route: onward ?? moved.route, waitingSince: onward ? now : null };
   const decision = action === 'withdraw' ? null : action;
   const outcome = status === 'approved' || status === 'rejected' || status === 'returned' ? status : null;
-  scope.commitWith(saveStepEnd(scope, Object.assign({ decision, outcome }, request, entry)));
-  return { ...dossier, request, actions, inInbox: passOn(call, request).includes(actor.id) };
+  await saveStepEnd(scope, Object.assign({ decision, outcome }, request, entry));
+  return { ...dossier, request, actions, inInbox: (await assignApprovers(call, request)).includes(actor.id) };
 }
 
 /** Checks that this caller may take this action on this version, and works out where it leads. */
@@ -150,7 +144,9 @@ export function actOnRequest(backend: Backend, actor: Actor, order: ActionOrder)
       const { action } = order;
       return view(
         call,
-        action === 'submit' ? await startRound(call, dossier, move) : leaveStep(call, dossier, move, action),
+        action === 'submit'
+          ? await startRound(call, dossier, move)
+          : await closeStep(call, dossier, move, action),
       );
     },
   );

@@ -14,8 +14,8 @@ import {
 } from '../../storage/requests/records';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, type WritingCall, alreadyProcessed, change, refusingTakenKey } from './change';
-import { examine } from './examine';
+import { type ChangeOrder, alreadyProcessed, change, refusingTakenKey } from './change';
+import { type Call, examine } from './examine';
 import { kinds } from './kinds';
 import type { RequestAddress } from './read';
 import { viewWorkingCopy } from './view';
@@ -33,11 +33,11 @@ function ownLock(actor: Actor): (scope: Scope) => Promise<unknown[]> {
   return (scope) => lockApplicant(scope, { employeeId: actor.id });
 }
 
-function createDraft(
-  { scope, actor, now }: WritingCall,
+async function createDraft(
+  { scope, actor, now }: Call,
   { id, type }: RequestAddress,
   content: Content,
-): Dossier {
+): Promise<Dossier> {
   const request: RequestRow = {
     id,
     orgId: scope.orgId,
@@ -57,7 +57,7 @@ function createDraft(
     ...content,
   };
   // The id can be taken only by a request that the caller may not read.
-  scope.commitWith(refusingTakenKey(insertDraft(scope, request), notFound));
+  await refusingTakenKey(insertDraft(scope, request), notFound);
   return {
     request,
     submitted: null,
@@ -68,9 +68,9 @@ function createDraft(
   };
 }
 
-function rewrite({ scope }: WritingCall, dossier: Dossier, content: Content): Dossier {
+async function rewrite({ scope }: Call, dossier: Dossier, content: Content): Promise<Dossier> {
   const request = { ...dossier.request, ...content, version: dossier.request.version + 1 };
-  scope.commitWith(updateContent(scope, request));
+  await updateContent(scope, request);
   return { ...dossier, request };
 }
 
@@ -89,7 +89,7 @@ export function saveRequest(backend: Backend, actor: Actor, order: SaveOrder): P
     const refused = examination.errors.filter(({ code }) => refusedInDrafts.includes(code));
     if (refused.length > 0) throw invalid(refused);
     const { content } = examination;
-    const saved = dossier ? rewrite(call, dossier, content) : createDraft(call, order, content);
+    const saved = await (dossier ? rewrite(call, dossier, content) : createDraft(call, order, content));
     return viewWorkingCopy(call, saved, examination);
   });
 }

@@ -6,7 +6,7 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'expense-approval',
-    // Statements sent together cost one round trip.
+    // Without it, pg deprecates sending a query while another is running.
     pipeline: true,
     max: 10,
     connectionTimeoutMillis: 10_000,

@@ -1,9 +1,9 @@
-import { type SQL, and, eq, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
 import { actions, assignments, notifications, requests } from '../schema/requests';
 import { statement } from '../statement';
 
 /** The writes that put requests in inboxes and tell of it. `holders` has id, type, round, applicant and approver. */
-export function arrivalsOf(holders: SQL, at: Date): SQL[] {
+export function arrivalsOf(holders: SQL, at: Date | Placeholder): SQL[] {
   return [
     sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at)
       select id, approver, type, true, ${at} from ${holders}
@@ -14,7 +14,7 @@ export function arrivalsOf(holders: SQL, at: Date): SQL[] {
 }
 
 /** Every pending request of the organisation, with who has approved it in this round. */
-export const selectPending = statement((orm, orgId, _: object) =>
+export const selectPending = statement((orm, orgId) =>
   orm
     .select({
       id: requests.id,

@@ -2,10 +2,10 @@
 import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { type SQL, and, desc, eq, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, desc, eq, sql } from 'drizzle-orm';
 import { leaveEntitlements } from '../schema/organisation';
 import { requests, rounds } from '../schema/requests';
-import { statement } from '../statement';
+import { type Placeholders, statement } from '../statement';
 
 interface Owner {
   employeeId: string;
@@ -13,7 +13,7 @@ interface Owner {
 
 export const isCounted = sql`${requests.status} in ('pending', 'approved')`;
 
-function countedOf(orgId: string, employeeId: string, type: RequestType): SQL | undefined {
+function countedOf(orgId: Placeholder, employeeId: Placeholder, type: RequestType): SQL | undefined {
   return and(
     eq(requests.orgId, orgId),
     eq(requests.employeeId, employeeId),
@@ -30,11 +30,11 @@ const identity = {
 const withFields = { ...identity, fields: requests.fields };
 export type CountedRow = Awaited<ReturnType<typeof selectLatestClaims>>[number];
 
-export const selectCountedTrips = statement((orm, orgId, { employeeId }: Owner) =>
+export const selectCountedTrips = statement((orm, orgId, value: Placeholders<Owner>) =>
   orm
     .select(withFields)
     .from(requests)
-    .where(countedOf(orgId, employeeId, 'trip'))
+    .where(countedOf(orgId, value('employeeId'), 'trip'))
     .orderBy(desc(requests.firstDay)),
 );
 
@@ -43,14 +43,15 @@ export const selectCountedTrips = statement((orm, orgId, { employeeId }: Owner) 
  * whole months; then come the trips and claims in those months, the claims on those trips, and each claim's own trip.
  */
 export const selectSurroundings = statement(
-  (orm, orgId, { employeeId, from, to, tripId }: Owner & Record<'from' | 'to' | 'tripId', string | null>) => {
+  (orm, orgId, value: Placeholders<Owner & Record<'from' | 'to' | 'tripId', string | null>>) => {
+    const [from, to] = [value('from'), value('to')];
     // Spelled as the partial index spells it.
-    const own = sql`employee_id = ${employeeId} and type <> 'leave' and ${isCounted}`;
+    const own = sql`employee_id = ${value('employeeId')} and type <> 'leave' and ${isCounted}`;
     const ids = sql`
       with touched as (
         select id, first_day, last_day from requests
         where ${own} and type = 'trip' and last_day >= ${from} and first_day <= ${to}
-        union all select id, first_day, last_day from requests where id = ${tripId}
+        union all select id, first_day, last_day from requests where id = ${value('tripId')}
       ), months as (
         select date_trunc('month', least(${from}::date, min(first_day))::timestamp)::date as first,
           (date_trunc('month', greatest(${to}::date, max(last_day))::timestamp) + interval '1 month')::date as after
@@ -70,16 +71,16 @@ export const selectSurroundings = statement(
   },
 );
 
-export const selectLatestClaims = statement((orm, orgId, { employeeId, count }: Owner & { count: number }) =>
+export const selectLatestClaims = statement((orm, orgId, value: Placeholders<Owner & { count: number }>) =>
   orm
     .select(withFields)
     .from(requests)
-    .where(countedOf(orgId, employeeId, 'expense'))
+    .where(countedOf(orgId, value('employeeId'), 'expense'))
     .orderBy(desc(requests.createdAt))
-    .limit(count),
+    .limit(value('count')),
 );
 
-export const selectCountedLeave = statement((orm, orgId, { employeeId }: Owner) =>
+export const selectCountedLeave = statement((orm, orgId, value: Placeholders<Owner>) =>
   orm
     .select({
       ...identity,
@@ -89,10 +90,10 @@ export const selectCountedLeave = statement((orm, orgId, { employeeId }: Owner) 
         where request_id = requests.id and rounds.round = requests.round)`,
     })
     .from(requests)
-    .where(countedOf(orgId, employeeId, 'leave')),
+    .where(countedOf(orgId, value('employeeId'), 'leave')),
 );
 
-export const selectEntitlements = statement((orm, orgId, { employeeId }: Owner) =>
+export const selectEntitlements = statement((orm, orgId, value: Placeholders<Owner>) =>
   orm
     .select({
       leaveTypeId: leaveEntitlements.leaveTypeId,
@@ -101,5 +102,5 @@ export const selectEntitlements = statement((orm, orgId, { employeeId }: Owner) 
       used: leaveEntitlements.used,
     })
     .from(leaveEntitlements)
-    .where(and(eq(leaveEntitlements.orgId, orgId), eq(leaveEntitlements.employeeId, employeeId))),
+    .where(and(eq(leaveEntitlements.orgId, orgId), eq(leaveEntitlements.employeeId, value('employeeId')))),
 );

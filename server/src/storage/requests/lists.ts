@@ -5,7 +5,7 @@ import { limits } from '@expense-approval/core/limits';
 import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
-import { statement } from '../statement';
+import { type Placeholders, statement } from '../statement';
 import type { RequestRow } from './records';
 
 const standingColumns = {
@@ -44,18 +44,22 @@ export interface Position {
 }
 
 export const selectOwnPage = statement(
-  (orm, orgId, query: Search & Position & { employeeId: string; type: RequestType; status: Status | null }) =>
+  (
+    orm,
+    orgId,
+    value: Placeholders<Search & Position & { employeeId: string; type: RequestType; status: Status | null }>,
+  ) =>
     orm
       .select({ ...standingColumns, headline: requests.headline, revision: revisionOf(orgId) })
       .from(requests)
       .where(
         and(
           eq(requests.orgId, orgId),
-          eq(requests.employeeId, query.employeeId),
-          eq(requests.type, query.type),
-          sql`(${requests.createdAt}, ${requests.id}) < (${query.at}, ${query.id})`,
-          sql`${requests.status} = coalesce(${query.status}, ${requests.status})`,
-          sql`(strpos(${requests.searchText}, ${query.text}) > 0 or ${requests.serial} = ${query.serial})`,
+          eq(requests.employeeId, value('employeeId')),
+          eq(requests.type, value('type')),
+          sql`(${requests.createdAt}, ${requests.id}) < (${value('at')}, ${value('id')})`,
+          sql`${requests.status} = coalesce(${value('status')}, ${requests.status})`,
+          sql`(strpos(${requests.searchText}, ${value('text')}) > 0 or ${requests.serial} = ${value('serial')})`,
         ),
       )
       .orderBy(desc(requests.createdAt), desc(requests.id))
@@ -72,29 +76,29 @@ export interface InboxFilter extends Search, Position {
 
 type OrderColumns = Record<'type' | 'openedAt' | 'decidedAt' | 'requestId', SQLWrapper>;
 
-interface Shelf {
-  holds: (filter: InboxFilter) => SQL;
+interface InboxList {
+  holds: (value: Placeholders<InboxFilter>) => SQL;
   order: (columns: OrderColumns) => SQL;
 }
 
-const decided: Shelf = {
-  holds: ({ at, id }) =>
-    sql`not open and decided_at is not null and (decided_at, request_id) < (${at}, ${id})`,
+const decided: InboxList = {
+  holds: (value) =>
+    sql`not open and decided_at is not null and (decided_at, request_id) < (${value('at')}, ${value('id')})`,
   order: ({ decidedAt, requestId }) => sql`${decidedAt} desc, ${requestId} desc`,
 };
 
-const shelves = {
+const inboxLists = {
   pending: {
-    holds: ({ firstType, lastType, at, id }) =>
-      sql`open and (type, opened_at, request_id) > (${firstType}, ${at}, ${id}) and type <= ${lastType}`,
+    holds: (value) =>
+      sql`open and (type, opened_at, request_id) > (${value('firstType')}, ${value('at')}, ${value('id')}) and type <= ${value('lastType')}`,
     order: ({ type, openedAt, requestId }) => sql`${type}, ${openedAt}, ${requestId}`,
   },
   decided,
   decidedOfType: {
     ...decided,
-    holds: (filter) => sql`${decided.holds(filter)} and type = ${filter.firstType}`,
+    holds: (value) => sql`${decided.holds(value)} and type = ${value('firstType')}`,
   },
-} satisfies Record<string, Shelf>;
+} satisfies Record<string, InboxList>;
 
 /** One call searches no further into an inbox than this, so that years of decisions cannot make it slow. */
 const searchDepth = literal(10_000);
@@ -106,28 +110,28 @@ function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
     else ${requests[column]} end`;
 }
 
-function matches({ text, serial, applicantIds }: InboxFilter): SQL {
-  return sql`(${requests.serial} = ${serial} or ${requests.employeeId} in (select unnest(${applicantIds}::uuid[]))
-    or strpos(${asSubmitted('searchText')}, ${text}) > 0)`;
+function matches(value: Placeholders<InboxFilter>): SQL {
+  return sql`(${requests.serial} = ${value('serial')} or ${requests.employeeId} in (select unnest(${value('applicantIds')}::uuid[]))
+    or strpos(${asSubmitted('searchText')}, ${value('text')}) > 0)`;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
-function inboxStatement(shelf: Shelf, searching: boolean) {
-  return statement((orm, orgId, filter: InboxFilter) => {
+function inboxStatement(list: InboxList, searching: boolean) {
+  return statement((orm, orgId, value: Placeholders<InboxFilter>) => {
     const held = orm
       .select({
         ...getTableColumns(assignments),
         isAtDepth:
-          sql<boolean>`row_number() over (order by ${shelf.order(assignments)} rows unbounded preceding) = ${searchDepth}`.as(
+          sql<boolean>`row_number() over (order by ${list.order(assignments)} rows unbounded preceding) = ${searchDepth}`.as(
             'is_at_depth',
           ),
       })
       .from(assignments)
-      .where(and(eq(assignments.approverId, filter.approverId), shelf.holds(filter)))
-      .orderBy(shelf.order(assignments))
+      .where(and(eq(assignments.approverId, value('approverId')), list.holds(value)))
+      .orderBy(list.order(assignments))
       .limit(searching ? searchDepth : pageAndOne)
       .as('held');
-    const isMatch = searching ? matches(filter) : sql`true`;
+    const isMatch = searching ? matches(value) : sql`true`;
     // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
       .select({
@@ -143,17 +147,17 @@ function inboxStatement(shelf: Shelf, searching: boolean) {
       .from(held)
       .innerJoin(requests, eq(requests.id, held.requestId))
       .where(and(eq(requests.orgId, orgId), or(isMatch, held.isAtDepth)))
-      .orderBy(shelf.order(held))
+      .orderBy(list.order(held))
       .limit(pageAndOne);
   });
 }
 
-function inboxStatements(shelf: Shelf): Record<'browse' | 'search', ReturnType<typeof inboxStatement>> {
-  return { browse: inboxStatement(shelf, false), search: inboxStatement(shelf, true) };
+function inboxStatements(list: InboxList): Record<'browse' | 'search', ReturnType<typeof inboxStatement>> {
+  return { browse: inboxStatement(list, false), search: inboxStatement(list, true) };
 }
 
 export const selectInboxPage = {
-  pending: inboxStatements(shelves.pending),
-  decided: inboxStatements(shelves.decided),
-  decidedOfType: inboxStatements(shelves.decidedOfType),
+  pending: inboxStatements(inboxLists.pending),
+  decided: inboxStatements(inboxLists.decided),
+  decidedOfType: inboxStatements(inboxLists.decidedOfType),
 };

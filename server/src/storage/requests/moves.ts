@@ -55,6 +55,6 @@ function statementsFor(moves: readonly Move[], orgId: string, at: Date): SQL[] {
 export async function saveMoves({ orm, orgId }: Scope, moves: readonly Move[], at: Date): Promise<void> {
   for (let done = 0; done < moves.length; done += movesAtOnce) {
     const statements = statementsFor(moves.slice(done, done + movesAtOnce), orgId, at);
-    await Promise.all(statements.map((statement) => orm.execute(statement)));
+    for (const statement of statements) await orm.execute(statement);
   }
 }

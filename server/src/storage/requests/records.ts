@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { revisionOf } from '../directory';
 import { actions, assignments, requests, rounds } from '../schema/requests';
-import { statement } from '../statement';
+import { type Placeholders, columnValues, statement } from '../statement';
 
 export type RequestRow = typeof requests.$inferSelect;
 export type RoundRow = typeof rounds.$inferSelect;
@@ -21,65 +21,67 @@ const timeline = sql`(
 const earlierRounds = alias(rounds, 'earlier_rounds');
 
 /** Answers no row unless the reader owns the request or has had it in their inbox. */
-export const selectForReader = statement((orm, orgId, { id, readerId }: { id: string; readerId: string }) =>
-  orm
-    .select({
-      request: getTableColumns(requests),
-      submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
-      earlierFields: earlierRounds.fields,
-      actions: timeline,
-      inInbox: assignments.open,
-      revision: revisionOf(orgId),
-    })
-    .from(requests)
-    .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
-    .leftJoin(
-      earlierRounds,
-      and(eq(earlierRounds.requestId, requests.id), eq(earlierRounds.round, sql`${requests.round} - 1`)),
-    )
-    .leftJoin(assignments, and(eq(assignments.requestId, requests.id), eq(assignments.approverId, readerId)))
-    .where(
-      and(
-        eq(requests.orgId, orgId),
-        eq(requests.id, id),
-        sql`(${requests.employeeId} = ${readerId} or ${assignments.open} is not null)`,
+export const selectForReader = statement(
+  (orm, orgId, value: Placeholders<{ id: string; readerId: string }>) =>
+    orm
+      .select({
+        request: getTableColumns(requests),
+        submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
+        earlierFields: earlierRounds.fields,
+        actions: timeline,
+        inInbox: assignments.open,
+        revision: revisionOf(orgId),
+      })
+      .from(requests)
+      .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
+      .leftJoin(
+        earlierRounds,
+        and(eq(earlierRounds.requestId, requests.id), eq(earlierRounds.round, sql`${requests.round} - 1`)),
+      )
+      .leftJoin(
+        assignments,
+        and(eq(assignments.requestId, requests.id), eq(assignments.approverId, value('readerId'))),
+      )
+      .where(
+        and(
+          eq(requests.orgId, orgId),
+          eq(requests.id, value('id')),
+          sql`(${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null)`,
+        ),
       ),
-    ),
 );
 /** All that one reader's view of a request is made from. */
 export type Dossier = Awaited<ReturnType<typeof selectForReader>>[number];
 
-export type Content = Pick<
-  RequestRow,
-  'fields' | 'headline' | 'searchText' | 'firstDay' | 'lastDay' | 'tripId'
->;
+const contentColumns = ['fields', 'headline', 'searchText', 'firstDay', 'lastDay', 'tripId'] as const;
+export type Content = Pick<RequestRow, (typeof contentColumns)[number]>;
 
-function contentOf({ fields, headline, searchText, firstDay, lastDay, tripId }: Content): Content {
-  return { fields, headline, searchText, firstDay, lastDay, tripId };
-}
-
-export const insertDraft = statement((orm, orgId, row: RequestRow) =>
+export const insertDraft = statement((orm, orgId, value: Placeholders<RequestRow>) =>
   orm.insert(requests).values({
-    id: row.id,
     orgId,
-    employeeId: row.employeeId,
-    type: row.type,
-    status: row.status,
-    version: row.version,
-    round: row.round,
-    currentStep: row.currentStep,
-    createdAt: row.createdAt,
-    ...contentOf(row),
+    ...columnValues(requests, value, [
+      'id',
+      'employeeId',
+      'type',
+      'status',
+      'version',
+      'round',
+      'currentStep',
+      'createdAt',
+    ]),
+    ...columnValues(requests, value, contentColumns),
   }),
 );
 
-export const updateContent = statement((orm, orgId, row: RequestRow) =>
+export const updateContent = statement((orm, orgId, value: Placeholders<RequestRow>) =>
   orm
     .update(requests)
-    .set({ version: row.version, ...contentOf(row) })
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, row.id))),
+    .set(columnValues(requests, value, ['version', ...contentColumns]))
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, value('id')))),
 );
 
-export const deleteDraft = statement((orm, orgId, { id }: { id: string }) =>
-  orm.delete(requests).where(and(eq(requests.orgId, orgId), eq(requests.id, id), sql`status = 'draft'`)),
+export const deleteDraft = statement((orm, orgId, value: Placeholders<{ id: string }>) =>
+  orm
+    .delete(requests)
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, value('id')), sql`status = 'draft'`)),
 );

@@ -1,13 +1,13 @@
 import { type SQL, type SQLWrapper, eq, sql } from 'drizzle-orm';
 import type { Connection } from '../database';
 import { inboxTallies } from '../schema/requests';
-import { statement } from '../statement';
+import { type Placeholders, statement } from '../statement';
 
-export const selectPendingCounts = statement((orm, _, { approverId }: { approverId: string }) =>
+export const selectPendingCounts = statement((orm, _, value: Placeholders<{ approverId: string }>) =>
   orm
     .select({ type: inboxTallies.type, count: sql<number>`sum(change)::int` })
     .from(inboxTallies)
-    .where(eq(inboxTallies.approverId, approverId))
+    .where(eq(inboxTallies.approverId, value('approverId')))
     .groupBy(inboxTallies.type),
 );
 

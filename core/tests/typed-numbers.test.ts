@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseAmount, parseDecimal, parseNights, parseRate } from '../src/typed-numbers';
+import { currencyNamedIn, parseAmount, parseDecimal, parseNights, parseRate } from '../src/typed-numbers';
 import { seeded } from './sample';
 
 test.each([
@@ -76,4 +76,55 @@ test('any amount reads back the same, plain, grouped or full-width', () => {
     }),
     seeded,
   );
+});
+
+test.each([
+  ['12,5', 12.5],
+  ['1.280,50', 1280.5],
+  ['1 280,50 €', 1280.5],
+  ['1.280', 1280],
+  [',5', 0.5],
+  ['12.50', 12.5],
+  ['1,280.50', 1280.5],
+])('where the decimal mark is a comma, an amount typed as "%s" is %d', (typed, value) => {
+  expect(parseAmount(typed, ',')).toEqual({ value });
+});
+
+test('where the decimal mark is a comma, 1,280 is not taken for a thousand', () => {
+  expect(parseAmount('1,280', ',').fault?.code).toBe('tooManyDecimals');
+});
+
+test.each([
+  ['7,125', '.', { fault: { code: 'commaInRate' } }],
+  ['７，１２５', '.', { fault: { code: 'commaInRate' } }],
+  ['7.125', '.', { value: 7.125 }],
+  ['16,250.5', '.', { value: 16_250.5 }],
+  ['7,125', ',', { value: 7.125 }],
+  ['7.125', ',', { fault: { code: 'pointInRate' } }],
+  ['0.125', ',', { value: 0.125 }],
+  ['7.2098', ',', { value: 7.2098 }],
+] as const)('a rate typed as "%s" where the mark is "%s" gives %j', (typed, mark, parsed) => {
+  expect(parseRate(typed, mark)).toEqual(parsed);
+});
+
+test.each([
+  ['US$50', 'USD', 'USD'],
+  ['€50', 'EUR', 'EUR'],
+  ['50 eur', 'EUR', 'EUR'],
+  ['$50 SGD', 'SGD', 'SGD'],
+  ['50美元', 'USD', 'USD'],
+  ['$50', 'HKD', undefined],
+])('"%s" is 50 in a %s field and refused in a CNY one', (typed, currency, named) => {
+  expect(parseAmount(typed, '.', currency)).toEqual({ value: 50 });
+  expect(parseAmount(typed, '.', 'CNY')).toEqual({ fault: { code: 'otherCurrency' } });
+  expect(currencyNamedIn(typed)).toBe(named);
+});
+
+test('¥ is at home in CNY and JPY, and names neither', () => {
+  expect(['CNY', 'JPY', 'USD'].map((currency) => parseAmount('¥50', '.', currency).value)).toEqual([
+    50,
+    50,
+    undefined,
+  ]);
+  expect(currencyNamedIn('¥50')).toBeUndefined();
 });

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { limits } from '../limits';
 import { amountSchema, currencySchema, daySchema, idSchema, rateSchema, textSchema } from './primitives';
-import { categories, halves, transportClasses } from './vocabulary';
+import { type RequestType, categories, halves, transportClasses } from './vocabulary';
 
 function orEmpty<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
   return schema.nullable().default(null as never);
@@ -43,6 +43,9 @@ export const claimFieldsSchema = z.strictObject({
   title: shortText.default(''),
   tripId: orEmpty(idSchema),
   cityId: orEmpty(idSchema),
+  costCentre: shortText
+    .nullish()
+    .describe("For every line. Without it a line takes its trip's, or else the department's"),
   lines: z.array(lineSchema).max(limits.linesPerClaim).default([]),
 });
 export type ClaimFields = z.infer<typeof claimFieldsSchema>;
@@ -65,4 +68,14 @@ export interface FieldsOf {
   expense: ClaimFields;
   leave: LeaveFields;
 }
-export type Fields = FieldsOf[keyof FieldsOf];
+/** As they are sent and stored, where the path or a column gives the type. */
+export type Fields = FieldsOf[RequestType];
+
+/** For code that must tell one type's fields from another's, so that a new type fails to compile there. */
+export type TaggedFields<Type extends RequestType = RequestType> = {
+  [Each in Type]: { type: Each; fields: FieldsOf[Each] };
+}[Type];
+
+export function tagFields<Type extends RequestType>(type: Type, fields: FieldsOf[Type]): TaggedFields<Type> {
+  return { type, fields };
+}

@@ -3,18 +3,18 @@ import { unique } from '../collections';
 import { type Finding, emptyAssessment } from '../contracts/assessment';
 import type { ClaimFields, Line } from '../contracts/fields';
 import type { FieldError } from '../contracts/problem';
-import type { Spending } from '../contracts/reference';
+import type { Reference, Spending } from '../contracts/reference';
 import { limits } from '../limits';
 import { claimTotal } from '../money';
 import { checkOutlays } from './claim-findings';
 import { claimNotices } from './claim-notices';
 import { approvedTrips, countedOutlays, outlaysOf, tripSpending } from './outlays';
-import { type Review, missingFields, reasonErrors, unknownChoice } from './review';
+import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
 import type { Policy } from './standards';
 
 export interface ClaimContext {
   requestId: string;
-  reference: Policy;
+  reference: Policy & Pick<Reference, 'costCentres'>;
   spending: Spending;
   today: Day;
 }
@@ -66,6 +66,7 @@ export function reviewClaim(
   const errors = [
     ...missingFields(claim, ['title']),
     ...unknownChoice('cityId', claim.cityId, reference.cities),
+    ...costCentreErrors(claim.costCentre, reference.costCentres),
   ];
   if (claim.tripId && !linked) errors.push({ path: 'tripId', code: 'tripNotApproved' });
   if (claim.lines.length === 0) errors.push({ path: 'lines', code: 'linesRequired' });

@@ -43,3 +43,7 @@ export function unknownChoice(
 ): FieldError[] {
   return id === null || choices.some((choice) => choice.id === id) ? [] : [{ path, code: 'unknown' }];
 }
+
+export function costCentreErrors(chosen: string | null | undefined, known: readonly string[]): FieldError[] {
+  return !chosen || known.includes(chosen) ? [] : [{ path: 'costCentre', code: 'unknown' }];
+}

@@ -6,7 +6,14 @@ import type { FieldError } from '../contracts/problem';
 import type { CountedTrip, Reference } from '../contracts/reference';
 import { standardCategories, transportLevels } from '../contracts/vocabulary';
 import { roundMoney, sum } from '../money';
-import { type Review, missingFields, reasonErrors, spanErrors, unknownChoice } from './review';
+import {
+  type Review,
+  costCentreErrors,
+  missingFields,
+  reasonErrors,
+  spanErrors,
+  unknownChoice,
+} from './review';
 import { type Policy, standardFor, tripAllowances, tripTier } from './standards';
 
 export interface TripContext {
@@ -71,7 +78,6 @@ export function reviewTrip(trip: TripFields, { requestId, reference, trips }: Tr
     notices.unshift({ kind: 'estimateOverAllowance', limit: allowed, value: total });
   }
 
-  const costCentres = reference.costCentres.map((id) => ({ id }));
   return {
     assessment: { ...emptyAssessment, total, findings, notices, noStandard, allowances },
     errors: [
@@ -85,7 +91,7 @@ export function reviewTrip(trip: TripFields, { requestId, reference, trips }: Tr
         'costCentre',
       ]),
       ...dateErrors,
-      ...unknownChoice('costCentre', trip.costCentre || null, costCentres),
+      ...costCentreErrors(trip.costCentre, reference.costCentres),
       ...findings.flatMap(({ category }) => reasonErrors(`reasons.${category}`, tripReason(trip, category))),
     ],
   };

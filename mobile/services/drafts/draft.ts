@@ -1,4 +1,4 @@
-import type { Fields } from '@expense-approval/core/contracts/fields';
+import { type Fields, tagFields } from '@expense-approval/core/contracts/fields';
 import type { Problem } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
@@ -73,5 +73,5 @@ export function isWaiting(draft: Draft): boolean {
 }
 
 export function filesOf(draft: Draft): string[] {
-  return fileIdsOf(readValues(draft.type, draft.values).fields);
+  return fileIdsOf(tagFields(draft.type, readValues(draft.type, draft.values).fields));
 }

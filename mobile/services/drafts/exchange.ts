@@ -1,4 +1,5 @@
 /** The calls that a draft makes. Each stores what it is about to send, so that it can be repeated safely. */
+import { tagFields } from '@expense-approval/core/contracts/fields';
 import type { Problem, ProblemCode } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
@@ -97,7 +98,7 @@ async function sendSave(
 async function takeStep(store: DraftStore, draft: Draft): Promise<void> {
   if (draft.saving) return sendSave(store, draft, draft.saving);
   const { fields } = readValues(draft.type, draft.values);
-  const fileId = fileIdsOf(fields).find((id) => !draft.uploadedFileIds.includes(id));
+  const fileId = fileIdsOf(tagFields(draft.type, fields)).find((id) => !draft.uploadedFileIds.includes(id));
   if (fileId) return uploadFile(store, draft, fileId);
   const body = { ...fields, version: draft.version };
   await store.update(draft.id, { saving: { key: randomUUID(), revision: draft.revision, body } });

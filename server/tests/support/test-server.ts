@@ -10,6 +10,7 @@ import { deliverDueMail } from '../../src/services/notifications/delivery';
 import { openDatabase } from '../../src/storage/open';
 import { employees } from '../../src/storage/schema/organisation';
 import { addSampleCompany, importSheets } from './store';
+import { checkAnswers } from './check-answers';
 import type { Control, ReceivedMail } from './company';
 import { createMigratedStore } from './migrated-store';
 import { password } from './sample-company';
@@ -65,6 +66,7 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
     now: () => new Date(Date.now() + clockOffset),
   });
   const app = await buildApp(backend, { webFolder });
+  checkAnswers(app);
   app.server.keepAliveTimeout = keepAliveTimeout;
   const url = await app.listen({ host: '127.0.0.1', port });
   backend.publicUrl = url;

@@ -1,5 +1,5 @@
 import { dayIn } from '@expense-approval/core/calendar';
-import type { Fields } from '@expense-approval/core/contracts/fields';
+import { type Fields, tagFields } from '@expense-approval/core/contracts/fields';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Review } from '@expense-approval/core/rules/review';
@@ -37,7 +37,7 @@ export async function examine(
   const reference = directory.referenceFor(employeeId);
   const today = dayIn(reference.timeZone, now);
   const [{ files, notices }, { assessment, errors }] = await Promise.all([
-    checkFiles(scope, employeeId, fields),
+    checkFiles(scope, employeeId, tagFields(type, fields)),
     kinds[type].review(fields, { scope, requestId, employeeId, reference, today }),
   ]);
   const { total, findings } = assessment;

@@ -1,7 +1,7 @@
 /** The files that a request names. */
 import { groupBy } from '@expense-approval/core/collections';
 import type { Notice } from '@expense-approval/core/contracts/assessment';
-import type { Fields, Line } from '@expense-approval/core/contracts/fields';
+import type { Line, TaggedFields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
@@ -10,8 +10,8 @@ import type { Scope } from '../../storage/database';
 import { type OwnFile, selectOwnFiles } from '../../storage/requests/receipts';
 import { invalid } from '../refusal';
 
-function unknownFileErrors(fields: Fields, known: Set<string>): FieldError[] {
-  if (!('lines' in fields)) return [{ path: 'attachmentId', code: 'unknown' }];
+function unknownFileErrors({ type, fields }: TaggedFields, known: Set<string>): FieldError[] {
+  if (type !== 'expense') return [{ path: 'attachmentId', code: 'unknown' }];
   return fields.lines.flatMap((line, index): FieldError[] =>
     line.receiptFileIds.every((id) => known.has(id))
       ? []
@@ -43,13 +43,13 @@ function duplicateReceiptNotices(lines: readonly Line[], files: readonly OwnFile
 export async function checkFiles(
   scope: Scope,
   employeeId: string,
-  fields: Fields,
+  request: TaggedFields,
 ): Promise<{ files: FileRef[]; notices: Notice[] }> {
-  const ids = fileIdsOf(fields);
+  const ids = fileIdsOf(request);
   const own = ids.length > 0 ? await selectOwnFiles(scope, { employeeId, ids }) : [];
-  if (own.length < ids.length) throw invalid(unknownFileErrors(fields, new Set(own.map(({ id }) => id))));
+  if (own.length < ids.length) throw invalid(unknownFileErrors(request, new Set(own.map(({ id }) => id))));
   return {
     files: own.map(({ id, ownerId, mime, sizeBytes }) => ({ id, ownerId, mime, sizeBytes })),
-    notices: 'lines' in fields ? duplicateReceiptNotices(fields.lines, own) : [],
+    notices: request.type === 'expense' ? duplicateReceiptNotices(request.fields.lines, own) : [],
   };
 }

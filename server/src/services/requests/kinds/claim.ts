@@ -44,6 +44,6 @@ export const claimKind: RequestKind<ClaimFields> = {
   present(claim, detail) {
     const flagged = flaggedLineIds(detail.findings);
     const lines = claim.lines.map((line) => ({ ...line, overStandard: flagged.has(line.id) }));
-    return { ...detail, ...claim, type: 'expense', lines };
+    return { ...detail, ...claim, type: 'expense', costCentre: claim.costCentre ?? null, lines };
   },
 };

@@ -80,3 +80,43 @@ test('on a short screen a payslip is opened and read to its end by keyboard alon
   await expect(page.getByText('Total deductions')).toBeInViewport();
   await expectAccessible(page);
 });
+
+const lockedBy = {
+  async 'going offline'(page) {
+    await page.context().setOffline(true);
+    await expect(page.getByText('Payslips can’t be opened offline')).toBeVisible();
+    await page.context().setOffline(false);
+  },
+  'a reload': (page) => page.reload(),
+};
+
+for (const [cause, lock] of Object.entries(lockedBy)) {
+  test(`a payslip locked by ${cause} opens again only for the right password`, async ({
+    page,
+    company,
+    signIn,
+  }) => {
+    async function enter(password: string) {
+      await page.getByLabel('Password', { exact: true }).fill(password);
+      await button(page, 'Show payslip').click();
+    }
+    await company.import({ payslips });
+    await signIn('employee', '/payslips');
+    await button(page, /May 2024/).click();
+    await enter(company.password);
+    await expect(page.getByText('Net pay')).toBeVisible();
+
+    await lock(page);
+    await expect(page.getByText('Confirm it’s you')).toBeVisible();
+    await expect.poll(async () => (await page.request.get('/payslips/2024-05')).status()).toBe(403);
+    await enter('not-the-password-1');
+    await expect(page.getByText(/^Wrong password/)).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, /May 2024/).click();
+    await expect(page.getByText('Confirm it’s you')).toBeVisible();
+    await expect(page.getByText(payslipTrace)).toHaveCount(0);
+
+    await enter(company.password);
+    await expect(page.getByText('Net pay')).toBeVisible();
+  });
+}

@@ -2,6 +2,7 @@ import type { Employee } from '@expense-approval/core/contracts/account';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { subscribeToConnectivity } from '@/services/connectivity';
 import { subscribeToSessionRefusal } from '@/services/http';
+import { reportLock } from '@/services/payslips/verification';
 import {
   endSession,
   finishLogout,
@@ -26,6 +27,12 @@ interface Session extends SessionState {
 
 const SessionContext = createContext<Session | null>(null);
 
+/** Tells the server of a sign-out or a lock that happened out of its reach. */
+function catchServerUp(): void {
+  void finishLogout();
+  void reportLock();
+}
+
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const [state, setState] = useState<SessionState>();
   const userId = state?.employee?.id;
@@ -34,9 +41,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     void restoreSession()
       .catch(() => null)
       .then((employee) => setState({ employee, expired: false }))
-      .then(finishLogout);
+      .then(catchServerUp);
     return subscribeToConnectivity((online) => {
-      if (online) void finishLogout();
+      if (online) catchServerUp();
     });
   }, []);
 

@@ -3,9 +3,6 @@ import * as SecureStore from 'expo-secure-store';
 const storageKey = 'session-token';
 let token: string | null = null;
 
-/** Whether the session stays usable on this device until the server is told to end it. */
-export const credentialOutlivesSignOut: boolean = false;
-
 export function credentialHeaders(): Record<string, string> {
   return token ? { authorization: `Bearer ${token}` } : {};
 }

@@ -2,8 +2,6 @@
 import { cookieSessionHeader } from '@expense-approval/core/contracts/account';
 import type * as native from './credential';
 
-export const credentialOutlivesSignOut: typeof native.credentialOutlivesSignOut = true;
-
 export const credentialHeaders: typeof native.credentialHeaders = () => ({
   [cookieSessionHeader.name]: cookieSessionHeader.value,
 });

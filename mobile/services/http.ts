@@ -26,6 +26,8 @@ interface CallOptions {
   /** Empty values are left out. */
   query?: Record<string, string | number | boolean | null | undefined>;
   idempotencyKey?: string;
+  /** The headers of a session other than the current one. */
+  credential?: Record<string, string>;
   form?: FormData;
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -48,9 +50,9 @@ function urlOf(path: string, query: CallOptions['query'] = {}): string {
 async function exchange(
   method: Method,
   path: string,
-  { body, query, idempotencyKey, form, timeoutMs = defaultTimeoutMs, signal }: CallOptions,
+  { body, query, idempotencyKey, credential, form, timeoutMs = defaultTimeoutMs, signal }: CallOptions,
 ): Promise<{ status: number; text: string }> {
-  const headers = credentialHeaders();
+  const headers = { ...(credential ?? credentialHeaders()) };
   if (body !== undefined) headers['content-type'] = 'application/json';
   if (idempotencyKey) headers['idempotency-key'] = idempotencyKey;
 
@@ -95,7 +97,7 @@ export async function callApi<Answer>(
   path: string,
   options: CallOptions = {},
 ): Promise<Answer> {
-  const sentAs = credentialHeaders().authorization;
+  const sentAs = (options.credential ?? credentialHeaders()).authorization;
   const { status, text } = await exchange(method, path, options);
   const reached = !gatewayStatuses.includes(status);
   reportReachable(reached);

@@ -1,15 +1,16 @@
 import type { Employee, SignedIn } from '@expense-approval/core/contracts/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
-import { credentialOutlivesSignOut, restoreCredential, saveCredential } from './credential';
+import pLimit from 'p-limit';
+import { restoreCredential, saveCredential } from './credential';
 import { ApiProblem, callApi } from './http';
 import { saveSecret } from './payslips/biometrics';
-import { endVerification } from './payslips/verification';
+import { forgetVerification } from './payslips/verification';
+import { addPendingLogout, dropSupersededLogout, sendPendingLogouts } from './pending-logouts';
 import { restoreServerAddress } from './server-address';
 import { wipeSyncedCopy } from './synced-copy';
 
 export const employeeStorageKey = 'signed-in-employee';
-const unfinishedLogoutKey = 'unfinished-logout';
 const logoutTimeoutMs = 4_000;
 
 export type SignInPath = '/auth/login' | '/auth/code/verify' | '/auth/password/reset';
@@ -32,32 +33,26 @@ export function rememberEmployee(employee: Employee): Promise<void> {
 }
 
 /** Answers whether the server is rid of the session. */
-async function logOut(): Promise<boolean> {
+async function logOut(credential: Record<string, string>): Promise<boolean> {
   try {
-    await callApi('POST', '/auth/logout', { timeoutMs: logoutTimeoutMs });
+    await callApi('POST', '/auth/logout', { credential, timeoutMs: logoutTimeoutMs });
     return true;
   } catch (error) {
     return error instanceof ApiProblem && error.problem.code === 'unauthenticated';
   }
 }
 
-let finishing: Promise<void> = Promise.resolve();
+const inTurn = pLimit(1);
 
-/** Ends a session that was signed out of while offline. One at a time, so that none overtakes a sign-in. */
+/** Ends the sessions that were signed out of while offline. One call at a time, so that none overtakes a sign-in. */
 export function finishLogout(): Promise<void> {
-  const finish = async (): Promise<void> => {
-    if ((await AsyncStorage.getItem(unfinishedLogoutKey)) && (await logOut())) {
-      await AsyncStorage.removeItem(unfinishedLogoutKey);
-    }
-  };
-  finishing = finishing.then(finish, finish);
-  return finishing;
+  return inTurn(() => sendPendingLogouts(logOut));
 }
 
 export async function startSession(path: SignInPath, body: object): Promise<Employee> {
   await finishLogout();
   const { token, employee } = await callApi<SignedIn>('POST', path, { body });
-  await AsyncStorage.removeItem(unfinishedLogoutKey);
+  await dropSupersededLogout();
   await saveCredential(token);
   await rememberEmployee(employee);
   return employee;
@@ -65,8 +60,8 @@ export async function startSession(path: SignInPath, body: object): Promise<Empl
 
 /** Leaves only the user's drafts on the device. */
 export async function forgetSession(userId: string): Promise<void> {
-  endVerification();
   await Promise.all([
+    forgetVerification(),
     saveCredential(null),
     saveSecret(null),
     AsyncStorage.removeItem(employeeStorageKey),
@@ -78,12 +73,7 @@ export async function forgetSession(userId: string): Promise<void> {
 }
 
 export async function endSession(userId: string): Promise<void> {
-  if (credentialOutlivesSignOut) {
-    await AsyncStorage.setItem(unfinishedLogoutKey, 'true');
-    await forgetSession(userId);
-    await finishLogout();
-  } else {
-    await logOut();
-    await forgetSession(userId);
-  }
+  await inTurn(addPendingLogout);
+  await forgetSession(userId);
+  await finishLogout();
 }

@@ -21,7 +21,7 @@ beforeEach(async () => {
   Object.assign(mockSensor, { enrolled: false, recognises: true, prompts: 0 });
   company = await newCompany();
   await company.import({ payslips });
-  appModule('@/services/payslips/verification').endVerification();
+  await appModule('@/services/payslips/verification').forgetVerification();
 });
 
 async function enter(password = company.password) {
@@ -124,7 +124,7 @@ test('after one password check, biometrics open a payslip, but only for a face t
   await restartApp(path);
   await waitFor(() => expect(mockSensor.prompts).toBe(1));
   await screen.findByRole('button', { name: 'Use face or fingerprint', disabled: false });
-  expect(device.calls.map((call) => call.path)).not.toContain('/auth/reverify');
+  expect(device.calls.map((call) => `${call.method} ${call.path}`)).not.toContain('POST /auth/reverify');
   mockSensor.recognises = true;
   await press('Use face or fingerprint');
   await screen.findByText(net);

@@ -86,6 +86,41 @@ test('sign-out ends the session on the server, and a second user sees nothing of
     expect(storedText()).not.toContain(trace);
 });
 
+test('a sign-out with no connection ends the session when the server is next reached, also after a restart', async () => {
+  const company = await newCompany();
+  await launchAs(company, 'employee');
+  const session = company.clientWith(device.secureStore.get('session-token')!);
+  await setConnected(false);
+  await signOut();
+  await screen.findByLabelText('Password');
+  expect(storedText()).not.toContain(session.token);
+
+  await restartApp();
+  await screen.findByLabelText('Password');
+  expect((await session.call('GET', '/me')).status).toBe(200);
+  await setConnected(true);
+  await waitFor(async () => expect((await session.call('GET', '/me')).status).toBe(401));
+  await waitFor(() => expect(device.secureStore.size).toBe(0));
+});
+
+test('a sign-out that the server missed is sent later, and spares the session that began meanwhile', async () => {
+  const company = await newCompany();
+  await launchAs(company, 'employee');
+  const first = company.clientWith(device.secureStore.get('session-token')!);
+  device.intercept = async (call, send) =>
+    call.path === '/auth/logout' ? new Response('', { status: 500 }) : send();
+  await signOut();
+  await signInWith(company.email('newcomer'), company.password);
+  await screen.findByText(/^Hello/);
+
+  device.intercept = null;
+  await restartApp();
+  await waitFor(async () => expect((await first.call('GET', '/me')).status).toBe(401));
+  const second = company.clientWith(device.secureStore.get('session-token')!);
+  expect((await second.call('GET', '/me')).status).toBe(200);
+  await screen.findByText(/^Hello/);
+});
+
 test('sign-out asks before it deletes an unsent draft, and works offline', async () => {
   const company = await newCompany();
   await launchWithSyncedTrip(company);
@@ -99,7 +134,7 @@ test('sign-out asks before it deletes an unsent draft, and works offline', async
   await press('Sign out');
   await press('Sign out anyway');
   await screen.findByLabelText('Password');
-  expect(device.secureStore.size).toBe(0);
+  expect([...device.secureStore.keys()]).toEqual(['pending-logouts']);
   expect([...device.storage.keys()]).toEqual(['language']);
 });
 

@@ -40,9 +40,13 @@ export function PayslipLock({ prompt, onVerified }: Props): ReactNode {
     if (busy) return;
     setBusy(true);
     setError(undefined);
-    await verify().catch((failure: unknown) => setError(describeRefusal(failure)));
+    try {
+      await verify();
+      if (isVerified()) onVerified();
+    } catch (failure) {
+      setError(describeRefusal(failure));
+    }
     setBusy(false);
-    if (isVerified()) onVerified();
   }
 
   function submitPassword(): void {

@@ -105,6 +105,7 @@ export const expectations: Record<string, Expectation> = {
   'POST /auth/code/verify': signingIn({ code: '123456' }, '401 expiredCode'),
   'POST /auth/password/reset': signingIn({ code: '123456', newPassword: password }, '401 expiredCode'),
   'POST /auth/reverify': { access: 'own', call: () => ({ body: { password, issueDeviceSecret: true } }) },
+  'DELETE /auth/reverify': own,
   'POST /auth/logout': own,
   'GET /me': own,
   'PATCH /me': { access: 'own', call: () => ({ body: { language: 'zh', notifyByEmail: false } }) },

@@ -53,6 +53,15 @@ test('a payslip opens for five minutes, in the session that verified', async ({
   expect(outcome(await open(employee))).toBe('403 reverifyRequired');
 });
 
+test('locking ends the verification of that session alone', async ({ company, employee, verify }) => {
+  const other = company.clientWith((await company.control.session(company.email('employee'))).token);
+  await verify(employee);
+  await other.ok('POST', '/auth/reverify', { password });
+  await employee.ok('DELETE', '/auth/reverify');
+  expect(outcome(await open(employee))).toBe('403 reverifyRequired');
+  expect((await open(other)).status).toBe(200);
+});
+
 test("neither a manager nor an admin reads an employee's payslip", async ({ manager, admin, verify }) => {
   for (const client of [manager, admin]) {
     await verify(client);

@@ -10,7 +10,7 @@ import {
 } from '@expense-approval/core/contracts/account';
 import type { FastifyReply } from 'fastify';
 import { requestCode } from '../../services/accounts/codes';
-import { reverify } from '../../services/accounts/reverify';
+import { endReverification, reverify } from '../../services/accounts/reverify';
 import { endSession } from '../../services/accounts/sessions';
 import {
   type NewSession,
@@ -84,6 +84,15 @@ export const authRoutes: Routes = (app, { backend }, done) => {
       },
     },
     ({ actor, body }) => reverify(backend, actor, body),
+  );
+
+  app.delete(
+    '/auth/reverify',
+    { schema: { summary: 'Lock payslips again for this session', response: { 204: noContent } } },
+    async ({ actor }, reply) => {
+      await endReverification(backend, actor);
+      return reply.status(204).send();
+    },
   );
 
   app.post(

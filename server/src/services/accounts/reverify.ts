@@ -46,3 +46,10 @@ export function reverify(
     ? byPassword(backend, actor, proof)
     : byDeviceSecret(backend, actor, proof.deviceSecret);
 }
+
+/** The device secret stays good, so biometrics can verify again. */
+export function endReverification(backend: Backend, { tokenHash }: SessionActor): Promise<void> {
+  return backend.database.connect((connection) =>
+    updateSession(connection, tokenHash, { reverifiedUntil: null }),
+  );
+}

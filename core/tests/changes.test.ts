@@ -1,14 +1,20 @@
 import { expect, test } from 'vitest';
-import { leaveFieldsSchema, tripFieldsSchema } from '../src/contracts/fields';
+import { claimFieldsSchema, leaveFieldsSchema, tagFields, tripFieldsSchema } from '../src/contracts/fields';
 import { changesBetween } from '../src/rules/changes';
 import { march, meal } from './sample';
 
-const claim = (lines, title = 'Beijing') => ({ title, tripId: null, cityId: null, lines });
+const claim = (lines, title = 'Beijing') =>
+  tagFields('expense', { ...claimFieldsSchema.parse({ title }), lines });
 const [kept, edited, removed, added] = [10, 20, 30, 40].map((amount) => meal(amount, march(1)));
 
 test("a trip's changes are listed field by field, reasons included", () => {
   const before = tripFieldsSchema.parse({ purpose: 'Fair', hotelRate: 650, reasons: { hotel: 'Fair week' } });
-  expect(changesBetween(before, { ...before, hotelRate: 500, costCentre: 'CC-1', reasons: {} })).toEqual([
+  expect(
+    changesBetween(
+      tagFields('trip', before),
+      tagFields('trip', { ...before, hotelRate: 500, costCentre: 'CC-1', reasons: {} }),
+    ),
+  ).toEqual([
     { kind: 'field', field: 'hotelRate', before: 650, after: 500 },
     { kind: 'field', field: 'costCentre', before: null, after: 'CC-1' },
     { kind: 'field', field: 'reasons.hotel', before: 'Fair week', after: null },
@@ -28,9 +34,9 @@ test("a claim's changes are listed line by line, receipts included", () => {
 
 test("a leave request's changes are listed field by field", () => {
   const before = leaveFieldsSchema.parse({ end: march(2) });
-  expect(changesBetween(before, { ...before, endHalf: 'am' })).toEqual([
-    { kind: 'field', field: 'endHalf', before: 'full', after: 'am' },
-  ]);
+  expect(
+    changesBetween(tagFields('leave', before), tagFields('leave', { ...before, endHalf: 'am' })),
+  ).toEqual([{ kind: 'field', field: 'endHalf', before: 'full', after: 'am' }]);
 });
 
 test('reordering lines, or an empty text in place of none, is no change', () => {

@@ -45,7 +45,7 @@ test('only drafts and returned requests can be edited, and only drafts deleted',
   expect(Object.fromEntries(offered)).toEqual({
     draft: ['edit', 'submit', 'delete'],
     pending: ['withdraw'],
-    returned: ['edit', 'submit'],
+    returned: ['edit', 'submit', 'dismiss'],
     approved: [],
     rejected: [],
     withdrawn: [],

@@ -70,7 +70,7 @@ const tripSpendingSchema = z.object({
 });
 export type TripSpending = z.infer<typeof tripSpendingSchema>;
 
-const leaveChargeSchema = z.object({
+export const leaveChargeSchema = z.object({
   year: z.number(),
   days: z.number(),
   remaining: z.number().describe('What that year had left before this request'),

@@ -1,7 +1,7 @@
 /** Requests as the API answers them, and the calls that list, save and move them. */
 import * as z from 'zod';
 import { limits } from '../limits';
-import { assessmentSchema, findingSchema } from './assessment';
+import { assessmentSchema, findingSchema, leaveChargeSchema } from './assessment';
 import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } from './fields';
 import { filter, momentSchema, personSchema, textSchema, versionSchema } from './primitives';
 import { routeStepSchema, skippedStepSchema } from './route';
@@ -15,7 +15,7 @@ export type ActionBody = z.infer<typeof actionBodySchema>;
 
 const timelineEntrySchema = z.object({
   id: z.string(),
-  action: z.enum([...actions, 'reassign']),
+  action: z.enum([...actions, 'dismiss', 'reassign', 'recount']),
   round: z.number(),
   step: z.number().describe("0 for the applicant's own actions"),
   role: z.enum(approverRoles).nullable(),
@@ -26,6 +26,11 @@ const timelineEntrySchema = z.object({
   skipped: z.array(skippedStepSchema).optional().describe('On `submit`: the steps left out, and why'),
   from: z.array(personSchema).optional().describe('On `reassign`'),
   to: z.array(personSchema).optional().describe('On `reassign`'),
+  days: z
+    .object({ before: z.number(), after: z.number() })
+    .optional()
+    .describe('On `recount`, after a change of holidays'),
+  charges: z.array(leaveChargeSchema).optional().describe('On `recount`: the days by year from then on'),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
@@ -34,7 +39,14 @@ export type FieldValue = z.infer<typeof fieldValueSchema>;
 
 const fieldChange = { field: z.string(), before: fieldValueSchema, after: fieldValueSchema };
 const changeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('field'), ...fieldChange }),
+  z.object({
+    kind: z.literal('field'),
+    ...fieldChange,
+    numbers: z
+      .object({ before: z.string().nullable(), after: z.string().nullable() })
+      .optional()
+      .describe("For `tripId`: the trips' numbers"),
+  }),
   z.object({ kind: z.literal('lineField'), line: lineSchema, ...fieldChange }),
   z.object({ kind: z.enum(['lineAdded', 'lineRemoved']), line: lineSchema }),
 ]);
@@ -54,6 +66,7 @@ const standingSchema = z.object({
   submittedAt: momentSchema.nullable(),
   waitingOn: routeStepSchema.extend({ since: momentSchema }).nullable().describe('Who has a pending request'),
   exportedAt: momentSchema.nullable().describe('When an approved claim went to finance'),
+  dismissedAt: momentSchema.nullable().describe('When the applicant set a returned request aside'),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -86,9 +99,17 @@ const detailSchema = standingSchema.extend({
   round: z.number(),
   route: z.array(routeStepSchema).describe('For its owner, a draft or returned request has its route-to-be'),
   timeline: z.array(timelineEntrySchema),
-  changes: z.array(changeSchema).describe('What the last resubmit changed'),
+  comparedRound: z
+    .number()
+    .nullable()
+    .describe('The last earlier round that the reader decided on, or else the one before this'),
+  changes: z.array(changeSchema).describe('What differs from `comparedRound`'),
+  removedFiles: z
+    .array(fileRefSchema)
+    .optional()
+    .describe('The files that `comparedRound` had and this round lacks'),
   files: z.array(fileRefSchema),
-  allowed: z.array(z.enum([...actions, 'edit', 'delete'])).describe('What the reader may do now'),
+  allowed: z.array(z.enum([...actions, 'edit', 'delete', 'dismiss'])).describe('What the reader may do now'),
 });
 export type RequestDetail = z.infer<typeof detailSchema>;
 

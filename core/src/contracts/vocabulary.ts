@@ -47,8 +47,8 @@ export type Half = (typeof halves)[number];
 export const languages = ['en', 'zh'] as const;
 export type Language = (typeof languages)[number];
 
-const numberPrefixes: Record<RequestType, string> = { trip: 'TR', expense: 'EX', leave: 'LV' };
+export const requestNumberPrefixes: Record<RequestType, string> = { trip: 'TR', expense: 'EX', leave: 'LV' };
 
 export function requestNumber(type: RequestType, serial: number): string {
-  return `${numberPrefixes[type]}-${serial}`;
+  return `${requestNumberPrefixes[type]}-${serial}`;
 }

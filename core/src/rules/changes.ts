@@ -1,14 +1,23 @@
 import { unique } from '../collections';
-import type { Fields, Line } from '../contracts/fields';
-import type { Change, FieldValue } from '../contracts/requests';
+import type { Assessment } from '../contracts/assessment';
+import { type Fields, type Line, type TaggedFields, tagFields } from '../contracts/fields';
+import type { Change, FieldValue, TimelineEntry } from '../contracts/requests';
+import { type RequestType, decisions } from '../contracts/vocabulary';
 
 type Flat = Record<string, FieldValue | undefined>;
 
-function flatten(fields: Fields): Flat {
-  if ('lines' in fields) return { ...fields, lines: null };
-  if (!('reasons' in fields)) return fields;
-  const { reasons, ...rest } = fields;
-  return { ...rest, 'reasons.hotel': reasons.hotel, 'reasons.transport': reasons.transport };
+/** Every field but a claim's lines, by its path. */
+function flatten(request: TaggedFields): Flat {
+  switch (request.type) {
+    case 'expense':
+      return { ...request.fields, lines: null };
+    case 'leave':
+      return request.fields;
+    case 'trip': {
+      const { reasons, ...rest } = request.fields;
+      return { ...rest, 'reasons.hotel': reasons.hotel, 'reasons.transport': reasons.transport };
+    }
+  }
 }
 
 function differences(earlier: Flat, later: Flat): { field: string; before: FieldValue; after: FieldValue }[] {
@@ -30,9 +39,57 @@ function lineChanges(earlier: readonly Line[], later: readonly Line[]): Change[]
 }
 
 /** What differs between two rounds of one request, field by field and line by line. */
-export function changesBetween(earlier: Fields, later: Fields): Change[] {
+export function changesBetween(earlier: TaggedFields, later: TaggedFields): Change[] {
   return [
     ...differences(flatten(earlier), flatten(later)).map((change): Change => ({ kind: 'field', ...change })),
-    ...('lines' in earlier && 'lines' in later ? lineChanges(earlier.lines, later.lines) : []),
+    ...(earlier.type === 'expense' && later.type === 'expense'
+      ? lineChanges(earlier.fields.lines, later.fields.lines)
+      : []),
   ];
+}
+
+type Entry = Pick<TimelineEntry, 'action' | 'round' | 'actorId'>;
+
+/** The reader's last decision in a round before this one. */
+export function earlierDecision<Found extends Entry>(
+  timeline: readonly Found[],
+  round: number,
+  readerId: string,
+): Found | undefined {
+  return timeline
+    .filter((entry) => entry.round < round && entry.actorId === readerId)
+    .filter(({ action }) => decisions.some((decision) => decision === action))
+    .at(-1);
+}
+
+/** The round that a reader is shown the changes from, so that nothing passes them unseen. */
+export function roundToCompare(timeline: readonly Entry[], round: number, readerId: string): number | null {
+  return round < 2 ? null : (earlierDecision(timeline, round, readerId)?.round ?? round - 1);
+}
+
+interface Round {
+  fields: Fields;
+  assessment: Pick<Assessment, 'total' | 'spending'>;
+}
+
+function tripNumber({ assessment }: Round, id: FieldValue): string | null {
+  return assessment.spending.find(({ tripId }) => tripId === id)?.number ?? null;
+}
+
+/** The changes of fields, after that of the total, and with the numbers of linked trips. */
+export function changesBetweenRounds(type: RequestType, earlier: Round, later: Round): Change[] {
+  const changes = changesBetween(tagFields(type, earlier.fields), tagFields(type, later.fields)).map(
+    (change) =>
+      change.kind === 'field' && change.field === 'tripId'
+        ? {
+            ...change,
+            numbers: { before: tripNumber(earlier, change.before), after: tripNumber(later, change.after) },
+          }
+        : change,
+  );
+  const [before, after] = [earlier.assessment.total, later.assessment.total];
+  // A trip's total is its estimate, which is one of its fields.
+  return type === 'trip' || before === after
+    ? changes
+    : [{ kind: 'field', field: 'total', before, after }, ...changes];
 }

@@ -1,10 +1,11 @@
 import { isWeekend } from 'date-fns/isWeekend';
 import { type Day, consecutiveDays, dayToLocalDate, nightsBetween, yearOf } from '../calendar';
 import { groupBy } from '../collections';
-import { type LeaveCharge, emptyAssessment } from '../contracts/assessment';
+import { type Assessment, type LeaveCharge, emptyAssessment } from '../contracts/assessment';
 import type { LeaveFields } from '../contracts/fields';
 import type { FieldError } from '../contracts/problem';
 import type { Holiday, LeaveBalance, LeaveLedger, LeaveType, Reference } from '../contracts/reference';
+import type { TimelineEntry } from '../contracts/requests';
 import type { Half } from '../contracts/vocabulary';
 import { sum } from '../money';
 import { type Review, missingFields, spanErrors, unknownChoice } from './review';
@@ -37,6 +38,28 @@ function workingHalves(span: Span, holidays: readonly Holiday[]): string[] {
     .filter((day) => (kinds.has(day) ? kinds.get(day) === 'workday' : !isWeekend(dayToLocalDate(day))))
     .flatMap((day) => [`${day} am`, `${day} pm`])
     .filter((half) => first <= half && half <= last);
+}
+
+/** A span's working days in each year that has any. */
+export function leaveDaysByYear(span: Span, holidays: readonly Holiday[]): { year: number; days: number }[] {
+  return [...groupBy(workingHalves(span, holidays), yearOf)].map(([year, halves]) => ({
+    year,
+    days: halves.length / 2,
+  }));
+}
+
+export function totalDays(charges: readonly { days: number }[]): number {
+  return sum(charges.map(({ days }) => days)).toNumber();
+}
+
+/** A round's assessment with its days as they were last counted: holidays can be imported after the submit. */
+export function asRecounted(
+  assessment: Assessment,
+  round: number,
+  timeline: readonly Pick<TimelineEntry, 'round' | 'charges'>[],
+): Assessment {
+  const charges = timeline.filter((entry) => entry.round === round && entry.charges).at(-1)?.charges;
+  return charges ? { ...assessment, charges, total: totalDays(charges) } : assessment;
 }
 
 export function leaveBalance(type: LeaveType, year: number, ledger: LeaveLedger): LeaveBalance {
@@ -86,17 +109,18 @@ export function reviewLeave(leave: LeaveFields, { requestId, reference, ledger }
 
   const span = { ...leave, start, end };
   const others = { ...ledger, requests: ledger.requests.filter(({ id }) => id !== requestId) };
-  const halves = workingHalves(span, reference.holidays);
-  const charges = [...groupBy(halves, yearOf)].flatMap(([year, inYear]): LeaveCharge[] =>
-    type ? [{ year, days: inYear.length / 2, remaining: leaveBalance(type, year, others).remaining }] : [],
+  const byYear = leaveDaysByYear(span, reference.holidays);
+  const total = totalDays(byYear);
+  const charges = byYear.flatMap(({ year, days }): LeaveCharge[] =>
+    type ? [{ year, days, remaining: leaveBalance(type, year, others).remaining }] : [],
   );
 
   const misuse = halfErrors(span, type);
   errors.push(...misuse);
-  if (misuse.length === 0 && halves.length === 0) errors.push({ path: 'end', code: 'noWorkingDays' });
+  if (misuse.length === 0 && total === 0) errors.push({ path: 'end', code: 'noWorkingDays' });
   if (others.requests.some((other) => overlaps(span, other))) errors.push({ path: 'start', code: 'overlap' });
   const overdrawn = charges.find(({ days, remaining }) => days > remaining);
   if (overdrawn) errors.push({ path: 'end', code: 'insufficientBalance', limit: overdrawn.remaining });
 
-  return { assessment: { ...emptyAssessment, total: halves.length / 2, charges }, errors };
+  return { assessment: { ...emptyAssessment, total, charges }, errors };
 }

@@ -36,11 +36,18 @@ export function isEditable(status: Status): boolean {
 
 export type Relation = 'applicant' | 'currentApprover' | 'reader';
 
-export function allowedFor(relation: Relation, now: Progress): RequestDetail['allowed'] {
+type Dismissable = { status: Status; dismissedAt?: Date | string | null };
+
+/** Dismissing is no move: the request stays returned, and editing it undoes the dismissal. */
+export function isDismissable({ status, dismissedAt }: Dismissable): boolean {
+  return status === 'returned' && !dismissedAt;
+}
+
+export function allowedFor(relation: Relation, now: Progress & Dismissable): RequestDetail['allowed'] {
   if (relation === 'currentApprover') return [...decisions];
   if (relation === 'reader') return [];
-  if (isEditable(now.status))
-    return now.status === 'draft' ? ['edit', 'submit', 'delete'] : ['edit', 'submit'];
+  if (now.status === 'draft') return ['edit', 'submit', 'delete'];
+  if (isEditable(now.status)) return isDismissable(now) ? ['edit', 'submit', 'dismiss'] : ['edit', 'submit'];
   return advance(now, 'withdraw', 0) ? ['withdraw'] : [];
 }
 

@@ -10,6 +10,8 @@ const marks: Record<TimelineEntry['action'], Pick<Stop, 'icon' | 'tone'>> = {
   submit: { icon: 'send-outline', tone: 'neutral' },
   withdraw: { icon: 'undo-variant', tone: 'neutral' },
   reassign: { icon: 'account-switch-outline', tone: 'neutral' },
+  dismiss: { icon: 'eye-off-outline', tone: 'neutral' },
+  recount: { icon: 'calendar-blank', tone: 'neutral' },
   approve: { icon: 'check', tone: 'success' },
   return: { icon: 'undo-variant', tone: 'warning' },
   reject: { icon: 'close', tone: 'error' },
@@ -25,11 +27,17 @@ interface Stops {
 
 /** Words the steps of a route and the entries of a timeline as stops of a trail. */
 export function useStops(type: RequestType): Stops {
-  const { t, formatMoment } = useI18n();
+  const { t, formatDays, formatMoment } = useI18n();
   const { quantity } = useHeadlineWords();
   const words = useRouteWords();
 
-  function happening({ action, round, actorName, from = [], to = [] }: TimelineEntry): string {
+  function happening({ action, round, actorName, days, from = [], to = [] }: TimelineEntry): string {
+    if (action === 'recount') {
+      return t('route.recounted', {
+        before: formatDays(days?.before ?? 0),
+        after: formatDays(days?.after ?? 0),
+      });
+    }
     if (action !== 'reassign') {
       return t(`route.did.${action === 'submit' && round > 1 ? 'resubmit' : action}`, {
         name: actorName ?? '',

@@ -3,6 +3,7 @@ import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { Reference, Standard } from '@expense-approval/core/contracts/reference';
 import type { ApproverPool, Chain } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { normalizeForSearch } from '@expense-approval/core/search';
 import type { Scope } from '../storage/database';
 import {
   type DepartmentRow,
@@ -38,7 +39,7 @@ function known<Row>(rows: Map<string, Row>, id: string): Row {
 export class Directory {
   readonly organisation: OrganisationRow;
   private readonly employees: Map<string, EmployeeRow>;
-  private readonly lowerCaseNames: Person[];
+  private readonly searchableNames: Person[];
   private readonly departments: Map<string, DepartmentRow>;
   private readonly standardsByGrade: Map<string, Standard[]>;
   private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
@@ -53,7 +54,7 @@ export class Directory {
 
     this.organisation = rows.organisation;
     this.employees = new Map(rows.employees.map((employee) => [employee.id, employee]));
-    this.lowerCaseNames = rows.employees.map(({ id, name }) => ({ id, name: name.toLowerCase() }));
+    this.searchableNames = rows.employees.map(({ id, name }) => ({ id, name: normalizeForSearch(name) }));
     this.departments = new Map(rows.departments.map((department) => [department.id, department]));
     this.standardsByGrade = groupBy(rows.standards.map(withoutOrg), (standard) => standard.grade);
     this.offices = {
@@ -84,9 +85,9 @@ export class Directory {
     return known(this.departments, this.employee(employeeId).departmentId);
   }
 
-  idsOfPeopleNamed(part: string): string[] {
-    const sought = part.toLowerCase();
-    return this.lowerCaseNames.filter(({ name }) => name.includes(sought)).map(({ id }) => id);
+  /** Takes one of core's `searchWords`. */
+  idsOfPeopleNamed(word: string): string[] {
+    return this.searchableNames.filter(({ name }) => name.includes(word)).map(({ id }) => id);
   }
 
   approverPool(applicantId: string): ApproverPool {

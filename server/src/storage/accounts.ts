@@ -60,7 +60,7 @@ export async function updateAccounts(
 export const selectStanding = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) => {
   const inProgress = (type: RequestType): SQL<number> =>
     sql`(select count(*)::int from ${requests} where org_id = ${employees.orgId} and employee_id = ${employees.id}
-      and type = '${sql.raw(type)}' and status in ('pending', 'returned'))`;
+      and type = '${sql.raw(type)}' and status in ('pending', 'returned') and dismissed_at is null)`;
   return orm
     .select({
       ...preferenceColumns,

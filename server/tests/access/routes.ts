@@ -63,7 +63,7 @@ function onDashboard(suffix = '', body?: object): Expectation {
 
 function requestRoutes(type: string): [string, Expectation][] {
   const path = `/${paths[type]}`;
-  const acting = (action, access, state: 'drafts' | 'pending'): [string, Expectation] => [
+  const acting = (action, access, state: 'drafts' | 'pending' | 'returned'): [string, Expectation] => [
     `POST ${path}/:id/${action}`,
     {
       access,
@@ -88,6 +88,7 @@ function requestRoutes(type: string): [string, Expectation][] {
       },
     ],
     acting('submit', 'owner', 'drafts'),
+    acting('dismiss', 'owner', 'returned'),
     acting('withdraw', 'owner', 'pending'),
     ...['approve', 'reject', 'return'].map((action) => acting(action, 'approver', 'pending')),
   ];

@@ -34,7 +34,7 @@ export async function setScene(server) {
     expense: await owner.claimFields([{ amount: 20, receiptFileIds: [fileId] }], { title: marker }),
     leave: await owner.leaveFields({ reason: marker, attachmentId: fileId }),
   };
-  const [drafts, pending]: Record<string, any>[] = [{}, {}];
+  const [drafts, pending, returned]: Record<string, any>[] = [{}, {}, {}];
   for (const [type, typed] of Object.entries(fields)) {
     pending[type] = await owner.submit(type, typed);
     drafts[type] = await owner.save(
@@ -46,7 +46,12 @@ export async function setScene(server) {
   // The requests pass from the manager to hr@, who then leaves, and so to the ceo.
   await company.import(setting('manager', { employee: codes.hr }));
   await company.import(leaving('hr'));
-  for (const type of Object.keys(pending)) pending[type] = await owner.reload(pending[type]);
+  const approver = await company.as('ceo');
+  for (const [type, typed] of Object.entries(fields)) {
+    pending[type] = await owner.reload(pending[type]);
+    const another = type === 'leave' ? { ...typed, start: '2027-03-23', end: '2027-03-23' } : typed;
+    returned[type] = await approver.act(await owner.submit(type, another), 'return', marker);
+  }
 
   const deviceToken = randomUUID();
   await owner.ok('POST', '/device-tokens', { token: deviceToken, platform: 'ios' });
@@ -58,16 +63,17 @@ export async function setScene(server) {
     'indicator-values': `indicator,period,value\nrevenue,2024-05,${revenue}`,
   });
 
-  const records = [dashboard, ...Object.values(drafts), ...Object.values(pending)];
+  const records = [dashboard, ...[drafts, pending, returned].flatMap(Object.values)];
   const secrets: string[] = [marker, pay, fileId, ...records.map(({ id }) => id)];
   return {
     company,
     owner,
-    approver: await company.as('ceo'),
+    approver,
     outsiders,
     fields,
     drafts,
     pending,
+    returned,
     fileId,
     deviceToken,
     dashboard,

@@ -43,7 +43,7 @@ describe.for(twoSteps)('a $type request', ({ type, second, fill }) => {
     const returned = await last.act(await manager.act(submitted, 'approve'), 'return', 'Say more');
     expect(await employee.reload(returned)).toMatchObject({
       status: 'returned',
-      allowed: ['edit', 'submit'],
+      allowed: ['edit', 'submit', 'dismiss'],
     });
     expect(outcome(await employee.call('DELETE', pathOf(returned)))).toBe('409 alreadyProcessed');
     expect(outcome(await employee.tryTo(returned, 'withdraw'))).toBe('409 alreadyProcessed');
@@ -234,6 +234,7 @@ test('after a resubmit the approver sees what changed since the last return', as
   const revised = { title: 'Lunches', lines: [kept, { ...edited, amount: 25 }, added] };
   const second = await resubmit(first, { ...fields, title: 'Halfway there' }, revised);
   expect(second.changes).toMatchObject([
+    { kind: 'field', field: 'total', before: 60, after: 40 },
     { kind: 'field', field: 'title', before: 'March expenses', after: 'Lunches' },
     { kind: 'lineField', line: { id: edited.id }, field: 'amount', before: 20, after: 25 },
     { kind: 'lineAdded', line: { id: added.id } },

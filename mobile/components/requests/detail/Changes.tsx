@@ -1,16 +1,20 @@
-import { groupBy } from '@expense-approval/core/collections';
+import { groupBy, unique } from '@expense-approval/core/collections';
 import type { AnyRequest, Change } from '@expense-approval/core/contracts/requests';
+import { earlierDecision } from '@expense-approval/core/rules/changes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
-import { Pill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
 import { useFindingWords } from '@/hooks/useFindingWords';
 import { useI18n } from '@/hooks/useI18n';
+import { useEmployee } from '@/hooks/useMe';
 import { Folded } from '../Folded';
 import { Quote } from '../Quote';
 import { useFieldWords } from './field-words';
+import { ChangePill, FileChange, FilesOf } from './FileChange';
 import { Part, Section } from './Section';
+
+const fileFields = ['receiptFileIds', 'attachmentId'];
 
 /** A line's currency may have changed along with its amount. */
 function currenciesOf({ changes }: AnyRequest, change: Change): { was?: string | null; is?: string | null } {
@@ -26,27 +30,37 @@ function OneChange({ request, change }: { request: AnyRequest; change: Change })
   const { t } = useI18n();
   const words = useFieldWords(request);
   if (!('field' in change)) {
-    const added = change.kind === 'lineAdded';
+    const { line, kind } = change;
     return (
-      <View style={styles.values}>
-        <Pill
-          tone={added ? 'success' : 'error'}
-          icon={added ? 'plus' : 'minus'}
-          label={t(added ? 'changes.added' : 'changes.removed')}
-        />
-        <Text variant="small" style={styles.value}>
-          {[words.lineAmount(change.line), change.line.description].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+      <>
+        <View style={styles.values}>
+          <ChangePill kind={kind === 'lineAdded' ? 'added' : 'removed'} />
+          <Text variant="small" style={styles.value}>
+            {[words.lineAmount(line), line.description].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <FilesOf request={request} ids={line.receiptFileIds} />
+      </>
     );
   }
 
   const field = words.label(change.field);
+  if (fileFields.includes(change.field)) {
+    return (
+      <>
+        <Text variant="meta" color="secondary">
+          {field}
+        </Text>
+        <FileChange request={request} field={field} before={change.before} after={change.after} />
+      </>
+    );
+  }
+
   const currency = currenciesOf(request, change);
-  const before = words.value(change.field, change.before, currency.was) ?? t('changes.empty');
-  const worded = words.value(change.field, change.after, currency.is) ?? t('changes.empty');
-  // As many files as before read the same, though they are other files.
-  const after = worded === before ? t('changes.replaced', { value: worded }) : worded;
+  const numbers = change.kind === 'field' ? change.numbers : undefined;
+  const before =
+    numbers?.before ?? words.value(change.field, change.before, currency.was) ?? t('changes.empty');
+  const after = numbers?.after ?? words.value(change.field, change.after, currency.is) ?? t('changes.empty');
   return (
     <View accessible role="group" aria-label={t('changes.fromTo', { field, before, after })}>
       <Text variant="meta" color="secondary">
@@ -65,14 +79,18 @@ function OneChange({ request, change }: { request: AnyRequest; change: Change })
   );
 }
 
-/** After a resubmit: what the approver asked for, and what was changed, field by field and line by line. */
+/** After a resubmit: what this reader said last time, why it was last returned, and what has changed since. */
 export function Changes({ request }: { request: AnyRequest }): ReactNode {
   const { t } = useI18n();
   const { lineNumbers } = useFindingWords();
   const { lineTitle } = useFieldWords(request);
+  const own = earlierDecision(request.timeline, request.round, useEmployee().id);
   const returned = request.timeline.filter(({ action }) => action === 'return').at(-1);
   if (!returned || request.status !== 'pending') return null;
 
+  const commented = unique([own ?? returned, returned]).filter(({ comment }) => comment);
+  const since =
+    own?.action === 'approve' ? 'sinceApproval' : own && own !== returned ? 'sinceOwnReturn' : 'title';
   const lines = request.type === 'expense' ? request.lines : [];
   const groups = [...groupBy(request.changes, (change) => ('line' in change ? change.line.id : '')).values()];
 
@@ -86,10 +104,17 @@ export function Changes({ request }: { request: AnyRequest }): ReactNode {
   }
 
   return (
-    <Section title={t('changes.title')}>
-      <Quote label={t('requests.detail.returnedBy', { name: returned.actorName ?? '' })}>
-        {returned.comment ?? ''}
-      </Quote>
+    <Section title={t(`changes.${since}`)}>
+      {commented.map(({ id, action, actorName, comment }) => (
+        <Quote
+          key={id}
+          label={t(`requests.detail.${action === 'approve' ? 'approvedBy' : 'returnedBy'}`, {
+            name: actorName ?? '',
+          })}
+        >
+          {comment ?? ''}
+        </Quote>
+      ))}
       {groups.length === 0 && <Text variant="small">{t('changes.none')}</Text>}
       <Folded items={groups} first={10}>
         {(changes, index) => (

@@ -1,5 +1,6 @@
 import { nightsBetween } from '@expense-approval/core/calendar';
 import type { AnyRequest, FieldValue, Leave, Trip } from '@expense-approval/core/contracts/requests';
+import { difference } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '@/components/kit/Row';
@@ -16,11 +17,11 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
   const { t, formatDays, formatMoment } = useI18n();
   const words = useFieldWords(request);
 
-  function fields<Source extends Record<Name, FieldValue>, Name extends string>(
+  function fields<Source extends Partial<Record<Name, FieldValue>>, Name extends string>(
     source: Source,
     ...names: Name[]
   ): Fact[] {
-    return names.map((name) => [words.label(name), words.value(name, source[name])]);
+    return names.map((name) => [words.label(name), words.value(name, source[name] ?? null)]);
   }
 
   function tripFacts(trip: Trip): Fact[] {
@@ -44,13 +45,17 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
       const half = leave[`${bound}Half`];
       return [words.label(bound), day && half !== 'full' ? `${day} · ${t(`vocabulary.half.${half}`)}` : day];
     });
+    // Withdrawing, rejecting or returning gives the days back. An editable request shows what it would take.
+    const takesDays = ['pending', 'approved'].includes(leave.status) || leave.allowed.includes('submit');
     return [
       ...fields(leave, 'leaveTypeId'),
       ...bounds,
       [t('requests.detail.workingDays'), formatDays(leave.days)],
       ...leave.charges.map(({ year, days, remaining }): Fact => [
         t('requests.detail.balanceOf', { year }),
-        t('requests.detail.charge', { before: remaining, after: formatDays(remaining - days) }),
+        takesDays
+          ? t('requests.detail.charge', { before: remaining, after: formatDays(difference(remaining, days)) })
+          : t('requests.detail.noCharge'),
       ]),
     ];
   }
@@ -61,7 +66,7 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
       ? tripFacts(request)
       : type === 'leave'
         ? leaveFacts(request)
-        : fields(request, 'tripId', 'cityId')),
+        : fields(request, 'tripId', 'cityId', 'costCentre')),
     [t('requests.detail.submittedAt'), submittedAt && formatMoment(submittedAt)],
   ];
   if (type === 'expense' && status === 'approved') {

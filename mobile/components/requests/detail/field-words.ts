@@ -8,7 +8,7 @@ const amountFields = ['amount', 'hotelRate', 'estimatedTotal'];
 
 interface FieldWords {
   label(field: string): string;
-  /** Null for a field that is empty. An amount is in the request's currency, unless another is given. */
+  /** Null for a field that is empty or lists files. An amount is in the request's currency, unless another is given. */
   value(field: string, value: FieldValue, currency?: string | null): string | null;
   /** `Meals · 2 Mar 2027` */
   lineTitle(line: Line): string;
@@ -19,7 +19,7 @@ interface FieldWords {
 /** Words any field of a request by its name, for the detail and for what changed since a return. */
 export function useFieldWords(request: AnyRequest): FieldWords {
   const { t, formatDay, formatMoney, formatNumber } = useI18n();
-  const { subject } = useHeadlineWords();
+  const { subject, quantity } = useHeadlineWords();
 
   function worded(field: string, text: string): string | null {
     switch (field) {
@@ -42,18 +42,19 @@ export function useFieldWords(request: AnyRequest): FieldWords {
       case 'startHalf':
       case 'endHalf':
         return t(`vocabulary.half.${text}` as TextKey);
-      case 'attachmentId':
-        return t('changes.files', { count: 1 });
       default:
         return text;
     }
   }
 
   return {
-    label: (field) => t(`requests.fields.${field}` as TextKey),
+    label: (field) =>
+      field === 'total'
+        ? t(request.type === 'leave' ? 'requests.detail.workingDays' : 'requests.detail.total')
+        : t(`requests.fields.${field}` as TextKey),
     value(field, value, currency) {
-      if (!value) return null;
-      if (Array.isArray(value)) return t('changes.files', { count: value.length });
+      if (field === 'total') return quantity(request.type, Number(value));
+      if (!value || Array.isArray(value)) return null;
       if (typeof value === 'string') return worded(field, value);
       if (!amountFields.includes(field)) return formatNumber(value);
       return formatMoney(value, currency ?? request.currency);

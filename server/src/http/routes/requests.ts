@@ -11,6 +11,7 @@ import {
 import { actions, requestPaths, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import * as z from 'zod';
 import { actOnRequest } from '../../services/requests/actions';
+import { dismissRequest } from '../../services/requests/dismiss';
 import { discardDraft, saveRequest } from '../../services/requests/drafts';
 import { listInbox, listRequests } from '../../services/requests/lists';
 import { readRequest } from '../../services/requests/read';
@@ -64,6 +65,18 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
         await discardDraft(backend, request.actor, { type, id: request.params.id });
         return reply.code(204).send();
       },
+    );
+
+    app.post(
+      `${path}/:id/dismiss`,
+      { schema: { params, headers, body: actionBodySchema, response } },
+      (request) =>
+        dismissRequest(backend, request.actor, {
+          type,
+          id: request.params.id,
+          ...request.body,
+          idempotencyKey: request.headers['idempotency-key'],
+        }),
     );
 
     for (const action of actions) {

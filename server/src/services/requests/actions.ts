@@ -58,7 +58,15 @@ async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: 
 
   const { headline, searchText } = content;
   const round = moved.round + 1;
-  const request = { ...moved, round, route, headline, submittedAt: now, waitingSince: now };
+  const request = {
+    ...moved,
+    round,
+    route,
+    headline,
+    submittedAt: now,
+    waitingSince: now,
+    dismissedAt: null,
+  };
   const entry = { ...bare, round, detail: { skipped: route.skipped } };
   const fileIds = files.map(({ id }) => id);
   const [numbered] = await saveSubmit(
@@ -70,7 +78,6 @@ async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: 
     ...dossier,
     request: { ...request, ...numbered },
     submitted: { fields, assessment, files },
-    earlierFields: dossier.submitted?.fields ?? null,
     actions: [...dossier.actions, entry],
   };
 }

@@ -22,9 +22,9 @@ import {
 /** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
 const syncedClaims = 200;
 
-function countedTrip({ id, serial, status, fields }: CountedRow): CountedTrip {
+function countedTrip({ id, serial, status, fields, allowances }: CountedRow): CountedTrip {
   // Submit made sure of the dates and the estimate.
-  return { id, number: requestNumber('trip', serial), status, ...fields } as CountedTrip;
+  return { id, number: requestNumber('trip', serial), status, ...fields, allowances } as CountedTrip;
 }
 
 function countedClaim({ id, serial, status, ...row }: CountedRow): CountedClaim {

@@ -54,6 +54,7 @@ async function createDraft(
     waitingSince: null,
     exportBatch: null,
     exportedAt: null,
+    dismissedAt: null,
     ...content,
   };
   // The id can be taken only by a request that the caller may not read.
@@ -61,7 +62,6 @@ async function createDraft(
   return {
     request,
     submitted: null,
-    earlierFields: null,
     inInbox: null,
     revision: actor.revision,
     actions: [],
@@ -69,7 +69,7 @@ async function createDraft(
 }
 
 async function rewrite({ scope }: Call, dossier: Dossier, content: Content): Promise<Dossier> {
-  const request = { ...dossier.request, ...content, version: dossier.request.version + 1 };
+  const request = { ...dossier.request, ...content, version: dossier.request.version + 1, dismissedAt: null };
   await updateContent(scope, request);
   return { ...dossier, request };
 }

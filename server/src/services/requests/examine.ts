@@ -4,6 +4,7 @@ import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Review } from '@expense-approval/core/rules/review';
 import { type Route, planRoute } from '@expense-approval/core/rules/route';
+import { searchableText } from '@expense-approval/core/search';
 import type { Scope } from '../../storage/database';
 import type { Content } from '../../storage/requests/records';
 import type { Actor } from '../backend';
@@ -60,7 +61,7 @@ export async function examine(
         total,
         overStandard,
       },
-      searchText: [title, ...outline.words].filter(Boolean).join('\n').toLowerCase(),
+      searchText: searchableText([title, ...outline.words]),
       firstDay: startDate,
       lastDay: endDate,
       tripId,

@@ -9,14 +9,15 @@ import type {
 } from '@expense-approval/core/contracts/requests';
 import { type RequestType, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
+import { searchWords } from '@expense-approval/core/search';
 import * as z from 'zod';
 import {
   type Position,
-  type Search,
   type StandingRow,
   selectInboxPage,
   selectOwnPage,
 } from '../../storage/requests/lists';
+import type { SearchWithNames } from '../../storage/requests/search';
 import { foldTallies, selectPendingCounts } from '../../storage/requests/tallies';
 import { type Actor, type Backend, reading } from '../backend';
 import type { Directory } from '../directory';
@@ -65,11 +66,9 @@ function summaryOf(row: StandingRow & { headline: Headline }, directory: Directo
   return Object.assign(standingOf(row, directory), row.headline);
 }
 
-/** `EX-1042`, `ex1042` and `1042` also find the request with that number. */
-function searchFor(typed = ''): Search {
-  const text = typed.toLowerCase();
-  const digits = /^(?:[a-z]{2}-?)?(\d{1,9})$/.exec(text.normalize('NFKC'))?.[1];
-  return { text, serial: digits ? Number(digits) : null };
+function searchWithNames(words: string[], directory: Directory): SearchWithNames {
+  const named = words.flatMap((word) => directory.idsOfPeopleNamed(word).map((id) => ({ word, id })));
+  return { words, nameWords: named.map(({ word }) => word), namedIds: named.map(({ id }) => id) };
 }
 
 export function listRequests(
@@ -81,10 +80,11 @@ export function listRequests(
   const position = readCursor(query.cursor) ?? afterAll;
   const filter = {
     ...position,
-    ...searchFor(query.q),
+    words: searchWords(query.q ?? ''),
     employeeId: actor.id,
     type,
     status: query.status ?? null,
+    withDismissed: Boolean(query.status || query.q),
   };
   return reading(backend, actor, async (scope) => {
     const rows = await selectOwnPage(scope, filter);
@@ -106,15 +106,14 @@ export function listInbox(
   const pending = tab === 'pending';
   const shelf = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
   return reading(backend, actor, async (scope) => {
-    const applicantIds = q ? (await backend.directories.at(scope, actor.revision)).idsOfPeopleNamed(q) : [];
+    const search = searchWithNames(searchWords(q ?? ''), await backend.directories.at(scope, actor.revision));
     const [rows, tallies] = await Promise.all([
       shelf[q ? 'search' : 'browse'](scope, {
         ...(from ?? (pending ? beforeAll : afterAll)),
-        ...searchFor(q),
+        ...search,
         approverId: actor.id,
         firstType: type ?? from?.type ?? 'trip',
         lastType: type ?? 'leave',
-        applicantIds,
       }),
       selectPendingCounts(scope, { approverId: actor.id }),
     ]);

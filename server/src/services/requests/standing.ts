@@ -29,5 +29,6 @@ export function standingOf(row: StandingRow, directory: Directory): Standing {
         ? { ...withCurrentNames(step, directory), since: row.waitingSince.toISOString() }
         : null,
     exportedAt: row.exportedAt?.toISOString() ?? null,
+    dismissedAt: row.dismissedAt?.toISOString() ?? null,
   };
 }

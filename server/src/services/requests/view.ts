@@ -3,10 +3,10 @@ import type { Assessment } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { AnyRequest, FileRef, TimelineEntry } from '@expense-approval/core/contracts/requests';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
-import { changesBetween } from '@expense-approval/core/rules/changes';
 import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
 import type { ActionRow, Dossier } from '../../storage/requests/records';
 import type { Directory } from '../directory';
+import { compareRounds } from './comparison';
 import { type Call, type Examination, examine } from './examine';
 import { kinds } from './kinds';
 import { standingOf, withCurrentNames } from './standing';
@@ -38,16 +38,22 @@ function disclosed(assessment: Assessment, relation: Relation): Assessment {
     : { ...assessment, spending: assessment.spending.map((trip) => ({ ...trip, claims: [] })) };
 }
 
-function compose({ actor, directory }: Call, dossier: Dossier, shown: Shown): AnyRequest {
-  const { request, submitted, earlierFields, actions } = dossier;
+async function compose(
+  { scope, actor, directory }: Call,
+  dossier: Dossier,
+  shown: Shown,
+): Promise<AnyRequest> {
+  const { request, submitted, actions } = dossier;
+  const { id, type, round } = request;
+  const timeline = actions.map((action) => timelineEntry(action, directory));
+  const comparison = await compareRounds(scope, actor.id, { id, type, round, timeline }, submitted);
   const relation = relationOf(dossier, actor.id);
-  return kinds[request.type].present(
+  return kinds[type].present(
     shown.fields,
-    Object.assign(standingOf(request, directory), disclosed(shown.assessment, relation), {
-      round: request.round,
+    Object.assign(standingOf(request, directory), disclosed(shown.assessment, relation), comparison, {
+      round,
       route: shown.steps.map((step) => withCurrentNames(step, directory)),
-      timeline: actions.map((action) => timelineEntry(action, directory)),
-      changes: earlierFields && submitted ? changesBetween(earlierFields, submitted.fields) : [],
+      timeline,
       files: shown.files,
       allowed: allowedFor(relation, request),
     }),
@@ -58,7 +64,7 @@ export function viewWorkingCopy(
   call: Call,
   dossier: Dossier,
   { content, assessment, files, route }: Examination,
-): AnyRequest {
+): Promise<AnyRequest> {
   return compose(call, dossier, { fields: content.fields, assessment, files, steps: route.steps });
 }
 
@@ -69,14 +75,14 @@ export async function view(call: Call, dossier: Dossier): Promise<AnyRequest> {
   if (!submitted || (isEditable(status) && employeeId === call.actor.id)) {
     return viewWorkingCopy(call, dossier, await examine(call, type, requestId, request.fields));
   }
-  const follow = status === 'approved' ? kinds[type].follow : undefined;
-  const assessment = follow
-    ? await follow(submitted.assessment, {
-        scope: call.scope,
-        requestId,
-        employeeId,
-        reference: call.directory.referenceFor(employeeId),
-      })
-    : submitted.assessment;
+  const assessment = await kinds[type].follow(submitted.assessment, {
+    scope: call.scope,
+    requestId,
+    employeeId,
+    reference: call.directory.referenceFor(employeeId),
+    status,
+    round: request.round,
+    timeline: dossier.actions.map((action) => timelineEntry(action, call.directory)),
+  });
   return compose(call, dossier, { ...submitted, assessment, steps: request.route?.steps ?? [] });
 }

@@ -1,10 +1,10 @@
 /** One employee's pending and approved requests: what the rules count a new one against. */
-import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
+import type { Allowance, LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Placeholder, type SQL, and, desc, eq, sql } from 'drizzle-orm';
 import { leaveEntitlements } from '../schema/organisation';
-import { requests, rounds } from '../schema/requests';
+import { actions, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 
 interface Owner {
@@ -27,7 +27,14 @@ const identity = {
   serial: sql<number>`${requests.serial}`,
   status: sql<'pending' | 'approved'>`${requests.status}`,
 };
-const withFields = { ...identity, fields: requests.fields };
+const submittedRound = sql`${rounds} where request_id = requests.id and rounds.round = requests.round`;
+const withFields = {
+  ...identity,
+  fields: requests.fields,
+  allowances: sql<
+    Allowance[] | null
+  >`case when ${requests.type} = 'trip' then (select assessment -> 'allowances' from ${submittedRound}) end`,
+};
 export type CountedRow = Awaited<ReturnType<typeof selectLatestClaims>>[number];
 
 export const selectCountedTrips = statement((orm, orgId, value: Placeholders<Owner>) =>
@@ -80,14 +87,18 @@ export const selectLatestClaims = statement((orm, orgId, value: Placeholders<Own
     .limit(value('count')),
 );
 
+/** A leave request's days by year, as core's `asRecounted` has them. */
+export const leaveCharges = sql<LeaveCharge[]>`coalesce(
+  (select detail -> 'charges' from ${actions} where request_id = requests.id and actions.round = requests.round
+    and action = 'recount' order by actions.version desc limit 1),
+  (select assessment -> 'charges' from ${submittedRound}))`;
+
 export const selectCountedLeave = statement((orm, orgId, value: Placeholders<Owner>) =>
   orm
     .select({
       ...identity,
       fields: sql<LeaveFields>`${requests.fields}`,
-      charges: sql<LeaveCharge[]>`(
-        select assessment -> 'charges' from ${rounds}
-        where request_id = requests.id and rounds.round = requests.round)`,
+      charges: leaveCharges,
     })
     .from(requests)
     .where(countedOf(orgId, value('employeeId'), 'leave')),

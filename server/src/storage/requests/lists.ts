@@ -7,6 +7,7 @@ import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 import type { RequestRow } from './records';
+import { type Search, type SearchWithNames, matchesSearch, matchesSearchOrApplicant } from './search';
 
 const standingColumns = {
   id: requests.id,
@@ -21,6 +22,7 @@ const standingColumns = {
   submittedAt: requests.submittedAt,
   waitingSince: requests.waitingSince,
   exportedAt: requests.exportedAt,
+  dismissedAt: requests.dismissedAt,
 };
 export type StandingRow = Pick<RequestRow, keyof typeof standingColumns>;
 
@@ -32,46 +34,42 @@ function literal(count: number): number {
 /** One row more than a page tells whether another page follows. */
 const pageAndOne = literal(limits.pageSize + 1);
 
-export interface Search {
-  /** Lower case. Empty matches everything. */
-  text: string;
-  serial: number | null;
-}
-
 export interface Position {
   at: string;
   id: string;
 }
 
-export const selectOwnPage = statement(
-  (
-    orm,
-    orgId,
-    value: Placeholders<Search & Position & { employeeId: string; type: RequestType; status: Status | null }>,
-  ) =>
-    orm
-      .select({ ...standingColumns, headline: requests.headline, revision: revisionOf(orgId) })
-      .from(requests)
-      .where(
-        and(
-          eq(requests.orgId, orgId),
-          eq(requests.employeeId, value('employeeId')),
-          eq(requests.type, value('type')),
-          sql`(${requests.createdAt}, ${requests.id}) < (${value('at')}, ${value('id')})`,
-          sql`${requests.status} = coalesce(${value('status')}, ${requests.status})`,
-          sql`(strpos(${requests.searchText}, ${value('text')}) > 0 or ${requests.serial} = ${value('serial')})`,
-        ),
-      )
-      .orderBy(desc(requests.createdAt), desc(requests.id))
-      .limit(pageAndOne),
+interface OwnFilter extends Search, Position {
+  employeeId: string;
+  type: RequestType;
+  status: Status | null;
+  withDismissed: boolean;
+}
+
+export const selectOwnPage = statement((orm, orgId, value: Placeholders<OwnFilter>) =>
+  orm
+    .select({ ...standingColumns, headline: requests.headline, revision: revisionOf(orgId) })
+    .from(requests)
+    .where(
+      and(
+        eq(requests.orgId, orgId),
+        eq(requests.employeeId, value('employeeId')),
+        eq(requests.type, value('type')),
+        sql`(${requests.createdAt}, ${requests.id}) < (${value('at')}, ${value('id')})`,
+        sql`${requests.status} = coalesce(${value('status')}, ${requests.status})`,
+        sql`(${requests.dismissedAt} is null or ${value('withDismissed')})`,
+        matchesSearch(value, requests.searchText),
+      ),
+    )
+    .orderBy(desc(requests.createdAt), desc(requests.id))
+    .limit(pageAndOne),
 );
 
-export interface InboxFilter extends Search, Position {
+export interface InboxFilter extends SearchWithNames, Position {
   approverId: string;
   /** The types from the first to the last, in the inbox's order. */
   firstType: RequestType;
   lastType: RequestType;
-  applicantIds: string[];
 }
 
 type OrderColumns = Record<'type' | 'openedAt' | 'decidedAt' | 'requestId', SQLWrapper>;
@@ -110,11 +108,6 @@ function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
     else ${requests[column]} end`;
 }
 
-function matches(value: Placeholders<InboxFilter>): SQL {
-  return sql`(${requests.serial} = ${value('serial')} or ${requests.employeeId} in (select unnest(${value('applicantIds')}::uuid[]))
-    or strpos(${asSubmitted('searchText')}, ${value('text')}) > 0)`;
-}
-
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
 function inboxStatement(list: InboxList, searching: boolean) {
   return statement((orm, orgId, value: Placeholders<InboxFilter>) => {
@@ -131,7 +124,9 @@ function inboxStatement(list: InboxList, searching: boolean) {
       .orderBy(list.order(assignments))
       .limit(searching ? searchDepth : pageAndOne)
       .as('held');
-    const isMatch = searching ? matches(value) : sql`true`;
+    const isMatch = searching
+      ? sql`(${matchesSearchOrApplicant(value, asSubmitted('searchText'))})`
+      : sql`true`;
     // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
       .select({

@@ -1,6 +1,5 @@
 /** Reading and writing one request. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { revisionOf } from '../directory';
 import { actions, assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';
@@ -18,8 +17,6 @@ const timeline = sql`(
     select request_id as "requestId", version, action, round, step, role, actor_id as "actorId", comment, detail, at
     from ${actions} where request_id = requests.id order by version) as entry)`.mapWith(timelineFrom);
 
-const earlierRounds = alias(rounds, 'earlier_rounds');
-
 /** Answers no row unless the reader owns the request or has had it in their inbox. */
 export const selectForReader = statement(
   (orm, orgId, value: Placeholders<{ id: string; readerId: string }>) =>
@@ -27,17 +24,12 @@ export const selectForReader = statement(
       .select({
         request: getTableColumns(requests),
         submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
-        earlierFields: earlierRounds.fields,
         actions: timeline,
         inInbox: assignments.open,
         revision: revisionOf(orgId),
       })
       .from(requests)
       .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
-      .leftJoin(
-        earlierRounds,
-        and(eq(earlierRounds.requestId, requests.id), eq(earlierRounds.round, sql`${requests.round} - 1`)),
-      )
       .leftJoin(
         assignments,
         and(eq(assignments.requestId, requests.id), eq(assignments.approverId, value('readerId'))),
@@ -76,7 +68,7 @@ export const insertDraft = statement((orm, orgId, value: Placeholders<RequestRow
 export const updateContent = statement((orm, orgId, value: Placeholders<RequestRow>) =>
   orm
     .update(requests)
-    .set(columnValues(requests, value, ['version', ...contentColumns]))
+    .set(columnValues(requests, value, ['version', 'dismissedAt', ...contentColumns]))
     .where(and(eq(requests.orgId, orgId), eq(requests.id, value('id')))),
 );
 

@@ -35,7 +35,7 @@ function timelineEntry(orm: Orm, value: Placeholders<ActionRow>): SQL {
     .getSQL();
 }
 
-const progressColumns = ['status', 'version', 'currentStep', 'route', 'waitingSince'] as const;
+const progressColumns = ['status', 'version', 'currentStep', 'route', 'waitingSince', 'dismissedAt'] as const;
 
 /** Starts a round, and numbers the request if it is the first. */
 export const saveSubmit = statement(

@@ -57,6 +57,7 @@ export const requests = pgTable(
     waitingSince: moment(),
     exportBatch: integer(),
     exportedAt: moment(),
+    dismissedAt: moment(),
   },
   (table) => [
     index('requests_by_owner').on(table.employeeId, table.type, table.createdAt, table.id),
@@ -66,6 +67,9 @@ export const requests = pgTable(
     index('requests_counted_days')
       .on(table.employeeId, table.lastDay, table.firstDay)
       .where(sql`type <> 'leave' and status in ('pending', 'approved')`),
+    index('requests_counted_leave')
+      .on(table.orgId, table.lastDay)
+      .where(sql`type = 'leave' and status in ('pending', 'approved')`),
     index('requests_by_trip')
       .on(table.tripId)
       .where(sql`trip_id is not null`),
@@ -111,7 +115,7 @@ export const actions = pgTable(
     role: text().$type<ApproverRole>(),
     actorId: uuid(),
     comment: text(),
-    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to'>>(),
+    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'days' | 'charges'>>(),
     at: moment().notNull(),
   },
   (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.version] })],

@@ -3,6 +3,7 @@ import { unique } from '@expense-approval/core/collections';
 import type { ClaimFields, Line } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
+import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
 import { invalid } from '../../refusal';
 import { spendingAround } from '../counted';
 import { type RequestKind, namesOf } from './kind';
@@ -39,6 +40,18 @@ export const claimKind: RequestKind<ClaimFields> = {
     const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId };
     const spending = await spendingAround(scope, employeeId, subject);
     return reviewClaim(claim, { requestId, reference, spending, today });
+  },
+
+  async follow(assessment, { scope, employeeId, reference }) {
+    const days = assessment.spending.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
+    if (days.length === 0) return assessment;
+    const around = await spendingAround(scope, employeeId, { from: days[0], to: days.at(-1) });
+    const outlays = countedOutlays(around);
+    const spending = assessment.spending.map((atSubmit) => {
+      const trip = around.trips.find(({ id }) => id === atSubmit.tripId);
+      return trip ? tripSpending(reference, trip, outlays) : atSubmit;
+    });
+    return { ...assessment, spending };
   },
 
   present(claim, detail) {

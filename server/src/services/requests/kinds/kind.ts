@@ -25,8 +25,11 @@ export interface RequestKind<Own extends Fields = Fields> {
   complete?(fields: Own, reference: Reference): Own;
   outline(fields: Own, reference: Reference): Outline;
   review(fields: Own, subject: Subject & { today: Day }): Promise<Review>;
-  /** What an approved request's stored assessment gains as time goes on. */
-  follow?(assessment: Assessment, subject: Subject): Promise<Assessment>;
+  /** Brings up to date what does not stay as it was at submit. */
+  follow(
+    assessment: Assessment,
+    subject: Subject & Pick<RequestDetail, 'status' | 'round' | 'timeline'>,
+  ): Promise<Assessment>;
   present(fields: Own, detail: RequestDetail): AnyRequest;
 }
 

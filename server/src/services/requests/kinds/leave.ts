@@ -1,5 +1,5 @@
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
-import { reviewLeave } from '@expense-approval/core/rules/leave';
+import { asRecounted, reviewLeave } from '@expense-approval/core/rules/leave';
 import { leaveLedger } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
@@ -14,6 +14,8 @@ export const leaveKind: RequestKind<LeaveFields> = {
 
   review: async (leave, { scope, employeeId, requestId, reference }) =>
     reviewLeave(leave, { requestId, reference, ledger: await leaveLedger(scope, employeeId) }),
+
+  follow: async (assessment, { round, timeline }) => asRecounted(assessment, round, timeline),
 
   present: (leave, detail) => ({ ...detail, ...leave, type: 'leave', days: detail.total }),
 };

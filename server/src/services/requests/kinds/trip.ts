@@ -22,7 +22,8 @@ export const tripKind: RequestKind<TripFields> = {
     return reviewTrip(trip, { requestId, reference, trips });
   },
 
-  async follow(assessment, { scope, employeeId, requestId, reference }) {
+  async follow(assessment, { scope, employeeId, requestId, reference, status }) {
+    if (status !== 'approved') return assessment;
     const around = await spendingAround(scope, employeeId, { tripId: requestId });
     const trip = around.trips.find(({ id }) => id === requestId);
     if (!trip) return assessment;

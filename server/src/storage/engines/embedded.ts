@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { existsSync } from 'node:fs';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { type Database, type WithSession, databaseOn, sessionOn } from '../database';
 import { createDatabaseFolder } from './first-start';
@@ -14,15 +15,13 @@ const upkeepMilliseconds = 60_000;
 function takeTurns(client: pg.Client): WithSession {
   const session = sessionOn(client);
   const enclosing = new AsyncLocalStorage<{ running: boolean }>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   return async (use) => {
     if (enclosing.getStore()?.running) {
       throw new Error('The database was used inside its own transaction, which would wait for ever.');
     }
     const turn = { running: true };
-    const result = queue.then(() => enclosing.run(turn, use, session)).finally(() => (turn.running = false));
-    queue = result.catch(() => undefined);
-    return result;
+    return oneAtATime(() => enclosing.run(turn, use, session)).finally(() => (turn.running = false));
   };
 }
 

@@ -10,7 +10,7 @@ const outsideProduct = {
   message: 'The product imports only core and its own workspace.',
 };
 
-/** Imports run one way: cli → http → services → storage, app → components → hooks → services, all → core. */
+/** Imports run one way: cli → http and jobs → services → storage, app → components → hooks → services, all → core. */
 function forbidImports(files, regex, message) {
   const patterns = [outsideProduct, ...(regex ? [{ regex, message }] : [])];
   return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -60,19 +60,25 @@ export default defineConfig(
     '^(?!\\.|zod$|date-fns|decimal\\.js$)',
     'Core is pure: no I/O, no platform.',
   ),
-  forbidImports(['server/src/storage/**'], '/(services|http|cli|mail)/', 'Storage knows only core.'),
+  forbidImports(['server/src/storage/**'], '/(services|http|cli|mail)/|/jobs/', 'Storage knows only core.'),
   forbidImports(
     ['server/src/spreadsheets/**'],
     '/(services|http|cli|storage|mail|jobs)/',
     'Spreadsheets know only core.',
   ),
-  forbidImports(['server/src/mail/**'], '/(services|http|cli|storage)/', 'Mail knows only core.'),
+  forbidImports(['server/src/mail/**'], '/(services|http|cli|storage|jobs)/', 'Mail knows only core.'),
   forbidImports(
     ['server/src/services/**'],
-    '/(http|cli)/|^(fastify|drizzle-orm)',
-    'Services know neither HTTP nor SQL.',
+    '/(http|cli|jobs)/|\\.\\./jobs$|^(fastify|drizzle-orm)',
+    'Services know neither HTTP nor SQL, and add jobs through job-queue.',
   ),
-  forbidImports(['server/src/http/**'], '/(storage|cli)/|^drizzle-orm', 'Routes call services.'),
+  forbidImports(['server/src/jobs/**'], '/(storage|http|cli)/|^(fastify|drizzle-orm)', 'Jobs call services.'),
+  forbidImports(
+    ['server/src/jobs/queue/**'],
+    '/(http|cli|mail)/|^\\.\\./?(\\w[^/]*)?$|^(fastify|drizzle-orm)',
+    'The queue knows no particular job.',
+  ),
+  forbidImports(['server/src/http/**'], '/(storage|cli)/|/jobs(/|$)|^drizzle-orm', 'Routes call services.'),
   forbidImports(
     ['mobile/{services,i18n,constants}/**'],
     '/(app|components|contexts|hooks)/',

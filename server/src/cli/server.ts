@@ -5,13 +5,13 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { webFolder } from '../assets';
 import { buildApp } from '../http/app';
+import { allJobs } from '../jobs';
+import { startJobs } from '../jobs/queue/run';
 import { type Backend, createBackend } from '../services/backend';
 import { loggable } from '../services/faults';
-import { startMailDelivery } from '../services/notifications/delivery';
 import { openDatabase } from '../storage/open';
 import { answerCommands } from './control-socket';
 import { CommandFailure } from './failure';
-import { startHousekeeping } from './housekeeping';
 import { untilToldToStop } from './lifetime';
 import { takeStore } from './reach-store';
 import type { Settings } from './settings';
@@ -44,11 +44,16 @@ export async function withBackend(
       ),
     onWait: (line) => log.warn({}, line),
   });
+  const backend = createBackend({
+    ...settings,
+    database,
+    log,
+    publicUrl: settings.publicUrl ?? 'http://localhost',
+  });
   try {
-    await use(
-      createBackend({ ...settings, database, log, publicUrl: settings.publicUrl ?? 'http://localhost' }),
-    );
+    await use(backend);
   } finally {
+    backend.mailer.close();
     await database.close();
   }
 }
@@ -80,7 +85,7 @@ interface Run {
   onListening?: (url: string) => void;
 }
 
-/** Serves until a signal comes, then finishes the calls, commands and mail under way. */
+/** Serves until a signal comes, then finishes the calls, commands and jobs under way. */
 export async function runServer(
   backend: Backend,
   { settings, listener, log, onListening }: Run,
@@ -97,7 +102,7 @@ export async function runServer(
     if (backend.database.engine === 'embedded') stops.push(await answerCommands(backend));
     const url = await listen(app, listener);
     backend.publicUrl = settings.publicUrl ?? url;
-    stops.push(startHousekeeping(backend), startMailDelivery(backend).stop);
+    stops.push(startJobs(backend, allJobs).stop);
     onListening?.(url);
     await toldToStop;
   } finally {

@@ -9,8 +9,8 @@ export function codeMail(language: Language | null, code: string, minutes: numbe
       text: `Your code is ${code}\n\nUse it within ${minutes} minutes to sign in or to set a new password. Do not give it to anyone.\nIf you did not ask for it, you can ignore this mail.`,
     },
     zh: {
-      subject: '您的登录验证码',
-      text: `您的验证码是 ${code}\n\n请在 ${minutes} 分钟内用它登录或设置新密码，不要告诉任何人。\n如果不是您本人操作，请忽略此邮件。`,
+      subject: '你的登录验证码',
+      text: `你的验证码是 ${code}\n\n请在 ${minutes} 分钟内用它登录或设置新密码，不要告诉任何人。\n如果不是你本人操作，请忽略此邮件。`,
     },
   };
   return wordedFor(language, (chosen) => versions[chosen]);

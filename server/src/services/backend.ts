@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
 import type { Database, Scope } from '../storage/database';
 import { DirectoryCache } from './directory';
@@ -16,6 +17,8 @@ export interface Backend {
   now: () => Date;
   log: Logger;
   mailer: Mailer;
+  /** Within this process alone. */
+  events: EventEmitter<{ jobAdded: [] }>;
   /** Where people reach the server, for links in mail. */
   publicUrl: string;
 }
@@ -32,6 +35,7 @@ export function createBackend(settings: BackendSettings): Backend {
     now,
     directories: new DirectoryCache(),
     mailer: createMailer(settings),
+    events: new EventEmitter(),
   };
 }
 

@@ -38,6 +38,24 @@ export function sessionOn(client: Session['client']): Session {
   return { client, connection: { orm: drizzle(client, { casing: 'snake_case' }) } };
 }
 
+const commitCallbacks = new WeakMap<Orm, (() => void)[]>();
+
+/** Calls back once the work that holds this connection has committed, and not at all if it fails. */
+export function afterCommit({ orm }: Connection, callback: () => void): void {
+  commitCallbacks.get(orm)?.push(callback);
+}
+
+function withCommitCallbacks(withSession: WithSession): WithSession {
+  return (use) =>
+    withSession(async (session) => {
+      const callbacks: (() => void)[] = [];
+      commitCallbacks.set(session.connection.orm, callbacks);
+      const result = await use(session);
+      for (const callback of callbacks) callback();
+      return result;
+    });
+}
+
 /** Not Drizzle's `transaction`, whose new object for each one could not keep the session's prepared statements. */
 async function transact<Result>(
   { client, connection }: Session,
@@ -61,9 +79,10 @@ async function transact<Result>(
 
 export function databaseOn(
   engine: Database['engine'],
-  withSession: WithSession,
+  withEngineSession: WithSession,
   close: () => Promise<void>,
 ): Database {
+  const withSession = withCommitCallbacks(withEngineSession);
   return {
     engine,
     transaction: (work) => withSession((session) => transact(session, 'begin', work)),

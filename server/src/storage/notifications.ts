@@ -1,12 +1,14 @@
 import { limits } from '@expense-approval/core/limits';
-import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { preferenceColumns } from './accounts';
 import type { Connection } from './database';
+import { deleteInBatches } from './delete-in-batches';
 import { accounts } from './schema/accounts';
+import { jobs } from './schema/jobs';
 import { employees, organisations } from './schema/organisation';
 import { assignments, notifications, requests, rounds } from './schema/requests';
-import { type Placeholders, isAmong, statement, unscopedStatement } from './statement';
+import { type Placeholders, statement, unscopedStatement } from './statement';
 
 const actors = alias(employees, 'actors');
 
@@ -44,31 +46,7 @@ export const selectLatestNotifications = statement(
       .limit(limits.pageSize),
 );
 
-/**
- * Takes due mail of every organisation by putting it off until `until`. No other process takes it meanwhile,
- * and if this one dies it falls due again.
- */
-export const claimDueMail = unscopedStatement(
-  (orm, value: Placeholders<{ now: string; until: string; count: number }>) => {
-    const due = orm.$with('due').as(
-      orm
-        .select({ id: notifications.id })
-        .from(notifications)
-        .where(sql`${notifications.mailDueAt} <= ${value('now')}`)
-        .orderBy(notifications.mailDueAt)
-        .limit(value('count'))
-        .for('update', { skipLocked: true }),
-    );
-    return orm
-      .with(due)
-      .update(notifications)
-      .set({ mailDueAt: sql`${value('until')}`, mailAttempts: sql`${notifications.mailAttempts} + 1` })
-      .where(sql`${notifications.id} = any(array(select id from ${due}))`)
-      .returning({ id: notifications.id });
-  },
-);
-
-export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ ids: number[] }>) =>
+export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id: number }>) =>
   orm
     .select({
       ...noticeColumns,
@@ -79,7 +57,6 @@ export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id
       revision: organisations.revision,
       headline: rounds.headline,
       comment: notifications.comment,
-      attempts: notifications.mailAttempts,
     })
     .from(notifications)
     .innerJoin(requests, eq(requests.id, notifications.requestId))
@@ -87,20 +64,11 @@ export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id
     .innerJoin(organisations, eq(organisations.id, requests.orgId))
     .innerJoin(actors, eq(actors.id, notifications.actorId))
     .leftJoin(accounts, eq(accounts.employeeId, notifications.employeeId))
-    .where(isAmong(notifications.id, value('ids'), 'bigint'))
-    .orderBy(notifications.id),
+    .where(eq(notifications.id, value('id'))),
 );
 export type QueuedMail = Awaited<ReturnType<typeof selectQueuedMail>>[number];
 
-/** Null takes the mail off the queue. */
-export const setMailDue = unscopedStatement(
-  (orm, value: Placeholders<{ ids: number[]; dueAt: Date | null }>) =>
-    orm
-      .update(notifications)
-      .set({ mailDueAt: sql`${value('dueAt')}` })
-      .where(isAmong(notifications.id, value('ids'), 'bigint')),
-);
-
-export async function deleteSentNotificationsBefore({ orm }: Connection, moment: Date): Promise<void> {
-  await orm.delete(notifications).where(and(isNull(notifications.mailDueAt), lt(notifications.at, moment)));
+export function deleteSentNotificationsBefore(connection: Connection, moment: Date): Promise<void> {
+  const isQueued = sql`exists (select from ${jobs} where kind = 'requestMail' and key = ${notifications.id}::text)`;
+  return deleteInBatches(connection, notifications, sql`${lt(notifications.at, moment)} and not ${isQueued}`);
 }

@@ -1,6 +1,8 @@
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Connection } from './database';
+import { deleteInBatches } from './delete-in-batches';
 import { signInGuards } from './schema/accounts';
+import { employees } from './schema/organisation';
 
 export type Guard = typeof signInGuards.$inferSelect;
 
@@ -28,6 +30,18 @@ export async function updateGuard(
   await orm.update(signInGuards).set(change).where(eq(signInGuards.emailHash, emailHash));
 }
 
-export async function deleteGuardsUntouchedSince({ orm }: Connection, moment: Date): Promise<void> {
-  await orm.delete(signInGuards).where(lt(signInGuards.touchedAt, moment));
+export function deleteGuardsUntouchedSince(connection: Connection, moment: Date): Promise<void> {
+  return deleteInBatches(connection, signInGuards, lt(signInGuards.touchedAt, moment));
+}
+
+/** Where an employee's code goes, unless they have left. */
+export async function selectRecipient(
+  { orm }: Connection,
+  employeeId: string,
+): Promise<{ name: string; address: string } | undefined> {
+  const [recipient] = await orm
+    .select({ name: employees.name, address: employees.email })
+    .from(employees)
+    .where(and(eq(employees.id, employeeId), employees.active));
+  return recipient;
 }

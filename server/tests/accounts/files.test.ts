@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { startHousekeeping } from '../../src/cli/housekeeping';
+import { scheduledJobs } from '../../src/jobs';
+import { runDueJobs } from '../../src/jobs/queue/run';
 import { openFile } from '../../src/services/files/files';
 import { filesFolder } from '../../src/storage/file-store';
 import { outcome } from '../requests/fixtures';
@@ -48,7 +49,7 @@ describe('an upload', () => {
     const { body } = await employee.tryUpload(pdf());
     const owner = { id: employee.id, orgId: (await employee.get('/me')).employee.orgId };
     const inThreeYears = () => new Date(Date.now() + 3 * 365 * 24 * 3600_000);
-    await startHousekeeping({ ...server.backend, now: inThreeYears })();
+    await runDueJobs({ ...server.backend, now: inThreeYears }, scheduledJobs);
     expect(await (await openFile(server.backend, owner, body.id)).read()).toEqual(pdf());
   });
 

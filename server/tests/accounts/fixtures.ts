@@ -1,11 +1,29 @@
 import { expect, onTestFinished, vi } from 'vitest';
 import { type AppSettings, buildApp } from '../../src/http/app';
+import { createMailer } from '../../src/mail/mailer';
 import { setPassword } from '../../src/services/accounts/passwords';
 import type { Backend } from '../../src/services/backend';
 import { DirectoryCache } from '../../src/services/directory';
 import { test as base } from '../requests/fixtures';
 import { Client } from '../support/client';
 import { password } from '../support/sample-company';
+import { startSmtp } from '../support/smtp';
+import { select } from '../support/store';
+
+/** A mail server that stops with the test. */
+export async function liveSmtp(options?, port?: number) {
+  const smtp = await startSmtp(port, options);
+  onTestFinished(smtp.stop);
+  return smtp;
+}
+
+/** A second server with a mail server of its own, and nothing left in the queue from earlier tests. */
+export async function withOwnMail(server, smtpUrl?: string) {
+  await select(server.backend, 'delete from jobs');
+  const mailer = createMailer({ ...server.backend, smtpUrl });
+  onTestFinished(mailer.close);
+  return secondServer(server, { mailer });
+}
 
 /** Another server on the same store, sharing nothing in memory, as after a restart. It stops with the test. */
 export async function secondServer(server, overrides: Partial<Backend> = {}, settings: AppSettings = {}) {

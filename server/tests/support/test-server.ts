@@ -6,13 +6,13 @@ import { startSession } from '../../../scripts/start-session';
 import { buildApp } from '../../src/http/app';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { type Backend, createBackend } from '../../src/services/backend';
-import { deliverDueMail } from '../../src/services/notifications/delivery';
 import { openDatabase } from '../../src/storage/open';
 import { employees } from '../../src/storage/schema/organisation';
 import { addSampleCompany, importSheets } from './store';
 import { checkAnswers } from './check-answers';
 import type { Control, ReceivedMail } from './company';
 import { createMigratedStore } from './migrated-store';
+import { deliverDueMail } from './mail';
 import { password } from './sample-company';
 import { startSmtp } from './smtp';
 
@@ -79,6 +79,7 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
   };
   async function stop() {
     await app.close();
+    backend.mailer.close();
     await database.close();
     await smtp.stop();
     await store.remove();

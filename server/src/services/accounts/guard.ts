@@ -9,22 +9,18 @@ export function peekAtGuard(connection: Connection, email: string): Promise<Guar
 }
 
 /**
- * Gives the tries on one address their verdicts one at a time, in whichever process they arrive. A refusal is
+ * Decides the tries on one address one at a time, in whichever process they arrive. A refusal is
  * returned rather than thrown, so that the failure it counted is committed.
  */
 export async function underGuard<Result>(
   backend: Backend,
-  email: string,
-  judge: (connection: Connection, guard: Guard, now: Date) => Promise<Result | Refusal>,
+  emailHash: string,
+  decide: (transaction: Connection, guard: Guard, now: Date) => Promise<Result | Refusal>,
 ): Promise<Result> {
-  const verdict = await backend.database.transaction(async (connection) => {
-    const guard = await lockGuard(connection, sha256(email), backend.now());
-    return judge(connection, guard, backend.now());
+  const result = await backend.database.transaction(async (transaction) => {
+    const guard = await lockGuard(transaction, emailHash, backend.now());
+    return decide(transaction, guard, backend.now());
   });
-  if (verdict instanceof Refusal) throw verdict;
-  return verdict;
-}
-
-export function secondsUntil(moment: number, now: Date): number {
-  return Math.ceil((moment - now.getTime()) / 1000);
+  if (result instanceof Refusal) throw result;
+  return result;
 }

@@ -4,26 +4,27 @@ import type { Connection } from '../../storage/database';
 import { type Guard, updateGuard } from '../../storage/sign-in-guards';
 import type { Backend } from '../backend';
 import { Refusal } from '../refusal';
-import { peekAtGuard, secondsUntil, underGuard } from './guard';
-import { matchesSlowHash, slowHash } from './secrets';
+import { isStillAhead, pastMoments, secondsUntil } from './deadlines';
+import { peekAtGuard, underGuard } from './guard';
+import { matchesSlowHash, sha256, slowHash } from './secrets';
 
 const lockout = { failures: 5, minutes: 15 };
 
-export const cleanSlate = { failures: [], lockedUntil: null };
+export const noLockout = { failures: [], lockedUntil: null };
 
 export function wrongPassword(): Refusal {
   return new Refusal('wrongPassword', 'The email or password is wrong');
 }
 
 function lockoutOf(guard: Guard | undefined, now: Date): Refusal | undefined {
-  if (!guard?.lockedUntil || guard.lockedUntil <= now) return undefined;
+  if (!guard || !isStillAhead(guard.lockedUntil, now, lockout.minutes)) return undefined;
   const retryAfterSeconds = secondsUntil(guard.lockedUntil.getTime(), now);
   return new Refusal('locked', 'Too many wrong passwords', { retryAfterSeconds });
 }
 
 function afterFailure(guard: Guard, now: Date): Pick<Guard, 'failures' | 'lockedUntil'> {
   const windowStart = subMinutes(now, lockout.minutes).getTime();
-  const failures = [...guard.failures.filter((at) => at > windowStart), now.getTime()];
+  const failures = [...pastMoments(guard.failures, now).filter((at) => at > windowStart), now.getTime()];
   return {
     failures,
     lockedUntil: failures.length < lockout.failures ? null : addMinutes(now, lockout.minutes),
@@ -46,13 +47,13 @@ export async function withPassword<Result>(
   });
   const matches = await matchesSlowHash(password, comparedHash);
 
-  return underGuard<Result>(backend, email, async (connection, guard, now) => {
+  return underGuard<Result>(backend, sha256(email), async (connection, guard, now) => {
     const locked = lockoutOf(guard, now);
     if (locked) return locked;
     // Read again, as a reset may have replaced the password during the comparison.
     const account = await selectActiveAccount(connection, email);
     if (matches && account && account.passwordHash === comparedHash) {
-      await updateGuard(connection, guard, cleanSlate);
+      await updateGuard(connection, guard, noLockout);
       return grant(connection, account, now);
     }
     const failed = afterFailure(guard, now);

@@ -4,9 +4,9 @@ import { selectDeviceSecretHash, updateSession } from '../../storage/sessions';
 import { type Backend, reading } from '../backend';
 import { withPassword, wrongPassword } from './passwords';
 import { randomToken, sha256 } from './secrets';
-import type { SessionActor } from './sessions';
+import { type SessionActor, reverifiedMinutes } from './sessions';
 
-const validForSeconds = 5 * 60;
+const validForSeconds = reverifiedMinutes * 60;
 
 interface PasswordProof {
   password: string;

@@ -4,7 +4,7 @@ import bcrypt from 'bcrypt';
 const bcryptCost = 10;
 
 /** Well-formed, so checking it takes as long as checking a real one, and no secret matches it. */
-const decoyHash = `${bcrypt.genSaltSync(bcryptCost)}${'.'.repeat(31)}`;
+export const decoyHash = `${bcrypt.genSaltSync(bcryptCost)}${'.'.repeat(31)}`;
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');

@@ -8,9 +8,11 @@ import {
 } from '../../storage/sessions';
 import type { Actor, Backend } from '../backend';
 import { Refusal } from '../refusal';
+import { isStillAhead } from './deadlines';
 import { randomToken, sha256 } from './secrets';
 
 export const sessionSeconds = 30 * 24 * 60 * 60;
+export const reverifiedMinutes = 5;
 
 export interface SessionActor extends Actor {
   tokenHash: string;
@@ -23,7 +25,8 @@ export async function authenticate(backend: Backend, token: string | undefined):
       selectSession(connection, { tokenHash }),
     );
     if (session && session.expiresAt > backend.now()) {
-      const { id, orgId, revision, reverifiedUntil } = session;
+      const { id, orgId, revision, reverifiedUntil: until } = session;
+      const reverifiedUntil = isStillAhead(until, backend.now(), reverifiedMinutes) ? until : null;
       return { id, orgId, revision, reverifiedUntil, tokenHash };
     }
   }

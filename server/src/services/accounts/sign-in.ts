@@ -5,7 +5,7 @@ import { deleteSessionsOf } from '../../storage/sessions';
 import { updateGuard } from '../../storage/sign-in-guards';
 import type { Backend } from '../backend';
 import { withCode } from './codes';
-import { cleanSlate, withPassword } from './passwords';
+import { noLockout, withPassword } from './passwords';
 import { readMe } from './profile';
 import { slowHash } from './secrets';
 import { issueSession } from './sessions';
@@ -50,7 +50,7 @@ export async function resetPassword(
   const passwordHash = await slowHash(newPassword);
   const admission = await withCode(backend, proof, async (connection, account, now, guard) => {
     await updateAccounts(connection, [account.id], { passwordHash });
-    await updateGuard(connection, guard, cleanSlate);
+    await updateGuard(connection, guard, noLockout);
     await deleteSessionsOf(connection, account.id);
     return admit(connection, account, now);
   });

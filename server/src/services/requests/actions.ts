@@ -8,6 +8,7 @@ import { lockApplicantOf } from '../../storage/locks';
 import type { ActionRow, Dossier, RequestRow } from '../../storage/requests/records';
 import { handOver, saveStepEnd, saveSubmit } from '../../storage/requests/transitions';
 import type { Actor, Backend } from '../backend';
+import { announceJobs } from '../job-queue';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeOrder, alreadyProcessed, change } from './change';
 import { type Call, examine } from './examine';
@@ -149,6 +150,7 @@ export function actOnRequest(backend: Backend, actor: Actor, order: ActionOrder)
       if (!dossier) throw notFound();
       const move = planMove(call, dossier, order);
       const { action } = order;
+      announceJobs(backend, call.scope);
       return view(
         call,
         action === 'submit'

@@ -8,8 +8,8 @@ export function arrivalsOf(holders: SQL, at: Date | Placeholder): SQL[] {
     sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at)
       select id, approver, type, true, ${at} from ${holders}
       on conflict (request_id, approver_id) do update set open = true, opened_at = excluded.opened_at`,
-    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at, mail_due_at)
-      select approver, id, 'assigned', applicant, round, ${at}, ${at} from ${holders}`,
+    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at)
+      select approver, id, 'assigned', applicant, round, ${at} from ${holders}`,
   ];
 }
 

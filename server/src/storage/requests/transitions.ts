@@ -91,8 +91,8 @@ export const saveStepEnd = statement((orm, orgId, value: Placeholders<StepEnd>) 
         decision = case when approver_id = ${actorId} then ${value('decision')} else decision end,
         decided_at = case when approver_id = ${actorId} then ${at} else decided_at end
       where request_id = ${requestId} and open`,
-    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, comment, at, mail_due_at)
-      select ${value('employeeId')}, ${requestId}, ${outcome}, ${actorId}, ${value('round')}, ${value('comment')}, ${at}, ${at}
+    sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, comment, at)
+      select ${value('employeeId')}, ${requestId}, ${outcome}, ${actorId}, ${value('round')}, ${value('comment')}, ${at}
       where ${outcome}::text is not null`,
   ];
   return orm

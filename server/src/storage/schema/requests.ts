@@ -196,7 +196,7 @@ export const replies = pgTable(
   ],
 );
 
-/** What people are told. Written with the change itself, it is also the mail queue. */
+/** What people are told. A trigger queues the mail of each, so that it commits with the change itself. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -210,14 +210,6 @@ export const notifications = pgTable(
     round: integer().notNull(),
     comment: text(),
     at: moment().notNull(),
-    /** Null once the mail is sent, or is not wanted. */
-    mailDueAt: moment(),
-    mailAttempts: integer().notNull().default(0),
   },
-  (table) => [
-    index('notifications_by_employee').on(table.employeeId, table.id),
-    index('notifications_mail_due')
-      .on(table.mailDueAt)
-      .where(sql`mail_due_at is not null`),
-  ],
+  (table) => [index('notifications_by_employee').on(table.employeeId, table.id)],
 );

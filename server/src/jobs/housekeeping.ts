@@ -1,0 +1,14 @@
+import { pruneAccounts } from '../services/accounts/prune';
+import { pruneJobs } from '../services/job-queue';
+import { pruneReplies } from '../services/requests/change';
+import { foldInboxCounts } from '../services/requests/lists';
+import type { ScheduledJob } from './queue/job';
+
+const chores = [foldInboxCounts, pruneAccounts, pruneReplies, pruneJobs];
+
+export const housekeeping: ScheduledJob = {
+  everyMinutes: 60,
+  async run(backend) {
+    for (const chore of chores) await chore(backend);
+  },
+};

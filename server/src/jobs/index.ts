@@ -1,0 +1,18 @@
+import type { JobPayloads } from '../services/job-queue';
+import { housekeeping } from './housekeeping';
+import { codeMail, requestMail } from './mail';
+import type { Job, ScheduledJob } from './queue/job';
+
+/** The queue stores these names, so renaming one needs a migration. */
+export const queuedJobs: { [Kind in keyof JobPayloads]: Job<JobPayloads[Kind]> } = {
+  // One line a job.
+  codeMail,
+  requestMail,
+};
+
+export const scheduledJobs: Record<string, ScheduledJob> = {
+  // One line a job.
+  housekeeping,
+};
+
+export const allJobs = { ...queuedJobs, ...scheduledJobs };

@@ -1,0 +1,48 @@
+import { BlockList, isIP } from 'node:net';
+import { type NodemailerError, type Transporter, createTransport } from 'nodemailer';
+
+/** Microsoft 365 allows a mailbox three at once. */
+export const smtpConnections = 3;
+
+const loopback = new BlockList();
+loopback.addSubnet('127.0.0.0', 8);
+loopback.addAddress('::1', 'ipv6');
+
+export function isLoopback(hostname: string): boolean {
+  const host = hostname.replace(/^\[|\]$/g, '').toLowerCase();
+  return host === 'localhost' || loopback.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
+}
+
+/** A password crosses a network only encrypted, unless the address itself says otherwise. */
+export function requiresTls(smtpUrl: string): boolean {
+  const { password, hostname, searchParams } = new URL(smtpUrl);
+  return password !== '' && !isLoopback(hostname) && !searchParams.has('requireTLS');
+}
+
+export function smtpTransport(url: string): Transporter {
+  return createTransport({
+    url,
+    pool: true,
+    maxConnections: smtpConnections,
+    // Soon, since another process may want the connection next.
+    idleTimeout: 2000,
+    requireTLS: requiresTls(url),
+    dnsTimeout: 10_000,
+    connectionTimeout: 10_000,
+    // As RFC 5321 asks. A sender that hangs up while the server is still accepting a mail sends it twice.
+    socketTimeout: 10 * 60_000,
+  });
+}
+
+/** Late refusals that are about the sending account: it must sign in, is over its quota, or may not use the sender. */
+const aboutAccount = /^530|\b5\.4\.5\b|QuotaExceededException|SendAsDenied/;
+
+/**
+ * Whether the server will never take this mail. A refused password or sender is not that: it stops all mail
+ * alike, which goes out once the setting is mended.
+ */
+export function isRefusedForGood(error: unknown): boolean {
+  const { responseCode = 0, response = '', command, code } = error as NodemailerError;
+  if (command === 'API') return code === 'EENVELOPE' && /recipient/i.test((error as Error).message);
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA') && !aboutAccount.test(response);
+}

@@ -8,13 +8,14 @@ const millisecondsBetweenLines = 1000;
 
 export function run(
   backend: Backend,
-  { tables, org, dryRun }: { tables: Table[] } & Pick<ImportOptions, 'org' | 'dryRun'>,
+  { tables, org, dryRun, hidden }: { tables: Table[] } & Pick<ImportOptions, 'org' | 'dryRun' | 'hidden'>,
   reporter: Reporter,
 ): Promise<ImportReport> {
   let last = { step: '', at: 0 };
   return importTables(backend, tables, {
     org,
     dryRun,
+    hidden,
     onProgress: ({ stage, subject, done, total }) => {
       const step = `${stage === 'checking' ? 'Checking' : 'Saving'} ${subject}`;
       if (step === last.step && Date.now() - last.at < millisecondsBetweenLines) return;

@@ -1,4 +1,6 @@
-import { type ReadTable, readPaths } from '../services/imports/read-paths';
+import type { ImportOptions } from '../services/imports/import-tables';
+import { problemLines } from '../services/imports/problem-lines';
+import { type ReadTable, readPaths } from '../services/imports/read/paths';
 import type { ImportProblem, ImportReport } from '../services/imports/report';
 import { sheetNamed } from '../services/imports/sheets';
 import { CommandFailure } from './failure';
@@ -6,9 +8,7 @@ import { runOperation, tell } from './run-operation';
 import type { Settings } from './settings';
 import { counted } from './wording';
 
-interface Options {
-  org?: string;
-  dryRun?: boolean;
+interface Options extends Pick<ImportOptions, 'org' | 'dryRun' | 'hidden'> {
   encoding?: string;
 }
 
@@ -22,11 +22,9 @@ function checkEncoding(encoding: string | undefined): void {
 
 function refuseIfAny(problems: readonly ImportProblem[]): void {
   if (problems.length === 0) return;
-  for (const { file, row, column, message } of problems) {
-    const place = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
-    tell(place ? `${place}: ${message}` : message);
-  }
-  throw new CommandFailure(`${counted(problems.length, 'problem')}. Nothing was imported.`);
+  const lines = problemLines(problems);
+  for (const line of lines) tell(line);
+  throw new CommandFailure(`${counted(lines.length, 'problem')}. Nothing was imported.`);
 }
 
 function printReading(tables: readonly ReadTable[], report: ImportReport): void {
@@ -47,7 +45,7 @@ function printChanges({ counts, moved }: ImportReport): void {
 export async function importFiles(
   settings: Settings,
   paths: readonly string[],
-  { org, dryRun, encoding }: Options,
+  { org, dryRun, hidden, encoding }: Options,
 ): Promise<void> {
   checkEncoding(encoding);
   const { tables, remarks } = await readPaths(paths, encoding);
@@ -55,7 +53,7 @@ export async function importFiles(
 
   // Without an organisation file nothing can go into a new store, so a missing one is a mistyped address.
   const create = tables.some(({ name }) => sheetNamed(name) === 'organisation');
-  const report = await runOperation(settings, 'import', { tables, org, dryRun }, { create });
+  const report = await runOperation(settings, 'import', { tables, org, dryRun, hidden }, { create });
   printReading(tables, report);
   printChanges(report);
   for (const warning of [...remarks.warnings, ...report.warnings]) tell(`Warning: ${warning}`);

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 /** Each command's code is imported only when it runs, so that start-up stays quick. */
-import { Command, InvalidArgumentError } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../../package.json';
 import type { Settings } from './settings';
 
@@ -53,10 +53,20 @@ storeCommand(program, 'import', "load the administrator's records")
   .argument('<paths...>', 'folders, .csv files or .xlsx workbooks')
   .option('--org <code>', 'the organisation, when there are several')
   .option('--dry-run', 'check and report, but store nothing')
-  .option('--encoding <name>', 'how to read .csv files, in place of detecting it')
+  .option('--encoding <name>', 'of the .csv files that are not Unicode, such as gbk or big5')
+  .addOption(
+    new Option('--hidden <choice>', "what to do with a workbook's hidden rows").choices(['include', 'skip']),
+  )
   .action(async (paths, options) =>
     (await import('./import')).importFiles(await settingsFor(options), paths, options),
   );
+
+program
+  .command('template')
+  .description('write a workbook to fill in and import')
+  .argument('<file>', 'an .xlsx file')
+  .addOption(new Option('--language <code>', 'of its sheets and headers').choices(['en', 'zh']).default('en'))
+  .action(async (file, options) => (await import('./template')).writeTemplate(file, options));
 
 const exporting = program.command('export').description('hand records to other systems');
 storeCommand(exporting, 'claims', 'put the approved claims not yet exported into a new batch, and write it')

@@ -2,23 +2,13 @@ import { truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { writeXlsx } from 'hucre/xlsx';
 import { expect } from 'vitest';
-import { importFiles } from '../../src/cli/import';
-import { test as base } from './fixtures';
-
-const test = base.extend<{ load: (files: Record<string, string | Uint8Array>) => Promise<void> }>({
-  load: ({ store, org, folder }, use) =>
-    use(async (files) => {
-      for (const [name, content] of Object.entries(files)) await writeFile(join(folder, name), content);
-      await importFiles(store.settings, [folder], { org: org.code });
-    }),
-});
+import { test } from './load-files';
 
 const lhasa = 'name,nameZh,tier\nLhasa,拉萨,3\n';
 
 test.for<[string, string | Buffer]>([
   ['a BOM, semicolons and CRLF', `\uFEFF${lhasa.replaceAll(',', ';').replaceAll('\n', '\r\n')}`],
   ['UTF-16 and tabs', Buffer.from(`\uFEFF${lhasa.replaceAll(',', '\t')}`, 'utf16le')],
-  ['GBK', Buffer.from(lhasa.replace('拉萨', '\xc0\xad\xc8\xf8'), 'latin1')],
   ['a title, blank rows and Chinese headers', '城市列表\n\n名称,中文名,城市等级\n,,\nLhasa,拉萨,三线\n'],
 ])('a file with %s gives the same record', async ([, content], { load, org, printed }) => {
   await load({ '城市.csv': content, 'README.md': 'Notes', '~$cities.xlsx': 'lock' });
@@ -43,7 +33,7 @@ test("a workbook gives its dates, formulas' values and shown zeros", async ({ lo
 });
 
 test.for<[string, string, string | Buffer, RegExp]>([
-  ['bytes that do not decode', 'cities.csv', Buffer.from('name,tier\nA\x81,1', 'latin1'), /not valid/],
+  ['bytes that do not decode', 'cities.csv', Buffer.from('name,tier\nA\x81,1', 'latin1'), /--encoding/],
   ['a control character', 'cities.csv', 'name,tier\n\x1b[32mA,1', /row 2, column name.*cannot be stored/],
   ['a name of no import file', 'citys.csv', lhasa, /citys.csv: Its name must say/],
   ['an unclosed quote', 'cities.csv', 'name,tier\n\n"A,1\nB,2', /row 3: A quotation mark/],

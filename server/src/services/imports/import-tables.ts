@@ -6,21 +6,20 @@ import { endSessionsOfInactive } from '../accounts/sessions';
 import type { Backend } from '../backend';
 import { Directory } from '../directory';
 import { reassignOpenSteps } from '../requests/reassign';
-import { warnOfGaps } from './gaps';
-import { planImport } from './plan';
-import { planOrganisation } from './plan-organisation';
-import { type Rows, readRows } from './read-rows';
-import { type ImportReport, type Progress, Remarks } from './report';
+import { warnOfGaps } from './plan/gaps';
+import { planImport } from './plan/plan';
+import { planOrganisation } from './plan/organisation';
+import { type ReadOptions, type Rows, readRows } from './read/rows';
+import { type ImportReport, Remarks } from './report';
 import { savePlan } from './save';
 import type { Table } from './table';
 
-export interface ImportOptions {
+export interface ImportOptions extends ReadOptions {
   /** The organisation's code. Needed when there are several and no organisation table. */
   org?: string;
   /** Does all the work, reports it, and keeps none of it. */
   dryRun?: boolean;
   demo?: boolean;
-  onProgress?: (progress: Progress) => void;
 }
 
 type Outcome = Pick<ImportReport, 'orgId' | 'counts' | 'moved'>;
@@ -72,7 +71,7 @@ export async function importTables(
   options: ImportOptions = {},
 ): Promise<ImportReport> {
   const remarks = new Remarks();
-  const { rows, summaries } = await readRows(tables, remarks, options.onProgress);
+  const { rows, summaries } = await readRows(tables, remarks, options);
   const outcome = await backend.database.transaction((connection) => {
     const apply = (): Promise<Outcome> =>
       applyRows(connection, rows, { ...options, now: backend.now }, remarks);

@@ -75,3 +75,11 @@ export function someOf(items: readonly string[], shown = 10): string {
 export function quoted(text: string): string {
   return JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
 }
+
+/** `row 4`, or `rows 2-301, 305`, from numbers in rising order. */
+export function rowNumbers(rows: readonly number[]): string {
+  const starts = rows.filter((row, index) => rows[index - 1] !== row - 1);
+  const ends = rows.filter((row, index) => rows[index + 1] !== row + 1);
+  const runs = starts.map((start, index) => (start === ends[index] ? `${start}` : `${start}-${ends[index]}`));
+  return `${rows.length === 1 ? 'row' : 'rows'} ${someOf(runs)}`;
+}

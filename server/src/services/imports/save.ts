@@ -1,6 +1,6 @@
 import type { Scope } from '../../storage/database';
 import { type Counts, deleteOtherChainSteps, raiseRevision, upserts } from '../../storage/imports';
-import type { Plan } from './plan';
+import type { Plan } from './plan/plan';
 import type { ImportReport, Progress } from './report';
 import type { SheetName } from './sheets';
 

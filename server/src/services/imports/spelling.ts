@@ -26,3 +26,13 @@ export function spellings<Name extends string>(
   names.delete('');
   return (text) => names.get(bare(text));
 }
+
+/** Without spaces of any width, and the invisible marks that come along with pasted text. */
+export function trimmed(cell: string): string {
+  return cell.replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '').trim();
+}
+
+/** The first of some spellings that is Chinese, which is the one that the product itself writes. */
+export function inChinese(others: string): string | undefined {
+  return others.split(' ').find((spelling) => /\p{sc=Han}/u.test(spelling));
+}

@@ -1,5 +1,7 @@
+import type { Worksheet } from '../../spreadsheets/read/worksheet';
+
 /** One file or worksheet as text. It is plain JSON, so a command can hand it to a running server. */
-export interface Table {
+export interface Table extends Partial<Pick<Worksheet, 'hidden' | 'hiddenParts'>> {
   /** What messages call it. */
   file: string;
   /** The file's or worksheet's own name, which says what it holds. */

@@ -1,6 +1,6 @@
 import { unique } from '@expense-approval/core/collections';
-import type { Scope } from '../../storage/database';
-import type { DirectoryRows, OrganisationRow } from '../../storage/directory';
+import type { Scope } from '../../../storage/database';
+import type { DirectoryRows, OrganisationRow } from '../../../storage/directory';
 import {
   type EntitlementRow,
   type IndicatorValueRow,
@@ -8,12 +8,15 @@ import {
   hasSubmittedRequests,
   selectEmailsTakenElsewhere,
   selectEntitlements,
-} from '../../storage/imports';
-import { planEntitlements, planIndicatorValues, planPayslips } from './plan-figures';
-import { type PeoplePlan, planPeople } from './plan-people';
-import { type PolicyPlan, alignGrades, planPolicy } from './plan-policy';
-import type { Rows } from './read-rows';
-import { type Remarks, quoted } from './report';
+} from '../../../storage/imports';
+import { planEntitlements, planIndicatorValues } from './figures';
+import { refuseDroppedZeros } from './leading-zeros';
+import { planPayslips } from './payslips';
+import { type PeoplePlan, planPeople } from './people';
+import { type PolicyPlan, alignGrades, planPolicy } from './policy';
+import type { Rows } from '../read/rows';
+import { type Remarks, quoted } from '../report';
+import { checkUnits } from './units';
 
 /** Every record that the import gives, as it will be stored. It may be saved only if there is no problem. */
 export interface Plan {
@@ -37,6 +40,8 @@ export async function planImport(
     remarks.problem(rows.organisation[0] ?? {}, 'baseCurrency', message);
   }
 
+  checkUnits(rows, organisation.baseCurrency, remarks);
+  refuseDroppedZeros(rows, stored, remarks);
   alignGrades(rows, stored);
   const people = planPeople(rows, stored, remarks);
   const emails = rows.employees.flatMap(({ values }) => values.email ?? []);

@@ -5,13 +5,15 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
-import { type CellReader, Unreadable } from './cells';
-import { folded } from './spelling';
+import { type CellReader, Unreadable } from './readers';
+import { folded } from '../spelling';
 
-const dayFormats = ['y/M/d', 'y年M月d日', 'yyyyMMdd', 'd/M/y', 'M/d/y', 'd/MMMM/y', 'MMMM/d/y'];
-const monthFormats = ['y/M', 'y年M月', 'yyyyMM', 'M/y', 'MMMM/y'];
+const dayFormats = ['y/M/d', 'y年M月d日', 'yyyyMMdd', 'd/M/y', 'M/d/y', 'd/MMMM/y', 'MMMM/d/y', 'd/MMM/yy'];
+const monthFormats = ['y/M', 'y年M月', 'yyyyMM', 'M/y', 'MMMM/y', 'MMM/yy'];
+/** Two digits stand for a year only beside a month's name, as Excel writes it, and then for 20xx. */
+const midCentury = new Date(2050, 0);
 
-/** Every day that the text can mean. A year has four digits, or it falls outside the days we take. */
+/** Every day that the text can mean. A year of two digits in `y` falls outside the days we take. */
 function readings(cell: string, formats: readonly string[]): Day[] {
   const text = folded(cell)
     .replace(/ ?([年月日]) ?/g, '$1')
@@ -19,14 +21,17 @@ function readings(cell: string, formats: readonly string[]): Day[] {
   const days = formats
     // Without separators, only the full length says where the month ends.
     .filter((format) => !format.startsWith('yyyy') || format.length === text.length)
-    .map((format) => parse(text, format, 0))
+    .filter((format) => !format.endsWith('/yy') || /\/\d\d$/.test(text))
+    .map((format) => parse(text, format, midCentury))
     .filter((date) => isValid(date))
     .map((date) => lightFormat(date, 'yyyy-MM-dd'));
   return [...new Set(days)].filter((day) => daySchema.safeParse(day).success);
 }
 
+const midnight = /[ T](?:0?0:00(?::00(?:\.0+)?)?|12:00(?::00)? ?AM)$/i;
+
 export const day: CellReader<Day> = (cell) => {
-  const [first, second] = readings(cell.replace(/[ T]0?0:00(?::00(?:\.0+)?)?$/, ''), dayFormats);
+  const [first, second] = readings(cell.replace(midnight, ''), dayFormats);
   if (second) return new Unreadable(`may be ${first} or ${second}; write the year first`);
   return first ?? new Unreadable('is not a date with a four-digit year, such as 2027-03-01');
 };
@@ -65,18 +70,24 @@ export interface WrittenTime {
 }
 
 const withTime =
-  /^(?<date>.+?)[ t](?<hours>[01]?\d|2[0-3])(?<minutes>:[0-5]\d)(?<seconds>:[0-5]\d)?(?:\.\d+)? ?(?<offset>z|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
+  /^(?<date>.+?)(?:,? |t| ?(?<before>[上下]午) ?)(?<hours>[01]?\d|2[0-3])(?<minutes>:[0-5]\d)(?<seconds>:[0-5]\d)?(?:\.\d+)? ?(?<after>[ap]\.?m\.?|[上下]午)? ?(?<offset>z|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
 
-export const time: CellReader<WrittenTime> = (cell) => {
+const readTime: CellReader<WrittenTime> = (cell) => {
   const parts = withTime.exec(folded(cell))?.groups ?? {};
   const { date = cell, hours = '0', minutes = ':00', seconds = ':00', offset } = parts;
   const on = day(date);
   if (on instanceof Unreadable) return on;
+  const half = parts.before ?? parts.after;
+  const isAfternoon = /^[p下]/.test(half ?? '');
+  if (half && !isAfternoon && Number(hours) > 12) return new Unreadable('is not a time of day');
+  const hour = half ? (Number(hours) % 12) + (isAfternoon ? 12 : 0) : Number(hours);
   return {
-    local: `${on}T${hours.padStart(2, '0')}${minutes}${seconds}`,
+    local: `${on}T${String(hour).padStart(2, '0')}${minutes}${seconds}`,
     offset: offset?.toUpperCase() ?? null,
   };
 };
+
+export const time: CellReader<WrittenTime> = Object.assign(readTime, { measure: 'time' as const });
 
 export function momentOf({ local, offset }: WrittenTime, timeZone: string): Date {
   if (offset) return parseISO(local + offset);

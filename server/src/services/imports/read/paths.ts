@@ -1,11 +1,19 @@
 import { readdir, stat } from 'node:fs/promises';
 import { basename, extname, join, parse, resolve } from 'node:path';
-import { readSpreadsheet, textExtension, workbookExtension } from '../../spreadsheets/read/spreadsheet';
-import { UnreadableFile } from '../../spreadsheets/read/unreadable-file';
-import type { Worksheet } from '../../spreadsheets/read/worksheet';
-import { Remarks } from './report';
-import { sheetNamed } from './sheets';
-import type { Table } from './table';
+import {
+  type SpreadsheetFile,
+  loadSpreadsheet,
+  parseSpreadsheet,
+  textDecoderFor,
+  textExtension,
+  workbookExtension,
+} from '../../../spreadsheets/read/spreadsheet';
+import type { Decoder } from '../../../spreadsheets/read/text';
+import { UnreadableFile } from '../../../spreadsheets/read/unreadable-file';
+import type { Worksheet } from '../../../spreadsheets/read/worksheet';
+import { Remarks } from '../report';
+import { sheetNamed } from '../sheets';
+import type { Table } from '../table';
 
 export interface ReadTable extends Table {
   /** Its encoding, or `xlsx`. */
@@ -27,20 +35,17 @@ function workbookTables(path: string, all: readonly Worksheet[], remarks: Remark
     `${basename(path)} has worksheets that were not imported, since their names are not those of import files`,
     worksheets.filter((worksheet) => !chosen.includes(worksheet)).map(({ name }) => name),
   );
-  return chosen.map(({ name, rows }) => ({
+  return chosen.map(({ name, ...worksheet }) => ({
+    ...worksheet,
     file: `${basename(path)} [${name}]`,
     name: named.length > 0 ? name : parse(path).name,
-    rows,
     format: 'xlsx',
   }));
 }
 
-async function fileTables(
-  path: string,
-  encoding: string | undefined,
-  remarks: Remarks,
-): Promise<ReadTable[]> {
-  const { format, worksheets } = await readSpreadsheet(path, { encoding });
+async function fileTables(file: SpreadsheetFile, decode: Decoder, remarks: Remarks): Promise<ReadTable[]> {
+  const { path } = file;
+  const { format, worksheets } = await parseSpreadsheet(file, decode);
   if (format === 'xlsx') return workbookTables(path, worksheets, remarks);
   return worksheets.map(({ name, rows }) => ({ file: basename(path), name, rows, format }));
 }
@@ -79,8 +84,17 @@ export async function readPaths(
   for (const path of paths) {
     for (const file of await reporting(path, filesAt(path, remarks))) files.add(resolve(file));
   }
-  const tables: ReadTable[] = [];
+  const loaded: SpreadsheetFile[] = [];
   for (const file of files)
-    tables.push(...(await reporting(basename(file), fileTables(file, encoding, remarks))));
+    loaded.push(
+      ...(await reporting(
+        basename(file),
+        loadSpreadsheet(file).then((one) => [one]),
+      )),
+    );
+  const decode = textDecoderFor(loaded, encoding);
+  const tables: ReadTable[] = [];
+  for (const file of loaded)
+    tables.push(...(await reporting(basename(file.path), fileTables(file, decode, remarks))));
   return { tables, remarks };
 }

@@ -1,17 +1,24 @@
 /** Readers of one cell each. They are given trimmed text that is not empty. */
 import { currencySchema, textSchema } from '@expense-approval/core/contracts/primitives';
 import { limits } from '@expense-approval/core/limits';
-import { parseDecimal } from '@expense-approval/core/typed-numbers';
 import * as z from 'zod';
-import { uncalculated } from '../../spreadsheets/read/worksheet';
-import { folded, spellings } from './spelling';
+import { uncalculated } from '../../../spreadsheets/read/worksheet';
+import { folded, spellings } from '../spelling';
+import type { Measure } from './units';
 
 /** Why a cell cannot be read, worded to follow the cell's text. */
 export class Unreadable {
   constructor(readonly cause: string) {}
 }
 
-export type CellReader<Value> = (text: string) => Value | Unreadable;
+export interface CellReader<Value> {
+  /** A number is multiplied by `scale`, where the file says that it is in thousands or the like. */
+  (text: string, scale?: number): Value | Unreadable;
+  /** Set where a unit in the file would change what the values mean. */
+  measure?: Measure;
+  /** The words that it takes, each with its other spellings. */
+  keywords?: Record<string, string>;
+}
 
 /** What a spreadsheet shows in place of a value, which no column may take for one. */
 export function spreadsheetError(cell: string): Unreadable | undefined {
@@ -63,57 +70,31 @@ export const timeZone: CellReader<string> = (cell) => {
   }
 };
 
-interface NumberRule {
-  places: number;
-  least: number;
-  most: number;
-  /** A word that may follow the digits, such as a unit. */
-  suffix?: RegExp;
+export function choice<Value extends string>(keywords: Record<Value, string>): CellReader<Value> {
+  const meant = spellings(keywords);
+  const unknown = new Unreadable(`is not one of ${Object.keys(keywords).join(', ')}`);
+  return Object.assign((cell: string) => meant(cell) ?? unknown, { keywords });
 }
 
-export function number({ places, least, most, suffix }: NumberRule): CellReader<number> {
-  return (cell) => {
-    const digits = (suffix ? cell.replace(suffix, '') : cell)
-      // A spreadsheet pads with zeros, and its accounting format puts a loss in brackets.
-      .replace(/(\.\d*?)0+$/, '$1')
-      .replace(/^\((.+)\)$/, '-$1');
-    // 1.200 is twelve hundred in much of Europe, so its zeros are not taken for padding.
-    const { value, fault } = parseDecimal(/^\D*[1-9]\d{0,2}\.\d{3}$/.test(cell) ? cell : digits, places);
-    if (fault?.code === 'ambiguousComma')
-      return new Unreadable('has a comma that may be a decimal mark; write decimals with a point');
-    if (fault?.code === 'notWhole') return new Unreadable('is not a whole number');
-    if (fault?.code === 'tooManyDecimals') return new Unreadable(`has more than ${places} decimal places`);
-    if (/^-?[\d.]+E[+-]\d+$/i.test(cell))
-      return new Unreadable('has an exponent, so a spreadsheet may have rounded it; write it in full');
-    if (typeof value !== 'number') return new Unreadable('is not a number');
-    return value >= least && value <= most
-      ? value
-      : new Unreadable(`must be from ${least.toLocaleString('en')} to ${most.toLocaleString('en')}`);
-  };
-}
-
-export function choice<Value extends string>(others: Record<Value, string>): CellReader<Value> {
-  const meant = spellings(others);
-  return (cell) => meant(cell) ?? new Unreadable(`is not one of ${Object.keys(others).join(', ')}`);
-}
-
-/** Several choices in one cell, answered in the order of `others`. */
-export function choices<Value extends string>(others: Record<Value, string>): CellReader<Value[]> {
-  const meant = spellings(others);
-  const all = Object.keys(others) as Value[];
-  return (cell) => {
+/** Several choices in one cell, answered in the order of `keywords`. */
+export function choices<Value extends string>(keywords: Record<Value, string>): CellReader<Value[]> {
+  const meant = spellings(keywords);
+  const all = Object.keys(keywords) as Value[];
+  const read: CellReader<Value[]> = (cell) => {
     const parts = folded(cell).match(/[^|,;/+、\s]+/g) ?? [];
     const chosen = parts.map(meant);
     return parts.length === 0 || chosen.includes(undefined)
       ? new Unreadable(`is not a list of ${all.join(', ')}`)
       : all.filter((value) => chosen.includes(value));
   };
+  return Object.assign(read, { keywords });
 }
 
 export function yesOrNo(yes = '', no = ''): CellReader<boolean> {
   const answer = choice({ yes: `true y 1 是 ${yes}`, no: `false n 0 否 ${no}` });
-  return (cell) => {
+  const read: CellReader<boolean> = (cell) => {
     const meant = answer(cell);
     return meant instanceof Unreadable ? meant : meant === 'yes';
   };
+  return Object.assign(read, { keywords: answer.keywords });
 }

@@ -9,17 +9,30 @@ import type {
 } from '@expense-approval/core/contracts/vocabulary';
 import { indicatorLibrary } from '@expense-approval/core/indicators/library';
 import { limits } from '@expense-approval/core/limits';
-import { type CellReader, Unreadable, choice, choices, number } from './cells';
-import { spellings } from './spelling';
+import { number } from './numbers';
+import { type CellReader, Unreadable, choice, choices } from './readers';
+import { spellings } from '../spelling';
 
-const money = { places: limits.amountPlaces, most: limits.amount - 0.01 };
+const money = { places: limits.amountPlaces, most: limits.amount - 0.01, measure: 'money' } as const;
 
 export const amount = number({ ...money, least: 0.01 });
 export const amountOrZero = number({ ...money, least: 0 });
-export const days = number({ places: 2, least: 0, most: limits.spanDays, suffix: /\s*(?:天|days?)$/i });
+export const days = number({
+  places: 2,
+  least: 0,
+  most: limits.spanDays,
+  measure: 'days',
+  suffix: /\s*(?:天|days?)$/i,
+});
 export const year = number({ places: 0, least: 1970, most: 2199, suffix: /年度?$/ });
 export const stepOrder = number({ places: 0, least: 1, most: 1000 });
-export const indicatorValue = number({ places: 15, least: -1e15, most: 1e15, suffix: /\s*[%％]$/ });
+export const indicatorValue = number({
+  places: 15,
+  least: -1e15,
+  most: 1e15,
+  measure: 'indicator',
+  suffix: /\s*[%％]$/,
+});
 
 const tierName = choice({
   1: '1.0 tier1 T1 一线 一类 一线城市',
@@ -49,7 +62,7 @@ const offices = { finance: '财务', hr: 'humanResources 人事 人力 人力资
 export const office = choice(offices);
 
 export const approverRole = choice<ApproverRole>({
-  manager: 'lineManager 上级 直属上级 直接上级 主管 直属主管 经理',
+  manager: 'lineManager 直属上级 上级 直接上级 主管 直属主管 经理',
   deptHead: 'departmentHead 部门负责人 部门主管 部门经理',
   ...offices,
 });
@@ -92,4 +105,5 @@ export const holidayKind = choice({
 export const payKind = choice({
   earning: 'earnings 收入 应发 应发项',
   deduction: 'deductions 扣除 扣款 应扣 扣除项',
+  total: 'totals subtotal net 合计 小计 实发',
 });

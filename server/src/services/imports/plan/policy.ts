@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, unique } from '@expense-approval/core/collections';
-import type { DirectoryRows } from '../../storage/directory';
+import type { DirectoryRows } from '../../../storage/directory';
 import { type Finder, finder } from './finder';
 import { keyOf, merge } from './merge';
-import type { Rows } from './read-rows';
-import type { Remarks } from './report';
+import type { Rows } from '../read/rows';
+import type { Remarks } from '../report';
 
 type PolicyRows = Pick<DirectoryRows, 'cities' | 'standards' | 'chainSteps' | 'leaveTypes' | 'holidays'>;
 

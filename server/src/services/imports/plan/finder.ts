@@ -1,11 +1,10 @@
 import { groupBy } from '@expense-approval/core/collections';
-import { type Place, type Remarks, quoted, someOf } from './report';
-import { folded } from './spelling';
+import { type Place, type Remarks, quoted, someOf } from '../report';
+import { folded } from '../spelling';
+import { withoutZeros } from './leading-zeros';
 
 /** The id of whatever a cell names, or undefined once the problem has been reported. */
 export type Finder = (place: Place, column: string, text: string | undefined) => string | undefined;
-
-const withoutZeros = (text: string): string => text.replace(/^0+(?=\d+$)/, '');
 
 /** Looks records up by each of `fields` in turn. The first field is the key, which is unique. */
 export function finder<Field extends string>(

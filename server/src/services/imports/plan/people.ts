@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@expense-approval/core/collections';
-import type { DepartmentRow, DirectoryRows, EmployeeRow } from '../../storage/directory';
+import type { DepartmentRow, DirectoryRows, EmployeeRow } from '../../../storage/directory';
 import { type Finder, finder } from './finder';
 import { type Merged, merge } from './merge';
-import type { Rows } from './read-rows';
-import { type Place, type Remarks, quoted, someOf } from './report';
+import type { Rows } from '../read/rows';
+import { type Place, type Remarks, quoted, someOf } from '../report';
 
 export interface PeoplePlan {
   departments: DepartmentRow[];

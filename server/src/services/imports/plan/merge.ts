@@ -1,7 +1,7 @@
-import type { Row } from './read-rows';
-import type { Place, Remarks } from './report';
-import { type Column, type SheetName, sheets } from './sheets';
-import { folded } from './spelling';
+import type { Row } from '../read/rows';
+import type { Place, Remarks } from '../report';
+import { type Column, type SheetName, sheets } from '../sheets';
+import { folded } from '../spelling';
 
 /** A record as it will be stored, and the row that says so. Only a row with problems leaves it incomplete. */
 export interface Merged<Name extends SheetName, Stored> {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Connection } from '../../storage/database';
-import { type OrganisationRow, selectOrganisations } from '../../storage/directory';
-import { chooseOrganisation } from '../choose-organisation';
+import type { Connection } from '../../../storage/database';
+import { type OrganisationRow, selectOrganisations } from '../../../storage/directory';
+import { chooseOrganisation } from '../../choose-organisation';
 import { merge } from './merge';
-import type { Rows } from './read-rows';
-import { type Remarks, quoted, someOf } from './report';
-import { folded } from './spelling';
+import type { Rows } from '../read/rows';
+import { type Remarks, quoted, someOf } from '../report';
+import { folded } from '../spelling';
 
 export interface OrganisationPlan {
   organisation: OrganisationRow;

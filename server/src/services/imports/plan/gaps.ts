@@ -1,8 +1,8 @@
 import { unique } from '@expense-approval/core/collections';
 import { requestTypes } from '@expense-approval/core/contracts/vocabulary';
-import type { DirectoryRows, EmployeeRow } from '../../storage/directory';
+import type { DirectoryRows, EmployeeRow } from '../../../storage/directory';
 import type { Plan } from './plan';
-import type { Remarks } from './report';
+import type { Remarks } from '../report';
 
 const labels = (employees: readonly EmployeeRow[]): string[] =>
   employees.map(({ code, name }) => `${code} ${name}`);
@@ -28,6 +28,8 @@ export function warnOfGaps({ people, policy }: Plan, stored: DirectoryRows, rema
 
   const listed = new Set(people.employees.map(({ record }) => record.id));
   const activeIds = new Set(active.map(({ id }) => id));
+  const leaverIds = new Set(stored.employees.filter((employee) => !employee.active).map(({ id }) => id));
+  remarks.warnOf('Leavers whose accounts open again', labels(active.filter(({ id }) => leaverIds.has(id))));
   remarks.warnOf('Employees with no manager', labels(active.filter(({ managerId }) => !managerId)));
   remarks.warnOf(
     'Employees whose manager is not active',

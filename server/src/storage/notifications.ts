@@ -55,7 +55,9 @@ export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id
       recipientId: notifications.employeeId,
       orgId: requests.orgId,
       revision: organisations.revision,
-      headline: rounds.headline,
+      // The request's own follows a recount of leave, but is the working copy once it has been returned.
+      headline: sql`case when ${requests.round} = ${rounds.round} and ${requests.status} <> 'returned'
+        then ${requests.headline} else ${rounds.headline} end`.mapWith(rounds.headline),
       comment: notifications.comment,
     })
     .from(notifications)

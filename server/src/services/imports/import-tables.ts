@@ -6,6 +6,7 @@ import { endSessionsOfInactive } from '../accounts/sessions';
 import type { Backend } from '../backend';
 import { Directory } from '../directory';
 import { reassignOpenSteps } from '../requests/reassign';
+import { recountLeave } from '../requests/recount';
 import { warnOfGaps } from './plan/gaps';
 import { planImport } from './plan/plan';
 import { planOrganisation } from './plan/organisation';
@@ -55,6 +56,11 @@ async function applyRows(
   if (remarks.problems.length > 0) return refused;
   warnOfGaps(plan, stored, remarks);
   const counts = await savePlan(scope, plan, options.onProgress);
+  if (counts.holidays) {
+    const days = plan.policy.holidays.map(({ date }) => date);
+    const overdrawn = await recountLeave(scope, await Directory.load(scope), days, now);
+    remarks.warnOf('Leave balances that these holidays overdraw', overdrawn);
+  }
   if (!counts.employees && !counts.departments) return { orgId: scope.orgId, counts, moved: 0 };
 
   // Also when nobody changed, so that a request left with no approver is tried again.

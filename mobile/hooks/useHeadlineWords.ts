@@ -1,5 +1,5 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
-import type { Headline, Standing } from '@expense-approval/core/contracts/requests';
+import type { Headline, RequestHeader } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { matchesSearch } from '@expense-approval/core/search';
 import { useMemo } from 'react';
@@ -10,7 +10,7 @@ import { useI18n } from './useI18n';
 
 type Named = { name: string; nameZh?: string | null };
 type Subject = Partial<Pick<Headline, 'destinationCityId' | 'destinationName' | 'leaveTypeId'>>;
-type Searchable = Headline & Partial<Pick<Standing, 'number' | 'applicant'>>;
+type Searchable = Headline & Partial<Pick<RequestHeader, 'number' | 'applicant'>>;
 
 interface HeadlineWords {
   /** A destination or a type of leave. */

@@ -52,7 +52,7 @@ const changeSchema = z.discriminatedUnion('kind', [
 ]);
 export type Change = z.infer<typeof changeSchema>;
 
-const standingSchema = z.object({
+const headerSchema = z.object({
   id: z.string(),
   type: z.enum(requestTypes),
   number: z.string().nullable(),
@@ -68,7 +68,7 @@ const standingSchema = z.object({
   exportedAt: momentSchema.nullable().describe('When an approved claim went to finance'),
   dismissedAt: momentSchema.nullable().describe('When the applicant set a returned request aside'),
 });
-export type Standing = z.infer<typeof standingSchema>;
+export type RequestHeader = z.infer<typeof headerSchema>;
 
 const headlineSchema = z.object({
   title: z.string().describe("A trip's purpose, a claim's title or a leave request's reason"),
@@ -83,7 +83,7 @@ const headlineSchema = z.object({
 /** What a list row says about a request's content. */
 export type Headline = z.infer<typeof headlineSchema>;
 
-const summarySchema = standingSchema.extend(headlineSchema.shape);
+const summarySchema = headerSchema.extend(headlineSchema.shape);
 export type RequestSummary = z.infer<typeof summarySchema>;
 
 export const fileRefSchema = z.object({
@@ -94,7 +94,7 @@ export const fileRefSchema = z.object({
 });
 export type FileRef = z.infer<typeof fileRefSchema>;
 
-const detailSchema = standingSchema.extend({
+const detailSchema = headerSchema.extend({
   ...assessmentSchema.shape,
   round: z.number(),
   route: z.array(routeStepSchema).describe('For its owner, a draft or returned request has its route-to-be'),

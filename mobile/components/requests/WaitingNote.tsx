@@ -1,11 +1,11 @@
-import type { Standing } from '@expense-approval/core/contracts/requests';
+import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
 import { useI18n } from '@/hooks/useI18n';
 import { useRouteWords } from '@/hooks/useRouteWords';
 import { IconNote } from './IconNote';
 
 /** Who has a pending request, and since when. */
-export function WaitingNote({ step }: { step: NonNullable<Standing['waitingOn']> }): ReactNode {
+export function WaitingNote({ step }: { step: NonNullable<RequestHeader['waitingOn']> }): ReactNode {
   const { t, formatMomentDay } = useI18n();
   const people = useRouteWords().anyOf(step.approvers);
   const since = formatMomentDay(step.since);

@@ -1,4 +1,4 @@
-import type { Standing, TimelineEntry } from '@expense-approval/core/contracts/requests';
+import type { RequestHeader, TimelineEntry } from '@expense-approval/core/contracts/requests';
 import type { RouteStep, SkippedStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
@@ -21,7 +21,7 @@ interface Stops {
   /** The skipped steps that would have come just before that position. */
   skippedBefore(position: number, skipped: readonly SkippedStep[]): Stop[];
   /** A step that nobody has acted on; with `since`, the one that has the request. */
-  open(step: RouteStep & Partial<Standing['waitingOn']>, position: number): Stop;
+  open(step: RouteStep & Partial<RequestHeader['waitingOn']>, position: number): Stop;
   done(entry: TimelineEntry): Stop;
 }
 

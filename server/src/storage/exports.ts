@@ -75,7 +75,7 @@ export async function selectBatchPage(
     select page.serial, ${revisionOf(orgId)} as revision, page.employee_id as "employeeId", submitted.fields,
       submitted.assessment -> 'findings' as findings,
       trip.serial as "tripSerial", trip.fields ->> 'costCentre' as "tripCostCentre",
-      (select coalesce(json_agg(json_build_array(actor_id, date_part('epoch', at)) order by version), '[]')
+      (select coalesce(json_agg(json_build_array(actor_id, date_part('epoch', at)) order by position), '[]')
         from ${actions}
         where request_id = page.id and round = page.round and action = 'approve') as approvals
     from page

@@ -1,10 +1,19 @@
 /** Drizzle's prepared statements, kept for each connection, for the queries that run on every call. */
-import { type Placeholder, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import {
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+  type WithSubquery,
+  getTableColumns,
+  sql,
+} from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Connection, Orm, Scope } from './database';
 
+type Row = Record<string, unknown>;
+
 interface Prepared<Result> {
-  execute: (values: Record<string, unknown>) => Promise<Result>;
+  execute: (values: Row) => Promise<Result>;
 }
 interface Preparable<Result> {
   prepare: (name: string) => Prepared<Result>;
@@ -15,6 +24,14 @@ export interface Placeholders<Values> {
   (name: keyof Values & string): Placeholder;
 }
 
+/** The placeholders of one row among the values, as `request` is in `{ request, entry }`. */
+export function nested<Values, Key extends keyof Values & string>(
+  value: Placeholders<Values>,
+  row: Key,
+): Placeholders<Values[Key]> {
+  return (name) => value(`${row}.${name}` as Key);
+}
+
 /** For `values` and `set`: each named column takes the value of the same name. */
 export function columnValues<Values, Name extends keyof Values & string>(
   table: Record<NoInfer<Name>, PgColumn>,
@@ -23,6 +40,23 @@ export function columnValues<Values, Name extends keyof Values & string>(
 ): Record<Name, SQL> {
   const entries = names.map((name) => [name, sql`${sql.param(value(name), table[name])}`]);
   return Object.fromEntries(entries);
+}
+
+/** A query of any number of whole rows of the table, which are sent as one value. */
+export function jsonRows<Table extends PgTable>(
+  table: Table,
+  rows: Table['$inferSelect'][] | Placeholder,
+): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  const json = sql.param<unknown, string>(rows, { mapToDriverValue: (value) => JSON.stringify(value) });
+  return sql`select * from json_to_recordset(${json}::json) as given (${sql.join(columns, sql`, `)})`;
+}
+
+/** For `orm.with`: further writes in the same statement. None of them sees what another wrote. */
+export function asCtes(orm: Orm, writes: SQL[]): WithSubquery[] {
+  return writes.map((write, index) => orm.$with(`write_${index}`, {}).as(write));
 }
 
 /** The subquery hides the list from the planner, which would otherwise plan the statement anew for each one. */
@@ -44,10 +78,18 @@ export function unscopedStatement<Values extends object, Result>(
 ): (connection: Connection, values: Values) => Promise<Result> {
   const name = `statement_${++statementCount}`;
   const byConnection = new WeakMap<Orm, Prepared<Result>>();
+  const paths = new Map<string, string[]>();
+  const value: Placeholders<Values> = (placeholder) => {
+    paths.set(placeholder, placeholder.split('.'));
+    return sql.placeholder(placeholder);
+  };
   return ({ orm }, values) => {
-    const prepared = byConnection.get(orm) ?? build(orm, sql.placeholder).prepare(name);
+    const prepared = byConnection.get(orm) ?? build(orm, value).prepare(name);
     byConnection.set(orm, prepared);
-    return prepared.execute(values as Record<string, unknown>);
+    const flat: Row = {};
+    for (const [placeholder, path] of paths)
+      flat[placeholder] = path.reduce<unknown>((row, key) => (row as Row)[key], values);
+    return prepared.execute(flat);
   };
 }
 
@@ -55,8 +97,8 @@ export function unscopedStatement<Values extends object, Result>(
 export function statement<Values extends object, Result>(
   build: (orm: Orm, orgId: Placeholder, value: Placeholders<Values>) => Preparable<Result>,
 ): (scope: Scope, values: Values) => Promise<Result> {
-  const run = unscopedStatement<object, Result>((orm) =>
-    build(orm, sql.placeholder('orgId'), sql.placeholder),
+  const run = unscopedStatement((orm, value: Placeholders<{ orgId: string; values: Values }>) =>
+    build(orm, value('orgId'), nested(value, 'values')),
   );
-  return (scope, values) => run(scope, { ...values, orgId: scope.orgId });
+  return (scope, values) => run(scope, { orgId: scope.orgId, values });
 }

@@ -1,26 +1,30 @@
 /** The five actions, for every type of request. */
+import { tagFields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Action } from '@expense-approval/core/contracts/vocabulary';
-import { type Route, missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
 import { lockApplicantOf } from '../../storage/locks';
-import type { ActionRow, Dossier, RequestRow } from '../../storage/requests/records';
-import { handOver, saveStepEnd, saveSubmit } from '../../storage/requests/transitions';
+import type { StoredRequest, RequestRow } from '../../storage/requests/records';
+import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
+import { saveClosedStep, saveOpenedStep, saveSubmission } from '../../storage/requests/transitions';
 import type { Actor, Backend } from '../backend';
 import { announceJobs } from '../job-queue';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, alreadyProcessed, change } from './change';
-import { type Call, examine } from './examine';
+import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
+import type { Context } from './context';
+import { reviewRequest } from './review';
+import { routeStepOf, storedStepOf } from './steps';
 import { relationOf, view } from './view';
 
-export interface ActionOrder extends ChangeOrder, ActionBody {
+export interface ActionCommand extends ChangeCommand, ActionBody {
   action: Action;
 }
 
 /** The request with its new status, step and version, and the timeline entry that says why. */
-interface Move {
-  moved: RequestRow;
+interface Transition {
+  request: RequestRow;
   entry: ActionRow;
 }
 
@@ -41,93 +45,112 @@ function refuseIfAny(errors: FieldError[]): void {
   throw named && allNamed ? new Refusal(named, namedFaults[named], { errors }) : invalid(errors);
 }
 
-/** Puts the request in the inboxes of its current step, and answers whose they are. */
-async function assignApprovers({ scope, now }: Call, request: RequestRow): Promise<string[]> {
-  const step = request.status === 'pending' ? request.route?.steps[request.currentStep - 1] : undefined;
-  const approverIds = step?.approvers.map(({ id }) => id) ?? [];
-  if (approverIds.length > 0) await handOver(scope, { ...request, approverIds, at: now });
-  return approverIds;
-}
-
-async function startRound(call: Call, dossier: Dossier, { moved, entry: bare }: Move): Promise<Dossier> {
-  const { scope, now } = call;
-  const { id: requestId, type, fields } = moved;
-  const { errors, assessment, content, files, route } = await examine(call, type, requestId, fields);
+async function startRound(
+  context: Context,
+  stored: StoredRequest,
+  transition: Transition,
+): Promise<StoredRequest> {
+  const { scope, now } = context;
+  const { id: requestId, type, fields } = transition.request;
+  const { errors, assessment, content, files, route, lines } = await reviewRequest(
+    context,
+    requestId,
+    tagFields(type, fields),
+  );
   refuseIfAny(errors);
   const role = missingRole(route);
   if (role) throw new Refusal('noApprover', `Nobody can approve the ${role} step`, { missingRole: role });
 
   const { headline, searchText } = content;
-  const round = moved.round + 1;
+  const round = transition.request.round + 1;
   const request = {
-    ...moved,
+    ...transition.request,
     round,
-    route,
     headline,
+    chainRoles: route.chainRoles,
     submittedAt: now,
     waitingSince: now,
     dismissedAt: null,
   };
-  const entry = { ...bare, round, detail: { skipped: route.skipped } };
-  const fileIds = files.map(({ id }) => id);
-  const [numbered] = await saveSubmit(
-    scope,
-    Object.assign({ assessment, files, fileIds }, request, entry, { searchText }),
-  );
-  await assignApprovers(call, request);
+  const entry = { ...transition.entry, round, detail: { skipped: route.skipped } };
+  const steps = route.steps.map((step, index) => ({
+    requestId,
+    round,
+    position: index + 1,
+    ...storedStepOf(step),
+  }));
+  const [numbered] = await saveSubmission(scope, {
+    request,
+    entry,
+    round: { requestId, round, fields, headline, searchText, assessment, files },
+    steps,
+    lines: lines?.(round) ?? [],
+    fileIds: files.map(({ id }) => id),
+    approverIds: steps[0]?.approverIds ?? [],
+  });
   return {
-    ...dossier,
+    ...stored,
     request: { ...request, ...numbered },
     submitted: { fields, assessment, files },
-    actions: [...dossier.actions, entry],
+    steps,
+    timeline: [...stored.timeline, entry],
   };
 }
 
-function withStepOpened(route: Route, position: number, actions: readonly ActionRow[], round: number): Route {
-  const approvedBy = actions.flatMap((entry) =>
-    entry.round === round && entry.action === 'approve' && entry.actorId ? entry.actorId : [],
-  );
-  const steps = route.steps.map((step, index) =>
-    index === position - 1 ? withoutEarlierApprovers(step, approvedBy) : step,
-  );
-  return { ...route, steps };
-}
-
 async function closeStep(
-  call: Call,
-  dossier: Dossier,
-  { moved, entry }: Move,
+  { scope, now }: Context,
+  stored: StoredRequest,
+  { request: advanced, entry }: Transition,
   action: Exclude<Action, 'submit'>,
-): Promise<Dossier> {
-  const { scope, actor, now } = call;
-  const { status, currentStep, round } = moved;
-  const actions = [...dossier.actions, entry];
-  const onward =
-    status === 'pending' && moved.route ? withStepOpened(moved.route, currentStep, actions, round) : null;
-  const request = { ...moved, route: onward ?? moved.route, waitingSince: onward ? now : null };
+): Promise<StoredRequest> {
+  const { status } = advanced;
+  const request = { ...advanced, waitingSince: status === 'pending' ? now : null };
   const decision = action === 'withdraw' ? null : action;
   const outcome = status === 'approved' || status === 'rejected' || status === 'returned' ? status : null;
-  await saveStepEnd(scope, Object.assign({ decision, outcome }, request, entry));
-  return { ...dossier, request, actions, inInbox: (await assignApprovers(call, request)).includes(actor.id) };
+  await saveClosedStep(scope, { request, entry, decision, outcome });
+  return { ...stored, request, timeline: [...stored.timeline, entry], inInbox: false };
+}
+
+/** Puts a request that is still pending in the inboxes of its next step. */
+async function openNextStep(
+  { scope, actor, directory }: Context,
+  stored: StoredRequest,
+): Promise<StoredRequest> {
+  const { request, steps, timeline } = stored;
+  const planned = steps[request.currentStep - 1];
+  if (request.status !== 'pending' || !planned) return stored;
+  const approvedBy = timeline.flatMap(({ round, action, actorId }) =>
+    round === request.round && action === 'approve' && actorId ? actorId : [],
+  );
+  const step = storedStepOf(withoutEarlierApprovers(routeStepOf(planned, directory), approvedBy));
+  await saveOpenedStep(scope, { request, approverIds: step.approverIds });
+  return {
+    ...stored,
+    steps: steps.with(request.currentStep - 1, step),
+    inInbox: step.approverIds.includes(actor.id),
+  };
 }
 
 /** Checks that this caller may take this action on this version, and works out where it leads. */
-function planMove({ actor, now }: Call, dossier: Dossier, { action, version, comment }: ActionOrder): Move {
-  const { request } = dossier;
-  const steps = request.route?.steps ?? [];
+function planTransition(
+  { actor, now }: Context,
+  stored: StoredRequest,
+  { action, version, comment }: ActionCommand,
+): Transition {
+  const { request, steps, timeline } = stored;
   const progress = advance(request, action, steps.length);
   if (version !== request.version || !progress) throw alreadyProcessed();
   const byApplicant = action === 'submit' || action === 'withdraw';
-  if (relationOf(dossier, actor.id) !== (byApplicant ? 'applicant' : 'currentApprover')) {
+  if (relationOf(stored, actor.id) !== (byApplicant ? 'applicant' : 'currentApprover')) {
     throw new Refusal('notYourStep', 'This request is not waiting for you');
   }
   refuseIfAny(commentErrors(action, comment));
   const step = byApplicant ? 0 : request.currentStep;
   return {
-    moved: { ...request, ...progress, version: version + 1 },
+    request: { ...request, ...progress, version: version + 1 },
     entry: {
       requestId: request.id,
-      version: version + 1,
+      position: positionAfter(timeline),
       action,
       round: request.round,
       step,
@@ -140,23 +163,19 @@ function planMove({ actor, now }: Call, dossier: Dossier, { action, version, com
   };
 }
 
-export function actOnRequest(backend: Backend, actor: Actor, order: ActionOrder): Promise<AnyRequest> {
-  return change(
+export function actOnRequest(backend: Backend, actor: Actor, command: ActionCommand): Promise<AnyRequest> {
+  return changeRequest(
     backend,
     actor,
-    order,
-    (scope) => lockApplicantOf(scope, { requestId: order.id }),
-    async (call, dossier) => {
-      if (!dossier) throw notFound();
-      const move = planMove(call, dossier, order);
-      const { action } = order;
-      announceJobs(backend, call.scope);
-      return view(
-        call,
-        action === 'submit'
-          ? await startRound(call, dossier, move)
-          : await closeStep(call, dossier, move, action),
-      );
+    command,
+    (scope) => lockApplicantOf(scope, { requestId: command.id }),
+    async (context, stored) => {
+      if (!stored) throw notFound();
+      const transition = planTransition(context, stored, command);
+      const { action } = command;
+      announceJobs(backend, context.scope);
+      if (action === 'submit') return view(context, await startRound(context, stored, transition));
+      return view(context, await openNextStep(context, await closeStep(context, stored, transition, action)));
     },
   );
 }

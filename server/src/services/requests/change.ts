@@ -2,17 +2,21 @@
 import { hash } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
-import type { Dossier } from '../../storage/requests/records';
-import { deleteRepliesBefore, insertReply, selectReply } from '../../storage/requests/replies';
+import type { StoredRequest } from '../../storage/requests/records';
+import {
+  deleteIdempotencyKeysBefore,
+  insertIdempotencyKey,
+  selectIdempotencyKey,
+} from '../../storage/requests/idempotency-keys';
 import { isKeyTaken } from '../../storage/statement';
 import { type Actor, type Backend, writing } from '../backend';
 import { Refusal, notFound } from '../refusal';
-import type { Call } from './examine';
-import { type RequestAddress, findDossier } from './read';
+import type { Context, RequestAddress } from './context';
+import { findRequest } from './read';
 
-const replyDays = 30;
+const keyLifetimeDays = 30;
 
-export interface ChangeOrder extends RequestAddress {
+export interface ChangeCommand extends RequestAddress {
   idempotencyKey?: string;
 }
 
@@ -33,28 +37,35 @@ function keyReused(): Refusal {
   });
 }
 
-/** `lock` answers a row when it took the applicant's lock. `work` gets no dossier when the caller can read none. */
-export async function change<Answer>(
+/** `lock` answers a row when it took the applicant's lock. `work` gets no request when the caller can read none. */
+export async function changeRequest<Answer>(
   backend: Backend,
   actor: Actor,
-  order: ChangeOrder,
+  command: ChangeCommand,
   lock: (scope: Scope) => Promise<unknown[]>,
-  work: (call: Call, dossier: Dossier | undefined) => Promise<Answer>,
+  work: (context: Context, stored: StoredRequest | undefined) => Promise<Answer>,
 ): Promise<Answer> {
-  const { idempotencyKey: key, ...content } = order;
+  const { idempotencyKey: key, ...content } = command;
   const fingerprint = key === undefined ? '' : hash('sha256', JSON.stringify(content), 'base64');
   return writing(backend, actor, async (scope) => {
     if ((await lock(scope)).length === 0) throw notFound();
-    const [reply] = key === undefined ? [] : await selectReply(scope, { employeeId: actor.id, key });
-    if (reply && reply.fingerprint !== fingerprint) throw keyReused();
-    if (reply) return reply.answer as Answer;
+    const [earlier] =
+      key === undefined ? [] : await selectIdempotencyKey(scope, { employeeId: actor.id, key });
+    if (earlier && earlier.fingerprint !== fingerprint) throw keyReused();
+    if (earlier) return earlier.answer as Answer;
 
-    const dossier = await findDossier(scope, actor.id, order);
+    const stored = await findRequest(scope, actor.id, command);
     const now = backend.now();
-    const directory = await backend.directories.at(scope, dossier?.revision ?? actor.revision);
-    const answer = await work({ scope, actor, directory, now }, dossier);
+    const directory = await backend.directories.at(scope, stored?.revision ?? actor.revision);
+    const answer = await work({ scope, actor, directory, now }, stored);
     if (key !== undefined) {
-      const keeping = insertReply(scope, { employeeId: actor.id, key, fingerprint, answer, at: now });
+      const keeping = insertIdempotencyKey(scope, {
+        employeeId: actor.id,
+        key,
+        fingerprint,
+        answer,
+        at: now,
+      });
       await refusingTakenKey(keeping, keyReused);
     }
     return answer;
@@ -62,7 +73,7 @@ export async function change<Answer>(
 }
 
 /** After this a repeated call meets the version check, so it still changes nothing. */
-export async function pruneReplies(backend: Backend): Promise<void> {
-  const before = subDays(backend.now(), replyDays);
-  await backend.database.connect((connection) => deleteRepliesBefore(connection, { before }));
+export async function pruneIdempotencyKeys(backend: Backend): Promise<void> {
+  const before = subDays(backend.now(), keyLifetimeDays);
+  await backend.database.connect((connection) => deleteIdempotencyKeysBefore(connection, before));
 }

@@ -1,8 +1,6 @@
 /** An employee's pending and approved requests, in the form that core's rules count them. */
 import type { Day } from '@expense-approval/core/calendar';
-import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type {
-  CountedClaim,
   CountedLeave,
   CountedTrip,
   LeaveLedger,
@@ -16,35 +14,33 @@ import {
   selectCountedTrips,
   selectEntitlements,
   selectLatestClaims,
-  selectSurroundings,
+  selectRelatedRequests,
 } from '../../storage/requests/counted';
 
 /** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
 const syncedClaims = 200;
 
-function countedTrip({ id, serial, status, fields, allowances }: CountedRow): CountedTrip {
-  // Submit made sure of the dates and the estimate.
-  return { id, number: requestNumber('trip', serial), status, ...fields, allowances } as CountedTrip;
-}
-
-function countedClaim({ id, serial, status, ...row }: CountedRow): CountedClaim {
-  const fields = row.fields as ClaimFields;
-  const lines = fields.lines.map(({ date, category, amount, currency, fxRate, nights }) => ({
-    date,
-    category,
-    amount,
-    currency,
-    fxRate,
-    nights,
-  }));
-  return {
-    id,
-    number: requestNumber('expense', serial),
-    status,
-    title: fields.title,
-    tripId: fields.tripId,
-    lines,
-  };
+function spendingOf(rows: readonly CountedRow[]): Spending {
+  const spending: Spending = { trips: [], claims: [] };
+  for (const {
+    request: { id, serial, status },
+    trip,
+    claim,
+  } of rows) {
+    if (claim) spending.claims.push({ id, number: requestNumber('expense', serial), status, ...claim });
+    if (trip) {
+      const { fields, allowances } = trip;
+      // Submit made sure of the dates and the estimate.
+      spending.trips.push({
+        id,
+        number: requestNumber('trip', serial),
+        status,
+        ...fields,
+        allowances,
+      } as CountedTrip);
+    }
+  }
+  return spending;
 }
 
 /** What the device counts against. */
@@ -53,20 +49,16 @@ export async function latestSpending(scope: Scope, employeeId: string): Promise<
     selectCountedTrips(scope, { employeeId }),
     selectLatestClaims(scope, { employeeId, count: syncedClaims }),
   ]);
-  return { trips: trips.map(countedTrip), claims: claims.map(countedClaim) };
+  return spendingOf([...trips, ...claims]);
 }
 
 /** What the server counts against: whatever can share a night, a day, a month or a trip with the subject. */
-export async function spendingAround(
+export async function relatedSpending(
   scope: Scope,
   employeeId: string,
   { from = null, to = null, tripId = null }: { from?: Day | null; to?: Day | null; tripId?: string | null },
 ): Promise<Spending> {
-  const rows = await selectSurroundings(scope, { employeeId, from, to, tripId });
-  return {
-    trips: rows.filter(({ type }) => type === 'trip').map(countedTrip),
-    claims: rows.filter(({ type }) => type === 'expense').map(countedClaim),
-  };
+  return spendingOf(await selectRelatedRequests(scope, { employeeId, from, to, tripId }));
 }
 
 export async function leaveLedger(scope: Scope, employeeId: string): Promise<LeaveLedger> {

@@ -2,49 +2,46 @@ import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/re
 import { isDismissable } from '@expense-approval/core/rules/status';
 import { lockApplicantOf } from '../../storage/locks';
 import { saveDismissal } from '../../storage/requests/dismissals';
-import type { ActionRow } from '../../storage/requests/records';
+import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
-import { type ChangeOrder, alreadyProcessed, change } from './change';
+import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import { view } from './view';
 
 /** Sets a returned request aside, out of its applicant's badges and default list, until they edit or submit it. */
 export function dismissRequest(
   backend: Backend,
   actor: Actor,
-  order: ChangeOrder & ActionBody,
+  command: ChangeCommand & ActionBody,
 ): Promise<AnyRequest> {
   // Named, so that an idempotency key cannot stand for another action with the same body.
-  const named = { ...order, action: 'dismiss' };
-  return change(
+  const named = { ...command, action: 'dismiss' };
+  return changeRequest(
     backend,
     actor,
     named,
-    (scope) => lockApplicantOf(scope, { requestId: order.id }),
-    async (call, dossier) => {
-      if (!dossier) throw notFound();
-      const { request } = dossier;
-      if (order.version !== request.version || !isDismissable(request)) throw alreadyProcessed();
+    (scope) => lockApplicantOf(scope, { requestId: command.id }),
+    async (context, stored) => {
+      if (!stored) throw notFound();
+      const { request } = stored;
+      if (command.version !== request.version || !isDismissable(request)) throw alreadyProcessed();
       if (request.employeeId !== actor.id)
         throw new Refusal('notYourStep', 'Only its applicant can dismiss a request');
       const entry: ActionRow = {
         requestId: request.id,
-        version: request.version + 1,
+        position: positionAfter(stored.timeline),
         action: 'dismiss',
         round: request.round,
         step: 0,
         role: null,
         actorId: actor.id,
-        comment: order.comment || null,
+        comment: command.comment || null,
         detail: null,
-        at: call.now,
+        at: context.now,
       };
-      await saveDismissal(call.scope, entry);
-      return view(call, {
-        ...dossier,
-        request: { ...request, version: entry.version, dismissedAt: entry.at },
-        actions: [...dossier.actions, entry],
-      });
+      const dismissed = { ...request, version: request.version + 1, dismissedAt: entry.at };
+      await saveDismissal(context.scope, dismissed, entry);
+      return view(context, { ...stored, request: dismissed, timeline: [...stored.timeline, entry] });
     },
   );
 }

@@ -1,12 +1,13 @@
-import type { Fields } from '@expense-approval/core/contracts/fields';
+import { type Fields, type TaggedFields, tagFields } from '@expense-approval/core/contracts/fields';
 import type { FaultCode } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { isEditable } from '@expense-approval/core/rules/status';
 import type { Scope } from '../../storage/database';
 import { lockApplicant } from '../../storage/locks';
 import {
   type Content,
-  type Dossier,
+  type StoredRequest,
   type RequestRow,
   deleteDraft,
   insertDraft,
@@ -14,16 +15,16 @@ import {
 } from '../../storage/requests/records';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeOrder, alreadyProcessed, change, refusingTakenKey } from './change';
-import { type Call, examine } from './examine';
+import { type ChangeCommand, alreadyProcessed, changeRequest, refusingTakenKey } from './change';
+import type { Context, RequestAddress } from './context';
 import { kinds } from './kinds';
-import type { RequestAddress } from './read';
+import { reviewRequest } from './review';
 import { viewWorkingCopy } from './view';
 
 /** Faults that are not mere incompleteness, which even a draft may not have. */
 const refusedInDrafts: readonly FaultCode[] = ['tripNotApproved', 'tooLarge'];
 
-export interface SaveOrder extends ChangeOrder {
+export interface SaveCommand extends ChangeCommand {
   /** The version that the edit builds on; 0 for a new draft. */
   version: number;
   fields: Fields;
@@ -33,11 +34,18 @@ function ownLock(actor: Actor): (scope: Scope) => Promise<unknown[]> {
   return (scope) => lockApplicant(scope, { employeeId: actor.id });
 }
 
+function completed<Type extends RequestType>(
+  { actor, directory }: Context,
+  { type, fields }: TaggedFields<Type>,
+): TaggedFields<Type> {
+  return tagFields(type, kinds[type].complete?.(fields, directory.referenceFor(actor.id)) ?? fields);
+}
+
 async function createDraft(
-  { scope, actor, now }: Call,
+  { scope, actor, now }: Context,
   { id, type }: RequestAddress,
   content: Content,
-): Promise<Dossier> {
+): Promise<StoredRequest> {
   const request: RequestRow = {
     id,
     orgId: scope.orgId,
@@ -48,7 +56,7 @@ async function createDraft(
     version: 1,
     round: 0,
     currentStep: 0,
-    route: null,
+    chainRoles: null,
     createdAt: now,
     submittedAt: null,
     waitingSince: null,
@@ -64,40 +72,49 @@ async function createDraft(
     submitted: null,
     inInbox: null,
     revision: actor.revision,
-    actions: [],
+    steps: [],
+    timeline: [],
   };
 }
 
-async function rewrite({ scope }: Call, dossier: Dossier, content: Content): Promise<Dossier> {
-  const request = { ...dossier.request, ...content, version: dossier.request.version + 1, dismissedAt: null };
+async function updateDraft(
+  { scope }: Context,
+  stored: StoredRequest,
+  content: Content,
+): Promise<StoredRequest> {
+  const request = { ...stored.request, ...content, version: stored.request.version + 1, dismissedAt: null };
   await updateContent(scope, request);
-  return { ...dossier, request };
+  return { ...stored, request };
 }
 
 /** Saves a new draft, or an edit of a draft or a returned request. */
-export function saveRequest(backend: Backend, actor: Actor, order: SaveOrder): Promise<AnyRequest> {
-  return change(backend, actor, order, ownLock(actor), async (call, dossier) => {
-    const stored = dossier?.request;
-    if (stored ? stored.employeeId !== actor.id : order.version > 0) throw notFound();
-    if (stored && !isEditable(stored.status)) throw alreadyProcessed();
-    if (stored && stored.version !== order.version) {
+export function saveRequest(backend: Backend, actor: Actor, command: SaveCommand): Promise<AnyRequest> {
+  return changeRequest(backend, actor, command, ownLock(actor), async (context, stored) => {
+    const request = stored?.request;
+    if (request ? request.employeeId !== actor.id : command.version > 0) throw notFound();
+    if (request && !isEditable(request.status)) throw alreadyProcessed();
+    if (request && request.version !== command.version) {
       throw new Refusal('draftChanged', 'This draft was changed on another device');
     }
-    const fields =
-      kinds[order.type].complete?.(order.fields, call.directory.referenceFor(actor.id)) ?? order.fields;
-    const examination = await examine(call, order.type, order.id, fields);
-    const refused = examination.errors.filter(({ code }) => refusedInDrafts.includes(code));
+    const review = await reviewRequest(
+      context,
+      command.id,
+      completed(context, tagFields(command.type, command.fields)),
+    );
+    const refused = review.errors.filter(({ code }) => refusedInDrafts.includes(code));
     if (refused.length > 0) throw invalid(refused);
-    const { content } = examination;
-    const saved = await (dossier ? rewrite(call, dossier, content) : createDraft(call, order, content));
-    return viewWorkingCopy(call, saved, examination);
+    const { content } = review;
+    const saved = await (stored
+      ? updateDraft(context, stored, content)
+      : createDraft(context, command, content));
+    return viewWorkingCopy(context, saved, review);
   });
 }
 
 export function discardDraft(backend: Backend, actor: Actor, address: RequestAddress): Promise<void> {
-  return change(backend, actor, address, ownLock(actor), async ({ scope }, dossier) => {
-    if (dossier?.request.employeeId !== actor.id) throw notFound();
-    if (dossier.request.status !== 'draft') throw alreadyProcessed();
+  return changeRequest(backend, actor, address, ownLock(actor), async ({ scope }, stored) => {
+    if (stored?.request.employeeId !== actor.id) throw notFound();
+    if (stored.request.status !== 'draft') throw alreadyProcessed();
     await deleteDraft(scope, address);
   });
 }

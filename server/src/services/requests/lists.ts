@@ -11,18 +11,14 @@ import { type RequestType, requestTypes } from '@expense-approval/core/contracts
 import { limits } from '@expense-approval/core/limits';
 import { searchWords } from '@expense-approval/core/search';
 import * as z from 'zod';
-import {
-  type Position,
-  type StandingRow,
-  selectInboxPage,
-  selectOwnPage,
-} from '../../storage/requests/lists';
+import { type Position, type HeaderRow, selectInboxPage, selectOwnPage } from '../../storage/requests/lists';
 import type { SearchWithNames } from '../../storage/requests/search';
+import type { StoredStep } from '../../storage/requests/steps';
 import { foldTallies, selectPendingCounts } from '../../storage/requests/tallies';
 import { type Actor, type Backend, reading } from '../backend';
 import type { Directory } from '../directory';
 import { invalid } from '../refusal';
-import { standingOf } from './standing';
+import { headerOf } from './header';
 
 type Cursor = Position & { type: RequestType };
 
@@ -44,7 +40,15 @@ function readCursor(cursor: string | undefined): Cursor | undefined {
   return { type, at, id };
 }
 
-function paged<Row extends { id: string; type: RequestType; isAtDepth?: boolean; isMatch?: boolean }, Item>(
+interface ListRow {
+  request: HeaderRow;
+  openStep: StoredStep | null;
+  headline: Headline;
+  isAtDepth?: boolean;
+  isMatch?: boolean;
+}
+
+function paged<Row extends ListRow, Item>(
   rows: Row[],
   sortedBy: (row: Row) => Date | null,
   itemOf: (row: Row) => Item,
@@ -56,14 +60,16 @@ function paged<Row extends { id: string; type: RequestType; isAtDepth?: boolean;
       .filter((row) => row.isMatch !== false)
       .map(itemOf),
     nextCursor: last
-      ? Buffer.from([last.type, sortedBy(last)?.toISOString(), last.id].join(' ')).toString('base64url')
+      ? Buffer.from([last.request.type, sortedBy(last)?.toISOString(), last.request.id].join(' ')).toString(
+          'base64url',
+        )
       : null,
   };
 }
 
 /** Spreading objects this wide would cost a tenth of a page's time. */
-function summaryOf(row: StandingRow & { headline: Headline }, directory: Directory): RequestSummary {
-  return Object.assign(standingOf(row, directory), row.headline);
+function summaryOf(row: ListRow, directory: Directory): RequestSummary {
+  return Object.assign(headerOf(row.request, row.openStep, directory), row.headline);
 }
 
 function searchWithNames(words: string[], directory: Directory): SearchWithNames {
@@ -91,7 +97,7 @@ export function listRequests(
     const directory = await backend.directories.at(scope, rows[0]?.revision ?? actor.revision);
     return paged(
       rows,
-      (row) => row.createdAt,
+      (row) => row.request.createdAt,
       (row) => summaryOf(row, directory),
     );
   });
@@ -104,11 +110,11 @@ export function listInbox(
 ): Promise<InboxPage> {
   const from = readCursor(cursor);
   const pending = tab === 'pending';
-  const shelf = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
+  const selectPage = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
   return reading(backend, actor, async (scope) => {
     const search = searchWithNames(searchWords(q ?? ''), await backend.directories.at(scope, actor.revision));
     const [rows, tallies] = await Promise.all([
-      shelf[q ? 'search' : 'browse'](scope, {
+      selectPage[q ? 'search' : 'browse'](scope, {
         ...(from ?? (pending ? beforeAll : afterAll)),
         ...search,
         approverId: actor.id,
@@ -122,11 +128,11 @@ export function listInbox(
     for (const tally of tallies) counts[tally.type] = tally.count;
     const page = paged(
       rows,
-      (row) => (pending ? row.openedAt : row.decidedAt),
+      (row) => (pending ? row.assignment.openedAt : row.assignment.decidedAt),
       (row) =>
         Object.assign(summaryOf(row, directory), {
-          decision: row.decision,
-          decidedAt: row.decidedAt?.toISOString() ?? null,
+          decision: row.assignment.decision,
+          decidedAt: row.assignment.decidedAt?.toISOString() ?? null,
         }),
     );
     return { ...page, counts };

@@ -1,15 +1,22 @@
 import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
-import { type Route, staffSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { staffSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import type { Scope } from '../../storage/database';
-import { type PendingRow, selectPending } from '../../storage/requests/assignments';
-import { type Move, saveMoves } from '../../storage/requests/moves';
+import {
+  type PendingRequest,
+  type Reassignment,
+  saveReassignments,
+  selectPending,
+} from '../../storage/requests/reassignments';
 import type { Directory } from '../directory';
+import { routeStepOf, storedStepOf } from './steps';
 
-interface Replacement {
+interface OpenStep {
   position: number;
+  /** Who it is stored with. */
   from: Person[];
+  /** With today's people. */
   step: RouteStep;
 }
 
@@ -17,42 +24,54 @@ function absentFrom(others: readonly Person[], people: readonly Person[]): Perso
   return people.filter((person) => !others.some(({ id }) => id === person.id));
 }
 
-/** The open steps whose people today are not the stored ones. */
-function replacementsFor(request: PendingRow, route: Route, directory: Directory): Replacement[] {
-  const done = route.steps.slice(0, request.currentStep - 1);
-  const openRoles = route.steps.slice(done.length).map(({ role }) => role);
-  const staffed = staffSteps(done, openRoles, route.chainRoles, directory.approverPool(request.employeeId));
-  return route.steps.flatMap((stored, index) => {
+function openStepsOf({ request, steps, approvedBy }: PendingRequest, directory: Directory): OpenStep[] {
+  const route = steps.map((step) => routeStepOf(step, directory));
+  const done = route.slice(0, request.currentStep - 1);
+  const openRoles = route.slice(done.length).map(({ role }) => role);
+  const staffed = staffSteps(
+    done,
+    openRoles,
+    request.chainRoles ?? [],
+    directory.approverPool(request.employeeId),
+  );
+  return route.flatMap((stored, index) => {
     const fresh = staffed[index];
     if (index < done.length || !fresh) return [];
-    const from = withoutEarlierApprovers(stored, request.approvedBy).approvers;
-    const step = withoutEarlierApprovers(fresh, request.approvedBy);
-    const same = from.length === step.approvers.length && absentFrom(step.approvers, from).length === 0;
-    return same ? [] : { position: index + 1, from, step };
+    const from = withoutEarlierApprovers(stored, approvedBy).approvers;
+    return { position: index + 1, from, step: withoutEarlierApprovers(fresh, approvedBy) };
   });
 }
 
-function moveOf(request: PendingRow, route: Route, replacements: Replacement[], at: Date): Move {
-  const current = replacements.find(({ position }) => position === request.currentStep);
-  const holders = current?.step.approvers ?? [];
-  const leaving = absentFrom(holders, current?.from ?? []);
-  const arriving = absentFrom(current?.from ?? [], holders);
-  const changedHands = current !== undefined && arriving.length === holders.length;
+function hasChanged({ from, step }: OpenStep): boolean {
+  return from.length !== step.approvers.length || absentFrom(step.approvers, from).length > 0;
+}
+
+/** The request keeps its version and its wait: what people have open stays valid, and inboxes stay in order. */
+function reassignmentOf(
+  { request, nextTimelinePosition }: PendingRequest,
+  changed: OpenStep[],
+  at: Date,
+): Reassignment {
+  const { id: requestId, round } = request;
+  const current = changed.find(({ position }) => position === request.currentStep);
+  const [before, after] = [current?.from ?? [], current?.step.approvers ?? []];
   return {
-    request: {
-      ...request,
-      route,
-      version: request.version + replacements.length,
-      waitingSince: changedHands ? at : request.waitingSince,
-    },
-    actions: replacements.map(({ position, from, step }, index) => ({
-      version: request.version + index + 1,
+    request,
+    steps: changed.map(({ position, step }) => ({ requestId, round, position, ...storedStepOf(step) })),
+    entries: changed.map(({ position, from, step }, index) => ({
+      requestId,
+      position: nextTimelinePosition + index,
+      action: 'reassign',
+      round,
       step: position,
       role: step.role,
+      actorId: null,
+      comment: null,
       detail: { from, to: step.approvers },
+      at,
     })),
-    leaving: leaving.map(({ id }) => id),
-    arriving: arriving.map(({ id }) => id),
+    removedIds: absentFrom(after, before).map(({ id }) => id),
+    addedIds: absentFrom(before, after).map(({ id }) => id),
   };
 }
 
@@ -62,19 +81,16 @@ export async function reassignOpenSteps(
   directory: Directory,
   now: Date,
 ): Promise<{ moved: number; withoutApprover: string[] }> {
-  const moves: Move[] = [];
+  const reassignments: Reassignment[] = [];
   const withoutApprover: string[] = [];
-  for (const request of await selectPending(scope, {})) {
-    const { route, type, serial } = request;
-    if (!route || serial === null) continue;
-    const replacements = replacementsFor(request, route, directory);
-    const steps = route.steps.map(
-      (stored, index) => replacements.find(({ position }) => position === index + 1)?.step ?? stored,
-    );
-    if (replacements.length > 0) moves.push(moveOf(request, { ...route, steps }, replacements, now));
-    if (steps.some(({ approvers }) => approvers.length === 0))
+  for (const pending of await selectPending(scope, {})) {
+    const { type, serial } = pending.request;
+    const open = openStepsOf(pending, directory);
+    const changed = open.filter(hasChanged);
+    if (changed.length > 0) reassignments.push(reassignmentOf(pending, changed, now));
+    if (serial !== null && open.some(({ step }) => step.approvers.length === 0))
       withoutApprover.push(requestNumber(type, serial));
   }
-  await saveMoves(scope, moves, now);
-  return { moved: moves.length, withoutApprover };
+  await saveReassignments(scope, reassignments, now);
+  return { moved: reassignments.length, withoutApprover };
 }

@@ -55,16 +55,16 @@ async function recount(
   const byNobody = { step: 0, role: null, actorId: null, comment: null };
   await saveRecount(
     scope,
+    { version: leave.version + 1, headline: { ...leave.headline, total: days.after } },
     {
       ...byNobody,
       requestId,
-      version: leave.version + 1,
+      position: leave.nextTimelinePosition,
       action: 'recount',
       round,
       detail: { days, charges },
       at,
     },
-    { ...leave.headline, total: days.after },
   );
   return after
     .filter((charge) => charge.days > daysIn(charge.year, before))

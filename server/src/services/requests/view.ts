@@ -1,34 +1,43 @@
 /** Turns a stored request into what one reader may see of it. */
 import type { Assessment } from '@expense-approval/core/contracts/assessment';
-import type { Fields } from '@expense-approval/core/contracts/fields';
-import type { AnyRequest, FileRef, TimelineEntry } from '@expense-approval/core/contracts/requests';
+import { type Fields, type TaggedFields, tagFields } from '@expense-approval/core/contracts/fields';
+import type {
+  AnyRequest,
+  FileRef,
+  RequestDetail,
+  TimelineEntry,
+} from '@expense-approval/core/contracts/requests';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
-import type { ActionRow, Dossier } from '../../storage/requests/records';
+import type { StoredRequest } from '../../storage/requests/records';
+import type { ActionRow } from '../../storage/requests/timeline';
 import type { Directory } from '../directory';
 import { compareRounds } from './comparison';
-import { type Call, type Examination, examine } from './examine';
+import type { Context } from './context';
+import { headerOf } from './header';
 import { kinds } from './kinds';
-import { standingOf, withCurrentNames } from './standing';
+import { type RequestReview, reviewRequest } from './review';
+import { routeStepOf } from './steps';
 
-interface Shown {
+interface Visible {
   fields: Fields;
   assessment: Assessment;
   files: FileRef[];
   steps: RouteStep[];
 }
 
-export function relationOf({ request, inInbox }: Dossier, readerId: string): Relation {
+export function relationOf({ request, inInbox }: StoredRequest, readerId: string): Relation {
   if (request.employeeId === readerId) return 'applicant';
   return inInbox ? 'currentApprover' : 'reader';
 }
 
 function timelineEntry(
-  { requestId, version, detail, at, ...action }: ActionRow,
+  { requestId, position, detail, at, ...action }: ActionRow,
   directory: Directory,
 ): TimelineEntry {
   const actorName = action.actorId === null ? null : directory.employee(action.actorId).name;
-  return { id: `${requestId}:${version}`, ...action, actorName, at: at.toISOString(), ...detail };
+  return { id: `${requestId}:${position}`, ...action, actorName, at: at.toISOString(), ...detail };
 }
 
 /** The applicant learns nothing of colleagues' claims, and approvers get no list of the applicant's other ones. */
@@ -38,51 +47,68 @@ function disclosed(assessment: Assessment, relation: Relation): Assessment {
     : { ...assessment, spending: assessment.spending.map((trip) => ({ ...trip, claims: [] })) };
 }
 
+function present<Type extends RequestType>(
+  { type, fields }: TaggedFields<Type>,
+  detail: RequestDetail,
+): AnyRequest {
+  return kinds[type].present(fields, detail);
+}
+
 async function compose(
-  { scope, actor, directory }: Call,
-  dossier: Dossier,
-  shown: Shown,
+  { scope, actor, directory }: Context,
+  stored: StoredRequest,
+  visible: Visible,
 ): Promise<AnyRequest> {
-  const { request, submitted, actions } = dossier;
+  const { request, submitted, steps } = stored;
   const { id, type, round } = request;
-  const timeline = actions.map((action) => timelineEntry(action, directory));
+  const timeline = stored.timeline.map((action) => timelineEntry(action, directory));
   const comparison = await compareRounds(scope, actor.id, { id, type, round, timeline }, submitted);
-  const relation = relationOf(dossier, actor.id);
-  return kinds[type].present(
-    shown.fields,
-    Object.assign(standingOf(request, directory), disclosed(shown.assessment, relation), comparison, {
-      round,
-      route: shown.steps.map((step) => withCurrentNames(step, directory)),
-      timeline,
-      files: shown.files,
-      allowed: allowedFor(relation, request),
-    }),
+  const relation = relationOf(stored, actor.id);
+  return present(
+    tagFields(type, visible.fields),
+    Object.assign(
+      headerOf(request, steps[request.currentStep - 1], directory),
+      disclosed(visible.assessment, relation),
+      comparison,
+      {
+        round,
+        route: visible.steps,
+        timeline,
+        files: visible.files,
+        allowed: allowedFor(relation, request),
+      },
+    ),
   );
 }
 
 export function viewWorkingCopy(
-  call: Call,
-  dossier: Dossier,
-  { content, assessment, files, route }: Examination,
+  context: Context,
+  stored: StoredRequest,
+  { content, assessment, files, route }: RequestReview,
 ): Promise<AnyRequest> {
-  return compose(call, dossier, { fields: content.fields, assessment, files, steps: route.steps });
+  return compose(context, stored, { fields: content.fields, assessment, files, steps: route.steps });
 }
 
 /** The owner of an editable request sees their working copy; everyone else sees what was last submitted. */
-export async function view(call: Call, dossier: Dossier): Promise<AnyRequest> {
-  const { request, submitted } = dossier;
+export async function view(context: Context, stored: StoredRequest): Promise<AnyRequest> {
+  const { request, submitted } = stored;
   const { id: requestId, employeeId, type, status } = request;
-  if (!submitted || (isEditable(status) && employeeId === call.actor.id)) {
-    return viewWorkingCopy(call, dossier, await examine(call, type, requestId, request.fields));
+  if (!submitted || (isEditable(status) && employeeId === context.actor.id)) {
+    return viewWorkingCopy(
+      context,
+      stored,
+      await reviewRequest(context, requestId, tagFields(type, request.fields)),
+    );
   }
-  const assessment = await kinds[type].follow(submitted.assessment, {
-    scope: call.scope,
+  const assessment = await kinds[type].refresh(submitted.assessment, {
+    scope: context.scope,
     requestId,
     employeeId,
-    reference: call.directory.referenceFor(employeeId),
+    reference: context.directory.referenceFor(employeeId),
     status,
     round: request.round,
-    timeline: dossier.actions.map((action) => timelineEntry(action, call.directory)),
+    timeline: stored.timeline.map((action) => timelineEntry(action, context.directory)),
   });
-  return compose(call, dossier, { ...submitted, assessment, steps: request.route?.steps ?? [] });
+  const steps = stored.steps.map((step) => routeStepOf(step, context.directory));
+  return compose(context, stored, { ...submitted, assessment, steps });
 }

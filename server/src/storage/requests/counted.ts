@@ -1,10 +1,11 @@
 /** One employee's pending and approved requests: what the rules count a new one against. */
 import type { Allowance, LeaveCharge } from '@expense-approval/core/contracts/assessment';
-import type { LeaveFields } from '@expense-approval/core/contracts/fields';
+import type { LeaveFields, TripFields } from '@expense-approval/core/contracts/fields';
+import type { CountedClaim } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Placeholder, type SQL, and, desc, eq, sql } from 'drizzle-orm';
 import { leaveEntitlements } from '../schema/organisation';
-import { actions, requests, rounds } from '../schema/requests';
+import { actions, claimLines, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 
 interface Owner {
@@ -28,18 +29,23 @@ const identity = {
   status: sql<'pending' | 'approved'>`${requests.status}`,
 };
 const submittedRound = sql`${rounds} where request_id = requests.id and rounds.round = requests.round`;
-const withFields = {
-  ...identity,
-  fields: requests.fields,
-  allowances: sql<
-    Allowance[] | null
-  >`case when ${requests.type} = 'trip' then (select assessment -> 'allowances' from ${submittedRound}) end`,
+const submittedLines = sql`(
+  select json_agg(json_build_object('date', date, 'category', category, 'amount', amount, 'currency', currency,
+    'fxRate', fx_rate, 'nights', nights) order by position)
+  from ${claimLines} where request_id = requests.id and claim_lines.round = requests.round)`;
+
+const tripOrClaim = {
+  request: identity,
+  trip: sql<{ fields: TripFields; allowances: Allowance[] } | null>`case when requests.type = 'trip' then
+    json_build_object('fields', requests.fields, 'allowances', (select assessment -> 'allowances' from ${submittedRound})) end`,
+  claim: sql<Pick<CountedClaim, 'title' | 'tripId' | 'lines'> | null>`case when requests.type = 'expense' then
+    json_build_object('title', requests.headline -> 'title', 'tripId', requests.trip_id, 'lines', ${submittedLines}) end`,
 };
 export type CountedRow = Awaited<ReturnType<typeof selectLatestClaims>>[number];
 
 export const selectCountedTrips = statement((orm, orgId, value: Placeholders<Owner>) =>
   orm
-    .select(withFields)
+    .select(tripOrClaim)
     .from(requests)
     .where(countedOf(orgId, value('employeeId'), 'trip'))
     .orderBy(desc(requests.firstDay)),
@@ -49,7 +55,7 @@ export const selectCountedTrips = statement((orm, orgId, value: Placeholders<Own
  * All that can bear on the days from `from` to `to` and on one trip. The trips that they touch widen the days to
  * whole months; then come the trips and claims in those months, the claims on those trips, and each claim's own trip.
  */
-export const selectSurroundings = statement(
+export const selectRelatedRequests = statement(
   (orm, orgId, value: Placeholders<Owner & Record<'from' | 'to' | 'tripId', string | null>>) => {
     const [from, to] = [value('from'), value('to')];
     // Spelled as the partial index spells it.
@@ -71,7 +77,7 @@ export const selectSurroundings = statement(
       select unnest(array[id, trip_id]) from near`;
     // `is true` keeps the planner to the ids, and off the index of all that the employee has.
     return orm
-      .select({ ...withFields, type: requests.type })
+      .select(tripOrClaim)
       .from(requests)
       .where(and(sql`id = any(array(${ids}))`, eq(requests.orgId, orgId), sql`(${own}) is true`))
       .orderBy(sql`case when type = 'trip' then first_day end desc, created_at desc`);
@@ -80,7 +86,7 @@ export const selectSurroundings = statement(
 
 export const selectLatestClaims = statement((orm, orgId, value: Placeholders<Owner & { count: number }>) =>
   orm
-    .select(withFields)
+    .select(tripOrClaim)
     .from(requests)
     .where(countedOf(orgId, value('employeeId'), 'expense'))
     .orderBy(desc(requests.createdAt))
@@ -90,7 +96,7 @@ export const selectLatestClaims = statement((orm, orgId, value: Placeholders<Own
 /** A leave request's days by year, as core's `asRecounted` has them. */
 export const leaveCharges = sql<LeaveCharge[]>`coalesce(
   (select detail -> 'charges' from ${actions} where request_id = requests.id and actions.round = requests.round
-    and action = 'recount' order by actions.version desc limit 1),
+    and action = 'recount' order by actions.position desc limit 1),
   (select assessment -> 'charges' from ${submittedRound}))`;
 
 export const selectCountedLeave = statement((orm, orgId, value: Placeholders<Owner>) =>

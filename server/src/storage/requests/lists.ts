@@ -8,8 +8,9 @@ import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 import type { RequestRow } from './records';
 import { type Search, type SearchWithNames, matchesSearch, matchesSearchOrApplicant } from './search';
+import { openStepOfRequest } from './steps';
 
-const standingColumns = {
+const headerColumns = {
   id: requests.id,
   type: requests.type,
   serial: requests.serial,
@@ -17,14 +18,13 @@ const standingColumns = {
   version: requests.version,
   currentStep: requests.currentStep,
   employeeId: requests.employeeId,
-  route: requests.route,
   createdAt: requests.createdAt,
   submittedAt: requests.submittedAt,
   waitingSince: requests.waitingSince,
   exportedAt: requests.exportedAt,
   dismissedAt: requests.dismissedAt,
 };
-export type StandingRow = Pick<RequestRow, keyof typeof standingColumns>;
+export type HeaderRow = Pick<RequestRow, keyof typeof headerColumns>;
 
 /** A count written into the SQL, since a plan made for an unknown limit expects to read far more. */
 function literal(count: number): number {
@@ -48,7 +48,12 @@ interface OwnFilter extends Search, Position {
 
 export const selectOwnPage = statement((orm, orgId, value: Placeholders<OwnFilter>) =>
   orm
-    .select({ ...standingColumns, headline: requests.headline, revision: revisionOf(orgId) })
+    .select({
+      request: headerColumns,
+      openStep: openStepOfRequest,
+      headline: requests.headline,
+      revision: revisionOf(orgId),
+    })
     .from(requests)
     .where(
       and(
@@ -130,11 +135,10 @@ function inboxStatement(list: InboxList, searching: boolean) {
     // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
       .select({
-        ...standingColumns,
+        request: headerColumns,
+        openStep: openStepOfRequest,
         headline: asSubmitted<Headline>('headline'),
-        openedAt: held.openedAt,
-        decision: held.decision,
-        decidedAt: held.decidedAt,
+        assignment: { openedAt: held.openedAt, decision: held.decision, decidedAt: held.decidedAt },
         revision: revisionOf(orgId),
         isAtDepth: held.isAtDepth,
         isMatch: sql<boolean>`${isMatch} is true`,

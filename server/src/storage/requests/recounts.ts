@@ -4,13 +4,15 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { actions, requests } from '../schema/requests';
 import { isCounted, leaveCharges } from './counted';
-import type { ActionRow, RequestRow } from './records';
+import type { RequestRow } from './records';
+import { type ActionRow, nextTimelinePosition } from './timeline';
 
 export type LeaveToRecount = Pick<
   RequestRow,
   'id' | 'employeeId' | 'version' | 'round' | 'fields' | 'headline'
 > & {
   charges: LeaveCharge[];
+  nextTimelinePosition: number;
 };
 
 /** The organisation's pending and approved leave that takes in any of those days, oldest first. */
@@ -18,7 +20,7 @@ export async function selectLeaveOn({ orm, orgId }: Scope, days: readonly Day[])
   const { id, employeeId, version, round, fields, headline, firstDay, lastDay } = requests;
   const list = sql`${sql.param(days)}::date[]`;
   return orm
-    .select({ id, employeeId, version, round, fields, headline, charges: leaveCharges })
+    .select({ id, employeeId, version, round, fields, headline, charges: leaveCharges, nextTimelinePosition })
     .from(requests)
     .where(
       and(
@@ -32,12 +34,12 @@ export async function selectLeaveOn({ orm, orgId }: Scope, days: readonly Day[])
 
 export async function saveRecount(
   { orm, orgId }: Scope,
+  request: Pick<RequestRow, 'version' | 'headline'>,
   entry: ActionRow,
-  headline: RequestRow['headline'],
 ): Promise<void> {
   await orm
     .update(requests)
-    .set({ version: entry.version, headline })
+    .set(request)
     .where(and(eq(requests.orgId, orgId), eq(requests.id, entry.requestId)));
   await orm.insert(actions).values(entry);
 }

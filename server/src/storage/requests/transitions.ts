@@ -1,76 +1,95 @@
-/** The writes of an action. Each is one statement, since sending a statement costs as much as running it. */
+/** The writes of an action, gathered in one statement, since sending a statement costs as much as running it. */
 import type { NotificationEvent } from '@expense-approval/core/contracts/account';
 import type { Decision } from '@expense-approval/core/contracts/vocabulary';
-import { type SQL, type WithSubquery, and, eq, sql } from 'drizzle-orm';
-import type { Orm } from '../database';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
 import { files } from '../schema/files';
-import { actions, assignments, attachments, notifications, requests, rounds } from '../schema/requests';
-import { type Placeholders, columnValues, isAmong, statement } from '../statement';
-import { arrivalsOf } from './assignments';
-import type { ActionRow, RequestRow, RoundRow } from './records';
+import {
+  approvalSteps,
+  assignments,
+  attachments,
+  claimLines,
+  notifications,
+  requests,
+  rounds,
+} from '../schema/requests';
+import { type Placeholders, asCtes, columnValues, isAmong, jsonRows, nested, statement } from '../statement';
+import { insertAssignments } from './assignments';
+import type { ClaimLineRow, RequestRow, RoundRow } from './records';
+import type { StepRow } from './steps';
+import { type ActionRow, insertAction } from './timeline';
 
-/** The request as it is to be stored, and the timeline entry that says why. */
-type Transition = RequestRow & ActionRow;
+const progressColumns = ['status', 'version', 'currentStep', 'waitingSince', 'dismissedAt'] as const;
 
-function alongside(orm: Orm, writes: SQL[]): WithSubquery[] {
-  return writes.map((write, index) => orm.$with(`write_${index}`, {}).as(write));
+function assignApprovers(request: Placeholders<RequestRow>, approverIds: Placeholder): SQL[] {
+  const rows = sql`(
+    select ${request('id')}::uuid as id, ${request('type')}::request_type as type, ${request('round')}::int as round,
+      ${request('employeeId')}::uuid as applicant, ${request('waitingSince')}::timestamptz as waiting_since,
+      unnest(${approverIds}::uuid[]) as approver) as given`;
+  return insertAssignments(rows, request('waitingSince'));
 }
 
-function timelineEntry(orm: Orm, value: Placeholders<ActionRow>): SQL {
-  const names = [
-    'requestId',
-    'version',
-    'action',
-    'round',
-    'step',
-    'role',
-    'actorId',
-    'comment',
-    'detail',
-    'at',
-  ] as const;
-  return orm
-    .insert(actions)
-    .values(columnValues(actions, value, names))
-    .getSQL();
+interface Submission {
+  request: RequestRow;
+  entry: ActionRow;
+  round: RoundRow;
+  steps: StepRow[];
+  lines: ClaimLineRow[];
+  fileIds: string[];
+  /** Those of the first step. */
+  approverIds: string[];
 }
-
-const progressColumns = ['status', 'version', 'currentStep', 'route', 'waitingSince', 'dismissedAt'] as const;
 
 /** Starts a round, and numbers the request if it is the first. */
-export const saveSubmit = statement(
-  (orm, orgId, value: Placeholders<Transition & RoundRow & { fileIds: string[] }>) => {
-    const [requestId, round] = [value('requestId'), value('round')];
-    const snapshot = columnValues(rounds, value, [
-      'requestId',
-      'round',
-      'fields',
-      'headline',
-      'searchText',
-      'assessment',
-      'files',
-    ]);
-    const writes = [
-      timelineEntry(orm, value),
-      orm.insert(rounds).values(snapshot).getSQL(),
-      sql`insert into ${attachments} (file_id, request_id, round, org_id, owner_id, sha256)
-      select id, ${requestId}, ${round}, org_id, owner_id, sha256 from ${files}
+export const saveSubmission = statement((orm, orgId, value: Placeholders<Submission>) => {
+  const request = nested(value, 'request');
+  const roundColumns = [
+    'requestId',
+    'round',
+    'fields',
+    'headline',
+    'searchText',
+    'assessment',
+    'files',
+  ] as const;
+  const writes = [
+    insertAction(orm, nested(value, 'entry')),
+    orm
+      .insert(rounds)
+      .values(columnValues(rounds, nested(value, 'round'), roundColumns))
+      .getSQL(),
+    orm
+      .insert(approvalSteps)
+      .select(jsonRows(approvalSteps, value('steps')))
+      .getSQL(),
+    orm
+      .insert(claimLines)
+      .select(jsonRows(claimLines, value('lines')))
+      .getSQL(),
+    sql`insert into ${attachments} (file_id, request_id, round, org_id, owner_id, sha256)
+      select id, ${request('id')}, ${request('round')}, org_id, owner_id, sha256 from ${files}
       where org_id = ${orgId} and ${isAmong(files.id, value('fileIds'))}`,
-    ];
-    const serial = sql`coalesce(${requests.serial}, nextval('request_serials'))`;
-    return orm
-      .with(...alongside(orm, writes))
-      .update(requests)
-      .set({
-        ...columnValues(requests, value, [...progressColumns, 'round', 'headline', 'submittedAt']),
-        serial,
-      })
-      .where(and(eq(requests.orgId, orgId), eq(requests.id, requestId)))
-      .returning({ serial: requests.serial });
-  },
-);
+    ...assignApprovers(request, value('approverIds')),
+  ];
+  return orm
+    .with(...asCtes(orm, writes))
+    .update(requests)
+    .set({
+      ...columnValues(requests, request, [
+        ...progressColumns,
+        'round',
+        'headline',
+        'chainRoles',
+        'submittedAt',
+      ]),
+      serial: sql`coalesce(${requests.serial}, nextval('request_serials'))`,
+    })
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, request('id'))))
+    .returning({ serial: requests.serial });
+});
 
-interface StepEnd extends Transition {
+interface ClosedStep {
+  request: RequestRow;
+  entry: ActionRow;
   /** Null for a withdrawal. */
   decision: Decision | null;
   /** What the applicant is told, if anything. */
@@ -78,37 +97,41 @@ interface StepEnd extends Transition {
 }
 
 /** Takes the request out of every inbox, noting the decision on the row of whoever made one. */
-export const saveStepEnd = statement((orm, orgId, value: Placeholders<StepEnd>) => {
-  const [requestId, actorId, outcome, at] = [
-    value('requestId'),
-    value('actorId'),
-    value('outcome'),
-    value('at'),
-  ];
+export const saveClosedStep = statement((orm, orgId, value: Placeholders<ClosedStep>) => {
+  const [request, entry] = [nested(value, 'request'), nested(value, 'entry')];
+  const isActor = sql`approver_id = ${entry('actorId')}`;
   const writes = [
-    timelineEntry(orm, value),
+    insertAction(orm, entry),
     sql`update ${assignments} set open = false,
-        decision = case when approver_id = ${actorId} then ${value('decision')} else decision end,
-        decided_at = case when approver_id = ${actorId} then ${at} else decided_at end
-      where request_id = ${requestId} and open`,
+        decision = case when ${isActor} then ${value('decision')} else decision end,
+        decided_at = case when ${isActor} then ${entry('at')} else decided_at end
+      where request_id = ${request('id')} and open`,
     sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, comment, at)
-      select ${value('employeeId')}, ${requestId}, ${outcome}, ${actorId}, ${value('round')}, ${value('comment')}, ${at}
-      where ${outcome}::text is not null`,
+      select ${request('employeeId')}, ${request('id')}, ${value('outcome')}, ${entry('actorId')}, ${entry('round')},
+        ${entry('comment')}, ${entry('at')}
+      where ${value('outcome')}::text is not null`,
   ];
   return orm
-    .with(...alongside(orm, writes))
+    .with(...asCtes(orm, writes))
     .update(requests)
-    .set(columnValues(requests, value, progressColumns))
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, requestId)));
+    .set(columnValues(requests, request, progressColumns))
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, request('id'))));
 });
 
-export const handOver = statement(
-  (orm, _, value: Placeholders<RequestRow & { approverIds: string[]; at: Date }>) => {
-    const holders = sql`(select ${value('id')}::uuid as id, ${value('type')}::request_type as type, ${value('round')}::int as round,
-      ${value('employeeId')}::uuid as applicant, unnest(${value('approverIds')}::uuid[]) as approver) as given`;
+/** Apart from closing the step before, since one person can be on both and a statement changes a row once. */
+export const saveOpenedStep = statement(
+  (orm, _, value: Placeholders<{ request: RequestRow; approverIds: string[] }>) => {
+    const request = nested(value, 'request');
     return orm
-      .with(...alongside(orm, arrivalsOf(holders, value('at'))))
-      .select({ done: sql`true` })
-      .from(sql`(select) as nothing`);
+      .with(...asCtes(orm, assignApprovers(request, value('approverIds'))))
+      .update(approvalSteps)
+      .set({ approverIds: sql`${value('approverIds')}` })
+      .where(
+        and(
+          eq(approvalSteps.requestId, request('id')),
+          eq(approvalSteps.round, request('round')),
+          eq(approvalSteps.position, request('currentStep')),
+        ),
+      );
   },
 );

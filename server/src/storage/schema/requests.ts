@@ -2,10 +2,10 @@ import type { NotificationEvent } from '@expense-approval/core/contracts/account
 import type { Assessment } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { FileRef, Headline, TimelineEntry } from '@expense-approval/core/contracts/requests';
-import type { ApproverRole, Decision, Status } from '@expense-approval/core/contracts/vocabulary';
-import type { Route } from '@expense-approval/core/rules/route';
+import type { ApproverRole, Category, Decision, Status } from '@expense-approval/core/contracts/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   bigint,
   boolean,
   date,
@@ -20,7 +20,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { document, moment } from '../columns';
+import { document, exact, moment } from '../columns';
 import { employees } from './organisation';
 
 /** An enum, so that the inbox's groups sort in this order. */
@@ -51,7 +51,8 @@ export const requests = pgTable(
     firstDay: date(),
     lastDay: date(),
     tripId: uuid(),
-    route: document<Route>(),
+    /** Every role of the chain when it was submitted, from which stand-ins are drawn while it is pending. */
+    chainRoles: text().array().$type<ApproverRole[]>(),
     createdAt: moment().notNull(),
     submittedAt: moment(),
     waitingSince: moment(),
@@ -102,13 +103,69 @@ export const rounds = pgTable(
   (table) => [primaryKey({ name: 'rounds_key', columns: [table.requestId, table.round] })],
 );
 
+const roundReference = (name: string, table: { requestId: AnyPgColumn; round: AnyPgColumn }) =>
+  foreignKey({
+    name,
+    columns: [table.requestId, table.round],
+    foreignColumns: [rounds.requestId, rounds.round],
+  });
+
+/** The lines of each submitted round of a claim, and what each was charged to then. A trigger refuses any change. */
+export const claimLines = pgTable(
+  'claim_lines',
+  {
+    requestId: uuid().notNull(),
+    round: integer().notNull(),
+    /** From 1, in the order of the round's fields, which keep the line's texts. */
+    position: integer().notNull(),
+    lineId: uuid().notNull(),
+    date: date().notNull(),
+    category: text().$type<Category>().notNull(),
+    amount: exact().notNull(),
+    currency: text().notNull(),
+    fxRate: exact().notNull(),
+    nights: integer(),
+    /** Rounded so that the lines add up to the claim's total. */
+    baseAmount: exact().notNull(),
+    overStandard: boolean().notNull(),
+    receiptFileIds: uuid().array().notNull(),
+    /** The claim's linked trip, or else the one that had the line's day. */
+    tripId: uuid(),
+    costCentre: text().notNull(),
+    departmentId: uuid().notNull(),
+    departmentName: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'claim_lines_key', columns: [table.requestId, table.round, table.position] }),
+    roundReference('claim_lines_round', table),
+  ],
+);
+
+/** The route of each round. Until a step is decided its people can change, and a trigger refuses anything else. */
+export const approvalSteps = pgTable(
+  'approval_steps',
+  {
+    requestId: uuid().notNull(),
+    round: integer().notNull(),
+    /** From 1, as `requests.currentStep` and `actions.step` count. */
+    position: integer().notNull(),
+    role: text().$type<ApproverRole>().notNull(),
+    approverIds: uuid().array().notNull(),
+    standIn: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'approval_steps_key', columns: [table.requestId, table.round, table.position] }),
+    roundReference('approval_steps_round', table),
+  ],
+);
+
 /** The timeline. A trigger refuses any change. */
 export const actions = pgTable(
   'actions',
   {
     requestId: requestReference(),
-    /** The version of the request that this action made. */
-    version: integer().notNull(),
+    /** Orders the entries. There may be gaps. */
+    position: integer().notNull(),
     action: text().$type<TimelineEntry['action']>().notNull(),
     round: integer().notNull(),
     step: integer().notNull(),
@@ -118,7 +175,7 @@ export const actions = pgTable(
     detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'days' | 'charges'>>(),
     at: moment().notNull(),
   },
-  (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.version] })],
+  (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.position] })],
 );
 
 /** Everyone whose inbox a request is or was in. Inboxes, badges and the right to read all come from it. */
@@ -149,7 +206,7 @@ export const assignments = pgTable(
 
 /**
  * An inbox's size is the sum of its rows, which is quicker than counting thousands. A trigger on `assignments` adds
- * a row for each change, so writers never wait for each other, and housekeeping folds them into one.
+ * a row for each change, so writers never wait for each other, and a job compacts them into one.
  */
 export const inboxTallies = pgTable(
   'inbox_tallies',
@@ -171,18 +228,14 @@ export const attachments = pgTable(
   (table) => [
     primaryKey({ name: 'attachments_key', columns: [table.fileId, table.requestId, table.round] }),
     // Not to the request, or deleting a draft would have to search this table.
-    foreignKey({
-      name: 'attachments_round',
-      columns: [table.requestId, table.round],
-      foreignColumns: [rounds.requestId, rounds.round],
-    }),
+    roundReference('attachments_round', table),
     index('attachments_by_content').on(table.sha256, table.orgId, table.ownerId),
   ],
 );
 
 /** The first answer to each idempotency key. */
-export const replies = pgTable(
-  'replies',
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
   {
     employeeId: uuid().notNull(),
     key: text().notNull(),
@@ -191,8 +244,8 @@ export const replies = pgTable(
     at: moment().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'replies_key', columns: [table.employeeId, table.key] }),
-    index('replies_by_age').on(table.at),
+    primaryKey({ name: 'idempotency_keys_key', columns: [table.employeeId, table.key] }),
+    index('idempotency_keys_by_age').on(table.at),
   ],
 );
 

@@ -3,9 +3,11 @@ import { unique } from '@expense-approval/core/collections';
 import type { ClaimFields, Line } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
+import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
 import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
+import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
-import { spendingAround } from '../counted';
+import { relatedSpending } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
 /** Each line's date and its last night, in order. */
@@ -29,23 +31,39 @@ export const claimKind: RequestKind<ClaimFields> = {
     return { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) };
   },
 
-  outline({ title, tripId, cityId, lines }, { cities }) {
+  summarize({ title, tripId, cityId, lines }, { cities }) {
     const days = daysTouched(lines);
     const words = [...namesOf(cities, cityId), ...unique(lines.map((line) => line.description))];
     return { title, tripId, startDate: days[0], endDate: days.at(-1), words };
   },
 
-  async review(claim, { scope, employeeId, requestId, reference, today }) {
+  async review(claim, { scope, employeeId, requestId, reference, department, today }) {
     const days = daysTouched(claim.lines);
     const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId };
-    const spending = await spendingAround(scope, employeeId, subject);
-    return reviewClaim(claim, { requestId, reference, spending, today });
+    const spending = await relatedSpending(scope, employeeId, subject);
+    const review = reviewClaim(claim, { requestId, reference, spending, today });
+    const lines = (round: number): ClaimLineRow[] => {
+      const allocations = allocateLines(claim, spending.trips, department.costCentre);
+      const flagged = flaggedLineIds(review.assessment.findings);
+      return claim.lines.map(({ id, description, overReason, ...line }, index) => ({
+        requestId,
+        round,
+        position: index + 1,
+        lineId: id,
+        ...line,
+        ...allocations[index],
+        overStandard: flagged.has(id),
+        departmentId: department.id,
+        departmentName: department.name,
+      })) as ClaimLineRow[];
+    };
+    return { ...review, lines };
   },
 
-  async follow(assessment, { scope, employeeId, reference }) {
+  async refresh(assessment, { scope, employeeId, reference }) {
     const days = assessment.spending.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
     if (days.length === 0) return assessment;
-    const around = await spendingAround(scope, employeeId, { from: days[0], to: days.at(-1) });
+    const around = await relatedSpending(scope, employeeId, { from: days[0], to: days.at(-1) });
     const outlays = countedOutlays(around);
     const spending = assessment.spending.map((atSubmit) => {
       const trip = around.trips.find(({ id }) => id === atSubmit.tripId);

@@ -1,11 +1,11 @@
+import type { FieldsOf } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { claimKind } from './claim';
 import type { RequestKind } from './kind';
 import { leaveKind } from './leave';
 import { tripKind } from './trip';
 
-/** A request's fields were parsed by its type's schema, so each kind is only ever handed its own. */
-export const kinds: Record<RequestType, RequestKind> = {
+export const kinds: { [Type in RequestType]: RequestKind<FieldsOf[Type]> } = {
   trip: tripKind,
   expense: claimKind,
   leave: leaveKind,

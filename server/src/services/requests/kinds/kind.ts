@@ -5,6 +5,8 @@ import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { AnyRequest, Headline, RequestDetail } from '@expense-approval/core/contracts/requests';
 import type { Review } from '@expense-approval/core/rules/review';
 import type { Scope } from '../../../storage/database';
+import type { DepartmentRow } from '../../../storage/directory';
+import type { ClaimLineRow } from '../../../storage/requests/records';
 
 export interface Subject {
   scope: Scope;
@@ -13,20 +15,25 @@ export interface Subject {
   reference: Reference;
 }
 
-export interface Outline extends Partial<Omit<Headline, 'total' | 'overStandard'>> {
+export interface Summary extends Partial<Omit<Headline, 'total' | 'overStandard'>> {
   /** What a search finds it by, besides its title. */
   words: (string | null | undefined)[];
   tripId?: string | null;
 }
 
+export interface KindReview extends Review {
+  /** A claim's rows of `claim_lines`. Asked for only when there are no errors. */
+  lines?: (round: number) => ClaimLineRow[];
+}
+
 /** All that the approval engine needs to know of one type of request. */
-export interface RequestKind<Own extends Fields = Fields> {
+export interface RequestKind<Own extends Fields> {
   /** Fills in what goes without saying, and refuses what even a draft may not hold. */
   complete?(fields: Own, reference: Reference): Own;
-  outline(fields: Own, reference: Reference): Outline;
-  review(fields: Own, subject: Subject & { today: Day }): Promise<Review>;
+  summarize(fields: Own, reference: Reference): Summary;
+  review(fields: Own, subject: Subject & { department: DepartmentRow; today: Day }): Promise<KindReview>;
   /** Brings up to date what does not stay as it was at submit. */
-  follow(
+  refresh(
     assessment: Assessment,
     subject: Subject & Pick<RequestDetail, 'status' | 'round' | 'timeline'>,
   ): Promise<Assessment>;
@@ -36,7 +43,7 @@ export interface RequestKind<Own extends Fields = Fields> {
 export function namesOf(
   records: readonly { id: string; name: string; nameZh: string | null }[],
   id: string | null,
-): Outline['words'] {
+): Summary['words'] {
   const record = records.find((candidate) => candidate.id === id);
   return [record?.name, record?.nameZh];
 }

@@ -4,7 +4,7 @@ import { leaveLedger } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const leaveKind: RequestKind<LeaveFields> = {
-  outline: ({ reason, leaveTypeId, start, end }, { leaveTypes }) => ({
+  summarize: ({ reason, leaveTypeId, start, end }, { leaveTypes }) => ({
     title: reason,
     leaveTypeId,
     startDate: start,
@@ -15,7 +15,7 @@ export const leaveKind: RequestKind<LeaveFields> = {
   review: async (leave, { scope, employeeId, requestId, reference }) =>
     reviewLeave(leave, { requestId, reference, ledger: await leaveLedger(scope, employeeId) }),
 
-  follow: async (assessment, { round, timeline }) => asRecounted(assessment, round, timeline),
+  refresh: async (assessment, { round, timeline }) => asRecounted(assessment, round, timeline),
 
   present: (leave, detail) => ({ ...detail, ...leave, type: 'leave', days: detail.total }),
 };

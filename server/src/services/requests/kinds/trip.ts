@@ -2,13 +2,13 @@ import type { TripFields } from '@expense-approval/core/contracts/fields';
 import { overEstimateNotices } from '@expense-approval/core/rules/claim-notices';
 import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
 import { reviewTrip, tripReason } from '@expense-approval/core/rules/trip';
-import { spendingAround } from '../counted';
+import { relatedSpending } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const tripKind: RequestKind<TripFields> = {
   complete: (trip) => (trip.destinationCityId ? { ...trip, destinationName: null } : trip),
 
-  outline: ({ purpose, destinationCityId, destinationName, startDate, endDate }, { cities }) => ({
+  summarize: ({ purpose, destinationCityId, destinationName, startDate, endDate }, { cities }) => ({
     title: purpose,
     destinationCityId,
     destinationName,
@@ -18,13 +18,13 @@ export const tripKind: RequestKind<TripFields> = {
   }),
 
   async review(trip, { scope, employeeId, requestId, reference }) {
-    const { trips } = await spendingAround(scope, employeeId, { from: trip.startDate, to: trip.endDate });
+    const { trips } = await relatedSpending(scope, employeeId, { from: trip.startDate, to: trip.endDate });
     return reviewTrip(trip, { requestId, reference, trips });
   },
 
-  async follow(assessment, { scope, employeeId, requestId, reference, status }) {
+  async refresh(assessment, { scope, employeeId, requestId, reference, status }) {
     if (status !== 'approved') return assessment;
-    const around = await spendingAround(scope, employeeId, { tripId: requestId });
+    const around = await relatedSpending(scope, employeeId, { tripId: requestId });
     const trip = around.trips.find(({ id }) => id === requestId);
     if (!trip) return assessment;
     const spending = tripSpending(reference, trip, countedOutlays(around));

@@ -1,17 +1,17 @@
-import type { Standing } from '@expense-approval/core/contracts/requests';
-import type { RouteStep } from '@expense-approval/core/contracts/route';
+import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
-import type { StandingRow } from '../../storage/requests/lists';
+import type { HeaderRow } from '../../storage/requests/lists';
+import type { StoredStep } from '../../storage/requests/steps';
 import type { Directory } from '../directory';
+import { routeStepOf } from './steps';
 
-export function withCurrentNames(step: RouteStep, directory: Directory): RouteStep {
-  return { ...step, approvers: step.approvers.map(({ id }) => ({ id, name: directory.employee(id).name })) };
-}
-
-/** Where a request stands, as both its list row and its detail say it. */
-export function standingOf(row: StandingRow, directory: Directory): Standing {
+/** What a request's list row and its detail have in common. `step` is the one that it is at. */
+export function headerOf(
+  row: HeaderRow,
+  step: StoredStep | null | undefined,
+  directory: Directory,
+): RequestHeader {
   const { id, name, grade } = directory.employee(row.employeeId);
-  const step = row.route?.steps[row.currentStep - 1];
   return {
     id: row.id,
     type: row.type,
@@ -26,7 +26,7 @@ export function standingOf(row: StandingRow, directory: Directory): Standing {
     submittedAt: row.submittedAt?.toISOString() ?? null,
     waitingOn:
       step && row.waitingSince
-        ? { ...withCurrentNames(step, directory), since: row.waitingSince.toISOString() }
+        ? { ...routeStepOf(step, directory), since: row.waitingSince.toISOString() }
         : null,
     exportedAt: row.exportedAt?.toISOString() ?? null,
     dismissedAt: row.dismissedAt?.toISOString() ?? null,

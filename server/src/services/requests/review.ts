@@ -1,53 +1,45 @@
 import { dayIn } from '@expense-approval/core/calendar';
-import { type Fields, tagFields } from '@expense-approval/core/contracts/fields';
+import type { TaggedFields } from '@expense-approval/core/contracts/fields';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import type { Review } from '@expense-approval/core/rules/review';
 import { type Route, planRoute } from '@expense-approval/core/rules/route';
 import { searchableText } from '@expense-approval/core/search';
-import type { Scope } from '../../storage/database';
 import type { Content } from '../../storage/requests/records';
-import type { Actor } from '../backend';
-import type { Directory } from '../directory';
+import type { Context } from './context';
 import { kinds } from './kinds';
+import type { KindReview } from './kinds/kind';
 import { checkFiles } from './receipts';
 
-/** Who is calling, about which organisation, and when. */
-export interface Call {
-  scope: Scope;
-  actor: Actor;
-  directory: Directory;
-  now: Date;
-}
-
-export interface Examination extends Review {
+export interface RequestReview extends KindReview {
   content: Content;
   files: FileRef[];
   route: Route;
 }
 
 /** What the rules say today of the caller's own working copy, and the route that it would take. */
-export async function examine(
-  call: Call,
-  type: RequestType,
+export async function reviewRequest<Type extends RequestType>(
+  context: Context,
   requestId: string,
-  fields: Fields,
-): Promise<Examination> {
-  const { scope, actor, directory, now } = call;
+  workingCopy: TaggedFields<Type>,
+): Promise<RequestReview> {
+  const { scope, actor, directory, now } = context;
+  const { type, fields } = workingCopy;
   const employeeId = actor.id;
+  const department = directory.departmentOf(employeeId);
   const reference = directory.referenceFor(employeeId);
   const today = dayIn(reference.timeZone, now);
-  const [{ files, notices }, { assessment, errors }] = await Promise.all([
-    checkFiles(scope, employeeId, tagFields(type, fields)),
-    kinds[type].review(fields, { scope, requestId, employeeId, reference, today }),
+  const [{ files, notices }, { assessment, errors, lines }] = await Promise.all([
+    checkFiles(scope, employeeId, workingCopy as TaggedFields),
+    kinds[type].review(fields, { scope, requestId, employeeId, reference, department, today }),
   ]);
   const { total, findings } = assessment;
-  const outline = kinds[type].outline(fields, reference);
-  const { title = '', startDate = null, endDate = null, tripId = null } = outline;
-  const { destinationCityId = null, destinationName = null, leaveTypeId = null } = outline;
+  const summary = kinds[type].summarize(fields, reference);
+  const { title = '', startDate = null, endDate = null, tripId = null } = summary;
+  const { destinationCityId = null, destinationName = null, leaveTypeId = null } = summary;
   const overStandard = findings.length > 0;
   return {
     errors,
+    lines,
     assessment: { ...assessment, notices: [...assessment.notices, ...notices] },
     content: {
       fields,
@@ -61,7 +53,7 @@ export async function examine(
         total,
         overStandard,
       },
-      searchText: searchableText([title, ...outline.words]),
+      searchText: searchableText([title, ...summary.words]),
       firstDay: startDate,
       lastDay: endDate,
       tripId,

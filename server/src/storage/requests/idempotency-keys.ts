@@ -1,0 +1,24 @@
+import { and, eq, lt } from 'drizzle-orm';
+import type { Connection } from '../database';
+import { idempotencyKeys } from '../schema/requests';
+import { type Placeholders, columnValues, unscopedStatement } from '../statement';
+
+type KeyRow = typeof idempotencyKeys.$inferSelect;
+
+export const selectIdempotencyKey = unscopedStatement(
+  (orm, value: Placeholders<Pick<KeyRow, 'employeeId' | 'key'>>) =>
+    orm
+      .select({ fingerprint: idempotencyKeys.fingerprint, answer: idempotencyKeys.answer })
+      .from(idempotencyKeys)
+      .where(and(eq(idempotencyKeys.employeeId, value('employeeId')), eq(idempotencyKeys.key, value('key')))),
+);
+
+export const insertIdempotencyKey = unscopedStatement((orm, value: Placeholders<KeyRow>) =>
+  orm
+    .insert(idempotencyKeys)
+    .values(columnValues(idempotencyKeys, value, ['employeeId', 'key', 'fingerprint', 'answer', 'at'])),
+);
+
+export async function deleteIdempotencyKeysBefore({ orm }: Connection, moment: Date): Promise<void> {
+  await orm.delete(idempotencyKeys).where(lt(idempotencyKeys.at, moment));
+}

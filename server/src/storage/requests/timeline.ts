@@ -1,0 +1,42 @@
+import { type SQL, sql } from 'drizzle-orm';
+import type { Orm } from '../database';
+import { actions } from '../schema/requests';
+import { type Placeholders, columnValues } from '../statement';
+
+export type ActionRow = typeof actions.$inferSelect;
+
+/** A column for a query on `requests`. */
+export const timelineOfRequest = sql`(
+  select coalesce(json_agg(entry), '[]') from (
+    select request_id as "requestId", position, action, round, step, role, actor_id as "actorId", comment, detail, at
+    from ${actions} where request_id = requests.id order by position) as entry)`.mapWith(
+  (entries: (Omit<ActionRow, 'at'> & { at: string })[]): ActionRow[] =>
+    entries.map((entry) => Object.assign(entry, { at: new Date(entry.at) })),
+);
+
+/** Likewise, for a submitted request whose timeline is not read. */
+export const nextTimelinePosition = sql<number>`(
+  select max(position) + 1 from ${actions} where request_id = requests.id)`;
+
+export function positionAfter(timeline: readonly ActionRow[]): number {
+  return (timeline.at(-1)?.position ?? 0) + 1;
+}
+
+export function insertAction(orm: Orm, entry: Placeholders<ActionRow>): SQL {
+  const names = [
+    'requestId',
+    'position',
+    'action',
+    'round',
+    'step',
+    'role',
+    'actorId',
+    'comment',
+    'detail',
+    'at',
+  ] as const;
+  return orm
+    .insert(actions)
+    .values(columnValues(actions, entry, names))
+    .getSQL();
+}

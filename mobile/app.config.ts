@@ -28,7 +28,8 @@ const config: ExpoConfig = {
     'zh-Hans': { ios: zh, android: { app_name: zh.CFBundleDisplayName } },
   },
   plugins: [
-    'expo-router',
+    // Without scenes, an app built with Xcode 27 does not launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-secure-store',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-notifications', { color: colors.brand, icon: './assets/images/notification.png' }],

@@ -1,2 +1,5 @@
 import './services/runtime-setup';
-import 'expo-router/entry';
+import { registerRootComponent } from 'expo';
+import Root from './app/root';
+
+registerRootComponent(Root);

@@ -1,5 +1,8 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 
+// Leaves Node's fetch to the tests' own clients. The app gets Expo's from tests/support/device/network.ts.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const untranspiled =
   'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural|p-limit|yocto-queue';
 

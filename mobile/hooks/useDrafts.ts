@@ -5,7 +5,7 @@ import { claimTotal } from '@expense-approval/core/money';
 import { completeLine } from '@expense-approval/core/rules/claim';
 import { reviewLeave } from '@expense-approval/core/rules/leave';
 import type { Reference } from '@expense-approval/core/contracts/reference';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useKnownReference } from '@/contexts/reference';
 import { listDrafts, refreshDrafts, subscribeToDrafts } from '@/services/drafts';

@@ -1,7 +1,10 @@
-import { useRouter, type Href } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
+import { homeLink, type Link } from '@/services/links';
+import { useRouter } from './useRouter';
 
 /** After a link or a reload there may be no screen behind this one; `parent` is where back leads then. */
-export function useGoBack(parent: Href = '/'): () => void {
+export function useGoBack(parent: Link = homeLink): () => void {
+  const navigation = useNavigation();
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(parent));
+  return () => (navigation.canGoBack() ? navigation.goBack() : router.replace(parent));
 }

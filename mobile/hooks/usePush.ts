@@ -1,8 +1,8 @@
 import type { Notification } from '@expense-approval/core/contracts/account';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { requestPath, reviewLink } from '@/services/links';
+import { useEffect } from 'react';
+import { type Link, requestLink, reviewLink } from '@/services/links';
 import { pushChannelOf } from '@/services/push/local-channel';
 import {
   askToNotify,
@@ -16,9 +16,15 @@ import { reloadRequest } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { useI18n } from './useI18n';
 import { useEmployee, useMe } from './useMe';
+import { useRouter } from './useRouter';
 
-function linkOf({ event, type, requestId: id }: Notification): string {
-  return event === 'assigned' ? reviewLink({ type, id }) : requestPath({ type, id });
+function linkOf({ event, type, requestId: id }: Notification): Link {
+  return event === 'assigned' ? reviewLink({ type, id }) : requestLink({ type, id });
+}
+
+function isShown(state: NavigationState | undefined, requestId: string): boolean {
+  const { name, params } = state?.routes.at(-1) ?? {};
+  return Boolean(name?.endsWith('Detail')) && (params as { id?: string } | undefined)?.id === requestId;
 }
 
 /** Mounted once for the signed-in user: registers the device, announces messages, and keeps the icon's badge. */
@@ -28,11 +34,8 @@ export function usePush(): void {
   const { id, notifyByPush } = useEmployee();
   const waiting = useMe().data?.badges.approvals ?? 0;
   const channel = pushChannelOf(id);
-  const pathname = usePathname();
-  const shownPath = useRef(pathname);
-  useEffect(() => {
-    shownPath.current = pathname;
-  }, [pathname]);
+  const router = useRouter();
+  const navigation = useNavigation();
 
   // As queries, both wait while offline and stop while the app is in the background.
   const registration = useQuery({
@@ -56,7 +59,7 @@ export function usePush(): void {
     () =>
       channel.onMessage(async (message) => {
         reloadRequest(client, message.requestId);
-        if (shownPath.current.endsWith(message.requestId)) return;
+        if (isShown(navigation.getState(), message.requestId)) return;
         const text = t(`home.notification.${message.event}`, {
           name: message.actorName,
           number: message.number,
@@ -65,10 +68,10 @@ export function usePush(): void {
         if (await showNotification(text, link)) return;
         showToast(text, { label: t('common.open'), onPress: () => router.push(link) });
       }),
-    [channel, client, t],
+    [channel, client, navigation, router, t],
   );
 
-  useEffect(() => subscribeToNotificationTaps((link) => router.push(link)), []);
+  useEffect(() => subscribeToNotificationTaps(router.push), [router]);
   useEffect(() => void setIconBadge(waiting), [waiting]);
   useEffect(() => () => void clearNotifications(), []);
 }

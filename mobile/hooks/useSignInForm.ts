@@ -5,7 +5,7 @@ import {
   passwordResetSchema,
 } from '@expense-approval/core/contracts/account';
 import { fieldErrorsOf, type FieldError } from '@expense-approval/core/contracts/problem';
-import { useEffect, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import type * as z from 'zod';
 import { useSession } from '@/contexts/session';
 import { ApiProblem, callApi } from '@/services/http';
@@ -40,18 +40,13 @@ export interface SignInForm {
   signIn(): Promise<void>;
 }
 
+function everySecond(tick: () => void): () => void {
+  const timer = setInterval(tick, 1000);
+  return () => clearInterval(timer);
+}
+
 function useSecondsUntil(moment: number): number {
-  const [, setLastTick] = useState(0);
-  const seconds = Math.max(0, Math.ceil((moment - Date.now()) / 1000));
-  const counting = seconds > 0;
-
-  useEffect(() => {
-    if (!counting) return;
-    const timer = setInterval(() => setLastTick(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [counting]);
-
-  return seconds;
+  return useSyncExternalStore(everySecond, () => Math.max(0, Math.ceil((moment - Date.now()) / 1000)));
 }
 
 export function useSignInForm(): SignInForm {

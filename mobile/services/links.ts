@@ -1,37 +1,76 @@
 import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
-import type { Href } from 'expo-router';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 
 type RequestRef = { type: RequestType; id: string };
 
-/**
- * The router's name for one of the app's paths. It takes the start of `/approvals` for the web app's base,
- * `/app`, and cuts it off, unless the route's groups come first.
- */
-export function routeOf(path: string): string {
-  return path.replace(/^\/approvals(\/(?=\w))?/, (start, deeper) =>
-    deeper ? `/(signed-in)${start}` : `/(signed-in)/(tabs)${start}`,
-  );
+/** A form opens the draft `id`, a copy of `copyOf`, or a new request, which for a claim may name its trip. */
+export type FormParams = { id?: string; tripId?: string; copyOf?: string };
+
+export type TabParams = { Home: undefined; Approvals: undefined; Profile: undefined };
+
+/** Every screen behind sign-in. `app/linking.ts` gives each its address. */
+export type ScreenParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+  /** `kind` is a type as addresses spell it. With `only`, the requests that follow are of that type alone. */
+  ApprovalDetail: { kind: string; id: string; only?: string };
+  TripList: undefined;
+  TripDetail: { id: string };
+  TripForm: FormParams | undefined;
+  ClaimList: undefined;
+  ClaimDetail: { id: string };
+  ClaimForm: FormParams | undefined;
+  LeaveList: undefined;
+  LeaveDetail: { id: string };
+  LeaveForm: FormParams | undefined;
+  PayslipList: undefined;
+  PayslipDetail: { period: string };
+  DashboardList: undefined;
+  DashboardDetail: { id: string };
+  DashboardArrange: { id: string };
+  DashboardLibrary: { id: string };
+  DashboardPreview: { id: string; code: string };
+  NotFound: undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+
+/** A screen, with the parameters that it needs. */
+export type Link = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name]
+    ? { screen: Name; params?: ScreenParams[Name] }
+    : { screen: Name; params: ScreenParams[Name] };
+}[ScreenName];
+
+const areas = { trip: 'Trip', expense: 'Claim', leave: 'Leave' } as const;
+
+export const homeLink: Link = { screen: 'Tabs', params: { screen: 'Home' } };
+export const inboxLink: Link = { screen: 'Tabs', params: { screen: 'Approvals' } };
+
+export function listLink(type: RequestType): Link {
+  return { screen: `${areas[type]}List` };
 }
 
-/** The same in the API and among the app's routes, as is `requestPath`. */
+export function requestLink({ type, id }: RequestRef): Link {
+  return { screen: `${areas[type]}Detail`, params: { id } };
+}
+
+export function formLink(type: RequestType, params?: FormParams): Link {
+  return { screen: `${areas[type]}Form`, params };
+}
+
+export function reviewLink({ type, id }: RequestRef, only?: RequestType | null): Link {
+  return { screen: 'ApprovalDetail', params: { kind: requestPaths[type], id, ...(only && { only }) } };
+}
+
+export function dashboardLink(id: string): Link {
+  return { screen: 'DashboardDetail', params: { id } };
+}
+
+/** In the API, as is `requestPath`. */
 export function listPath(type: RequestType): string {
   return `/${requestPaths[type]}`;
 }
 
 export function requestPath({ type, id }: RequestRef): string {
   return `${listPath(type)}/${encodeURIComponent(id)}`;
-}
-
-export function formLink(
-  type: RequestType,
-  params: { id?: string; tripId?: string; copyOf?: string } = {},
-): Href {
-  return { pathname: `${listPath(type)}/form`, params };
-}
-
-export const inboxLink = routeOf('/approvals');
-
-/** With `only`, the requests that follow it are of that type alone. */
-export function reviewLink(request: RequestRef, only?: RequestType | null): string {
-  return routeOf(`/approvals${requestPath(request)}${only ? `?only=${only}` : ''}`);
 }

@@ -1,10 +1,11 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { useRouter } from 'expo-router';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
-import { inboxLink } from '@/services/links';
+import { useRouter } from '@/hooks/useRouter';
+import { inboxLink, type ScreenParams } from '@/services/links';
 import { useQueue } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequest } from '@/hooks/useRequests';
@@ -21,6 +22,7 @@ interface Props {
 export function Review({ type, id, only }: Props): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
+  const navigation = useNavigation<NavigationProp<ScreenParams, 'ApprovalDetail'>>();
   const query = useRequest(type, id);
   const { next, strikeOff } = useQueue(id, only);
   const [seenVersion, setSeenVersion] = useState<number>();
@@ -34,8 +36,8 @@ export function Review({ type, id, only }: Props): ReactNode {
   function moveOn(): void {
     strikeOff();
     // The same screen takes the next request, so that no transition stands between the two.
-    if (next) router.setParams({ kind: requestPaths[next.type], id: next.id });
-    else router.dismissTo(inboxLink);
+    if (next) navigation.setParams({ kind: requestPaths[next.type], id: next.id });
+    else router.popTo(inboxLink);
   }
 
   return (

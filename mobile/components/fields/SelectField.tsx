@@ -102,7 +102,7 @@ export function SelectField<Value>({
 
 const styles = StyleSheet.create({
   // The dropdown's own face only places the list: the box above it is what is seen, focused and read out.
-  anchor: { ...StyleSheet.absoluteFillObject, opacity: 0, ...inBrowser({ visibility: 'hidden' }) },
+  anchor: { ...StyleSheet.absoluteFill, opacity: 0, ...inBrowser({ visibility: 'hidden' }) },
   list: {
     overflow: 'hidden',
     borderRadius: radius.field,

@@ -1,15 +1,15 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { Redirect } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { FormFrame } from '@/components/frames/FormFrame';
+import { Redirect } from '@/components/frames/Redirect';
 import { type Loadable, Unloaded } from '@/components/frames/Unloaded';
 import { useOpenedDraft } from '@/hooks/forms/useOpenedDraft';
 import { useI18n } from '@/hooks/useI18n';
 import { useReference } from '@/hooks/useReference';
 import type { Draft } from '@/services/drafts/draft';
 import type { ValuesOf } from '@/services/drafts/values';
-import { listPath, requestPath } from '@/services/links';
+import { listLink, requestLink } from '@/services/links';
 
 export interface FormProps<Type extends RequestType, History> {
   opened: Draft<Type>;
@@ -42,11 +42,11 @@ export function FormLoader<Type extends RequestType, History>({
     isLoaded ? blank(reference, history) : undefined,
   );
 
-  if (settledId) return <Redirect href={requestPath({ type, id: settledId })} />;
+  if (settledId) return <Redirect to={requestLink({ type, id: settledId })} />;
   if (isLoaded && draft) return <Form opened={draft} reference={reference} history={history} />;
   const awaited: Loadable[] = [referenceQuery, historyQuery];
   return (
-    <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={listPath(type)}>
+    <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={listLink(type)}>
       <Unloaded query={awaited.find((query) => query.data === undefined) ?? source} />
     </FormFrame>
   );

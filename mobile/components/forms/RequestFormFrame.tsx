@@ -10,7 +10,7 @@ import { CommentBanner } from '@/components/requests/CommentBanner';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import { acknowledgeConflict } from '@/services/drafts';
-import { listPath } from '@/services/links';
+import { listLink } from '@/services/links';
 import { Button, IconButton } from './controls';
 import { FormActionBar } from './FormActionBar';
 import { PlannedRoute } from './PlannedRoute';
@@ -52,7 +52,7 @@ export function RequestFormFrame<Type extends RequestType>({
     <FormFrame
       ref={frame}
       title={t(`requests.${type}.one`)}
-      parent={listPath(type)}
+      parent={listLink(type)}
       trailing={
         form.isStored &&
         draft.status === 'draft' && (

@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
@@ -7,10 +6,11 @@ import { column, sizes, space, textGrowth } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
 import { useLargeText } from '@/hooks/useLargeText';
+import type { Link } from '@/services/links';
 
 export interface BackProps {
   /** Where back leads when the screen was opened by a link or a reload. Home unless given. */
-  parent?: Href;
+  parent?: Link;
 }
 
 function BackButton({ parent }: BackProps): ReactNode {

@@ -10,9 +10,9 @@ import { useI18n } from '@/hooks/useI18n';
 import { useMe } from '@/hooks/useMe';
 
 const tabs = [
-  { route: 'index', text: 'home.title', icon: 'home' },
-  { route: 'approvals', text: 'home.tiles.approvals', icon: 'clipboard-check' },
-  { route: 'profile', text: 'profile.title', icon: 'account' },
+  { route: 'Home', text: 'home.title', icon: 'home' },
+  { route: 'Approvals', text: 'home.tiles.approvals', icon: 'clipboard-check' },
+  { route: 'Profile', text: 'profile.title', icon: 'account' },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -28,11 +28,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     >
       <View role="tablist" style={styles.row}>
         {tabs.map(({ route, text, icon }) => {
-          if (route === 'approvals' && !me?.isApprover) return null;
+          if (route === 'Approvals' && !me?.isApprover) return null;
           const selected = route === current;
           const ink = selected ? 'brandText' : 'secondary';
           const label = t(text);
-          const count = route === 'approvals' ? (me?.badges.approvals ?? 0) : 0;
+          const count = route === 'Approvals' ? (me?.badges.approvals ?? 0) : 0;
           return (
             <Tappable
               key={route}

@@ -1,5 +1,4 @@
 import { statuses, type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
@@ -12,7 +11,8 @@ import type { DraftRow } from '@/hooks/useDrafts';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
 import { useRequestRows, type RequestRow } from '@/hooks/useRequestRows';
-import { formLink, requestPath } from '@/services/links';
+import { useRouter } from '@/hooks/useRouter';
+import { formLink, requestLink } from '@/services/links';
 import { IconNote } from './IconNote';
 import { RequestCard } from './RequestCard';
 import { WaitingNote } from './WaitingNote';
@@ -60,7 +60,7 @@ const ListRow = memoByValue(function ListRow({ row }: { row: RequestRow }): Reac
           ))
         )
       }
-      onPress={() => router.push(opensForm ? formLink(type, { id }) : requestPath(row))}
+      onPress={() => router.push(opensForm ? formLink(type, { id }) : requestLink(row))}
     />
   );
 });

@@ -1,5 +1,5 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { useNavigation } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { Draft } from '@/services/drafts/draft';

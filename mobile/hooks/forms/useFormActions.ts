@@ -3,17 +3,17 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { isEditable } from '@expense-approval/core/rules/status';
 import { useIsFocused } from '@react-navigation/native';
-import { useRouter } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useI18n } from '@/hooks/useI18n';
 import { useDiscardDraft } from '@/hooks/useRequests';
+import { useRouter } from '@/hooks/useRouter';
 import { isOnline } from '@/services/connectivity';
 import { flushDraft, refreshDrafts, submitDraft } from '@/services/drafts';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { DraftEditor } from '@/services/drafts/editor';
 import { readValues } from '@/services/drafts/reading';
 import { ApiProblem, Unreachable } from '@/services/http';
-import { listPath, requestPath } from '@/services/links';
+import { type Link, listLink, requestLink } from '@/services/links';
 import { showToast } from '@/services/toast';
 
 type Doing = 'save' | 'submit' | 'discard';
@@ -39,14 +39,14 @@ export function useFormActions<Type extends RequestType>(
   const isFocused = useIsFocused();
   const [doing, setDoing] = useState<Doing | null>(null);
   const [failure, setFailure] = useState<{ error: unknown; revision: number }>();
-  const [exit, setExit] = useState<string>();
+  const [exit, setExit] = useState<Link>();
   const triedToSubmit = useRef(false);
   const { draft, isStored } = editor.state();
   const discarding = useDiscardDraft(draft);
 
-  function leave(path: string, message: string): void {
+  function leave(link: Link, message: string): void {
     showToast(message);
-    setExit(path);
+    setExit(link);
   }
 
   // The one way out after a submit, whether its reply came, was lost, or it happened on another device.
@@ -60,9 +60,9 @@ export function useFormActions<Type extends RequestType>(
   }, [settled, editor, t]);
 
   // By way of an effect, so that an answer that comes after the user has left moves nobody.
-  const destination = settled ? requestPath(settled) : exit;
+  const destination = useMemo(() => (settled ? requestLink(settled) : exit), [settled, exit]);
   useEffect(() => {
-    if (destination && isFocused) router.dismissTo(destination);
+    if (destination && isFocused) router.popTo(destination);
   }, [destination, isFocused, router]);
 
   async function run(action: Doing, task: () => Promise<void>): Promise<void> {
@@ -87,8 +87,8 @@ export function useFormActions<Type extends RequestType>(
     const { faults } = readValues(kept.type, kept.values);
     if (faults.length > 0) reveal(faults);
     else if (kept.conflict && kept.id !== draft.id) return;
-    else if (!hasUnsentEdits(kept)) leave(requestPath(kept), t('forms.saved'));
-    else if (!storageFailed) leave(listPath(draft.type), t('forms.savedOffline'));
+    else if (!hasUnsentEdits(kept)) leave(requestLink(kept), t('forms.saved'));
+    else if (!storageFailed) leave(listLink(draft.type), t('forms.savedOffline'));
   }
 
   async function submit(): Promise<void> {
@@ -109,7 +109,7 @@ export function useFormActions<Type extends RequestType>(
   async function discard(): Promise<void> {
     await discarding.mutateAsync();
     editor.close();
-    leave(listPath(draft.type), t('requests.actions.deleted'));
+    leave(listLink(draft.type), t('requests.actions.deleted'));
   }
 
   return {

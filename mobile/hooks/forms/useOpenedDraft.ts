@@ -2,8 +2,8 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
+import { useParams } from '@/hooks/useRouter';
 import { requestQuery } from '@/services/request-cache';
 import { draftsAreOpen, findDraft, subscribeToDrafts } from '@/services/drafts';
 import { type Draft, draftFrom, draftOfRequest } from '@/services/drafts/draft';
@@ -25,7 +25,7 @@ export function useOpenedDraft<Type extends RequestType>(
   blank: () => ValuesOf[Type] | undefined,
 ): Opening<Type> {
   // As at opening: the form itself changes the link later, to name the draft that it has made.
-  const [{ id, copyOf }] = useState(useLocalSearchParams<{ id?: string; copyOf?: string }>());
+  const [{ id, copyOf }] = useState(useParams<'TripForm' | 'ClaimForm' | 'LeaveForm'>());
   const [draft, setDraft] = useState<Draft<Type>>();
   const isOpen = useSyncExternalStore(subscribeToDrafts, draftsAreOpen);
   const onDevice = id ? findDraft(type, id) : undefined;

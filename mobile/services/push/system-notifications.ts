@@ -1,5 +1,6 @@
 /** The phone's notification tray and icon badge. */
 import type * as ExpoNotifications from 'expo-notifications';
+import type { Link } from '../links';
 
 let loaded: typeof ExpoNotifications | null | undefined;
 
@@ -34,17 +35,17 @@ export async function askToNotify(): Promise<void> {
 }
 
 /** Answers whether the system showed it. Tapping it opens `link`. */
-export async function showNotification(title: string, link: string): Promise<boolean> {
+export async function showNotification(title: string, link: Link): Promise<boolean> {
   if (!(await library()?.getPermissionsAsync())?.granted) return false;
   await library()?.scheduleNotificationAsync({ content: { title, data: { link } }, trigger: null });
   return true;
 }
 
 /** Also tells of the tap that started the app. Answers the function that unsubscribes. */
-export function subscribeToNotificationTaps(open: (link: string) => void): () => void {
+export function subscribeToNotificationTaps(open: (link: Link) => void): () => void {
   function follow(response: ExpoNotifications.NotificationResponse | null | undefined): void {
-    const link = response?.notification.request.content.data?.link;
-    if (typeof link !== 'string') return;
+    const link = response?.notification.request.content.data?.link as Link | undefined;
+    if (!link?.screen) return;
     library()?.clearLastNotificationResponse();
     open(link);
   }

@@ -16,13 +16,13 @@ export function vaultOf(userId: string): Vault {
   return {
     async keep(fileId, { uri, mime }) {
       folder.create({ intermediates: true, idempotent: true });
-      new File(uri).move(fileFor(fileId, mime));
+      await new File(uri).move(fileFor(fileId, mime));
     },
     find: async (fileId) => locate(fileId),
     async asFormPart(fileId) {
       const file = locate(fileId);
-      // React Native streams a part from its address; the types know only the web's FormData.
-      return file && ({ uri: file.uri, type: file.mime, name: fileId } as unknown as Blob);
+      // Expo's fetch takes a part that can give its bytes, and refuses React Native's `{ uri }`.
+      return file && new File(file.uri);
     },
     list: async () => (folder.exists ? folder.list().map(({ name }) => name.replace(/\.\w+$/, '')) : []),
     async remove(fileIds) {

@@ -1,4 +1,4 @@
-/** Runs the whole app, through its real router, on the test's device. */
+/** Runs the whole app, through its real navigator, on the test's device. */
 import { act, cleanupAsync, render, waitFor, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
@@ -28,12 +28,10 @@ export function newCompany(options?: Parameters<typeof createCompany>[1]) {
 
 /** Starts the app with whatever the device holds, at a path such as `/trips`. */
 export async function launchApp(path = '/') {
-  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  device.link = `expenseapproval:/${path}`;
   appModule('@/services/connectivity').reportReachable(true);
-  const { ExpoRoot } = appModule('expo-router');
-  const { requireContext } = appModule('expo-router/build/testing-library/context-stubs');
-  render(<ExpoRoot context={requireContext(join(__dirname, '../../app'))} location={path} />);
+  appModule('@/services/entry-link').setEntryPath(path);
+  const Root = appModule('@/app/root').default;
+  render(<Root />);
   await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
 }
 
@@ -55,12 +53,17 @@ export async function restartApp(path = '/') {
   await launchApp(path);
 }
 
+/** Opens a screen over the one in view. */
 export function navigate(path: string) {
-  act(() => appModule('expo-router').router.push(path));
+  const { getStateFromPath, StackActions } = appModule('@react-navigation/native');
+  const { linkingOptions, navigationRef } = appModule('@/app/linking');
+  const [{ name, params, state }] = getStateFromPath(path, linkingOptions(false).config).routes;
+  act(() => navigationRef.dispatch(StackActions.push(name, state ? { state } : params)));
 }
 
 export function currentPath(): string {
-  return appModule('expo-router/build/global-state/router-store').store.getRouteInfo().pathnameWithParams;
+  const { navigationRef, pathOf } = appModule('@/app/linking');
+  return pathOf(navigationRef.getRootState());
 }
 
 /** Turns airplane mode off or on. */

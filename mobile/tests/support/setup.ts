@@ -1,4 +1,4 @@
-/** Only the device is stood in for. The app, its router and the server are the real ones. */
+/** Only the device is stood in for. The app, its navigator and the server are the real ones. */
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { installNetwork } from './device/network';
@@ -17,13 +17,16 @@ jest.mock('expo-file-system', () => jest.requireActual('./device/file-system'));
 jest.mock('expo-image-picker', () => jest.requireActual('./device/pictures').imagePicker);
 jest.mock('expo-document-picker', () => jest.requireActual('./device/pictures').documentPicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./device/pictures').imageManipulator);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
-  createURL: (path) => `expenseapproval://${path}`,
-  addEventListener: () => ({ remove() {} }),
-  useLinkingURL: () => jest.requireActual('./device/state').device.link,
+  createURL: (path) => `expenseapproval:/${path}`,
+  getLinkingURL: () => null,
 }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

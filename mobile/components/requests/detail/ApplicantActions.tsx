@@ -1,6 +1,5 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
@@ -10,8 +9,9 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 import { isOvertaken, useDiscardDraft, useRequestAction } from '@/hooks/useRequests';
+import { useRouter } from '@/hooks/useRouter';
 import { showToast } from '@/services/toast';
-import { formLink, listPath } from '@/services/links';
+import { formLink, listLink } from '@/services/links';
 
 interface RemovalProps {
   kind: 'withdraw' | 'delete';
@@ -83,7 +83,7 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
   const { t } = useI18n();
   const router = useRouter();
   const { type, id, version, status } = request;
-  const goBack = useGoBack(listPath(type));
+  const goBack = useGoBack(listLink(type));
   const { mutateAsync: act } = useRequestAction(request);
   const { mutateAsync: discard } = useDiscardDraft(request);
   const offers = offersFor(request);

@@ -1,29 +1,30 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
+import { Redirect } from '@/components/frames/Redirect';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee } from '@/hooks/useMe';
 import { useRequest } from '@/hooks/useRequests';
-import { listPath, reviewLink } from '@/services/links';
+import { useParams } from '@/hooks/useRouter';
+import { listLink, reviewLink } from '@/services/links';
 import { ApplicantActions, hasApplicantActions } from './ApplicantActions';
 import { RequestBody } from './RequestBody';
 
 /** The applicant's screen for the request that the route's `id` names. */
 export function OwnRequest({ type }: { type: RequestType }): ReactNode {
   const { t } = useI18n();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'TripDetail' | 'ClaimDetail' | 'LeaveDetail'>();
   const employee = useEmployee();
   const query = useRequest(type, id);
 
   // An applicant may well send their approver the address that they see.
-  if (query.data && query.data.employeeId !== employee.id) return <Redirect href={reviewLink(query.data)} />;
+  if (query.data && query.data.employeeId !== employee.id) return <Redirect to={reviewLink(query.data)} />;
 
   return (
     <DetailFrame<AnyRequest>
       title={t(`requests.${type}.one`)}
-      parent={listPath(type)}
+      parent={listLink(type)}
       query={query}
       actions={(request) => hasApplicantActions(request) && <ApplicantActions request={request} />}
     >

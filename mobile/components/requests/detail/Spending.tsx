@@ -1,6 +1,5 @@
 import type { TripSpending } from '@expense-approval/core/contracts/assessment';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
@@ -10,7 +9,8 @@ import { colors, sizes, space } from '@/constants/theme';
 import { useBaseMoney } from '@/hooks/useBaseMoney';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { useI18n } from '@/hooks/useI18n';
-import { requestPath } from '@/services/links';
+import { useRouter } from '@/hooks/useRouter';
+import { requestLink, type Link } from '@/services/links';
 import { TripSpendingBars } from '../TripSpendingBars';
 import { Part, Section } from './Section';
 
@@ -18,14 +18,14 @@ interface MentionProps {
   title: string;
   note: string;
   /** Without it, the reader may not be able to open that request. */
-  path?: string;
+  link?: Link;
 }
 
-function Mention({ title, note, path }: MentionProps): ReactNode {
+function Mention({ title, note, link }: MentionProps): ReactNode {
   const router = useRouter();
   const words = (
     <View style={styles.words}>
-      <Text variant="label" color={path ? 'brandText' : 'text'} numberOfLines={2}>
+      <Text variant="label" color={link ? 'brandText' : 'text'} numberOfLines={2}>
         {title}
       </Text>
       <Text variant="meta" color="secondary">
@@ -33,9 +33,9 @@ function Mention({ title, note, path }: MentionProps): ReactNode {
       </Text>
     </View>
   );
-  if (!path) return <View style={styles.mention}>{words}</View>;
+  if (!link) return <View style={styles.mention}>{words}</View>;
   return (
-    <Tappable role="link" style={styles.mention} onPress={() => router.push(path)}>
+    <Tappable role="link" style={styles.mention} onPress={() => router.push(link)}>
       {words}
       <Icon name="chevron-right" color={colors.brand} />
     </Tappable>
@@ -50,7 +50,7 @@ function TripOfClaim({ trip, isOwn }: { trip: TripSpending; isOwn: boolean }): R
       <Mention
         title={subject(trip) ?? trip.number}
         note={`${trip.number} · ${dates(trip)}`}
-        path={isOwn ? requestPath({ type: 'trip', id: trip.tripId }) : undefined}
+        link={isOwn ? requestLink({ type: 'trip', id: trip.tripId }) : undefined}
       />
       <Part>
         <TripSpendingBars spending={trip} />
@@ -80,7 +80,7 @@ export function Spending({ request, isOwn }: { request: AnyRequest; isOwn: boole
               <Mention
                 title={title}
                 note={[number, money(spent), t(`vocabulary.status.${status}`)].join(' · ')}
-                path={requestPath({ type: 'expense', id })}
+                link={requestLink({ type: 'expense', id })}
               />
             </Part>
           ))}

@@ -1,6 +1,6 @@
 /** expo-file-system on a real folder. */
 import * as fs from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, extname, join } from 'node:path';
 import { device } from './state';
 
 export const pathOfUri = (uri: string) => uri.replace('file://', '');
@@ -34,8 +34,18 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
-  move(target: File) {
-    fs.renameSync(this.path, target.path);
+  get type() {
+    return (
+      { '.jpg': 'image/jpeg', '.webp': 'image/webp', '.pdf': 'application/pdf' }[extname(this.path)] ?? ''
+    );
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
+  async move(target: File) {
+    await fs.promises.rename(this.path, target.path);
     this.path = target.path;
   }
 }

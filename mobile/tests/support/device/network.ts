@@ -1,37 +1,60 @@
-/** React Native's `fetch`, which sends a form's files from their addresses, over Node's. */
-import { readFileSync } from 'node:fs';
-import { pathOfUri } from './file-system';
+/** The native half of Expo's `fetch`, over Node's. Bodies and forms are encoded by Expo, as on a phone. */
 import { device } from './state';
 
-const { fetch: nodeFetch, FormData: NodeFormData } = globalThis;
+const nodeFetch = globalThis.fetch;
 
-function sendable(body: any) {
-  if (!body?.getParts) return body;
-  const form = new NodeFormData();
-  for (const { fieldName, string, uri, type, name } of body.getParts()) {
-    if (uri) form.append(fieldName, new Blob([readFileSync(pathOfUri(uri))], { type }), name);
-    else form.append(fieldName, string);
-  }
-  return form;
-}
-
-async function deviceFetch(url: string, init: any = {}) {
-  // The app gives every call a deadline. A test's own client gives none, and is not on the phone.
-  if (!init.signal) return nodeFetch(url, init);
+/** What the app sends goes through here, so that a test can see it, refuse it or lose its reply. */
+export async function sendFromDevice(url: string, init: RequestInit): Promise<Response> {
   const call = {
     method: init.method ?? 'GET',
     path: url.replace(/^\w+:\/\/[^/]+/, ''),
-    headers: init.headers ?? {},
+    headers: init.headers as Record<string, string>,
   };
   device.calls.push(call);
   if (!device.connected) throw new TypeError('Network request failed');
-  const send = () => nodeFetch(url, { ...init, body: sendable(init.body) });
+  const send = () => nodeFetch(url, init);
   const { run } = device;
   const reply = device.intercept ? device.intercept(call, send) : send();
   return reply.finally(() => device.run === run || new Promise(() => {}));
 }
 
+class NativeResponse {
+  received!: Response;
+
+  addListener() {}
+
+  get status() {
+    return this.received.status;
+  }
+
+  text() {
+    return this.received.text();
+  }
+}
+
+class NativeRequest {
+  private controller = new AbortController();
+
+  constructor(private response: NativeResponse) {}
+
+  async start(url, { method, headers }, body) {
+    const { signal } = this.controller;
+    const init = { method, headers: Object.fromEntries(headers), body, signal };
+    this.response.received = await sendFromDevice(url, init);
+  }
+
+  cancel() {
+    this.controller.abort();
+  }
+}
+
 export function installNetwork() {
+  globalThis.expo.modules.ExpoFetchModule = { NativeRequest, NativeResponse };
+  // jest-expo leaves Node's FormData in place, and this patch out.
   const FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
-  Object.assign(globalThis, { fetch: deviceFetch, FormData });
+  jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
+  const expoFetch = jest.requireActual('expo/fetch').fetch;
+  // The app gives every call a deadline. A test's own client gives none, and is not on the phone.
+  const fetch = (url, init) => (init?.signal ? expoFetch : nodeFetch)(url, init);
+  Object.assign(globalThis, { fetch, FormData });
 }

@@ -21,8 +21,6 @@ function newDevice() {
     secureStore: new Map<string, string>(),
     events: new EventEmitter(),
     languageCode: 'en',
-    /** The link that the app was started with. */
-    link: null as string | null,
     /** Stands for one run of the app. A reply to an earlier run reaches nobody. */
     run: {},
     connected: true,

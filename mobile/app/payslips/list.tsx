@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { LinkCard } from '@/components/kit/LinkCard';
 import { useI18n } from '@/hooks/useI18n';
 import { usePayslipMonths } from '@/hooks/usePayslips';
+import { useRouter } from '@/hooks/useRouter';
 
 export default function Payslips(): ReactNode {
   const { t, formatMonth, formatMomentDay } = useI18n();
@@ -22,7 +22,7 @@ export default function Payslips(): ReactNode {
           icon="lock-outline"
           title={formatMonth(period)}
           detail={t('payslips.published', { date: formatMomentDay(publishedAt) })}
-          onPress={() => router.push(`/payslips/${period}`)}
+          onPress={() => router.push({ screen: 'PayslipDetail', params: { period } })}
         />
       )}
       empty={

@@ -1,6 +1,5 @@
 import type { InboxItem } from '@expense-approval/core/contracts/requests';
 import { requestTypes, type RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InboxRow } from '@/components/approvals/InboxRow';
@@ -15,6 +14,7 @@ import { SectionTitle } from '@/components/kit/SectionTitle';
 import { space } from '@/constants/theme';
 import { useInbox, type InboxTab } from '@/hooks/useApprovals';
 import { useI18n } from '@/hooks/useI18n';
+import { useRouter } from '@/hooks/useRouter';
 import { reviewLink } from '@/services/links';
 
 export default function ApprovalsScreen(): ReactNode {

@@ -5,7 +5,6 @@ import {
   type IndicatorFilter,
 } from '@expense-approval/core/contracts/dashboards';
 import { searchIndicators } from '@expense-approval/core/indicators/search';
-import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LibraryRow } from '@/components/dashboards/LibraryRow';
 import { ListFrame } from '@/components/frames/ListFrame';
@@ -17,10 +16,11 @@ import { useCardAdder } from '@/hooks/useCardAdder';
 import { useI18n } from '@/hooks/useI18n';
 import { useIndicators } from '@/hooks/useIndicators';
 import { useOwnIndustry } from '@/hooks/useOwnIndustry';
-import { dashboardPath } from '@/services/dashboards';
+import { useParams, useRouter } from '@/hooks/useRouter';
+import { dashboardLink } from '@/services/links';
 
 export default function IndicatorLibrary(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'DashboardLibrary'>();
   const { t } = useI18n();
   const router = useRouter();
   const query = useIndicators();
@@ -33,7 +33,7 @@ export default function IndicatorLibrary(): ReactNode {
     <ListFrame
       title={t('dashboards.library.title')}
       count={items.length}
-      parent={dashboardPath(id)}
+      parent={dashboardLink(id)}
       filters={
         <>
           <SearchField
@@ -70,9 +70,7 @@ export default function IndicatorLibrary(): ReactNode {
         <LibraryRow
           indicator={indicator}
           adder={adder}
-          onPreview={() =>
-            router.push({ pathname: '/dashboards/preview', params: { id, code: indicator.code } })
-          }
+          onPreview={() => router.push({ screen: 'DashboardPreview', params: { id, code: indicator.code } })}
         />
       )}
       empty={<NoMatches title={t('dashboards.library.noMatches')} onClear={() => setFilter({})} />}

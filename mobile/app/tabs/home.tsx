@@ -1,5 +1,5 @@
 import type { Me } from '@expense-approval/core/contracts/account';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRefresh } from '@/components/frames/refresh';
@@ -11,23 +11,25 @@ import { column, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useEmployee, useMe } from '@/hooks/useMe';
+import { useRouter } from '@/hooks/useRouter';
 import type { TextKey } from '@/i18n/translate';
-import { routeOf } from '@/services/links';
+import { inboxLink, listLink, type Link } from '@/services/links';
 import { reloadIfOutdated } from '@/services/page';
 
-const tiles: { href: string; text: TextKey; icon: IconName; badge?: keyof Me['badges'] }[] = [
-  { href: '/trips', text: 'home.tiles.travel', icon: 'airplane', badge: 'trip' },
-  { href: '/claims', text: 'home.tiles.expenses', icon: 'receipt-text-outline', badge: 'expense' },
-  { href: '/leave-requests', text: 'home.tiles.leave', icon: 'beach', badge: 'leave' },
-  { href: '/payslips', text: 'home.tiles.payslips', icon: 'wallet-outline' },
-  { href: '/dashboards', text: 'home.tiles.dashboards', icon: 'chart-line' },
-  { href: '/approvals', text: 'home.tiles.approvals', icon: 'clipboard-check-outline', badge: 'approvals' },
+const tiles: { link: Link; text: TextKey; icon: IconName; badge?: keyof Me['badges'] }[] = [
+  { link: listLink('trip'), text: 'home.tiles.travel', icon: 'airplane', badge: 'trip' },
+  { link: listLink('expense'), text: 'home.tiles.expenses', icon: 'receipt-text-outline', badge: 'expense' },
+  { link: listLink('leave'), text: 'home.tiles.leave', icon: 'beach', badge: 'leave' },
+  { link: { screen: 'PayslipList' }, text: 'home.tiles.payslips', icon: 'wallet-outline' },
+  { link: { screen: 'DashboardList' }, text: 'home.tiles.dashboards', icon: 'chart-line' },
+  { link: inboxLink, text: 'home.tiles.approvals', icon: 'clipboard-check-outline', badge: 'approvals' },
 ];
 
 export default function HomeScreen(): ReactNode {
   const { t } = useI18n();
   const { name, orgName } = useEmployee();
   const me = useMe();
+  const router = useRouter();
   const refresh = useRefresh(me);
   // In half the width, an enlarged label would break within its word.
   const width = useLargeText() ? '100%' : '50%';
@@ -52,7 +54,7 @@ export default function HomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={contentStyle} refreshControl={refresh.control}>
         {refresh.failure}
         <View style={styles.grid}>
-          {tiles.map(({ href, text, icon, badge }) => {
+          {tiles.map(({ link, text, icon, badge }) => {
             const isInbox = badge === 'approvals';
             if (isInbox && !me.data?.isApprover) return null;
             const label = t(text);
@@ -60,8 +62,8 @@ export default function HomeScreen(): ReactNode {
             const spoken =
               count > 0 ? t(isInbox ? 'home.waiting' : 'home.inProgress', { label, count }) : label;
             return (
-              <View key={href} style={[styles.cell, { width }]}>
-                <Tile {...{ icon, label, count, spoken }} onPress={() => router.navigate(routeOf(href))} />
+              <View key={text} style={[styles.cell, { width }]}>
+                <Tile {...{ icon, label, count, spoken }} onPress={() => router.navigate(link)} />
               </View>
             );
           })}

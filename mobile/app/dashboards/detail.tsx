@@ -1,5 +1,4 @@
 import type { PeriodChoice } from '@expense-approval/core/contracts/dashboards';
-import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { CardGrid } from '@/components/dashboards/CardGrid';
 import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
@@ -11,10 +10,11 @@ import { IconButton } from '@/components/kit/IconButton';
 import { useDashboard } from '@/hooks/useDashboards';
 import { useI18n } from '@/hooks/useI18n';
 import { screenErrorOf, useIndicators, useReadings, useReadingsInterval } from '@/hooks/useIndicators';
+import { useParams, useRouter } from '@/hooks/useRouter';
 import { dashboardPath } from '@/services/dashboards';
 
 export default function DashboardView(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'DashboardDetail'>();
   const { t } = useI18n();
   const router = useRouter();
   const [choice, setChoice] = useState<PeriodChoice>({ granularity: 'month' });
@@ -34,19 +34,19 @@ export default function DashboardView(): ReactNode {
     fetchStatus: readings.fetchStatus,
     refetch,
   };
-  const openLibrary = (): void => router.push({ pathname: '/dashboards/library', params: { id } });
+  const openLibrary = (): void => router.push({ screen: 'DashboardLibrary', params: { id } });
 
   return (
     <DetailFrame
       title={dashboard?.name ?? t('dashboards.list')}
-      parent="/dashboards"
+      parent={{ screen: 'DashboardList' }}
       query={query}
       trailing={
         dashboard && (
           <IconButton
             icon="pencil-outline"
             label={t('dashboards.edit')}
-            onPress={() => router.push({ pathname: '/dashboards/arrange', params: { id } })}
+            onPress={() => router.push({ screen: 'DashboardArrange', params: { id } })}
           />
         )
       }

@@ -1,5 +1,4 @@
 import { dashboardNameSchema } from '@expense-approval/core/contracts/dashboards';
-import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardEditor } from '@/components/dashboards/CardEditor';
@@ -16,10 +15,11 @@ import { space } from '@/constants/theme';
 import { useDashboard, useDeleteDashboard, useEditDashboard } from '@/hooks/useDashboards';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
-import { dashboardPath } from '@/services/dashboards';
+import { useParams, useRouter } from '@/hooks/useRouter';
+import { dashboardLink } from '@/services/links';
 
 export default function ArrangeDashboard(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'DashboardArrange'>();
   const { t, describeError } = useI18n();
   const router = useRouter();
   const offline = !useOnline();
@@ -30,13 +30,13 @@ export default function ArrangeDashboard(): ReactNode {
   const close = (): void => setAsking(null);
 
   useEffect(() => {
-    if (gone) router.dismissTo('/dashboards');
+    if (gone) router.popTo({ screen: 'DashboardList' });
   }, [gone, router]);
 
   return (
     <DetailFrame
       title={t('dashboards.edit')}
-      parent={dashboardPath(id)}
+      parent={dashboardLink(id)}
       query={{ ...query, data: dashboard }}
       actions={() => (
         <ButtonRow>
@@ -48,7 +48,7 @@ export default function ArrangeDashboard(): ReactNode {
           />
           <Button
             label={t('dashboards.library.open')}
-            onPress={() => router.push({ pathname: '/dashboards/library', params: { id } })}
+            onPress={() => router.push({ screen: 'DashboardLibrary', params: { id } })}
           />
         </ButtonRow>
       )}

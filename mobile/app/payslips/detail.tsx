@@ -1,16 +1,17 @@
 import { isMonth } from '@expense-approval/core/indicators/periods';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { FormFrame } from '@/components/frames/FormFrame';
+import { Redirect } from '@/components/frames/Redirect';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { PayslipLock } from '@/components/payslips/PayslipLock';
 import { PayslipSheet } from '@/components/payslips/PayslipSheet';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
+import { useParams } from '@/hooks/useRouter';
 import { endVerification, isVerified } from '@/services/payslips/verification';
 
 export default function Payslip(): ReactNode {
-  const { period } = useLocalSearchParams<{ period: string }>();
+  const { period } = useParams<'PayslipDetail'>();
   const { t, formatMonth } = useI18n();
   const online = useOnline();
   const [lockedAgain, setLockedAgain] = useState(false);
@@ -21,12 +22,12 @@ export default function Payslip(): ReactNode {
     setLockedAgain(true);
   }, []);
 
-  if (!isMonth(period)) return <Redirect href="/payslips" />;
+  if (!isMonth(period)) return <Redirect to={{ screen: 'PayslipList' }} />;
   // While offline no sheet is mounted to see the app go to the background.
   if (open && !online) setOpen(false);
 
   return (
-    <FormFrame title={formatMonth(period)} parent="/payslips">
+    <FormFrame title={formatMonth(period)} parent={{ screen: 'PayslipList' }}>
       {!online && (
         <EmptyState
           icon="cloud-off-outline"

@@ -1,5 +1,4 @@
 import { industries, type PeriodChoice } from '@expense-approval/core/contracts/dashboards';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { IndicatorCard } from '@/components/dashboards/IndicatorCard';
 import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
@@ -13,9 +12,10 @@ import { Text } from '@/components/kit/Text';
 import { useCardAdder } from '@/hooks/useCardAdder';
 import { useI18n } from '@/hooks/useI18n';
 import { screenErrorOf, useIndicators, useReadings } from '@/hooks/useIndicators';
+import { useParams } from '@/hooks/useRouter';
 
 export default function IndicatorPreview(): ReactNode {
-  const { id, code } = useLocalSearchParams<{ id: string; code: string }>();
+  const { id, code } = useParams<'DashboardPreview'>();
   const { t, language } = useI18n();
   const [choice, setChoice] = useState<PeriodChoice>({ granularity: 'month' });
   const library = useIndicators();
@@ -27,7 +27,7 @@ export default function IndicatorPreview(): ReactNode {
   return (
     <DetailFrame
       title={data?.name[language] ?? t('dashboards.library.title')}
-      parent={{ pathname: '/dashboards/library', params: { id } }}
+      parent={{ screen: 'DashboardLibrary', params: { id } }}
       query={library.data ? { ...readings, data, error: screenErrorOf(readings) } : { ...library, data }}
       actions={() => (
         <>

@@ -1,7 +1,6 @@
 import { dashboardNameSchema } from '@expense-approval/core/contracts/dashboards';
 import { limits } from '@expense-approval/core/limits';
 import { randomUUID } from 'expo-crypto';
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { NameDialog } from '@/components/dashboards/NameDialog';
 import { ListFrame } from '@/components/frames/ListFrame';
@@ -10,7 +9,8 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { LinkCard } from '@/components/kit/LinkCard';
 import { useCreateDashboard, useDashboards } from '@/hooks/useDashboards';
 import { useI18n } from '@/hooks/useI18n';
-import { dashboardPath } from '@/services/dashboards';
+import { useRouter } from '@/hooks/useRouter';
+import { dashboardLink } from '@/services/links';
 import { showToast } from '@/services/toast';
 
 export default function Dashboards(): ReactNode {
@@ -29,7 +29,7 @@ export default function Dashboards(): ReactNode {
 
   async function createAndOpen(id: string, name: string): Promise<void> {
     await create.mutateAsync({ id, name });
-    router.push(dashboardPath(id));
+    router.push(dashboardLink(id));
   }
 
   return (
@@ -46,7 +46,7 @@ export default function Dashboards(): ReactNode {
             icon="view-dashboard-outline"
             title={name}
             detail={t('dashboards.cardCount', { count: cards.length })}
-            onPress={() => router.push(dashboardPath(id))}
+            onPress={() => router.push(dashboardLink(id))}
           />
         )}
         empty={

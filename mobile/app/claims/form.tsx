@@ -1,16 +1,16 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import { approvedTrips } from '@expense-approval/core/rules/outlays';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ClaimForm } from '@/components/forms/claim/ClaimForm';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { useTripName } from '@/hooks/forms/useTripName';
+import { useParams } from '@/hooks/useRouter';
 import { useSpending } from '@/hooks/useSpending';
 import { blankLine, firstLineFor, todayFor } from '@/services/drafts/starting-values';
 import type { ClaimValues } from '@/services/drafts/values';
 
 export default function ClaimFormScreen(): ReactNode {
-  const { tripId = null } = useLocalSearchParams<{ tripId?: string }>();
+  const { tripId = null } = useParams<'ClaimForm'>();
   const nameOfTrip = useTripName();
   const query = useSpending();
 

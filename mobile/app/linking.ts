@@ -1,0 +1,54 @@
+import {
+  createNavigationContainerRef,
+  getPathFromState,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
+import { takeEntryLink, linkPrefixes } from '@/services/entry-link';
+import type { ScreenParams } from '@/services/links';
+
+/** `/app/` in the web build, and nothing on a phone. */
+const base = process.env.EXPO_BASE_URL?.replaceAll('/', '') || undefined;
+
+export const homePath = base ? `/${base}/` : '/';
+
+/** Mail and bookmarks hold these addresses, so they never change. */
+const screens = {
+  Tabs: { screens: { Home: { path: '', alias: ['sign-in'] }, Approvals: 'approvals', Profile: 'profile' } },
+  ApprovalDetail: 'approvals/:kind/:id',
+  TripList: 'trips',
+  TripDetail: 'trips/:id',
+  TripForm: 'trips/form',
+  ClaimList: 'claims',
+  ClaimDetail: 'claims/:id',
+  ClaimForm: 'claims/form',
+  LeaveList: 'leave-requests',
+  LeaveDetail: 'leave-requests/:id',
+  LeaveForm: 'leave-requests/form',
+  PayslipList: 'payslips',
+  PayslipDetail: 'payslips/:period',
+  DashboardList: 'dashboards',
+  DashboardDetail: 'dashboards/:id',
+  DashboardArrange: 'dashboards/arrange',
+  DashboardLibrary: 'dashboards/library',
+  DashboardPreview: 'dashboards/preview',
+  NotFound: '*',
+} satisfies Required<NonNullable<LinkingOptions<ScreenParams>['config']>['screens']>;
+
+export const navigationRef = createNavigationContainerRef<ScreenParams>();
+
+export function pathOf(state: Parameters<typeof getPathFromState>[0] | NavigationState): string {
+  const path = getPathFromState<ScreenParams>(state, { path: base, screens });
+  // Without its closing slash, Home would be outside the service worker's scope, and not open offline.
+  return path === `/${base}` ? homePath : path;
+}
+
+/** With `homeBehind`, back from the screen that a link opens leads to Home. */
+export function linkingOptions(homeBehind: boolean): LinkingOptions<ScreenParams> {
+  return {
+    prefixes: linkPrefixes(),
+    config: { path: base, screens, initialRouteName: homeBehind ? 'Tabs' : undefined },
+    getInitialURL: takeEntryLink,
+    getPathFromState: pathOf,
+  };
+}

@@ -1,0 +1,71 @@
+import type { Employee } from '@expense-approval/core/contracts/account';
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { navigationTheme } from '@/constants/theme';
+import { AccountProvider } from '@/contexts/account';
+import { useAccountLanguage } from '@/hooks/useAccountLanguage';
+import { useDraftSync } from '@/hooks/useDraftSync';
+import { useLeaveLedger } from '@/hooks/useLeaveLedger';
+import { useMe } from '@/hooks/useMe';
+import { usePush } from '@/hooks/usePush';
+import { useSpending } from '@/hooks/useSpending';
+import { closeDrafts, openDrafts } from '@/services/drafts';
+import { linkingOptions, navigationRef, pathOf } from './linking';
+import Navigator from './navigator';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+function Upkeep(): ReactNode {
+  useMe({ poll: true });
+  // Fetched ahead of need, so that the forms' live checks work if the network goes.
+  useSpending();
+  useLeaveLedger();
+  useDraftSync();
+  useAccountLanguage();
+  usePush();
+  return null;
+}
+
+interface Props {
+  employee: Employee;
+  homeBehindLinks: boolean;
+  onPathChange(path: string): void;
+}
+
+function Screens({ employee: { id: userId }, homeBehindLinks, onPathChange }: Props): ReactNode {
+  const [draftsOpen, setDraftsOpen] = useState(false);
+  const [linking] = useState(() => linkingOptions(homeBehindLinks));
+
+  useEffect(() => {
+    void openDrafts(userId).finally(() => setDraftsOpen(true));
+    return closeDrafts;
+  }, [userId]);
+
+  function reportPath(): void {
+    const state = navigationRef.getRootState();
+    if (state) onPathChange(pathOf(state));
+  }
+
+  if (!draftsOpen) return null;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={reportPath}
+      onStateChange={reportPath}
+    >
+      <Navigator />
+      <Upkeep />
+    </NavigationContainer>
+  );
+}
+
+/** Key it by the employee's id. */
+export default function SignedIn(props: Props): ReactNode {
+  return (
+    <AccountProvider employee={props.employee}>
+      <Screens {...props} />
+    </AccountProvider>
+  );
+}

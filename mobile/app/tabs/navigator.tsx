@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { TabBar } from '@/components/home/TabBar';
+import type { TabParams } from '@/services/links';
+import Approvals from './approvals';
+import Home from './home';
+import Profile from './profile';
+
+// Off by default in a browser, where the keyboard could then reach the tabs that are out of sight.
+if (Platform.OS === 'web') enableScreens();
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export default function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Approvals" component={Approvals} />
+      <Tab.Screen name="Profile" component={Profile} />
+    </Tab.Navigator>
+  );
+}

@@ -1,4 +1,10 @@
-import type { Card, Indicator, PeriodChoice, Readings } from '@expense-approval/core/contracts/dashboards';
+import type {
+  Card,
+  Indicator,
+  ListedIndicator,
+  PeriodChoice,
+  Readings,
+} from '@expense-approval/core/contracts/dashboards';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '@/services/http';
@@ -8,13 +14,14 @@ import { useI18n } from './useI18n';
 
 /** Leaves time for the call itself within the 15 seconds in which a new value must show. */
 const readingsPollMs = 10_000;
-const libraryFreshMs = 60 * 60 * 1000;
+/** An import can open or close an indicator. */
+const libraryFreshMs = 60_000;
 
-export function useIndicators(): UseQueryResult<Indicator[]> {
+export function useIndicators(): UseQueryResult<ListedIndicator[]> {
   return useQuery({
     queryKey: ['indicators'],
     queryFn: async ({ signal }) =>
-      (await callApi<{ items: Indicator[] }>('GET', '/indicators', { signal })).items,
+      (await callApi<{ items: ListedIndicator[] }>('GET', '/indicators', { signal })).items,
     staleTime: libraryFreshMs,
     meta: synced,
   });

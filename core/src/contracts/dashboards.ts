@@ -19,6 +19,9 @@ export const industries = [
 ] as const;
 export type Industry = (typeof industries)[number];
 
+export const audiences = ['everyone', 'analysts'] as const;
+export type Audience = (typeof audiences)[number];
+
 const inEachLanguage = z.record(z.enum(languages), z.string());
 
 const indicatorSchema = z.object({
@@ -33,10 +36,17 @@ const indicatorSchema = z.object({
   chartType: z.enum(['line', 'bar', 'gauge']),
   higherIsBetter: z.boolean(),
   rollUp: z.enum(['sum', 'average', 'last']).describe('How months make a quarter or a year'),
+  weightedBy: z.string().optional().describe('The indicator whose values weight the months of an `average`'),
+  audience: z.enum(audiences).describe('Who may see its values'),
 });
 export type Indicator = z.infer<typeof indicatorSchema>;
 
-export const indicatorsSchema = z.object({ items: z.array(indicatorSchema) });
+const restricted = z.boolean().describe('Its values are for analysts, and the reader is not one');
+
+const listedIndicatorSchema = indicatorSchema.extend({ restricted });
+export type ListedIndicator = z.infer<typeof listedIndicatorSchema>;
+
+export const indicatorsSchema = z.object({ items: z.array(listedIndicatorSchema) });
 
 export const indicatorFilterSchema = z.strictObject({
   q: textSchema(limits.title).optional().describe('Words of a code, name or definition, in either language'),
@@ -52,7 +62,9 @@ export const periodChoiceSchema = z
       .string()
       .refine(isPeriod, 'invalidDate')
       .optional()
-      .describe('Such as `2027-01`, `2027-Q1` or `2027`; by default the latest so far that has data'),
+      .describe(
+        'Such as `2027-01`, `2027-Q1` or `2027`; by default the latest so far in which most cards have data',
+      ),
   })
   .refine(({ granularity, period }) => !granularity || !period || granularityOf(period) === granularity, {
     path: ['period'],
@@ -64,14 +76,20 @@ const pointSchema = z.object({
   period: z.string(),
   value: z.number().nullable(),
   partial: z.boolean().describe('Rolled up with some of its months missing'),
+  averaged: z.boolean().describe('A plain average of its months, for want of values to weight them by'),
 });
 export type Point = z.infer<typeof pointSchema>;
 
 const readingSchema = z.object({
   indicatorId: z.string(),
+  restricted,
   current: pointSchema,
   previous: pointSchema,
-  changePercent: z.number().nullable().describe('Null when either value is missing or the previous is 0'),
+  sameMonths: z.boolean().describe('`current` is partial, and `previous` has only the same months'),
+  changePercent: z
+    .number()
+    .nullable()
+    .describe('Null when either value is missing, the previous is 0, or they are sums of different months'),
   series: z.array(pointSchema).describe('Consecutive periods, ending with the current one'),
 });
 export type Reading = z.infer<typeof readingSchema>;

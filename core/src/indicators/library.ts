@@ -19,7 +19,12 @@ const catalogue: Record<IndicatorCategory, LibraryEntry[]> = {
 };
 
 export const indicatorLibrary: readonly Indicator[] = indicatorCategories.flatMap((category) =>
-  catalogue[category].map((entry) => ({ industryTags: [...industries], ...entry, category })),
+  catalogue[category].map((entry) => ({
+    industryTags: [...industries],
+    audience: 'everyone' as const,
+    ...entry,
+    category,
+  })),
 );
 
 export const indicatorsByCode: ReadonlyMap<string, Indicator> = new Map(

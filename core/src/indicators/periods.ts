@@ -8,7 +8,7 @@ export type Period = string;
 export const granularities = ['month', 'quarter', 'year'] as const;
 export type Granularity = (typeof granularities)[number];
 
-export const monthsIn: Record<Granularity, number> = { month: 1, quarter: 3, year: 12 };
+const monthsIn: Record<Granularity, number> = { month: 1, quarter: 3, year: 12 };
 
 export function isPeriod(text: string): boolean {
   return /^(19[7-9]\d|2[01]\d\d)(-(0[1-9]|1[0-2]|Q[1-4]))?$/.test(text);
@@ -23,13 +23,17 @@ export function granularityOf(period: Period): Granularity {
   return period.includes('-') ? 'month' : 'year';
 }
 
+export function monthsOf(period: Period): number {
+  return monthsIn[granularityOf(period)];
+}
+
 /** Which month or quarter of its year it is, from 1. A year is its own first. */
 export function placeInYear(period: Period): number {
   return Number(period.slice(5).replace('Q', '') || 1);
 }
 
 function startOf(period: Period): Date {
-  return new Date(yearOf(period), (placeInYear(period) - 1) * monthsIn[granularityOf(period)]);
+  return new Date(yearOf(period), (placeInYear(period) - 1) * monthsOf(period));
 }
 
 function periodAt(date: Date, granularity: Granularity): Period {

@@ -2,10 +2,10 @@ import type { Indicator, IndicatorFilter } from '../contracts/dashboards';
 import { matchesSearch } from '../search';
 
 /** Every word must occur, in either language. Those matched by name come before those matched by definition. */
-export function searchIndicators(
-  library: readonly Indicator[],
+export function searchIndicators<Entry extends Indicator>(
+  library: readonly Entry[],
   { q = '', category, industry }: IndicatorFilter,
-): Indicator[] {
+): Entry[] {
   const matches = (...texts: string[]): boolean => matchesSearch(q, texts);
   const byName = ({ code, name }: Indicator): boolean => matches(code, name.en, name.zh);
   const found = library

@@ -19,14 +19,24 @@ function ChangePill({
   if (percent === 0) return <Pill label="0%" />;
   const rose = percent > 0;
   const better = rose === higherIsBetter;
-  const verdict = t(better ? 'dashboards.reading.better' : 'dashboards.reading.worse');
+  const direction = t(better ? 'dashboards.reading.better' : 'dashboards.reading.worse');
   return (
     <Pill
       tone={better ? 'success' : 'error'}
       icon={rose ? 'arrow-up' : 'arrow-down'}
-      label={`${rose ? '+' : ''}${formatNumber(percent, 2)}% · ${verdict}`}
+      label={`${rose ? '+' : ''}${formatNumber(percent, 2)}% · ${direction}`}
     />
   );
+}
+
+function comparisonOf({
+  current,
+  previous,
+  sameMonths,
+}: Reading): `against${'' | 'SameMonths' | 'Partial' | 'Average'}` {
+  if (sameMonths) return 'againstSameMonths';
+  if (previous.partial) return 'againstPartial';
+  return previous.averaged && !current.averaged ? 'againstAverage' : 'against';
 }
 
 export function Change({
@@ -38,13 +48,12 @@ export function Change({
 }): ReactNode {
   const { t } = useI18n();
   const { periodName } = useReadingWords();
-  const { partial, period } = reading.previous;
   return (
     <View style={styles.row}>
       <ChangePill percent={reading.changePercent} higherIsBetter={higherIsBetter} />
       <Text variant="meta" color="secondary">
-        {t(partial ? 'dashboards.reading.againstPartial' : 'dashboards.reading.against', {
-          period: periodName(period),
+        {t(`dashboards.reading.${comparisonOf(reading)}`, {
+          period: periodName(reading.previous.period),
         })}
       </Text>
     </View>

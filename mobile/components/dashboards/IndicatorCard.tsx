@@ -50,7 +50,8 @@ function ReadingBody(figures: Figures): ReactNode {
   const { t } = useI18n();
   const { valueName } = useReadingWords();
   const { indicator, reading, currency } = figures;
-  const { value } = reading.current;
+  const { value, averaged } = reading.current;
+  if (reading.restricted) return <Text color="secondary">{t('dashboards.reading.restricted')}</Text>;
   return (
     <>
       {value === null ? (
@@ -59,6 +60,11 @@ function ReadingBody(figures: Figures): ReactNode {
         <>
           <Figure>{valueName(value, indicator.unit, currency)}</Figure>
           <Change reading={reading} higherIsBetter={indicator.higherIsBetter} />
+          {averaged && (
+            <Text variant="meta" color="secondary">
+              {t('dashboards.reading.averaged')}
+            </Text>
+          )}
         </>
       )}
       <ReadingChart {...figures} />
@@ -87,6 +93,7 @@ export function IndicatorCard({
           {title}
         </Text>
         {reading?.current.partial && <Pill tone="warning" label={t('dashboards.reading.partial')} />}
+        {reading?.restricted && <Pill icon="lock-outline" label={t('dashboards.analystsOnly')} />}
       </View>
       {indicator && reading ? <ReadingBody {...{ indicator, reading, currency }} /> : <AwaitedReading />}
     </Card>

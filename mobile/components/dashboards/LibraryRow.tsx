@@ -1,6 +1,6 @@
-import type { Indicator } from '@expense-approval/core/contracts/dashboards';
+import type { ListedIndicator } from '@expense-approval/core/contracts/dashboards';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { IconButton } from '@/components/kit/IconButton';
 import { Pill } from '@/components/kit/Pill';
@@ -15,7 +15,7 @@ export function LibraryRow({
   adder,
   onPreview,
 }: {
-  indicator: Indicator;
+  indicator: ListedIndicator;
   adder: CardAdder;
   onPreview(): void;
 }): ReactNode {
@@ -32,6 +32,11 @@ export function LibraryRow({
         <Text variant="meta" color="secondary">
           {indicator.definition[language]}
         </Text>
+        {indicator.audience === 'analysts' && (
+          <View style={styles.audience}>
+            <Pill icon="lock-outline" label={t('dashboards.analystsOnly')} />
+          </View>
+        )}
       </Tappable>
       {adder.has(indicator.code) ? (
         <Pill tone="success" icon="check" label={t('dashboards.library.added')} />
@@ -39,7 +44,7 @@ export function LibraryRow({
         <IconButton
           icon="plus"
           label={t('dashboards.library.add', { name })}
-          disabled={adder.disabled}
+          disabled={adder.disabled || indicator.restricted}
           onPress={() => adder.add(indicator.code)}
         />
       )}
@@ -50,4 +55,5 @@ export function LibraryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.md },
   words: { flex: 1, gap: 2, padding: space.lg, paddingRight: 0 },
+  audience: { alignItems: 'flex-start', marginTop: space.xs },
 });

@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { groupBy } from '@expense-approval/core/collections';
 import type { Connection, Scope } from './database';
 import type { DirectoryRows } from './directory';
-import { indicatorValues } from './schema/indicators';
+import { indicatorAccess, indicatorValues } from './schema/indicators';
 import {
   chainSteps,
   cities,
@@ -147,4 +147,5 @@ export const upserts = {
   entitlements: upsert(leaveEntitlements, ['employeeId', 'leaveTypeId', 'year']),
   payslips: upsert(payslips, ['employeeId', 'period']),
   indicatorValues: upsert(indicatorValues, ['orgId', 'indicator', 'period'], ['updatedAt']),
+  indicatorAccess: upsert(indicatorAccess, ['orgId', 'indicator']),
 };

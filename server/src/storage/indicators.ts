@@ -1,6 +1,13 @@
 import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
-import { indicatorValues } from './schema/indicators';
+import type { Scope } from './database';
+import { indicatorAccess, indicatorValues } from './schema/indicators';
 import { type Placeholders, statement } from './statement';
+
+export type IndicatorAccessRow = typeof indicatorAccess.$inferSelect;
+
+export function selectIndicatorAccess({ orm, orgId }: Scope): Promise<IndicatorAccessRow[]> {
+  return orm.select().from(indicatorAccess).where(eq(indicatorAccess.orgId, orgId));
+}
 
 function ofIndicators(orgId: Placeholder, codes: Placeholder): SQL | undefined {
   return and(eq(indicatorValues.orgId, orgId), sql`${indicatorValues.indicator} = any(${codes}::text[])`);
@@ -8,7 +15,7 @@ function ofIndicators(orgId: Placeholder, codes: Placeholder): SQL | undefined {
 
 export const selectSuppliedPeriods = statement((orm, orgId, value: Placeholders<{ codes: string[] }>) =>
   orm
-    .selectDistinct({ period: indicatorValues.period })
+    .select({ indicator: indicatorValues.indicator, period: indicatorValues.period })
     .from(indicatorValues)
     .where(ofIndicators(orgId, value('codes'))),
 );

@@ -16,14 +16,22 @@ export function indicatorValues(...rows: string[]) {
   return { 'indicator-values': ['indicator,period,value', ...rows].join('\n') };
 }
 
-export const figures = indicatorValues(
-  'revenue,2024-10,4120000',
-  'revenue,2024-11,4385000',
-  'revenue,2024-12,4810000',
-  'netProfit,2024-11,-120000',
-  'netProfit,2024-12,60000',
-  'leavers,2024-11,4',
-  'leavers,2024-12,5',
-  'safetyIncidents,2024-11,0',
-  'safetyIncidents,2024-12,2',
-);
+export function indicatorAccess(...rows: string[]) {
+  return { 'indicator-access': ['indicator,audience', ...rows].join('\n') };
+}
+
+/** Net profit is opened to everyone. */
+export const figures = {
+  ...indicatorAccess('netProfit,everyone'),
+  ...indicatorValues(
+    'revenue,2024-10,4120000',
+    'revenue,2024-11,4385000',
+    'revenue,2024-12,4810000',
+    'netProfit,2024-11,-120000',
+    'netProfit,2024-12,60000',
+    'leavers,2024-11,4',
+    'leavers,2024-12,5',
+    'safetyIncidents,2024-11,0',
+    'safetyIncidents,2024-12,2',
+  ),
+};

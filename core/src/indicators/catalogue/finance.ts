@@ -21,6 +21,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'bar',
     higherIsBetter: true,
     rollUp: 'sum',
+    audience: 'analysts',
   },
   {
     code: 'netProfit',
@@ -30,6 +31,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'bar',
     higherIsBetter: true,
     rollUp: 'sum',
+    audience: 'analysts',
   },
   {
     code: 'ebitda',
@@ -42,6 +44,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'bar',
     higherIsBetter: true,
     rollUp: 'sum',
+    audience: 'analysts',
   },
   {
     code: 'grossMargin',
@@ -51,6 +54,8 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'average',
+    weightedBy: 'revenue',
+    audience: 'analysts',
   },
   {
     code: 'netMargin',
@@ -60,6 +65,8 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'average',
+    weightedBy: 'revenue',
+    audience: 'analysts',
   },
   {
     code: 'operatingExpenses',
@@ -81,6 +88,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'bar',
     higherIsBetter: true,
     rollUp: 'sum',
+    audience: 'analysts',
   },
   {
     code: 'cashBalance',
@@ -90,6 +98,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'last',
+    audience: 'analysts',
   },
   {
     code: 'receivables',
@@ -129,6 +138,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'last',
+    audience: 'analysts',
   },
   {
     code: 'debtRatio',
@@ -138,6 +148,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'gauge',
     higherIsBetter: false,
     rollUp: 'last',
+    audience: 'analysts',
   },
   {
     code: 'travelSpend',
@@ -172,6 +183,7 @@ export const financeIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'average',
+    audience: 'analysts',
     industryTags: ['construction', 'services'],
   },
   {

@@ -39,6 +39,7 @@ export const hrIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: false,
     rollUp: 'average',
+    weightedBy: 'headcount',
   },
   {
     code: 'openPositions',
@@ -96,6 +97,7 @@ export const hrIndicators: LibraryEntry[] = [
     chartType: 'bar',
     higherIsBetter: false,
     rollUp: 'sum',
+    audience: 'analysts',
   },
   {
     code: 'revenuePerEmployee',
@@ -117,6 +119,7 @@ export const hrIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: false,
     rollUp: 'average',
+    weightedBy: 'headcount',
   },
   {
     code: 'overtimeHours',

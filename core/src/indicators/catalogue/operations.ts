@@ -98,6 +98,7 @@ export const operationsIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'average',
+    weightedBy: 'productionOutput',
     industryTags: ['manufacturing'],
   },
   {

@@ -27,6 +27,7 @@ export const salesIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: true,
     rollUp: 'average',
+    weightedBy: 'orderCount',
   },
   {
     code: 'salesAttainment',
@@ -66,6 +67,7 @@ export const salesIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: false,
     rollUp: 'average',
+    weightedBy: 'activeCustomers',
     industryTags: ['technology', 'services', 'logistics'],
   },
   {
@@ -79,6 +81,7 @@ export const salesIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: false,
     rollUp: 'average',
+    weightedBy: 'newCustomers',
     industryTags: ['technology', 'retail', 'services'],
   },
   {
@@ -160,6 +163,7 @@ export const salesIndicators: LibraryEntry[] = [
     chartType: 'line',
     higherIsBetter: false,
     rollUp: 'average',
+    weightedBy: 'revenue',
     industryTags: ['retail', 'manufacturing'],
   },
   {

@@ -18,7 +18,7 @@ export const indicatorRoutes: Routes = (app, { backend }, done) => {
         response: { 200: indicatorsSchema },
       },
     },
-    ({ query }) => listIndicators(query),
+    ({ actor, query }) => listIndicators(backend, actor, query),
   );
 
   app.get(

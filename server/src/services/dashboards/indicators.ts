@@ -1,55 +1,85 @@
 import { dayIn, monthOf, yearOf } from '@expense-approval/core/calendar';
 import { groupBy, unique } from '@expense-approval/core/collections';
 import type {
-  Indicator,
   IndicatorFilter,
+  ListedIndicator,
   PeriodChoice,
   Readings,
 } from '@expense-approval/core/contracts/dashboards';
-import { indicatorLibrary, indicatorsByCode } from '@expense-approval/core/indicators/library';
+import { indicatorLibrary } from '@expense-approval/core/indicators/library';
+import { periodRange } from '@expense-approval/core/indicators/period-range';
 import { enclosingPeriod, granularityOf } from '@expense-approval/core/indicators/periods';
-import { chartedPeriods, periodRange, readIndicator } from '@expense-approval/core/indicators/readings';
+import { chartedPeriods, readIndicator } from '@expense-approval/core/indicators/readings';
+import type { Figures } from '@expense-approval/core/indicators/roll-up';
 import { searchIndicators } from '@expense-approval/core/indicators/search';
-import { selectIndicatorValues, selectSuppliedPeriods } from '../../storage/indicators';
+import type { Scope } from '../../storage/database';
+import {
+  selectIndicatorAccess,
+  selectIndicatorValues,
+  selectSuppliedPeriods,
+} from '../../storage/indicators';
 import { type Actor, type Backend, reading } from '../backend';
 import { notFound } from '../refusal';
 
-export function listIndicators(filter: IndicatorFilter): { items: Indicator[] } {
-  return { items: searchIndicators(indicatorLibrary, filter) };
+/** The library with the organisation's own audiences, and what this reader may not see the values of. */
+async function libraryFor(backend: Backend, scope: Scope, actor: Actor): Promise<ListedIndicator[]> {
+  const directory = await backend.directories.at(scope, actor.revision);
+  const isAnalyst = directory.employee(actor.id).roles.includes('analyst');
+  const chosen = new Map((await selectIndicatorAccess(scope)).map((row) => [row.indicator, row.audience]));
+  return indicatorLibrary.map((indicator) => {
+    const audience = chosen.get(indicator.code) ?? indicator.audience;
+    return { ...indicator, audience, restricted: audience === 'analysts' && !isAnalyst };
+  });
 }
 
-function indicatorWithCode(code: string): Indicator {
-  const indicator = indicatorsByCode.get(code);
-  if (!indicator) throw notFound();
-  return indicator;
+export async function listIndicators(
+  backend: Backend,
+  actor: Actor,
+  filter: IndicatorFilter,
+): Promise<{ items: ListedIndicator[] }> {
+  const library = await reading(backend, actor, (scope) => libraryFor(backend, scope, actor));
+  return { items: searchIndicators(library, filter) };
 }
 
-/** The organisation's figures for these indicators, all for one period. */
-export async function readIndicators(
+/**
+ * The organisation's figures for these indicators, all for one period. Restricted values are never
+ * selected, so they show neither in the range of periods nor in the weights of another indicator.
+ */
+export function readIndicators(
   backend: Backend,
   actor: Actor,
   codes: string[],
   choice: PeriodChoice,
 ): Promise<Readings> {
-  const indicators = codes.map(indicatorWithCode);
   const granularity = choice.period ? granularityOf(choice.period) : (choice.granularity ?? 'month');
 
   return reading(backend, actor, async (scope) => {
+    const library = new Map((await libraryFor(backend, scope, actor)).map((entry) => [entry.code, entry]));
+    const indicatorWith = (code: string): ListedIndicator => {
+      const indicator = library.get(code);
+      if (!indicator) throw notFound();
+      return indicator;
+    };
+    const readable = (some: string[]): string[] => some.filter((code) => !indicatorWith(code).restricted);
+
     const { organisation } = await backend.directories.at(scope, actor.revision);
     const today = enclosingPeriod(monthOf(dayIn(organisation.timeZone, backend.now())), granularity);
-    const supplied = await selectSuppliedPeriods(scope, { codes });
-    const range = periodRange(
-      supplied.map((row) => row.period),
-      today,
-    );
+    const range = periodRange(await selectSuppliedPeriods(scope, { codes: readable(codes) }), today);
     const period = choice.period ?? range.period;
 
+    const bases = codes.flatMap((code) => indicatorWith(code).weightedBy ?? []);
     const years = unique(chartedPeriods(period).map(yearOf));
-    const rows = groupBy(await selectIndicatorValues(scope, { codes, years }), (row) => row.indicator);
-    const items = indicators.map((indicator) => {
-      const values = new Map(rows.get(indicator.code)?.map((row) => [row.period, row.value]));
-      return readIndicator(indicator, values, period);
-    });
+    const values = await selectIndicatorValues(scope, { codes: readable([...codes, ...bases]), years });
+    const rows = groupBy(values, (row) => row.indicator);
+    const figuresOf = (code: string): Figures => {
+      const { rollUp, weightedBy } = indicatorWith(code);
+      const supplied = new Map(rows.get(code)?.map((row) => [row.period, row.value]));
+      return { rollUp, supplied, base: weightedBy ? figuresOf(weightedBy) : undefined };
+    };
+    const items = codes.map((code) => ({
+      ...readIndicator(code, figuresOf(code), period),
+      restricted: indicatorWith(code).restricted,
+    }));
     return { ...range, period, currency: organisation.baseCurrency, items };
   });
 }

@@ -8,7 +8,7 @@ const recordsAtOnce = 2000;
 
 export async function savePlan(
   scope: Scope,
-  { organisations, people, policy, entitlements, payslips, indicatorValues }: Plan,
+  { organisations, people, policy, entitlements, payslips, indicatorValues, indicatorAccess }: Plan,
   onProgress?: (progress: Progress) => void,
 ): Promise<ImportReport['counts']> {
   const counts: ImportReport['counts'] = {};
@@ -44,5 +44,6 @@ export async function savePlan(
   await save('leave-balances', entitlements, upserts.entitlements);
   await save('payslips', payslips, upserts.payslips);
   await save('indicator-values', indicatorValues, upserts.indicatorValues);
+  await save('indicator-access', indicatorAccess, upserts.indicatorAccess);
   return counts;
 }

@@ -39,6 +39,7 @@ function optional<Value>(read: CellReader<Value>, spellings: string): Column<Val
 
 const employeeCode = 'employeeCode employeeId employeeNo employeeNumber 工号 员工工号 员工编号 员工编码';
 const employee = essential(reference, `${employeeCode} 员工`);
+const indicator = essential(values.indicator, 'indicatorCode 指标 指标编码 指标代码');
 const grade = '职级 级别 等级';
 const nameZh = optional(text, 'chineseName 中文名 中文名称');
 const tier = '城市等级 城市级别 城市类别';
@@ -121,9 +122,13 @@ export const sheets = {
     amount: essential(values.amountOrZero, '金额'),
   },
   'indicator-values': {
-    indicator: essential(values.indicator, 'indicatorCode 指标 指标编码 指标代码'),
+    indicator,
     period: essential(period, '期间 周期'),
     value: essential(values.indicatorValue, '数值 值 指标值'),
+  },
+  'indicator-access': {
+    indicator,
+    audience: essential(values.audience, 'visibleTo 可见范围 范围 权限'),
   },
 };
 
@@ -148,6 +153,7 @@ export const sheetSpellings: Record<SheetName, string> = {
   holidays: 'holiday 节假日 假日',
   payslips: 'payslip 工资单 工资条',
   'indicator-values': 'indicatorValue indicators 指标值 指标 指标数据',
+  'indicator-access': '指标权限 指标可见范围',
 };
 
 const sheetMeant = spellings(sheetSpellings);

@@ -91,5 +91,6 @@ export function examplesFor(year: number): Examples {
       { indicator: 'revenue', period: `${year}-01`, value: 4800000 },
       { indicator: 'onTimeDelivery', period: `${year}-01`, value: 96.5 },
     ],
+    'indicator-access': [{ indicator: 'netProfit', audience: 'analysts' }],
   };
 }

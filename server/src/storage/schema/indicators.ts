@@ -1,3 +1,4 @@
+import type { Audience } from '@expense-approval/core/contracts/dashboards';
 import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { exact, moment } from '../columns';
 import { orgReference } from './organisation';
@@ -15,4 +16,15 @@ export const indicatorValues = pgTable(
   (table) => [
     primaryKey({ name: 'indicator_values_key', columns: [table.orgId, table.indicator, table.period] }),
   ],
+);
+
+/** An indicator with no row here has the library's audience. */
+export const indicatorAccess = pgTable(
+  'indicator_access',
+  {
+    orgId: orgReference(),
+    indicator: text().notNull(),
+    audience: text().$type<Audience>().notNull(),
+  },
+  (table) => [primaryKey({ name: 'indicator_access_key', columns: [table.orgId, table.indicator] })],
 );

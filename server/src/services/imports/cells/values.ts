@@ -1,4 +1,5 @@
 /** The kinds of value in import files, with the other words that people write for them. */
+import type { Audience } from '@expense-approval/core/contracts/dashboards';
 import type {
   ApproverRole,
   EmployeeRole,
@@ -49,6 +50,11 @@ const indicatorMeant = spellings(Object.fromEntries(indicatorLibrary.map(({ code
 
 export const indicator: CellReader<string> = (cell) =>
   indicatorMeant(cell) ?? new Unreadable('is not the code of an indicator in the library');
+
+export const audience = choice<Audience>({
+  everyone: 'all 所有人 全员 全体员工',
+  analysts: 'analyst 分析员 分析师 仅分析员',
+});
 
 export const roles = choices<EmployeeRole>({
   employee: '员工 普通员工',

@@ -1,6 +1,7 @@
-/** Leave balances and indicator values: records that are not part of the directory. */
+/** Leave balances and indicators: records that are not part of the directory. */
 import type { OrganisationRow } from '../../../storage/directory';
 import type { EntitlementRow, IndicatorValueRow } from '../../../storage/imports';
+import type { IndicatorAccessRow } from '../../../storage/indicators';
 import type { Finder } from './finder';
 import { merge } from './merge';
 import type { Row } from '../read/rows';
@@ -47,6 +48,22 @@ export function planIndicatorValues(
       stored: [],
       key: ['indicator', 'period'],
       fresh: () => ({ orgId: organisation.id, updatedAt }),
+    },
+    remarks,
+  ).merged.map(({ record }) => record);
+}
+
+export function planIndicatorAccess(
+  rows: readonly Row<'indicator-access'>[],
+  { organisation, remarks }: Context,
+): IndicatorAccessRow[] {
+  return merge<'indicator-access', IndicatorAccessRow>(
+    {
+      sheet: 'indicator-access',
+      rows,
+      stored: [],
+      key: ['indicator'],
+      fresh: () => ({ orgId: organisation.id }),
     },
     remarks,
   ).merged.map(({ record }) => record);

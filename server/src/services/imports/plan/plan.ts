@@ -9,7 +9,8 @@ import {
   selectEmailsTakenElsewhere,
   selectEntitlements,
 } from '../../../storage/imports';
-import { planEntitlements, planIndicatorValues } from './figures';
+import type { IndicatorAccessRow } from '../../../storage/indicators';
+import { planEntitlements, planIndicatorAccess, planIndicatorValues } from './figures';
 import { refuseDroppedZeros } from './leading-zeros';
 import { planPayslips } from './payslips';
 import { type PeoplePlan, planPeople } from './people';
@@ -26,6 +27,7 @@ export interface Plan {
   entitlements: EntitlementRow[];
   payslips: PayslipRow[];
   indicatorValues: IndicatorValueRow[];
+  indicatorAccess: IndicatorAccessRow[];
 }
 
 export async function planImport(
@@ -66,5 +68,6 @@ export async function planImport(
     entitlements: planEntitlements(rows['leave-balances'], await selectEntitlements(scope, years), context),
     payslips: planPayslips(rows.payslips, context),
     indicatorValues: planIndicatorValues(rows['indicator-values'], now, context),
+    indicatorAccess: planIndicatorAccess(rows['indicator-access'], context),
   };
 }

@@ -27,6 +27,7 @@ const noticeSchema = z.object({
     'futureDate',
     'duplicateReceipt',
     'duplicateLine',
+    'alreadyPaid',
   ]),
   lines: z.array(z.string()).optional(),
   limit: z.number().optional(),

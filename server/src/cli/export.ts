@@ -1,94 +1,153 @@
 import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { Writable } from 'node:stream';
-import type { LineWriter } from '../spreadsheets/write/columns';
-import { csvWriter } from '../spreadsheets/write/csv';
-import { Tally } from '../spreadsheets/write/tally';
-import { workbookWriter } from '../spreadsheets/write/batch-workbook';
+import type { BatchFile, BatchSummary } from '../services/exports/batch-file';
+import type { ExportChoice, ExportPlan } from '../services/exports/export-run';
+import { someOf } from '../services/imports/report';
+import { withExportLock } from '../storage/export-lock';
+import { holdMessage, readPaidFiles, tellOfRelease } from './already-paid';
+import type { Commands } from '../control/commands';
 import { CommandFailure, describeFailure } from './failure';
-import { runOperation, tell } from './run-operation';
 import type { Settings } from './settings';
-import { writeWholeFile } from './whole-file';
+import { whenFree, withCommands } from './store';
+import { tell } from './tell';
+import { finalNameOf, moveIntoPlace, stageFile } from './whole-file';
 import { counted } from './wording';
 
-interface Options {
+interface Options extends ExportChoice {
   org?: string;
-  batch?: string;
   out?: string;
+  alreadyPaid?: string[];
+  nonePaid?: boolean;
+  encoding?: string;
 }
 
-type WriterOn = (output: Writable) => LineWriter;
-
-const writers: Record<string, WriterOn> = { '.csv': csvWriter, '.xlsx': workbookWriter };
-
-/** Thrown only to leave no file behind. */
-class NothingToExport extends Error {}
-
-function summaryOf({ claims, lines, currency, total }: Tally): string {
-  return `${counted(claims, 'claim')}, ${counted(lines, 'line')}, ${currency} ${total.toFixed(2)}`;
+function formatOf(out: string | undefined): BatchFile['format'] {
+  const format = out === undefined ? 'csv' : extname(out).slice(1).toLowerCase();
+  if (format === 'csv' || format === 'xlsx') return format;
+  throw new CommandFailure('--out must end in .csv or .xlsx.');
 }
 
-function batchNumber(typed: string | undefined): number | undefined {
-  if (typed === undefined) return undefined;
-  if (!/^\d{1,9}$/.test(typed)) throw new CommandFailure('--batch must be the number of an earlier batch.');
-  return Number(typed);
+function refuseIfTaken(out: string): void {
+  if (existsSync(out)) throw new CommandFailure(`${out} already exists. Move it, or choose another name.`);
 }
 
-/** Everything that can be known to be wrong with the path is refused before a batch is made. */
-async function writeNewFile(
-  path: string,
-  write: (output: Writable, writerOn: WriterOn) => Promise<void>,
-): Promise<void> {
-  const writerOn = writers[extname(path).toLowerCase()];
-  if (!writerOn) throw new CommandFailure('--out must end in .csv or .xlsx.');
-  if (existsSync(path)) throw new CommandFailure(`${path} already exists. Move it, or choose another name.`);
-  await writeWholeFile(path, async (output) => {
-    await write(output, writerOn);
-    // Takes the name, or fails if another export has taken it meanwhile.
-    await writeFile(path, '', { flag: 'wx' });
-  });
-}
+/** One run of the command, which holds the export lock and writes at most one batch. */
+class ExportRun {
+  private plan?: ExportPlan;
 
-export async function exportClaims(settings: Settings, { org, batch, out }: Options): Promise<void> {
-  const request = { org, batch: batchNumber(batch) };
-  const tally = new Tally();
-  let lastBatch = 0;
-  let written: number | undefined;
+  constructor(
+    private readonly commands: Commands,
+    private readonly options: Options,
+  ) {}
 
-  async function write(output: Writable, writerOn: WriterOn): Promise<void> {
-    let writer: LineWriter | undefined;
-    await runOperation(settings, 'export', request, {
-      onPage: async (page) => {
-        if ('lastBatch' in page) {
-          lastBatch = page.lastBatch;
-        } else if ('batch' in page) {
-          written = page.batch;
-          tell(`Writing batch ${page.batch}`);
-        } else {
-          await (writer ??= writerOn(output)).write(page.lines);
-          for (const line of page.lines) tally.add(line);
-        }
-      },
+  async run(): Promise<void> {
+    const { out } = this.options;
+    const summary = await (out === undefined ? this.toStandardOutput() : this.toFile(out)).catch((error) => {
+      const batch = this.plan?.batch;
+      if (!batch || batch.state === 'chosen') throw error;
+      throw new CommandFailure(
+        `${describeFailure(error)}\nBatch ${batch.number} is kept. Run the export again.`,
+      );
     });
-    if (!writer) throw new NothingToExport();
-    await writer.finish();
+    if (!this.plan) return;
+    const { batch, lastBatch, hold, leftOut } = this.plan;
+    // An earlier run's copy of this batch, which never got its name.
+    if (batch?.stagedFile) await rm(batch.stagedFile, { force: true });
+
+    if (batch && summary) {
+      const content = `${counted(summary.claims, 'claim')}, ${counted(summary.lines, 'line')}, ${summary.total}`;
+      tell(`Batch ${batch.number}: ${content}${out === undefined ? '' : `, in ${out}`}`);
+      if (batch.state === 'unwritten') tell('No new batch was made. Run the export again for other claims.');
+    }
+    if (leftOut.length > 0) {
+      tell(
+        `Left out, since a line was already paid before a restore and no approver was told: ${someOf(leftOut)}. To pay one all the same, name it with --claims.`,
+      );
+    }
+    if (hold && !batch && hold.claims > 0)
+      throw new CommandFailure(`No batch was made. ${holdMessage(hold)}`);
+    if (hold) tell(holdMessage(hold));
+    if (!batch) {
+      const last = lastBatch ? ` The last is batch ${lastBatch}.` : '';
+      tell(
+        `No ${leftOut.length > 0 ? 'other ' : ''}approved claims are waiting, so no batch was made.${last}`,
+      );
+    }
   }
 
-  try {
-    // A failed write rejects as well; unheard, the event would end the process before the advice below.
-    if (out === undefined) process.stdout.on('error', () => undefined);
-    await (out === undefined ? write(process.stdout, csvWriter) : writeNewFile(out, write));
-    tell(`Batch ${written}: ${summaryOf(tally)}${out === undefined ? '' : `, in ${out}`}`);
-  } catch (error) {
-    if (error instanceof NothingToExport) {
-      const last = lastBatch ? ` The last is batch ${lastBatch}.` : '';
-      return tell(`No approved claims are waiting, so no batch was made.${last}`);
-    }
-    if (written === undefined) throw error;
-    const again = `export claims${org ? ` --org ${org}` : ''} --batch ${written}`;
-    throw new CommandFailure(
-      `${describeFailure(error)}\nBatch ${written} is kept, but was not written whole. Write it again with: ${again}`,
-    );
+  private record(stagedFile?: string): Promise<void> {
+    return this.commands.recordWrite({
+      org: this.options.org,
+      batch: this.plan?.batch?.number ?? 0,
+      stagedFile,
+    });
   }
+
+  private async write(output: Writable): Promise<BatchSummary | undefined> {
+    const { org, claims, out } = this.options;
+    this.plan = await this.commands.planExport({ org, claims, batch: this.options.batch });
+    const { batch } = this.plan;
+    if (!batch) return undefined;
+    if (batch.state === 'unwritten' && batch.stagedFile && !existsSync(batch.stagedFile)) {
+      // Its run stopped between renaming the file and saying so.
+      await this.record();
+      tell(
+        `Batch ${batch.number} was written to ${finalNameOf(batch.stagedFile)} by a run that was stopped. If that file is lost, write it again with --batch ${batch.number}.`,
+      );
+      return this.write(output);
+    }
+    tell(
+      `Writing batch ${batch.number}${batch.state === 'unwritten' ? ', which an earlier run did not finish' : ''}`,
+    );
+    return this.commands.writeBatch({ org, batch: batch.number, format: formatOf(out) }, output);
+  }
+
+  private async toStandardOutput(): Promise<BatchSummary | undefined> {
+    const { stdout } = process;
+    // A failed write rejects as well; unheard, the event would end the process before the advice.
+    stdout.on('error', () => undefined);
+    const summary = await this.write(stdout);
+    if (!summary) return undefined;
+    // Only once the last byte has left does the batch count as written.
+    await new Promise<void>((resolve, reject) =>
+      stdout.write('', (error) => (error ? reject(error) : resolve())),
+    );
+    await this.record();
+    return summary;
+  }
+
+  /** The store learns the staged name first, so that after any crash the next run can tell if the rename happened. */
+  private async toFile(out: string): Promise<BatchSummary | undefined> {
+    refuseIfTaken(out);
+    const { stagedFile, result } = await stageFile(out, (output) => this.write(output));
+    if (!result) return rm(stagedFile).then(() => undefined);
+    await this.record(stagedFile);
+    refuseIfTaken(out);
+    await moveIntoPlace(stagedFile, out);
+    await this.record().catch((error: unknown) => {
+      // The file is whole, so the run has not failed. The next one puts the record right.
+      tell(`Warning: ${describeFailure(error)}`);
+    });
+    return result;
+  }
+}
+
+export async function exportClaims(settings: Settings, options: Options): Promise<void> {
+  const { org, out, alreadyPaid, nonePaid, encoding } = options;
+  formatOf(out);
+  const lines = alreadyPaid ? await readPaidFiles(alreadyPaid, encoding) : [];
+
+  async function run(commands: Commands): Promise<void> {
+    if (alreadyPaid || nonePaid) {
+      tellOfRelease(await commands.releaseHold({ org, lines }));
+      if (out === undefined) return tell('Run export claims to make the next batch.');
+    }
+    await new ExportRun(commands, options).run();
+  }
+
+  await withCommands(settings, { create: false }, (commands, database) =>
+    whenFree('its export', () => withExportLock(settings.dataFolder, database, () => run(commands)), tell),
+  );
 }

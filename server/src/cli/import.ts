@@ -4,8 +4,9 @@ import { type ReadTable, readPaths } from '../services/imports/read/paths';
 import type { ImportProblem, ImportReport } from '../services/imports/report';
 import { sheetNamed } from '../services/imports/sheets';
 import { CommandFailure } from './failure';
-import { runOperation, tell } from './run-operation';
 import type { Settings } from './settings';
+import { withCommands } from './store';
+import { tell } from './tell';
 import { counted } from './wording';
 
 interface Options extends Pick<ImportOptions, 'org' | 'dryRun' | 'hidden'> {
@@ -53,7 +54,9 @@ export async function importFiles(
 
   // Without an organisation file nothing can go into a new store, so a missing one is a mistyped address.
   const create = tables.some(({ name }) => sheetNamed(name) === 'organisation');
-  const report = await runOperation(settings, 'import', { tables, org, dryRun, hidden }, { create });
+  const report = await withCommands(settings, { create }, (commands) =>
+    commands.importTables({ tables, org, dryRun, hidden }, tell),
+  );
   printReading(tables, report);
   printChanges(report);
   for (const warning of [...remarks.warnings, ...report.warnings]) tell(`Warning: ${warning}`);

@@ -71,8 +71,14 @@ program
 const exporting = program.command('export').description('hand records to other systems');
 storeCommand(exporting, 'claims', 'put the approved claims not yet exported into a new batch, and write it')
   .option('--org <code>', 'the organisation, when there are several')
-  .option('--batch <n>', 'write an earlier batch again')
+  .option('--claims <numbers...>', 'make the batch of these claims alone')
+  .addOption(new Option('--batch <n>', 'write an earlier batch again').conflicts('claims'))
   .option('--out <file>', 'a .csv or .xlsx file, in place of CSV on standard output')
+  .option('--already-paid <files...>', 'after a restore: the exports written since the backup')
+  .addOption(
+    new Option('--none-paid', 'after a restore: there were no such exports').conflicts('alreadyPaid'),
+  )
+  .option('--encoding <name>', 'how to read those files, if they were saved again as .csv')
   .action(async (options) => (await import('./export')).exportClaims(await settingsFor(options), options));
 
 storeCommand(program, 'backup', 'write all records and files to one file')

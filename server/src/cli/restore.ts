@@ -1,10 +1,10 @@
+import { readArchive } from '../services/backup/archive';
 import { openBackup, restoreBackup } from '../services/backup/restore';
 import { readMigrations } from '../storage/migrate';
 import { openEngine } from '../storage/open';
-import { readArchive } from './archive';
-import { takeStore } from './reach-store';
-import { tell, tellFailure } from './run-operation';
 import type { Settings } from './settings';
+import { takeStore } from './store';
+import { tell, tellFailure } from './tell';
 
 export async function restore(settings: Settings, file: string): Promise<void> {
   const { dataFolder } = settings;
@@ -18,6 +18,9 @@ export async function restore(settings: Settings, file: string): Promise<void> {
     const { records, files } = await restoreBackup({ database, dataFolder }, backup);
     console.log(
       `Restored ${records} records and ${files} files, as they were at ${backup.manifest.takenAt}.`,
+    );
+    console.log(
+      'Claims may have been paid since. Before the next export, run export claims --already-paid FILE... with the exports written since then, or export claims --none-paid.',
     );
   } finally {
     await database.close();

@@ -10,11 +10,11 @@ import { startJobs } from '../jobs/queue/run';
 import { type Backend, createBackend } from '../services/backend';
 import { loggable } from '../services/faults';
 import { openDatabase } from '../storage/open';
-import { answerCommands } from './control-socket';
+import { answerCommands } from '../control/server';
 import { CommandFailure } from './failure';
 import { untilToldToStop } from './lifetime';
-import { takeStore } from './reach-store';
 import type { Settings } from './settings';
+import { takeStore } from './store';
 
 export interface Listener {
   host: string;

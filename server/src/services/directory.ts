@@ -12,6 +12,7 @@ import {
   type OrganisationRow,
   selectDirectory,
 } from '../storage/directory';
+import { type PaidLine, selectPaidLines } from '../storage/restores';
 
 function activePeople(employees: readonly (EmployeeRow | undefined)[]): Person[] {
   return employees.flatMap((employee) => (employee?.active ? { id: employee.id, name: employee.name } : []));
@@ -35,7 +36,7 @@ function known<Row>(rows: Map<string, Row>, id: string): Row {
   return row;
 }
 
-/** One organisation's people and policy at one revision. Only an import changes them. */
+/** One organisation's people and policy at one revision. Only the administrator's commands change them. */
 export class Directory {
   readonly organisation: OrganisationRow;
   private readonly employees: Map<string, EmployeeRow>;
@@ -45,7 +46,10 @@ export class Directory {
   private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
   private readonly shared: Omit<Reference, 'standards' | 'approvers'>;
 
-  constructor(rows: DirectoryRows) {
+  constructor(
+    rows: DirectoryRows,
+    private readonly paidLines = new Map<string, PaidLine[]>(),
+  ) {
     const chainOf = (type: RequestType): Chain =>
       rows.chainSteps
         .filter((step) => step.requestType === type)
@@ -74,11 +78,16 @@ export class Directory {
   }
 
   static async load(scope: Scope): Promise<Directory> {
-    return new Directory(await selectDirectory(scope));
+    return new Directory(await selectDirectory(scope), await selectPaidLines(scope));
   }
 
   employee(id: string): EmployeeRow {
     return known(this.employees, id);
+  }
+
+  /** What was paid to them in the time that a restore lost. Nearly always nothing, so it is worth no query. */
+  paidLinesOf(employeeId: string): readonly PaidLine[] {
+    return this.paidLines.get(employeeId) ?? [];
   }
 
   departmentOf(employeeId: string): DepartmentRow {

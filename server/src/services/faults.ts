@@ -1,3 +1,6 @@
+import { StoreError } from '../storage/store-error';
+import { Refusal } from './refusal';
+
 const lostConnectionCodes =
   /^(08|57P0|53300$|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|AI_AGAIN)$)/;
 /** The drivers give these no code. */
@@ -29,4 +32,13 @@ export function loggable(error: unknown): object[] {
     message: 'query' in fault || 'severity' in fault ? undefined : fault.message,
     stack: fault.stack?.replace(fault.message, '').match(/(?<=^ +at ).+/gm),
   }));
+}
+
+/** What a command prints for an error: one line when it is expected, and the stack when it is a fault of ours. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  // Drizzle's message quotes the statement's values, which may be someone's pay.
+  if ('query' in error) return `The database refused a statement: ${causesOf(error)[1]?.message}`;
+  const expected = error instanceof Refusal || error instanceof StoreError || 'syscall' in error;
+  return expected ? error.message : (error.stack ?? error.message);
 }

@@ -85,6 +85,11 @@ export async function holdsRecords(connection: Connection): Promise<boolean> {
   return false;
 }
 
+export async function emptyTables(connection: Connection): Promise<void> {
+  for (const { name } of await listTables(connection))
+    await connection.orm.execute(sql`delete from ${sql.identifier(name)}`);
+}
+
 /** Drops what the query lists, as the commands `drop` and `add`, and adds it back after the work. */
 async function without<Result>(
   { orm }: Connection,
@@ -120,7 +125,7 @@ export function withoutIndexes<Result>(connection: Connection, fill: () => Promi
   const indexes = sql`
     select format('drop index %s', oid::regclass) as drop, pg_get_indexdef(oid) as add
     from pg_class where relnamespace = ${ownSchema} and relkind = 'i'`;
-  return without(connection, constraintsOf(sql`'p', 'u'`), () => without(connection, indexes, fill));
+  return without(connection, constraintsOf(sql`'p', 'u', 'x'`), () => without(connection, indexes, fill));
 }
 
 /** What triggers derive from rows comes with those rows, and must not be derived a second time. */

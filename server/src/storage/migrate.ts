@@ -27,16 +27,20 @@ export async function lockSchema({ orm }: Connection): Promise<void> {
   await orm.execute(sql`select pg_advisory_xact_lock(0, 0)`);
 }
 
-/** Applies those of the migrations that the store has not had. Call it in a transaction. */
-export async function migrate(connection: Connection, migrations: Migrations): Promise<void> {
-  const { orm } = connection;
-  await lockSchema(connection);
-  const level = await migrationLevel(connection);
+export function refuseNewer(level: number, migrations: Migrations): void {
   if (level > migrations.length) {
     throw new StoreError(
       `The store was written by a newer release (schema ${level}; this one knows ${migrations.length}). Upgrade the program.`,
     );
   }
+}
+
+/** Applies those of the migrations that the store has not had. Call it in a transaction. */
+export async function migrate(connection: Connection, migrations: Migrations): Promise<void> {
+  const { orm } = connection;
+  await lockSchema(connection);
+  const level = await migrationLevel(connection);
+  refuseNewer(level, migrations);
   if (level === 0) await orm.execute(sql`create table ${table} (version integer primary key)`);
   for (const [offset, statements] of migrations.slice(level).entries()) {
     for (const statement of statements) await orm.execute(sql.raw(statement));

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from './database';
-import { migrate, migrationLevel, readMigrations } from './migrate';
+import { migrate, migrationLevel, readMigrations, refuseNewer } from './migrate';
 import { StoreError } from './store-error';
 
 export interface StoreAddress {
@@ -37,25 +37,38 @@ export async function openEngine(
   }
 }
 
-/** Opens the database and brings its tables up to date. With `create` off, one that does not exist is refused. */
-export async function openDatabase(
-  address: StoreAddress,
-  onError: OnError,
-  { create = true } = {},
-): Promise<Database> {
+/** Opens a store that exists, and leaves its tables at the schema they have. */
+export async function openUnmigrated(address: StoreAddress, onError: OnError): Promise<Database> {
   const { dataFolder, databaseUrl } = address;
   const missing = new StoreError(
     databaseUrl
       ? 'The database at DATABASE_URL holds no store. Check the address.'
       : `There is no store in ${dataFolder}. Check --data and DATABASE_URL.`,
   );
-  if (!create && !databaseUrl && !existsSync(embeddedFolder(dataFolder))) throw missing;
+  if (!databaseUrl && !existsSync(embeddedFolder(dataFolder))) throw missing;
 
   const database = await openEngine(address, onError);
   try {
-    if (!create && (await database.connect(migrationLevel)) === 0) throw missing;
+    const level = await database.connect(migrationLevel);
+    if (level === 0) throw missing;
+    refuseNewer(level, readMigrations());
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Opens the database and brings its tables up to date. With `create` off, one that does not exist is refused. */
+export async function openDatabase(
+  address: StoreAddress,
+  onError: OnError,
+  { create = true } = {},
+): Promise<Database> {
+  const database = await (create ? openEngine : openUnmigrated)(address, onError);
+  try {
     await database.transaction((connection) => migrate(connection, readMigrations()));
-    if (create) await mkdir(dataFolder, { recursive: true, mode: 0o700 });
+    if (create) await mkdir(address.dataFolder, { recursive: true, mode: 0o700 });
     return database;
   } catch (error) {
     await database.close();

@@ -4,7 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test as base, vi } from 'vitest';
 import { withBackend } from '../../../scripts/scratch-store';
-import { answerCommands } from '../../src/cli/control-socket';
+import { answerCommands } from '../../src/control/server';
 import type { Settings } from '../../src/cli/settings';
 import type { Backend } from '../../src/services/backend';
 import { createMigratedStore } from '../support/migrated-store';

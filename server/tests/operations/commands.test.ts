@@ -3,8 +3,8 @@ import { readFile, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { withBackend, createStore } from '../../../scripts/scratch-store';
-import { readArchive } from '../../src/cli/archive';
 import { readSettings } from '../../src/cli/settings';
+import { readArchive } from '../../src/services/backup/archive';
 import { openBackup, restoreBackup } from '../../src/services/backup/restore';
 import { readStoredFile } from '../../src/storage/file-store';
 import { readMigrations } from '../../src/storage/migrate';
@@ -21,14 +21,14 @@ async function newStore() {
   return store;
 }
 
-/** Read without the backup's own code, so that a fault there cannot hide itself. */
+/** Read without the backup's own code, so that a fault there cannot hide itself. It leaves out what a restore changes. */
 function everythingIn(store) {
   return withBackend(store, async (backend) => {
     await select(backend, "set timezone = 'UTC'");
     const contents = {};
     for (const { tablename } of await select(
       backend,
-      "select tablename from pg_tables where schemaname = 'public'",
+      "select tablename from pg_tables where schemaname = 'public' and tablename <> 'restores'",
     )) {
       contents[tablename] = (await select(backend, `select t::text as line from ${tablename} t`))
         .map(({ line }) => line)
@@ -40,7 +40,10 @@ function everythingIn(store) {
         (await readStoredFile(store.dataFolder, storage_id)).toString('base64'),
       ),
     );
-    const sequences = await select(backend, 'select sequencename, last_value from pg_sequences order by 1');
+    const sequences = await select(
+      backend,
+      "select sequencename, last_value from pg_sequences where sequencename <> 'request_serials' order by 1",
+    );
     const definitions = await select(
       backend,
       `select indexdef from pg_indexes where schemaname = 'public' union all
@@ -91,7 +94,7 @@ describe('an embedded demo', slow, () => {
     expect(await run(source, 'backup', file)).toMatchObject({ code: 0 });
     expect((await stat(file)).mode & 0o777).toBe(0o600);
     expect((await stat(join(source.dataFolder, 'control'))).mode & 0o777).toBe(0o700);
-    expect(await readdir(join(source.dataFolder, 'backing-up'))).toEqual(['lock']);
+    expect(await readdir(join(source.dataFolder, 'backing-up/copies'))).toEqual([]);
     expect(await demo.stop()).toMatchObject({ code: 0 });
 
     const target = await newStore();

@@ -1,15 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStore, withBackend } from '../../../scripts/scratch-store';
-import { run as copyInto } from '../../src/cli/copy-operation';
+import { copyForBackup } from '../../src/storage/live-copy';
 import { select } from '../support/store';
 
 test.skipIf(process.env.TEST_DATABASE_URL)(
   'a copy made during writes, failed statements and checkpoints is the database at one moment',
   { timeout: 180_000 },
   async () => {
-    const [source, copy] = [await createStore(), await createStore()];
-    onTestFinished(async () => void (await Promise.all([source.remove(), copy.remove()])));
+    const source = await createStore();
+    onTestFinished(source.remove);
+    let copy;
     let commits = 0;
     let slots;
     await withBackend(source, async (backend) => {
@@ -27,9 +28,9 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
       }
       await write();
       let copying = true;
-      const copied = copyInto(backend, copy.dataFolder).finally(() => (copying = false));
+      const copied = copyForBackup(backend, new AbortController().signal).finally(() => (copying = false));
       while (copying) await write();
-      expect(await copied).toBe(true);
+      copy = { dataFolder: await copied };
       slots = await select(backend, 'table pg_replication_slots');
     });
 

@@ -11,8 +11,12 @@ const fromSource: Program = [
   fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
 ];
 
+export function launchProgram(store, args: string[]) {
+  return launch(fromSource, store, args);
+}
+
 export function run(store, ...args: string[]) {
-  return launch(fromSource, store, args).ended;
+  return launchProgram(store, args).ended;
 }
 
 export function startServer(store, args: string[]) {

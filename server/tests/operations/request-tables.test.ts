@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { apportion } from '@expense-approval/core/money';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createStore, withBackend } from '../../../scripts/scratch-store';
-import { readArchive } from '../../src/cli/archive';
-import { openBackup, restoreBackup } from '../../src/services/backup/restore';
+import { readArchive } from '../../src/services/backup/archive';
+import { openBackup, loadBackup } from '../../src/services/backup/restore';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
 import { select } from '../support/store';
@@ -52,7 +52,7 @@ async function restoreUnmigrated(store, level: number, exportBatch: number | nul
   const old: any = { ...store, database: await openEngine(store, console.error) };
   try {
     const archive = readArchive(join(import.meta.dirname, `fixtures/schema-${level}.tar.gz`));
-    await restoreBackup(old, await openBackup(archive, readMigrations().slice(0, level)));
+    await loadBackup(old, await openBackup(archive, readMigrations().slice(0, level)));
     const sample = (await select(old, claimRounds)).find(
       ({ status, fields }) => status === 'approved' && fields.tripId,
     );

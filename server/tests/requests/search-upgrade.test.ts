@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { normalizeForSearch } from '../../../core/src/search';
 import { createStore, withBackend } from '../../../scripts/scratch-store';
-import { readArchive } from '../../src/cli/archive';
-import { openBackup, restoreBackup } from '../../src/services/backup/restore';
+import { readArchive } from '../../src/services/backup/archive';
+import { openBackup, loadBackup } from '../../src/services/backup/restore';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
 import { select } from '../support/store';
@@ -19,7 +19,7 @@ test(
     onTestFinished(store.remove);
     const database = await openEngine(store, console.error);
     const backup = readArchive(join(import.meta.dirname, '../operations/fixtures/schema-3.tar.gz'));
-    await restoreBackup({ ...store, database }, await openBackup(backup, readMigrations().slice(0, 3)));
+    await loadBackup({ ...store, database }, await openBackup(backup, readMigrations().slice(0, 3)));
     await database.transaction(async ({ orm }) => {
       await orm.execute(sql`alter table rounds disable trigger user`);
       for (const table of ['requests', 'rounds'])

@@ -69,9 +69,11 @@ export function ClaimOutcome({
   // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
   const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
   const lines = form.values.lines.map(({ id }) => ({ id }));
-  // Only the server can compare files, and it knows the claim as last saved.
-  const reusedReceipts = (form.saved?.notices ?? []).filter(
-    (notice) => notice.kind === 'duplicateReceipt' && lines.some(({ id }) => notice.lines?.includes(id)),
+  // Only the server can compare files and earlier payments, and it knows the claim as last saved.
+  const serverNotices = (form.saved?.notices ?? []).filter(
+    (notice) =>
+      (notice.kind === 'duplicateReceipt' || notice.kind === 'alreadyPaid') &&
+      lines.some(({ id }) => notice.lines?.includes(id)),
   );
   return (
     <>
@@ -79,7 +81,7 @@ export function ClaimOutcome({
         findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
         lines={lines}
       />
-      <Notices notices={[...notices, ...reusedReceipts]} noStandard={noStandard} lines={lines} />
+      <Notices notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
       {spending.map((trip) => (
         <TripBars key={trip.tripId} spending={trip} />
       ))}

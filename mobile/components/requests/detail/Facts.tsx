@@ -69,7 +69,8 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
         : fields(request, 'tripId', 'cityId', 'costCentre')),
     [t('requests.detail.submittedAt'), submittedAt && formatMoment(submittedAt)],
   ];
-  if (type === 'expense' && status === 'approved') {
+  // After a restore, a claim that is still pending may be known to have been paid.
+  if (type === 'expense' && (status === 'approved' || exportedAt)) {
     facts.push([
       t('requests.detail.exportedAt'),
       exportedAt ? formatMoment(exportedAt) : t('requests.detail.notExported'),

@@ -4,6 +4,7 @@ import { StagedFiles } from '../../storage/backup-files';
 import type { Connection } from '../../storage/database';
 import {
   analyseTables,
+  emptyTables,
   holdsRecords,
   insertRows,
   listTables,
@@ -16,6 +17,7 @@ import { isStorageId } from '../../storage/file-store';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';
 import type { Backend } from '../backend';
+import { holdAfterRestore } from '../exports/restore-hold';
 import {
   type BackupEntry,
   type Manifest,
@@ -31,6 +33,8 @@ export interface OpenedBackup {
   entries: AsyncIterable<BackupEntry>;
   migrations: Migrations;
 }
+
+type Target = Pick<Backend, 'database' | 'dataFolder'>;
 
 function damaged(why: string): StoreError {
   return new StoreError(`The backup is damaged: ${why}. Nothing was restored.`);
@@ -60,7 +64,7 @@ export async function openBackup(
   return { manifest, entries, migrations };
 }
 
-async function load(
+async function loadEntries(
   connection: Connection,
   { manifest, entries }: OpenedBackup,
   staged: StagedFiles,
@@ -79,6 +83,8 @@ async function load(
     }
   }
 
+  // Rows that migrations put there are in the backup too.
+  await emptyTables(connection);
   let records = 0;
   let storing = Promise.resolve();
   let summary: Summary | undefined;
@@ -102,9 +108,10 @@ async function load(
 }
 
 /** All or nothing. An older backup is loaded into the tables of its time, which are then migrated. */
-export function restoreBackup(
-  { database, dataFolder }: Pick<Backend, 'database' | 'dataFolder'>,
+export function loadBackup(
+  { database, dataFolder }: Target,
   backup: OpenedBackup,
+  finish?: (connection: Connection) => Promise<void>,
 ): Promise<Summary> {
   const { manifest, migrations } = backup;
   return database.transaction(async (connection) => {
@@ -124,7 +131,9 @@ export function restoreBackup(
       // What an interrupted restore left must not be moved in with this one's files.
       await staged.discard();
       const summary = await withoutForeignKeys(connection, () =>
-        withoutIndexes(connection, () => withoutTriggers(connection, () => load(connection, backup, staged))),
+        withoutIndexes(connection, () =>
+          withoutTriggers(connection, () => loadEntries(connection, backup, staged)),
+        ),
       ).catch((error: Error) => {
         // Classes 22 and 23 are PostgreSQL's for values and constraints. Anything else is not the backup's fault.
         const { code = '' } = (error.cause ?? {}) as { code?: string };
@@ -132,6 +141,7 @@ export function restoreBackup(
       });
       await setSequences(connection, summary.sequences);
       await migrate(connection, migrations);
+      await finish?.(connection);
       await analyseTables(connection);
       await staged.moveIntoPlace();
       return summary;
@@ -139,4 +149,10 @@ export function restoreBackup(
       await staged.discard();
     }
   });
+}
+
+/** Loads the backup and, in the same transaction, guards against what was numbered and paid after it. */
+export function restoreBackup(target: Target, backup: OpenedBackup): Promise<Summary> {
+  const takenAt = new Date(backup.manifest.takenAt);
+  return loadBackup(target, backup, (connection) => holdAfterRestore(connection, takenAt, new Date()));
 }

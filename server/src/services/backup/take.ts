@@ -1,18 +1,22 @@
+import type { Writable } from 'node:stream';
 import { readStorageIds } from '../../storage/backup-files';
 import type { Connection } from '../../storage/database';
 import { listTables, readRows, readSequences } from '../../storage/dump';
 import { readStoredFile } from '../../storage/file-store';
 import { migrationLevel } from '../../storage/migrate';
 import type { Backend } from '../backend';
+import { writeArchive } from './archive';
 import { type BackupEntry, type Manifest, type Summary, backupFormat } from './format';
 
-export type Add = (entry: BackupEntry) => Promise<void>;
+type Add = (entry: BackupEntry) => Promise<void>;
+type Source = Pick<Backend, 'database' | 'dataFolder' | 'now'>;
 
 export interface BackupReport {
   records: number;
   files: number;
-  /** Files that have a record but are not in the data folder. */
-  missingFiles: string[];
+  /** How many files have a record but are not in the data folder. */
+  missingFiles: number;
+  firstMissingFile?: string;
 }
 
 function jsonEntry(name: string, value: Manifest | Summary): BackupEntry {
@@ -48,30 +52,35 @@ async function addFiles(
   dataFolder: string,
   add: Add,
 ): Promise<Omit<BackupReport, 'records'>> {
-  const missingFiles: string[] = [];
+  const missing: string[] = [];
   for (const storageId of storageIds) {
     const bytes = await readStoredFile(dataFolder, storageId).catch((error: NodeJS.ErrnoException) => {
       // One lost receipt must not stop every later backup.
       if (error.code !== 'ENOENT') throw error;
-      missingFiles.push(storageId);
+      missing.push(storageId);
     });
     if (bytes) await add({ name: `files/${storageId}`, bytes });
   }
-  return { files: storageIds.size - missingFiles.length, missingFiles };
+  return {
+    files: storageIds.size - missing.length,
+    missingFiles: missing.length,
+    firstMissingFile: missing[0],
+  };
 }
 
 /** Every record as of one moment, and the files that those records name. */
-export async function takeBackup(
-  { database, dataFolder, now }: Pick<Backend, 'database' | 'dataFolder' | 'now'>,
-  add: Add,
-): Promise<BackupReport> {
+export async function takeBackup({ database, dataFolder, now }: Source, add: Add): Promise<BackupReport> {
   const { records, sequences, storageIds } = await database.snapshot(async (connection) => ({
     records: await addRecords(connection, now(), add),
     sequences: await readSequences(connection),
     storageIds: await readStorageIds(connection),
   }));
   // Files never change, so the database is not held while they are read.
-  const { files, missingFiles } = await addFiles(storageIds, dataFolder, add);
-  await add(jsonEntry('summary.json', { records, files, sequences }));
-  return { records, files, missingFiles };
+  const report = await addFiles(storageIds, dataFolder, add);
+  await add(jsonEntry('summary.json', { records, files: report.files, sequences }));
+  return { records, ...report };
+}
+
+export function writeBackup(source: Source, output: Writable): Promise<BackupReport> {
+  return writeArchive(output, (add) => takeBackup(source, add));
 }

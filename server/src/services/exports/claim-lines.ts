@@ -1,7 +1,7 @@
 import { type Day, dayIn } from '@expense-approval/core/calendar';
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
-import { apportion } from '@expense-approval/core/money';
+import type { Columns } from '../../spreadsheets/write/columns';
 import type { ExportedClaim } from '../../storage/exports';
 import type { Directory } from '../directory';
 
@@ -32,6 +32,32 @@ export interface ExportLine {
   approvedOn: Day | null;
 }
 
+export const lineColumns: Columns<ExportLine> = {
+  batch: ['number', 7],
+  claimNumber: ['text', 14],
+  claimTitle: ['text', 28],
+  employeeCode: ['text', 15],
+  employeeName: ['text', 20],
+  employeeEmail: ['text', 26],
+  department: ['text', 22],
+  costCentre: ['text', 12],
+  tripNumber: ['text', 13],
+  line: ['number', 6],
+  date: ['day', 12],
+  category: ['text', 14],
+  description: ['text', 36],
+  nights: ['number', 8],
+  amount: ['money', 17],
+  currency: ['text', 10],
+  fxRate: ['number', 14],
+  baseAmount: ['money', 17],
+  baseCurrency: ['text', 14],
+  findings: ['text', 46],
+  reason: ['text', 30],
+  approvers: ['text', 30],
+  approvedOn: ['day', 13],
+};
+
 function describeFinding({ kind, category, limit, value, from, to = from }: Finding): string {
   const against = `${value.toFixed(2)} against ${limit.toFixed(2)}`;
   if (kind === 'allowance') return `${category} on the trip: ${against}`;
@@ -42,16 +68,15 @@ function describeFinding({ kind, category, limit, value, from, to = from }: Find
 export function linesOf(claim: ExportedClaim, batch: number, directory: Directory): ExportLine[] {
   const { baseCurrency, timeZone } = directory.organisation;
   const employee = directory.employee(claim.employeeId);
-  const department = directory.departmentOf(claim.employeeId);
   const approvers = claim.approvals.map(([id]) => directory.employee(id).name).join('; ');
   const approvedAt = claim.approvals.at(-1)?.[1];
   const approvedOn = approvedAt === undefined ? null : dayIn(timeZone, new Date(approvedAt * 1000));
   const claimNumber = requestNumber('expense', claim.serial);
-  const tripNumber = claim.tripSerial === null ? null : requestNumber('trip', claim.tripSerial);
   const { title, lines } = claim.fields;
-  const baseAmounts = apportion(lines);
 
-  return lines.map((line, index) => {
+  return claim.charges.map(([baseAmount, department, costCentre, tripSerial], index) => {
+    const line = lines[index];
+    if (!line) throw new Error(`${claimNumber} has no line ${index + 1}`);
     const findings = claim.findings.filter((finding) => finding.lines.includes(line.id));
     return {
       batch,
@@ -60,9 +85,9 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
       employeeCode: employee.code,
       employeeName: employee.name,
       employeeEmail: employee.email,
-      department: department.name,
-      costCentre: claim.tripCostCentre || department.costCentre,
-      tripNumber,
+      department,
+      costCentre,
+      tripNumber: tripSerial === null ? null : requestNumber('trip', tripSerial),
       line: index + 1,
       date: line.date,
       category: line.category,
@@ -71,7 +96,7 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
       amount: line.amount,
       currency: line.currency,
       fxRate: line.fxRate,
-      baseAmount: baseAmounts[index] ?? 0,
+      baseAmount,
       baseCurrency,
       findings: findings.map(describeFinding).join('; '),
       reason: findings.length > 0 ? line.overReason : null,

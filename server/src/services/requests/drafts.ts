@@ -60,7 +60,6 @@ async function createDraft(
     createdAt: now,
     submittedAt: null,
     waitingSince: null,
-    exportBatch: null,
     exportedAt: null,
     dismissedAt: null,
     ...content,

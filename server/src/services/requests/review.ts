@@ -5,6 +5,7 @@ import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, planRoute } from '@expense-approval/core/rules/route';
 import { searchableText } from '@expense-approval/core/search';
 import type { Content } from '../../storage/requests/records';
+import { alreadyPaidNotices } from '../exports/already-paid';
 import type { Context } from './context';
 import { kinds } from './kinds';
 import type { KindReview } from './kinds/kind';
@@ -24,14 +25,19 @@ export async function reviewRequest<Type extends RequestType>(
 ): Promise<RequestReview> {
   const { scope, actor, directory, now } = context;
   const { type, fields } = workingCopy;
+  const tagged = workingCopy as TaggedFields;
   const employeeId = actor.id;
   const department = directory.departmentOf(employeeId);
   const reference = directory.referenceFor(employeeId);
   const today = dayIn(reference.timeZone, now);
   const [{ files, notices }, { assessment, errors, lines }] = await Promise.all([
-    checkFiles(scope, employeeId, workingCopy as TaggedFields),
+    checkFiles(scope, employeeId, tagged),
     kinds[type].review(fields, { scope, requestId, employeeId, reference, department, today }),
   ]);
+  const paidBefore =
+    tagged.type === 'expense'
+      ? alreadyPaidNotices(tagged.fields.lines, directory.paidLinesOf(employeeId))
+      : [];
   const { total, findings } = assessment;
   const summary = kinds[type].summarize(fields, reference);
   const { title = '', startDate = null, endDate = null, tripId = null } = summary;
@@ -40,7 +46,7 @@ export async function reviewRequest<Type extends RequestType>(
   return {
     errors,
     lines,
-    assessment: { ...assessment, notices: [...assessment.notices, ...notices] },
+    assessment: { ...assessment, notices: [...assessment.notices, ...notices, ...paidBefore] },
     content: {
       fields,
       headline: {

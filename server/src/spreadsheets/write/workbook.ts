@@ -1,6 +1,6 @@
 import { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
-import type { CellValue, Columns } from './columns';
+import type { CellValue, Columns, Pages } from './columns';
 import { fixedParts, sheetPath, sheetXml } from './sheet-xml';
 
 export interface Worksheet {
@@ -12,7 +12,7 @@ export interface Worksheet {
 export function worksheet<Row extends Record<keyof Row, CellValue>>(
   name: string,
   columns: Columns<Row>,
-  pages: AsyncIterable<readonly Row[]> | Iterable<readonly Row[]>,
+  pages: Pages<Row>,
 ): Worksheet {
   async function* xml(): AsyncGenerator<Buffer> {
     const { start, rows, end } = sheetXml(columns);

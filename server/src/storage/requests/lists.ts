@@ -3,6 +3,7 @@ import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { exportedAt } from '../batches';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
@@ -21,7 +22,7 @@ const headerColumns = {
   createdAt: requests.createdAt,
   submittedAt: requests.submittedAt,
   waitingSince: requests.waitingSince,
-  exportedAt: requests.exportedAt,
+  exportedAt,
   dismissedAt: requests.dismissedAt,
 };
 export type HeaderRow = Pick<RequestRow, keyof typeof headerColumns>;

@@ -1,12 +1,13 @@
 /** Reading and writing one request. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { exportedAt } from '../batches';
 import { revisionOf } from '../directory';
 import { assignments, type claimLines, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';
 import { stepsOfRequest } from './steps';
 import { timelineOfRequest } from './timeline';
 
-export type RequestRow = typeof requests.$inferSelect;
+export type RequestRow = typeof requests.$inferSelect & { exportedAt: Date | null };
 export type RoundRow = typeof rounds.$inferSelect;
 export type ClaimLineRow = typeof claimLines.$inferSelect;
 
@@ -14,7 +15,7 @@ export type ClaimLineRow = typeof claimLines.$inferSelect;
 export const selectRequest = statement((orm, orgId, value: Placeholders<{ id: string; readerId: string }>) =>
   orm
     .select({
-      request: getTableColumns(requests),
+      request: { ...getTableColumns(requests), exportedAt },
       submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
       steps: stepsOfRequest,
       timeline: timelineOfRequest,

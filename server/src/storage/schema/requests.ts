@@ -56,8 +56,6 @@ export const requests = pgTable(
     createdAt: moment().notNull(),
     submittedAt: moment(),
     waitingSince: moment(),
-    exportBatch: integer(),
-    exportedAt: moment(),
     dismissedAt: moment(),
   },
   (table) => [
@@ -74,9 +72,6 @@ export const requests = pgTable(
     index('requests_by_trip')
       .on(table.tripId)
       .where(sql`trip_id is not null`),
-    index('requests_payable')
-      .on(table.orgId, table.exportBatch, table.serial)
-      .where(sql`type = 'expense' and status = 'approved'`),
     uniqueIndex('requests_serial')
       .on(table.serial)
       .where(sql`serial is not null`),

@@ -6,18 +6,19 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
-import type { BackupEntry } from '../services/backup/format';
-import { CommandFailure } from './failure';
+import { StoreError } from '../../storage/store-error';
+import type { BackupEntry } from './format';
 
 /** Receipts are most of a backup and are compressed already, so speed counts for more than size. */
 const compressionLevel = 1;
 
+/** Leaves `target` open. */
 export async function writeArchive<Result>(
   target: Writable,
   fill: (add: (entry: BackupEntry) => Promise<void>) => Promise<Result>,
 ): Promise<Result> {
   const archive = pack();
-  const written = pipeline(archive, createGzip({ level: compressionLevel }), target);
+  const written = pipeline(archive, createGzip({ level: compressionLevel }), target, { end: false });
   const add = ({ name, bytes }: BackupEntry): Promise<void> =>
     new Promise((resolve, reject) => {
       archive
@@ -28,7 +29,7 @@ export async function writeArchive<Result>(
     archive.finalize();
     return result;
   });
-  const [result] = await Promise.all([filled, written]);
+  const [result] = await Promise.all([filled, written]).finally(() => archive.destroy());
   return result;
 }
 
@@ -43,6 +44,6 @@ export async function* readArchive(path: string): AsyncGenerator<BackupEntry> {
     for await (const entry of archive) yield { name: entry.header.name, bytes: await buffer(entry) };
     await read;
   } catch (error) {
-    throw new CommandFailure(`${path} is damaged or is not a backup: ${(error as Error).message}.`);
+    throw new StoreError(`${path} is damaged or is not a backup: ${(error as Error).message}.`);
   }
 }

@@ -1,0 +1,130 @@
+import type { Readable, Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate as pause } from 'node:timers/promises';
+import { Decimal } from '@expense-approval/core/money';
+import type { Columns } from '../../spreadsheets/write/columns';
+import { csvStream } from '../../spreadsheets/write/csv';
+import { workbookStream, worksheet } from '../../spreadsheets/write/workbook';
+import { type ExportedClaim, selectBatchPage } from '../../storage/exports';
+import { type Backend, reading } from '../backend';
+import { Refusal } from '../refusal';
+import { type Owner, findBatch } from './batches';
+import { type ExportLine, lineColumns, linesOf } from './claim-lines';
+
+export interface BatchFile {
+  batch: number;
+  format: 'csv' | 'xlsx';
+}
+
+export interface BatchSummary {
+  claims: number;
+  lines: number;
+  /** With its currency. */
+  total: string;
+}
+
+type EmployeeTotal = Pick<ExportLine, 'employeeCode' | 'employeeName' | 'department' | 'baseCurrency'> & {
+  claims: number;
+  total: number;
+};
+
+const totalColumns: Columns<EmployeeTotal> = {
+  employeeCode: lineColumns.employeeCode,
+  employeeName: lineColumns.employeeName,
+  department: lineColumns.department,
+  claims: ['number', 8],
+  total: lineColumns.baseAmount,
+  baseCurrency: lineColumns.baseCurrency,
+};
+
+/** A page is this small, so that an embedded server answers its users in between. */
+const claimsPerPage = 500;
+const mostLinesInWorksheet = 1_048_575;
+
+/** Counts lines and adds them up. Whole cents are as exact as decimals, and many times quicker. */
+class Tally {
+  claims = 0;
+  lines = 0;
+  first?: ExportLine;
+  private cents = 0n;
+
+  add(line: ExportLine): void {
+    this.first ??= line;
+    if (line.line === 1) this.claims++;
+    this.lines++;
+    this.cents += BigInt(Math.round(line.baseAmount * 100));
+  }
+
+  get total(): Decimal {
+    return new Decimal(String(this.cents)).dividedBy(100);
+  }
+}
+
+async function* readLines(
+  backend: Backend,
+  owner: Owner,
+  batch: number,
+  tally: Tally,
+): AsyncGenerator<ExportLine[]> {
+  const pageAfter = (afterSerial: number): Promise<ExportedClaim[]> =>
+    reading(backend, owner, (scope) => selectBatchPage(scope, { batch, afterSerial, limit: claimsPerPage }));
+
+  for (let claims = await pageAfter(0); claims.length > 0;) {
+    const revision = claims[0]?.revision ?? 0;
+    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
+    const next = pageAfter(claims.at(-1)?.serial ?? 0);
+    // Awaited below. Until then a failure must not count as unhandled.
+    next.catch(() => undefined);
+    // Lets that statement leave, so that the database works on it while this page is written.
+    await pause();
+    const lines = claims.flatMap((claim) => linesOf(claim, batch, directory));
+    for (const line of lines) tally.add(line);
+    yield lines;
+    claims = await next;
+  }
+}
+
+/** A sheet of lines, and a sheet of totals by employee. */
+function workbookOf(pages: AsyncIterable<ExportLine[]>): Readable {
+  const byEmployee = new Map<string, Tally>();
+  async function* lines(): AsyncGenerator<ExportLine[]> {
+    let count = 0;
+    for await (const page of pages) {
+      count += page.length;
+      if (count > mostLinesInWorksheet)
+        throw new Refusal('invalid', 'A worksheet cannot hold so many lines. Use .csv.');
+      for (const line of page) {
+        const tally = byEmployee.get(line.employeeCode) ?? new Tally();
+        byEmployee.set(line.employeeCode, tally);
+        tally.add(line);
+      }
+      yield page;
+    }
+  }
+  function* totals(): Generator<EmployeeTotal[]> {
+    yield [...byEmployee.values()]
+      .flatMap(({ first, claims, total }) => (first ? { ...first, claims, total: total.toNumber() } : []))
+      .sort((a, b) => (a.employeeCode < b.employeeCode ? -1 : 1));
+  }
+  return workbookStream([
+    worksheet('Lines', lineColumns, lines()),
+    worksheet('Totals by employee', totalColumns, totals()),
+  ]);
+}
+
+/** One row for each line, in claim order. Leaves `output` open. */
+export async function writeBatchFile(
+  backend: Backend,
+  owner: Owner,
+  { batch, format }: BatchFile,
+  output: Writable,
+): Promise<BatchSummary> {
+  await reading(backend, owner, (scope) => findBatch(scope, batch));
+  const tally = new Tally();
+  const pages = readLines(backend, owner, batch, tally);
+  await pipeline(format === 'csv' ? csvStream(lineColumns, pages) : workbookOf(pages), output, {
+    end: false,
+  });
+  const { claims, lines, first, total } = tally;
+  return { claims, lines, total: `${first?.baseCurrency} ${total.toFixed(2)}` };
+}

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { pathOf, type Client } from '../server/tests/support/client';
 import { codes } from '../server/tests/support/sample-company';
 import { expect, expectAccessible, shellCached, test as base } from './support/fixtures';
-import { button, field, synced } from './support/forms';
+import { button, field, stored, synced } from './support/forms';
 
 const test = base.extend<{ employee: Client; trip: any }>({
   employee: async ({ company }, use) => use(await company.as('employee')),
@@ -150,6 +150,29 @@ test('a returned claim shows the comment on top, and its approver then sees what
   await expect(changes).toContainText(/Removed\s*CNY\s30\.00 · Umbrella/);
   await expect(button(page, 'Approve')).toBeEnabled();
   await expectAccessible(page);
+});
+
+test('a comment that was typed but never sent is not offered in the next round', async ({
+  company,
+  employee,
+  trip,
+  signIn,
+}) => {
+  const page = await signIn('manager', reviewPath(trip));
+  await commentBox(page).fill('Far too expensive');
+  await stored(page, 'Far too expensive');
+  const returned = await (await company.as('manager')).act(trip, 'return', 'Check the estimate');
+  await employee.act(
+    await employee.save('trip', await employee.tripFields({ estimatedTotal: 900 }), returned),
+    'submit',
+  );
+
+  await page.reload();
+  await button(page, 'I’ve read it again').click();
+  await expect(commentBox(page)).toHaveValue('');
+  await button(page, 'Approve').click();
+  await expect(emptyInbox(page)).toBeVisible();
+  expect((await employee.reload(trip)).timeline.at(-1)).toMatchObject({ action: 'approve', comment: null });
 });
 
 test('a request that moves to a stand-in says so in its timeline, and its former approver loses it', async ({

@@ -21,8 +21,6 @@ interface Source {
   queryKey: QueryKey;
   path: string;
   query?: Record<string, string | null>;
-  /** Asks again every so often while its screen is in view. */
-  poll?: boolean;
   /** A search of it can read through years of requests, which is too much to repeat unasked. */
   isArchive?: boolean;
 }
@@ -53,8 +51,8 @@ async function nextFilledPage<Page extends RequestPage>(
 }
 
 function usePages<Page extends RequestPage>(
-  { queryKey, path, query, poll }: Source,
-  options: { enabled?: boolean; gcTime?: number; meta?: typeof synced },
+  { queryKey, path, query }: Source,
+  { poll = true, ...options }: { poll?: boolean; enabled?: boolean; gcTime?: number; meta?: typeof synced },
 ): Pages<Page> {
   const inView = useIsFocused();
   return useInfiniteQuery({
@@ -80,8 +78,8 @@ function itemsOf<Page extends RequestPage>(data: InfiniteData<Page> | undefined)
 }
 
 /**
- * A list of requests. Only the whole list is synced. A filter or search is answered from that copy at
- * once, and offline, and by the server as soon as it can.
+ * A list of requests, asked for again every so often while in view. Only the whole list is synced. A filter or
+ * search is answered from that copy at once, and offline, and by the server as soon as it can.
  */
 export function usePagedList<Page extends RequestPage>({
   source,
@@ -99,11 +97,10 @@ export function usePagedList<Page extends RequestPage>({
   const narrowed = usePages<Page>(
     {
       ...source,
-      poll: source.poll && !(typed && source.isArchive),
       queryKey: [...source.queryKey, asked],
       query: { ...source.query, ...asked },
     },
-    { enabled: isNarrowed && q === typed, gcTime: 0 },
+    { poll: !(typed && source.isArchive), enabled: isNarrowed && q === typed, gcTime: 0 },
   );
   const firstPage = whole.data?.pages[0];
   usePrefetchedDetails(source.queryKey);

@@ -5,6 +5,7 @@ import type {
   RequestSummary,
 } from '@expense-approval/core/contracts/requests';
 import type { Action, RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -17,6 +18,7 @@ import { useState } from 'react';
 import { discardDraft } from '@/services/drafts';
 import { ApiProblem, callApi } from '@/services/http';
 import { listPath, requestPath } from '@/services/links';
+import { pollMs } from '@/services/queries';
 import { reloadRequest, rememberRequest, requestKeys, requestQuery } from '@/services/request-cache';
 import { usePagedList, type PagedList } from './usePagedList';
 import { useNamesOf } from './useReference';
@@ -25,7 +27,7 @@ export function useRequest<Type extends RequestType>(
   type: Type,
   id: string,
 ): UseQueryResult<RequestOf[Type]> {
-  const query = useQuery(requestQuery(type, id));
+  const query = useQuery({ ...requestQuery(type, id), refetchInterval: useIsFocused() && pollMs });
   const request: AnyRequest | undefined = query.data;
   useNamesOf(request ? [request, ...request.spending] : []);
   return query;

@@ -9,6 +9,7 @@ import { useState, useSyncExternalStore } from 'react';
 import type * as z from 'zod';
 import { useSession } from '@/contexts/session';
 import { ApiProblem, callApi } from '@/services/http';
+import { useCurrentError } from './useCurrentError';
 import { useI18n } from './useI18n';
 
 const resendAfterMs = 60_000;
@@ -60,6 +61,7 @@ export function useSignInForm(): SignInForm {
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [noNewCode, setNoNewCode] = useState(false);
   const [lastCode, setLastCode] = useState({ email: '', resendAt: 0 });
+  const currentFailure = useCurrentError(failure);
   const secondsUntilResend = useSecondsUntil(lastCode.resendAt);
 
   async function attempt<Body>(
@@ -104,7 +106,7 @@ export function useSignInForm(): SignInForm {
     noNewCode,
     secondsUntilResend,
     busy,
-    failure,
+    failure: currentFailure,
 
     field(name) {
       const fault = faults.find(({ path }) => path === name);

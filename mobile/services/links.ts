@@ -11,8 +11,8 @@ export type TabParams = { Home: undefined; Approvals: undefined; Profile: undefi
 /** Every screen behind sign-in. `app/linking.ts` gives each its address. */
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams>;
-  /** `kind` is a type as addresses spell it. With `only`, the requests that follow are of that type alone. */
-  ApprovalDetail: { kind: string; id: string; only?: string };
+  /** `kind` is a type as addresses spell it. The requests that follow are of the type `only`, and match the search `q`. */
+  ApprovalDetail: { kind: string; id: string; only?: string; q?: string };
   TripList: undefined;
   TripDetail: { id: string };
   TripForm: FormParams | undefined;
@@ -58,8 +58,11 @@ export function formLink(type: RequestType, params?: FormParams): Link {
   return { screen: `${areas[type]}Form`, params };
 }
 
-export function reviewLink({ type, id }: RequestRef, only?: RequestType | null): Link {
-  return { screen: 'ApprovalDetail', params: { kind: requestPaths[type], id, ...(only && { only }) } };
+export function reviewLink({ type, id }: RequestRef, only?: RequestType | null, q?: string): Link {
+  return {
+    screen: 'ApprovalDetail',
+    params: { kind: requestPaths[type], id, ...(only && { only }), ...(q && { q }) },
+  };
 }
 
 export function dashboardLink(id: string): Link {

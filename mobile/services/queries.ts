@@ -1,5 +1,5 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
-import { Unreachable } from './http';
+import { ApiProblem, Unreachable } from './http';
 
 /** The first part of every key that more than one module must know. Add to it: `[...queryKeys.requests, type]`. */
 export const queryKeys = {
@@ -17,6 +17,12 @@ export const synced = { synced: true } as const;
 /** How often an open screen asks for what other people may have changed. */
 export const pollMs = 15_000;
 
+/** Whether asking again later may succeed with nothing changed. */
+function isTemporary(error: unknown): boolean {
+  if (error instanceof ApiProblem) return error.problem.status >= 500 || error.problem.status === 429;
+  return error instanceof Unreachable;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -25,6 +31,8 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         // The retry waits until the server is back. A refusal or a timeout is shown instead.
         retry: (failures, error) => error instanceof Unreachable && !error.timedOut && failures < 2,
+        // So that the failure leaves the screen when its cause does.
+        refetchInterval: ({ state }) => isTemporary(state.error) && pollMs,
       },
       // An action fails while offline; it must not fire by itself later.
       mutations: { networkMode: 'always', gcTime: 0 },

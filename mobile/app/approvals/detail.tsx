@@ -6,8 +6,16 @@ import { useParams } from '@/hooks/useRouter';
 import { inboxLink } from '@/services/links';
 
 export default function ApprovalDetailScreen(): ReactNode {
-  const { kind, id, only } = useParams<'ApprovalDetail'>();
+  const { kind, id, only, q } = useParams<'ApprovalDetail'>();
   const type = requestTypes.find((known) => requestPaths[known] === kind);
   if (!type) return <Redirect to={inboxLink} />;
-  return <Review key={id} type={type} id={id} only={requestTypes.find((known) => known === only) ?? null} />;
+  return (
+    <Review
+      key={id}
+      type={type}
+      id={id}
+      only={requestTypes.find((known) => known === only) ?? null}
+      search={q}
+    />
+  );
 }

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardEditor } from '@/components/dashboards/CardEditor';
 import { NameDialog } from '@/components/dashboards/NameDialog';
 import { DetailFrame } from '@/components/frames/DetailFrame';
-import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
 import { ButtonRow } from '@/components/kit/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { IconButton } from '@/components/kit/IconButton';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Text } from '@/components/kit/Text';
@@ -20,7 +20,7 @@ import { dashboardLink } from '@/services/links';
 
 export default function ArrangeDashboard(): ReactNode {
   const { id } = useParams<'DashboardArrange'>();
-  const { t, describeError } = useI18n();
+  const { t } = useI18n();
   const router = useRouter();
   const offline = !useOnline();
   const { dashboard, query, gone } = useDashboard(id);
@@ -92,7 +92,7 @@ export default function ArrangeDashboard(): ReactNode {
             onConfirm={deletion.mutate}
             onCancel={close}
           >
-            {deletion.error && <Banner tone="error" message={describeError(deletion.error)} />}
+            <ErrorBanner error={deletion.error} />
           </ConfirmDialog>
         </>
       )}

@@ -63,6 +63,7 @@ export default function IndicatorLibrary(): ReactNode {
           {adder.fullMessage && <Banner tone="info" message={adder.fullMessage} />}
         </>
       }
+      filterKey={JSON.stringify(filter)}
       query={query}
       items={items}
       keyOf={({ code }) => code}

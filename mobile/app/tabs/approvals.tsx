@@ -25,6 +25,7 @@ export default function ApprovalsScreen(): ReactNode {
   // Null while the search field is put away.
   const [search, setSearch] = useState<string | null>(null);
   const { query, items, firstPage, isNarrowed } = useInbox(tab, type, search ?? '');
+  const queueSearch = tab === 'pending' ? search?.trim() : undefined;
   const counts = tab === 'pending' && !search ? firstPage?.counts : undefined;
 
   function groupName(group: RequestType): string {
@@ -37,7 +38,11 @@ export default function ApprovalsScreen(): ReactNode {
     return (
       <View style={styles.item}>
         {opensGroup && <SectionTitle>{groupName(item.type)}</SectionTitle>}
-        <InboxRow item={item} isDone={tab === 'done'} onPress={() => router.push(reviewLink(item, type))} />
+        <InboxRow
+          item={item}
+          isDone={tab === 'done'}
+          onPress={() => router.push(reviewLink(item, type, queueSearch))}
+        />
       </View>
     );
   }
@@ -78,6 +83,7 @@ export default function ApprovalsScreen(): ReactNode {
       title={t('approvals.title')}
       count={counts && counts.trip + counts.expense + counts.leave}
       filters={filters}
+      filterKey={`${tab} ${type} ${search?.trim() ?? ''}`}
       query={query}
       items={items}
       keyOf={({ id }) => id}

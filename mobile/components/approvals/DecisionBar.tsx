@@ -5,10 +5,10 @@ import { commentErrors } from '@expense-approval/core/rules/status';
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
 import { ButtonRow } from '@/components/kit/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { useI18n } from '@/hooks/useI18n';
 import { useKeptComment } from '@/hooks/useKeptComment';
 import { useOnline } from '@/hooks/useOnline';
@@ -31,10 +31,10 @@ interface Props {
 }
 
 export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished }: Props): ReactNode {
-  const { t, describeError, describeFault } = useI18n();
+  const { t, describeFault } = useI18n();
   const online = useOnline();
   const field = useRef<TextInput>(null);
-  const [comment, setComment] = useKeptComment(request.id);
+  const [comment, setComment] = useKeptComment(request);
   const [tried, setTried] = useState<Decision | null>(null);
   const [askingToReject, setAskingToReject] = useState(false);
   const [settledVersion, setSettledVersion] = useState<number>();
@@ -113,7 +113,7 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   return (
     <>
-      {error && <Banner tone="error" message={describeError(error)} />}
+      <ErrorBanner error={error} />
       <CommentField
         ref={field}
         value={comment}

@@ -30,6 +30,7 @@ export const InboxRow = memoByValue(function InboxRow({
       title={item.applicant.name}
       quantity={words.quantity(type, item.total)}
       subtitle={about.filter(Boolean).join(' · ')}
+      number={item.number}
       date={t('requests.list.submitted', { day: formatMomentDay(item.submittedAt ?? item.createdAt) })}
       status={isDone ? item.status : undefined}
       overStandard={item.overStandard}

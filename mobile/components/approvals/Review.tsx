@@ -14,17 +14,18 @@ import { DecisionBar } from './DecisionBar';
 interface Props {
   type: RequestType;
   id: string;
-  /** The type that the inbox was narrowed to. */
+  /** What the inbox was narrowed to. */
   only: RequestType | null;
+  search?: string;
 }
 
 /** One request before its approver. Key it by the request's id: what was seen and typed belongs to that one. */
-export function Review({ type, id, only }: Props): ReactNode {
+export function Review({ type, id, only, search }: Props): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
   const navigation = useNavigation<NavigationProp<ScreenParams, 'ApprovalDetail'>>();
   const query = useRequest(type, id);
-  const { next, strikeOff } = useQueue(id, only);
+  const { next, strikeOff } = useQueue(id, only, search);
   const [seenVersion, setSeenVersion] = useState<number>();
   const [wasAsked, setWasAsked] = useState(false);
   const isAsked = Boolean(query.data?.allowed.includes('approve'));

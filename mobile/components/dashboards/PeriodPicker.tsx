@@ -40,6 +40,7 @@ export function PeriodPicker({
       </View>
       <View style={styles.stepper}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t('dashboards.period.earlier')}
           disabled={!period || !range || period <= range.firstPeriod}
@@ -49,6 +50,7 @@ export function PeriodPicker({
           {period && periodName(period)}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t('dashboards.period.later')}
           disabled={!period || !range || period >= range.lastPeriod}

@@ -1,11 +1,13 @@
-import { dayToLocalDate, localDateToDay, type Day } from '@expense-approval/core/calendar';
-import type { ReactNode } from 'react';
+import { dayToLocalDate, localDateToDay, yearOf, type Day } from '@expense-approval/core/calendar';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation, zh } from 'react-native-paper-dates';
 import { FullScreenModal } from '@/components/frames/FullScreenModal';
+import { Text } from '@/components/kit/Text';
 import { colors, column, paperTheme, radius, sizes, space, typography } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
+import { singleTap } from '@/services/double-tap';
 
 registerTranslation('en', en);
 registerTranslation('zh', zh);
@@ -21,6 +23,25 @@ const theme = {
   },
 };
 
+/** The calendar can scroll its list of years only as far as it has drawn it, so the list is kept short. */
+const yearsAround = 10;
+
+/**
+ * The calendar puts the month before the year in every language, and has no setting for it. In Chinese its own
+ * words are made invisible, and ours lie in their place.
+ */
+const headingWidth = 92;
+const themeWithoutHeading = {
+  ...theme,
+  fonts: { ...theme.fonts, titleSmall: { ...theme.fonts.titleSmall, opacity: 0, width: headingWidth } },
+};
+
+/** Drawn in a month's first day, which is the only way in which the calendar tells what month it shows. */
+function MonthReporter({ month, onShown }: { month: string; onShown(month: string): void }): ReactNode {
+  useLayoutEffect(() => onShown(month), [month, onShown]);
+  return null;
+}
+
 interface Props {
   label: string;
   day: Day | null;
@@ -30,7 +51,11 @@ interface Props {
 
 /** Tapping a day chooses it; there is no second step. */
 export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode {
-  const { language } = useI18n();
+  const { language, formatMonth } = useI18n();
+  const [month, setMonth] = useState<string>();
+  const [thisYear] = useState(() => new Date().getFullYear());
+  const openedYear = day ? yearOf(day) : thisYear;
+  const isYearFirst = language === 'zh';
 
   function pick({ date }: { date: Date | undefined }): void {
     if (date) onPick(localDateToDay(date));
@@ -41,15 +66,29 @@ export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode
     <FullScreenModal title={label} onClose={onClose}>
       <View style={styles.page}>
         <View id="calendar" style={styles.card}>
-          <ThemeProvider theme={theme}>
+          <ThemeProvider theme={isYearFirst ? themeWithoutHeading : theme}>
             <Calendar
               mode="single"
               locale={language}
               startWeekOnMonday
               date={day ? dayToLocalDate(day) : undefined}
-              onChange={pick}
+              startYear={Math.min(thisYear, openedYear) - yearsAround}
+              endYear={Math.max(thisYear, openedYear) + yearsAround}
+              dayContent={({ day: dayOfMonth, date }) =>
+                dayOfMonth === 1 && (
+                  <MonthReporter month={localDateToDay(date).slice(0, 7)} onShown={setMonth} />
+                )
+              }
+              onChange={singleTap(pick)}
             />
           </ThemeProvider>
+          {isYearFirst && month && (
+            <View aria-hidden style={styles.heading}>
+              <Text variant="cardTitle" maxFontSizeMultiplier={1.15}>
+                {formatMonth(month)}
+              </Text>
+            </View>
+          )}
         </View>
       </View>
     </FullScreenModal>
@@ -57,6 +96,14 @@ export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    position: 'absolute',
+    top: 4,
+    left: 22,
+    height: 56,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   page: { flex: 1, paddingHorizontal: space.md },
   card: {
     ...column,

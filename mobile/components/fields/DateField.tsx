@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import { useI18n } from '@/hooks/useI18n';
+import { singleTap } from '@/services/double-tap';
 import { CalendarModal } from './CalendarModal';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
@@ -25,7 +26,7 @@ export function DateField({ value, onChange, openAt = null, error, ...field }: P
   // What was typed stays for as long as it accounts for the value.
   const text = typed !== null && parseTypedDay(typed) === value ? typed : (value ?? '');
   const unreadable = !typing && value === null && text.trim() !== '';
-  const openCalendar = (): void => setPicking(true);
+  const openCalendar = singleTap(() => setPicking(true));
 
   return (
     <>

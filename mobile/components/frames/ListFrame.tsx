@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { IconButton } from '@/components/kit/IconButton';
@@ -13,7 +13,7 @@ import { Unloaded, type Loadable } from './Unloaded';
 interface Pageable {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
-  fetchNextPage?(): unknown;
+  fetchNextPage?(options: { cancelRefetch: boolean }): unknown;
 }
 
 interface Props<Item> extends BackProps {
@@ -23,6 +23,8 @@ interface Props<Item> extends BackProps {
   add?: { label: string; onPress(): void };
   /** Search and chips, which stay in place above the list. */
   filters?: ReactNode;
+  /** Stands for what the filters are set to. When it changes, the list starts again at its top. */
+  filterKey?: string;
   /** Scrolls with the list, above its first item. */
   intro?: ReactNode;
   /** Asks again for what the intro shows, whenever the user refreshes the list. */
@@ -39,6 +41,7 @@ interface Props<Item> extends BackProps {
 export function ListFrame<Item>({
   add,
   filters,
+  filterKey,
   intro,
   refreshIntro,
   query,
@@ -53,9 +56,16 @@ export function ListFrame<Item>({
   const refresh = useRefresh(query, refreshIntro);
   const hasMore = online && Boolean(query.hasNextPage);
   const failure = (query.data !== undefined || items.length > 0) && refresh.failure;
+  const isRefreshing = query.fetchStatus !== 'idle' && !query.isFetchingNextPage;
+  const list = useRef<FlatList<Item>>(null);
 
-  function loadMore(): void {
-    if (hasMore && query.fetchStatus === 'idle') query.fetchNextPage?.();
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  async function loadMore(): Promise<void> {
+    if (!hasMore) return;
+    // A query fetches one thing at a time, and the end of a list is announced only once.
+    if (isRefreshing) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage?.({ cancelRefetch: false });
   }
 
   const trailing = (
@@ -69,6 +79,7 @@ export function ListFrame<Item>({
     <Screen header={<LargeHeader {...header} trailing={trailing} />}>
       {filters ? <View style={styles.filters}>{filters}</View> : null}
       <FlatList
+        ref={list}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}

@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { use, useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '@/constants/theme';
+import { keepToastsAbove } from '@/services/toast';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
@@ -17,13 +19,24 @@ export function Screen({ header, actions, children }: Props): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = aboveTabBar ? 0 : bottom;
+  const contentInset = actions ? 0 : paddingBottom;
+  const [contentEnd, setContentEnd] = useState(0);
+  useFocusEffect(useCallback(() => keepToastsAbove(contentEnd - contentInset), [contentEnd, contentInset]));
+
   return (
     // The keyboard covers the home bar's inset, so that inset is not kept above it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
       <View role="main" style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header}
         <OfflineBanner />
-        <View style={[styles.fill, !actions && { paddingBottom }]}>{children}</View>
+        <View
+          style={[styles.fill, { paddingBottom: contentInset }]}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setContentEnd(layout.y + layout.height)
+          }
+        >
+          {children}
+        </View>
         {actions ? (
           <View style={[styles.actionBar, { paddingBottom }]}>
             <View style={styles.actions}>{actions}</View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
+import { singleTap } from '@/services/double-tap';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -49,7 +50,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={singleTap(() => onPress())}
       style={[styles.button, { backgroundColor: colors[look.fill], borderColor: colors[look.border] }, style]}
     >
       <View style={[styles.content, isText && styles.compact]}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 
 interface Props {
   icon: IconName;
@@ -13,6 +13,7 @@ interface Props {
   /** The round indigo button of a list's header. */
   filled?: boolean;
   disabled?: boolean;
+  repeatable?: TappableProps['repeatable'];
 }
 
 export function IconButton({

@@ -4,20 +4,21 @@ import { Switch } from 'react-native-paper';
 import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { Text } from '@/components/kit/Text';
 import { sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { useEmployee, useSavePreferences } from '@/hooks/useMe';
 import { useNotificationsBlocked } from '@/hooks/useNotificationsBlocked';
 import { useOnline } from '@/hooks/useOnline';
+import { singleTap } from '@/services/double-tap';
 
 function Setting({ label, field }: { label: string; field: 'notifyByEmail' | 'notifyByPush' }): ReactNode {
-  const { describeError } = useI18n();
   const saved = useEmployee()[field];
   const save = useSavePreferences();
   const online = useOnline();
   const on = (save.isPending ? save.variables[field] : undefined) ?? saved;
-  const toggle = (): void => save.mutate({ [field]: !on });
+  const toggle = singleTap(() => save.mutate({ [field]: !on }));
 
   return (
     <>
@@ -27,7 +28,7 @@ function Setting({ label, field }: { label: string; field: 'notifyByEmail' | 'no
         </Text>
         <Switch aria-label={label} value={on} disabled={!online} onValueChange={toggle} />
       </View>
-      {save.error && <Banner tone="error" message={describeError(save.error)} />}
+      <ErrorBanner error={save.error} />
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { useI18n } from '@/hooks/useI18n';
 import { useSignOut } from '@/hooks/useSignOut';
 import { unsentDraftCount } from '@/services/drafts';
 
 export function SignOutButton(): ReactNode {
-  const { t, describeError } = useI18n();
+  const { t } = useI18n();
   const signOut = useSignOut();
   const [unsent, setUnsent] = useState(0);
 
@@ -19,7 +19,7 @@ export function SignOutButton(): ReactNode {
 
   return (
     <>
-      {signOut.error && <Banner tone="error" message={describeError(signOut.error)} />}
+      <ErrorBanner error={signOut.error} />
       <Button
         variant="destructive"
         icon="logout"

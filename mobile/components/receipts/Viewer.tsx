@@ -60,6 +60,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
       ) : null}
       <View style={styles.bar}>
         <IconButton
+          repeatable
           icon="chevron-left"
           size={30}
           color={color}
@@ -68,6 +69,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           onPress={() => onIndex(index - 1)}
         />
         <IconButton
+          repeatable
           icon="magnify-minus-outline"
           color={color}
           label={t('receipts.files.zoomOut')}
@@ -75,6 +77,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           onPress={() => zoom.current?.step(-1)}
         />
         <IconButton
+          repeatable
           icon="magnify-plus-outline"
           color={color}
           label={t('receipts.files.zoomIn')}
@@ -82,6 +85,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           onPress={() => zoom.current?.step(1)}
         />
         <IconButton
+          repeatable
           icon="chevron-right"
           size={30}
           color={color}

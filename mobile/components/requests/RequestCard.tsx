@@ -27,6 +27,8 @@ interface Props {
   title: string;
   quantity: string;
   subtitle: string;
+  /** A draft has none. */
+  number?: string | null;
   date: string;
   status?: Status;
   overStandard: boolean;
@@ -40,6 +42,7 @@ export function RequestCard({
   title,
   quantity,
   subtitle,
+  number,
   date,
   footer,
   onPress,
@@ -64,7 +67,7 @@ export function RequestCard({
       </View>
       <View style={styles.bottom}>
         <Text variant="meta" color="secondary">
-          {date}
+          {number ? `${number} · ${date}` : date}
         </Text>
         <StandingPills {...standing} />
       </View>

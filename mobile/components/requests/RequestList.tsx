@@ -45,6 +45,7 @@ const ListRow = memoByValue(function ListRow({ row }: { row: RequestRow }): Reac
     <RequestCard
       {...words.titles(row)}
       quantity={row.total > 0 ? words.quantity(type, row.total) : ''}
+      number={sent?.number}
       date={(type !== 'expense' && words.dates(row)) || lastTouched()}
       status={status}
       overStandard={row.overStandard}
@@ -109,6 +110,7 @@ export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
       // Cards above the empty state can push its button out of view.
       add={isEmpty && !intro ? undefined : add}
       filters={!isEmpty && filters}
+      filterKey={`${status} ${search.trim()}`}
       intro={!isNarrowed && intro}
       refreshIntro={refreshIntro}
       query={query}

@@ -1,10 +1,10 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Banner } from '@/components/kit/Banner';
 import { Button } from '@/components/kit/Button';
 import { ButtonRow } from '@/components/kit/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
@@ -55,7 +55,7 @@ function Removal({ kind, label, perform, onDone }: RemovalProps): ReactNode {
         onConfirm={() => mutate(undefined, { onSuccess: onDone })}
         onCancel={() => setAsking(false)}
       >
-        {error && <Banner tone="error" message={describeError(error)} />}
+        <ErrorBanner error={error} />
       </ConfirmDialog>
     </>
   );

@@ -23,9 +23,12 @@ export interface RunningServer {
   stop: () => Promise<Ending>;
 }
 
-export function launch([command, ...prefix]: Program, store: StoreAddress, args: string[]): Launched {
+/** With any further settings. */
+type Site = StoreAddress & { environment?: Record<string, string> };
+
+export function launch([command, ...prefix]: Program, store: Site, args: string[]): Launched {
   const child = spawn(command, [...prefix, ...args, '--data', store.dataFolder], {
-    env: { PATH: process.env.PATH, DATABASE_URL: store.databaseUrl ?? '' },
+    env: { PATH: process.env.PATH, DATABASE_URL: store.databaseUrl ?? '', ...store.environment },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
@@ -34,11 +37,7 @@ export function launch([command, ...prefix]: Program, store: StoreAddress, args:
   return { child, ended, output: () => output };
 }
 
-export async function launchServer(
-  program: Program,
-  store: StoreAddress,
-  args: string[],
-): Promise<RunningServer> {
+export async function launchServer(program: Program, store: Site, args: string[]): Promise<RunningServer> {
   const { child, ended, output } = launch(program, store, [...args, '--port', '0']);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {

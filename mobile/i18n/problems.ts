@@ -13,6 +13,8 @@ export const problems = defineTexts({
     alreadyProcessed: 'This request was already processed',
     draftChanged: 'This draft was changed on another device.',
     tooLarge: 'This is too large to send.',
+    quotaExceeded:
+      'You’ve reached your upload limit for the last 30 days. Try again later, or ask your administrator.',
     unsupportedType: 'This kind of file isn’t supported. Use a photo or a PDF.',
     invalid: 'Some details need correcting.',
     reasonRequired: 'Give a reason for each over-standard item.',
@@ -48,6 +50,7 @@ export const problems = defineTexts({
     alreadyProcessed: '该申请已被处理',
     draftChanged: '该草稿已在其他设备上修改。',
     tooLarge: '内容过大，无法发送。',
+    quotaExceeded: '最近 30 天的上传量已达上限，请稍后重试或联系管理员。',
     unsupportedType: '不支持该文件类型，请使用图片或 PDF。',
     invalid: '部分内容填写有误，请修改。',
     reasonRequired: '请为每个超标项填写理由。',

@@ -59,6 +59,7 @@ export const problemStatuses = {
   alreadyProcessed: 409,
   draftChanged: 409,
   tooLarge: 413,
+  quotaExceeded: 413,
   unsupportedType: 415,
   invalid: 422,
   reasonRequired: 422,

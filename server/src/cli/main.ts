@@ -49,6 +49,10 @@ listening(storeCommand(program, 'serve', 'serve the API, and the web app under /
   .option('--workers <n>', 'processes to run; several need PostgreSQL', wholeNumber(1, 64), 1)
   .action(async (options) => (await import('./serve')).serve(await settingsFor(options), options));
 
+storeCommand(program, 'check', 'try the database, the data folder, the disk and mail, and say what to mend')
+  .option('--mail-to <address>', 'also send a trial mail there')
+  .action(async (options) => (await import('./check')).check(await settingsFor(options), options));
+
 storeCommand(program, 'import', "load the administrator's records")
   .argument('<paths...>', 'folders, .csv files or .xlsx workbooks')
   .option('--org <code>', 'the organisation, when there are several')

@@ -8,8 +8,9 @@ import { buildApp } from '../http/app';
 import { allJobs } from '../jobs';
 import { startJobs } from '../jobs/queue/run';
 import { type Backend, createBackend } from '../services/backend';
+import { dataFolderMismatch } from '../services/data-folder';
 import { loggable } from '../services/faults';
-import { openDatabase } from '../storage/open';
+import { openForServer } from '../storage/open-for-server';
 import { answerCommands } from '../control/server';
 import { CommandFailure } from './failure';
 import { untilToldToStop } from './lifetime';
@@ -39,7 +40,7 @@ export async function withBackend(
   const database = await takeStore({
     dataFolder: settings.dataFolder,
     open: () =>
-      openDatabase(settings, (error) =>
+      openForServer(settings, (error) =>
         log.error({ causes: loggable(error) }, 'The database reported a fault'),
       ),
     onWait: (line) => log.warn({}, line),
@@ -51,6 +52,8 @@ export async function withBackend(
     publicUrl: settings.publicUrl ?? 'http://localhost',
   });
   try {
+    const mismatch = await dataFolderMismatch(backend);
+    if (mismatch) throw new CommandFailure(mismatch);
     await use(backend);
   } finally {
     backend.mailer.close();

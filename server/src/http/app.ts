@@ -1,6 +1,7 @@
 import { limits } from '@expense-approval/core/limits';
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
+import { secondsInYear } from 'date-fns/constants';
 import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import type { Backend } from '../services/backend';
 import { notFound } from '../services/refusal';
@@ -88,6 +89,12 @@ export async function buildApp(backend: Backend, settings: AppSettings = {}): Pr
   });
   app.setErrorHandler(answerWithProblem);
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound().problem));
+  if (backend.publicUrl.startsWith('https:')) {
+    app.addHook('onRequest', (_request, reply, done) => {
+      reply.header('strict-transport-security', `max-age=${secondsInYear}`);
+      done();
+    });
+  }
   await app.register(apiRoutes, { backend });
   if (settings.webFolder) await app.register(webApp, { folder: settings.webFolder });
   return app;

@@ -3,7 +3,7 @@ import { limits } from '@expense-approval/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import type * as z from 'zod';
 import type { Logger } from '../services/backend';
-import { isDatabaseLost, loggable } from '../services/faults';
+import { isDatabaseUnavailable, loggable } from '../services/faults';
 import { Refusal, invalid, notFound } from '../services/refusal';
 
 /** A megabyte of unknown keys would otherwise be answered with many megabytes of errors. */
@@ -36,8 +36,8 @@ function refusalOf(error: FastifyError): Refusal | undefined {
 }
 
 function faultOf(error: FastifyError): Refusal {
-  return isDatabaseLost(error)
-    ? new Refusal('unavailable', 'The database cannot be reached; try again shortly')
+  return isDatabaseUnavailable(error)
+    ? new Refusal('unavailable', 'The database is not available; try again shortly')
     : new Refusal('internal', 'Something went wrong on the server');
 }
 

@@ -33,17 +33,17 @@ function tokenOf(request: FastifyRequest): string | undefined {
 
 /** Checked before the body is read, so that a stranger cannot make the server parse anything. */
 export function requireSessions(api: FastifyInstance, backend: Backend): void {
-  const calls = limitBySession(api, callsPerMinute.session);
+  const limitCalls = limitBySession(api, callsPerMinute.session);
   api.decorateRequest('actor');
   api.addHook('onRequest', async (request) => {
     if (request.routeOptions.config.public) return;
     request.actor = await authenticate(backend, tokenOf(request));
-    await calls.spend(request);
+    await limitCalls(request);
   });
 }
 
-/** A browser's scripts never see the token. */
-export function handOver(backend: Backend, reply: FastifyReply, session: NewSession): SignedIn {
+/** For a browser, whose scripts then never see the token. Anyone else gets it in the answer. */
+export function setSessionCookie(backend: Backend, reply: FastifyReply, session: NewSession): SignedIn {
   if (!usesCookie(reply.request)) return session;
   reply.setCookie(sessionCookie, session.token, {
     path: '/',

@@ -2,17 +2,20 @@ import type { JobPayloads } from '../services/job-queue';
 import { housekeeping } from './housekeeping';
 import { codeMail, requestMail } from './mail';
 import type { Job, ScheduledJob } from './queue/job';
+import { removeFile, unusedFiles } from './unused-files';
 
 /** The queue stores these names, so renaming one needs a migration. */
 export const queuedJobs: { [Kind in keyof JobPayloads]: Job<JobPayloads[Kind]> } = {
   // One line a job.
   codeMail,
+  removeFile,
   requestMail,
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {
   // One line a job.
   housekeeping,
+  unusedFiles,
 };
 
 export const allJobs = { ...queuedJobs, ...scheduledJobs };

@@ -8,7 +8,7 @@ const loopback = new BlockList();
 loopback.addSubnet('127.0.0.0', 8);
 loopback.addAddress('::1', 'ipv6');
 
-export function isLoopback(hostname: string): boolean {
+function isLoopback(hostname: string): boolean {
   const host = hostname.replace(/^\[|\]$/g, '').toLowerCase();
   return host === 'localhost' || loopback.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
 }
@@ -19,7 +19,11 @@ export function requiresTls(smtpUrl: string): boolean {
   return password !== '' && !isLoopback(hostname) && !searchParams.has('requireTLS');
 }
 
-export function smtpTransport(url: string): Transporter {
+/**
+ * Waits ten minutes for an answer unless told otherwise, as RFC 5321 asks: a sender that hangs up while the server
+ * is still accepting a mail sends it twice.
+ */
+export function smtpTransport(url: string, answerMilliseconds = 10 * 60_000): Transporter {
   return createTransport({
     url,
     pool: true,
@@ -29,8 +33,8 @@ export function smtpTransport(url: string): Transporter {
     requireTLS: requiresTls(url),
     dnsTimeout: 10_000,
     connectionTimeout: 10_000,
-    // As RFC 5321 asks. A sender that hangs up while the server is still accepting a mail sends it twice.
-    socketTimeout: 10 * 60_000,
+    greetingTimeout: Math.min(answerMilliseconds, 30_000),
+    socketTimeout: answerMilliseconds + 1000,
   });
 }
 

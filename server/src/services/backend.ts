@@ -57,10 +57,11 @@ export function reading<Result>(
   return backend.database.connect(({ orm }) => work({ orm, orgId }));
 }
 
+/** One transaction. It is run again if it has to wait for an import, so the work must do nothing but query. */
 export function writing<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
   work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
-  return backend.database.transaction(({ orm }) => work({ orm, orgId }));
+  return backend.database.transaction(({ orm }) => work({ orm, orgId }), { retry: true });
 }

@@ -7,6 +7,7 @@ import type { Backend } from './backend';
 /** What each kind of job is given. Payloads are stored and backed up, so they hold ids and never a secret. */
 export interface JobPayloads {
   codeMail: { employeeId: string; emailHash: string; requestedAt: number; language: Language | null };
+  removeFile: { storageId: string };
   requestMail: { notificationId: number };
 }
 
@@ -15,15 +16,20 @@ interface JobOptions {
   priority?: number;
   /** The job is not added while the queue has one of this kind and key. */
   key?: string;
+  /** It starts sooner only if the clock is set back meanwhile. */
+  notBefore?: Date;
 }
 
 /** The job exists if and only if the transaction commits, and starts as soon as it has. */
 export async function addJob<Kind extends keyof JobPayloads>(
   backend: Backend,
   transaction: Connection,
-  job: { kind: Kind; payload: JobPayloads[Kind] } & JobOptions,
+  { notBefore, ...job }: { kind: Kind; payload: JobPayloads[Kind] } & JobOptions,
 ): Promise<void> {
-  await insertJob(transaction, job);
+  await insertJob(
+    transaction,
+    notBefore ? { ...job, state: 'waiting', dueAt: notBefore, deferredAt: backend.now() } : job,
+  );
   announceJobs(backend, transaction);
 }
 

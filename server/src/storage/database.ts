@@ -15,10 +15,17 @@ export interface Scope extends Connection {
 
 export type Work<Result> = (connection: Connection) => Promise<Result>;
 
+export interface TransactionOptions {
+  /** The work does nothing but query, so it may be rolled back and run again in place of waiting for a lock. */
+  retry?: boolean;
+  /** Fails a statement that has waited this long for a lock. */
+  lockMilliseconds?: number;
+}
+
 export interface Database {
   engine: 'embedded' | 'postgres';
   /** Commits when the work resolves and rolls back when it throws. */
-  transaction: <Result>(work: Work<Result>) => Promise<Result>;
+  transaction: <Result>(work: Work<Result>, options?: TransactionOptions) => Promise<Result>;
   /** A read-only transaction that sees one moment throughout. */
   snapshot: <Result>(work: Work<Result>) => Promise<Result>;
   /** No transaction: each statement stands alone. */
@@ -85,7 +92,10 @@ export function databaseOn(
   const withSession = withCommitCallbacks(withEngineSession);
   return {
     engine,
-    transaction: (work) => withSession((session) => transact(session, 'begin', work)),
+    transaction(work, { lockMilliseconds } = {}) {
+      const begin = lockMilliseconds ? `begin; set local lock_timeout = ${lockMilliseconds}` : 'begin';
+      return withSession((session) => transact(session, begin, work));
+    },
     snapshot: (work) =>
       withSession((session) => transact(session, 'begin isolation level repeatable read read only', work)),
     connect: (work) => withSession(({ connection }) => work(connection)),

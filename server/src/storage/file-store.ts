@@ -26,7 +26,10 @@ export function storedFilePath(dataFolder: string, storageId: string): string {
 export async function writeStoredFile(dataFolder: string, storageId: string, bytes: Buffer): Promise<void> {
   const path = storedFilePath(dataFolder, storageId);
   const createdFolder = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(path, bytes, { mode: 0o600, flush: true });
+  await writeFile(path, bytes, { mode: 0o600, flush: true }).catch(async (error: unknown) => {
+    await rm(path, { force: true });
+    throw error;
+  });
   const parents = createdFolder ? [filesFolder(dataFolder), dataFolder] : [];
   await Promise.all([dirname(path), ...parents].map(syncFolder));
 }

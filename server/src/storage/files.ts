@@ -1,7 +1,7 @@
-import { and, eq, exists, or } from 'drizzle-orm';
-import type { Scope } from './database';
+import { and, eq, exists, gt, inArray, lte, min, not, or, sql } from 'drizzle-orm';
+import type { Connection, Scope } from './database';
 import { files } from './schema/files';
-import { assignments, attachments } from './schema/requests';
+import { assignments, attachments, requests } from './schema/requests';
 import { type Placeholders, columnValues, statement } from './statement';
 
 export type FileRow = typeof files.$inferSelect;
@@ -20,6 +20,7 @@ export const insertFile = statement((orm, orgId, value: Placeholders<Omit<FileRo
         'sizeBytes',
         'sha256',
         'createdAt',
+        'checkAt',
       ]),
     })
     .onConflictDoNothing()
@@ -54,4 +55,78 @@ export async function selectOwnFile(
     .from(files)
     .where(and(eq(files.orgId, orgId), eq(files.id, id), eq(files.ownerId, ownerId)));
   return file;
+}
+
+export async function selectUploadedSince(
+  { orm, orgId }: Scope,
+  ownerId: string,
+  since: Date,
+  leastBytesPerFile: number,
+): Promise<{ bytes: number; firstAt: Date | null }> {
+  const [uploaded] = await orm
+    .select({
+      bytes: sql`coalesce(sum(greatest(${files.sizeBytes}, ${leastBytesPerFile})), 0)`.mapWith(Number),
+      firstAt: min(files.createdAt),
+    })
+    .from(files)
+    .where(and(eq(files.orgId, orgId), eq(files.ownerId, ownerId), gt(files.createdAt, since)));
+  return uploaded ?? { bytes: 0, firstAt: null };
+}
+
+export async function hasAnyFile({ orm }: Connection): Promise<boolean> {
+  return (await orm.select({ id: files.id }).from(files).limit(1)).length > 0;
+}
+
+export function selectFilesToCheck(
+  { orm }: Connection,
+  now: Date,
+  count: number,
+): Promise<Pick<FileRow, 'id' | 'orgId' | 'ownerId'>[]> {
+  return orm
+    .select({ id: files.id, orgId: files.orgId, ownerId: files.ownerId })
+    .from(files)
+    .where(lte(files.checkAt, now))
+    .orderBy(files.checkAt)
+    .limit(count);
+}
+
+const wasSubmitted = sql`exists (select from ${attachments} where ${attachments.fileId} = ${files.id})`;
+
+/** By text, so that a new field which holds a file's id cannot be forgotten here. */
+const isInWorkingCopy = sql`exists (select from ${requests}
+  where ${requests.employeeId} = ${files.ownerId} and strpos(lower(${requests.fields}::text), ${files.id}::text) > 0)`;
+
+/** Answers those of `ids` that were submitted. They are not checked again. */
+export async function keepSubmittedFiles({ orm }: Connection, ids: string[]): Promise<string[]> {
+  const kept = await orm
+    .update(files)
+    .set({ checkAt: null })
+    .where(and(inArray(files.id, ids), wasSubmitted))
+    .returning({ id: files.id });
+  return kept.map(({ id }) => id);
+}
+
+export function deleteUnusedFiles(
+  { orm, orgId }: Scope,
+  ids: string[],
+  now: Date,
+): Promise<Pick<FileRow, 'storageId'>[]> {
+  const isUnused = and(lte(files.checkAt, now), not(wasSubmitted), not(isInWorkingCopy));
+  return orm
+    .delete(files)
+    .where(and(eq(files.orgId, orgId), inArray(files.id, ids), isUnused))
+    .returning({ storageId: files.storageId });
+}
+
+/** Answers how many of them exist. */
+export async function setFilesCheck(
+  { orm, orgId }: Scope,
+  ids: string[],
+  checkAt: Date | null,
+): Promise<number> {
+  const { rowCount } = await orm
+    .update(files)
+    .set({ checkAt })
+    .where(and(eq(files.orgId, orgId), inArray(files.id, ids)));
+  return rowCount ?? 0;
 }

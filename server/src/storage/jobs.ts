@@ -5,7 +5,6 @@ import { jobs } from './schema/jobs';
 import { organisations } from './schema/organisation';
 
 type JobRow = typeof jobs.$inferSelect;
-export type NewJob = Pick<typeof jobs.$inferInsert, 'kind' | 'key' | 'payload' | 'priority'>;
 export type ClaimedJob = Pick<JobRow, 'id' | 'kind' | 'payload' | 'attempts'>;
 export type JobChange = Pick<JobRow, 'state'> & Partial<Pick<JobRow, 'attempts' | 'dueAt' | 'deferredAt'>>;
 
@@ -13,7 +12,7 @@ const lease = sql`interval '30 seconds'`;
 /** Servers' clocks may differ by this much before one takes the other's for having been set back. */
 const clockSkew = sql`interval '1 minute'`;
 
-export async function insertJob({ orm }: Connection, job: NewJob): Promise<void> {
+export async function insertJob({ orm }: Connection, job: typeof jobs.$inferInsert): Promise<void> {
   await orm.insert(jobs).values(job).onConflictDoNothing();
 }
 
@@ -99,8 +98,4 @@ export async function deleteJobsOfKind({ orm }: Connection, kind: string): Promi
 
 export async function deleteDoneJobs({ orm }: Connection, now: Date): Promise<void> {
   await orm.delete(jobs).where(and(eq(jobs.state, 'done'), lte(jobs.dueAt, now)));
-}
-
-export async function countWaitingJobs({ orm }: Connection, kinds: string[]): Promise<number> {
-  return orm.$count(jobs, and(eq(jobs.state, 'waiting'), inArray(jobs.kind, kinds)));
 }

@@ -6,3 +6,9 @@ export class FolderInUse extends StoreError {
     super(`Another process is using ${dataFolder}.`);
   }
 }
+
+export class DatabaseBusy extends StoreError {
+  constructor() {
+    super('The database is too busy to take a write. Try again later.');
+  }
+}

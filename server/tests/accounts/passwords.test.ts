@@ -118,3 +118,16 @@ describe('re-verifying', () => {
     expect(outcome(await reverify(otherDevice, { deviceSecret }))).toBe('401 wrongPassword');
   });
 });
+
+test('a clock set back stretches neither a lockout nor a re-verification', async ({
+  employee,
+  signIn,
+  wait,
+}) => {
+  await employee.ok('POST', '/auth/reverify', { password });
+  await signIn.fail('employee', 5);
+  await wait(-8 * 60);
+  expect(outcome(await employee.call('GET', '/payslips/2027-01'))).toBe('403 reverifyRequired');
+  await signIn.fail('employee', 1);
+  expect(outcome(await signIn.login('employee'))).toBe('200');
+});

@@ -18,28 +18,27 @@ import {
   signInWithCode,
   signInWithPassword,
 } from '../../services/accounts/sign-in';
-import { callsPerMinute, limitByAddress } from '../rate-limits';
 import { type Routes, noContent } from '../routing';
-import { handOver, sessionCookie } from '../session';
+import { sessionCookie, setSessionCookie } from '../session';
+import { type SignInCall, SignInThrottle } from '../sign-in-throttle';
 
 export const authRoutes: Routes = (app, { backend }, done) => {
-  const failures = limitByAddress(app, callsPerMinute.failedSignIns);
-  const codeRequests = limitByAddress(app, callsPerMinute.codeRequests);
+  const throttle = new SignInThrottle();
   const config = { public: true } as const;
   const response = { 200: signedInSchema };
 
-  /** Counted as a failure until it succeeds, so that tries sent at once are all counted. */
-  async function attempt(reply: FastifyReply, signIn: () => Promise<NewSession>): Promise<SignedIn> {
-    await failures.spend(reply.request);
-    const session = await signIn();
-    await failures.refund(reply.request);
-    return handOver(backend, reply, session);
+  async function attempt(
+    request: SignInCall,
+    reply: FastifyReply,
+    signIn: () => Promise<NewSession>,
+  ): Promise<SignedIn> {
+    return setSessionCookie(backend, reply, await throttle.attempt(request, signIn));
   }
 
   app.post(
     '/auth/login',
     { config, schema: { summary: 'Sign in with a password', body: loginSchema, response } },
-    ({ body }, reply) => attempt(reply, () => signInWithPassword(backend, body)),
+    (request, reply) => attempt(request, reply, () => signInWithPassword(backend, request.body)),
   );
 
   app.post(
@@ -49,8 +48,7 @@ export const authRoutes: Routes = (app, { backend }, done) => {
       schema: { summary: 'Email a one-time code', body: codeRequestSchema, response: { 202: noContent } },
     },
     async (request, reply) => {
-      await codeRequests.spend(request);
-      await requestCode(backend, request.body);
+      await throttle.inTurn(request, () => requestCode(backend, request.body));
       return reply.status(202).send();
     },
   );
@@ -58,7 +56,7 @@ export const authRoutes: Routes = (app, { backend }, done) => {
   app.post(
     '/auth/code/verify',
     { config, schema: { summary: 'Sign in with an emailed code', body: codeVerifySchema, response } },
-    ({ body }, reply) => attempt(reply, () => signInWithCode(backend, body)),
+    (request, reply) => attempt(request, reply, () => signInWithCode(backend, request.body)),
   );
 
   app.post(
@@ -71,7 +69,7 @@ export const authRoutes: Routes = (app, { backend }, done) => {
         response,
       },
     },
-    ({ body }, reply) => attempt(reply, () => resetPassword(backend, body)),
+    (request, reply) => attempt(request, reply, () => resetPassword(backend, request.body)),
   );
 
   app.post(

@@ -46,7 +46,7 @@ async function readForm(request: FastifyRequest): Promise<void> {
 }
 
 export const fileRoutes: Routes = (app, { backend }, done) => {
-  const uploads = limitBySession(app, callsPerMinute.uploads);
+  const limitUploads = limitBySession(app, callsPerMinute.uploads);
   app.register(multipart, {
     limits: { fileSize: limits.pdfBytes, files: 1, fields: 4, parts: 5, fieldSize: limits.title },
   });
@@ -54,7 +54,7 @@ export const fileRoutes: Routes = (app, { backend }, done) => {
   app.post(
     '/files',
     {
-      preValidation: [uploads.spend, readForm],
+      preValidation: [limitUploads, readForm],
       schema: {
         summary: 'Upload a receipt or an attachment: JPEG, PNG, WebP or PDF',
         consumes: ['multipart/form-data'],

@@ -8,7 +8,7 @@ export const healthRoutes: Routes = (app, { backend }, done) => {
     {
       config: { public: true },
       schema: {
-        summary: 'Whether the server and its database answer',
+        summary: 'Whether the database answers and the disk has room',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },

@@ -17,10 +17,13 @@ export async function underGuard<Result>(
   emailHash: string,
   decide: (transaction: Connection, guard: Guard, now: Date) => Promise<Result | Refusal>,
 ): Promise<Result> {
-  const result = await backend.database.transaction(async (transaction) => {
-    const guard = await lockGuard(transaction, emailHash, backend.now());
-    return decide(transaction, guard, backend.now());
-  });
+  const result = await backend.database.transaction(
+    async (transaction) => {
+      const guard = await lockGuard(transaction, emailHash, backend.now());
+      return decide(transaction, guard, backend.now());
+    },
+    { retry: true },
+  );
   if (result instanceof Refusal) throw result;
   return result;
 }

@@ -9,10 +9,7 @@ import { sessionSeconds } from './sessions';
 /** A guard's longest memory is the day over which it counts codes. */
 const keptDays = { guards: 2, notifications: 30 };
 
-/**
- * Removes what no rule looks at any more. Unsent mail stays, however old. So does an upload that no request
- * uses: a draft on a device may hold its id, and will not send it twice.
- */
+/** Removes what no rule looks at any more. A notification stays while its mail is queued. */
 export function pruneAccounts(backend: Backend): Promise<void> {
   const now = backend.now();
   return backend.database.connect(async (connection) => {

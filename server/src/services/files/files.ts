@@ -1,32 +1,79 @@
 import { randomUUID } from 'node:crypto';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
+import type { Scope } from '../../storage/database';
+import { isDiskFull } from '../../storage/disk';
 import { newStorageId, readStoredFile, removeStoredFile, writeStoredFile } from '../../storage/file-store';
-import { insertFile, selectOwnFile, selectReadableFile } from '../../storage/files';
+import {
+  type FileRow,
+  insertFile,
+  selectOwnFile,
+  selectReadableFile,
+  setFilesCheck,
+} from '../../storage/files';
 import { sha256 } from '../accounts/secrets';
 import { type Actor, type Backend, reading, writing } from '../backend';
-import { invalid, notFound } from '../refusal';
+import { diskFull, requireDiskSpace } from '../health';
+import { Refusal, invalid, notFound } from '../refusal';
 import { acceptContent, thumbnailOf } from './content';
+import { requireQuota } from './quota';
+import { nextFileCheck } from './unused';
 
 type Person = Pick<Actor, 'id' | 'orgId'>;
 
-/** Sending the same file under the same id again changes nothing and gets the same answer. */
+type Upload = Omit<FileRow, 'orgId'>;
+
+/** Whether the owner has this very file under its id already. That one's time before clearing starts again. */
+async function isRepeat(scope: Scope, upload: Upload): Promise<boolean> {
+  const first = await selectOwnFile(scope, upload.ownerId, upload.id);
+  if (first && first.sha256 !== upload.sha256) throw idTaken();
+  return first !== undefined && (await setFilesCheck(scope, [upload.id], upload.checkAt)) > 0;
+}
+
+function idTaken(): Refusal {
+  return invalid([{ path: 'id', code: 'repeated' }]);
+}
+
+async function writeBytes(backend: Backend, storageId: string, bytes: Buffer): Promise<void> {
+  try {
+    await requireDiskSpace(backend);
+    await writeStoredFile(backend.dataFolder, storageId, bytes);
+  } catch (error) {
+    if (!(error instanceof Refusal) && !isDiskFull(error)) throw error;
+    backend.log.error({ dataFolder: backend.dataFolder }, 'An upload was refused because the disk is full');
+    throw diskFull();
+  }
+}
+
+/** Sending the same file under the same id again gets the same answer, also after it was cleared as unused. */
 export async function storeFile(
   backend: Backend,
   owner: Person,
   { id = randomUUID(), bytes: uploaded }: { id?: string; bytes: Buffer },
 ): Promise<FileRef> {
   const { mime, bytes } = await acceptContent(uploaded);
+  const now = backend.now();
   const reference = { id, ownerId: owner.id, mime, sizeBytes: bytes.length };
-  const file = { ...reference, storageId: newStorageId(), sha256: sha256(bytes), createdAt: backend.now() };
+  const file = {
+    ...reference,
+    storageId: newStorageId(),
+    sha256: sha256(bytes),
+    createdAt: now,
+    checkAt: nextFileCheck(now),
+  };
+  const isNew = await reading(backend, owner, async (scope) => {
+    if (await isRepeat(scope, file)) return false;
+    await requireQuota(scope, owner.id, bytes.length, now);
+    return true;
+  });
+  if (!isNew) return reference;
 
   // The bytes go first and stay if the insert throws: a lost connection may still have committed it.
-  await writeStoredFile(backend.dataFolder, file.storageId, bytes);
+  await writeBytes(backend, file.storageId, bytes);
   const [inserted] = await writing(backend, owner, (scope) => insertFile(scope, file));
   if (inserted) return reference;
 
   await removeStoredFile(backend.dataFolder, file.storageId);
-  const first = await reading(backend, owner, (scope) => selectOwnFile(scope, owner.id, id));
-  if (first?.sha256 !== file.sha256) throw invalid([{ path: 'id', code: 'repeated' }]);
+  if (!(await reading(backend, owner, (scope) => isRepeat(scope, file)))) throw idTaken();
   return reference;
 }
 

@@ -1,8 +1,24 @@
 import pg from 'pg';
-import { type Database, type Session, databaseOn, sessionOn } from '../database';
+import { type Database, type Session, type WithSession, databaseOn, sessionOn } from '../database';
+import { serverLockClass } from '../servers';
 import { StoreError } from '../store-error';
+import { queueWrites } from './write-queue';
 
-export async function openPostgres(url: string, onError: (error: Error) => void): Promise<Database> {
+/** For a server alone. A command's statements may take minutes, and someone is there to interrupt it. */
+const serverTimeouts = {
+  statement_timeout: 15_000,
+  // For when the database says nothing at all. The connection is then dropped.
+  query_timeout: 20_000,
+  // Frees the locks of a server that has vanished.
+  idle_in_transaction_session_timeout: 60_000,
+};
+
+/** With `serverId`, statements have a time limit, and every connection shows other servers that this one runs. */
+export async function openPostgres(
+  url: string,
+  onError: (error: Error) => void,
+  serverId?: number,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'expense-approval',
@@ -14,11 +30,16 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    ...(serverId !== undefined && serverTimeouts),
   });
   pool.on('error', onError);
-  // The pool listens only to idle clients, and an error event that nobody hears ends the process.
-  // A borrower learns of the error from its statement, and the pool drops the client when it comes back.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', (client) => {
+    // The pool listens only to idle clients, and an error event that nobody hears ends the process.
+    // A borrower learns of the error from its statement, and the pool drops the client when it comes back.
+    client.on('error', () => undefined);
+    if (serverId !== undefined)
+      client.query('select pg_advisory_lock_shared($1, $2)', [serverLockClass, serverId]).catch(onError);
+  });
 
   try {
     (await pool.connect()).release();
@@ -29,18 +50,15 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
   }
 
   const sessions = new WeakMap<pg.PoolClient, Session>();
-  return databaseOn(
-    'postgres',
-    async (use) => {
-      const client = await pool.connect();
-      const session = sessions.get(client) ?? sessionOn(client);
-      sessions.set(client, session);
-      try {
-        return await use(session);
-      } finally {
-        client.release();
-      }
-    },
-    () => pool.end(),
-  );
+  const withSession: WithSession = async (use) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? sessionOn(client);
+    sessions.set(client, session);
+    try {
+      return await use(session);
+    } finally {
+      client.release();
+    }
+  };
+  return queueWrites(databaseOn('postgres', withSession, () => pool.end()));
 }

@@ -1,5 +1,6 @@
 import { and, eq, lt } from 'drizzle-orm';
 import type { Connection } from '../database';
+import { deleteInBatches } from '../delete-in-batches';
 import { idempotencyKeys } from '../schema/requests';
 import { type Placeholders, columnValues, unscopedStatement } from '../statement';
 
@@ -19,6 +20,6 @@ export const insertIdempotencyKey = unscopedStatement((orm, value: Placeholders<
     .values(columnValues(idempotencyKeys, value, ['employeeId', 'key', 'fingerprint', 'answer', 'at'])),
 );
 
-export async function deleteIdempotencyKeysBefore({ orm }: Connection, moment: Date): Promise<void> {
-  await orm.delete(idempotencyKeys).where(lt(idempotencyKeys.at, moment));
+export function deleteIdempotencyKeysBefore(connection: Connection, moment: Date): Promise<void> {
+  return deleteInBatches(connection, idempotencyKeys, lt(idempotencyKeys.at, moment));
 }

@@ -10,7 +10,7 @@ import { select } from '../support/store';
 /** Reads everything back through the API, as the people it belongs to. */
 export async function readBack(network: Network, people: Person[], chance: Chance) {
   const { journal } = network;
-  const found: Omit<Evidence, 'rows'> = {
+  const found: Omit<Evidence, 'rows' | 'lostWrites' | 'paidFiles'> = {
     journal,
     requests: [],
     files: new Map(),

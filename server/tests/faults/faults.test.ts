@@ -2,13 +2,14 @@ import { expect, test } from 'vitest';
 import { runFaults } from './run';
 
 test(
-  'concurrent clients, lost replies and kill -9 break no invariant',
-  { timeout: 300_000 },
+  'concurrent clients, lost replies, kill -9 and a restore break no invariant',
+  { timeout: 600_000 },
   async ({ signal }) => {
     const report = await runFaults({
       seed: 'short',
       operations: 800,
       kills: 3,
+      restores: 1,
       clusterUrl: process.env.TEST_DATABASE_URL,
       signal,
     });
@@ -20,5 +21,6 @@ test(
       expect.arrayContaining(['alreadyProcessed', 'notYourStep', 'overlap']),
     );
     expect(Math.min(report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(0);
+    expect(Math.min(report.exportsKilled, report.lostByRestores, report.paidFiles)).toBeGreaterThan(0);
   },
 );

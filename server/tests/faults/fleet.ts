@@ -3,21 +3,21 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import type { StoreAddress } from '../../src/storage/open';
 import type { Chance } from '../../../scripts/chance';
+import type { ScratchStore } from '../../../scripts/scratch-store';
 
 const program = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const projectRoot = fileURLToPath(new URL('../../..', import.meta.url));
 
 /** The `serve` processes on one store. */
 export class Fleet {
-  store: StoreAddress;
+  store: ScratchStore;
   running = new Set<ChildProcess>();
   urls = new Map<ChildProcess, string>();
   /** What ended the run early, such as a process that exited by itself. */
   crash?: Error;
 
-  constructor(store: StoreAddress) {
+  constructor(store: ScratchStore) {
     this.store = store;
   }
 

@@ -1,10 +1,14 @@
 /** What must hold after any run. Each check answers its violations, and uses none of the product's rules. */
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@expense-approval/core/collections';
+import type { PaidFile } from './finance';
 import type { Write } from './network';
+import { paymentInvariants } from './payment-invariants';
 
 export interface Evidence {
   journal: Write[];
+  lostWrites: Write[];
+  paidFiles: PaidFile[];
   /** Every request in anyone's list, as its owner reads it. */
   requests: any[];
   /** The content of each acknowledged upload, as its owner reads it. */
@@ -198,6 +202,7 @@ const invariants = {
   'No excess is unflagged': noExcessIsUnflagged,
   'Each outcome has one notification': outcomesAreToldOnce,
   'Each submitted request has its own number': numbersAreUnique,
+  ...paymentInvariants,
 };
 
 export function violationsIn(evidence: Evidence): string[] {

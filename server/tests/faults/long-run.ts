@@ -1,4 +1,4 @@
-/** `npm run test:faults [-- --engine embedded|postgres --seed S --operations N --kills N]` */
+/** `npm run test:faults [-- --engine embedded|postgres --seed S --operations N --kills N --restores N]` */
 import { Command, Option } from 'commander';
 import { startCluster } from '../../../scripts/postgres-cluster';
 import { runFaults } from './run';
@@ -12,20 +12,21 @@ const program = new Command('test:faults')
   .addOption(new Option('--engine <name>', 'only this engine').choices(engines))
   .option('--seed <text>', "fixes the clients' choices", '1')
   .option('--operations <count>', 'writes to attempt', count, 10_000)
-  .option('--kills <count>', 'times to kill a server', count, 50);
-const { engine: only, seed, operations, kills } = program.parse().opts();
+  .option('--kills <count>', 'times to kill a server', count, 50)
+  .option('--restores <count>', 'times to lose the store and restore a backup', count, 6);
+const { engine: only, seed, operations, kills, restores } = program.parse().opts();
 
 const interruption = new AbortController();
 const { signal } = interruption;
 for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => interruption.abort());
 
 for (const engine of only ? [only] : engines) {
-  console.log(`${engine}: ${operations} operations, ${kills} kills, seed ${seed}`);
+  console.log(`${engine}: ${operations} operations, ${kills} kills, ${restores} restores, seed ${seed}`);
   const given = process.env.DATABASE_URL;
   const cluster = engine === 'postgres' && !given ? await startCluster() : undefined;
   const clusterUrl = engine === 'postgres' ? given || cluster.url : undefined;
   const started = performance.now();
-  const report = await runFaults({ seed, operations, kills, clusterUrl, signal }).finally(() =>
+  const report = await runFaults({ seed, operations, kills, restores, clusterUrl, signal }).finally(() =>
     cluster?.stop(),
   );
   const { violations, ...figures } = report;

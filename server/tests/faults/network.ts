@@ -27,11 +27,17 @@ const mostAttempts = 30;
 export class Network {
   fleet: Fleet;
   journal: Write[] = [];
+  /** Writes that came after a backup which was then restored. */
+  lostWrites: Write[] = [];
   violations: string[] = [];
   faults = { repliesLost: 0, hungUp: 0, cutByKill: 0 };
 
   constructor(fleet: Fleet) {
     this.fleet = fleet;
+  }
+
+  get writeCount() {
+    return this.journal.length + this.lostWrites.length;
   }
 
   /** Answers nothing when the connection broke. */

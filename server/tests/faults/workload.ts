@@ -24,6 +24,18 @@ export class Workload {
     this.reference = reference;
   }
 
+  /** Answers the function that takes the clients back to this moment, as a restore does the store. */
+  remember() {
+    const { journal, lostWrites } = this.network;
+    const { length } = journal;
+    const [open, seenVersions] = [[...this.open], [...this.seenVersions]];
+    return () => {
+      lostWrites.push(...journal.splice(length));
+      this.open = new Map(open);
+      this.seenVersions = new Map(seenVersions);
+    };
+  }
+
   person(id: string) {
     return this.people.find((person) => person.id === id);
   }

@@ -29,6 +29,8 @@ export function useRequestRows(type: RequestType, status: Status | null, search:
   const { matches } = useHeadlineWords();
   const unlisted = drafts
     .filter((draft) => draft.status === (status ?? draft.status) && matches(draft.headline, search.trim()))
+    // Once its edits are sent, only the server knows whether a returned request was dismissed.
+    .filter((draft) => draft.status === 'draft' || draft.waiting || draft.refused)
     .filter((draft) => !items.some(({ id }) => id === draft.id))
     .map((draft): RequestRow => ({ ...draft.headline, id: draft.id, type, status: draft.status, draft }));
   const listed = items.map((sent) =>

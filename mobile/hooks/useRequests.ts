@@ -46,7 +46,7 @@ export function useRequestList(
 }
 
 export interface Move {
-  action: Exclude<Action, 'submit'>;
+  action: Exclude<Action, 'submit'> | 'dismiss';
   /** The version that the user was looking at, which need not be the latest that this device knows. */
   version: number;
   comment?: string;

@@ -7,31 +7,30 @@ import { Text } from '@/components/kit/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
-export function StandingPills({
-  status,
-  overStandard,
-}: {
+interface Labels {
   status?: Status;
   overStandard: boolean;
-}): ReactNode {
+  dismissedAt?: string | null;
+}
+
+export function StatusPills({ status, overStandard, dismissedAt }: Labels): ReactNode {
   const { t } = useI18n();
   return (
     <View style={styles.pills}>
       {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
       {status && <StatusPill status={status} />}
+      {dismissedAt ? <Pill label={t('requests.dismissed')} /> : null}
     </View>
   );
 }
 
-interface Props {
+interface Props extends Labels {
   title: string;
   quantity: string;
   subtitle: string;
   /** A draft has none. */
   number?: string | null;
   date: string;
-  status?: Status;
-  overStandard: boolean;
   /** Under a rule, at the bottom. */
   footer?: ReactNode;
   onPress(): void;
@@ -46,7 +45,7 @@ export function RequestCard({
   date,
   footer,
   onPress,
-  ...standing
+  ...labels
 }: Props): ReactNode {
   return (
     <Card onPress={onPress}>
@@ -69,7 +68,7 @@ export function RequestCard({
         <Text variant="meta" color="secondary">
           {number ? `${number} · ${date}` : date}
         </Text>
-        <StandingPills {...standing} />
+        <StatusPills {...labels} />
       </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Card>

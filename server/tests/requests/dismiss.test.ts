@@ -37,11 +37,9 @@ test('a dismissed request stays returned, and leaves the badge and the default l
 
 test('editing or resubmitting brings it back', async ({ employee, manager }) => {
   const returned = await manager.act(await employee.submitTrip(), 'return', 'Not this month');
-  const edited = await employee.save(
-    'trip',
-    await employee.tripFields({ purpose: 'After all' }),
-    await employee.act(returned, 'dismiss'),
-  );
+  await employee.act(returned, 'dismiss');
+  // From a device that has not heard of the dismissal.
+  const edited = await employee.save('trip', await employee.tripFields({ purpose: 'After all' }), returned);
   expect([edited.dismissedAt, await badgeOf(employee), await tripsOf(employee)]).toEqual([
     null,
     1,

@@ -48,7 +48,7 @@ test('pending leave keeps its route and its place, and is approved with the new 
   expect(shown).toMatchObject({ days: 4, route: leave.route, waitingOn: leave.waitingOn });
   expect((await manager.get('/approvals')).items).toMatchObject([{ total: 4 }]);
   expect((await balanceOf(employee)).pending).toBe(4);
-  expect((await company.approveFully(shown)).days).toBe(4);
+  expect((await company.approveFully(leave)).days).toBe(4);
   expect(await balanceOf(employee)).toMatchObject({ used: 7, pending: 0 });
   expect((await company.mailTo('employee')).at(-1)?.text).toContain('Working days: 4');
 });

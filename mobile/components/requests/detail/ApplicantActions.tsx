@@ -13,28 +13,31 @@ import { useRouter } from '@/hooks/useRouter';
 import { showToast } from '@/services/toast';
 import { formLink, listLink } from '@/services/links';
 
+const toasts = { withdraw: 'withdrawn', delete: 'deleted', dismiss: 'dismissed' } as const;
+
 interface RemovalProps {
-  kind: 'withdraw' | 'delete';
+  kind: keyof typeof toasts;
   label: string;
   perform(): Promise<unknown>;
   onDone?(): void;
 }
 
-/** A destructive button that asks first. A failure that a retry could mend stays in the question. */
+/** A button that takes a request away, and asks first. A failure that a retry could mend stays in the question. */
 function Removal({ kind, label, perform, onDone }: RemovalProps): ReactNode {
   const { t, describeError } = useI18n();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: perform,
-    onSuccess: () =>
-      showToast(t(kind === 'delete' ? 'requests.actions.deleted' : 'requests.actions.withdrawn')),
+    onSuccess: () => showToast(t(`requests.actions.${toasts[kind]}`)),
     onError(failure) {
       if (!isOvertaken(failure)) return;
       showToast(describeError(failure));
       setAsking(false);
     },
   });
+
+  const isFinal = kind !== 'dismiss';
 
   function ask(): void {
     reset();
@@ -43,9 +46,14 @@ function Removal({ kind, label, perform, onDone }: RemovalProps): ReactNode {
 
   return (
     <>
-      <Button variant="destructive" label={label} disabled={!online} onPress={ask} />
+      <Button
+        variant={isFinal ? 'destructive' : 'secondary'}
+        label={label}
+        disabled={!online}
+        onPress={ask}
+      />
       <ConfirmDialog
-        destructive
+        destructive={isFinal}
         visible={asking}
         title={t(`requests.actions.${kind}Title`)}
         message={t(`requests.actions.${kind}Message`)}
@@ -65,11 +73,12 @@ function offersFor({
   type,
   status,
   allowed,
-}: AnyRequest): Record<'edit' | 'delete' | 'withdraw' | 'claim' | 'copy', boolean> {
+}: AnyRequest): Record<'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy', boolean> {
   return {
     edit: allowed.includes('edit'),
     delete: allowed.includes('delete'),
     withdraw: allowed.includes('withdraw'),
+    dismiss: allowed.includes('dismiss'),
     claim: type === 'trip' && status === 'approved',
     copy: status === 'rejected' || status === 'withdrawn',
   };
@@ -97,6 +106,13 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
           kind="withdraw"
           label={t('vocabulary.action.withdraw')}
           perform={() => act({ action: 'withdraw', version })}
+        />
+      )}
+      {offers.dismiss && (
+        <Removal
+          kind="dismiss"
+          label={t('requests.actions.dismiss')}
+          perform={() => act({ action: 'dismiss', version })}
         />
       )}
       {offers.edit && (

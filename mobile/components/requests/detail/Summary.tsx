@@ -7,7 +7,7 @@ import { Text } from '@/components/kit/Text';
 import { colors, space } from '@/constants/theme';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
 import { IconNote } from '../IconNote';
-import { StandingPills } from '../RequestCard';
+import { StatusPills } from '../RequestCard';
 import { WaitingNote } from '../WaitingNote';
 
 function ownWordsOf(request: AnyRequest): string {
@@ -51,13 +51,17 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
           </Text>
         ) : null}
       </View>
-      <View style={[styles.spread, styles.standing]}>
+      <View style={[styles.spread, styles.status]}>
         {number ? (
           <Text selectable variant="meta" color="secondary">
             {number}
           </Text>
         ) : null}
-        <StandingPills status={status} overStandard={request.findings.length > 0} />
+        <StatusPills
+          status={status}
+          overStandard={request.findings.length > 0}
+          dismissedAt={request.dismissedAt}
+        />
       </View>
       {(!isOwn || waiting) && (
         <View style={styles.people}>
@@ -81,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  standing: { rowGap: space.xs },
+  status: { rowGap: space.xs },
   shrink: { flexShrink: 1, maxWidth: '100%' },
   people: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -39,8 +39,9 @@ export function dismissRequest(
         detail: null,
         at: context.now,
       };
-      const dismissed = { ...request, version: request.version + 1, dismissedAt: entry.at };
-      await saveDismissal(context.scope, dismissed, entry);
+      // The version stays, so that an edit still unsent on a device is no conflict and brings the request back.
+      const dismissed = { ...request, dismissedAt: entry.at };
+      await saveDismissal(context.scope, entry);
       return view(context, { ...stored, request: dismissed, timeline: [...stored.timeline, entry] });
     },
   );

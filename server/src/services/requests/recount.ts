@@ -1,4 +1,7 @@
-/** Leave follows the calendar: a change of holidays recounts what is pending or approved. */
+/**
+ * Leave follows the calendar: a change of holidays recounts what is pending or approved. The version
+ * stays, so that an approver who has the request open can still decide on it.
+ */
 import type { Day } from '@expense-approval/core/calendar';
 import { unique } from '@expense-approval/core/collections';
 import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
@@ -55,7 +58,7 @@ async function recount(
   const byNobody = { step: 0, role: null, actorId: null, comment: null };
   await saveRecount(
     scope,
-    { version: leave.version + 1, headline: { ...leave.headline, total: days.after } },
+    { ...leave.headline, total: days.after },
     {
       ...byNobody,
       requestId,

@@ -1,17 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { actions, requests } from '../schema/requests';
-import type { RequestRow } from './records';
 import type { ActionRow } from './timeline';
 
-export async function saveDismissal(
-  { orm, orgId }: Scope,
-  { version, dismissedAt }: RequestRow,
-  entry: ActionRow,
-): Promise<void> {
+export async function saveDismissal({ orm, orgId }: Scope, entry: ActionRow): Promise<void> {
   await orm
     .update(requests)
-    .set({ version, dismissedAt })
+    .set({ dismissedAt: entry.at })
     .where(and(eq(requests.orgId, orgId), eq(requests.id, entry.requestId)));
   await orm.insert(actions).values(entry);
 }

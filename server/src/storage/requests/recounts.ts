@@ -7,20 +7,17 @@ import { isCounted, leaveCharges } from './counted';
 import type { RequestRow } from './records';
 import { type ActionRow, nextTimelinePosition } from './timeline';
 
-export type LeaveToRecount = Pick<
-  RequestRow,
-  'id' | 'employeeId' | 'version' | 'round' | 'fields' | 'headline'
-> & {
+export type LeaveToRecount = Pick<RequestRow, 'id' | 'employeeId' | 'round' | 'fields' | 'headline'> & {
   charges: LeaveCharge[];
   nextTimelinePosition: number;
 };
 
 /** The organisation's pending and approved leave that takes in any of those days, oldest first. */
 export async function selectLeaveOn({ orm, orgId }: Scope, days: readonly Day[]): Promise<LeaveToRecount[]> {
-  const { id, employeeId, version, round, fields, headline, firstDay, lastDay } = requests;
+  const { id, employeeId, round, fields, headline, firstDay, lastDay } = requests;
   const list = sql`${sql.param(days)}::date[]`;
   return orm
-    .select({ id, employeeId, version, round, fields, headline, charges: leaveCharges, nextTimelinePosition })
+    .select({ id, employeeId, round, fields, headline, charges: leaveCharges, nextTimelinePosition })
     .from(requests)
     .where(
       and(
@@ -34,12 +31,12 @@ export async function selectLeaveOn({ orm, orgId }: Scope, days: readonly Day[])
 
 export async function saveRecount(
   { orm, orgId }: Scope,
-  request: Pick<RequestRow, 'version' | 'headline'>,
+  headline: RequestRow['headline'],
   entry: ActionRow,
 ): Promise<void> {
   await orm
     .update(requests)
-    .set(request)
+    .set({ headline })
     .where(and(eq(requests.orgId, orgId), eq(requests.id, entry.requestId)));
   await orm.insert(actions).values(entry);
 }

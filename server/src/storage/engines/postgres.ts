@@ -13,7 +13,7 @@ const serverTimeouts = {
   idle_in_transaction_session_timeout: 60_000,
 };
 
-/** With `serverId`, statements have a time limit, and every connection shows other servers that this one runs. */
+/** With `serverId`, statements have a time limit, writes queue, and each connection shows that this server runs. */
 export async function openPostgres(
   url: string,
   onError: (error: Error) => void,
@@ -60,5 +60,6 @@ export async function openPostgres(
       client.release();
     }
   };
-  return queueWrites(databaseOn('postgres', withSession, () => pool.end()));
+  const database = databaseOn('postgres', withSession, () => pool.end());
+  return serverId === undefined ? database : queueWrites(database);
 }

@@ -5,8 +5,7 @@ import type { HoldReport } from '../services/exports/restore-hold';
 import { someOf } from '../services/imports/report';
 import { UnreadableFile } from '../spreadsheets/read/unreadable-file';
 import { CommandFailure } from './failure';
-import { tell } from './tell';
-import { counted } from './wording';
+import { counted, tell } from './output';
 
 export function holdMessage({ claims, backupTakenAt, firstLostBatch }: Hold): string {
   const held = claims > 0 ? `${counted(claims, 'approved claim')} held` : 'Claims from before it are held';

@@ -7,11 +7,10 @@ import { backupFolder } from '../storage/live-copy';
 import { openEngine, openUnmigrated } from '../storage/open';
 import type { RunningServer } from '../control/client';
 import { CommandFailure } from './failure';
+import { counted, tell, tellFailure } from './output';
 import type { Settings } from './settings';
 import { reachStore, whenFree } from './store';
-import { tell, tellFailure } from './tell';
 import { moveIntoPlace, stageFile } from './whole-file';
-import { counted } from './wording';
 
 function readAndClose(database: Database, { dataFolder }: Settings, output: Writable): Promise<BackupReport> {
   return writeBackup({ database, dataFolder, now: () => new Date() }, output).finally(database.close);

@@ -9,9 +9,9 @@ import { diskSpace } from '../storage/disk';
 import { migrationLevel, readMigrations } from '../storage/migrate';
 import { openUnmigrated } from '../storage/open';
 import { describeFailure } from './failure';
+import { tell, tellFailure } from './output';
 import type { Settings } from './settings';
 import { reachStore } from './store';
-import { tell, tellFailure } from './tell';
 
 type Finding = [level: 'ok' | 'warning' | 'problem', text: string];
 

@@ -9,11 +9,10 @@ import { withExportLock } from '../storage/export-lock';
 import { holdMessage, readPaidFiles, tellOfRelease } from './already-paid';
 import type { Commands } from '../control/commands';
 import { CommandFailure, describeFailure } from './failure';
+import { counted, tell } from './output';
 import type { Settings } from './settings';
 import { whenFree, withCommands } from './store';
-import { tell } from './tell';
 import { finalNameOf, moveIntoPlace, stageFile } from './whole-file';
-import { counted } from './wording';
 
 interface Options extends ExportChoice {
   org?: string;

@@ -4,10 +4,9 @@ import { type ReadTable, readPaths } from '../services/imports/read/paths';
 import type { ImportProblem, ImportReport } from '../services/imports/report';
 import { sheetNamed } from '../services/imports/sheets';
 import { CommandFailure } from './failure';
+import { counted, tell } from './output';
 import type { Settings } from './settings';
 import { withCommands } from './store';
-import { tell } from './tell';
-import { counted } from './wording';
 
 interface Options extends Pick<ImportOptions, 'org' | 'dryRun' | 'hidden'> {
   encoding?: string;

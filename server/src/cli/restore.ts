@@ -2,9 +2,9 @@ import { readArchive } from '../services/backup/archive';
 import { openBackup, restoreBackup } from '../services/backup/restore';
 import { readMigrations } from '../storage/migrate';
 import { openEngine } from '../storage/open';
+import { tell, tellFailure } from './output';
 import type { Settings } from './settings';
 import { takeStore } from './store';
-import { tell, tellFailure } from './tell';
 
 export async function restore(settings: Settings, file: string): Promise<void> {
   const { dataFolder } = settings;

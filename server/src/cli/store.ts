@@ -7,8 +7,8 @@ import { type RunningServer, serverAt } from '../control/client';
 import type { Commands } from '../control/commands';
 import { findServer } from '../control/socket';
 import { CommandFailure } from './failure';
+import { tell, tellFailure } from './output';
 import type { Settings } from './settings';
-import { tell, tellFailure } from './tell';
 
 const patienceMilliseconds = 10 * 60_000;
 

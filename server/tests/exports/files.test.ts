@@ -1,5 +1,8 @@
 import { readXlsx } from 'hucre/xlsx';
 import { expect } from 'vitest';
+import { makeBatch } from '../../src/services/exports/batches';
+import { listRequests } from '../../src/services/requests/lists';
+import { readRequest } from '../../src/services/requests/read';
 import { recordsOf, test } from './fixtures';
 
 const halfCent = { amount: 0.01, currency: 'USD', fxRate: 0.5 };
@@ -35,6 +38,33 @@ test("a linked claim has its trip's cost centre, its findings and reasons", asyn
       reason: '客户指定餐厅',
     },
   ]);
+});
+
+test('a batch reads the same after its applicant has moved to another department', async ({ site }) => {
+  await site.claim();
+  const before = await site.file('a.csv');
+  const moved = await site.import({
+    departments: 'code,name,costCentre\nNEW,Elsewhere,CC-999',
+    employees: 'code,department\n0004,NEW',
+  });
+  expect(moved).toMatchObject({ problems: [], counts: { employees: { updated: 1 } } });
+  expect(`${await site.file('b.csv', { batch: '1' })}`).toBe(`${before}`);
+  await site.claim();
+  expect(recordsOf(await site.file('c.csv'))).toMatchObject([
+    { department: 'Elsewhere', costCentre: 'CC-999' },
+  ]);
+});
+
+test('a claim says when its batch was made, in its list too', async ({ site }) => {
+  const { id } = await site.claim();
+  const employee = await site.actor('0004');
+  const exportedAt = async () => [
+    (await readRequest(site.backend, employee, { type: 'expense', id })).exportedAt,
+    (await listRequests(site.backend, employee, 'expense', {})).items[0].exportedAt,
+  ];
+  expect(await exportedAt()).toEqual([null, null]);
+  const { batch } = await makeBatch(site.backend, site, { origin: 'app' });
+  expect(await exportedAt()).toEqual([batch.madeAt.toISOString(), batch.madeAt.toISOString()]);
 });
 
 test('a workbook has real numbers and dates, and totals by employee', async ({ site }) => {

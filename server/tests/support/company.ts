@@ -15,6 +15,8 @@ export interface Control {
   importSheets(org: string, sheets: Sheets): Promise<any>;
   session(email: string): Promise<{ token: string; id: string }>;
   emailOf(employeeId: string): Promise<string>;
+  /** As `export claims --already-paid` does with these rows. */
+  recordAsPaid(org: string, lines: any[]): Promise<unknown>;
   /** Delivers what is queued first. */
   mailTo(email: string): Promise<ReceivedMail[]>;
   /** A JPEG in base64. */

@@ -37,6 +37,7 @@ function remoteControl({ controlUrl }: RemoteServer): Control {
     createCompany: call('createCompany'),
     importSheets: call('importSheets'),
     session: call('session'),
+    recordAsPaid: call('recordAsPaid'),
     emailOf: call('emailOf'),
     mailTo: call('mailTo'),
     drawReceipt: call('drawReceipt'),

@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { startSession } from '../../../scripts/start-session';
+import { commandsOn } from '../../src/control/commands';
 import { buildApp } from '../../src/http/app';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { type Backend, createBackend } from '../../src/services/backend';
@@ -42,6 +43,7 @@ function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 's
       const [{ id }] = await people(eq(employees.email, email));
       return { id, token: await startSession(backend, id) };
     },
+    recordAsPaid: (org, lines) => commandsOn(backend).releaseHold({ org, lines }),
     emailOf: async (id) => (await people(eq(employees.id, id)))[0].email,
     async mailTo(email) {
       await deliverDueMail(backend);

@@ -8,3 +8,7 @@ export function tell(line: string): void {
 export function tellFailure(error: unknown): void {
   tell(describeFailure(error));
 }
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -66,6 +66,11 @@ export default defineConfig(
     '/(services|http|cli|storage|mail|jobs)/',
     'Spreadsheets know only core.',
   ),
+  forbidImports(
+    ['server/src/receipts/**'],
+    '/(services|http|cli|storage|mail|jobs)/',
+    'Receipts know only core.',
+  ),
   forbidImports(['server/src/mail/**'], '/(services|http|cli|storage|jobs)/', 'Mail knows only core.'),
   forbidImports(
     ['server/src/services/**'],

@@ -20,7 +20,10 @@ const parts: Part[] = [
     outputs: ['dist/cli.js', 'dist/program', 'dist/migrations'],
     make: async () => {
       await build({
-        entryPoints: { cli: 'server/src/cli/main.ts' },
+        entryPoints: {
+          cli: 'server/src/cli/main.ts',
+          'program/receipt-worker': 'server/src/receipts/worker.ts',
+        },
         outdir: 'dist',
         // Split, so that a command loads only what it runs. server/src/assets.ts counts on this folder's depth.
         splitting: true,

@@ -20,6 +20,9 @@ export const limits = {
   /** What the app aims under, so that a receipt is within 1 MB however a megabyte is counted. */
   imageTargetBytes: 1_000_000,
   pdfBytes: 5 * 1024 * 1024,
+  documentPages: 100,
+  /** Of an OFD, which is a zip, and of a PDF's attachment. */
+  unpackedBytes: 30 * 1024 * 1024,
   importFileBytes: 50 * 1024 * 1024,
   dashboardName: 40,
   dashboardCards: 20,

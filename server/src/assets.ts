@@ -7,3 +7,8 @@ export const migrationsFolder = fileURLToPath(new URL('../migrations', import.me
 const packageRoot = new URL('../../', import.meta.url);
 
 export const webFolder = fileURLToPath(new URL('dist/web', packageRoot));
+
+/** The program that opens receipts in a process of its own. As source it needs a loader. */
+export const receiptWorker = import.meta.url.endsWith('.ts')
+  ? { path: new URL('receipts/worker.ts', import.meta.url), nodeOptions: ['--import', 'tsx'] }
+  : { path: new URL('receipt-worker.js', import.meta.url), nodeOptions: [] };

@@ -1,0 +1,171 @@
+import { zipSync } from 'fflate';
+import PdfDocument from 'pdfkit';
+import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { writePdf } from '../../src/receipts/formats/pdf-writer';
+import { countPages, drawPage } from '../../src/receipts/pages';
+import { readReceipt } from '../../src/receipts/read-receipt';
+import { documentTypes } from '../../src/receipts/receipt-file';
+import {
+  digitalInvoice,
+  digitalInvoiceXml,
+  hotelFolio,
+  railwayTicket,
+} from '../../src/receipts/specimens/specimens';
+import { dinner, ofdOf } from './fixtures';
+
+const { pdf, ofd, xml } = documentTypes;
+const read = (mime: string, bytes: Uint8Array | string) =>
+  readReceipt({ mime, bytes: Buffer.from(bytes), today: '2027-01-10' });
+const dinnerFacts = {
+  total: 980,
+  date: dinner.date,
+  invoiceNumber: dinner.number,
+  seller: dinner.seller,
+  currency: 'CNY',
+  category: 'meal',
+};
+
+const crossIndustry = `<rsm:CrossIndustryInvoice xmlns:rsm="r" xmlns:ram="a" xmlns:udt="u">
+  <rsm:ExchangedDocument><ram:ID>R-0042</ram:ID><ram:IssueDateTime><udt:DateTimeString>20260305</udt:DateTimeString></ram:IssueDateTime></rsm:ExchangedDocument>
+  <rsm:SupplyChainTradeTransaction><ram:SellerTradeParty><ram:Name>Müller &amp; Söhne</ram:Name></ram:SellerTradeParty>
+  <ram:InvoiceCurrencyCode>EUR</ram:InvoiceCurrencyCode><ram:TaxTotalAmount>19</ram:TaxTotalAmount><ram:GrandTotalAmount>119</ram:GrandTotalAmount>
+  </rsm:SupplyChainTradeTransaction></rsm:CrossIndustryInvoice>`;
+const ubl = `<Invoice xmlns:cbc="b" xmlns:cac="a"><cbc:ID>R-0042</cbc:ID><cbc:IssueDate>2026-03-05</cbc:IssueDate><cbc:DocumentCurrencyCode>EUR</cbc:DocumentCurrencyCode>
+  <cac:AccountingSupplierParty><cac:Party><cac:PartyName><cbc:Name>Müller &amp; Söhne</cbc:Name></cac:PartyName></cac:Party></cac:AccountingSupplierParty>
+  <cac:TaxTotal><cbc:TaxAmount>19.00</cbc:TaxAmount></cac:TaxTotal>
+  <cac:LegalMonetaryTotal><cbc:TaxInclusiveAmount>119.00</cbc:TaxInclusiveAmount><cbc:PayableAmount>19.00</cbc:PayableAmount></cac:LegalMonetaryTotal></Invoice>`;
+const europeanFacts = {
+  total: 119,
+  tax: 19,
+  date: '2026-03-05',
+  invoiceNumber: 'R-0042',
+  seller: 'Müller & Söhne',
+  currency: 'EUR',
+  certain: ['date', 'total', 'currency', 'tax', 'seller', 'invoiceNumber'],
+};
+
+describe('reading a document', () => {
+  test('one Chinese invoice reads the same as a PDF, as XML and as an OFD with or without tags', async () => {
+    const forms = [
+      await read(pdf, await digitalInvoice(dinner)),
+      await read(xml, digitalInvoiceXml(dinner)),
+      await read(ofd, ofdOf(dinner)),
+      await read(ofd, ofdOf(dinner, { tagged: false })),
+    ];
+    for (const facts of forms)
+      expect(facts).toMatchObject({ ...dinnerFacts, invoiceKeys: forms[0].invoiceKeys });
+    expect(forms.map(({ certain }) => certain.includes('total'))).toEqual([true, true, true, false]);
+  });
+
+  test.each([
+    ['a Cross Industry Invoice', Buffer.from(crossIndustry)],
+    ['UBL', Buffer.from(ubl)],
+    ['UBL after a byte order mark', Buffer.from(`\uFEFF${ubl}`)],
+    ['UBL in Latin-1', Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${ubl}`, 'latin1')],
+  ])('%s', async (_, bytes) => expect(await read(xml, bytes)).toMatchObject(europeanFacts));
+
+  test("a PDF's attached XML wins over its print", async () => {
+    const bytes = await writePdf((page) => {
+      page.addPage().text('Total 999.00');
+      page.file(Buffer.from('not XML'), { name: 'terms.txt' });
+      page.file(Buffer.from(crossIndustry), { name: 'factur-x.xml' });
+    });
+    expect(await read(pdf, bytes)).toMatchObject(europeanFacts);
+  });
+
+  test('a railway e-ticket gives the day of travel beside the day of issue', async () => {
+    const expected = { total: 553, date: '2026-03-20', serviceDate: '2026-03-09', category: 'transport' };
+    const ticket = { ...dinner, item: '北京南站 上海虹桥站', total: 553, date: '2026-03-20' };
+    const data = `<xbrl xmlns:rai="r"><rai:ElectronicInvoiceRailwayETicketNumber>${dinner.number}</rai:ElectronicInvoiceRailwayETicketNumber>
+      <rai:DateOfIssue>2026-03-20</rai:DateOfIssue><rai:TravelDate>2026-03-09</rai:TravelDate><rai:Fare>553.00</rai:Fare></xbrl>`;
+    expect(await read(pdf, await railwayTicket(ticket, '2026-03-09'))).toMatchObject(expected);
+    expect(await read(xml, data)).toMatchObject(expected);
+  });
+
+  test('an air itinerary gives its total, not its fare', async () => {
+    const data = `<xbrl xmlns:atr="a"><atr:ElectronicInvoiceAirTransportReceiptNumber>${dinner.number}</atr:ElectronicInvoiceAirTransportReceiptNumber>
+      <atr:IssueDate>2026-03-20</atr:IssueDate><atr:Fare>980.00</atr:Fare><atr:TotalAmount>1110.00</atr:TotalAmount></xbrl>`;
+    expect(await read(xml, data)).toMatchObject({ total: 1110, category: 'transport' });
+  });
+
+  test("a hotel's bill and invoice give the nights", async () => {
+    const stay = {
+      ...dinner,
+      seller: 'Harbour View Hotel',
+      item: 'Room charge',
+      total: 900,
+      number: 'F-20931',
+    };
+    expect(await read(pdf, await hotelFolio(stay, 3, 'SGD'))).toMatchObject({
+      total: 900,
+      currency: 'SGD',
+      nights: 3,
+      serviceDate: '2026-03-06',
+      invoiceNumber: 'F-20931',
+    });
+    expect(await read(pdf, await digitalInvoice({ ...dinner, item: '*住宿服务*住宿费' }, 2))).toMatchObject({
+      category: 'hotel',
+      nights: 2,
+    });
+  });
+});
+
+describe('pages', () => {
+  const darkest = async (mime: string, bytes: Uint8Array) => {
+    const picture = sharp((await drawPage({ mime, bytes, page: 1, longerSide: 400 }))!);
+    const { width, height } = await picture.metadata();
+    expect(Math.max(width, height)).toBe(400);
+    return (await picture.greyscale().stats()).channels[0].min;
+  };
+
+  test('each kind of document is drawn, up to its last page', async () => {
+    const documents = {
+      [pdf]: await digitalInvoice(dinner),
+      [ofd]: ofdOf(dinner),
+      [xml]: digitalInvoiceXml(dinner),
+    };
+    for (const [mime, bytes] of Object.entries(documents)) {
+      expect(await countPages({ mime, bytes })).toBe(1);
+      expect(await darkest(mime, bytes)).toBeLessThan(128);
+      expect(await drawPage({ mime, bytes, page: 2, longerSide: 400 })).toBeNull();
+    }
+  });
+
+  test('Chinese in a font that the PDF does not embed is drawn', async () => {
+    const bytes = Buffer.from(`%PDF-1.4
+      1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj 2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
+      3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 100 100]/Contents 4 0 R/Resources<</Font<</F 5 0 R>>>>>>endobj
+      4 0 obj<</Length 36>>stream\nBT /F 40 Tf 5 40 Td <53D17968> Tj ET\nendstream endobj
+      5 0 obj<</Type/Font/Subtype/Type0/BaseFont/STSong-Light/Encoding/UniGB-UCS2-H/DescendantFonts[<</Type/Font/Subtype/CIDFontType0
+      /BaseFont/STSong-Light/CIDSystemInfo<</Registry(Adobe)/Ordering(GB1)/Supplement 2>>/FontDescriptor<</Type/FontDescriptor/FontName/STSong-Light/Flags 6>>>>]>>endobj
+      trailer<</Root 1 0 R>>\n%%EOF`);
+    expect(await darkest(pdf, bytes)).toBeLessThan(128);
+  });
+
+  test('a document that would not show is refused with the cause', async () => {
+    const locked = new PdfDocument({ userPassword: 'secret' });
+    locked.end();
+    const whole = await digitalInvoice(dinner);
+    const cases = [
+      [pdf, await buffer(locked), 'locked'],
+      [pdf, whole.subarray(0, whole.length - 400), 'damaged'],
+      [pdf, Buffer.from('%PDF-1.7\n%%EOF'), 'damaged'],
+      [ofd, ofdOf(dinner).subarray(0, 500), 'damaged'],
+      [ofd, zipSync({ 'word/document.xml': new Uint8Array(9) }), 'notAnInvoice'],
+      [ofd, zipSync({ 'OFD.xml': new Uint8Array(31 * 2 ** 20) }, { level: 1 }), 'tooLargeUnpacked'],
+      [ofd, ofdOf(dinner, { pages: 101 }), 'tooManyPages'],
+      [xml, Buffer.from('<svg><script>1</script></svg>'), 'notAnInvoice'],
+      [xml, digitalInvoiceXml(dinner).subarray(0, 300), 'damaged'],
+    ] as const;
+    for (const [mime, bytes, why] of cases)
+      await expect(countPages({ mime, bytes })).rejects.toMatchObject({ why });
+  });
+
+  test('a PDF that only forbids editing opens', async () => {
+    const restricted = new PdfDocument({ ownerPassword: 'secret' });
+    restricted.end();
+    expect(await countPages({ mime: pdf, bytes: await buffer(restricted) })).toBe(1);
+  });
+});

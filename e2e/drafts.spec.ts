@@ -1,6 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { button, choose, field, rulesSynced } from './support/forms';
 
+function gate() {
+  let resolve;
+  const promise = new Promise((open) => (resolve = open));
+  return { promise, resolve };
+}
+
 test('two tabs that edit one draft offline keep both edits, and upload one draft', async ({
   page,
   context,
@@ -52,4 +58,72 @@ test('a limit raised while the form is open lifts its warning at the next save',
   await company.import({ standards: 'grade,cityTier,category,limitAmount,unit\nG3,1,hotel,700,perNight' });
   await field(page, 'Purpose').fill('Trade fair');
   await expect(field(page, 'Reason for the hotel rate')).toBeHidden();
+});
+
+test('Copy makes its draft at once, and the copy’s PDF opens before the server has answered', async ({
+  page,
+  signIn,
+  company,
+}) => {
+  const employee = await company.as('employee');
+  const { body: pdf } = await employee.tryUpload(Buffer.from('%PDF-1.4\n%%EOF\n'));
+  const withdrawn = await employee.act(
+    await employee.submitClaim([{ receiptFileIds: [pdf.id] }]),
+    'withdraw',
+  );
+  await signIn('employee', `/claims/${withdrawn.id}`);
+  const { promise: released, resolve: release } = gate();
+  await page.route(/\/claims\/[\da-f-]{36}$/, async (route) => {
+    if (route.request().method() === 'PUT') await released;
+    await route.continue();
+  });
+  await button(page, /^Copy/).click();
+  await expect(page).toHaveURL(/form\?id=/);
+  await button(page, 'Open file 1 of 1').click();
+  await expect(page.getByText('Open PDF')).toBeVisible();
+
+  release();
+  await expect
+    .poll(async () => (await employee.get('/claims')).items.map(({ status }) => status).sort())
+    .toEqual(['draft', 'withdrawn']);
+});
+
+test('deleting a draft from its form leaves no screen of it to go back or forward to', async ({
+  page,
+  signIn,
+  company,
+}) => {
+  const employee = await company.as('employee');
+  const draft = await employee.save('trip', await employee.tripFields());
+  await signIn('employee', `/trips/${draft.id}`);
+  await button(page, 'Edit').click();
+  await button(page, 'Delete draft').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page).toHaveURL(/\/trips$/);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  await page.goto(`/app/trips/form?id=${draft.id}`);
+  await expect(page).toHaveURL(/\/trips$/);
+});
+
+test('a double tap in a form does one thing', async ({ page, signIn, company }) => {
+  const employee = await company.as('employee');
+  const claim = await employee.save('expense', await employee.claimFields([{}]));
+  await signIn('employee', `/claims/form?id=${claim.id}`);
+  await button(page, 'Copy this expense').dblclick();
+  await expect(page.getByText('Expenses (2)')).toBeVisible();
+  await button(page, 'Add expense').dblclick();
+  await expect(page.getByText('Expenses (3)')).toBeVisible();
+  await button(page, 'Remove this expense').dblclick();
+  await expect(page.getByText('Expenses (2)')).toBeVisible();
+  await button(page, /^2\. /).click();
+  await button(page, 'Remove this expense').click();
+  await button(page, 'Remove').dblclick();
+  await expect(page.getByText('Expenses (1)')).toBeVisible();
+
+  await button(page, 'Submit').dblclick();
+  await expect(page).toHaveURL(new RegExp(`/claims/${claim.id}$`));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await employee.reload(claim)).timeline).toMatchObject([{ action: 'submit' }]);
 });

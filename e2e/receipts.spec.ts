@@ -108,3 +108,31 @@ test('a PDF over 5 MB and an unreadable picture are refused at once, and a small
   await expect(page.getByText('All changes saved')).toBeVisible();
   expect((await storedFiles(company, await finish(page, 'Save draft'))).files).toEqual([pdf(2000).buffer]);
 });
+
+test('large photos that are still being prepared at a reload are kept', async ({ page, signIn, company }) => {
+  const photos = await Promise.all([1, 2, 3].map(async () => jpeg(await noise(3000, 2000))));
+  await signIn('employee', '/claims/form');
+  // Until the reload, no picture finishes decoding.
+  await page.evaluate(() => void (window.createImageBitmap = () => new Promise(() => {})));
+  await attach(page, 'Photos', photos);
+  await expect(page.getByText('Preparing 3 files…')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Open file 3 of 3')).toBeVisible();
+  expect((await storedFiles(company, await finish(page, 'Save draft'))).files).toHaveLength(3);
+});
+
+test('a slow upload shows how far it has got', async ({ page, context, signIn }) => {
+  await signIn('employee', '/claims/form');
+  await rulesSynced(page);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 100_000,
+  });
+  await attach(page, 'Photos', [jpeg(await noise(1000, 1000))]);
+  await expect(page.getByText(/^Uploading… [1-9]\d%/)).toBeVisible();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+});

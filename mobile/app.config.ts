@@ -44,8 +44,11 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  // Set by scripts/export-web.ts alone: a phone's links have no base.
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  experiments: {
+    reactCompiler: true,
+    // Set by scripts/export-web.ts alone: a phone's links have no base.
+    baseUrl: process.env.WEB_BASE_PATH,
+  },
   extra: { apiUrl: process.env.API_URL ?? '' },
 };
 

@@ -6,6 +6,12 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const untranspiled =
   'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural|p-limit|yocto-queue';
 
+/** With React Compiler, as Metro builds the app. */
+function babelOptions(preset) {
+  const caller = { ...preset.caller, supportsReactCompiler: true };
+  return { ...preset, caller, configFile: require.resolve('./babel.config.js') };
+}
+
 /** Every test runs twice: with iOS's modules and with Android's. */
 function projectFor({ watchPlugins, ...preset }) {
   return {
@@ -16,9 +22,7 @@ function projectFor({ watchPlugins, ...preset }) {
     transform: Object.fromEntries(
       Object.entries(preset.transform).map(([files, use]) => [
         files,
-        use[0] === 'babel-jest'
-          ? [use[0], { ...use[1], configFile: require.resolve('./babel.config.js') }]
-          : use,
+        use[0] === 'babel-jest' ? [use[0], babelOptions(use[1])] : use,
       ]),
     ),
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`],

@@ -7,7 +7,7 @@ import { rememberRequest, requestKeys } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { useI18n } from './useI18n';
 
-/** Keeps the rest of the app in step with what the uploader learns. Mounted once for a signed-in user. */
+/** Keeps the rest of the app in step with what the drafts learn from the server. Mounted once for a signed-in user. */
 export function useDraftSync(): void {
   const client = useQueryClient();
   const { t } = useI18n();
@@ -15,11 +15,10 @@ export function useDraftSync(): void {
   useEffect(
     () =>
       subscribeToDrafts((event) => {
-        if (event.kind === 'changed') return;
-        if (event.kind === 'answered') return void rememberRequest(client, event.request);
+        if (event.kind === 'answered') rememberRequest(client, event.request);
         if (event.kind === 'forked') showToast(t('forms.conflict.toast'));
-        const staleId = event.kind === 'forked' ? event.originalId : event.draft.id;
-        client.removeQueries({ queryKey: requestKeys.detail(staleId), type: 'inactive' });
+        if (event.kind !== 'forked' && event.kind !== 'deleted') return;
+        client.removeQueries({ queryKey: requestKeys.detail(event.id), type: 'inactive' });
         void client.invalidateQueries({ queryKey: queryKeys.requests });
       }),
     [client, t],

@@ -10,7 +10,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useKnownReference } from '@/contexts/reference';
 import { listDrafts, refreshDrafts, subscribeToDrafts } from '@/services/drafts';
 import { type Draft, isWaiting } from '@/services/drafts/draft';
-import { readValues } from '@/services/drafts/reading';
+import { parseValues } from '@/services/drafts/parse-values';
 
 export interface DraftRow extends Pick<Draft, 'id' | 'type' | 'status' | 'editedAt'> {
   headline: Headline;
@@ -60,16 +60,17 @@ const headlines: {
 
 function rowOf<Type extends RequestType>(draft: Draft<Type>, reference?: Reference): DraftRow {
   const { id, type, status, editedAt } = draft;
+  const { fields, faults } = parseValues(type, draft.values);
   return {
     id,
     type,
     status,
     editedAt,
-    headline: { ...blankHeadline, ...headlines[type](readValues(type, draft.values).fields, reference) },
+    headline: { ...blankHeadline, ...headlines[type](fields, reference) },
     onServer: draft.version > 0,
     waiting: isWaiting(draft),
     conflictCopy: draft.conflict !== null,
-    refused: draft.refusal !== null,
+    refused: draft.refusal !== null || faults.length > 0,
   };
 }
 

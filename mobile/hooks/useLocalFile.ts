@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { receiptVault } from '@/services/drafts';
+import { findLocalFile } from '@/services/drafts';
 import type { LocalFile } from '@/services/receipts/types';
 
 /** A draft's file on this device: undefined while looking, and null when only the server has it. */
@@ -7,8 +7,7 @@ export function useLocalFile(fileId: string): LocalFile | null | undefined {
   const [found, setFound] = useState<{ fileId: string; file: LocalFile | null }>();
   useEffect(() => {
     let isWanted = true;
-    const look = async (): Promise<LocalFile | null> => receiptVault().find(fileId);
-    void look()
+    void findLocalFile(fileId)
       .catch(() => null)
       .then((file) => isWanted && setFound({ fileId, file }));
     return () => {

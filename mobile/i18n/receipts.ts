@@ -3,12 +3,20 @@ import { defineTexts } from './texts';
 export const receipts = defineTexts({
   en: {
     source: { camera: 'Camera', library: 'Photos', pdf: 'PDF' },
+    adding: { one: 'Adding %{count} file…', other: 'Adding %{count} files…' },
     preparing: { one: 'Preparing %{count} file…', other: 'Preparing %{count} files…' },
     removeTitle: 'Remove this file?',
-    refusedFile: 'The server didn’t take file %{position}. Remove it and add another.',
+    upload: {
+      ofLine: 'File %{position} of expense %{line}',
+      attachment: 'The attachment',
+      stuck: '%{file} isn’t getting through. The draft is safe on this device.',
+      refused: '%{file} wasn’t accepted. %{why}',
+      lost: '%{file} is neither on the server nor on this device. Remove it and add it again.',
+      remove: 'Remove file',
+    },
     deniedTitle: 'Permission needed',
-    troubleTitle: 'Not everything was added',
-    trouble: {
+    errorTitle: 'Not everything was added',
+    errors: {
       cameraDenied: 'To photograph a receipt, allow this app to use the camera in Settings.',
       libraryDenied: 'To choose a receipt from your photos, allow this app to see them in Settings.',
       pickerFailed: 'That couldn’t be opened. Try another way to add the file.',
@@ -34,12 +42,20 @@ export const receipts = defineTexts({
   },
   zh: {
     source: { camera: '拍照', library: '相册', pdf: 'PDF' },
+    adding: '正在添加 %{count} 个文件…',
     preparing: '正在处理 %{count} 个文件…',
     removeTitle: '移除这个文件？',
-    refusedFile: '服务器未接收第 %{position} 个文件，请移除后重新添加。',
+    upload: {
+      ofLine: '第 %{line} 笔费用的第 %{position} 个文件',
+      attachment: '附件',
+      stuck: '%{file}上传受阻。草稿已保存在本设备。',
+      refused: '服务器未接收%{file}。%{why}',
+      lost: '%{file}在服务器和本设备上都已不存在，请移除后重新添加。',
+      remove: '移除文件',
+    },
     deniedTitle: '需要授权',
-    troubleTitle: '有文件未能添加',
-    trouble: {
+    errorTitle: '有文件未能添加',
+    errors: {
       cameraDenied: '如需拍摄票据，请在设置中允许本应用使用相机。',
       libraryDenied: '如需从相册选择票据，请在设置中允许本应用访问照片。',
       pickerFailed: '无法打开，请换一种方式添加文件。',

@@ -2,6 +2,7 @@ import { problemSchema, type Problem } from '@expense-approval/core/contracts/pr
 import { probeServer, reportReachable } from './connectivity';
 import { credentialHeaders } from './credential';
 import { createListeners } from './listeners';
+import { type FileUpload, sendFile } from './send-file';
 import { serverAddress } from './server-address';
 
 const defaultTimeoutMs = 15_000;
@@ -28,12 +29,13 @@ interface CallOptions {
   idempotencyKey?: string;
   /** The headers of a session other than the current one. */
   credential?: Record<string, string>;
-  form?: FormData;
+  /** Sent in place of a body, with no deadline: its caller sees whether it moves. */
+  upload?: FileUpload;
   timeoutMs?: number;
   signal?: AbortSignal;
 }
 
-type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 const refusals = createListeners();
 
@@ -50,7 +52,7 @@ function urlOf(path: string, query: CallOptions['query'] = {}): string {
 async function exchange(
   method: Method,
   path: string,
-  { body, query, idempotencyKey, credential, form, timeoutMs = defaultTimeoutMs, signal }: CallOptions,
+  { body, query, idempotencyKey, credential, upload, timeoutMs = defaultTimeoutMs, signal }: CallOptions,
 ): Promise<{ status: number; text: string }> {
   const headers = { ...(credential ?? credentialHeaders()) };
   if (body !== undefined) headers['content-type'] = 'application/json';
@@ -59,22 +61,23 @@ async function exchange(
   // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const deadline = setTimeout(abort, timeoutMs);
+  const deadline = upload ? undefined : setTimeout(abort, timeoutMs);
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
+    if (upload) return await sendFile(urlOf(path), upload, { headers, signal: controller.signal });
     const response = await fetch(urlOf(path, query), {
       method,
       headers,
-      body: form ?? (body === undefined ? undefined : JSON.stringify(body)),
+      body: body === undefined ? undefined : JSON.stringify(body),
       signal: controller.signal,
     });
     return { status: response.status, text: await response.text() };
   } catch (error) {
     if (signal?.aborted) throw error;
     const timedOut = controller.signal.aborted;
-    // One slow call does not prove that the server is gone.
-    if (timedOut) void probeServer();
+    // One slow call, or one broken upload, does not prove that the server is gone.
+    if (timedOut || upload) void probeServer();
     else reportReachable(false);
     throw new Unreachable(timedOut);
   } finally {

@@ -6,7 +6,7 @@ import { FormLoader } from '@/components/forms/FormLoader';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useParams } from '@/hooks/useRouter';
 import { useSpending } from '@/hooks/useSpending';
-import { blankLine, firstLineFor, todayFor } from '@/services/drafts/starting-values';
+import { blankLine, deviceToday, firstLineFor } from '@/services/drafts/starting-values';
 import type { ClaimValues } from '@/services/drafts/values';
 
 export default function ClaimFormScreen(): ReactNode {
@@ -16,7 +16,7 @@ export default function ClaimFormScreen(): ReactNode {
 
   function blank(reference: Reference, spending: Spending): ClaimValues | undefined {
     const trip = approvedTrips(spending.trips).find(({ id }) => id === tripId);
-    const today = todayFor(reference);
+    const today = deviceToday();
     const { baseCurrency } = reference;
     if (trip)
       return {

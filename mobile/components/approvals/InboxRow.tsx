@@ -1,6 +1,5 @@
 import type { InboxItem } from '@expense-approval/core/contracts/requests';
-import type { ReactNode } from 'react';
-import { memoByValue } from '@/components/kit/memo-by-value';
+import { memo, type ReactNode } from 'react';
 import { IconNote } from '@/components/requests/IconNote';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
@@ -8,7 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 
 const decisionIcons = { approve: 'check', reject: 'close', return: 'undo-variant' } as const;
 
-export const InboxRow = memoByValue(function InboxRow({
+export const InboxRow = memo(function InboxRow({
   item,
   isDone,
   onPress,

@@ -12,12 +12,21 @@ import { parseTypedDay } from './typed-day';
 interface Props extends FieldProps {
   value: Day | null;
   onChange(day: Day | null): void;
+  /** Takes text that is no day, in place of `onChange(null)`. It may come back as the value. */
+  onUnreadable?(text: string): void;
   /** Where the calendar opens while the field is empty, such as the start date for an end date. */
   openAt?: Day | null;
 }
 
 /** A tap opens the calendar; with a hardware keyboard the date can be typed. */
-export function DateField({ value, onChange, openAt = null, error, ...field }: Props): ReactNode {
+export function DateField({
+  value,
+  onChange,
+  onUnreadable,
+  openAt = null,
+  error,
+  ...field
+}: Props): ReactNode {
   const { t, describeFault } = useI18n();
   const [typed, setTyped] = useState<string | null>(null);
   const [typing, setTyping] = useState(false);
@@ -25,7 +34,8 @@ export function DateField({ value, onChange, openAt = null, error, ...field }: P
 
   // What was typed stays for as long as it accounts for the value.
   const text = typed !== null && parseTypedDay(typed) === value ? typed : (value ?? '');
-  const unreadable = !typing && value === null && text.trim() !== '';
+  const day = value === null ? null : parseTypedDay(value);
+  const unreadable = day === null && text.trim() !== '';
   const openCalendar = singleTap(() => setPicking(true));
 
   return (
@@ -33,7 +43,7 @@ export function DateField({ value, onChange, openAt = null, error, ...field }: P
       <TextField
         {...field}
         {...Platform.select({ web: { onClick: openCalendar }, default: { onPress: openCalendar } as object })}
-        error={unreadable ? describeFault({ code: 'invalidDate' }) : error}
+        error={!unreadable ? error : typing ? undefined : describeFault({ code: 'invalidDate' })}
         value={text}
         placeholder={t('common.dayPlaceholder')}
         inputMode="none"
@@ -41,8 +51,9 @@ export function DateField({ value, onChange, openAt = null, error, ...field }: P
         onChangeText={(next) => {
           setTyping(true);
           setTyped(next);
-          const day = parseTypedDay(next);
-          if (day !== value) onChange(day);
+          const read = parseTypedDay(next);
+          if (read === null && next.trim() !== '' && onUnreadable) onUnreadable(next);
+          else if (read !== value) onChange(read);
         }}
         onBlur={() => {
           setTyping(false);
@@ -60,7 +71,7 @@ export function DateField({ value, onChange, openAt = null, error, ...field }: P
       {picking && (
         <CalendarModal
           label={field.label}
-          day={value ?? openAt}
+          day={day ?? openAt}
           onPick={onChange}
           onClose={() => setPicking(false)}
         />

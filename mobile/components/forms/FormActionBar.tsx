@@ -1,56 +1,44 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import type { ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/kit/Banner';
+import { Button } from '@/components/kit/Button';
 import { ButtonRow } from '@/components/kit/ButtonRow';
-import { Icon, type IconName } from '@/components/kit/Icon';
-import { Tappable } from '@/components/kit/Tappable';
+import { ErrorBanner } from '@/components/kit/ErrorBanner';
 import { Text } from '@/components/kit/Text';
-import { colors, radius, sizes, space, textGrowth, tones } from '@/constants/theme';
+import { sizes, space, textGrowth } from '@/constants/theme';
 import { useKeyboardShown } from '@/hooks/forms/useKeyboardShown';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
-import type { Wording } from '@/i18n/wording';
-import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
+import { ChangedElsewhere } from '@/services/drafts';
 import { ApiProblem } from '@/services/http';
-import { Button } from './controls';
+import { FileProblemBanner } from './FileProblemBanner';
+import { SaveStatus } from './SaveStatus';
 
-const progressIcons = {
-  untouched: 'pencil-outline',
-  sending: 'cloud-upload-outline',
-  waiting: 'cloud-off-outline',
-  refused: 'alert-circle-outline',
-  unsaved: 'alert-circle-outline',
-  saved: 'cloud-check-outline',
-} satisfies Record<string, IconName>;
+/** The most pressing thing that went wrong, if any did. */
+function ProblemBanner<Type extends RequestType>({ form }: { form: RequestForm<Type> }): ReactNode {
+  const { t, describeError } = useI18n();
+  const online = useOnline();
+  const { handle, draft, upload, failure, storageFailed } = form;
+  const { refusal } = draft;
+  const fileId = refusal?.fileId ?? (online && upload?.isStuck ? upload.fileId : null);
 
-function progressOf(
-  draft: Draft,
-  isStored: boolean,
-  storageFailed: boolean,
-  online: boolean,
-): keyof typeof progressIcons {
-  if (!isStored) return 'untouched';
-  if (!hasUnsentEdits(draft)) return 'saved';
-  if (storageFailed) return 'unsaved';
-  if (draft.refusal) return 'refused';
-  return online ? 'sending' : 'waiting';
-}
-
-function troubleOf<Type extends RequestType>(
-  form: RequestForm<Type>,
-  { t, describeError }: Wording,
-): string | undefined {
-  const { failure, storageFailed, draft } = form;
-  if (storageFailed) return t('forms.storageFailed');
-  if (draft.refusal) {
-    const why = describeError(new ApiProblem(draft.refusal.problem));
-    return t(draft.refusal.fileId ? 'forms.fileRefused' : 'forms.refused', { why });
-  }
+  if (storageFailed) return <Banner tone="error" message={t('forms.storageFailed')} />;
+  if (fileId)
+    return <FileProblemBanner key={fileId} {...{ handle, draft, fileId }} problem={refusal?.problem} />;
+  if (refusal)
+    return (
+      <Banner
+        tone="error"
+        message={t('forms.refused', { why: describeError(new ApiProblem(refusal.problem)) })}
+      />
+    );
+  if (failure instanceof ChangedElsewhere)
+    return <Banner tone="warning" message={t('forms.elsewhere.edited')} />;
   if (failure instanceof ApiProblem && failure.problem.code === 'reasonRequired')
-    return t('forms.serverDiffers');
-  return failure ? describeError(failure) : undefined;
+    return <Banner tone="error" message={t('forms.serverDiffers')} />;
+  return <ErrorBanner error={failure} />;
 }
 
 export function FormActionBar<Type extends RequestType>({
@@ -60,49 +48,19 @@ export function FormActionBar<Type extends RequestType>({
   form: RequestForm<Type>;
   summary: string | undefined;
 }): ReactNode {
-  const wording = useI18n();
-  const { t } = wording;
+  const { t } = useI18n();
   const online = useOnline();
   // On a small phone the keyboard and the buttons together would leave no room for the field.
   const isTyping = useKeyboardShown();
-  const { doing, missingReasons } = form;
-  const progress = progressOf(form.draft, form.isStored, form.storageFailed, online);
-  const trouble = troubleOf(form, wording);
-  const isOccupied = form.receipts.filesLeft > 0;
+  const { running, save, submit } = form;
+  const isUnavailable = form.ending !== null || Object.keys(form.pendingFiles).length > 0;
+  const lacksReasons = form.missingReasons.length > 0;
 
   return (
     <>
-      {trouble && <Banner tone="error" message={trouble} />}
+      <ProblemBanner form={form} />
       <View style={styles.status}>
-        {missingReasons.length > 0 ? (
-          <Tappable style={styles.target} onPress={() => form.reveal(missingReasons)}>
-            <View style={styles.blocker}>
-              <Icon name="alert-outline" size={16} color={tones.warning.text} />
-              <Text
-                variant="chip"
-                color="warning"
-                maxFontSizeMultiplier={textGrowth.limited}
-                style={styles.grow}
-              >
-                {t('forms.reasonsMissing', { count: missingReasons.length })}
-              </Text>
-              <Icon name="chevron-right" size={16} color={tones.warning.text} />
-            </View>
-          </Tappable>
-        ) : (
-          <>
-            <Icon name={progressIcons[progress]} size={16} color={colors.secondary} />
-            <Text
-              variant="meta"
-              color="secondary"
-              maxFontSizeMultiplier={textGrowth.limited}
-              numberOfLines={1}
-              style={styles.grow}
-            >
-              {t(`forms.progress.${progress}`)}
-            </Text>
-          </>
-        )}
+        <SaveStatus form={form} />
         {summary ? (
           <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
             {summary}
@@ -114,15 +72,15 @@ export function FormActionBar<Type extends RequestType>({
           <Button
             variant="secondary"
             label={t('forms.saveDraft')}
-            busy={doing === 'save'}
-            disabled={isOccupied || doing === 'submit'}
-            onPress={() => void form.save()}
+            busy={running === 'save'}
+            disabled={isUnavailable || running === 'submit'}
+            onPress={save}
           />
           <Button
             label={t('vocabulary.action.submit')}
-            busy={doing === 'submit'}
-            disabled={!online || isOccupied || doing === 'save' || missingReasons.length > 0}
-            onPress={() => void form.submit()}
+            busy={running === 'submit'}
+            disabled={!online || isUnavailable || running === 'save' || lacksReasons}
+            onPress={submit}
           />
         </ButtonRow>
       )}
@@ -131,7 +89,7 @@ export function FormActionBar<Type extends RequestType>({
 }
 
 const styles = StyleSheet.create({
-  // As high with the blocker as without it, so that a warning never pushes the bar over the field.
+  // As high with a blocker as without one, so that a warning never pushes the bar over the field.
   status: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -141,15 +99,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     marginVertical: -space.sm,
   },
-  target: { flex: 1, minWidth: 140, minHeight: sizes.target, justifyContent: 'center' },
-  blocker: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 6,
-    borderRadius: radius.field,
-    backgroundColor: tones.warning.fill,
-  },
-  grow: { flex: 1 },
 });

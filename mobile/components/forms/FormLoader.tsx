@@ -7,12 +7,13 @@ import { type Loadable, Unloaded } from '@/components/frames/Unloaded';
 import { useOpenedDraft } from '@/hooks/forms/useOpenedDraft';
 import { useI18n } from '@/hooks/useI18n';
 import { useReference } from '@/hooks/useReference';
-import type { Draft } from '@/services/drafts/draft';
+import type { DraftHandle } from '@/services/drafts/handle';
 import type { ValuesOf } from '@/services/drafts/values';
 import { listLink, requestLink } from '@/services/links';
+import { isNotFound } from '@/services/request-cache';
 
 export interface FormProps<Type extends RequestType, History> {
-  opened: Draft<Type>;
+  handle: DraftHandle<Type>;
   reference: Reference;
   /** The applicant's other requests, which the rules count too. */
   history: History;
@@ -38,12 +39,14 @@ export function FormLoader<Type extends RequestType, History>({
   const reference = referenceQuery.data;
   const history = historyQuery.data;
   const isLoaded = reference !== undefined && history !== undefined;
-  const { draft, source, settledId } = useOpenedDraft(type, () =>
+  const { handle, source, uneditableId } = useOpenedDraft(type, () =>
     isLoaded ? blank(reference, history) : undefined,
   );
 
-  if (settledId) return <Redirect to={requestLink({ type, id: settledId })} />;
-  if (isLoaded && draft) return <Form opened={draft} reference={reference} history={history} />;
+  if (uneditableId) return <Redirect to={requestLink({ type, id: uneditableId })} />;
+  // The browser's history can lead to a draft that has been deleted.
+  if (!handle && isNotFound(source.error)) return <Redirect to={listLink(type)} />;
+  if (isLoaded && handle) return <Form handle={handle} reference={reference} history={history} />;
   const awaited: Loadable[] = [referenceQuery, historyQuery];
   return (
     <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={listLink(type)}>

@@ -6,16 +6,9 @@ import { Card } from '@/components/kit/Card';
 import { RouteSteps } from '@/components/requests/RouteSteps';
 import { useI18n } from '@/hooks/useI18n';
 import { FormSection } from './layout';
-import { memoByValue } from '@/components/kit/memo-by-value';
 
 /** Who will be asked to approve, as the request stands now. */
-export const PlannedRoute = memoByValue(function PlannedRoute({
-  type,
-  route,
-}: {
-  type: RequestType;
-  route: Route;
-}): ReactNode {
+export function PlannedRoute({ type, route }: { type: RequestType; route: Route }): ReactNode {
   const { t } = useI18n();
   const unfilled = missingRole(route);
   return (
@@ -32,4 +25,4 @@ export const PlannedRoute = memoByValue(function PlannedRoute({
       )}
     </FormSection>
   );
-});
+}

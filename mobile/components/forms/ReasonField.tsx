@@ -1,9 +1,8 @@
 import { limits } from '@expense-approval/core/limits';
 import { isReason } from '@expense-approval/core/rules/review';
 import type { ReactNode } from 'react';
-import type { TextFieldProps } from '@/components/fields/TextField';
+import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { useI18n } from '@/hooks/useI18n';
-import { TextField } from './controls';
 
 export function ReasonField(field: TextFieldProps): ReactNode {
   const { t } = useI18n();

@@ -1,17 +1,19 @@
-import type { FileRef } from '@expense-approval/core/contracts/requests';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Field, type FieldProps } from '@/components/fields/Field';
-import { ConfirmDialog } from '@/components/kit/Dialog';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { colors, radius, space, textGrowth } from '@/constants/theme';
-import type { Capturing } from '@/hooks/forms/useReceiptCapture';
+import { useDraftState } from '@/hooks/forms/useDraftState';
 import { useI18n } from '@/hooks/useI18n';
+import { addFiles } from '@/services/drafts';
+import type { PlaceFiles } from '@/services/drafts/attachments';
+import type { DraftHandle } from '@/services/drafts/handle';
 import { type ReceiptSource, receiptSources } from '@/services/receipts/pick';
-import { memoByValue } from '@/components/kit/memo-by-value';
+import { RemoveFileDialog } from './RemoveFileDialog';
 
 const sourceIcons: Record<ReceiptSource, IconName> = {
   camera: 'camera-outline',
@@ -19,76 +21,75 @@ const sourceIcons: Record<ReceiptSource, IconName> = {
   pdf: 'file-pdf-box',
 };
 
-interface Props extends FieldProps {
+function Sources({ invalid, onPick }: { invalid: boolean; onPick(source: ReceiptSource): void }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <View style={styles.sources}>
+      {receiptSources.map((source) => (
+        <Tappable
+          key={source}
+          style={[styles.source, styles.share, invalid && styles.invalid]}
+          onPress={() => onPick(source)}
+        >
+          <Icon name={sourceIcons[source]} size={22} color={colors.brandText} />
+          <Text variant="chip" color="brandText" maxFontSizeMultiplier={textGrowth.limited}>
+            {t(`receipts.source.${source}`)}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+interface Props<Type extends RequestType> extends FieldProps {
+  handle: DraftHandle<Type>;
   fileIds: readonly string[];
   limit: number;
-  /** What the server knows of the files that are not on this device. */
-  uploaded: readonly FileRef[] | undefined;
-  refusedId: string | null | undefined;
-  receipts: Capturing;
-  onAdd(fileId: string): void;
+  place: PlaceFiles<Type>;
   onRemove(fileId: string): void;
 }
 
-export const ReceiptsField = memoByValue(function ReceiptsField({
+export function ReceiptsField<Type extends RequestType>({
+  handle,
   fileIds,
   limit,
-  uploaded,
-  refusedId,
-  receipts,
-  onAdd,
+  place,
   onRemove,
   error,
   ...field
-}: Props): ReactNode {
+}: Props<Type>): ReactNode {
   const { t } = useI18n();
   const [removingId, setRemovingId] = useState<string | null>(null);
+  const pendingFiles = useDraftState(handle, (state) => state.pendingFiles);
+  const serverFiles = useDraftState(handle, (state) => state.draft.serverFiles);
   const room = limit - fileIds.length;
-  const refusedAt = fileIds.findIndex((id) => id === refusedId);
-  const files = fileIds.map((id) => ({ id, mime: uploaded?.find((file) => file.id === id)?.mime }));
+  const pending = fileIds.flatMap((id) => pendingFiles[id] ?? []);
+  const ready = fileIds
+    .filter((id) => !pendingFiles[id])
+    .map((id) => ({ id, mime: serverFiles.find((file) => file.id === id)?.mime }));
 
   return (
-    <Field {...field} error={refusedAt >= 0 ? t('receipts.refusedFile', { position: refusedAt + 1 }) : error}>
-      {files.length > 0 && <Thumbnails files={files} onRemove={setRemovingId} />}
-      {receipts.filesLeft > 0 ? (
+    <Field {...field} error={error}>
+      {ready.length > 0 && <Thumbnails files={ready} onRemove={setRemovingId} />}
+      {pending.length > 0 && (
         <View role="status" style={[styles.source, styles.preparing]}>
           <ActivityIndicator aria-hidden color={colors.brand} />
           <Text variant="small" color="brandText">
-            {t('receipts.preparing', { count: receipts.filesLeft })}
+            {t(pending.includes('storing') ? 'receipts.adding' : 'receipts.preparing', {
+              count: pending.length,
+            })}
           </Text>
         </View>
-      ) : (
-        room > 0 && (
-          <View style={styles.sources}>
-            {receiptSources.map((source) => (
-              <Tappable
-                key={source}
-                style={[styles.source, styles.share, Boolean(error) && styles.invalid]}
-                onPress={() => void receipts.capture(source, room, onAdd)}
-              >
-                <Icon name={sourceIcons[source]} size={22} color={colors.brandText} />
-                <Text variant="chip" color="brandText" maxFontSizeMultiplier={textGrowth.limited}>
-                  {t(`receipts.source.${source}`)}
-                </Text>
-              </Tappable>
-            ))}
-          </View>
-        )
       )}
-      <ConfirmDialog
-        destructive
-        visible={removingId !== null}
-        title={t('receipts.removeTitle')}
-        confirmLabel={t('common.remove')}
-        onCancel={() => setRemovingId(null)}
-        onConfirm={() => {
-          if (removingId) onRemove(removingId);
-          setRemovingId(null);
-        }}
-      />
+      {room > 0 && (
+        <Sources invalid={Boolean(error)} onPick={(source) => void addFiles(handle, source, room, place)} />
+      )}
+      {removingId !== null && (
+        <RemoveFileDialog onRemove={() => onRemove(removingId)} onClose={() => setRemovingId(null)} />
+      )}
     </Field>
   );
-});
+}
 
 const styles = StyleSheet.create({
   sources: { flexDirection: 'row', gap: space.sm },

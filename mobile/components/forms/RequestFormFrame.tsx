@@ -1,29 +1,51 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { planRoute } from '@expense-approval/core/rules/route';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { FieldAnchor } from '@/components/fields/anchors';
-import { FormFrame, type FormFrameHandle } from '@/components/frames/FormFrame';
-import { Banner } from '@/components/kit/Banner';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { Header } from '@/components/frames/Header';
+import { Screen } from '@/components/frames/Screen';
 import { ConfirmDialog } from '@/components/kit/Dialog';
+import { IconButton } from '@/components/kit/IconButton';
 import { CommentBanner } from '@/components/requests/CommentBanner';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
-import { acknowledgeConflict } from '@/services/drafts';
+import { acknowledgeReceiptErrors } from '@/services/drafts';
+import { isUntouched } from '@/services/drafts/draft';
 import { listLink } from '@/services/links';
-import { Button, IconButton } from './controls';
+import { ConflictBanner, conflictAnchor } from './ConflictBanner';
 import { FormActionBar } from './FormActionBar';
+import { FormList, type FormListHandle, type FormRows } from './FormList';
 import { PlannedRoute } from './PlannedRoute';
-import { ReceiptTroubleDialog } from './ReceiptTroubleDialog';
+import { ReceiptErrorDialog } from './ReceiptErrorDialog';
 
 interface Props<Type extends RequestType> {
   form: RequestForm<Type>;
   reference: Reference;
   /** The running total, kept in view beside the buttons. */
   summary?: string;
-  /** An anchor to scroll to whenever its name changes, such as the line that was just opened. */
-  focus?: string | null;
+  /** A claim's lines, which follow the children. */
+  rows?: FormRows;
+  afterRows?: ReactNode;
   children: ReactNode;
+}
+
+function FormHeader({
+  type,
+  onDelete,
+}: {
+  type: RequestType;
+  onDelete: (() => void) | undefined;
+}): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Header
+      title={t(`requests.${type}.one`)}
+      parent={listLink(type)}
+      trailing={
+        onDelete && <IconButton icon="trash-can-outline" label={t('forms.deleteDraft')} onPress={onDelete} />
+      }
+    />
+  );
 }
 
 /** What stands around the fields of every request form: banners, the route, and the actions. */
@@ -31,73 +53,73 @@ export function RequestFormFrame<Type extends RequestType>({
   form,
   reference,
   summary,
-  focus,
+  rows,
+  afterRows,
   children,
 }: Props<Type>): ReactNode {
   const { t } = useI18n();
-  const frame = useRef<FormFrameHandle>(null);
+  const list = useRef<FormListHandle>(null);
   const [isDeleting, setIsDeleting] = useState(false);
-  const { draft, saved, revealed } = form;
+  const { handle, draft, ending, saved, revealed, running, discard, receiptErrors } = form;
+  const openRow = rows?.openId;
+  const { conflict } = draft;
   const type: RequestType = draft.type;
+  const isDeletedElsewhere = ending?.how === 'deleted' && ending.elsewhere;
+  const canDelete = draft.status === 'draft' && !isUntouched(draft) && !ending;
+  const askToDelete = (): void => setIsDeleting(true);
+  const routedTotal = useDeferredValue(form.assessment.total);
 
-  const shown = useRef({ focus, revealed });
+  const shown = useRef({ openRow, revealed });
   useEffect(() => {
-    if (revealed !== shown.current.revealed) frame.current?.scrollToField(...revealed);
-    else if (focus && focus !== shown.current.focus) frame.current?.scrollToField(focus);
-    shown.current = { focus, revealed };
-  }, [focus, revealed]);
-  useEffect(() => frame.current?.scrollToField('conflict'), [draft.conflict]);
+    if (revealed !== shown.current.revealed) {
+      const isInRow = revealed.some((path) => path.startsWith('lines.'));
+      list.current?.scrollToField(revealed, isInRow);
+    } else if (openRow && openRow !== shown.current.openRow) list.current?.scrollToField([openRow], true);
+    shown.current = { openRow, revealed };
+  }, [openRow, revealed]);
+  useEffect(() => {
+    if (conflict || isDeletedElsewhere) list.current?.scrollToField([conflictAnchor]);
+  }, [conflict, isDeletedElsewhere]);
 
   return (
-    <FormFrame
-      ref={frame}
-      title={t(`requests.${type}.one`)}
-      parent={listLink(type)}
-      trailing={
-        form.isStored &&
-        draft.status === 'draft' && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('forms.deleteDraft')}
-            onPress={() => setIsDeleting(true)}
-          />
-        )
-      }
-      locked={form.doing === 'submit'}
+    <Screen
+      header={<FormHeader type={type} onDelete={canDelete ? askToDelete : undefined} />}
       actions={<FormActionBar form={form} summary={summary} />}
     >
-      {saved && <CommentBanner request={saved} />}
-      {draft.conflict && (
-        <FieldAnchor name="conflict">
-          <Banner
-            tone="info"
-            title={t('forms.conflict.title')}
-            message={t(`forms.conflict.${draft.conflict}`)}
-          >
-            <Button
-              variant="secondary"
-              label={t('forms.conflict.dismiss')}
-              onPress={() => void acknowledgeConflict(draft.id)}
+      <FormList
+        ref={list}
+        locked={running === 'submit'}
+        rows={rows}
+        header={
+          <>
+            {saved && <CommentBanner request={saved} />}
+            <ConflictBanner handle={handle} conflict={conflict} isDeletedElsewhere={isDeletedElsewhere} />
+            {children}
+          </>
+        }
+        footer={
+          <>
+            {afterRows}
+            <PlannedRoute
+              type={type}
+              route={planRoute(reference.chains[type], routedTotal, reference.approvers)}
             />
-          </Banner>
-        </FieldAnchor>
+          </>
+        }
+      />
+      <ReceiptErrorDialog errors={receiptErrors} onClose={() => acknowledgeReceiptErrors(handle)} />
+      {isDeleting && (
+        <ConfirmDialog
+          destructive
+          visible
+          title={t('requests.actions.deleteTitle')}
+          message={t('requests.actions.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          busy={running === 'discard'}
+          onConfirm={() => void discard().then(() => setIsDeleting(false))}
+          onCancel={() => setIsDeleting(false)}
+        />
       )}
-      {children}
-      <PlannedRoute
-        type={type}
-        route={planRoute(reference.chains[type], form.assessment.total, reference.approvers)}
-      />
-      <ReceiptTroubleDialog troubles={form.receipts.troubles} onClose={form.receipts.dismissTroubles} />
-      <ConfirmDialog
-        destructive
-        visible={isDeleting}
-        title={t('requests.actions.deleteTitle')}
-        message={t('requests.actions.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        busy={form.doing === 'discard'}
-        onConfirm={() => void form.discard().then(() => setIsDeleting(false))}
-        onCancel={() => setIsDeleting(false)}
-      />
-    </FormFrame>
+    </Screen>
   );
 }

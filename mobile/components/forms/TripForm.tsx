@@ -3,7 +3,7 @@ import type { Spending } from '@expense-approval/core/contracts/reference';
 import { transportClasses } from '@expense-approval/core/contracts/vocabulary';
 import { standardFor, tripTier } from '@expense-approval/core/rules/standards';
 import { reviewTrip } from '@expense-approval/core/rules/trip';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { DateField } from '@/components/fields/DateField';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
@@ -32,42 +32,43 @@ function TripFinding({
 }): ReactNode {
   const { t } = useI18n();
   const finding = form.assessment.findings.find((found) => found.category === category);
-  const { name, ...reason } = form.text(`reasons.${category}`);
-  if (!finding && !reason.error) return null;
+  const name = `reasons.${category}`;
+  const error = form.errorAt(name);
+  const { reasons } = form.values;
+  if (!finding && !error) return null;
   return (
     <FieldAnchor name={name}>
       <OverStandardPanel>
         {finding && <FindingNote finding={finding} />}
-        <ReasonField label={t(`requests.fields.reasons.${category}`)} {...reason} />
+        <ReasonField
+          label={t(`requests.fields.reasons.${category}`)}
+          value={reasons[category]}
+          error={error}
+          onChangeText={(text) => form.set({ reasons: { ...reasons, [category]: text } })}
+        />
       </OverStandardPanel>
     </FieldAnchor>
   );
 }
 
-export function TripForm({ opened, reference, history: { trips } }: FormProps<'trip', Spending>): ReactNode {
+export function TripForm({ handle, reference, history: { trips } }: FormProps<'trip', Spending>): ReactNode {
   const { t, formatMoney } = useI18n();
-  const review = useCallback(
-    (fields: TripFields, requestId: string) => reviewTrip(fields, { requestId, reference, trips }),
-    [reference, trips],
+  const form = useRequestForm(handle, (fields: TripFields, requestId) =>
+    reviewTrip(fields, { requestId, reference, trips }),
   );
-  const form = useRequestForm(opened, review);
   const cities = useCityOptions(reference.cities);
-  const { values, assessment } = form;
+  const { values, assessment, set, errorAt } = form;
   const currency = reference.baseCurrency;
   const tier = tripTier(reference, form.fields);
   const nightly = tier === null ? undefined : standardFor(reference, tier, 'hotel')?.limitAmount;
   const allowedClass = tier === null ? undefined : standardFor(reference, tier, 'transport')?.transportClass;
 
-  function setDestination(cityId: string | null, name: string | null): void {
-    form.setValue('destinationCityId', cityId);
-    form.setValue('destinationName', name);
-  }
-
   return (
     <RequestFormFrame form={form} reference={reference}>
       <FieldAnchor name="destinationName">
         <SearchSelectField
-          {...form.choice('destinationCityId')}
+          name="destinationCityId"
+          value={values.destinationCityId}
           label={t('requests.fields.destinationCityId')}
           placeholder={t('forms.trip.destinationPlaceholder')}
           hint={
@@ -75,29 +76,46 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
               ? t('forms.trip.unlisted', { tier: tier ?? '' })
               : undefined
           }
-          error={form.errorAt('destinationName') ?? form.errorAt('destinationCityId')}
+          error={errorAt('destinationName') ?? errorAt('destinationCityId')}
           options={cities}
           freeText={values.destinationName}
-          onChange={(cityId) => setDestination(cityId, null)}
-          onFreeText={(name) => setDestination(null, name)}
+          onChange={(cityId) => set({ destinationCityId: cityId, destinationName: null })}
+          onFreeText={(name) => set({ destinationCityId: null, destinationName: name })}
         />
       </FieldAnchor>
       <TextField
-        {...form.text('purpose')}
+        name="purpose"
+        value={values.purpose}
+        error={errorAt('purpose')}
+        onChangeText={(purpose) => set({ purpose })}
         multiline
         label={t('requests.fields.purpose')}
         placeholder={t('forms.trip.purposePlaceholder')}
       />
       <FieldRow>
-        <DateField {...form.choice('startDate')} label={t('requests.fields.startDate')} />
         <DateField
-          {...form.choice('endDate')}
+          name="startDate"
+          value={values.startDate}
+          error={errorAt('startDate')}
+          onUnreadable={(startDate) => set({ startDate })}
+          onChange={(startDate) => set({ startDate })}
+          label={t('requests.fields.startDate')}
+        />
+        <DateField
+          name="endDate"
+          value={values.endDate}
+          error={errorAt('endDate')}
+          onUnreadable={(endDate) => set({ endDate })}
+          onChange={(endDate) => set({ endDate })}
           label={t('requests.fields.endDate')}
-          openAt={values.startDate}
+          openAt={form.fields.startDate}
         />
       </FieldRow>
       <SelectField
-        {...form.choice('transportClass')}
+        name="transportClass"
+        value={values.transportClass}
+        error={errorAt('transportClass')}
+        onChange={(transportClass) => set({ transportClass })}
         label={t('requests.fields.transportClass')}
         hint={
           allowedClass
@@ -108,7 +126,10 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
       />
       <TripFinding form={form} category="transport" />
       <DecimalField
-        {...form.text('hotelRate')}
+        name="hotelRate"
+        value={values.hotelRate}
+        error={errorAt('hotelRate')}
+        onChangeText={(hotelRate) => set({ hotelRate, currency })}
         optional
         label={t('requests.fields.hotelRate')}
         unit={currency}
@@ -123,7 +144,10 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
       />
       <TripFinding form={form} category="hotel" />
       <DecimalField
-        {...form.text('estimatedTotal')}
+        name="estimatedTotal"
+        value={values.estimatedTotal}
+        error={errorAt('estimatedTotal')}
+        onChangeText={(estimatedTotal) => set({ estimatedTotal, currency })}
         label={t('requests.fields.estimatedTotal')}
         unit={currency}
       />
@@ -135,7 +159,10 @@ export function TripForm({ opened, reference, history: { trips } }: FormProps<'t
       )}
       <NoticeList notices={assessment.notices} noStandard={assessment.noStandard} />
       <SelectField
-        {...form.choice('costCentre')}
+        name="costCentre"
+        value={values.costCentre}
+        error={errorAt('costCentre')}
+        onChange={(costCentre) => set({ costCentre })}
         label={t('requests.fields.costCentre')}
         options={reference.costCentres.map((value) => ({ value, label: value }))}
       />

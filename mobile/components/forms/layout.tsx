@@ -5,7 +5,6 @@ import { SectionTitle } from '@/components/kit/SectionTitle';
 import { Tappable } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
-import { memoByValue } from '@/components/kit/memo-by-value';
 
 export function FormSection({
   title,
@@ -52,13 +51,7 @@ export function OverStandardPanel({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Something the app can fill in with one tap. */
-export const Suggestion = memoByValue(function Suggestion({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress(): void;
-}): ReactNode {
+export function Suggestion({ label, onPress }: { label: string; onPress(): void }): ReactNode {
   return (
     <Tappable style={styles.suggestion} onPress={onPress}>
       <Icon name="plus" size={16} color={colors.brandText} />
@@ -67,7 +60,7 @@ export const Suggestion = memoByValue(function Suggestion({
       </Text>
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },

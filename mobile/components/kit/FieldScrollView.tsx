@@ -2,17 +2,18 @@ import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject }
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { revealFocusedField } from './reveal-focused-field';
 
-type Props = Omit<ScrollViewProps, 'onLayout' | 'onScroll'> & { ref?: Ref<ScrollView | null> };
+type Props = ScrollViewProps & { ref?: Ref<ScrollView | null>; contentRef?: Ref<View | null> };
 
 /**
  * Scrolls the field being typed in back into view when the keyboard takes its room. It goes by its own
  * height, not by the keyboard's events, which on Android come before the layout has changed.
  */
-export function FieldScrollView({ ref, ...rest }: Props): ReactNode {
+export function FieldScrollView({ ref, contentRef, onLayout, onScroll, ...rest }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
+  useImperativeHandle<View | null, View | null>(contentRef, () => content.current, []);
 
   function resize(height: number): void {
     const shrank = height < viewport.current.height;
@@ -26,8 +27,14 @@ export function FieldScrollView({ ref, ...rest }: Props): ReactNode {
       innerViewRef={content as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => resize(nativeEvent.layout.height)}
+      onScroll={(event) => {
+        viewport.current.top = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
+      onLayout={(event) => {
+        resize(event.nativeEvent.layout.height);
+        onLayout?.(event);
+      }}
       {...rest}
     />
   );

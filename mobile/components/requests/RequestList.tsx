@@ -1,11 +1,10 @@
 import { statuses, type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
 import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
-import { memoByValue } from '@/components/kit/memo-by-value';
 import { SearchField } from '@/components/kit/SearchField';
 import type { DraftRow } from '@/hooks/useDrafts';
 import { useHeadlineWords } from '@/hooks/useHeadlineWords';
@@ -25,7 +24,7 @@ const draftMarks = [
   { mark: 'waiting', icon: 'cloud-upload-outline', color: 'brandText' },
 ] as const satisfies { mark: keyof DraftRow; icon: string; color: string }[];
 
-const ListRow = memoByValue(function ListRow({ row }: { row: RequestRow }): ReactNode {
+const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
   const { t, formatMomentDay } = useI18n();
   const words = useHeadlineWords();
   const router = useRouter();

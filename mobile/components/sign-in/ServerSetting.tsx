@@ -15,13 +15,15 @@ function readAddress(typed: string): string | null {
 /** Opens by itself in a build that names no server. */
 export function ServerSetting(): ReactNode {
   const { t } = useI18n();
-  const [typed, setTyped] = useState(serverAddress() === '' ? '' : null);
+  const [saved, setSaved] = useState(serverAddress);
+  const [typed, setTyped] = useState(saved === '' ? '' : null);
   const [error, setError] = useState<string>();
 
   async function save(): Promise<void> {
     const address = readAddress(typed ?? '');
     if (address === null && typed?.trim()) return setError(t('signIn.server.invalid'));
     await saveServerAddress(address);
+    setSaved(serverAddress());
     close();
   }
 
@@ -35,9 +37,9 @@ export function ServerSetting(): ReactNode {
       <Button
         variant="text"
         icon="server-outline"
-        label={serverAddress().replace(/^https:\/\//, '') || t('signIn.server.title')}
-        accessibilityLabel={`${t('signIn.server.title')} ${serverAddress()}`}
-        onPress={() => setTyped(serverAddress())}
+        label={saved.replace(/^https:\/\//, '') || t('signIn.server.title')}
+        accessibilityLabel={`${t('signIn.server.title')} ${saved}`}
+        onPress={() => setTyped(saved)}
       />
       <ConfirmDialog
         visible={typed !== null}

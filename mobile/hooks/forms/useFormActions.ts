@@ -1,25 +1,19 @@
 import type { FieldError } from '@expense-approval/core/contracts/problem';
-import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { isEditable } from '@expense-approval/core/rules/status';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useI18n } from '@/hooks/useI18n';
-import { useDiscardDraft } from '@/hooks/useRequests';
-import { useRouter } from '@/hooks/useRouter';
-import { isOnline } from '@/services/connectivity';
-import { flushDraft, refreshDrafts, submitDraft } from '@/services/drafts';
+import { discardDraft, followServer, saveDraft, submitDraft } from '@/services/drafts';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
-import type { DraftEditor } from '@/services/drafts/editor';
-import { readValues } from '@/services/drafts/reading';
+import type { DraftHandle, DraftState } from '@/services/drafts/handle';
+import { parseValues } from '@/services/drafts/parse-values';
 import { ApiProblem, Unreachable } from '@/services/http';
-import { type Link, listLink, requestLink } from '@/services/links';
-import { showToast } from '@/services/toast';
+import { listLink, requestLink } from '@/services/links';
+import { useFormExit } from './useFormExit';
 
-type Doing = 'save' | 'submit' | 'discard';
+type Action = 'save' | 'submit' | 'discard';
 
 export interface FormActions {
-  doing: Doing | null;
+  running: Action | null;
   /** Why the last action failed, until the next edit. */
   failure: unknown;
   save(): Promise<void>;
@@ -27,94 +21,75 @@ export interface FormActions {
   discard(): Promise<void>;
 }
 
-/** Saving, submitting and deleting, and where each leads. `saved` is the server's copy, if it has one. */
+/** Waits for a save, but not for a stuck upload or a server that is out of reach: the device has the draft. */
+function saveWhilePossible(handle: DraftHandle): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const leaveIfStuck = (): void => void (handle.getState().upload?.isStuck && resolve());
+    const unsubscribe = handle.subscribe(leaveIfStuck);
+    saveDraft(handle)
+      .then(resolve, (error: Error) => (error instanceof Unreachable ? resolve() : reject(error)))
+      .finally(unsubscribe);
+  });
+}
+
+/** Saving, submitting and deleting, and where each leads. */
 export function useFormActions<Type extends RequestType>(
-  editor: DraftEditor<Type>,
-  saved: AnyRequest | undefined,
+  handle: DraftHandle<Type>,
+  state: DraftState<Type>,
   reveal: (errors: readonly FieldError[]) => void,
-  heed: (refused: Draft<Type>, errors: FieldError[]) => Promise<void>,
+  showServerErrors: (refused: Draft<Type>, errors: FieldError[]) => Promise<void>,
 ): FormActions {
   const { t } = useI18n();
-  const router = useRouter();
-  const isFocused = useIsFocused();
-  const [doing, setDoing] = useState<Doing | null>(null);
-  const [failure, setFailure] = useState<{ error: unknown; revision: number }>();
-  const [exit, setExit] = useState<Link>();
-  const triedToSubmit = useRef(false);
-  const { draft, isStored } = editor.state();
-  const discarding = useDiscardDraft(draft);
+  const leave = useFormExit(state);
+  const [running, setRunning] = useState<Action | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown; values: unknown }>();
+  // A second tap can come before the buttons are drawn as busy.
+  const started = useRef(new Set<Action>());
 
-  function leave(link: Link, message: string): void {
-    showToast(message);
-    setExit(link);
-  }
-
-  // The one way out after a submit, whether its reply came, was lost, or it happened on another device.
-  const settled =
-    saved && !isStored && saved.version > draft.version && !isEditable(saved.status) ? saved : undefined;
-  useEffect(() => {
-    if (!settled) return;
-    editor.close();
-    const number = settled.number ?? '';
-    showToast(triedToSubmit.current ? t('forms.submitted', { number }) : t('problems.alreadyProcessed'));
-  }, [settled, editor, t]);
-
-  // By way of an effect, so that an answer that comes after the user has left moves nobody.
-  const destination = useMemo(() => (settled ? requestLink(settled) : exit), [settled, exit]);
-  useEffect(() => {
-    if (destination && isFocused) router.popTo(destination);
-  }, [destination, isFocused, router]);
-
-  async function run(action: Doing, task: () => Promise<void>): Promise<void> {
-    setDoing(action);
+  async function run(action: Action, task: () => Promise<void>): Promise<void> {
+    // Deleting may cut in, since it stops an upload that the others are waiting for.
+    if (action === 'discard' ? started.current.has(action) : started.current.size > 0) return;
+    started.current.add(action);
+    setRunning(action);
     setFailure(undefined);
-    try {
-      await task();
-    } catch (error) {
-      setFailure({ error, revision: editor.state().draft.revision });
-    }
-    setDoing(null);
+    await task().catch((error: unknown) => setFailure({ error, values: handle.draft.values }));
+    started.current.delete(action);
+    setRunning((latest) => (latest === action ? null : latest));
   }
 
   async function save(): Promise<void> {
-    await editor.keep();
-    try {
-      if (isOnline()) await flushDraft(editor.state().draft.id);
-    } catch (error) {
-      if (!(error instanceof Unreachable)) throw error;
-    }
-    const { draft: kept, storageFailed } = editor.state();
-    const { faults } = readValues(kept.type, kept.values);
+    const { id } = handle.draft;
+    await saveWhilePossible(handle);
+    const { draft, ending, storageFailed, upload } = handle.getState();
+    // A banner, or the way out, says what another device did.
+    if (ending || (draft.conflict && draft.id !== id)) return;
+    const { faults } = parseValues(draft.type, draft.values);
     if (faults.length > 0) reveal(faults);
-    else if (kept.conflict && kept.id !== draft.id) return;
-    else if (!hasUnsentEdits(kept)) leave(requestLink(kept), t('forms.saved'));
-    else if (!storageFailed) leave(listLink(draft.type), t('forms.savedOffline'));
+    else if (!hasUnsentEdits(draft)) leave(requestLink(draft), t('forms.saved'));
+    else if (!storageFailed)
+      leave(listLink(draft.type), t(upload ? 'forms.savedUploading' : 'forms.savedOffline'));
   }
 
   async function submit(): Promise<void> {
-    await editor.keep();
-    triedToSubmit.current = true;
-    try {
-      await submitDraft(editor.state().draft.id);
-    } catch (error) {
-      if (!(error instanceof ApiProblem)) throw error;
-      triedToSubmit.current = false;
-      const { status, errors } = error.problem;
-      if (status === 422) await heed(editor.state().draft, errors).then(() => reveal(errors));
-      else await refreshDrafts();
+    await submitDraft(handle).catch(async (error: unknown) => {
+      if (error instanceof ApiProblem && error.problem.status === 422) {
+        await showServerErrors(handle.draft, error.problem.errors);
+        reveal(error.problem.errors);
+      }
       throw error;
-    }
+    });
   }
 
   async function discard(): Promise<void> {
-    await discarding.mutateAsync();
-    editor.close();
-    leave(listLink(draft.type), t('requests.actions.deleted'));
+    await discardDraft(handle.draft.type, handle.draft.id).catch((error: unknown) => {
+      if (error instanceof ApiProblem) followServer(handle, null);
+      throw error;
+    });
   }
 
   return {
-    doing,
-    failure: failure?.revision === draft.revision ? failure.error : undefined,
+    running,
+    failure: failure?.values === state.draft.values ? failure.error : undefined,
     save: () => run('save', save),
     submit: () => run('submit', submit),
     discard: () => run('discard', discard),

@@ -1,19 +1,14 @@
-import { type Fields, tagFields } from '@expense-approval/core/contracts/fields';
+import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { Problem } from '@expense-approval/core/contracts/problem';
-import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { type RequestType, type Status } from '@expense-approval/core/contracts/vocabulary';
-import { fileIdsOf } from '@expense-approval/core/rules/attachments';
-import { readValues } from './reading';
+import type { AnyRequest, FileRef } from '@expense-approval/core/contracts/requests';
+import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
+import { parseValues } from './parse-values';
 import { type ValuesOf, valuesOf } from './values';
-
-/** Raise it when `Draft` changes shape, and go on reading the earlier ones: devices hold unsent work in them. */
-export const draftFormat = 1;
 
 export type ConflictCause = 'edited' | 'submitted' | 'deleted';
 
-/** A request being edited, as it is stored on the device. */
+/** A request being edited, as it is stored on the device. A change to its shape needs `stored-format.ts`. */
 export interface Draft<Type extends RequestType = RequestType> {
-  format: typeof draftFormat;
   id: string;
   type: Type;
   status: Status;
@@ -25,6 +20,8 @@ export interface Draft<Type extends RequestType = RequestType> {
   /** The server's version that the values build on; 0 until the server has the draft. */
   version: number;
   uploadedFileIds: string[];
+  /** What the server last said of the files, for showing those that are not on this device. */
+  serverFiles: FileRef[];
   /** A save with no answer yet. The server takes its key again only with this exact body. */
   saving: { key: string; revision: number; body: Fields & { version: number } } | null;
   /** A submit with no answer yet. */
@@ -35,19 +32,18 @@ export interface Draft<Type extends RequestType = RequestType> {
   conflict: ConflictCause | null;
 }
 
-type Origin<Type extends RequestType> = Pick<Draft<Type>, 'id' | 'type' | 'values'> &
-  Partial<Pick<Draft, 'status' | 'version'>>;
+type Origin<Type extends RequestType> = Pick<Draft<Type>, 'id' | 'type' | 'values'> & Partial<Draft<Type>>;
 
 /** A draft with nothing to send yet. */
 export function draftFrom<Type extends RequestType>(origin: Origin<Type>): Draft<Type> {
   return {
-    format: draftFormat,
     status: 'draft',
     editedAt: new Date().toISOString(),
     revision: 0,
     sentRevision: 0,
     version: 0,
     uploadedFileIds: [],
+    serverFiles: [],
     saving: null,
     submitting: null,
     refusal: null,
@@ -56,12 +52,20 @@ export function draftFrom<Type extends RequestType>(origin: Origin<Type>): Draft
   };
 }
 
+export function withServerFiles(files: FileRef[]): Pick<Draft, 'uploadedFileIds' | 'serverFiles'> {
+  return { uploadedFileIds: files.map(({ id }) => id), serverFiles: files };
+}
+
 /** Undefined for a request that is past editing, or is someone else's. */
 export function draftOfRequest(request: AnyRequest): Draft | undefined {
   const { id, type, status, version, files } = request;
   if (!request.allowed.includes('edit')) return undefined;
-  const draft = draftFrom({ id, type, status, version, values: valuesOf(type, request) });
-  return { ...draft, uploadedFileIds: files.map((file) => file.id) };
+  return draftFrom({ id, type, status, version, values: valuesOf(type, request), ...withServerFiles(files) });
+}
+
+/** A new form that nobody has typed in leaves no draft behind. */
+export function isUntouched({ version, revision }: Draft): boolean {
+  return version === 0 && revision === 0;
 }
 
 export function hasUnsentEdits(draft: Draft): boolean {
@@ -72,6 +76,7 @@ export function isWaiting(draft: Draft): boolean {
   return hasUnsentEdits(draft) && !draft.refusal;
 }
 
-export function filesOf(draft: Draft): string[] {
-  return fileIdsOf(tagFields(draft.type, readValues(draft.type, draft.values).fields));
+/** Whether it holds text that no field can take, and that the server therefore lacks. */
+export function hasFaults({ type, values }: Draft): boolean {
+  return parseValues(type, values).faults.length > 0;
 }

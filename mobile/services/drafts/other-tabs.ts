@@ -6,6 +6,7 @@ export function watchOtherTabs(
   _until: AbortSignal,
 ): void {}
 
-export function inOneTab<Result>(task: () => Promise<Result>): Promise<Result> {
+/** Waits until no other tab is working on the draft or file with that id. */
+export function inOneTab<Result>(_id: string, task: () => Promise<Result>): Promise<Result> {
   return task();
 }

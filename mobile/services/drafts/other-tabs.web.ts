@@ -5,5 +5,5 @@ export const watchOtherTabs: typeof native.watchOtherTabs = (onWrite, signal) =>
 };
 
 // Browsers offer locks only on HTTPS and localhost. Without one, the worst outcome is a conflict copy.
-export const inOneTab: typeof native.inOneTab = async (task) =>
-  'locks' in navigator ? navigator.locks.request('drafts', task) : task();
+export const inOneTab: typeof native.inOneTab = async (id, task) =>
+  'locks' in navigator ? navigator.locks.request(`drafts/${id}`, task) : task();

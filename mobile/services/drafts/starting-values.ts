@@ -1,15 +1,21 @@
 /** What a form or a line starts with, so that people type only what the app cannot know. */
-import { type Day, dayIn } from '@expense-approval/core/calendar';
+import { type Day, dayIn, localDateToDay } from '@expense-approval/core/calendar';
 import { lineSchema } from '@expense-approval/core/contracts/fields';
 import type { CountedTrip, Reference, Spending } from '@expense-approval/core/contracts/reference';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { countedOutlays, covers, unclaimedStay } from '@expense-approval/core/rules/outlays';
 import { randomUUID } from 'expo-crypto';
-import { type LineValues, type ValuesOf, asTyped, lineValues, valuesOf } from './values';
+import { type LineValues, type ValuesOf, asTyped, emptyFieldsOf, lineValues, valuesOf } from './values';
 
+/** The organisation's day, which the rules go by. */
 export function todayFor({ timeZone }: Reference): Day {
   return dayIn(timeZone, new Date());
+}
+
+/** The day where the traveller is, which is the day on their receipt. */
+export function deviceToday(): Day {
+  return localDateToDay(new Date());
 }
 
 export function blankLine(date: Day | null, currency: string | null): LineValues {
@@ -36,15 +42,15 @@ export function firstLineFor(
 
 /** Without the receipts and the reason, which belong to the one expense. */
 export function copyOfLine(line: LineValues): LineValues {
-  return { ...line, id: randomUUID(), receiptFileIds: [], overReason: '' };
+  return { ...line, id: randomUUID(), receiptFileIds: [], overReason: '', untouched: emptyFieldsOf(line) };
 }
 
-export function copyOfRequest<Type extends RequestType>(type: Type, request: AnyRequest): ValuesOf[Type] {
+export function copyOfRequest(request: AnyRequest): ValuesOf[RequestType] {
   const fields =
     request.type === 'expense'
       ? { ...request, lines: request.lines.map((line) => ({ ...line, id: randomUUID() })) }
       : request;
-  return valuesOf(request.type, fields) as ValuesOf[Type];
+  return valuesOf(request.type, fields);
 }
 
 /** From this claim's latest line in that currency, or else from the latest claim that had one. */

@@ -7,16 +7,26 @@ import type {
   TripFields,
 } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { Decimal } from '@expense-approval/core/money';
+import { typedNumber } from '@expense-approval/core/typed-numbers';
+import { decimalMark } from './decimal-mark';
 
 type AsTyped<Fields, Names extends keyof Fields> = Omit<Fields, Names> & Record<Names, string>;
 
-type TripValues = AsTyped<Omit<TripFields, 'reasons'>, 'hotelRate' | 'estimatedTotal'> & {
+export type TripValues = AsTyped<Omit<TripFields, 'reasons'>, 'hotelRate' | 'estimatedTotal'> & {
   reasons: { hotel: string; transport: string };
+  /** The currency that stood beside the amounts when they were typed. */
+  currency?: string;
 };
-export type LineValues = AsTyped<Line, 'amount' | 'fxRate' | 'nights' | 'overReason'>;
+
+const fillableFields = ['date', 'category', 'amount', 'currency', 'fxRate', 'nights', 'description'] as const;
+export type FillableField = (typeof fillableFields)[number];
+
+export type LineValues = AsTyped<Line, 'amount' | 'fxRate' | 'nights' | 'overReason'> & {
+  /** The fields that the applicant has left alone, which the app may still fill in. */
+  untouched: FillableField[];
+};
 export type ClaimValues = Omit<ClaimFields, 'lines'> & { lines: LineValues[] };
-type LeaveValues = LeaveFields;
+export type LeaveValues = LeaveFields;
 
 export interface ValuesOf {
   trip: TripValues;
@@ -24,9 +34,12 @@ export interface ValuesOf {
   leave: LeaveValues;
 }
 
-/** Never in exponent form, which a rate of 0.0000007 would otherwise take. */
 export function asTyped(value: number | null): string {
-  return value === null ? '' : new Decimal(value).toFixed();
+  return typedNumber(value, decimalMark);
+}
+
+export function emptyFieldsOf(line: Record<FillableField, unknown>): FillableField[] {
+  return fillableFields.filter((name) => line[name] === null || line[name] === '');
 }
 
 export function lineValues(line: Line): LineValues {
@@ -41,6 +54,7 @@ export function lineValues(line: Line): LineValues {
     description: line.description,
     receiptFileIds: line.receiptFileIds,
     overReason: line.overReason ?? '',
+    untouched: emptyFieldsOf(line),
   };
 }
 
@@ -57,7 +71,13 @@ const converters: { [Type in RequestType]: (fields: FieldsOf[Type]) => ValuesOf[
     costCentre: trip.costCentre,
     reasons: { hotel: trip.reasons.hotel ?? '', transport: trip.reasons.transport ?? '' },
   }),
-  expense: ({ title, tripId, cityId, lines }) => ({ title, tripId, cityId, lines: lines.map(lineValues) }),
+  expense: ({ title, tripId, cityId, costCentre = null, lines }) => ({
+    title,
+    tripId,
+    cityId,
+    costCentre,
+    lines: lines.map(lineValues),
+  }),
   leave: ({ leaveTypeId, start, startHalf, end, endHalf, reason, attachmentId }) => ({
     leaveTypeId,
     start,

@@ -20,12 +20,16 @@ export interface Picture extends Size {
   release(): void;
 }
 
+/** Why a file was not added to a draft. */
+export type ReceiptError =
+  'cameraDenied' | 'libraryDenied' | 'pickerFailed' | 'tooMany' | 'pdfTooLarge' | 'unreadable' | 'notStored';
+
+export type VaultName = 'receipts' | 'originals';
+
 /** Where one user's receipts stay for as long as a draft on this device names them. */
 export interface Vault {
   keep(fileId: string, file: LocalFile): Promise<void>;
   find(fileId: string): Promise<LocalFile | null>;
-  /** The file as this platform's FormData takes it. */
-  asFormPart(fileId: string): Promise<Blob | null>;
   list(): Promise<string[]>;
   remove(fileIds: readonly string[]): Promise<void>;
 }

@@ -1,11 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { type LocalFile, type Vault, pdfMime } from './types';
+import { type LocalFile, type Vault, type VaultName, pdfMime } from './types';
 
-const extensions: Record<string, string> = { 'image/jpeg': 'jpg', 'image/webp': 'webp', [pdfMime]: 'pdf' };
+const extensions: Record<string, string> = {
+  'image/jpeg': 'jpg',
+  'image/webp': 'webp',
+  'image/png': 'png',
+  'image/gif': 'gif',
+  'image/heic': 'heic',
+  [pdfMime]: 'pdf',
+};
 
 /** In documents, since the system empties caches. Found by id, since iOS moves that folder at an update. */
-export function vaultOf(userId: string): Vault {
-  const folder = new Directory(Paths.document, 'receipts', userId);
+export function vaultOf(userId: string, name: VaultName): Vault {
+  const folder = new Directory(Paths.document, name, userId);
   const fileFor = (fileId: string, mime: string): File => new File(folder, `${fileId}.${extensions[mime]}`);
 
   function locate(fileId: string): LocalFile | null {
@@ -16,15 +23,11 @@ export function vaultOf(userId: string): Vault {
   return {
     async keep(fileId, { uri, mime }) {
       folder.create({ intermediates: true, idempotent: true });
-      await new File(uri).move(fileFor(fileId, mime));
+      // Decoders go by a picture's content, so one of a rarer type can pass for a JPEG.
+      await new File(uri).move(fileFor(fileId, mime in extensions ? mime : 'image/jpeg'));
     },
     find: async (fileId) => locate(fileId),
-    async asFormPart(fileId) {
-      const file = locate(fileId);
-      // Expo's fetch takes a part that can give its bytes, and refuses React Native's `{ uri }`.
-      return file && new File(file.uri);
-    },
-    list: async () => (folder.exists ? folder.list().map(({ name }) => name.replace(/\.\w+$/, '')) : []),
+    list: async () => (folder.exists ? folder.list().map((file) => file.name.replace(/\.\w+$/, '')) : []),
     async remove(fileIds) {
       for (const file of fileIds.map(locate)) if (file) new File(file.uri).delete();
     },

@@ -1,5 +1,5 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
-import type { Vault } from './types';
+import type { Vault, VaultName } from './types';
 
 /** Bytes, not a Blob, which Safari refuses to store in a private window. */
 interface Stored {
@@ -8,14 +8,9 @@ interface Stored {
 }
 
 /** In IndexedDB, since a `blob:` address dies with the page. */
-export function vaultOf(userId: string): Vault {
-  const store = createStore(`receipts-${userId}`, 'files');
+export function vaultOf(userId: string, name: VaultName): Vault {
+  const store = createStore(`${name}-${userId}`, 'files');
   const addresses = new Map<string, string>();
-
-  async function read(fileId: string): Promise<Blob | null> {
-    const stored = await get<Stored>(fileId, store);
-    return stored ? new Blob([stored.bytes], { type: stored.mime }) : null;
-  }
 
   return {
     async keep(fileId, { uri, mime }) {
@@ -24,13 +19,13 @@ export function vaultOf(userId: string): Vault {
       URL.revokeObjectURL(uri);
     },
     async find(fileId) {
-      const blob = await read(fileId);
-      if (!blob) return null;
-      const uri = addresses.get(fileId) ?? URL.createObjectURL(blob);
+      const stored = await get<Stored>(fileId, store);
+      if (!stored) return null;
+      const { bytes, mime } = stored;
+      const uri = addresses.get(fileId) ?? URL.createObjectURL(new Blob([bytes], { type: mime }));
       addresses.set(fileId, uri);
-      return { uri, mime: blob.type };
+      return { uri, mime };
     },
-    asFormPart: read,
     list: () => keys<string>(store),
     async remove(fileIds) {
       await delMany([...fileIds], store);

@@ -2,80 +2,103 @@ import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
 import { completeLine, reviewClaim } from '@expense-approval/core/rules/claim';
-import { type ReactNode, useCallback } from 'react';
+import { approvedTrips } from '@expense-approval/core/rules/outlays';
+import type { Review } from '@expense-approval/core/rules/review';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { Banner } from '@/components/kit/Banner';
-import { useClaimLines } from '@/hooks/forms/useClaimLines';
+import { Button } from '@/components/kit/Button';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { space } from '@/constants/theme';
+import { useOpenLine } from '@/hooks/forms/useOpenLine';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
-import { todayFor } from '@/services/drafts/starting-values';
-import { Button } from '../controls';
+import { editDraft } from '@/services/drafts';
+import { addLines } from '@/services/drafts/claim-edits';
+import { blankLine, deviceToday, likelyDate, todayFor } from '@/services/drafts/starting-values';
 import type { FormProps } from '../FormLoader';
-import { FormSection } from '../layout';
 import { RequestFormFrame } from '../RequestFormFrame';
 import { ClaimHeading } from './ClaimHeading';
 import { ClaimOutcome } from './ClaimOutcome';
+import { CostCentreField } from './CostCentreField';
+import { FoldedLine, summariseLines } from './FoldedLine';
 import { LineEditor } from './LineEditor';
-import { LineList } from './LineList';
 
 export function ClaimForm({
-  opened,
+  handle,
   reference,
   history: spending,
 }: FormProps<'expense', Spending>): ReactNode {
   const { t, formatMoney, describeFault } = useI18n();
   const { baseCurrency } = reference;
-  const review = useCallback(
-    (claim: ClaimFields, requestId: string) =>
-      reviewClaim(
-        { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) },
-        { requestId, reference, spending, today: todayFor(reference) },
-      ),
-    [reference, spending, baseCurrency],
-  );
-  const form = useRequestForm(opened, review);
-  const lines = useClaimLines(form, reference, spending);
-  const { values, assessment } = form;
+  const review = (claim: ClaimFields, requestId: string): Review =>
+    reviewClaim(
+      { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) },
+      { requestId, reference, spending, today: todayFor(reference) },
+    );
+  const form = useRequestForm(handle, review);
+  const [openId, open] = useOpenLine(form);
+  const { set, errorAt } = form;
+  const { lines } = form.values;
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
-  const isFull = values.lines.length >= limits.linesPerClaim;
-  const openIndex = values.lines.findIndex(({ id }) => id === lines.openId);
-  const openLine = values.lines[openIndex];
+  const isFull = lines.length >= limits.linesPerClaim;
+  const summaryOf = summariseLines(form, baseCurrency);
+
+  function addLine(): void {
+    const { tripId, lines: latest } = handle.draft.values;
+    const trip = approvedTrips(spending.trips).find(({ id }) => id === tripId);
+    const line = blankLine(latest.at(-1)?.date ?? likelyDate(trip, deviceToday()), baseCurrency);
+    editDraft(handle, (claim) => addLines(claim, [line]));
+    open(line.id);
+  }
+
+  function renderLine(index: number): ReactNode {
+    const line = lines[index];
+    if (!line) return null;
+    return line.id === openId ? (
+      <LineEditor {...{ form, line, index, reference, spending }} canCopy={!isFull} onOpen={open} />
+    ) : (
+      <FoldedLine {...summaryOf(line, index)} onOpen={open} />
+    );
+  }
 
   return (
     <RequestFormFrame
       form={form}
       reference={reference}
-      focus={lines.openId}
-      summary={formatMoney(assessment.total, baseCurrency)}
-    >
-      <ClaimHeading {...{ form, reference, spending }} />
-      <FormSection title={t('requests.detail.lines', { count: values.lines.length })}>
-        <LineList
-          {...{ form, lines, baseCurrency }}
-          editor={
-            openLine && (
-              <LineEditor
-                key={openLine.id}
-                line={openLine}
-                index={openIndex}
-                canCopy={!isFull}
-                {...{ form, lines, reference, spending }}
-              />
-            )
-          }
-        />
-        <FieldAnchor name="lines">
-          <Button
-            variant="secondary"
-            icon={isFull ? undefined : 'plus'}
-            label={isFull ? t('forms.claim.full', { count: limits.linesPerClaim }) : t('forms.claim.addLine')}
-            disabled={isFull}
-            onPress={lines.add}
+      summary={formatMoney(form.assessment.total, baseCurrency)}
+      rows={{ ids: lines.map(({ id }) => id), openId, render: renderLine }}
+      afterRows={
+        <>
+          <FieldAnchor name="lines">
+            <Button
+              variant="secondary"
+              icon={isFull ? undefined : 'plus'}
+              label={
+                isFull ? t('forms.claim.full', { count: limits.linesPerClaim }) : t('forms.claim.addLine')
+              }
+              disabled={isFull}
+              onPress={addLine}
+            />
+          </FieldAnchor>
+          {linesError && <Banner tone="error" message={describeFault(linesError)} />}
+          <ClaimOutcome form={form} openId={openId} />
+          <CostCentreField
+            costCentres={reference.costCentres}
+            value={form.values.costCentre ?? null}
+            error={errorAt('costCentre')}
+            onChange={(costCentre) => set({ costCentre })}
           />
-        </FieldAnchor>
-        {linesError && <Banner tone="error" message={describeFault(linesError)} />}
-      </FormSection>
-      <ClaimOutcome form={form} openId={lines.openId} />
+        </>
+      }
+    >
+      <ClaimHeading form={form} reference={reference} spending={spending} />
+      <View style={styles.aboveLines}>
+        <SectionTitle>{t('requests.detail.lines', { count: lines.length })}</SectionTitle>
+      </View>
     </RequestFormFrame>
   );
 }
+
+const styles = StyleSheet.create({ aboveLines: { paddingBottom: space.sm } });

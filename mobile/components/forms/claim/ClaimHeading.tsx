@@ -1,12 +1,15 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import { approvedTrips } from '@expense-approval/core/rules/outlays';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { SearchSelectField } from '@/components/fields/SearchSelectField';
+import { TextField } from '@/components/fields/TextField';
 import { useCityOptions } from '@/hooks/forms/useCityOptions';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useI18n } from '@/hooks/useI18n';
-import { likelyDate, todayFor } from '@/services/drafts/starting-values';
-import { SearchSelectField, TextField } from '../controls';
+import { editDraft } from '@/services/drafts';
+import { fillLine } from '@/services/drafts/claim-edits';
+import { deviceToday, likelyDate } from '@/services/drafts/starting-values';
 import { FieldRow } from '../layout';
 
 interface Props {
@@ -19,53 +22,68 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
   const { t } = useI18n();
   const nameOfTrip = useTripName();
   const cities = useCityOptions(reference.cities);
-  const trips = useMemo(() => approvedTrips(spending.trips).reverse(), [spending]);
-  const { title, tripId, cityId, lines } = form.values;
-  const linked = trips.find(({ id }) => id === tripId);
-  const tripOptions = useMemo(
-    () => [
-      { value: null, label: t('forms.claim.noTrip') },
-      ...trips.map((trip) => ({
-        value: trip.id,
-        label: nameOfTrip(trip),
-        detail: `${trip.number} · ${trip.purpose}`,
-      })),
-    ],
-    [trips, nameOfTrip, t],
-  );
+  const { handle, set, errorAt } = form;
+  const { title, tripId, cityId } = form.values;
+  const trips = approvedTrips(spending.trips);
+  const tripOptions = [
+    { value: null, label: t('forms.claim.noTrip') },
+    ...[...trips].reverse().map((trip) => ({
+      value: trip.id,
+      label: nameOfTrip(trip),
+      detail: `${trip.number} · ${trip.purpose}`,
+    })),
+  ];
+  const cityOptions = [{ value: null, label: t('forms.claim.noCity') }, ...cities];
 
-  function link(id: string | null): void {
-    const trip = trips.find((candidate) => candidate.id === id);
-    form.setValue('tripId', id);
-    if (!trip) return;
-    form.setValue('cityId', null);
-    // Only what the user has not written is filled in.
-    if (title === '' || (linked && title === nameOfTrip(linked))) form.setValue('title', nameOfTrip(trip));
-    if (lines.length === 1 && lines[0]?.amount === '')
-      form.setValue('lines.0.date', likelyDate(trip, lines[0].date ?? todayFor(reference)));
+  function link(chosenId: string | null): void {
+    const trip = trips.find(({ id }) => id === chosenId);
+    if (!trip) return set({ tripId: chosenId });
+    editDraft(handle, (claim) => {
+      // Only what the user has not written is filled in.
+      const isOwnTitle =
+        claim.title !== '' &&
+        !trips.some((other) => other.id === claim.tripId && nameOfTrip(other) === claim.title);
+      const linked = {
+        ...claim,
+        tripId: trip.id,
+        cityId: null,
+        title: isOwnTitle ? claim.title : nameOfTrip(trip),
+      };
+      const [first] = claim.lines;
+      if (!first || claim.lines.length > 1 || first.amount !== '') return linked;
+      return fillLine(linked, first.id, { date: likelyDate(trip, first.date ?? deviceToday()) });
+    });
   }
 
   return (
     <>
       <TextField
-        {...form.text('title')}
+        name="title"
         label={t('requests.fields.title')}
         placeholder={t('forms.claim.titlePlaceholder')}
+        value={title}
+        error={errorAt('title')}
+        onChangeText={(text) => set({ title: text })}
       />
       <FieldRow>
         <SearchSelectField
-          {...form.choice('tripId')}
           optional
+          name="tripId"
           label={t('requests.fields.tripId')}
           options={tripOptions}
+          value={tripId}
+          error={errorAt('tripId')}
           onChange={link}
         />
         {(tripId === null || cityId !== null) && (
           <SearchSelectField
-            {...form.choice('cityId')}
             optional
+            name="cityId"
             label={t('requests.fields.cityId')}
-            options={[{ value: null, label: t('forms.claim.noCity') }, ...cities]}
+            options={cityOptions}
+            value={cityId}
+            error={errorAt('cityId')}
+            onChange={(id) => set({ cityId: id })}
           />
         )}
       </FieldRow>

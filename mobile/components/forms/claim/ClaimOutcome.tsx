@@ -1,4 +1,5 @@
-import type { Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
+import type { Assessment, Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
+import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/kit/Card';
@@ -12,17 +13,10 @@ import { useTripName } from '@/hooks/forms/useTripName';
 import { useFindingWords } from '@/hooks/useFindingWords';
 import { useI18n } from '@/hooks/useI18n';
 import { FormSection, OverStandardPanel } from '../layout';
-import { memoByValue } from '@/components/kit/memo-by-value';
 
 type Lines = readonly { id: string }[];
 
-const Findings = memoByValue(function Findings({
-  findings,
-  lines,
-}: {
-  findings: Finding[];
-  lines: Lines;
-}): ReactNode {
+function Findings({ findings, lines }: { findings: Finding[]; lines: Lines }): ReactNode {
   const { t } = useI18n();
   const { lineNumbers } = useFindingWords();
   if (findings.length === 0) return null;
@@ -41,11 +35,9 @@ const Findings = memoByValue(function Findings({
       </OverStandardPanel>
     </FormSection>
   );
-});
+}
 
-const Notices = memoByValue(NoticeList);
-
-const TripBars = memoByValue(function TripBars({ spending }: { spending: TripSpending }): ReactNode {
+function TripBars({ spending }: { spending: TripSpending }): ReactNode {
   const { t } = useI18n();
   const nameOfTrip = useTripName();
   return (
@@ -56,21 +48,23 @@ const TripBars = memoByValue(function TripBars({ spending }: { spending: TripSpe
       </Card>
     </FormSection>
   );
-});
+}
 
-/** Below the lines, so that nothing above the field being typed in changes its height. */
-export function ClaimOutcome({
-  form,
-  openId,
-}: {
-  form: RequestForm<'expense'>;
+interface Props {
+  assessment: Assessment;
+  saved: AnyRequest | undefined;
+  lines: Lines;
   openId: string | null;
-}): ReactNode {
-  // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
-  const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
-  const lines = form.values.lines.map(({ id }) => ({ id }));
+}
+
+function Outcome({
+  assessment: { findings, notices, noStandard, spending },
+  saved,
+  lines,
+  openId,
+}: Props): ReactNode {
   // Only the server can compare files and earlier payments, and it knows the claim as last saved.
-  const serverNotices = (form.saved?.notices ?? []).filter(
+  const serverNotices = (saved?.notices ?? []).filter(
     (notice) =>
       (notice.kind === 'duplicateReceipt' || notice.kind === 'alreadyPaid') &&
       lines.some(({ id }) => notice.lines?.includes(id)),
@@ -81,12 +75,25 @@ export function ClaimOutcome({
         findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
         lines={lines}
       />
-      <Notices notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
+      <NoticeList notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
       {spending.map((trip) => (
         <TripBars key={trip.tripId} spending={trip} />
       ))}
     </>
   );
+}
+
+/** Below the lines, so that nothing above the field being typed in changes its height. */
+export function ClaimOutcome({
+  form,
+  openId,
+}: {
+  form: RequestForm<'expense'>;
+  openId: string | null;
+}): ReactNode {
+  // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
+  const { assessment, saved, values } = useDeferredValue(form);
+  return <Outcome assessment={assessment} saved={saved} lines={values.lines} openId={openId} />;
 }
 
 const styles = StyleSheet.create({ underWords: { marginLeft: 28, marginTop: -6 } });

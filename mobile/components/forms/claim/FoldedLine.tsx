@@ -1,4 +1,6 @@
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
+import { flaggedLineIds } from '@expense-approval/core/rules/claim';
+import { isReason } from '@expense-approval/core/rules/review';
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/Card';
@@ -6,10 +8,13 @@ import { Icon } from '@/components/kit/Icon';
 import { Pill } from '@/components/kit/Pill';
 import { Text } from '@/components/kit/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
+import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
+import { lineIndexOf } from '@/services/drafts/claim-edits';
+import type { LineValues } from '@/services/drafts/values';
 
 /** Plain values only, so that typing in one line draws none of the others again. */
-export interface LineSummary {
+interface LineSummary {
   id: string;
   position: number;
   category: Category | null;
@@ -20,6 +25,29 @@ export interface LineSummary {
   receiptCount: number;
   flag: 'explained' | 'unexplained' | null;
   isFaulty: boolean;
+}
+
+export function summariseLines(
+  { fields, assessment, shownErrors, draft, upload }: RequestForm<'expense'>,
+  baseCurrency: string,
+): (line: LineValues, index: number) => LineSummary {
+  const flagged = flaggedLineIds(assessment.findings);
+  const faulty = new Set(
+    shownErrors.filter(({ code }) => code !== 'reasonRequired').map(({ path }) => lineIndexOf(path)),
+  );
+  const heldUpBy = draft.refusal?.fileId ?? (upload?.isStuck ? upload.fileId : '');
+  return (line, index) => ({
+    id: line.id,
+    position: index + 1,
+    category: line.category,
+    date: fields.lines[index]?.date ?? null,
+    description: line.description,
+    amount: fields.lines[index]?.amount ?? null,
+    currency: line.currency ?? baseCurrency,
+    receiptCount: line.receiptFileIds.length,
+    flag: !flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained',
+    isFaulty: faulty.has(index) || line.receiptFileIds.includes(heldUpBy),
+  });
 }
 
 export const FoldedLine = memo(function FoldedLine(

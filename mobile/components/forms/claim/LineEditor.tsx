@@ -1,9 +1,6 @@
-import { unique } from '@expense-approval/core/collections';
-import type { CountedTrip, Reference, Spending } from '@expense-approval/core/contracts/reference';
+import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { categories } from '@expense-approval/core/contracts/vocabulary';
-import { currencyCodes } from '@expense-approval/core/currencies';
 import { limits } from '@expense-approval/core/limits';
-import { apportion } from '@expense-approval/core/money';
 import {
   approvedTrips,
   countedOutlays,
@@ -11,96 +8,99 @@ import {
   tripOfLine,
   unclaimedStay,
 } from '@expense-approval/core/rules/outlays';
-import { lineStandard } from '@expense-approval/core/rules/standards';
-import { type ReactNode, useMemo } from 'react';
+import { type LineStandard, lineStandard } from '@expense-approval/core/rules/standards';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
-import { DecimalField } from '@/components/fields/TextField';
+import { DateField } from '@/components/fields/DateField';
+import { SelectField } from '@/components/fields/SelectField';
+import { DecimalField, TextField } from '@/components/fields/TextField';
+import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import { space } from '@/constants/theme';
-import type { ClaimLines } from '@/hooks/forms/useClaimLines';
-import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/useI18n';
-import type { LineValues } from '@/services/drafts/values';
-import { Button, DateField, SearchSelectField, SelectField, TextField } from '../controls';
+import type { Wording } from '@/i18n/wording';
+import { editDraft } from '@/services/drafts';
+import {
+  type LineChanges,
+  addLines,
+  chooseCategory,
+  editLine,
+  removeLine,
+} from '@/services/drafts/claim-edits';
+import { copyOfLine } from '@/services/drafts/starting-values';
 import { FieldRow, Suggestion } from '../layout';
 import { ReceiptsField } from '../ReceiptsField';
+import type { LineProps } from './line-props';
+import { LineAmount } from './LineAmount';
 import { LineHeader } from './LineHeader';
 import { LineReason } from './LineReason';
 
-export interface LineProps {
-  form: RequestForm<'expense'>;
-  lines: ClaimLines;
-  line: LineValues;
-  index: number;
-}
-
-/** Those that travellers need most, ahead of the full list. */
-const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
-
-function StayOffer({
-  form,
-  lines,
-  line,
-  trip,
-  spending,
-}: LineProps & { trip: CountedTrip; spending: Spending }): ReactNode {
+function StayOffer({ form, line, trip, spending }: LineProps & { trip: CountedTrip }): ReactNode {
   const { t, formatDay } = useI18n();
-  const claimed = useMemo(() => countedOutlays(spending, form.draft.id), [spending, form.draft.id]);
+  const claimed = countedOutlays(spending, form.draft.id);
   const otherStays = form.fields.lines.filter(({ id, category }) => id !== line.id && category === 'hotel');
   const stay = unclaimedStay(trip, [
     ...claimed,
     ...outlaysOf({ tripId: trip.id, lines: otherStays }, [trip], null),
   ]);
   if (!stay || (stay.date === line.date && String(stay.nights) === line.nights)) return null;
+  const offered = { date: stay.date, nights: String(stay.nights) };
   return (
     <Suggestion
       label={t('forms.claim.offerStay', { count: stay.nights, day: formatDay(stay.date) })}
-      onPress={() => lines.change(line.id, () => ({ date: stay.date, nights: String(stay.nights) }))}
+      onPress={() => editDraft(form.handle, (claim) => editLine(claim, line.id, offered))}
     />
   );
 }
 
-export function LineEditor({
-  reference,
-  spending,
-  canCopy,
-  ...props
-}: LineProps & { reference: Reference; spending: Spending; canCopy: boolean }): ReactNode {
-  const { t, formatMoney } = useI18n();
-  const { form, lines, line, index } = props;
-  const { id, category, receiptFileIds } = line;
-  const { baseCurrency } = reference;
-  const at = `lines.${index}` as const;
-  const currencies = useMemo(
-    () =>
-      unique([baseCurrency, ...commonCurrencies, ...currencyCodes]).map((code) => ({
-        value: code,
-        label: code,
-      })),
-    [baseCurrency],
-  );
-  const categoryOptions = useMemo(
-    () => categories.map((value) => ({ value, label: t(`vocabulary.category.${value}`) })),
-    [t],
-  );
+function describeStandard(
+  standard: LineStandard | undefined,
+  currency: string,
+  { t, formatMoney }: Wording,
+): string {
+  if (!standard) return t('findings.noStandard');
+  const { limit, unit, isLowest } = standard;
+  return t(isLowest ? 'forms.claim.lowestStandard' : 'forms.standardPer', {
+    amount: formatMoney(limit, currency),
+    unit: unit === 'perMonth' ? t('forms.claim.perMonth') : t(`vocabulary.unit.${unit}`),
+  });
+}
 
-  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, line);
+export function LineEditor({
+  canCopy,
+  onOpen,
+  ...props
+}: LineProps & { canCopy: boolean; onOpen(id: string | null): void }): ReactNode {
+  const wording = useI18n();
+  const { t } = wording;
+  const { form, line, index, reference, spending } = props;
+  const { handle, errorAt } = form;
+  const { id, date, category, receiptFileIds } = line;
+  const at = `lines.${index}`;
+  const change = (changes: LineChanges): void => editDraft(handle, (claim) => editLine(claim, id, changes));
+
+  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, {
+    date: form.fields.lines[index]?.date ?? null,
+    category,
+  });
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
-  const isForeign = line.currency !== null && line.currency !== baseCurrency;
-  const converted = apportion(form.fields.lines)[index] ?? 0;
+  const standard = category
+    ? describeStandard(
+        lineStandard(reference, category, trip, form.values.cityId),
+        reference.baseCurrency,
+        wording,
+      )
+    : undefined;
 
-  function describeStandard(): string | undefined {
-    if (!category) return undefined;
-    const standard = lineStandard(reference, category, trip, form.values.cityId);
-    if (!standard) return t('findings.noStandard');
-    const { limit, unit, isLowest } = standard;
-    return t(isLowest ? 'forms.claim.lowestStandard' : 'forms.standardPer', {
-      amount: formatMoney(limit, baseCurrency),
-      unit: unit === 'perMonth' ? t('forms.claim.perMonth') : t(`vocabulary.unit.${unit}`),
-    });
+  function copy(): void {
+    const original = handle.draft.values.lines.find((other) => other.id === id);
+    if (!original) return;
+    const copied = copyOfLine(original);
+    editDraft(handle, (claim) => addLines(claim, [copied]));
+    onOpen(copied.id);
   }
 
   return (
@@ -110,82 +110,68 @@ export function LineEditor({
           position={index + 1}
           hasContent={line.amount !== '' || line.description !== '' || receiptFileIds.length > 0}
           canCopy={canCopy}
-          onCopy={() => lines.copy(line)}
-          onRemove={() => lines.remove(id)}
+          onCopy={copy}
+          onRemove={() => editDraft(handle, (claim) => removeLine(claim, id))}
         />
         <SelectField
-          {...form.choice(`${at}.category`)}
+          name={`${at}.category`}
           label={t('requests.fields.category')}
-          hint={describeStandard()}
-          options={categoryOptions}
-          onChange={(chosen) => lines.setCategory(id, chosen)}
+          hint={standard}
+          options={categories.map((value) => ({ value, label: t(`vocabulary.category.${value}`) }))}
+          value={category}
+          error={errorAt(`${at}.category`)}
+          onChange={(chosen) => editDraft(handle, (claim) => chooseCategory(claim, id, chosen))}
         />
         <FieldRow narrow>
           <DateField
-            {...form.choice(`${at}.date`)}
+            name={`${at}.date`}
             label={t(isHotel ? 'forms.claim.checkIn' : 'requests.fields.date')}
+            value={date}
+            error={errorAt(`${at}.date`)}
+            onChange={(day) => change({ date: day })}
+            onUnreadable={(text) => change({ date: text })}
           />
           {isHotel && (
             <DecimalField
-              {...form.text(`${at}.nights`)}
+              name={`${at}.nights`}
               label={t('requests.fields.nights')}
               inputMode="numeric"
+              value={line.nights}
+              error={errorAt(`${at}.nights`)}
+              onChangeText={(nights) => change({ nights })}
             />
           )}
         </FieldRow>
-        {isHotel && trip && <StayOffer {...props} trip={trip} spending={spending} />}
-        <FieldRow narrow>
-          <DecimalField
-            {...form.text(`${at}.amount`)}
-            label={t('requests.fields.amount')}
-            placeholder="0.00"
-          />
-          <SearchSelectField
-            {...form.choice(`${at}.currency`)}
-            label={t('requests.fields.currency')}
-            options={currencies}
-            onChange={(currency) => lines.setCurrency(id, currency)}
-          />
-        </FieldRow>
-        {isForeign && (
-          <DecimalField
-            {...form.text(`${at}.fxRate`)}
-            label={t('requests.fields.fxRate')}
-            unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: line.currency ?? '' })}
-            hint={
-              converted > 0
-                ? t('forms.claim.converted', { amount: formatMoney(converted, baseCurrency) })
-                : undefined
-            }
-          />
-        )}
+        {isHotel && trip && <StayOffer {...props} trip={trip} />}
+        <LineAmount {...props} />
         {bars && category && <TripSpendingBars spending={bars} only={category} />}
         <LineReason {...props} trip={trip} />
-        <TextField {...form.text(`${at}.description`)} optional label={t('requests.fields.description')} />
+        <TextField
+          optional
+          name={`${at}.description`}
+          label={t('requests.fields.description')}
+          value={line.description}
+          error={errorAt(`${at}.description`)}
+          onChangeText={(description) => change({ description })}
+        />
         <ReceiptsField
           name={`${at}.receiptFileIds`}
           label={t('requests.fields.receiptFileIds')}
-          error={form.errorAt(`${at}.receiptFileIds`)}
+          error={errorAt(`${at}.receiptFileIds`)}
+          handle={handle}
           fileIds={receiptFileIds}
           limit={limits.receiptsPerLine}
-          uploaded={form.saved?.files}
-          refusedId={form.draft.refusal?.fileId}
-          receipts={form.receipts}
-          onAdd={(fileId) =>
-            lines.change(id, (latest) => ({ receiptFileIds: [...latest.receiptFileIds, fileId] }))
+          place={(claim, added) =>
+            editLine(claim, id, (latest) => ({ receiptFileIds: [...latest.receiptFileIds, ...added] }))
           }
-          onRemove={(fileId) =>
-            lines.change(id, (latest) => ({
-              receiptFileIds: latest.receiptFileIds.filter((kept) => kept !== fileId),
-            }))
-          }
+          onRemove={(fileId) => change({ receiptFileIds: receiptFileIds.filter((kept) => kept !== fileId) })}
         />
-        <Button variant="text" icon="check" label={t('common.done')} onPress={() => lines.open(null)} />
+        <Button variant="text" icon="check" label={t('common.done')} onPress={() => onOpen(null)} />
       </Card>
     </FieldAnchor>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xs },
+  card: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xs, marginBottom: space.sm },
 });

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/kit/Dialog';
 import { IconButton } from '@/components/kit/IconButton';
-import { memoByValue } from '@/components/kit/memo-by-value';
 import { Text } from '@/components/kit/Text';
 import { colors, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
@@ -16,13 +15,7 @@ interface Props {
   onRemove(): void;
 }
 
-export const LineHeader = memoByValue(function LineHeader({
-  position,
-  hasContent,
-  canCopy,
-  onCopy,
-  onRemove,
-}: Props): ReactNode {
+export function LineHeader({ position, hasContent, canCopy, onCopy, onRemove }: Props): ReactNode {
   const { t } = useI18n();
   const [isAsking, setIsAsking] = useState(false);
   return (
@@ -54,7 +47,7 @@ export const LineHeader = memoByValue(function LineHeader({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },

@@ -1,4 +1,5 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
+import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import { isReason } from '@expense-approval/core/rules/review';
 import { tripReason } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
@@ -6,44 +7,63 @@ import { FieldAnchor } from '@/components/fields/anchors';
 import { FindingNote } from '@/components/requests/FindingNote';
 import { Folded } from '@/components/requests/Folded';
 import { useI18n } from '@/hooks/useI18n';
+import { editDraft } from '@/services/drafts';
+import { editLine } from '@/services/drafts/claim-edits';
 import { OverStandardPanel, Suggestion } from '../layout';
 import { ReasonField } from '../ReasonField';
-import type { LineProps } from './LineEditor';
+import type { LineProps } from './line-props';
+
+/** Offers this line's reason to the other flagged lines that have none yet. */
+function ShareReason({ form, line: { overReason } }: LineProps): ReactNode {
+  const { t } = useI18n();
+  const flagged = flaggedLineIds(form.assessment.findings);
+  const lacking = form.values.lines.filter((other) => flagged.has(other.id) && !isReason(other.overReason));
+  if (lacking.length === 0) return null;
+  return (
+    <Suggestion
+      label={t('forms.claim.shareReason', { count: lacking.length })}
+      onPress={() =>
+        editDraft(form.handle, (claim) =>
+          lacking.reduce((edited, { id }) => editLine(edited, id, { overReason }), claim),
+        )
+      }
+    />
+  );
+}
 
 /** A flagged line's findings with its reason. A reason that is itself at fault stays in view to be mended. */
-export function LineReason({
-  form,
-  lines,
-  line,
-  index,
-  trip,
-}: LineProps & { trip: CountedTrip | null }): ReactNode {
+export function LineReason({ trip, ...props }: LineProps & { trip: CountedTrip | null }): ReactNode {
   const { t } = useI18n();
-  const findings = form.assessment.findings.filter((finding) => finding.lines.includes(line.id));
-  const { name, ...reason } = form.text(`lines.${index}.overReason`);
-  if (findings.length === 0 && !reason.error) return null;
+  const { form, line, index } = props;
+  const { handle, errorAt } = form;
+  const { id, category, overReason } = line;
+  const name = `lines.${index}.overReason`;
+  const error = errorAt(name);
+  const setReason = (text: string): void =>
+    editDraft(handle, (claim) => editLine(claim, id, { overReason: text }));
+  const findings = form.assessment.findings.filter((finding) => finding.lines.includes(id));
+  const offered = trip && category && overReason === '' ? tripReason(trip, category) : '';
+  if (findings.length === 0 && !error) return null;
 
-  const offered = trip && line.category && line.overReason === '' ? tripReason(trip, line.category) : '';
-  const lacking = isReason(line.overReason) ? lines.lackingReason(line.id).length : 0;
   return (
     <FieldAnchor name={name}>
       <OverStandardPanel>
         <Folded items={findings} first={3}>
           {(finding, position) => <FindingNote key={position} finding={finding} />}
         </Folded>
-        <ReasonField label={t('requests.fields.overReason')} {...reason} />
+        <ReasonField
+          label={t('requests.fields.overReason')}
+          value={overReason}
+          error={error}
+          onChangeText={setReason}
+        />
         {isReason(offered) && (
           <Suggestion
             label={t('forms.claim.offerReason', { reason: offered })}
-            onPress={() => reason.onChangeText(offered)}
+            onPress={() => setReason(offered)}
           />
         )}
-        {lacking > 0 && (
-          <Suggestion
-            label={t('forms.claim.shareReason', { count: lacking })}
-            onPress={() => lines.shareReason(line)}
-          />
-        )}
+        {isReason(overReason) && <ShareReason {...props} />}
       </OverStandardPanel>
     </FieldAnchor>
   );

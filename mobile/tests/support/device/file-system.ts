@@ -1,7 +1,10 @@
 /** expo-file-system on a real folder. */
 import * as fs from 'node:fs';
-import { basename, extname, join } from 'node:path';
+import { basename, join } from 'node:path';
+import { sendFromDevice } from './network';
 import { device } from './state';
+
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 export const pathOfUri = (uri: string) => uri.replace('file://', '');
 
@@ -34,14 +37,28 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
-  get type() {
-    return (
-      { '.jpg': 'image/jpeg', '.webp': 'image/webp', '.pdf': 'application/pdf' }[extname(this.path)] ?? ''
-    );
-  }
-
-  async bytes() {
-    return new Uint8Array(fs.readFileSync(this.path));
+  /** As the system's uploader does it: the parameters, then the file. */
+  async upload(url, { uploadType, fieldName, mimeType, parameters, headers, signal, onProgress }) {
+    if (uploadType !== UploadType.MULTIPART) throw new Error('Only multipart uploads are stood in for');
+    const part = (name, more = '') =>
+      `--part\r\nContent-Disposition: form-data; name="${name}"${more}\r\n\r\n`;
+    const body = Buffer.concat([
+      ...Object.entries(parameters).map(([name, value]) => Buffer.from(`${part(name)}${value}\r\n`)),
+      Buffer.from(part(fieldName, `; filename="${this.name}"\r\nContent-Type: ${mimeType}`)),
+      fs.readFileSync(this.path),
+      Buffer.from('\r\n--part--\r\n'),
+    ]);
+    const init = {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'multipart/form-data; boundary=part' },
+      body,
+    };
+    const response = await new Promise<Response>((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+      sendFromDevice(url, init).then(resolve, reject);
+    });
+    onProgress({ bytesSent: this.size, totalBytes: this.size });
+    return { status: response.status, body: await response.text() };
   }
 
   async move(target: File) {

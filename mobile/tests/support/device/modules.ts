@@ -19,7 +19,9 @@ export const secureStore = {
 
 export const network = { addNetworkStateListener: (listener) => listen('network', listener) };
 
-export const localization = { getLocales: () => [{ languageCode: device.languageCode }] };
+export const localization = {
+  getLocales: () => [{ languageCode: device.languageCode, decimalSeparator: device.decimalSeparator }],
+};
 
 export const crypto = { randomUUID, getRandomBytes: (count) => new Uint8Array(randomBytes(count)) };
 

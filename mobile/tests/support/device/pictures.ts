@@ -30,6 +30,7 @@ function manipulate(source: string | { path: string }, size?: { width: number; h
     resize: (to) => manipulate({ path }, to),
     release() {},
     async renderAsync() {
+      await device.beforeDecoding();
       const { width, height } = size ?? (await sharp(path).metadata()).autoOrient;
       async function saveAsync({ format, compress }) {
         const file = new File(Paths.cache, `${randomUUID()}.${format}`);

@@ -21,6 +21,7 @@ function newDevice() {
     secureStore: new Map<string, string>(),
     events: new EventEmitter(),
     languageCode: 'en',
+    decimalSeparator: '.',
     /** Stands for one run of the app. A reply to an earlier run reaches nobody. */
     run: {},
     connected: true,
@@ -34,6 +35,8 @@ function newDevice() {
     >,
     /** What the next picker answers; nothing means that the user cancels. */
     picked: [] as { uri: string; mimeType: string }[],
+    /** Awaited before a picture is decoded, so that a test can hold that up. */
+    beforeDecoding: async (): Promise<unknown> => undefined,
     tray: [] as { title: string; data: any }[],
     iconBadge: 0,
   };

@@ -4,21 +4,21 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/kit/Button';
 import { ConfirmDialog, Dialog } from '@/components/kit/Dialog';
 import { useI18n } from '@/hooks/useI18n';
-import type { ReceiptTrouble } from '@/services/receipts/capture';
+import type { ReceiptError } from '@/services/receipts/types';
 
 const figures = { receipts: limits.receiptsPerLine, megabytes: limits.pdfBytes / 1024 / 1024 };
 
-export function ReceiptTroubleDialog({
-  troubles,
+export function ReceiptErrorDialog({
+  errors,
   onClose,
 }: {
-  troubles: readonly ReceiptTrouble[];
+  errors: readonly ReceiptError[];
   onClose(): void;
 }): ReactNode {
   const { t } = useI18n();
-  const [first] = troubles;
+  const [first] = errors;
   if (!first) return null;
-  const message = troubles.map((trouble) => t(`receipts.trouble.${trouble}`, figures)).join('\n\n');
+  const message = errors.map((error) => t(`receipts.errors.${error}`, figures)).join('\n\n');
 
   if (first === 'cameraDenied' || first === 'libraryDenied') {
     return (
@@ -36,7 +36,7 @@ export function ReceiptTroubleDialog({
     );
   }
   return (
-    <Dialog visible title={t('receipts.troubleTitle')} message={message} onCancel={onClose}>
+    <Dialog visible title={t('receipts.errorTitle')} message={message} onCancel={onClose}>
       <Button label={t('common.close')} onPress={onClose} />
     </Dialog>
   );

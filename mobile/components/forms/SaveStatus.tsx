@@ -1,0 +1,125 @@
+import type { FieldError } from '@expense-approval/core/contracts/problem';
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/kit/Icon';
+import { Tappable } from '@/components/kit/Tappable';
+import { Text } from '@/components/kit/Text';
+import { colors, radius, sizes, space, textGrowth, tones } from '@/constants/theme';
+import type { RequestForm } from '@/hooks/forms/useRequestForm';
+import { useI18n } from '@/hooks/useI18n';
+import { useOnline } from '@/hooks/useOnline';
+import type { requests } from '@/i18n/requests';
+import type { Translate } from '@/i18n/translate';
+import { lineIndexOf } from '@/services/drafts/claim-edits';
+import { hasUnsentEdits, isUntouched } from '@/services/drafts/draft';
+import { filesOf } from '@/services/drafts/draft-files';
+import type { DraftState } from '@/services/drafts/handle';
+
+const progressIcons = {
+  untouched: 'pencil-outline',
+  adding: 'image-outline',
+  sending: 'cloud-upload-outline',
+  uploading: 'cloud-upload-outline',
+  waiting: 'cloud-off-outline',
+  refused: 'alert-circle-outline',
+  unsaved: 'alert-circle-outline',
+  deleted: 'trash-can-outline',
+  saved: 'cloud-check-outline',
+} satisfies Record<string, IconName>;
+
+type Progress = keyof typeof progressIcons;
+
+function progressOf(state: DraftState, hasFaults: boolean, online: boolean): Progress {
+  const { draft, ending, storageFailed, pendingFiles, upload } = state;
+  if (ending?.how === 'deleted') return 'deleted';
+  if (isUntouched(draft)) return 'untouched';
+  if (Object.values(pendingFiles).includes('storing')) return 'adding';
+  if (!hasUnsentEdits(draft) && !hasFaults) return 'saved';
+  if (storageFailed) return 'unsaved';
+  if (draft.refusal || !hasUnsentEdits(draft)) return 'refused';
+  if (!online) return 'waiting';
+  return upload ? 'uploading' : 'sending';
+}
+
+type FieldName = Exclude<keyof typeof requests.en.fields, 'reasons'> | `reasons.${'hotel' | 'transport'}`;
+
+function describeCorrection({ path }: FieldError, t: Translate): string {
+  const index = lineIndexOf(path);
+  const field = t(`requests.fields.${path.replace(/^lines\.\d+\./, '') as FieldName}`);
+  return index === undefined
+    ? t('forms.correct', { field })
+    : t('forms.claim.correct', { field, position: index + 1 });
+}
+
+function Blocker({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
+    <Tappable style={styles.target} onPress={onPress}>
+      <View style={styles.blocker}>
+        <Icon name="alert-outline" size={16} color={tones.warning.text} />
+        <Text variant="chip" color="warning" maxFontSizeMultiplier={textGrowth.limited} style={styles.grow}>
+          {label}
+        </Text>
+        <Icon name="chevron-right" size={16} color={tones.warning.text} />
+      </View>
+    </Tappable>
+  );
+}
+
+function ProgressNote({ icon, label }: { icon: IconName; label: string }): ReactNode {
+  return (
+    <>
+      <Icon name={icon} size={16} color={colors.secondary} />
+      <Text
+        variant="meta"
+        color="secondary"
+        maxFontSizeMultiplier={textGrowth.limited}
+        numberOfLines={1}
+        style={styles.grow}
+      >
+        {label}
+      </Text>
+    </>
+  );
+}
+
+/** How far the draft has got, or else what keeps it from being saved or submitted. */
+export function SaveStatus<Type extends RequestType>({ form }: { form: RequestForm<Type> }): ReactNode {
+  const { t } = useI18n();
+  const online = useOnline();
+  const { draft, upload, faults, shownErrors, missingReasons, reveal } = form;
+  const progress = progressOf(form, faults.length > 0, online);
+  const fault = faults.find((candidate) => shownErrors.includes(candidate));
+
+  if (fault && progress !== 'deleted')
+    return <Blocker label={describeCorrection(fault, t)} onPress={() => reveal([fault])} />;
+  if (missingReasons.length > 0 && progress !== 'uploading' && progress !== 'deleted') {
+    return (
+      <Blocker
+        label={t('forms.reasonsMissing', { count: missingReasons.length })}
+        onPress={() => reveal(missingReasons)}
+      />
+    );
+  }
+  const left = upload ? filesOf(draft).filter((id) => !draft.uploadedFileIds.includes(id)).length : 0;
+  return (
+    <ProgressNote
+      icon={progressIcons[progress]}
+      label={t(`forms.progress.${progress}`, { count: left, percent: upload?.percent ?? 0 })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flex: 1, minWidth: 140, minHeight: sizes.target, justifyContent: 'center' },
+  blocker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.field,
+    backgroundColor: tones.warning.fill,
+  },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { unique } from '@expense-approval/core/collections';
+import { currencyCodes } from '@expense-approval/core/currencies';
+import { apportion } from '@expense-approval/core/money';
+import { completeLine } from '@expense-approval/core/rules/claim';
+import type { ReactNode } from 'react';
+import { SearchSelectField } from '@/components/fields/SearchSelectField';
+import { DecimalField } from '@/components/fields/TextField';
+import { useI18n } from '@/hooks/useI18n';
+import { editDraft } from '@/services/drafts';
+import { chooseCurrency, editLine, typeAmount } from '@/services/drafts/claim-edits';
+import { decimalMark } from '@/services/drafts/decimal-mark';
+import { FieldRow } from '../layout';
+import type { LineProps } from './line-props';
+
+/** Those that travellers need most, ahead of the full list. */
+const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
+
+function RateField({ form, line, index, reference: { baseCurrency } }: LineProps): ReactNode {
+  const { t, formatMoney } = useI18n();
+  const { handle, errorAt } = form;
+  const { id } = line;
+  const name = `lines.${index}.fxRate`;
+  const converted = apportion(form.fields.lines.map((each) => completeLine(each, baseCurrency)))[index] ?? 0;
+  return (
+    <DecimalField
+      name={name}
+      label={t('requests.fields.fxRate')}
+      unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: line.currency ?? '' })}
+      hint={
+        converted > 0
+          ? t('forms.claim.converted', { amount: formatMoney(converted, baseCurrency) })
+          : undefined
+      }
+      value={line.fxRate}
+      error={errorAt(name)}
+      onChangeText={(fxRate) => editDraft(handle, (claim) => editLine(claim, id, { fxRate }))}
+    />
+  );
+}
+
+/** A line's amount and currency, and the rate of a foreign one. */
+export function LineAmount(props: LineProps): ReactNode {
+  const { t } = useI18n();
+  const { form, line, index, reference, spending } = props;
+  const { handle, errorAt } = form;
+  const { id, currency } = line;
+  const { baseCurrency } = reference;
+  const at = `lines.${index}`;
+  const currencies = unique([baseCurrency, ...commonCurrencies, ...currencyCodes]).map((code) => ({
+    value: code,
+    label: code,
+  }));
+
+  return (
+    <>
+      <FieldRow narrow>
+        <DecimalField
+          name={`${at}.amount`}
+          label={t('requests.fields.amount')}
+          placeholder={`0${decimalMark}00`}
+          value={line.amount}
+          error={errorAt(`${at}.amount`)}
+          onChangeText={(text) =>
+            editDraft(handle, (claim) => typeAmount(claim, id, text, reference, spending))
+          }
+        />
+        <SearchSelectField
+          name={`${at}.currency`}
+          label={t('requests.fields.currency')}
+          options={currencies}
+          value={currency}
+          error={errorAt(`${at}.currency`)}
+          onChange={(code) =>
+            editDraft(handle, (claim) => chooseCurrency(claim, id, code, reference, spending))
+          }
+        />
+      </FieldRow>
+      {currency !== null && currency !== baseCurrency && <RateField {...props} />}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+/** Picked files on their way into a draft. Each is stored as it is first, so that a restart loses none. */
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+import { shrinkPicture } from '../receipts/shrink';
+import { type LocalFile, type ReceiptError, pdfMime } from '../receipts/types';
+import { filesOf, withoutFile } from './draft-files';
+import type { DraftHandle } from './handle';
+import { inOneTab } from './other-tabs';
+import type { DraftStore } from './store';
+import type { ValuesOf } from './values';
+
+/** Says where new files go: on one line, on a line each, or in a leave request's attachment. */
+export type PlaceFiles<Type extends RequestType> = (
+  values: ValuesOf[Type],
+  fileIds: string[],
+) => ValuesOf[Type];
+
+/** A decoded photo takes some 50 MB. */
+const onePictureAtATime = pLimit(1);
+
+function markPending(handle: DraftHandle, fileId: string, stage: 'storing' | 'shrinking' | null): void {
+  const { [fileId]: _, ...others } = handle.getState().pendingFiles;
+  handle.setState({ pendingFiles: stage ? { ...others, [fileId]: stage } : others });
+}
+
+export function reportReceiptErrors(handle: DraftHandle, errors: readonly ReceiptError[]): void {
+  handle.setState({ receiptErrors: [...new Set([...handle.getState().receiptErrors, ...errors])] });
+}
+
+function giveUp(store: DraftStore, handle: DraftHandle, fileId: string, error: ReceiptError): Promise<void> {
+  reportReceiptErrors(handle, [error]);
+  return store.edit(handle, withoutFile(handle.draft, fileId));
+}
+
+async function shrinkOriginal(store: DraftStore, fileId: string): Promise<ReceiptError | null> {
+  const original = await store.originals.find(fileId);
+  // Another tab, or the run before this one, got that far.
+  if (original && !(await store.receipts.find(fileId))) {
+    const shrunk = await shrinkPicture(original).catch(() => null);
+    if (!shrunk) return 'unreadable';
+    if (store.signal.aborted) return null;
+    await store.receipts.keep(fileId, shrunk);
+  }
+  await store.originals.remove([fileId]);
+  return null;
+}
+
+/** Turns a picture's original into the receipt that is uploaded, or else takes it off the draft and says why. */
+export async function prepareFile(store: DraftStore, handle: DraftHandle, fileId: string): Promise<void> {
+  markPending(handle, fileId, 'shrinking');
+  const error = await onePictureAtATime(() => inOneTab(fileId, () => shrinkOriginal(store, fileId))).catch(
+    (): ReceiptError => 'notStored',
+  );
+  if (error) await giveUp(store, handle, fileId, error);
+  markPending(handle, fileId, null);
+  store.announce({ kind: 'edited', handle });
+}
+
+/** The draft names the files at once. Resolves when each is ready to upload or has been given up. */
+export async function attachFiles<Type extends RequestType>(
+  store: DraftStore,
+  handle: DraftHandle<Type>,
+  files: readonly LocalFile[],
+  place: PlaceFiles<Type>,
+): Promise<void> {
+  const picked = files.map((file) => ({ file, fileId: randomUUID() }));
+  const fileIds = picked.map(({ fileId }) => fileId);
+  for (const fileId of fileIds) markPending(handle, fileId, 'storing');
+  void store.edit(handle, place(handle.draft.values, fileIds));
+  // All are stored before any is shrunk, which takes far longer.
+  for (const { file, fileId } of picked) {
+    const vault = file.mime === pdfMime ? store.receipts : store.originals;
+    await vault.keep(fileId, file).catch(() => giveUp(store, handle, fileId, 'notStored'));
+  }
+  await Promise.all(fileIds.map((fileId) => prepareFile(store, handle, fileId)));
+}
+
+/** Takes up the pictures that the last run of the app did not get to. */
+export async function resumePreparing(store: DraftStore): Promise<void> {
+  const unprepared = new Set(await store.originals.list().catch(() => []));
+  for (const handle of store.all())
+    for (const fileId of filesOf(handle.draft))
+      if (unprepared.has(fileId)) void prepareFile(store, handle, fileId);
+}

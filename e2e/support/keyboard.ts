@@ -10,9 +10,10 @@ function unseenFocus(page: Page) {
     if (focused === document.body) return null;
     const { outlineStyle, outlineWidth } = getComputedStyle(focused);
     const hasOutline = outlineStyle !== 'none' && outlineWidth !== '0px';
-    const hasBoxRing =
-      focused.matches('input, textarea') &&
-      [focused, focused.parentElement!].some((box) => getComputedStyle(box).boxShadow !== 'none');
+    const outline = '[data-testid=text-input-outline]';
+    const box =
+      focused.matches('input, textarea') && focused.closest(`:has(> ${outline})`)?.querySelector(outline);
+    const hasBoxRing = box && getComputedStyle(box).borderTopWidth === '2px';
     const isSeen = (hasOutline || hasBoxRing) && focused.checkVisibility({ opacityProperty: true });
     return isSeen ? null : focused.outerHTML.slice(0, 200);
   });

@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { Platform, type TextStyle, type ViewStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { colors, type tones } from './colors';
 import { fonts } from './fonts';
@@ -16,6 +16,7 @@ export const sizes = {
   target: 44,
   control: 48,
   tallControl: 52,
+  textArea: 80,
   column: 680,
   dialog: 400,
   chart: 160,
@@ -43,13 +44,20 @@ export const textGrowth = { body: 2, limited: 1.4 } as const;
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
 
 /** CSS that a phone has no use for. */
-export function inBrowser(style: Record<string, string>): ViewStyle | undefined {
+export function inBrowser(style: Record<string, string>): object | undefined {
   return Platform.select({ web: style });
 }
 
+const paperFonts = configureFonts({ config: { ...fonts.regular, letterSpacing: 0 } });
+
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { ...fonts.regular, letterSpacing: 0 } }),
+  roundness: radius.field,
+  fonts: {
+    ...paperFonts,
+    headlineSmall: { ...paperFonts.headlineSmall, ...typography.barTitle },
+    labelLarge: { ...paperFonts.labelLarge, ...typography.cardTitle },
+  },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.brand,
@@ -83,6 +91,9 @@ export const paperTheme: MD3Theme = {
     },
   },
 };
+
+/** For a Paper component whose animations have nothing to move in this app's look. */
+export const unanimated = { animation: { scale: 0 } };
 
 export const navigationTheme: Theme = {
   ...DefaultTheme,

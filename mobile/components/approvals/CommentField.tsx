@@ -1,8 +1,8 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { boxStyle } from '@/components/fields/box';
+import { useId, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { FieldNote } from '@/components/fields/Field';
-import { colors, space, textGrowth, typography } from '@/constants/theme';
+import { TextBox } from '@/components/kit/TextBox';
+import { space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 
 interface Props {
@@ -16,21 +16,16 @@ interface Props {
 export function CommentField({ error, ...input }: Props): ReactNode {
   const { t } = useI18n();
   const errorId = useId();
-  const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <TextInput
+      <TextBox
         multiline
         aria-label={t('approvals.comment')}
-        aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
+        invalid={Boolean(error)}
         placeholder={t('approvals.commentHint')}
-        placeholderTextColor={colors.secondary}
-        selectionColor={colors.brand}
         maxFontSizeMultiplier={textGrowth.limited}
-        style={[boxStyle({ focused, invalid: Boolean(error) }), styles.input]}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        contentStyle={styles.input}
         {...input}
       />
       <FieldNote id={errorId} error={error} />
@@ -38,15 +33,4 @@ export function CommentField({ error, ...input }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  input: {
-    ...typography.input,
-    maxHeight: 96,
-    color: colors.text,
-    padding: space.md,
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-});
+const styles = StyleSheet.create({ field: { gap: space.xs }, input: { maxHeight: 96 } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HelperText } from 'react-native-paper';
 import { Text } from '@/components/kit/Text';
-import { space, textGrowth, typography } from '@/constants/theme';
+import { space, textGrowth, typography, unanimated } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { FieldAnchor } from './anchors';
 
@@ -16,8 +16,6 @@ export interface FieldProps {
   optional?: boolean;
   style?: StyleProp<ViewStyle>;
 }
-
-const unanimated = { animation: { scale: 0 } };
 
 /** A control's error, which is announced, or else its hint. */
 export function FieldNote({

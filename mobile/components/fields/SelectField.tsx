@@ -4,8 +4,10 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import type { ChoiceProps, Option } from '@/components/kit/Chips';
 import { colors, inBrowser, radius, shadows, sizes } from '@/constants/theme';
 import { useProvided } from '@/contexts/required';
+import { useVoiceOver } from '@/hooks/useVoiceOver';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
+import { SearchSelectField } from './SearchSelectField';
 
 /** Ends halfway through an option, which shows that there are more. */
 const tallestList = 5.5 * sizes.control;
@@ -30,7 +32,12 @@ interface SelectProps<Value> extends FieldProps, ChoiceProps<Value> {
 }
 
 /** A short list that drops from the field. For a long one, use `SearchSelectField`. */
-export function SelectField<Value>({
+export function SelectField<Value>(props: SelectProps<Value>): ReactNode {
+  // The dropdown wraps its open list in a touchable, which VoiceOver takes for one item with nothing inside.
+  return useVoiceOver() ? <SearchSelectField {...props} /> : <DropdownField {...props} />;
+}
+
+function DropdownField<Value>({
   options,
   value,
   onChange,

@@ -1,18 +1,15 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useId, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
-import { colors, radius, sizes, space, textGrowth, typography } from '@/constants/theme';
+import { TextBox, type TextBoxProps } from '@/components/kit/TextBox';
+import { colors, sizes, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
-import { boxStyle } from './box';
 import { Field, type FieldProps } from './Field';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
-  /** Inside the box, on the right. */
-  trailing?: ReactNode;
+export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, 'invalid' | 'minHeight'> {
   /** For a screen that is little more than its fields. */
   tall?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -22,41 +19,19 @@ export function TextField({
   hint,
   optional,
   style,
-  trailing,
   tall,
-  onFocus,
-  onBlur,
   ...input
 }: TextFieldProps): ReactNode {
-  const [focused, setFocused] = useState(false);
   const noteId = useId();
   return (
     <Field {...{ label, name, error, hint, optional, style, noteId }}>
-      <View style={[boxStyle({ focused, invalid: Boolean(error) }), tall && styles.tall]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.brand}
-          maxFontSizeMultiplier={textGrowth.body}
-          style={[
-            styles.input,
-            input.multiline && styles.multiline,
-            Boolean(trailing) && styles.beforeTrailing,
-          ]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          {...input}
-        />
-        {trailing}
-      </View>
+      <TextBox
+        aria-label={label}
+        aria-describedby={error || hint ? noteId : undefined}
+        invalid={Boolean(error)}
+        minHeight={input.multiline ? sizes.textArea : tall ? sizes.tallControl : sizes.control}
+        {...input}
+      />
     </Field>
   );
 }
@@ -97,27 +72,5 @@ export function PasswordField(field: TextFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: sizes.tallControl },
-  input: {
-    ...typography.input,
-    // iOS sets a single line off centre when it has a line height.
-    lineHeight: undefined,
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    color: colors.text,
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
-    // The box draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: {
-    minHeight: 80,
-    lineHeight: typography.input.lineHeight,
-    paddingVertical: space.md,
-    textAlignVertical: 'top',
-  },
-  beforeTrailing: { paddingRight: 0 },
   unit: { paddingLeft: space.xs, paddingRight: space.md },
 });

@@ -3,9 +3,8 @@ import { Platform, StyleSheet, View, type Role } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
 import { Tappable, type TappableProps } from '@/components/kit/Tappable';
 import { Text } from '@/components/kit/Text';
-import { colors, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
-import { boxStyle } from './box';
 
 /** Browsers want options inside a listbox, a role that the phones do not have. */
 export const optionListRole = Platform.select({ web: 'listbox', default: 'list' }) as Role;
@@ -41,7 +40,7 @@ export function ChoiceBox({
       aria-invalid={invalid}
       // A browser reads a combobox's content as its value; a phone must be told.
       accessibilityValue={Platform.select({ native: { text: shown } })}
-      style={[boxStyle({ focused: open, invalid }), styles.box]}
+      style={[styles.box, open && styles.open, invalid && styles.invalid]}
       onPress={onPress}
     >
       <Text variant="input" color={shown ? 'text' : 'secondary'} numberOfLines={2} style={styles.grow}>
@@ -82,7 +81,20 @@ export function OptionRow({ label, detail, selected, ...rest }: OptionRowProps):
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  open: { borderColor: colors.brand, boxShadow: `inset 0 0 0 1px ${colors.brand}` },
+  invalid: { borderColor: colors.danger },
   grow: { flex: 1 },
   option: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Surface } from 'react-native-paper';
-import { radius, space, tones, type Tone } from '@/constants/theme';
+import { Banner as PaperBanner } from 'react-native-paper';
+import { radius, space, textGrowth, tones, unanimated, type Tone } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,43 +13,57 @@ const icons: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-interface Props {
+type Props = ({ title: string; message?: string } | { title?: string; message: string }) & {
   tone: Tone;
-  title?: string;
-  message?: string;
   icon?: IconName;
-  /** More lines or a button, under the message. */
+  /** A button or a note, under the message. */
   children?: ReactNode;
-}
+};
 
-/** Warnings and errors are announced as they appear. */
+/** Its title and message are announced as it appears. */
 export function Banner({ tone, title, message, icon = icons[tone], children }: Props): ReactNode {
   const { fill, text: color } = tones[tone];
-  const urgent = tone === 'warning' || tone === 'error';
   return (
-    <Surface elevation={0} style={[styles.surface, { backgroundColor: fill }]}>
-      <View role={urgent ? 'alert' : 'status'} aria-live="polite" style={styles.row}>
-        <Icon name={icon} color={color} />
-        <View style={styles.body}>
-          {title ? (
-            <Text variant="label" style={{ color }}>
-              {title}
-            </Text>
-          ) : null}
-          {message ? (
-            <Text variant="small" style={{ color }}>
-              {message}
-            </Text>
-          ) : null}
-          {children}
-        </View>
-      </View>
-    </Surface>
+    <View style={[styles.frame, { backgroundColor: fill }]}>
+      <PaperBanner
+        visible
+        elevation={0}
+        theme={unanimated}
+        maxFontSizeMultiplier={textGrowth.body}
+        icon={() => (
+          <View style={styles.icon}>
+            <Icon name={icon} color={color} />
+          </View>
+        )}
+        contentStyle={styles.content}
+      >
+        {title ? (
+          <Text variant="label" style={{ color }}>
+            {title}
+          </Text>
+        ) : null}
+        {title && message ? '\n' : null}
+        {message ? (
+          <Text variant="small" style={{ color }}>
+            {message}
+          </Text>
+        ) : null}
+      </PaperBanner>
+      {children ? <View style={styles.below}>{children}</View> : null}
+    </View>
   );
 }
 
+// Paper spaces a banner for the full width of a screen. The negative margins bring that in to a card's 12.
 const styles = StyleSheet.create({
-  surface: { borderRadius: radius.card },
-  row: { flexDirection: 'row', gap: space.sm, padding: space.md },
-  body: { flex: 1, gap: space.xs },
+  frame: { borderRadius: radius.card, overflow: 'hidden' },
+  content: { width: 'auto', alignSelf: 'stretch', margin: -space.xs, marginTop: -space.md },
+  icon: { marginRight: -space.sm },
+  below: {
+    gap: space.xs,
+    marginTop: -space.xs,
+    paddingLeft: 40,
+    paddingRight: space.md,
+    paddingBottom: space.md,
+  },
 });

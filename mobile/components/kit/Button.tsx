@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
-import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { colors, inBrowser, radius, sizes, space, textGrowth, typography } from '@/constants/theme';
 import { singleTap } from '@/services/double-tap';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 const looks = {
-  primary: { fill: 'brand', border: 'brand', text: 'onBrand' },
-  secondary: { fill: 'card', border: 'fieldBorder', text: 'brandText' },
-  destructive: { fill: 'card', border: 'dangerBorder', text: 'danger' },
-  text: { fill: 'transparent', border: 'transparent', text: 'brandText' },
+  primary: { mode: 'contained', fill: 'brand', border: 'brand', text: 'onBrand' },
+  secondary: { mode: 'outlined', fill: 'card', border: 'fieldBorder', text: 'brandText' },
+  destructive: { mode: 'outlined', fill: 'card', border: 'dangerBorder', text: 'danger' },
+  text: { mode: 'text', fill: 'transparent', border: 'transparent', text: 'brandText' },
 } as const;
 
 const disabledLook = { fill: 'border', border: 'border', text: 'muted' } as const;
@@ -29,7 +28,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Paper's ripple without Paper's Button, which cuts a long or enlarged label to one line. */
 export function Button({
   label,
   onPress,
@@ -42,47 +40,29 @@ export function Button({
 }: Props): ReactNode {
   const isText = variant === 'text';
   const look = disabled ? (isText ? disabledTextLook : disabledLook) : looks[variant];
-  const ink = colors[look.text];
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={accessibilityLabel}
-      aria-busy={busy}
+    <PaperButton
+      compact
+      mode={looks[variant].mode}
+      icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
+      loading={busy}
       disabled={disabled || busy}
+      accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={textGrowth.limited}
       onPress={singleTap(() => onPress())}
+      // As styles, the colours also hold while it is busy.
       style={[styles.button, { backgroundColor: colors[look.fill], borderColor: colors[look.border] }, style]}
+      labelStyle={[styles.label, isText && typography.label, { color: colors[look.text] }]}
+      contentStyle={isText ? styles.textContent : styles.content}
     >
-      <View style={[styles.content, isText && styles.compact]}>
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={ink} />
-        ) : (
-          icon && <Icon name={icon} color={ink} />
-        )}
-        <Text
-          variant={isText ? 'label' : 'cardTitle'}
-          color={look.text}
-          maxFontSizeMultiplier={textGrowth.limited}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </View>
-    </TouchableRipple>
+      {label}
+    </PaperButton>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.card, borderWidth: 1, justifyContent: 'center' },
-  content: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
-  compact: { minHeight: sizes.target, paddingHorizontal: space.sm },
-  label: { flexShrink: 1, textAlign: 'center' },
+  button: { borderRadius: radius.card, borderWidth: 1 },
+  content: { minHeight: sizes.control, paddingHorizontal: space.xs },
+  textContent: { minHeight: sizes.target },
+  label: { flexShrink: 1, marginVertical: space.xs, ...inBrowser({ whiteSpace: 'normal' }) },
 });

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Surface } from 'react-native-paper';
-import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import { radius, sizes, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/useI18n';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -17,20 +17,41 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** A tap beside it does not close it, since that would lose what was typed in it. */
 export function Dialog({ visible, title, message, onCancel, children }: DialogProps): ReactNode {
+  const window = useWindowDimensions();
+  const [heightAboveKeyboard, setHeightAboveKeyboard] = useState<number>();
   if (!visible) return null;
+  const size = {
+    width: Math.min(sizes.dialog, window.width - 2 * space.gutter),
+    maxHeight: (heightAboveKeyboard ?? window.height) - 2 * sizes.control,
+  };
   return (
     <Overlay transparent label={title} onClose={onCancel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FieldScrollView contentContainerStyle={styles.centre}>
-          <Surface elevation={3} style={styles.surface}>
-            <Text role="heading" aria-level={2} variant="barTitle" maxFontSizeMultiplier={textGrowth.body}>
-              {title}
-            </Text>
-            {message ? <Text color="muted">{message}</Text> : null}
-            {children}
-          </Surface>
-        </FieldScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => setHeightAboveKeyboard(nativeEvent.layout.height)}
+        >
+          <PaperDialog visible dismissable={false} onDismiss={onCancel} style={[styles.dialog, size]}>
+            {/* The title and the buttons scroll too, so that a keyboard leaves room for a field. */}
+            <PaperDialog.ScrollArea style={styles.scrollArea}>
+              <FieldScrollView>
+                <PaperDialog.Title
+                  aria-level={2}
+                  maxFontSizeMultiplier={textGrowth.body}
+                  style={styles.title}
+                >
+                  {title}
+                </PaperDialog.Title>
+                <PaperDialog.Content style={styles.content}>
+                  {message ? <Text color="muted">{message}</Text> : null}
+                  {children}
+                </PaperDialog.Content>
+              </FieldScrollView>
+            </PaperDialog.ScrollArea>
+          </PaperDialog>
+        </View>
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -73,19 +94,15 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  centre: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.gutter,
-    paddingVertical: sizes.control,
+  fill: { flex: 1 },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0, borderRadius: radius.sheet },
+  scrollArea: {
+    marginTop: 0,
+    marginBottom: 0,
+    paddingHorizontal: 0,
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
   },
-  surface: {
-    width: '100%',
-    maxWidth: sizes.dialog,
-    gap: space.lg,
-    padding: space.xl,
-    borderRadius: radius.sheet,
-  },
+  title: { marginTop: space.xl },
+  content: { gap: space.lg },
 });

@@ -25,7 +25,7 @@ interface Source {
   isArchive?: boolean;
 }
 
-interface Narrowing {
+interface ListOptions {
   source: Source;
   filter: { status?: Status | null; type?: RequestType | null };
   search: string;
@@ -85,7 +85,7 @@ export function usePagedList<Page extends RequestPage>({
   source,
   filter,
   search,
-}: Narrowing): PagedList<Page> {
+}: ListOptions): PagedList<Page> {
   const online = useOnline();
   const { matches } = useHeadlineWords();
   const typed = search.trim();
@@ -94,7 +94,7 @@ export function usePagedList<Page extends RequestPage>({
   const asked = { ...filter, q: typed };
 
   const whole = usePages<Page>(source, { meta: synced });
-  const narrowed = usePages<Page>(
+  const filtered = usePages<Page>(
     {
       ...source,
       queryKey: [...source.queryKey, asked],
@@ -109,8 +109,8 @@ export function usePagedList<Page extends RequestPage>({
     item.status === (filter.status ?? item.status) &&
     item.type === (filter.type ?? item.type) &&
     matches(item, typed);
-  const answered = isNarrowed && narrowed.data;
+  const answered = isNarrowed && filtered.data;
   const items = answered ? itemsOf(answered) : itemsOf(whole.data).filter(fits);
   useNamesOf(items);
-  return { query: isNarrowed && (online || answered) ? narrowed : whole, items, firstPage, isNarrowed };
+  return { query: isNarrowed && (online || answered) ? filtered : whole, items, firstPage, isNarrowed };
 }

@@ -15,10 +15,10 @@ export function useReference(): UseQueryResult<Reference> {
   });
 }
 
-type Naming = Partial<Pick<Headline, 'destinationCityId' | 'leaveTypeId'>> & { cityId?: string | null };
+type ReferenceIds = Partial<Pick<Headline, 'destinationCityId' | 'leaveTypeId'>> & { cityId?: string | null };
 
 /** Fetches the reference anew when these name a city or a type of leave that was imported since. */
-export function useNamesOf(requests: readonly Naming[]): void {
+export function useNamesOf(requests: readonly ReferenceIds[]): void {
   const { data, refetch } = useReference();
   const known = useMemo(
     () => data && new Set([...data.cities, ...data.leaveTypes].map(({ id }) => id)),

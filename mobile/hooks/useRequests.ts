@@ -45,7 +45,7 @@ export function useRequestList(
   });
 }
 
-export interface Move {
+export interface ActionInput {
   action: Exclude<Action, 'submit'> | 'dismiss';
   /** The version that the user was looking at, which need not be the latest that this device knows. */
   version: number;
@@ -62,16 +62,16 @@ export function isOvertaken(error: unknown): boolean {
 
 type Target = Pick<RequestSummary, 'type' | 'id'>;
 
-export function useRequestAction(target: Target): UseMutationResult<AnyRequest, Error, Move> {
+export function useRequestAction(target: Target): UseMutationResult<AnyRequest, Error, ActionInput> {
   const client = useQueryClient();
-  // A repeat of a move keeps its key, so a lost reply is answered again and not refused as already processed.
+  // A repeat of an action keeps its key, so a lost reply is answered again and not refused as already processed.
   const [keys] = useState(() => new Map<string, string>());
   return useMutation({
-    mutationFn({ action, ...body }: Move) {
+    mutationFn({ action, ...body }: ActionInput) {
       const path = `${requestPath(target)}/${action}`;
-      const move = JSON.stringify([path, body]);
-      const idempotencyKey = keys.get(move) ?? randomUUID();
-      keys.set(move, idempotencyKey);
+      const call = JSON.stringify([path, body]);
+      const idempotencyKey = keys.get(call) ?? randomUUID();
+      keys.set(call, idempotencyKey);
       return callApi<AnyRequest>('POST', path, { body, idempotencyKey });
     },
     onSuccess: (request) => rememberRequest(client, request),

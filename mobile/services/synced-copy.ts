@@ -30,12 +30,12 @@ function storageKey(userId: string): string {
   return `synced-copy:${userId}`;
 }
 
-function worth({ queryKey, state }: StoredQuery): number {
+function priorityOf({ queryKey, state }: StoredQuery): number {
   return essentialKeys.includes(queryKey[0]) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
 /** A refresh that failed says nothing about the answer before it. */
-function asAnswered({ promise, ...query }: StoredQuery): StoredQuery {
+function withoutError({ promise, ...query }: StoredQuery): StoredQuery {
   const settled = { status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null } as const;
   return { ...query, state: { ...query.state, ...settled, fetchStatus: 'idle' } };
 }
@@ -43,8 +43,8 @@ function asAnswered({ promise, ...query }: StoredQuery): StoredQuery {
 function serializeWithinBound(client: PersistedClient): string {
   let room = mostCharacters;
   const queries = client.clientState.queries
-    .map(asAnswered)
-    .sort((first, second) => worth(second) - worth(first))
+    .map(withoutError)
+    .sort((first, second) => priorityOf(second) - priorityOf(first))
     .filter((query) => {
       const size = JSON.stringify(query).length;
       if (size > room) return false;

@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {tabs.map(({ route, text, icon }) => {
           if (route === 'Approvals' && !me?.isApprover) return null;
           const selected = route === current;
-          const ink = selected ? 'brandText' : 'secondary';
+          const color = selected ? 'brandText' : 'secondary';
           const label = t(text);
           const count = route === 'Approvals' ? (me?.badges.approvals ?? 0) : 0;
           return (
@@ -43,10 +43,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={[styles.tab, selected && styles.selected]}
             >
               <View>
-                <Icon name={selected ? icon : `${icon}-outline`} size={24} color={colors[ink]} />
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} color={colors[color]} />
                 <CountBadge count={count} style={styles.badge} />
               </View>
-              <Text variant="chip" color={ink} maxFontSizeMultiplier={textGrowth.limited}>
+              <Text variant="chip" color={color} maxFontSizeMultiplier={textGrowth.limited}>
                 {label}
               </Text>
             </Tappable>

@@ -20,7 +20,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={titles.includes(variant) ? textGrowth.limited : textGrowth.body}
-      style={[styles.text, styles[variant], inks[color], style]}
+      style={[styles.text, styles[variant], textColors[color], style]}
       {...rest}
     />
   );
@@ -28,6 +28,6 @@ export const Text = memo(function Text({
 
 // Without `minWidth`, a browser lets a long word push its row past the screen's edge.
 const styles = StyleSheet.create({ ...typography, text: { minWidth: 0 } });
-const inks = StyleSheet.create(
+const textColors = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

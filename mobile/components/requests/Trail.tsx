@@ -7,7 +7,7 @@ import { Quote } from './Quote';
 
 export interface Stop {
   icon: IconName;
-  /** None for a stop that has not been reached, or was passed by. */
+  /** None for a step that has not been reached, or was passed by. */
   tone?: Tone;
   title: string;
   notes: string[];
@@ -16,14 +16,14 @@ export interface Stop {
 
 const markSize = 28;
 
-/** Stops joined by a line, from the top down. */
+/** Steps joined by a line, from the top down. */
 export function Trail({ stops }: { stops: readonly Stop[] }): ReactNode {
   return (
     <View role="list">
       {stops.map(({ icon, tone, title, notes, comment }, index) => {
         const isLast = index === stops.length - 1;
         return (
-          <View key={index} role="listitem" style={styles.stop}>
+          <View key={index} role="listitem" style={styles.item}>
             <View style={styles.rail}>
               <View style={[styles.mark, tone ? { backgroundColor: tones[tone].fill } : styles.hollow]}>
                 <Icon name={icon} size={16} color={tone ? tones[tone].text : colors.secondary} />
@@ -51,7 +51,7 @@ export function Trail({ stops }: { stops: readonly Stop[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stop: { flexDirection: 'row', gap: space.md },
+  item: { flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center' },
   mark: {
     width: markSize,

@@ -25,13 +25,13 @@ interface Stops {
   done(entry: TimelineEntry): Stop;
 }
 
-/** Words the steps of a route and the entries of a timeline as stops of a trail. */
+/** Words the steps of a route and the entries of a timeline as the items of a `StepList`. */
 export function useStops(type: RequestType): Stops {
   const { t, formatDays, formatMoment } = useI18n();
   const { quantity } = useHeadlineWords();
   const words = useRouteWords();
 
-  function happening({ action, round, actorName, days, from = [], to = [] }: TimelineEntry): string {
+  function titleOf({ action, round, actorName, days, from = [], to = [] }: TimelineEntry): string {
     if (action === 'recount') {
       return t('route.recounted', {
         before: formatDays(days?.before ?? 0),
@@ -74,7 +74,7 @@ export function useStops(type: RequestType): Stops {
     },
     done: (entry) => ({
       ...marks[entry.action],
-      title: happening(entry),
+      title: titleOf(entry),
       notes: [...(entry.role ? [words.step(entry.step, entry.role)] : []), formatMoment(entry.at)],
       comment: entry.comment,
     }),

@@ -1,5 +1,5 @@
 /** Runs before any other module of the app. */
-import { Platform } from 'react-native';
+import { InteractionManager, Platform } from 'react-native';
 import * as z from 'zod';
 
 // The page's content security policy forbids the eval that zod would otherwise try.
@@ -13,3 +13,6 @@ if (Platform.OS === 'web') {
       return (slot === 'x' ? byte % 16 : 8 + (byte % 4)).toString(16);
     }) as ReturnType<Crypto['randomUUID']>;
 }
+
+// Without a deadline, a browser's lists draw their next rows only when it is idle, which it is not during scrolling.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);

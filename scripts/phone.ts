@@ -2,6 +2,7 @@
 import { networkInterfaces } from 'node:os';
 import { once } from 'node:events';
 import { spawn } from 'node:child_process';
+import mobile from '../mobile/package.json';
 import { runProgram } from './run-program';
 
 const port = '8080';
@@ -20,6 +21,12 @@ demo.stdout.pipe(process.stdout);
 // The demo's first words on standard output are its address, once it is listening.
 await Promise.race([once(demo.stdout, 'data'), ended]);
 if (demo.exitCode !== null) process.exit(demo.exitCode);
+
+const sdk = /\d+/.exec(mobile.dependencies.expo)?.[0];
+console.log(
+  `\nThis app needs Expo Go for SDK ${sdk}, or a development build. The stores may offer another Expo Go.\n` +
+    'To get this one, see https://docs.expo.dev/troubleshooting/expo-go-version-mismatch/\n',
+);
 
 try {
   process.exitCode = await runProgram(

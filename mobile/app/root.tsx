@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/frames/CrashBoundary';
+import { OpenInApp } from '@/components/frames/OpenInApp';
 import { GestureRoot } from '@/components/kit/gesture-root';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { ToastHost } from '@/components/kit/ToastHost';
@@ -48,6 +49,7 @@ function Gate(): ReactNode {
   return (
     <>
       <StatusBar style={signedIn ? 'dark' : 'light'} />
+      <OpenInApp />
       {employee ? (
         <SignedIn
           key={employee.id}

@@ -2,6 +2,7 @@ import type { Fault } from '@expense-approval/core/contracts/problem';
 import { approverRoles, type Language } from '@expense-approval/core/contracts/vocabulary';
 import { formatMoney } from '@expense-approval/core/money';
 import { ApiProblem, Unreachable } from '@/services/http';
+import { serverNeedsHttps } from '@/services/server-address';
 import { dateWording, type DateWording } from './dates';
 import { translatorFor, type Translate } from './translate';
 
@@ -33,6 +34,7 @@ export function wordingFor(language: Language): Wording {
   }
 
   function describeError(error: unknown): string {
+    if (error instanceof Unreachable && serverNeedsHttps()) return t('problems.needsHttps');
     if (error instanceof Unreachable) return t(error.timedOut ? 'problems.timeout' : 'problems.offline');
     if (!(error instanceof ApiProblem)) return t('problems.unexpected');
     const { code, retryAfterSeconds, missingRole } = error.problem;

@@ -7,8 +7,12 @@ const storageKey = 'unfinished-logout';
 export const addPendingLogout: typeof native.addPendingLogout = () =>
   AsyncStorage.setItem(storageKey, 'true');
 
+export async function logoutIsPending(): Promise<boolean> {
+  return (await AsyncStorage.getItem(storageKey)) !== null;
+}
+
 export const sendPendingLogouts: typeof native.sendPendingLogouts = async (logOut) => {
-  if ((await AsyncStorage.getItem(storageKey)) && (await logOut(credentialHeaders()))) {
+  if ((await logoutIsPending()) && (await logOut(credentialHeaders()))) {
     await AsyncStorage.removeItem(storageKey);
   }
 };

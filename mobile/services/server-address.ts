@@ -12,6 +12,11 @@ export function serverAddress(): string {
   return address;
 }
 
+/** A phone refuses a release build plain HTTP, and the refusal looks like a dead network. */
+export function serverNeedsHttps(): boolean {
+  return !__DEV__ && address.startsWith('http://');
+}
+
 export async function restoreServerAddress(): Promise<void> {
   address = (await AsyncStorage.getItem(storageKey)) ?? configured;
 }

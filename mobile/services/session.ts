@@ -8,6 +8,7 @@ import { saveSecret } from './payslips/biometrics';
 import { forgetVerification } from './payslips/verification';
 import { addPendingLogout, dropSupersededLogout, sendPendingLogouts } from './pending-logouts';
 import { restoreServerAddress } from './server-address';
+import { recoverEmployee } from './session-recovery';
 import { wipeSyncedCopy } from './synced-copy';
 
 export const employeeStorageKey = 'signed-in-employee';
@@ -15,7 +16,7 @@ const logoutTimeoutMs = 4_000;
 
 export type SignInPath = '/auth/login' | '/auth/code/verify' | '/auth/password/reset';
 
-/** Who was signed in when the app last ran. Needs no network. */
+/** Who was signed in when the app last ran. Needs no network, unless the device has forgotten. */
 export async function restoreSession(): Promise<Employee | null> {
   const [stored, hasCredential] = await Promise.all([
     AsyncStorage.getItem(employeeStorageKey),
@@ -23,9 +24,10 @@ export async function restoreSession(): Promise<Employee | null> {
     restoreServerAddress(),
   ]);
   if (stored && hasCredential) return JSON.parse(stored) as Employee;
+  const recovered = await recoverEmployee();
   // The iOS keychain outlives an uninstall.
-  await saveCredential(null);
-  return null;
+  await (recovered ? rememberEmployee(recovered) : saveCredential(null));
+  return recovered;
 }
 
 export function rememberEmployee(employee: Employee): Promise<void> {

@@ -68,6 +68,17 @@ test('no view around a payslip takes the focus, which would make it one item for
     expect(view.props.focusable ?? view.props.tabIndex === 0).toBe(false);
 });
 
+test('screenshots are blocked for as long as a payslip’s screen is open, and no longer', async () => {
+  const moveTo = watchAppState();
+  await unlock();
+  expect(device.screenshotsBlocked).toBe(true);
+  moveTo('background');
+  await screen.findByLabelText('Password');
+  expect(device.screenshotsBlocked).toBe(true);
+  await press('Back');
+  await waitFor(() => expect(device.screenshotsBlocked).toBe(false));
+});
+
 test('the app switcher covers a payslip, and the background locks it', async () => {
   const moveTo = watchAppState();
   await unlock();

@@ -48,6 +48,15 @@ test('a new request notifies its approver once, raises the badges, and opens fro
   await waitFor(() => expect(currentPath()).toBe(`/approvals/trips/${trip.id}`));
 });
 
+test('a phone that has not been asked about notifications is asked, and is not called blocked', async () => {
+  const company = await newCompany();
+  device.permissions.notifications = 'undetermined';
+  const { notificationsAreBlocked } = appModule('@/services/push/system-notifications');
+  expect(await notificationsAreBlocked()).toBe(false);
+  await launchAs(company, 'employee');
+  await waitFor(() => expect(device.permissions.notifications).toBe('granted'));
+});
+
 test('with notifications denied the badges still move, and the message shows in the app', async () => {
   const company = await newCompany();
   const trip = await (await company.as('employee')).submitTrip();

@@ -8,12 +8,15 @@ import { PayslipSheet } from '@/components/payslips/PayslipSheet';
 import { useI18n } from '@/hooks/useI18n';
 import { useOnline } from '@/hooks/useOnline';
 import { useParams } from '@/hooks/useRouter';
+import { useScreenshotBlock } from '@/hooks/useScreenshotBlock';
 import { endVerification, isVerified } from '@/services/payslips/verification';
 
 export default function Payslip(): ReactNode {
   const { period } = useParams<'PayslipDetail'>();
   const { t, formatMonth } = useI18n();
   const online = useOnline();
+  // For the whole screen: the sheet goes as the app leaves, and the switcher may picture the frame before.
+  useScreenshotBlock();
   const [lockedAgain, setLockedAgain] = useState(false);
   const [open, setOpen] = useState(isVerified);
   const lock = useCallback(() => {

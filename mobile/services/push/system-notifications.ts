@@ -1,63 +1,56 @@
 /** The phone's notification tray and icon badge. */
-import type * as ExpoNotifications from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import type { Link } from '../links';
 
-let loaded: typeof ExpoNotifications | null | undefined;
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
 
-/** Null in Expo Go on Android, where loading the library throws. */
-function library(): typeof ExpoNotifications | null {
-  if (loaded !== undefined) return loaded;
-  try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    loaded = require('expo-notifications') as typeof ExpoNotifications;
-    loaded.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: false,
-        shouldSetBadge: false,
-      }),
-    });
-  } catch {
-    loaded = null;
-  }
-  return loaded;
+/** Android 13 and later say `denied` before they have been asked, so only `canAskAgain` tells a refusal. */
+async function permission(): Promise<'granted' | 'askable' | 'blocked'> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
 }
 
+/** Only Settings can change it then. */
 export async function notificationsAreBlocked(): Promise<boolean> {
-  return (await library()?.getPermissionsAsync())?.status === 'denied';
+  return (await permission()) === 'blocked';
 }
 
-/** Asks once; after a refusal only Settings can change it. */
 export async function askToNotify(): Promise<void> {
-  if ((await library()?.getPermissionsAsync())?.status === 'undetermined')
-    await library()?.requestPermissionsAsync();
+  if ((await permission()) === 'askable') await Notifications.requestPermissionsAsync();
 }
 
 /** Answers whether the system showed it. Tapping it opens `link`. */
 export async function showNotification(title: string, link: Link): Promise<boolean> {
-  if (!(await library()?.getPermissionsAsync())?.granted) return false;
-  await library()?.scheduleNotificationAsync({ content: { title, data: { link } }, trigger: null });
+  if ((await permission()) !== 'granted') return false;
+  await Notifications.scheduleNotificationAsync({ content: { title, data: { link } }, trigger: null });
   return true;
 }
 
 /** Also tells of the tap that started the app. Answers the function that unsubscribes. */
 export function subscribeToNotificationTaps(open: (link: Link) => void): () => void {
-  function follow(response: ExpoNotifications.NotificationResponse | null | undefined): void {
+  function follow(response: Notifications.NotificationResponse | null): void {
     const link = response?.notification.request.content.data?.link as Link | undefined;
     if (!link?.screen) return;
-    library()?.clearLastNotificationResponse();
+    Notifications.clearLastNotificationResponse();
     open(link);
   }
-  follow(library()?.getLastNotificationResponse());
-  const subscription = library()?.addNotificationResponseReceivedListener(follow);
-  return () => subscription?.remove();
+  follow(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+  return () => subscription.remove();
 }
 
 export async function setIconBadge(count: number): Promise<void> {
-  await library()?.setBadgeCountAsync(count);
+  await Notifications.setBadgeCountAsync(count);
 }
 
 export async function clearNotifications(): Promise<void> {
-  await Promise.all([library()?.dismissAllNotificationsAsync(), setIconBadge(0)]);
+  await Promise.all([Notifications.dismissAllNotificationsAsync(), setIconBadge(0)]);
 }

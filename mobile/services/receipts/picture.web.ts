@@ -8,7 +8,8 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
     width: original.width,
     height: original.height,
     async encode({ width, height }, quality) {
-      const canvas = new OffscreenCanvas(width, height);
+      // Not an OffscreenCanvas, which iPhones lack before iOS 16.4.
+      const canvas = Object.assign(document.createElement('canvas'), { width, height });
       const context = canvas.getContext('2d');
       if (!context) throw new Error('The browser gave no canvas');
       // JPEG would turn a transparent ground black.
@@ -16,7 +17,10 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
       context.fillRect(0, 0, width, height);
       context.imageSmoothingQuality = 'high';
       context.drawImage(original, 0, 0, width, height);
-      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
+      // Safari caps the memory of a page's canvases, and is slow to collect them.
+      canvas.width = 0;
+      if (!blob) throw new Error('The browser could not encode the picture');
       URL.revokeObjectURL(lastAttempt);
       lastAttempt = URL.createObjectURL(blob);
       return { uri: lastAttempt, mime: blob.type, bytes: blob.size };

@@ -21,6 +21,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock(
+  'expo-screen-capture/build/ExpoScreenCapture',
+  () => jest.requireActual('./device/modules').screenCapture,
+);
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-linking', () => ({
@@ -32,6 +36,15 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: { expoConfig: { version: '1.0.0', extra: { apiUrl: JSON.parse(process.env.TEST_SERVER!).url } } },
+}));
+
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    addEventListener: (_event, listener) => jest.requireActual('./device/state').listen('link', listener),
+    openSettings: jest.fn(),
+    openURL: jest.fn(),
+  },
 }));
 
 installNetwork();

@@ -25,12 +25,24 @@ export const localization = {
 
 export const crypto = { randomUUID, getRandomBytes: (count) => new Uint8Array(randomBytes(count)) };
 
+export const screenCapture = {
+  preventScreenCapture: async () => void (device.screenshotsBlocked = true),
+  allowScreenCapture: async () => void (device.screenshotsBlocked = false),
+};
+
+/** Android 13 and later say `denied` until they have been asked. */
+function notificationPermission() {
+  const permission = permissionFor('notifications');
+  const isUnasked = permission.status === 'undetermined' && process.env.EXPO_OS === 'android';
+  return isUnasked ? { ...permission, status: 'denied' } : permission;
+}
+
 export const notifications = {
   setNotificationHandler() {},
-  getPermissionsAsync: async () => permissionFor('notifications'),
+  getPermissionsAsync: async () => notificationPermission(),
   async requestPermissionsAsync() {
-    device.permissions.notifications = 'granted';
-    return permissionFor('notifications');
+    if (device.permissions.notifications === 'undetermined') device.permissions.notifications = 'granted';
+    return notificationPermission();
   },
   scheduleNotificationAsync: async ({ content }) => void device.tray.push(content),
   dismissAllNotificationsAsync: async () => void device.tray.splice(0),

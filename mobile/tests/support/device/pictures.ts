@@ -1,6 +1,6 @@
 /** The camera, the pickers and the image manipulator, on real files. */
 import { randomUUID } from 'node:crypto';
-import { File, Paths, pathOfUri } from './file-system';
+import { Directory, File, Paths, pathOfUri } from './file-system';
 import { device, permissionFor } from './state';
 
 // Loaded once for all restarts, and only by tests that handle pictures.
@@ -24,23 +24,38 @@ export const imagePicker = {
 
 export const documentPicker = { getDocumentAsync: pick };
 
-function manipulate(source: string | { path: string }, size?: { width: number; height: number }) {
+/** Holds its memory until it is released, and cannot be used afterwards. */
+function bitmap<Shared extends object>(shared: Shared) {
+  const { bitmaps } = device;
+  const held = { ...shared, release: () => void bitmaps.delete(held) };
+  bitmaps.add(held);
+  return held;
+}
+
+function manipulate(source: string | { path: string }) {
+  if (typeof source !== 'string' && !device.bitmaps.has(source)) throw new Error('The picture was released');
   const path = typeof source === 'string' ? pathOfUri(source) : source.path;
-  return {
-    resize: (to) => manipulate({ path }, to),
-    release() {},
+  let size: { width: number; height: number } | undefined;
+  const context = bitmap({
+    resize(to) {
+      size = to;
+      return context;
+    },
     async renderAsync() {
       await device.beforeDecoding();
       const { width, height } = size ?? (await sharp(path).metadata()).autoOrient;
       async function saveAsync({ format, compress }) {
-        const file = new File(Paths.cache, `${randomUUID()}.${format}`);
+        const folder = new Directory(Paths.cache, 'ImageManipulator');
+        folder.create({ idempotent: true });
+        const file = new File(folder, `${randomUUID()}.${format}`);
         const resized = sharp(path).autoOrient().resize(width, height, { fit: 'fill' });
         await resized.toFormat(format, { quality: Math.round(compress * 100) }).toFile(file.path);
         return { uri: file.uri, width, height };
       }
-      return { path, width, height, saveAsync, release() {} };
+      return bitmap({ path, width, height, saveAsync });
     },
-  };
+  });
+  return context;
 }
 
 export const imageManipulator = {

@@ -39,6 +39,9 @@ function newDevice() {
     beforeDecoding: async (): Promise<unknown> => undefined,
     tray: [] as { title: string; data: any }[],
     iconBadge: 0,
+    screenshotsBlocked: false,
+    /** The image manipulator's contexts and pictures that have not been released. */
+    bitmaps: new Set<object>(),
   };
 }
 
@@ -61,5 +64,6 @@ export function listen(event: string, listener: (value: any) => void) {
 }
 
 export function permissionFor(name: string) {
-  return { status: device.permissions[name], granted: device.permissions[name] === 'granted' };
+  const status = device.permissions[name];
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
 }

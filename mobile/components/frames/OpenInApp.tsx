@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Only a browser has the app to offer. */
+export function OpenInApp(): ReactNode {
+  return null;
+}

@@ -9,9 +9,16 @@ function packagesIn(lockfile) {
   return existsSync(url) ? JSON.parse(readFileSync(url, 'utf8')).packages : {};
 }
 
-const [major, minor] = process.versions.node.split('.').map(Number);
-if (major < 20 || (major === 20 && minor < 19)) {
-  console.error(`Node.js 20.19 or later is needed, and this is ${process.versions.node}.`);
+/** Knows the two forms that our `engines` uses: `^1.2.3` and `>=1.2.3`. */
+function allows(range, version) {
+  const least = range.replace(/^\D+/, '');
+  const sameMajor = parseInt(version) === parseInt(least);
+  return version.localeCompare(least, 'en', { numeric: true }) >= 0 && (sameMajor || range.startsWith('>='));
+}
+
+const { engines } = JSON.parse(readFileSync(new URL('package.json', root), 'utf8'));
+if (!engines.node.split(' || ').some((range) => allows(range, process.versions.node))) {
+  console.error(`Node.js ${engines.node} is needed, and this is ${process.versions.node}.`);
   process.exit(1);
 }
 

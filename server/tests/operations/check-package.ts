@@ -43,7 +43,7 @@ async function doMainJob(url: string) {
 
 try {
   await writeFile(join(folder, 'package.json'), '{"private": true}');
-  npm(`install --no-audit --no-fund "${process.argv[2] ?? (await pack())}"`, folder);
+  npm(`install --engine-strict --no-audit --no-fund "${process.argv[2] ?? (await pack())}"`, folder);
   for (const name of ['expo', 'react-native', 'metro', 'typescript']) {
     assert.ok(!existsSync(join(folder, 'node_modules', name)), `${name} is not installed`);
   }

@@ -1,10 +1,10 @@
 import { pruneAccounts } from '../services/accounts/prune';
 import { pruneJobs } from '../services/job-queue';
 import { pruneIdempotencyKeys } from '../services/requests/change';
-import { foldInboxCounts } from '../services/requests/lists';
+import { compactInboxCounts } from '../services/requests/lists';
 import type { ScheduledJob } from './queue/job';
 
-const chores = [foldInboxCounts, pruneAccounts, pruneIdempotencyKeys, pruneJobs];
+const chores = [compactInboxCounts, pruneAccounts, pruneIdempotencyKeys, pruneJobs];
 
 export const housekeeping: ScheduledJob = {
   everyMinutes: 60,

@@ -2,7 +2,7 @@ import type { Preferences } from '@expense-approval/core/contracts/account';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, eq, sql } from 'drizzle-orm';
 import type { Connection } from './database';
-import { pendingCountOf } from './requests/tallies';
+import { pendingCountOf } from './requests/inbox-counts';
 import { accounts } from './schema/accounts';
 import { employees, organisations } from './schema/organisation';
 import { assignments, requests } from './schema/requests';
@@ -57,7 +57,7 @@ export async function updateAccounts(
 }
 
 /** The conditions are spelled as the partial indexes spell them, or a prepared plan could not use those. */
-export const selectStanding = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) => {
+export const selectProfile = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) => {
   const inProgress = (type: RequestType): SQL<number> =>
     sql`(select count(*)::int from ${requests} where org_id = ${employees.orgId} and employee_id = ${employees.id}
       and type = '${sql.raw(type)}' and status in ('pending', 'returned') and dismissed_at is null)`;

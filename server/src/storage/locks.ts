@@ -1,6 +1,6 @@
 /**
- * Every change to a request holds its organisation's lock shared, then its applicant's alone, so that two
- * claims or leave requests of one person are checked one after the other. An import holds the first alone.
+ * A change to a request takes a shared lock on its organisation and an exclusive one on its applicant, so that two
+ * claims or leave requests of one person are checked one after the other. An import locks the organisation exclusively.
  */
 import { type SQL, type SQLWrapper, and, eq, sql } from 'drizzle-orm';
 import type { Scope } from './database';

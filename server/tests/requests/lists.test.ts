@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { foldInboxCounts } from '../../src/services/requests/lists';
+import { compactInboxCounts } from '../../src/services/requests/lists';
 import { select } from '../support/store';
 import { idsOf, inboxOf, outcome, test } from './fixtures';
 
@@ -158,10 +158,10 @@ describe('the inbox', () => {
     expect(await pagesOf(manager, `/approvals?tab=done&q=${sought.number}`)).toEqual([[], [sought.id]]);
   });
 
-  test('keeps its counts when housekeeping folds them', async ({ server, employee, manager }) => {
+  test('keeps its counts when housekeeping compacts them', async ({ server, employee, manager }) => {
     const trips = await inTurn(3, () => employee.submitTrip());
     await employee.act(await employee.submitLeave(), 'withdraw');
-    await foldInboxCounts(server.backend);
+    await compactInboxCounts(server.backend);
     const rows = `select type, change from inbox_tallies where approver_id = '${manager.id}'`;
     expect(await select(server.backend, rows)).toEqual([{ type: 'trip', change: 3 }]);
     await manager.act(trips[0], 'approve');

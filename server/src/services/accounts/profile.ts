@@ -1,15 +1,15 @@
 import type { Me, Preferences } from '@expense-approval/core/contracts/account';
-import { selectStanding, updateAccounts } from '../../storage/accounts';
+import { selectProfile, updateAccounts } from '../../storage/accounts';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { notFound } from '../refusal';
 
 export function readMe(backend: Backend, actor: Actor): Promise<Me> {
   return reading(backend, actor, async (scope) => {
     const directory = await backend.directories.at(scope, actor.revision);
-    const [standing] = await selectStanding(scope, { employeeId: actor.id });
-    if (!standing) throw notFound();
+    const [profile] = await selectProfile(scope, { employeeId: actor.id });
+    if (!profile) throw notFound();
 
-    const { trip, expense, leave, approvals, hadAssignment, ...preferences } = standing;
+    const { trip, expense, leave, approvals, hadAssignment, ...preferences } = profile;
     const { id, orgId, name, email, departmentId, grade, managerId, roles, active } = directory.employee(
       actor.id,
     );

@@ -3,11 +3,7 @@ import { hash } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
 import type { StoredRequest } from '../../storage/requests/records';
-import {
-  deleteIdempotencyKeysBefore,
-  insertIdempotencyKey,
-  selectIdempotencyKey,
-} from '../../storage/requests/idempotency-keys';
+import { deleteIdempotencyKeysBefore, insertIdempotencyKey } from '../../storage/requests/idempotency-keys';
 import { isKeyTaken } from '../../storage/statement';
 import { type Actor, type Backend, writing } from '../backend';
 import { Refusal, notFound } from '../refusal';
@@ -49,24 +45,15 @@ export async function changeRequest<Answer>(
   const fingerprint = key === undefined ? '' : hash('sha256', JSON.stringify(content), 'base64');
   return writing(backend, actor, async (scope) => {
     if ((await lock(scope)).length === 0) throw notFound();
-    const [earlier] =
-      key === undefined ? [] : await selectIdempotencyKey(scope, { employeeId: actor.id, key });
-    if (earlier && earlier.fingerprint !== fingerprint) throw keyReused();
-    if (earlier) return earlier.answer as Answer;
+    const { context, stored, earlierCall } = await findRequest(backend, scope, actor, command);
+    if (earlierCall && earlierCall.fingerprint !== fingerprint) throw keyReused();
+    if (earlierCall) return earlierCall.answer as Answer;
 
-    const stored = await findRequest(scope, actor.id, command);
-    const now = backend.now();
-    const directory = await backend.directories.at(scope, stored?.revision ?? actor.revision);
-    const answer = await work({ scope, actor, directory, now }, stored);
+    const answer = await work(context, stored);
     if (key !== undefined) {
-      const keeping = insertIdempotencyKey(scope, {
-        employeeId: actor.id,
-        key,
-        fingerprint,
-        answer,
-        at: now,
-      });
-      await refusingTakenKey(keeping, keyReused);
+      const call = { employeeId: actor.id, key, fingerprint, answer, at: context.now };
+      // A call about another applicant's request may have taken the key meanwhile, under another lock.
+      await refusingTakenKey(insertIdempotencyKey(scope, call), keyReused);
     }
     return answer;
   });

@@ -66,14 +66,7 @@ async function createDraft(
   };
   // The id can be taken only by a request that the caller may not read.
   await refusingTakenKey(insertDraft(scope, request), notFound);
-  return {
-    request,
-    submitted: null,
-    inInbox: null,
-    revision: actor.revision,
-    steps: [],
-    timeline: [],
-  };
+  return { request, submitted: null, inInbox: null, steps: [], timeline: [] };
 }
 
 async function updateDraft(

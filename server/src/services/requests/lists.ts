@@ -14,7 +14,7 @@ import * as z from 'zod';
 import { type Position, type HeaderRow, selectInboxPage, selectOwnPage } from '../../storage/requests/lists';
 import type { SearchWithNames } from '../../storage/requests/search';
 import type { StoredStep } from '../../storage/requests/steps';
-import { foldTallies, selectPendingCounts } from '../../storage/requests/tallies';
+import { compactPendingCounts, selectPendingCounts } from '../../storage/requests/inbox-counts';
 import { type Actor, type Backend, reading } from '../backend';
 import type { Directory } from '../directory';
 import { invalid } from '../refusal';
@@ -113,7 +113,7 @@ export function listInbox(
   const selectPage = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
   return reading(backend, actor, async (scope) => {
     const search = searchWithNames(searchWords(q ?? ''), await backend.directories.at(scope, actor.revision));
-    const [rows, tallies] = await Promise.all([
+    const [rows, pendingCounts] = await Promise.all([
       selectPage[q ? 'search' : 'browse'](scope, {
         ...(from ?? (pending ? beforeAll : afterAll)),
         ...search,
@@ -125,7 +125,7 @@ export function listInbox(
     ]);
     const directory = await backend.directories.at(scope, rows[0]?.revision ?? actor.revision);
     const counts = { trip: 0, expense: 0, leave: 0 };
-    for (const tally of tallies) counts[tally.type] = tally.count;
+    for (const row of pendingCounts) counts[row.type] = row.count;
     const page = paged(
       rows,
       (row) => (pending ? row.assignment.openedAt : row.assignment.decidedAt),
@@ -139,6 +139,6 @@ export function listInbox(
   });
 }
 
-export function foldInboxCounts(backend: Backend): Promise<void> {
-  return backend.database.connect(foldTallies);
+export function compactInboxCounts(backend: Backend): Promise<void> {
+  return backend.database.connect(compactPendingCounts);
 }

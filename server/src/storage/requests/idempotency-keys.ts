@@ -1,18 +1,10 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import type { Connection } from '../database';
 import { deleteInBatches } from '../delete-in-batches';
 import { idempotencyKeys } from '../schema/requests';
 import { type Placeholders, columnValues, unscopedStatement } from '../statement';
 
 type KeyRow = typeof idempotencyKeys.$inferSelect;
-
-export const selectIdempotencyKey = unscopedStatement(
-  (orm, value: Placeholders<Pick<KeyRow, 'employeeId' | 'key'>>) =>
-    orm
-      .select({ fingerprint: idempotencyKeys.fingerprint, answer: idempotencyKeys.answer })
-      .from(idempotencyKeys)
-      .where(and(eq(idempotencyKeys.employeeId, value('employeeId')), eq(idempotencyKeys.key, value('key')))),
-);
 
 export const insertIdempotencyKey = unscopedStatement((orm, value: Placeholders<KeyRow>) =>
   orm

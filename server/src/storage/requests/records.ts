@@ -1,8 +1,8 @@
 /** Reading and writing one request. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { exportedAt } from '../batches';
-import { revisionOf } from '../directory';
-import { assignments, type claimLines, requests, rounds } from '../schema/requests';
+import { organisations } from '../schema/organisation';
+import { assignments, type claimLines, idempotencyKeys, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';
 import { stepsOfRequest } from './steps';
 import { timelineOfRequest } from './timeline';
@@ -11,33 +11,54 @@ export type RequestRow = typeof requests.$inferSelect & { exportedAt: Date | nul
 export type RoundRow = typeof rounds.$inferSelect;
 export type ClaimLineRow = typeof claimLines.$inferSelect;
 
-/** Answers no row unless the reader owns the request or has had it in their inbox. */
-export const selectRequest = statement((orm, orgId, value: Placeholders<{ id: string; readerId: string }>) =>
+interface Lookup extends Pick<RequestRow, 'id' | 'type'> {
+  readerId: string;
+  /** A change looks up its key in the same statement. */
+  idempotencyKey: string | null;
+}
+
+/** Answers one row. Its `request` is null unless the reader owns the request or has had it in their inbox. */
+export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>) =>
   orm
     .select({
+      revision: organisations.revision,
       request: { ...getTableColumns(requests), exportedAt },
       submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
       steps: stepsOfRequest,
       timeline: timelineOfRequest,
       inInbox: assignments.open,
-      revision: revisionOf(orgId),
+      earlierCall: { fingerprint: idempotencyKeys.fingerprint, answer: idempotencyKeys.answer },
     })
-    .from(requests)
-    .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
+    .from(organisations)
+    .leftJoin(
+      idempotencyKeys,
+      and(
+        eq(idempotencyKeys.employeeId, value('readerId')),
+        eq(idempotencyKeys.key, value('idempotencyKey')),
+      ),
+    )
     .leftJoin(
       assignments,
-      and(eq(assignments.requestId, requests.id), eq(assignments.approverId, value('readerId'))),
+      and(eq(assignments.requestId, value('id')), eq(assignments.approverId, value('readerId'))),
     )
-    .where(
+    .leftJoin(
+      requests,
       and(
-        eq(requests.orgId, orgId),
         eq(requests.id, value('id')),
-        sql`(${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null)`,
+        // `is true` keeps the planner to the id, and off the indexes of all that the employee has.
+        sql`(${requests.orgId} = ${orgId} and ${requests.type} = ${value('type')}
+          and (${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null)) is true`,
       ),
-    ),
+    )
+    .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
+    .where(eq(organisations.id, orgId)),
 );
+export type LookupRow = Awaited<ReturnType<typeof selectRequest>>[number];
+
 /** All that one reader's view of a request is made from. */
-export type StoredRequest = Awaited<ReturnType<typeof selectRequest>>[number];
+export interface StoredRequest extends Pick<LookupRow, 'submitted' | 'steps' | 'timeline' | 'inInbox'> {
+  request: RequestRow;
+}
 
 const contentColumns = ['fields', 'headline', 'searchText', 'firstDay', 'lastDay', 'tripId'] as const;
 export type Content = Pick<RequestRow, (typeof contentColumns)[number]>;

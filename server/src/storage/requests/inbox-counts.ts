@@ -16,9 +16,9 @@ export function pendingCountOf(approverId: SQLWrapper): SQL<number> {
 }
 
 /** One statement, so every reader sees the same sums before and after. */
-export async function foldTallies({ orm }: Connection): Promise<void> {
+export async function compactPendingCounts({ orm }: Connection): Promise<void> {
   await orm.execute(sql`
-    with folded as (delete from ${inboxTallies} returning *)
+    with compacted as (delete from ${inboxTallies} returning *)
     insert into ${inboxTallies} (approver_id, type, change)
-    select approver_id, type, sum(change) from folded group by approver_id, type having sum(change) <> 0`);
+    select approver_id, type, sum(change) from compacted group by approver_id, type having sum(change) <> 0`);
 }

@@ -3,7 +3,7 @@ import type { Writable } from 'node:stream';
 import { type BackupReport, writeBackup } from '../services/backup/take';
 import type { Database } from '../storage/database';
 import { lockFolder } from '../storage/engines/folder-lock';
-import { backupFolder } from '../storage/live-copy';
+import { backupFolder } from '../storage/backup/live-copy';
 import { openEngine, openUnmigrated } from '../storage/open';
 import type { RunningServer } from '../control/client';
 import { CommandFailure } from './failure';

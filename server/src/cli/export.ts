@@ -5,7 +5,7 @@ import type { Writable } from 'node:stream';
 import type { BatchFile, BatchSummary } from '../services/exports/batch-file';
 import type { ExportChoice, ExportPlan } from '../services/exports/export-run';
 import { someOf } from '../services/imports/report';
-import { withExportLock } from '../storage/export-lock';
+import { withExportLock } from '../storage/exports/lock';
 import { holdMessage, readPaidFiles, tellOfRelease } from './already-paid';
 import type { Commands } from '../control/commands';
 import { CommandFailure, describeFailure } from './failure';

@@ -6,7 +6,7 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 import pLimit from 'p-limit';
 import type { Backend } from '../services/backend';
 import { describeFailure } from '../services/faults';
-import { copyForBackup } from '../storage/live-copy';
+import { copyForBackup } from '../storage/backup/live-copy';
 import { type Commands, commandsOn } from './commands';
 import { controlFolder, withAddress } from './socket';
 

@@ -12,7 +12,7 @@ import {
   type OrganisationRow,
   selectDirectory,
 } from '../storage/directory';
-import { type PaidLine, selectPaidLines } from '../storage/restores';
+import { type PaidLine, selectPaidLines } from '../storage/exports/restores';
 
 function activePeople(employees: readonly (EmployeeRow | undefined)[]): Person[] {
   return employees.flatMap((employee) => (employee?.active ? { id: employee.id, name: employee.name } : []));

@@ -1,7 +1,7 @@
 import { limits } from '@expense-approval/core/limits';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { preferenceColumns } from './accounts';
+import { preferenceColumns } from './accounts/accounts';
 import type { Connection } from './database';
 import { deleteInBatches } from './delete-in-batches';
 import { accounts } from './schema/accounts';

@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createStore } from '../../../scripts/scratch-store';
 import { allJobs } from '../../src/jobs';
 import { startJobs } from '../../src/jobs/queue/run';
-import { listTables, readRows } from '../../src/storage/dump';
+import { listTables, readRows } from '../../src/storage/backup/dump';
 import { migrate, readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
 import { liveSmtp, test, times, withOwnMail } from '../accounts/fixtures';

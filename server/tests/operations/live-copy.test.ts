@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStore, withBackend } from '../../../scripts/scratch-store';
-import { copyForBackup } from '../../src/storage/live-copy';
+import { copyForBackup } from '../../src/storage/backup/live-copy';
 import { select } from '../support/store';
 
 test.skipIf(process.env.TEST_DATABASE_URL)(

@@ -1,5 +1,5 @@
 import type { Connection } from '../../storage/database';
-import { type Guard, lockGuard, selectGuard } from '../../storage/sign-in-guards';
+import { type Guard, lockGuard, selectGuard } from '../../storage/accounts/sign-in-guards';
 import type { Backend } from '../backend';
 import { Refusal } from '../refusal';
 import { sha256 } from './secrets';

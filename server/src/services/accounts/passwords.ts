@@ -1,7 +1,7 @@
 import { addMinutes, subMinutes } from 'date-fns';
-import { type Account, selectActiveAccount, updateAccounts } from '../../storage/accounts';
+import { type Account, selectActiveAccount, updateAccounts } from '../../storage/accounts/accounts';
 import type { Connection } from '../../storage/database';
-import { type Guard, updateGuard } from '../../storage/sign-in-guards';
+import { type Guard, updateGuard } from '../../storage/accounts/sign-in-guards';
 import type { Backend } from '../backend';
 import { Refusal } from '../refusal';
 import { isStillAhead, pastMoments, secondsUntil } from './deadlines';

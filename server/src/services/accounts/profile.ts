@@ -1,5 +1,5 @@
 import type { Me, Preferences } from '@expense-approval/core/contracts/account';
-import { selectProfile, updateAccounts } from '../../storage/accounts';
+import { selectProfile, updateAccounts } from '../../storage/accounts/accounts';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { notFound } from '../refusal';
 

@@ -1,8 +1,8 @@
 import { subDays, subSeconds } from 'date-fns';
-import { deleteDeviceTokensBefore } from '../../storage/device-tokens';
+import { deleteDeviceTokensBefore } from '../../storage/accounts/device-tokens';
 import { deleteSentNotificationsBefore } from '../../storage/notifications';
-import { deleteExpiredSessions } from '../../storage/sessions';
-import { deleteGuardsUntouchedSince } from '../../storage/sign-in-guards';
+import { deleteExpiredSessions } from '../../storage/accounts/sessions';
+import { deleteGuardsUntouchedSince } from '../../storage/accounts/sign-in-guards';
 import type { Backend } from '../backend';
 import { sessionSeconds } from './sessions';
 

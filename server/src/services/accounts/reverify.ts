@@ -1,6 +1,6 @@
 import type { Reverified } from '@expense-approval/core/contracts/account';
 import { addSeconds } from 'date-fns';
-import { selectDeviceSecretHash, updateSession } from '../../storage/sessions';
+import { selectDeviceSecretHash, updateSession } from '../../storage/accounts/sessions';
 import { type Backend, reading } from '../backend';
 import { withPassword, wrongPassword } from './passwords';
 import { randomToken, sha256 } from './secrets';

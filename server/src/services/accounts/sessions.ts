@@ -5,7 +5,7 @@ import {
   deleteSessionsOfInactive,
   insertSession,
   selectSession,
-} from '../../storage/sessions';
+} from '../../storage/accounts/sessions';
 import type { Actor, Backend } from '../backend';
 import { Refusal } from '../refusal';
 import { isStillAhead } from './deadlines';

@@ -1,8 +1,8 @@
 import type { Employee } from '@expense-approval/core/contracts/account';
-import { type Account, updateAccounts } from '../../storage/accounts';
+import { type Account, updateAccounts } from '../../storage/accounts/accounts';
 import type { Connection } from '../../storage/database';
-import { deleteSessionsOf } from '../../storage/sessions';
-import { updateGuard } from '../../storage/sign-in-guards';
+import { deleteSessionsOf } from '../../storage/accounts/sessions';
+import { updateGuard } from '../../storage/accounts/sign-in-guards';
 import type { Backend } from '../backend';
 import { withCode } from './codes';
 import { noLockout, withPassword } from './passwords';

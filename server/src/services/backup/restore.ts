@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type * as z from 'zod';
-import { StagedFiles } from '../../storage/backup-files';
+import { StagedFiles } from '../../storage/backup/files';
 import type { Connection } from '../../storage/database';
 import {
   analyseTables,
@@ -12,7 +12,7 @@ import {
   withoutForeignKeys,
   withoutIndexes,
   withoutTriggers,
-} from '../../storage/dump';
+} from '../../storage/backup/dump';
 import { isStorageId } from '../../storage/file-store';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';

@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
-import { readStorageIds } from '../../storage/backup-files';
+import { readStorageIds } from '../../storage/backup/files';
 import type { Connection } from '../../storage/database';
-import { listTables, readRows, readSequences } from '../../storage/dump';
+import { listTables, readRows, readSequences } from '../../storage/backup/dump';
 import { readStoredFile } from '../../storage/file-store';
 import { migrationLevel } from '../../storage/migrate';
 import type { Backend } from '../backend';

@@ -8,7 +8,7 @@ import {
   type PayableClaim,
   selectPaidLines,
   selectPayableClaims,
-} from '../../storage/restores';
+} from '../../storage/exports/restores';
 
 /** One for each paid claim that has a line of the same date, amount and currency. `paid` are the applicant's own. */
 export function alreadyPaidNotices(lines: readonly Line[], paid: readonly PaidLine[]): Notice[] {

@@ -5,7 +5,7 @@ import { Decimal } from '@expense-approval/core/money';
 import type { Columns } from '../../spreadsheets/write/columns';
 import { csvStream } from '../../spreadsheets/write/csv';
 import { workbookStream, worksheet } from '../../spreadsheets/write/workbook';
-import { type ExportedClaim, selectBatchPage } from '../../storage/exports';
+import { type ExportedClaim, selectBatchPage } from '../../storage/exports/claims';
 import { type Backend, reading } from '../backend';
 import { Refusal } from '../refusal';
 import { type Owner, findBatch } from './batches';

@@ -9,9 +9,9 @@ import {
   selectBatch,
   selectClaimPayments,
   selectLastBatch,
-} from '../../storage/batches';
+} from '../../storage/exports/batches';
 import type { Scope } from '../../storage/database';
-import { selectRestore } from '../../storage/restores';
+import { selectRestore } from '../../storage/exports/restores';
 import { type Backend, writing } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import { claimsPaidBefore } from './already-paid';

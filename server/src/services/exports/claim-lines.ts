@@ -2,7 +2,7 @@ import { type Day, dayIn } from '@expense-approval/core/calendar';
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { Columns } from '../../spreadsheets/write/columns';
-import type { ExportedClaim } from '../../storage/exports';
+import type { ExportedClaim } from '../../storage/exports/claims';
 import type { Directory } from '../directory';
 
 /** One expense line, as finance gets it. */

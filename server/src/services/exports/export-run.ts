@@ -5,7 +5,7 @@ import {
   selectLastBatch,
   selectUnwrittenBatch,
   updateUnwrittenBatch,
-} from '../../storage/batches';
+} from '../../storage/exports/batches';
 import type { Scope } from '../../storage/database';
 import { selectOrganisations } from '../../storage/directory';
 import { type Backend, reading, writing } from '../backend';

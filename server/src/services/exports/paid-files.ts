@@ -3,7 +3,7 @@ import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import { UnreadableFile } from '../../spreadsheets/read/unreadable-file';
 import type { Worksheet } from '../../spreadsheets/read/worksheet';
-import type { PaidLine } from '../../storage/restores';
+import type { PaidLine } from '../../storage/exports/restores';
 import { day } from '../imports/cells/dates';
 import { number } from '../imports/cells/numbers';
 import { type CellReader, Unreadable, code, currency, email } from '../imports/cells/readers';

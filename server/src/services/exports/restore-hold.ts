@@ -9,7 +9,7 @@ import {
   selectBatch,
   selectClaimPayments,
   selectUnwrittenBatch,
-} from '../../storage/batches';
+} from '../../storage/exports/batches';
 import type { Connection, Scope } from '../../storage/database';
 import { selectOrganisations } from '../../storage/directory';
 import { lockImports, raiseRevision } from '../../storage/imports';
@@ -24,7 +24,7 @@ import {
   selectOutsider,
   selectRestore,
   skipSerialsThrough,
-} from '../../storage/restores';
+} from '../../storage/exports/restores';
 import { type Backend, writing } from '../backend';
 import { Directory } from '../directory';
 import { Refusal } from '../refusal';

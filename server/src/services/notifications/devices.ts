@@ -1,4 +1,4 @@
-import { deleteDeviceToken, upsertDeviceToken } from '../../storage/device-tokens';
+import { deleteDeviceToken, upsertDeviceToken } from '../../storage/accounts/device-tokens';
 import { type Actor, type Backend, writing } from '../backend';
 
 /** A token names a device, so it moves to whoever registered it last. */

@@ -118,8 +118,8 @@ export function listInbox(
         ...(from ?? (pending ? beforeAll : afterAll)),
         ...search,
         approverId: actor.id,
-        firstType: type ?? from?.type ?? 'trip',
-        lastType: type ?? 'leave',
+        firstType: type ?? from?.type ?? requestTypes[0],
+        lastType: type ?? (requestTypes.at(-1) as RequestType),
       }),
       selectPendingCounts(scope, { approverId: actor.id }),
     ]);

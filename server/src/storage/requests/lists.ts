@@ -3,7 +3,7 @@ import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
-import { exportedAt } from '../batches';
+import { exportedAt } from '../exports/batches';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';

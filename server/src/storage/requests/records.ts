@@ -1,6 +1,6 @@
 /** Reading and writing one request. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { exportedAt } from '../batches';
+import { exportedAt } from '../exports/batches';
 import { organisations } from '../schema/organisation';
 import { assignments, type claimLines, idempotencyKeys, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';

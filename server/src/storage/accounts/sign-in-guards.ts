@@ -1,8 +1,8 @@
 import { and, eq, lt } from 'drizzle-orm';
-import type { Connection } from './database';
-import { deleteInBatches } from './delete-in-batches';
-import { signInGuards } from './schema/accounts';
-import { employees } from './schema/organisation';
+import type { Connection } from '../database';
+import { deleteInBatches } from '../delete-in-batches';
+import { signInGuards } from '../schema/accounts';
+import { employees } from '../schema/organisation';
 
 export type Guard = typeof signInGuards.$inferSelect;
 

@@ -1,9 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import type { Database } from './database';
-import { lockFolder } from './engines/folder-lock';
-import { FolderInUse } from './store-error';
+import type { Database } from '../database';
+import { lockFolder } from '../engines/folder-lock';
+import { FolderInUse } from '../store-error';
 
 /**
  * Lets one export command run at a time, so that a batch without a file is known to be abandoned and not being written.

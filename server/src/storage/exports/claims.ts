@@ -1,10 +1,10 @@
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { sql } from 'drizzle-orm';
-import type { Scope } from './database';
-import { revisionOf } from './directory';
-import { payables } from './schema/batches';
-import { actions, claimLines, requests, rounds } from './schema/requests';
+import type { Scope } from '../database';
+import { revisionOf } from '../directory';
+import { payables } from '../schema/batches';
+import { actions, claimLines, requests, rounds } from '../schema/requests';
 
 export type ExportedClaim = {
   serial: number;

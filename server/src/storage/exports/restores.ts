@@ -4,10 +4,10 @@ import type { Notice } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { and, between, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
 import { anyOf } from './batches';
-import type { Connection, Scope } from './database';
-import { batches, paidLines, payables, restores } from './schema/batches';
-import { employees } from './schema/organisation';
-import { requests, rounds } from './schema/requests';
+import type { Connection, Scope } from '../database';
+import { batches, paidLines, payables, restores } from '../schema/batches';
+import { employees } from '../schema/organisation';
+import { requests, rounds } from '../schema/requests';
 
 export type RestoreRow = typeof restores.$inferSelect;
 export type PaidLine = Omit<typeof paidLines.$inferSelect, 'orgId'>;

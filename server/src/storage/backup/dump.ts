@@ -3,8 +3,8 @@
  * and not from a list, so a new one cannot be forgotten and an older store's are known too.
  */
 import { type SQL, sql } from 'drizzle-orm';
-import type { Connection } from './database';
-import { migrationsTable } from './migrate';
+import type { Connection } from '../database';
+import { migrationsTable } from '../migrate';
 
 export type Table = { name: string; columns: { name: string; type: string }[] };
 export type Sequence = { name: string; lastValue: string | null };

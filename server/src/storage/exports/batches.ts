@@ -1,7 +1,7 @@
 import { type SQL, and, count, eq, gt, isNull, lte, max, sql } from 'drizzle-orm';
-import type { Scope } from './database';
-import { type BatchOrigin, batches, payables } from './schema/batches';
-import { requests } from './schema/requests';
+import type { Scope } from '../database';
+import { type BatchOrigin, batches, payables } from '../schema/batches';
+import { requests } from '../schema/requests';
 
 export type BatchRow = typeof batches.$inferSelect;
 

@@ -1,6 +1,6 @@
 import { and, eq, lt } from 'drizzle-orm';
-import type { Connection } from './database';
-import { deviceTokens } from './schema/accounts';
+import type { Connection } from '../database';
+import { deviceTokens } from '../schema/accounts';
 
 export async function upsertDeviceToken(
   { orm }: Connection,

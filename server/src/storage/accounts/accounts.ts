@@ -1,12 +1,12 @@
 import type { Preferences } from '@expense-approval/core/contracts/account';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, eq, sql } from 'drizzle-orm';
-import type { Connection } from './database';
-import { pendingCountOf } from './requests/inbox-counts';
-import { accounts } from './schema/accounts';
-import { employees, organisations } from './schema/organisation';
-import { assignments, requests } from './schema/requests';
-import { type Placeholders, statement } from './statement';
+import type { Connection } from '../database';
+import { pendingCountOf } from '../requests/inbox-counts';
+import { accounts } from '../schema/accounts';
+import { employees, organisations } from '../schema/organisation';
+import { assignments, requests } from '../schema/requests';
+import { type Placeholders, statement } from '../statement';
 
 /** An employee who has set nothing has no row, and gets these defaults. */
 export const preferenceColumns = {

@@ -1,8 +1,8 @@
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import type { Connection, Scope } from './database';
-import { sessions } from './schema/accounts';
-import { employees, organisations } from './schema/organisation';
-import { type Placeholders, unscopedStatement } from './statement';
+import type { Connection, Scope } from '../database';
+import { sessions } from '../schema/accounts';
+import { employees, organisations } from '../schema/organisation';
+import { type Placeholders, unscopedStatement } from '../statement';
 
 type SessionRow = typeof sessions.$inferSelect;
 

@@ -7,8 +7,8 @@ import { constants, readFileSync } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import type { Database } from './database';
-import { embeddedFolder } from './open';
+import type { Database } from '../database';
+import { embeddedFolder } from '../open';
 
 const controlFile = join('global', 'pg_control');
 const logFolder = 'pg_wal';

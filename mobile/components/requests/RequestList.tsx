@@ -48,6 +48,7 @@ const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
       date={(type !== 'expense' && words.dates(row)) || lastTouched()}
       status={status}
       overStandard={row.overStandard}
+      dismissedAt={sent?.dismissedAt}
       footer={
         sent?.waitingOn ? (
           <WaitingNote step={sent.waitingOn} />
@@ -108,7 +109,8 @@ export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
       count={query.hasNextPage ? `${rows.length}+` : rows.length}
       // Cards above the empty state can push its button out of view.
       add={isEmpty && !intro ? undefined : add}
-      filters={!isEmpty && filters}
+      // Also over an empty list, since dismissed requests are found only through them.
+      filters={filters}
       filterKey={`${status} ${search.trim()}`}
       intro={!isNarrowed && intro}
       refreshIntro={refreshIntro}

@@ -41,7 +41,9 @@ export function FileChange({ request, field, before, after }: Props): ReactNode 
     .filter((kind) => files[kind].length > 0)
     .map((kind) => (
       <View key={kind} role="group" aria-label={`${field}: ${t(`changes.${kind}`)}`} style={styles.row}>
-        <ChangePill kind={kind} />
+        <View style={styles.label}>
+          <ChangePill kind={kind} />
+        </View>
         <View style={styles.files}>
           <FilesOf request={request} ids={files[kind]} />
         </View>
@@ -51,5 +53,6 @@ export function FileChange({ request, field, before, after }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { minWidth: 96, alignItems: 'flex-start' },
   files: { flex: 1 },
 });

@@ -2,10 +2,26 @@ import { unique } from '@expense-approval/core/collections';
 import type { Backend } from '../../src/services/backend';
 import { pathOf, paths } from '../support/client';
 import type { Chance } from '../../../scripts/chance';
-import type { Evidence } from './invariants';
-import type { Network } from './network';
+import type { PaidFile } from './finance';
+import type { Network, Write } from './network';
 import type { Person } from './people';
 import { select } from '../support/store';
+
+export interface Evidence {
+  journal: Write[];
+  lostWrites: Write[];
+  paidFiles: PaidFile[];
+  /** Every request in anyone's list, as its owner reads it. */
+  requests: any[];
+  /** The content of each acknowledged upload, as its owner reads it. */
+  files: Map<string, string | undefined>;
+  /** The ids in each person's pending inbox. */
+  inboxes: Map<string, string[]>;
+  /** Each person's badge of pending approvals. */
+  badges: Map<string, number>;
+  balances: any[];
+  rows: { requests: number; files: number; outcomeNotifications: number };
+}
 
 /** Reads everything back through the API, as the people it belongs to. */
 export async function readBack(network: Network, people: Person[], chance: Chance) {

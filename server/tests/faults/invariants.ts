@@ -1,25 +1,9 @@
 /** What must hold after any run. Each check answers its violations, and uses none of the product's rules. */
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@expense-approval/core/collections';
-import type { PaidFile } from './finance';
+import type { Evidence } from './evidence';
 import type { Write } from './network';
 import { paymentInvariants } from './payment-invariants';
-
-export interface Evidence {
-  journal: Write[];
-  lostWrites: Write[];
-  paidFiles: PaidFile[];
-  /** Every request in anyone's list, as its owner reads it. */
-  requests: any[];
-  /** The content of each acknowledged upload, as its owner reads it. */
-  files: Map<string, string | undefined>;
-  /** The ids in each person's pending inbox. */
-  inboxes: Map<string, string[]>;
-  /** Each person's badge of pending approvals. */
-  badges: Map<string, number>;
-  balances: any[];
-  rows: { requests: number; files: number; outcomeNotifications: number };
-}
 
 const otherPerDay = 80;
 

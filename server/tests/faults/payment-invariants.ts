@@ -1,6 +1,6 @@
 /** What must hold of the files that finance paid, over all the stores that a run went through. */
 import { groupBy, unique } from '@expense-approval/core/collections';
-import type { Evidence } from './invariants';
+import type { Evidence } from './evidence';
 
 /** Every answer that gave a request its number, in the time that restores lost too. */
 function numberedAnswers({ journal, lostWrites }: Evidence) {

@@ -14,7 +14,7 @@ import {
   selectDashboard,
   selectDashboards,
   upsertDashboard,
-} from '../../storage/dashboards';
+} from '../../storage/indicators/dashboards';
 import { lockApplicant } from '../../storage/locks';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';

@@ -17,7 +17,7 @@ import {
   selectIndicatorAccess,
   selectIndicatorValues,
   selectSuppliedPeriods,
-} from '../../storage/indicators';
+} from '../../storage/indicators/values';
 import { type Actor, type Backend, reading } from '../backend';
 import { notFound } from '../refusal';
 

@@ -1,7 +1,7 @@
 /** Leave balances and indicators: records that are not part of the directory. */
 import type { OrganisationRow } from '../../../storage/directory';
 import type { EntitlementRow, IndicatorValueRow } from '../../../storage/imports';
-import type { IndicatorAccessRow } from '../../../storage/indicators';
+import type { IndicatorAccessRow } from '../../../storage/indicators/values';
 import type { Finder } from './finder';
 import { merge } from './merge';
 import type { Row } from '../read/rows';

@@ -9,7 +9,7 @@ import {
   selectEmailsTakenElsewhere,
   selectEntitlements,
 } from '../../../storage/imports';
-import type { IndicatorAccessRow } from '../../../storage/indicators';
+import type { IndicatorAccessRow } from '../../../storage/indicators/values';
 import { planEntitlements, planIndicatorAccess, planIndicatorValues } from './figures';
 import { refuseDroppedZeros } from './leading-zeros';
 import { planPayslips } from './payslips';

@@ -1,7 +1,7 @@
 import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
-import type { Scope } from './database';
-import { indicatorAccess, indicatorValues } from './schema/indicators';
-import { type Placeholders, statement } from './statement';
+import type { Scope } from '../database';
+import { indicatorAccess, indicatorValues } from '../schema/indicators';
+import { type Placeholders, statement } from '../statement';
 
 export type IndicatorAccessRow = typeof indicatorAccess.$inferSelect;
 

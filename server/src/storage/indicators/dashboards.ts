@@ -1,8 +1,8 @@
 import type { Dashboard } from '@expense-approval/core/contracts/dashboards';
 import { type Placeholder, type SQL, and, desc, eq } from 'drizzle-orm';
-import type { Scope } from './database';
-import { dashboards } from './schema/dashboards';
-import { type Placeholders, statement } from './statement';
+import type { Scope } from '../database';
+import { dashboards } from '../schema/dashboards';
+import { type Placeholders, statement } from '../statement';
 
 interface Key {
   ownerId: string;

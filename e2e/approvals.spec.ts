@@ -3,6 +3,7 @@ import { pathOf, type Client } from '../server/tests/support/client';
 import { codes } from '../server/tests/support/sample-company';
 import { expect, expectAccessible, shellCached, test as base } from './support/fixtures';
 import { button, field, stored, synced } from './support/forms';
+import { blankPdf } from '../server/tests/support/documents';
 
 const test = base.extend<{ employee: Client; trip: any }>({
   employee: async ({ company }, use) => use(await company.as('employee')),
@@ -222,11 +223,7 @@ test('receipts open full-screen, zoom, and page through the whole claim', async 
   signIn,
   context,
 }) => {
-  const pdf = (
-    await employee.tryUpload(
-      Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
-    )
-  ).body.id;
+  const pdf = (await employee.tryUpload(Buffer.from(blankPdf()))).body.id;
   const photo = await employee.receipt();
   const claim = await employee.submitClaim([
     { receiptFileIds: [photo] },

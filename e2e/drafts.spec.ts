@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { button, choose, field, rulesSynced } from './support/forms';
+import { blankPdf } from '../server/tests/support/documents';
 
 function gate() {
   let resolve;
@@ -66,7 +67,7 @@ test('Copy makes its draft at once, and the copy’s PDF opens before the server
   company,
 }) => {
   const employee = await company.as('employee');
-  const { body: pdf } = await employee.tryUpload(Buffer.from('%PDF-1.4\n%%EOF\n'));
+  const { body: pdf } = await employee.tryUpload(Buffer.from(blankPdf()));
   const withdrawn = await employee.act(
     await employee.submitClaim([{ receiptFileIds: [pdf.id] }]),
     'withdraw',

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, shellCached, test } from './support/fixtures';
 import { attach, button, choose, field, finish, rulesSynced } from './support/forms';
+import { blankPdf } from '../server/tests/support/documents';
 
 const jpeg = (buffer) => ({ buffer, mimeType: 'image/jpeg' });
 const plain = (width, height, background: any = 'white') =>
@@ -89,7 +90,7 @@ test('a PDF over 5 MB and an unreadable picture are refused at once, and a small
   company,
 }) => {
   const pdf = (bytes) => ({
-    buffer: Buffer.from(`${'%PDF-1.4\n'.padEnd(bytes - 6)}%%EOF\n`),
+    buffer: Buffer.from(blankPdf({ length: bytes })),
     mimeType: 'application/pdf',
   });
   await signIn('employee', '/claims/form');

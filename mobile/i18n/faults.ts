@@ -39,6 +39,10 @@ export const faults = defineTexts({
       other: 'Not enough balance: %{limit} days remain',
     },
     overlap: 'This overlaps another pending or approved leave request',
+    fileLocked: 'This PDF needs a password. Save a copy without one, or take a screenshot.',
+    fileDamaged: 'This file is damaged or incomplete. Download it again.',
+    notAnInvoice: 'This file isn’t an e-invoice. Choose a picture, a PDF, an OFD or invoice XML.',
+    tooManyPages: 'A file can have at most %{limit} pages',
   },
   zh: {
     required: '此项必填',
@@ -75,5 +79,9 @@ export const faults = defineTexts({
     noWorkingDays: '所选日期内没有工作日',
     insufficientBalance: '假期余额不足，仅剩 %{limit} 天',
     overlap: '与另一条审批中或已通过的请假时间重叠',
+    fileLocked: '此 PDF 有密码。请另存一份无密码的，或改用截图。',
+    fileDamaged: '文件已损坏或不完整，请重新下载。',
+    notAnInvoice: '此文件不是电子发票。请选择图片、PDF、OFD 或发票 XML。',
+    tooManyPages: '一个文件最多 %{limit} 页',
   },
 });

@@ -7,10 +7,11 @@ import { pathOf } from '../../server/tests/support/client';
 import { launchAs, newCompany } from './support/app';
 import { File } from './support/device/file-system';
 import { press } from './support/steps';
+import { blankPdf } from '../../server/tests/support/documents';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
-const pdf = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+const pdf = Buffer.from(blankPdf());
 
 async function bytesAt({ uri, headers }) {
   const answer = await fetch(uri, { headers });

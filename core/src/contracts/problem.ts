@@ -36,6 +36,10 @@ export const faultCodes = [
   'noWorkingDays',
   'insufficientBalance',
   'overlap',
+  'fileLocked',
+  'fileDamaged',
+  'notAnInvoice',
+  'tooManyPages',
 ] as const;
 export type FaultCode = (typeof faultCodes)[number];
 

@@ -34,7 +34,10 @@ export const receiptFactsSchema = z.object({
 });
 export type ReceiptFacts = z.infer<typeof receiptFactsSchema>;
 
-export const readingSchema = receiptFactsSchema.extend({ state: z.enum(readingStates) });
+export const readingSchema = receiptFactsSchema.extend({
+  state: z.enum(readingStates),
+  pages: z.int().describe('How many pictures `GET /files/{id}?page=` gives'),
+});
 export type Reading = z.infer<typeof readingSchema>;
 
 export const noFacts: ReceiptFacts = {

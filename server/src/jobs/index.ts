@@ -2,12 +2,14 @@ import type { JobPayloads } from '../services/job-queue';
 import { housekeeping } from './housekeeping';
 import { codeMail, requestMail } from './mail';
 import type { Job, ScheduledJob } from './queue/job';
+import { readReceipt } from './read-receipt';
 import { removeFile, unusedFiles } from './unused-files';
 
 /** The queue stores these names, so renaming one needs a migration. */
 export const queuedJobs: { [Kind in keyof JobPayloads]: Job<JobPayloads[Kind]> } = {
   // One line a job.
   codeMail,
+  readReceipt,
   removeFile,
   requestMail,
 };

@@ -20,6 +20,7 @@ export interface ReadOrder extends ReceiptFile {
 }
 
 const textPages = 10;
+const scannedPages = 5;
 
 /** OCR's libraries are loaded only for a file that needs them. */
 async function recognise(picture: Picture): Promise<Fragment[]> {
@@ -50,8 +51,8 @@ async function readScan(pdf: Pdf, first: Picture, data: InvoiceData, today: Day)
   const firstPage = await recognise(first);
   const laterPages: Fragment[][] = [];
   const facts = (): ReceiptFacts => factsFrom({ today, data, rows: rowsOn([firstPage, ...laterPages]) });
-  for (const page of [pdf.pageCount - 1, pdf.pageCount - 2]) {
-    if (page < 1 || facts().certain.includes('total')) break;
+  for (let page = pdf.pageCount - 1; page > 0 && laterPages.length < scannedPages - 1; page--) {
+    if (facts().certain.includes('total')) break;
     laterPages.unshift(await recognise(await drawForReading(pdf, page)));
   }
   return facts();

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
+import type { WorkerProcess } from '../receipts/worker-process';
+import { createReader, createViewer } from '../receipts/workers';
 import type { Database, Scope } from '../storage/database';
 import { DirectoryCache } from './directory';
 
@@ -17,6 +19,8 @@ export interface Backend {
   now: () => Date;
   log: Logger;
   mailer: Mailer;
+  receiptReader: WorkerProcess;
+  receiptViewer: WorkerProcess;
   /** Within this process alone. */
   events: EventEmitter<{ jobAdded: [] }>;
   /** Where people reach the server, for links in mail. */
@@ -35,6 +39,8 @@ export function createBackend(settings: BackendSettings): Backend {
     now,
     directories: new DirectoryCache(),
     mailer: createMailer(settings),
+    receiptReader: createReader(),
+    receiptViewer: createViewer(),
     events: new EventEmitter(),
   };
 }

@@ -7,6 +7,7 @@ import type { Backend } from './backend';
 /** What each kind of job is given. Payloads are stored and backed up, so they hold ids and never a secret. */
 export interface JobPayloads {
   codeMail: { employeeId: string; emailHash: string; requestedAt: number; language: Language | null };
+  readReceipt: { fileId: string };
   removeFile: { storageId: string };
   requestMail: { notificationId: number };
 }

@@ -1,6 +1,7 @@
 import { and, eq, exists, gt, inArray, lte, min, not, or, sql } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
 import { files } from './schema/files';
+import { readings } from './schema/readings';
 import { assignments, attachments, requests } from './schema/requests';
 import { type Placeholders, columnValues, statement } from './statement';
 
@@ -19,6 +20,7 @@ export const insertFile = statement((orm, orgId, value: Placeholders<Omit<FileRo
         'mime',
         'sizeBytes',
         'sha256',
+        'pages',
         'createdAt',
         'checkAt',
       ]),
@@ -37,8 +39,9 @@ export const selectReadableFile = statement(
       .innerJoin(assignments, eq(assignments.requestId, attachments.requestId))
       .where(and(eq(attachments.fileId, files.id), eq(assignments.approverId, readerId)));
     return orm
-      .select()
+      .select({ file: files, reading: readings })
       .from(files)
+      .leftJoin(readings, eq(readings.fileId, files.id))
       .where(
         and(eq(files.orgId, orgId), eq(files.id, id), or(eq(files.ownerId, readerId), exists(sentToReader))),
       );

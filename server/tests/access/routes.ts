@@ -7,6 +7,7 @@ import { buildApp } from '../../src/http/app';
 import { pathOf, paths } from '../support/client';
 import { password } from '../support/sample-company';
 import type { Scene } from './scene';
+import { blankPdf } from '../support/documents';
 
 export interface Call {
   path: string;
@@ -121,10 +122,14 @@ export const expectations: Record<string, Expectation> = {
     access: 'own',
     call: () => ({
       body: Buffer.from(
-        '--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.4\r\n--edge--\r\n',
+        `--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n${blankPdf()}\r\n--edge--\r\n`,
       ),
       headers: { 'content-type': 'multipart/form-data; boundary=edge' },
     }),
+  },
+  'GET /files/:id/reading': {
+    access: 'approver',
+    call: ({ fileId }) => ({ path: `/files/${fileId}/reading` }),
   },
   'GET /files/:id': { access: 'approver', call: ({ fileId }) => ({ path: `/files/${fileId}` }) },
 

@@ -4,6 +4,7 @@ import { groupBy } from '@expense-approval/core/collections';
 import type { Evidence } from './evidence';
 import type { Write } from './network';
 import { paymentInvariants } from './payment-invariants';
+import { invoiceXml } from '../support/documents';
 
 const otherPerDay = 80;
 
@@ -66,9 +67,7 @@ function filesExistOnce({ journal, files, rows }: Evidence) {
       rows.files === uploads && files.size === uploads,
       `${rows.files} files stored, ${uploads} sent`,
     ),
-    ...[...files].flatMap(([id, content]) =>
-      unless(content === `%PDF-1.4\n% ${id}\n%%EOF\n`, `${id} is damaged`),
-    ),
+    ...[...files].flatMap(([id, content]) => unless(content === invoiceXml(id), `${id} is damaged`)),
   ];
 }
 

@@ -4,6 +4,7 @@ import { codes } from '../support/sample-company';
 import type { Chance } from '../../../scripts/chance';
 import type { Network } from './network';
 import type { Person } from './people';
+import { invoiceXml } from '../support/documents';
 
 /** Between them they meet every kind of route: skipped steps, a stand-in, and one approver twice. */
 const applicantCodes = [codes.employee, codes.newcomer, codes.head, codes.finance2, codes.ceo];
@@ -51,7 +52,7 @@ export class Workload {
     const id = chance.uuid();
     const body = new FormData();
     body.set('id', id);
-    body.set('file', new Blob([`%PDF-1.4\n% ${id}\n%%EOF\n`]), 'receipt.pdf');
+    body.set('file', new Blob([invoiceXml(id)]), 'invoice.xml');
     await this.network.write('upload', { by, method: 'POST', path: '/files', body }, chance);
     return id;
   }

@@ -19,6 +19,8 @@ export interface Control {
   recordAsPaid(org: string, lines: any[]): Promise<unknown>;
   /** Delivers what is queued first. */
   mailTo(email: string): Promise<ReceivedMail[]>;
+  /** Reads the files that wait, as a running server would by itself. */
+  readReceipts(): Promise<void>;
   /** A JPEG in base64. */
   drawReceipt(text: string): Promise<string>;
   /** The server's clock runs on from this moment; null puts it right again. */

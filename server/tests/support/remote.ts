@@ -40,6 +40,7 @@ function remoteControl({ controlUrl }: RemoteServer): Control {
     recordAsPaid: call('recordAsPaid'),
     emailOf: call('emailOf'),
     mailTo: call('mailTo'),
+    readReceipts: call('readReceipts'),
     drawReceipt: call('drawReceipt'),
     setClock: call('setClock'),
   };

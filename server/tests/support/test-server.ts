@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { startSession } from '../../../scripts/start-session';
 import { commandsOn } from '../../src/control/commands';
 import { buildApp } from '../../src/http/app';
+import { runDueJobs } from '../../src/jobs/queue/run';
+import { readReceipt } from '../../src/jobs/read-receipt';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { type Backend, createBackend } from '../../src/services/backend';
 import { openDatabase } from '../../src/storage/open';
@@ -49,6 +51,7 @@ function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 's
       await deliverDueMail(backend);
       return received.filter(({ to }) => to === email);
     },
+    readReceipts: () => runDueJobs(backend, { readReceipt }),
     drawReceipt: async (text) => (await drawReceipt(text)).toString('base64'),
   };
 }
@@ -82,6 +85,8 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
   async function stop() {
     await app.close();
     backend.mailer.close();
+    backend.receiptReader.stop();
+    backend.receiptViewer.stop();
     await database.close();
     await smtp.stop();
     await store.remove();

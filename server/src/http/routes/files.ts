@@ -1,11 +1,14 @@
 import { idSchema } from '@expense-approval/core/contracts/primitives';
+import { readingSchema } from '@expense-approval/core/contracts/readings';
 import { fileRefSchema } from '@expense-approval/core/contracts/requests';
 import { limits } from '@expense-approval/core/limits';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { fileTooLarge } from '../../services/files/content';
-import { type OpenFile, openFile, storeFile } from '../../services/files/files';
+import { storeFile } from '../../services/files/files';
+import { type OpenFile, openFile } from '../../services/files/open-file';
+import { findReading } from '../../services/files/readings';
 import { Refusal } from '../../services/refusal';
 import { callsPerMinute, limitBySession } from '../rate-limits';
 import { type Routes, noContent } from '../routing';
@@ -17,13 +20,15 @@ const uploadSchema = z.strictObject({
   id: idSchema.optional().describe('Chosen by the client, it makes the upload safe to repeat'),
 });
 
-/** The type is one of four that were checked by content, and the policy lets nothing in a file run. */
+/** The type was checked by content, and the policy lets nothing in a file run. */
 function headersFor(id: string, { mime, tag }: OpenFile): Record<string, string> {
   // Some browsers' PDF viewers count as a plug-in, which a sandbox would block.
   const confinement = mime === 'application/pdf' ? "object-src 'self'" : 'sandbox';
+  // A browser would draw XML as a page of ours.
+  const disposition = mime === 'application/pdf' || mime.startsWith('image/') ? 'inline' : 'attachment';
   return {
     'content-security-policy': `default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'; ${confinement}`,
-    'content-disposition': `inline; filename="${id}.${mime.split('/')[1]}"`,
+    'content-disposition': `${disposition}; filename="${id}.${mime.split('/')[1]}"`,
     // Kept only by the reader's own browser, which must ask again, as whoever is then signed in, before each use.
     'cache-control': 'private, no-cache',
     etag: `"${tag}"`,
@@ -56,7 +61,7 @@ export const fileRoutes: Routes = (app, { backend }, done) => {
     {
       preValidation: [limitUploads, readForm],
       schema: {
-        summary: 'Upload a receipt or an attachment: JPEG, PNG, WebP or PDF',
+        summary: 'Upload a receipt or an attachment: JPEG, PNG, WebP, PDF, OFD or invoice XML',
         consumes: ['multipart/form-data'],
         body: uploadSchema,
         response: { 200: fileRefSchema },
@@ -71,20 +76,33 @@ export const fileRoutes: Routes = (app, { backend }, done) => {
       schema: {
         summary: 'The bytes of a file',
         params: z.object({ id: idSchema }),
-        produces: ['image/*', 'application/pdf'],
+        produces: ['image/*', 'application/pdf', 'application/ofd', 'application/xml'],
         response: { 200: bytesSchema, 304: noContent },
         querystring: z.object({
-          size: z.literal('thumb').optional().describe('A small JPEG, if the file is an image'),
+          size: z.literal('thumb').optional().describe('A small JPEG of an image, or of a `page`'),
+          page: z.coerce.number().int().min(1).optional().describe('That page as a picture'),
         }),
       },
     },
     async ({ actor, params, query, headers }, reply) => {
-      const file = await openFile(backend, actor, params.id, query.size);
+      const file = await openFile(backend, actor, params.id, query);
       const fileHeaders = headersFor(params.id, file);
       if (headers['if-none-match'] === fileHeaders.etag) return reply.headers(fileHeaders).status(304).send();
       const bytes = await file.read();
       return reply.headers(fileHeaders).type(file.mime).send(bytes);
     },
+  );
+
+  app.get(
+    '/files/:id/reading',
+    {
+      schema: {
+        summary: 'What a receipt says',
+        params: z.object({ id: idSchema }),
+        response: { 200: readingSchema },
+      },
+    },
+    ({ actor, params }) => findReading(backend, actor, params.id),
   );
   done();
 };

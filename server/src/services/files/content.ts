@@ -1,6 +1,7 @@
 import { limits } from '@expense-approval/core/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata } from 'sharp';
+import { documentTypes } from '../../receipts/receipt-file';
 import { Refusal } from '../refusal';
 
 interface Content {
@@ -9,14 +10,14 @@ interface Content {
 }
 
 const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];
-const thumbnailPixels = 320;
+export const thumbnailPixels = 320;
 
 function tooLarge(title: string, limit: number): Refusal {
   return new Refusal('tooLarge', title, { errors: [{ path: 'file', code: 'tooLarge', limit }] });
 }
 
 export function fileTooLarge(limit: number): Refusal {
-  return tooLarge('An image may have 1 MB and a PDF 5 MB', limit);
+  return tooLarge('An image may have 1 MB and a document 5 MB', limit);
 }
 
 function unsupported(title: string): Refusal {
@@ -58,13 +59,26 @@ async function acceptImage(bytes: Buffer): Promise<Buffer> {
   return bytes;
 }
 
+export function isPicture(mime: string): boolean {
+  return imageTypes.includes(mime);
+}
+
+/** What the bytes may be. Opening them settles it. */
+function documentTypeOf(detected: string, bytes: Buffer): string | undefined {
+  if (detected === 'application/zip') return documentTypes.ofd;
+  // XML need not have the declaration by which it is detected.
+  if (detected === '' && /^\s*</.test(bytes.toString('utf8', 0, 100))) return documentTypes.xml;
+  return Object.values(documentTypes).find((type) => type === detected);
+}
+
 /** What is kept of an upload. Its name and its declared type count for nothing. */
 export async function acceptContent(bytes: Buffer): Promise<Content> {
   const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
-  if (imageTypes.includes(mime)) return { mime, bytes: await acceptImage(bytes) };
-  if (mime !== 'application/pdf') throw unsupported('Only JPEG, PNG, WebP and PDF files are accepted');
+  if (isPicture(mime)) return { mime, bytes: await acceptImage(bytes) };
+  const documentType = documentTypeOf(mime, bytes);
+  if (!documentType) throw unsupported('Only JPEG, PNG, WebP, PDF, OFD and invoice XML files are accepted');
   if (bytes.length > limits.pdfBytes) throw fileTooLarge(limits.pdfBytes);
-  return { mime, bytes };
+  return { mime: documentType, bytes };
 }
 
 export function thumbnailOf(image: Buffer): Promise<Buffer> {

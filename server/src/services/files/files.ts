@@ -2,19 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { Scope } from '../../storage/database';
 import { isDiskFull } from '../../storage/disk';
-import { newStorageId, readStoredFile, removeStoredFile, writeStoredFile } from '../../storage/file-store';
-import {
-  type FileRow,
-  insertFile,
-  selectOwnFile,
-  selectReadableFile,
-  setFilesCheck,
-} from '../../storage/files';
+import { newStorageId, removeStoredFile, writeStoredFile } from '../../storage/file-store';
+import { type FileRow, insertFile, selectOwnFile, setFilesCheck } from '../../storage/files';
 import { sha256 } from '../accounts/secrets';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { diskFull, requireDiskSpace } from '../health';
-import { Refusal, invalid, notFound } from '../refusal';
-import { acceptContent, thumbnailOf } from './content';
+import { addJob } from '../job-queue';
+import { Refusal, invalid } from '../refusal';
+import { acceptContent, isPicture } from './content';
+import { countPages } from './documents';
 import { requireQuota } from './quota';
 import { nextFileCheck } from './unused';
 
@@ -44,6 +40,15 @@ async function writeBytes(backend: Backend, storageId: string, bytes: Buffer): P
   }
 }
 
+/** False when the id is taken. */
+async function addFile(backend: Backend, scope: Scope, file: Upload): Promise<boolean> {
+  if ((await insertFile(scope, file)).length === 0) return false;
+  // Most documents are read in a moment, and should not wait for the pictures that were picked with them.
+  const priority = isPicture(file.mime) ? 0 : 1;
+  await addJob(backend, scope, { kind: 'readReceipt', payload: { fileId: file.id }, priority });
+  return true;
+}
+
 /** Sending the same file under the same id again gets the same answer, also after it was cleared as unused. */
 export async function storeFile(
   backend: Backend,
@@ -57,6 +62,7 @@ export async function storeFile(
     ...reference,
     storageId: newStorageId(),
     sha256: sha256(bytes),
+    pages: isPicture(mime) ? 1 : await countPages(backend, { mime, bytes }),
     createdAt: now,
     checkAt: nextFileCheck(now),
   };
@@ -69,38 +75,9 @@ export async function storeFile(
 
   // The bytes go first and stay if the insert throws: a lost connection may still have committed it.
   await writeBytes(backend, file.storageId, bytes);
-  const [inserted] = await writing(backend, owner, (scope) => insertFile(scope, file));
-  if (inserted) return reference;
+  if (await writing(backend, owner, (scope) => addFile(backend, scope, file))) return reference;
 
   await removeStoredFile(backend.dataFolder, file.storageId);
   if (!(await reading(backend, owner, (scope) => isRepeat(scope, file)))) throw idTaken();
   return reference;
-}
-
-export interface OpenFile {
-  /** Differs whenever the content would. */
-  tag: string;
-  mime: string;
-  read: () => Promise<Buffer>;
-}
-
-export async function openFile(
-  backend: Backend,
-  reader: Person,
-  id: string,
-  size?: 'thumb',
-): Promise<OpenFile> {
-  const [file] = await reading(backend, reader, (scope) =>
-    selectReadableFile(scope, { id, readerId: reader.id }),
-  );
-  if (!file) throw notFound();
-  const reduced = size === 'thumb' && file.mime.startsWith('image/');
-  return {
-    tag: reduced ? `${file.sha256}-thumb` : file.sha256,
-    mime: reduced ? 'image/jpeg' : file.mime,
-    async read() {
-      const bytes = await readStoredFile(backend.dataFolder, file.storageId);
-      return reduced ? thumbnailOf(bytes) : bytes;
-    },
-  };
 }

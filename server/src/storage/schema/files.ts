@@ -15,6 +15,8 @@ export const files = pgTable(
     mime: text().notNull(),
     sizeBytes: integer().notNull(),
     sha256: text().notNull(),
+    /** Null for a file from before 0.3.0, until it is read. */
+    pages: integer(),
     createdAt: moment().notNull(),
     /** When it is cleared, unless a request names it by then. Null once it is known to have been submitted. */
     checkAt: moment().default(sql`now() + interval '30 days'`),

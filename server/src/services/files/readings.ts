@@ -1,0 +1,71 @@
+import { dayIn } from '@expense-approval/core/calendar';
+import { type Reading, type ReceiptFacts, noFacts } from '@expense-approval/core/contracts/readings';
+import type { ReceiptFile } from '../../receipts/receipt-file';
+import { Unopenable } from '../../receipts/unopenable';
+import { readStoredFile } from '../../storage/file-store';
+import { type FileRow, selectReadableFile } from '../../storage/files';
+import { type ReadingRow, insertReading, selectUnreadFile } from '../../storage/readings';
+import { type Actor, type Backend, reading, writing } from '../backend';
+import { notFound } from '../refusal';
+import { isPicture } from './content';
+
+/** The first time zone to reach each day, so that no receipt seems to be from after its upload. */
+const earliestZone = 'Pacific/Kiritimati';
+
+export function readingOf({ pages }: Pick<FileRow, 'pages'>, row: ReadingRow | null): Reading {
+  const state = row ? (row.facts ? 'done' : 'unreadable') : 'pending';
+  return { ...(row?.facts ?? noFacts), state, pages: pages ?? 1 };
+}
+
+export async function findReading(
+  backend: Backend,
+  reader: Pick<Actor, 'id' | 'orgId'>,
+  id: string,
+): Promise<Reading> {
+  const [found] = await reading(backend, reader, (scope) =>
+    selectReadableFile(scope, { id, readerId: reader.id }),
+  );
+  if (!found) throw notFound();
+  return readingOf(found.file, found.reading);
+}
+
+async function saveReading(backend: Backend, file: FileRow, facts: ReceiptFacts | null): Promise<void> {
+  await writing(backend, file, (scope) => insertReading(scope, file, facts, backend.now()));
+}
+
+function unreadFile(backend: Backend, id: string): Promise<FileRow | undefined> {
+  return backend.database.connect((connection) => selectUnreadFile(connection, id));
+}
+
+/** A file from before 0.3.0 had its pages counted by nobody. */
+async function countedPages(
+  { receiptReader }: Backend,
+  { pages }: FileRow,
+  content: ReceiptFile,
+): Promise<number> {
+  return pages ?? (isPicture(content.mime) ? 1 : receiptReader.run('countPages', content));
+}
+
+export async function readFile(backend: Backend, fileId: string): Promise<void> {
+  const file = await unreadFile(backend, fileId);
+  if (!file) return;
+  const content = { mime: file.mime, bytes: await readStoredFile(backend.dataFolder, file.storageId) };
+  try {
+    const pages = await countedPages(backend, file, content);
+    const today = dayIn(earliestZone, file.createdAt);
+    const facts = await backend.receiptReader.run('readReceipt', { ...content, today });
+    await saveReading(
+      backend,
+      { ...file, pages },
+      facts.total === null && facts.date === null ? null : facts,
+    );
+  } catch (error) {
+    if (!(error instanceof Unopenable)) throw error;
+    await saveReading(backend, file, null);
+  }
+}
+
+export async function markUnreadable(backend: Backend, fileId: string): Promise<void> {
+  const file = await unreadFile(backend, fileId);
+  if (file) await saveReading(backend, file, null);
+}

@@ -60,7 +60,7 @@ function readJsonBodies(api: FastifyInstance): void {
 }
 
 const apiRoutes: FastifyPluginAsync<{ backend: Backend }> = async (api, { backend }) => {
-  await api.register(cookie, { hook: false });
+  await api.register(cookie);
   await api.register(rateLimit, { global: false, timeWindow: '1 minute' });
   await describeRoutes(api);
   api.setValidatorCompiler(validateWithZod);

@@ -24,11 +24,10 @@ function usesCookie(request: FastifyRequest): boolean {
 
 /** A page of another origin cannot add the header, so it cannot use the cookie to change anything. */
 function tokenOf(request: FastifyRequest): string | undefined {
-  const { authorization, cookie } = request.headers;
-  const bearer = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  if (bearer || !cookie) return bearer;
+  const bearer = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (bearer) return bearer;
   const onlyReads = request.method === 'GET' || request.method === 'HEAD';
-  return onlyReads || usesCookie(request) ? request.server.parseCookie(cookie)[sessionCookie] : undefined;
+  return onlyReads || usesCookie(request) ? request.cookies[sessionCookie] : undefined;
 }
 
 /** Checked before the body is read, so that a stranger cannot make the server parse anything. */

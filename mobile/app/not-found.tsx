@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/frames/Screen';
-import { Button } from '@/components/kit/Button';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { useI18n } from '@/hooks/useI18n';
-import { useRouter } from '@/hooks/useRouter';
+import { Button } from '@/components/kit/buttons/Button';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { homeLink } from '@/services/links';
 
 export default function NotFoundScreen(): ReactNode {

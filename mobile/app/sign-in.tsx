@@ -2,17 +2,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '@/components/kit/Banner';
-import { FieldScrollView } from '@/components/kit/FieldScrollView';
-import { Text } from '@/components/kit/Text';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { FieldScrollView } from '@/components/kit/scrolling/FieldScrollView';
+import { Text } from '@/components/kit/text/Text';
 import { LanguagePills } from '@/components/profile/LanguagePills';
 import { Mark } from '@/components/sign-in/Mark';
 import { ServerSetting } from '@/components/sign-in/ServerSetting';
 import { CodeStep, EmailStep, PasswordStep } from '@/components/sign-in/steps';
 import { brandGradient, colors, radius, shadows, sizes, space } from '@/constants/theme';
 import { useSession } from '@/contexts/session';
-import { useI18n } from '@/hooks/useI18n';
-import { useSignInForm } from '@/hooks/useSignInForm';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useSignInForm } from '@/hooks/account/useSignInForm';
 import { serverAddressIsEditable } from '@/services/server-address';
 
 const headings = {

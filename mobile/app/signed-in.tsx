@@ -3,18 +3,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { navigationTheme } from '@/constants/theme';
 import { AccountProvider } from '@/contexts/account';
-import { useAccountLanguage } from '@/hooks/useAccountLanguage';
-import { useDraftSync } from '@/hooks/useDraftSync';
-import { useLeaveLedger } from '@/hooks/useLeaveLedger';
-import { useMe } from '@/hooks/useMe';
-import { usePush } from '@/hooks/usePush';
-import { useSpending } from '@/hooks/useSpending';
+import { useAccountLanguage } from '@/hooks/account/useAccountLanguage';
+import { useDraftSync } from '@/hooks/drafts/useDraftSync';
+import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
+import { useMe } from '@/hooks/account/useMe';
+import { usePush } from '@/hooks/notifications/usePush';
+import { useSpending } from '@/hooks/reference/useSpending';
 import { closeDrafts, openDrafts } from '@/services/drafts';
 import { linkingOptions, navigationRef, pathOf } from './linking';
 import Navigator from './navigator';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
-function Upkeep(): ReactNode {
+function BackgroundTasks(): ReactNode {
   useMe({ poll: true });
   // Fetched ahead of need, so that the forms' live checks work if the network goes.
   useSpending();
@@ -56,7 +56,7 @@ function Screens({ employee: { id: userId }, homeBehindLinks, onPathChange }: Pr
       onStateChange={reportPath}
     >
       <Navigator />
-      <Upkeep />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
-import { useReference } from '@/hooks/useReference';
+import { useReference } from '@/hooks/reference/useReference';
 
 const ReferenceContext = createContext<Reference | undefined>(undefined);
 

@@ -1,6 +1,6 @@
 import { problemSchema, type Problem } from '@expense-approval/core/contracts/problem';
 import { probeServer, reportReachable } from './connectivity';
-import { credentialHeaders } from './credential';
+import { credentialHeaders } from './session/credential';
 import { createListeners } from './listeners';
 import { type FileUpload, sendFile } from './send-file';
 import { serverAddress } from './server-address';

@@ -215,7 +215,7 @@ test('an expired session keeps drafts for their owner, and the next user neither
   breakCalls('POST', /^\/files/, () => 'unsent');
   await addPhotos(1);
   await type('Title', 'Private matter');
-  const { authorization } = appModule('@/services/credential').credentialHeaders();
+  const { authorization } = appModule('@/services/session/credential').credentialHeaders();
   await company.nobody.ok('POST', '/auth/logout', undefined, { authorization });
   device.intercept = null;
 

@@ -33,7 +33,7 @@ test('a link that comes while sign-in is shown is followed after it', async () =
 test('a link opened on a session that has ended is followed after signing in again', async () => {
   const company = await newCompany();
   const trip = await (await company.as('employee')).submitTrip();
-  await appModule('@/services/credential').saveCredential('of-a-session-that-has-ended');
+  await appModule('@/services/session/credential').saveCredential('of-a-session-that-has-ended');
   const { employee } = await (await company.as('manager')).get('/me');
   await appModule('@/services/session').rememberEmployee(employee);
   await launchApp(`/approvals/trips/${trip.id}`);

@@ -2,7 +2,7 @@ import { requestPaths, requestTypes } from '@expense-approval/core/contracts/voc
 import type { ReactNode } from 'react';
 import { Review } from '@/components/approvals/Review';
 import { Redirect } from '@/components/frames/Redirect';
-import { useParams } from '@/hooks/useRouter';
+import { useParams } from '@/hooks/navigation/useRouter';
 import { inboxLink } from '@/services/links';
 
 export default function ApprovalDetailScreen(): ReactNode {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ClaimForm } from '@/components/forms/claim/ClaimForm';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { useTripName } from '@/hooks/forms/useTripName';
-import { useParams } from '@/hooks/useRouter';
-import { useSpending } from '@/hooks/useSpending';
+import { useParams } from '@/hooks/navigation/useRouter';
+import { useSpending } from '@/hooks/reference/useSpending';
 import { blankLine, deviceToday, firstLineFor } from '@/services/drafts/starting-values';
 import type { ClaimValues } from '@/services/drafts/values';
 

@@ -3,14 +3,19 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { CardGrid } from '@/components/dashboards/CardGrid';
 import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
 import { DetailFrame } from '@/components/frames/DetailFrame';
-import { Unloaded } from '@/components/frames/Unloaded';
-import { Button } from '@/components/kit/Button';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { IconButton } from '@/components/kit/IconButton';
-import { useDashboard } from '@/hooks/useDashboards';
-import { useI18n } from '@/hooks/useI18n';
-import { screenErrorOf, useIndicators, useReadings, useReadingsInterval } from '@/hooks/useIndicators';
-import { useParams, useRouter } from '@/hooks/useRouter';
+import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
+import { Button } from '@/components/kit/buttons/Button';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { useDashboard } from '@/hooks/dashboards/useDashboards';
+import { useI18n } from '@/hooks/wording/useI18n';
+import {
+  screenErrorOf,
+  useIndicators,
+  useReadings,
+  useReadingsInterval,
+} from '@/hooks/dashboards/useIndicators';
+import { useParams, useRouter } from '@/hooks/navigation/useRouter';
 import { dashboardPath } from '@/services/dashboards';
 
 export default function DashboardView(): ReactNode {
@@ -65,7 +70,7 @@ export default function DashboardView(): ReactNode {
             {readings.data && library.data ? (
               <CardGrid cards={cards} readings={readings.data} />
             ) : (
-              <Unloaded query={readings.data ? library : readings} />
+              <QueryPlaceholder query={readings.data ? library : readings} />
             )}
           </>
         )

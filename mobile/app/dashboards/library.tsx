@@ -9,14 +9,14 @@ import { useState, type ReactNode } from 'react';
 import { LibraryRow } from '@/components/dashboards/LibraryRow';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
-import { Banner } from '@/components/kit/Banner';
-import { ChipRow } from '@/components/kit/Chips';
-import { SearchField } from '@/components/kit/SearchField';
-import { useCardAdder } from '@/hooks/useCardAdder';
-import { useI18n } from '@/hooks/useI18n';
-import { useIndicators } from '@/hooks/useIndicators';
-import { useOwnIndustry } from '@/hooks/useOwnIndustry';
-import { useParams, useRouter } from '@/hooks/useRouter';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { ChipRow } from '@/components/kit/inputs/Chips';
+import { SearchField } from '@/components/kit/inputs/SearchField';
+import { useCardAdder } from '@/hooks/dashboards/useCardAdder';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useIndicators } from '@/hooks/dashboards/useIndicators';
+import { useOwnIndustry } from '@/hooks/dashboards/useOwnIndustry';
+import { useParams, useRouter } from '@/hooks/navigation/useRouter';
 import { dashboardLink } from '@/services/links';
 
 export default function IndicatorLibrary(): ReactNode {

@@ -4,12 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { NameDialog } from '@/components/dashboards/NameDialog';
 import { ListFrame } from '@/components/frames/ListFrame';
-import { Button } from '@/components/kit/Button';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { LinkCard } from '@/components/kit/LinkCard';
-import { useCreateDashboard, useDashboards } from '@/hooks/useDashboards';
-import { useI18n } from '@/hooks/useI18n';
-import { useRouter } from '@/hooks/useRouter';
+import { Button } from '@/components/kit/buttons/Button';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { LinkCard } from '@/components/kit/cards/LinkCard';
+import { useCreateDashboard, useDashboards } from '@/hooks/dashboards/useDashboards';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { dashboardLink } from '@/services/links';
 import { showToast } from '@/services/toast';
 

@@ -3,16 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { IndicatorCard } from '@/components/dashboards/IndicatorCard';
 import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
 import { DetailFrame } from '@/components/frames/DetailFrame';
-import { Unloaded } from '@/components/frames/Unloaded';
-import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
-import { Card } from '@/components/kit/Card';
-import { Row } from '@/components/kit/Row';
-import { Text } from '@/components/kit/Text';
-import { useCardAdder } from '@/hooks/useCardAdder';
-import { useI18n } from '@/hooks/useI18n';
-import { screenErrorOf, useIndicators, useReadings } from '@/hooks/useIndicators';
-import { useParams } from '@/hooks/useRouter';
+import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { Button } from '@/components/kit/buttons/Button';
+import { Card } from '@/components/kit/cards/Card';
+import { Row } from '@/components/kit/cards/Row';
+import { Text } from '@/components/kit/text/Text';
+import { useCardAdder } from '@/hooks/dashboards/useCardAdder';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { screenErrorOf, useIndicators, useReadings } from '@/hooks/dashboards/useIndicators';
+import { useParams } from '@/hooks/navigation/useRouter';
 
 export default function IndicatorPreview(): ReactNode {
   const { id, code } = useParams<'DashboardPreview'>();
@@ -53,7 +53,7 @@ export default function IndicatorPreview(): ReactNode {
               currency={readings.data.currency}
             />
           ) : (
-            <Unloaded query={readings} />
+            <QueryPlaceholder query={readings} />
           )}
           <Card>
             <Row

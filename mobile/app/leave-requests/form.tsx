@@ -2,7 +2,7 @@ import { leaveFieldsSchema } from '@expense-approval/core/contracts/fields';
 import type { ReactNode } from 'react';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { LeaveForm } from '@/components/forms/LeaveForm';
-import { useLeaveLedger } from '@/hooks/useLeaveLedger';
+import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
 
 export default function LeaveFormScreen(): ReactNode {
   return (

@@ -2,13 +2,13 @@ import { isMonth } from '@expense-approval/core/indicators/periods';
 import { useCallback, useState, type ReactNode } from 'react';
 import { FormFrame } from '@/components/frames/FormFrame';
 import { Redirect } from '@/components/frames/Redirect';
-import { EmptyState } from '@/components/kit/EmptyState';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
 import { PayslipLock } from '@/components/payslips/PayslipLock';
 import { PayslipSheet } from '@/components/payslips/PayslipSheet';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
-import { useParams } from '@/hooks/useRouter';
-import { useScreenshotBlock } from '@/hooks/useScreenshotBlock';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
+import { useParams } from '@/hooks/navigation/useRouter';
+import { useScreenshotBlock } from '@/hooks/payslips/useScreenshotBlock';
 import { endVerification, isVerified } from '@/services/payslips/verification';
 
 export default function Payslip(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { LinkCard } from '@/components/kit/LinkCard';
-import { useI18n } from '@/hooks/useI18n';
-import { usePayslipMonths } from '@/hooks/usePayslips';
-import { useRouter } from '@/hooks/useRouter';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { LinkCard } from '@/components/kit/cards/LinkCard';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { usePayslipMonths } from '@/hooks/payslips/usePayslips';
+import { useRouter } from '@/hooks/navigation/useRouter';
 
 export default function Payslips(): ReactNode {
   const { t, formatMonth, formatMomentDay } = useI18n();

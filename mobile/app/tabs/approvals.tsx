@@ -6,15 +6,15 @@ import { InboxRow } from '@/components/approvals/InboxRow';
 import { InboxTabs } from '@/components/approvals/InboxTabs';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
-import { ChipRow } from '@/components/kit/Chips';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { IconButton } from '@/components/kit/IconButton';
-import { SearchField } from '@/components/kit/SearchField';
-import { SectionTitle } from '@/components/kit/SectionTitle';
+import { ChipRow } from '@/components/kit/inputs/Chips';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { SearchField } from '@/components/kit/inputs/SearchField';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
 import { space } from '@/constants/theme';
-import { useInbox, type InboxTab } from '@/hooks/useApprovals';
-import { useI18n } from '@/hooks/useI18n';
-import { useRouter } from '@/hooks/useRouter';
+import { useInbox, type InboxTab } from '@/hooks/approvals/useApprovals';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { reviewLink } from '@/services/links';
 
 export default function ApprovalsScreen(): ReactNode {
@@ -24,7 +24,7 @@ export default function ApprovalsScreen(): ReactNode {
   const [type, setType] = useState<RequestType | null>(null);
   // Null while the search field is put away.
   const [search, setSearch] = useState<string | null>(null);
-  const { query, items, firstPage, isNarrowed } = useInbox(tab, type, search ?? '');
+  const { query, items, firstPage, isFiltered } = useInbox(tab, type, search ?? '');
   const queueSearch = tab === 'pending' ? search?.trim() : undefined;
   const counts = tab === 'pending' && !search ? firstPage?.counts : undefined;
 
@@ -89,7 +89,7 @@ export default function ApprovalsScreen(): ReactNode {
       keyOf={({ id }) => id}
       renderItem={renderItem}
       empty={
-        isNarrowed ? (
+        isFiltered ? (
           <NoMatches title={t('requests.list.noMatches')} onClear={clear} />
         ) : (
           <EmptyState

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { LargeHeader } from '@/components/frames/Header';
 import { contentStyle, Screen } from '@/components/frames/Screen';
-import { Card } from '@/components/kit/Card';
-import { Row } from '@/components/kit/Row';
-import { SectionTitle } from '@/components/kit/SectionTitle';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { Row } from '@/components/kit/cards/Row';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
+import { Text } from '@/components/kit/text/Text';
 import { LanguagePills } from '@/components/profile/LanguagePills';
 import { NotificationSettings } from '@/components/profile/NotificationSettings';
 import { SignOutButton } from '@/components/profile/SignOutButton';
 import { colors, radius, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useEmployee } from '@/hooks/useMe';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useEmployee } from '@/hooks/account/useMe';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useI18n();

@@ -2,8 +2,8 @@ import { tripFieldsSchema } from '@expense-approval/core/contracts/fields';
 import type { ReactNode } from 'react';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { TripForm } from '@/components/forms/TripForm';
-import { useEmployee } from '@/hooks/useMe';
-import { useSpending } from '@/hooks/useSpending';
+import { useEmployee } from '@/hooks/account/useMe';
+import { useSpending } from '@/hooks/reference/useSpending';
 import { valuesOf } from '@/services/drafts/values';
 
 export default function TripFormScreen(): ReactNode {

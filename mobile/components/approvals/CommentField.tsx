@@ -1,9 +1,9 @@
 import { useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { FieldNote } from '@/components/fields/Field';
-import { TextBox } from '@/components/kit/TextBox';
+import { TextBox } from '@/components/kit/inputs/TextBox';
 import { space, textGrowth } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
   value: string;

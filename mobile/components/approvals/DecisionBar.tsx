@@ -5,18 +5,18 @@ import { commentErrors } from '@expense-approval/core/rules/status';
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { Button } from '@/components/kit/Button';
-import { ButtonRow } from '@/components/kit/ButtonRow';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { ErrorBanner } from '@/components/kit/ErrorBanner';
-import { useI18n } from '@/hooks/useI18n';
-import { useKeptComment } from '@/hooks/useKeptComment';
-import { useOnline } from '@/hooks/useOnline';
-import { isOvertaken, useRequestAction } from '@/hooks/useRequests';
+import { Button } from '@/components/kit/buttons/Button';
+import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useDraftComment } from '@/hooks/approvals/useDraftComment';
+import { useOnline } from '@/hooks/device/useOnline';
+import { isStaleRequest, useRequestAction } from '@/hooks/requests/useRequests';
 import { isNotFound } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { CommentField } from './CommentField';
-import { Overtaken } from './Overtaken';
+import { StaleRequestNotice } from './StaleRequestNotice';
 
 /** Longer than a double tap, whose second half would otherwise decide a request that nobody has read. */
 const settlingMs = 700;
@@ -34,7 +34,7 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
   const { t, describeFault } = useI18n();
   const online = useOnline();
   const field = useRef<TextInput>(null);
-  const [comment, setComment] = useKeptComment(request);
+  const [comment, setComment] = useDraftComment(request);
   const [tried, setTried] = useState<Decision | null>(null);
   const [askingToReject, setAskingToReject] = useState(false);
   const [settledVersion, setSettledVersion] = useState<number>();
@@ -83,9 +83,9 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   const isSending = isPending || isSuccess;
   const hasMoved = request.version !== seenVersion || !request.allowed.includes('approve');
-  if (!isSending && (hasMoved || isOvertaken(error))) {
+  if (!isSending && (hasMoved || isStaleRequest(error))) {
     return (
-      <Overtaken
+      <StaleRequestNotice
         request={request}
         isReloaded={hasMoved}
         refusal={error}

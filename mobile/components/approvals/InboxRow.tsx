@@ -2,8 +2,8 @@ import type { InboxItem } from '@expense-approval/core/contracts/requests';
 import { memo, type ReactNode } from 'react';
 import { IconNote } from '@/components/requests/IconNote';
 import { RequestCard } from '@/components/requests/RequestCard';
-import { useHeadlineWords } from '@/hooks/useHeadlineWords';
-import { useI18n } from '@/hooks/useI18n';
+import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 const decisionIcons = { approve: 'check', reject: 'close', return: 'undo-variant' } as const;
 

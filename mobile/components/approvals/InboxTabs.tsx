@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tappable } from '@/components/kit/Tappable';
-import { Text } from '@/components/kit/Text';
+import { Tappable } from '@/components/kit/buttons/Tappable';
+import { Text } from '@/components/kit/text/Text';
 import { colors, sizes, space, textGrowth } from '@/constants/theme';
-import type { InboxTab } from '@/hooks/useApprovals';
-import { useI18n } from '@/hooks/useI18n';
+import type { InboxTab } from '@/hooks/approvals/useApprovals';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 const tabs = ['pending', 'done'] as const;
 

@@ -4,11 +4,11 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
-import { useRouter } from '@/hooks/useRouter';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { inboxLink, type ScreenParams } from '@/services/links';
-import { useQueue } from '@/hooks/useApprovals';
-import { useI18n } from '@/hooks/useI18n';
-import { useRequest } from '@/hooks/useRequests';
+import { useQueue } from '@/hooks/approvals/useApprovals';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRequest } from '@/hooks/requests/useRequests';
 import { DecisionBar } from './DecisionBar';
 
 interface Props {
@@ -25,7 +25,7 @@ export function Review({ type, id, only, search }: Props): ReactNode {
   const router = useRouter();
   const navigation = useNavigation<NavigationProp<ScreenParams, 'ApprovalDetail'>>();
   const query = useRequest(type, id);
-  const { next, strikeOff } = useQueue(id, only, search);
+  const { next, removeFromInbox } = useQueue(id, only, search);
   const [seenVersion, setSeenVersion] = useState<number>();
   const [wasAsked, setWasAsked] = useState(false);
   const isAsked = Boolean(query.data?.allowed.includes('approve'));
@@ -35,7 +35,7 @@ export function Review({ type, id, only, search }: Props): ReactNode {
     setSeenVersion(query.data.version);
 
   function moveOn(): void {
-    strikeOff();
+    removeFromInbox();
     // The same screen takes the next request, so that no transition stands between the two.
     if (next) navigation.setParams({ kind: requestPaths[next.type], id: next.id });
     else router.popTo(inboxLink);

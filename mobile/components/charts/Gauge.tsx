@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { chartColors, colors, sizes } from '@/constants/theme';
-import { useReadingWords } from '@/hooks/useReadingWords';
+import { useReadingWords } from '@/hooks/dashboards/useReadingWords';
 import { AxisLabel } from './AxisLabel';
 import { gaugeRange } from './scale';
 

@@ -2,7 +2,7 @@ import type { Indicator, Point } from '@expense-approval/core/contracts/dashboar
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { chartColors, colors, sizes } from '@/constants/theme';
-import { useReadingWords } from '@/hooks/useReadingWords';
+import { useReadingWords } from '@/hooks/dashboards/useReadingWords';
 import { axisFontSize, AxisLabel } from './AxisLabel';
 import { axisTicks, brokenLine } from './scale';
 

@@ -5,15 +5,15 @@ import {
 } from '@expense-approval/core/contracts/dashboards';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { IconButton } from '@/components/kit/IconButton';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space } from '@/constants/theme';
-import { useEditDashboard } from '@/hooks/useDashboards';
-import { useI18n } from '@/hooks/useI18n';
-import { useCardNames } from '@/hooks/useIndicators';
-import { useOnline } from '@/hooks/useOnline';
+import { useEditDashboard } from '@/hooks/dashboards/useDashboards';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useCardNames } from '@/hooks/dashboards/useIndicators';
+import { useOnline } from '@/hooks/device/useOnline';
 import { NameDialog } from './NameDialog';
 
 /** Buttons rather than dragging, so that a screen reader or a keyboard can reorder too. */

@@ -2,7 +2,7 @@ import type { Card, Readings } from '@expense-approval/core/contracts/dashboards
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useCardNames } from '@/hooks/useIndicators';
+import { useCardNames } from '@/hooks/dashboards/useIndicators';
 import { IndicatorCard } from './IndicatorCard';
 
 /** As many columns as leave a chart's axes readable: one on a phone, two on a wider screen. */

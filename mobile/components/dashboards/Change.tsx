@@ -1,11 +1,11 @@
 import type { Reading } from '@expense-approval/core/contracts/dashboards';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill } from '@/components/kit/Pill';
-import { Text } from '@/components/kit/Text';
+import { Pill } from '@/components/kit/cards/Pill';
+import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useReadingWords } from '@/hooks/useReadingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useReadingWords } from '@/hooks/dashboards/useReadingWords';
 
 function ChangePill({
   percent,

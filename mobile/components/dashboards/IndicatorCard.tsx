@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gauge } from '@/components/charts/Gauge';
 import { SeriesChart } from '@/components/charts/SeriesChart';
-import { Loading } from '@/components/frames/Unloaded';
-import { Card } from '@/components/kit/Card';
-import { Figure } from '@/components/kit/Figure';
-import { Pill } from '@/components/kit/Pill';
-import { Text } from '@/components/kit/Text';
+import { Loading } from '@/components/frames/QueryPlaceholder';
+import { Card } from '@/components/kit/cards/Card';
+import { Figure } from '@/components/kit/text/Figure';
+import { Pill } from '@/components/kit/cards/Pill';
+import { Text } from '@/components/kit/text/Text';
 import { sizes, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
-import { useReadingWords } from '@/hooks/useReadingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
+import { useReadingWords } from '@/hooks/dashboards/useReadingWords';
 import { Change } from './Change';
 
 interface Figures {

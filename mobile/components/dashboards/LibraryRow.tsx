@@ -1,14 +1,14 @@
 import type { ListedIndicator } from '@expense-approval/core/contracts/dashboards';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { IconButton } from '@/components/kit/IconButton';
-import { Pill } from '@/components/kit/Pill';
-import { Tappable } from '@/components/kit/Tappable';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Pill } from '@/components/kit/cards/Pill';
+import { Tappable } from '@/components/kit/buttons/Tappable';
+import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import type { CardAdder } from '@/hooks/useCardAdder';
-import { useI18n } from '@/hooks/useI18n';
+import type { CardAdder } from '@/hooks/dashboards/useCardAdder';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 export function LibraryRow({
   indicator,

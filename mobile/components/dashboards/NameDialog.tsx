@@ -2,8 +2,8 @@ import { fieldErrorsOf } from '@expense-approval/core/contracts/problem';
 import { useState, type ReactNode } from 'react';
 import type { ZodString } from 'zod';
 import { TextField } from '@/components/fields/TextField';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { useI18n } from '@/hooks/useI18n';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
   title: string;

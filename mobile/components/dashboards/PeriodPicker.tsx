@@ -2,12 +2,12 @@ import type { PeriodChoice, Readings } from '@expense-approval/core/contracts/da
 import { granularities, shiftPeriod } from '@expense-approval/core/indicators/periods';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OptionPills } from '@/components/kit/Chips';
-import { IconButton } from '@/components/kit/IconButton';
-import { Text } from '@/components/kit/Text';
+import { OptionPills } from '@/components/kit/inputs/Chips';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Text } from '@/components/kit/text/Text';
 import { colors, radius, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useReadingWords } from '@/hooks/useReadingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useReadingWords } from '@/hooks/dashboards/useReadingWords';
 
 interface Props {
   choice: PeriodChoice;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation, zh } from 'react-native-paper-dates';
 import { FullScreenModal } from '@/components/frames/FullScreenModal';
-import { Text } from '@/components/kit/Text';
+import { Text } from '@/components/kit/text/Text';
 import { colors, column, paperTheme, radius, sizes, space, typography } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { singleTap } from '@/services/double-tap';
 
 registerTranslation('en', en);

@@ -1,8 +1,8 @@
 import type { Day } from '@expense-approval/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { IconButton } from '@/components/kit/IconButton';
-import { useI18n } from '@/hooks/useI18n';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { singleTap } from '@/services/double-tap';
 import { CalendarModal } from './CalendarModal';
 import type { FieldProps } from './Field';

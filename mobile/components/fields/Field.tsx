@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HelperText } from 'react-native-paper';
-import { Text } from '@/components/kit/Text';
+import { Text } from '@/components/kit/text/Text';
 import { space, textGrowth, typography, unanimated } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { FieldAnchor } from './anchors';
 
 export interface FieldProps {

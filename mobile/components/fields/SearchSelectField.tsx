@@ -2,11 +2,11 @@ import { searchChoices, spellsName } from '@expense-approval/core/search';
 import { useId, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { FullScreenModal } from '@/components/frames/FullScreenModal';
-import type { Option } from '@/components/kit/Chips';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { SearchField } from '@/components/kit/SearchField';
+import type { Option } from '@/components/kit/inputs/Chips';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { SearchField } from '@/components/kit/inputs/SearchField';
 import { column, radius, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
 

@@ -1,10 +1,10 @@
 import { createContext, useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Dimensions, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import type { ChoiceProps, Option } from '@/components/kit/Chips';
+import type { ChoiceProps, Option } from '@/components/kit/inputs/Chips';
 import { colors, inBrowser, radius, shadows, sizes } from '@/constants/theme';
 import { useProvided } from '@/contexts/required';
-import { useVoiceOver } from '@/hooks/useVoiceOver';
+import { useVoiceOver } from '@/hooks/device/useVoiceOver';
 import { ChoiceBox, optionListRole, OptionRow } from './choice-parts';
 import { Field, type FieldProps } from './Field';
 import { SearchSelectField } from './SearchSelectField';

@@ -1,10 +1,10 @@
 import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/kit/IconButton';
-import { Text } from '@/components/kit/Text';
-import { TextBox, type TextBoxProps } from '@/components/kit/TextBox';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Text } from '@/components/kit/text/Text';
+import { TextBox, type TextBoxProps } from '@/components/kit/inputs/TextBox';
 import { colors, sizes, space, textGrowth } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, 'invalid' | 'minHeight'> {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type Role } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { Tappable, type TappableProps } from '@/components/kit/Tappable';
-import { Text } from '@/components/kit/Text';
+import { Icon } from '@/components/kit/text/Icon';
+import { Tappable, type TappableProps } from '@/components/kit/buttons/Tappable';
+import { Text } from '@/components/kit/text/Text';
 import { colors, radius, sizes, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 /** Browsers want options inside a listbox, a role that the phones do not have. */
 export const optionListRole = Platform.select({ web: 'listbox', default: 'list' }) as Role;

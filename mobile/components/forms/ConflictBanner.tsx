@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
-import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
-import { useI18n } from '@/hooks/useI18n';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { Button } from '@/components/kit/buttons/Button';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { acknowledgeConflict, keepDraft } from '@/services/drafts';
 import type { ConflictCause } from '@/services/drafts/draft';
 import type { DraftHandle } from '@/services/drafts/handle';

@@ -1,9 +1,9 @@
 import type { Problem } from '@expense-approval/core/contracts/problem';
 import { type ReactNode, useState } from 'react';
-import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
-import { ButtonRow } from '@/components/kit/ButtonRow';
-import { useI18n } from '@/hooks/useI18n';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { Button } from '@/components/kit/buttons/Button';
+import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { removeFile, retryUpload } from '@/services/drafts';
 import { lineIndexOf } from '@/services/drafts/claim-edits';
 import type { Draft } from '@/services/drafts/draft';

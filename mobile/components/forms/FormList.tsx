@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRe
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
 import { contentStyle } from '@/components/frames/Screen';
-import { FieldScrollView } from '@/components/kit/FieldScrollView';
+import { FieldScrollView } from '@/components/kit/scrolling/FieldScrollView';
 import { inBrowser, space } from '@/constants/theme';
 
 /** Rows that are drawn only near the screen. */

@@ -3,10 +3,10 @@ import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { ComponentType, ReactNode } from 'react';
 import { FormFrame } from '@/components/frames/FormFrame';
 import { Redirect } from '@/components/frames/Redirect';
-import { type Loadable, Unloaded } from '@/components/frames/Unloaded';
+import { type Loadable, QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
 import { useOpenedDraft } from '@/hooks/forms/useOpenedDraft';
-import { useI18n } from '@/hooks/useI18n';
-import { useReference } from '@/hooks/useReference';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useReference } from '@/hooks/reference/useReference';
 import type { DraftHandle } from '@/services/drafts/handle';
 import type { ValuesOf } from '@/services/drafts/values';
 import { listLink, requestLink } from '@/services/links';
@@ -50,7 +50,7 @@ export function FormLoader<Type extends RequestType, History>({
   const awaited: Loadable[] = [referenceQuery, historyQuery];
   return (
     <FormFrame title={t(`requests.${type as RequestType}.one`)} parent={listLink(type)}>
-      <Unloaded query={awaited.find((query) => query.data === undefined) ?? source} />
+      <QueryPlaceholder query={awaited.find((query) => query.data === undefined) ?? source} />
     </FormFrame>
   );
 }

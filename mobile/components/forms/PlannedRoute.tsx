@@ -1,10 +1,10 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, missingRole } from '@expense-approval/core/rules/route';
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/kit/Banner';
-import { Card } from '@/components/kit/Card';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { Card } from '@/components/kit/cards/Card';
 import { RouteSteps } from '@/components/requests/RouteSteps';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { FormSection } from './layout';
 
 /** Who will be asked to approve, as the request stands now. */

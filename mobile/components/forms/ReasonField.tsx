@@ -2,7 +2,7 @@ import { limits } from '@expense-approval/core/limits';
 import { isReason } from '@expense-approval/core/rules/review';
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 export function ReasonField(field: TextFieldProps): ReactNode {
   const { t } = useI18n();

@@ -1,9 +1,9 @@
 import { limits } from '@expense-approval/core/limits';
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/kit/Button';
-import { ConfirmDialog, Dialog } from '@/components/kit/Dialog';
-import { useI18n } from '@/hooks/useI18n';
+import { Button } from '@/components/kit/buttons/Button';
+import { ConfirmDialog, Dialog } from '@/components/kit/overlays/Dialog';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type { ReceiptError } from '@/services/receipts/types';
 
 const figures = { receipts: limits.receiptsPerLine, megabytes: limits.pdfBytes / 1024 / 1024 };

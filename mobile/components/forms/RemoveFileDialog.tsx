@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { useI18n } from '@/hooks/useI18n';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 export function RemoveFileDialog({ onRemove, onClose }: { onRemove(): void; onClose(): void }): ReactNode {
   const { t } = useI18n();

@@ -1,9 +1,9 @@
 import { Children, type PropsWithChildren, type ReactNode, isValidElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { SectionTitle } from '@/components/kit/SectionTitle';
-import { Tappable } from '@/components/kit/Tappable';
-import { Text } from '@/components/kit/Text';
+import { Icon } from '@/components/kit/text/Icon';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
+import { Tappable } from '@/components/kit/buttons/Tappable';
+import { Text } from '@/components/kit/text/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
 
 export function FormSection({

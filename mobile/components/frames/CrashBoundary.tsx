@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { Button } from '@/components/kit/Button';
-import { EmptyState } from '@/components/kit/EmptyState';
+import { Button } from '@/components/kit/buttons/Button';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
 import { deviceLanguage } from '@/contexts/language';
 import { translatorFor } from '@/i18n/translate';
 import { reloadIfOutdated } from '@/services/page';

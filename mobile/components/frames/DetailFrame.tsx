@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { tabStop } from '@/components/kit/tab-stop';
+import { tabStop } from '@/components/kit/scrolling/tab-stop';
 import { Header, type BackProps } from './Header';
 import { useRefresh } from './refresh';
 import { contentStyle, Screen } from './Screen';
-import { shownData, Unloaded, type Loadable } from './Unloaded';
+import { readableData, QueryPlaceholder, type Loadable } from './QueryPlaceholder';
 
 interface Props<Data> extends BackProps {
   title: string;
@@ -18,7 +18,7 @@ interface Props<Data> extends BackProps {
 
 export function DetailFrame<Data>({ query, trailing, actions, children, ...header }: Props<Data>): ReactNode {
   const refresh = useRefresh(query);
-  const data = shownData(query);
+  const data = readableData(query);
   return (
     <Screen
       header={
@@ -41,7 +41,7 @@ export function DetailFrame<Data>({ query, trailing, actions, children, ...heade
         refreshControl={refresh.control}
       >
         {data === undefined ? (
-          <Unloaded query={query} />
+          <QueryPlaceholder query={query} />
         ) : (
           <>
             {refresh.failure}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FieldScrollView } from '@/components/kit/FieldScrollView';
+import { FieldScrollView } from '@/components/kit/scrolling/FieldScrollView';
 import { space } from '@/constants/theme';
 import { Header, type BackProps } from './Header';
 import { contentStyle, Screen } from './Screen';

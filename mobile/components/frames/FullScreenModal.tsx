@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/kit/IconButton';
-import { Overlay } from '@/components/kit/Overlay';
-import { useI18n } from '@/hooks/useI18n';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Overlay } from '@/components/kit/overlays/Overlay';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { HeaderBar } from './Header';
 import { Screen } from './Screen';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/kit/IconButton';
-import { Text } from '@/components/kit/Text';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Text } from '@/components/kit/text/Text';
 import { column, sizes, space, textGrowth } from '@/constants/theme';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useI18n } from '@/hooks/useI18n';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useLargeText } from '@/hooks/device/useLargeText';
 import type { Link } from '@/services/links';
 
 export interface BackProps {

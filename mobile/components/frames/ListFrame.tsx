@@ -1,14 +1,14 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/kit/Button';
-import { IconButton } from '@/components/kit/IconButton';
+import { Button } from '@/components/kit/buttons/Button';
+import { IconButton } from '@/components/kit/buttons/IconButton';
 import { column, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
 import { LargeHeader, type BackProps } from './Header';
 import { useRefresh } from './refresh';
 import { contentStyle, Screen } from './Screen';
-import { Unloaded, type Loadable } from './Unloaded';
+import { QueryPlaceholder, type Loadable } from './QueryPlaceholder';
 
 interface Pageable {
   hasNextPage?: boolean;
@@ -95,7 +95,7 @@ export function ListFrame<Item>({
             </View>
           ) : null
         }
-        ListEmptyComponent={query.data === undefined ? <Unloaded query={query} /> : empty}
+        ListEmptyComponent={query.data === undefined ? <QueryPlaceholder query={query} /> : empty}
         ListFooterComponent={
           hasMore ? (
             <Button

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/kit/Button';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
+import { Button } from '@/components/kit/buttons/Button';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
 
 /** Takes the place of a list that a search or filter has emptied. */
 export function NoMatches({ title, onClear }: { title: string; onClear(): void }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Icon } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useI18n();

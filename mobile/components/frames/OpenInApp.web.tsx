@@ -1,11 +1,11 @@
 import { requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/kit/Button';
-import { IconButton } from '@/components/kit/IconButton';
+import { Button } from '@/components/kit/buttons/Button';
+import { IconButton } from '@/components/kit/buttons/IconButton';
 import { appScheme } from '@/constants/app-scheme';
 import { colors, column, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type * as native from './OpenInApp';
 
 const dismissedKey = 'open-in-app-dismissed';

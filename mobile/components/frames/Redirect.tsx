@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useRouter } from '@/hooks/useRouter';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import type { Link } from '@/services/links';
 
 /** Replaces the screen that it is on, once that screen is in view. */

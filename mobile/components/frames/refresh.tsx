@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
-import { Banner } from '@/components/kit/Banner';
-import { IconButton } from '@/components/kit/IconButton';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { IconButton } from '@/components/kit/buttons/IconButton';
 import { colors } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
-import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
+import { useRefreshOnFocus } from '@/hooks/navigation/useRefreshOnFocus';
 import { probeServer } from '@/services/connectivity';
-import type { Loadable } from './Unloaded';
+import type { Loadable } from './QueryPlaceholder';
 
 interface Refresh {
   control: ReactElement<RefreshControlProps> | undefined;

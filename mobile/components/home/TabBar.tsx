@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge } from '@/components/kit/CountBadge';
-import { Icon } from '@/components/kit/Icon';
-import { Tappable } from '@/components/kit/Tappable';
-import { Text } from '@/components/kit/Text';
+import { CountBadge } from '@/components/kit/cards/CountBadge';
+import { Icon } from '@/components/kit/text/Icon';
+import { Tappable } from '@/components/kit/buttons/Tappable';
+import { Text } from '@/components/kit/text/Text';
 import { colors, column, radius, sizes, space, textGrowth } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useMe } from '@/hooks/useMe';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useMe } from '@/hooks/account/useMe';
 
 const tabs = [
   { route: 'Home', text: 'home.title', icon: 'home' },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { CountBadge } from '@/components/kit/CountBadge';
-import { Icon, type IconName } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { CountBadge } from '@/components/kit/cards/CountBadge';
+import { Icon, type IconName } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, radius, space } from '@/constants/theme';
 
 interface Props {

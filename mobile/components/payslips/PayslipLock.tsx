@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PasswordField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/Button';
-import { Card } from '@/components/kit/Card';
-import { Icon } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Button } from '@/components/kit/buttons/Button';
+import { Card } from '@/components/kit/cards/Card';
+import { Icon } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, sizes, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { ApiProblem } from '@/services/http';
 import { canUnlockSecret, unlockSecret } from '@/services/payslips/biometrics';
 import {

@@ -2,21 +2,21 @@ import type { PayslipLine } from '@expense-approval/core/contracts/payslips';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Unloaded } from '@/components/frames/Unloaded';
-import { Card } from '@/components/kit/Card';
-import { Figure } from '@/components/kit/Figure';
-import { Row } from '@/components/kit/Row';
-import { SectionTitle } from '@/components/kit/SectionTitle';
-import { tabStop } from '@/components/kit/tab-stop';
-import { Text } from '@/components/kit/Text';
+import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
+import { Card } from '@/components/kit/cards/Card';
+import { Figure } from '@/components/kit/text/Figure';
+import { Row } from '@/components/kit/cards/Row';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
+import { tabStop } from '@/components/kit/scrolling/tab-stop';
+import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOpenPayslip } from '@/hooks/usePayslips';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOpenPayslip } from '@/hooks/payslips/usePayslips';
 
 export function PayslipSheet({ period, onLock }: { period: string; onLock(): void }): ReactNode {
   const { t, formatMoney, formatMonth, formatMomentDay } = useI18n();
   const query = useOpenPayslip(period, onLock);
-  if (!query.data) return <Unloaded query={query} />;
+  if (!query.data) return <QueryPlaceholder query={query} />;
   const { currency, gross, deductions, net, lines, publishedAt } = query.data;
 
   const section = (kind: PayslipLine['kind'], totalLabel: string, total: number): ReactNode => (

@@ -1,7 +1,7 @@
 import { languages } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
-import { OptionPills } from '@/components/kit/Chips';
-import { useI18n } from '@/hooks/useI18n';
+import { OptionPills } from '@/components/kit/inputs/Chips';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 export function LanguagePills(): ReactNode {
   const { t, language, chooseLanguage } = useI18n();

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { Banner } from '@/components/kit/Banner';
-import { Button } from '@/components/kit/Button';
-import { Card } from '@/components/kit/Card';
-import { ErrorBanner } from '@/components/kit/ErrorBanner';
-import { Text } from '@/components/kit/Text';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { Button } from '@/components/kit/buttons/Button';
+import { Card } from '@/components/kit/cards/Card';
+import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { Text } from '@/components/kit/text/Text';
 import { sizes, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useEmployee, useSavePreferences } from '@/hooks/useMe';
-import { useNotificationsBlocked } from '@/hooks/useNotificationsBlocked';
-import { useOnline } from '@/hooks/useOnline';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useEmployee, useSavePreferences } from '@/hooks/account/useMe';
+import { useNotificationsBlocked } from '@/hooks/notifications/useNotificationsBlocked';
+import { useOnline } from '@/hooks/device/useOnline';
 import { singleTap } from '@/services/double-tap';
 
 function Setting({ label, field }: { label: string; field: 'notifyByEmail' | 'notifyByPush' }): ReactNode {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/kit/Button';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { ErrorBanner } from '@/components/kit/ErrorBanner';
-import { useI18n } from '@/hooks/useI18n';
-import { useSignOut } from '@/hooks/useSignOut';
+import { Button } from '@/components/kit/buttons/Button';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { unsentDraftCount } from '@/services/drafts';
 
 export function SignOutButton(): ReactNode {

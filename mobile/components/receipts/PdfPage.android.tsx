@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { useEffect, useState } from 'react';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { pdfMime } from '@/services/receipts/types';
 import type * as ios from './PdfPage';
 import type { FileSource } from './shown-file';

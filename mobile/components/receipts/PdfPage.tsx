@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type { FileSource } from './shown-file';
 import { ViewerMessage } from './ViewerMessage';
 

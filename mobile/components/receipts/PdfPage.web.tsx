@@ -1,4 +1,4 @@
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type * as ios from './PdfPage';
 import { ViewerMessage } from './ViewerMessage';
 

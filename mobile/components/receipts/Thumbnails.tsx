@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { Tappable } from '@/components/kit/Tappable';
+import { Icon } from '@/components/kit/text/Icon';
+import { Tappable } from '@/components/kit/buttons/Tappable';
 import { colors, radius, sizes, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
 import { showToast } from '@/services/toast';
 import { loadViewer } from './load-viewer';
 import { useFileSource, type ShownFile } from './shown-file';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/kit/Button';
-import { Icon, type IconName } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Button } from '@/components/kit/buttons/Button';
+import { Icon, type IconName } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space } from '@/constants/theme';
 
 interface Props {

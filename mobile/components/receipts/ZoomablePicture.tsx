@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type { Size } from '@/services/receipts/types';
 import type { FileSource } from './shown-file';
 import { ViewerMessage } from './ViewerMessage';

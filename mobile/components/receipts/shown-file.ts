@@ -1,4 +1,4 @@
-import { useLocalFile } from '@/hooks/useLocalFile';
+import { useLocalFile } from '@/hooks/drafts/useLocalFile';
 import { authorisedSource } from '@/services/http';
 import { pdfMime } from '@/services/receipts/types';
 

@@ -1,7 +1,7 @@
 import type { RequestDetail } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/kit/Banner';
-import { useI18n } from '@/hooks/useI18n';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 const outcomes = {
   returned: { action: 'return', tone: 'warning', icon: 'undo-variant' },

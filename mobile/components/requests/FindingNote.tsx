@@ -1,10 +1,10 @@
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Icon } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space } from '@/constants/theme';
-import { useFindingWords } from '@/hooks/useFindingWords';
+import { useFindingWords } from '@/hooks/wording/useFindingWords';
 
 /** The item with its limit, value and excess. Its reason, or the field for it, goes below as children. */
 export function FindingNote({ finding, children }: { finding: Finding; children?: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
+import { Icon, type IconName } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
 import { colors, type ColorName } from '@/constants/theme';
 
 interface Props {

@@ -3,16 +3,16 @@ import type { LeaveBalance } from '@expense-approval/core/contracts/reference';
 import { leaveBalance } from '@expense-approval/core/rules/leave';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Unloaded } from '@/components/frames/Unloaded';
-import { Card } from '@/components/kit/Card';
-import { OptionPills } from '@/components/kit/Chips';
-import { SectionTitle } from '@/components/kit/SectionTitle';
-import { Text } from '@/components/kit/Text';
+import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
+import { Card } from '@/components/kit/cards/Card';
+import { OptionPills } from '@/components/kit/inputs/Chips';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
+import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { useLeaveLedger } from '@/hooks/useLeaveLedger';
-import { useReference } from '@/hooks/useReference';
-import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
+import { useReference } from '@/hooks/reference/useReference';
+import { useRefreshOnFocus } from '@/hooks/navigation/useRefreshOnFocus';
 import { todayFor } from '@/services/drafts/starting-values';
 
 const parts = ['entitled', 'used', 'pending'] as const;
@@ -53,8 +53,8 @@ export function LeaveBalances(): ReactNode {
   const [yearsAhead, setYearsAhead] = useState(0);
   useRefreshOnFocus(ledger.refetch);
 
-  if (!reference.data) return <Unloaded query={reference} />;
-  if (!ledger.data) return <Unloaded query={ledger} />;
+  if (!reference.data) return <QueryPlaceholder query={reference} />;
+  if (!ledger.data) return <QueryPlaceholder query={ledger} />;
 
   const thisYear = yearOf(todayFor(reference.data));
   const years = [0, 1].map((value) => ({ value, label: String(thisYear + value) }));

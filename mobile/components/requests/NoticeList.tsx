@@ -1,9 +1,9 @@
 import type { Notice } from '@expense-approval/core/contracts/assessment';
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/kit/Banner';
-import { useFindingWords } from '@/hooks/useFindingWords';
-import { Folded } from './Folded';
+import { Banner } from '@/components/kit/feedback/Banner';
+import { useFindingWords } from '@/hooks/wording/useFindingWords';
+import { TruncatedList } from './TruncatedList';
 
 interface Props {
   notices: readonly Notice[];
@@ -17,9 +17,9 @@ export function NoticeList({ notices, noStandard, lines }: Props): ReactNode {
   const words = useFindingWords();
   return (
     <>
-      <Folded items={notices} first={4}>
+      <TruncatedList items={notices} first={4}>
         {(notice, index) => <Banner key={index} tone="info" message={words.notice(notice, lines)} />}
-      </Folded>
+      </TruncatedList>
       {noStandard.length > 0 && <Banner tone="neutral" message={words.noStandard(noStandard)} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/kit/Text';
+import { Text } from '@/components/kit/text/Text';
 import { colors, radius, space } from '@/constants/theme';
 
 /** Someone's own words, set apart from the app's. */

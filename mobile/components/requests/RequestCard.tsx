@@ -1,11 +1,11 @@
 import type { Status } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { Pill, StatusPill } from '@/components/kit/Pill';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { Pill, StatusPill } from '@/components/kit/cards/Pill';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Labels {
   status?: Status;

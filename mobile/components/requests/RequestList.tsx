@@ -2,15 +2,15 @@ import { statuses, type RequestType, type Status } from '@expense-approval/core/
 import { memo, useState, type ReactNode } from 'react';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
-import { Button } from '@/components/kit/Button';
-import { ChipRow } from '@/components/kit/Chips';
-import { EmptyState } from '@/components/kit/EmptyState';
-import { SearchField } from '@/components/kit/SearchField';
-import type { DraftRow } from '@/hooks/useDrafts';
-import { useHeadlineWords } from '@/hooks/useHeadlineWords';
-import { useI18n } from '@/hooks/useI18n';
-import { useRequestRows, type RequestRow } from '@/hooks/useRequestRows';
-import { useRouter } from '@/hooks/useRouter';
+import { Button } from '@/components/kit/buttons/Button';
+import { ChipRow } from '@/components/kit/inputs/Chips';
+import { EmptyState } from '@/components/kit/feedback/EmptyState';
+import { SearchField } from '@/components/kit/inputs/SearchField';
+import type { DraftRow } from '@/hooks/drafts/useDrafts';
+import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRequestRows, type RequestRow } from '@/hooks/requests/useRequestRows';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { formLink, requestLink } from '@/services/links';
 import { IconNote } from './IconNote';
 import { RequestCard } from './RequestCard';
@@ -79,9 +79,9 @@ export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
   const router = useRouter();
   const [status, setStatus] = useState<Status | null>(null);
   const [search, setSearch] = useState('');
-  const { query, rows, isNarrowed } = useRequestRows(type, status, search);
+  const { query, rows, isFiltered } = useRequestRows(type, status, search);
   const add = { label: t(`requests.${type}.add`), onPress: () => router.push(formLink(type)) };
-  const isEmpty = query.data !== undefined && rows.length === 0 && !isNarrowed;
+  const isEmpty = query.data !== undefined && rows.length === 0 && !isFiltered;
 
   function clear(): void {
     setStatus(null);
@@ -112,14 +112,14 @@ export function RequestList({ type, intro, refreshIntro }: Props): ReactNode {
       // Also over an empty list, since dismissed requests are found only through them.
       filters={filters}
       filterKey={`${status} ${search.trim()}`}
-      intro={!isNarrowed && intro}
+      intro={!isFiltered && intro}
       refreshIntro={refreshIntro}
       query={query}
       items={rows}
       keyOf={({ id }) => id}
       renderItem={(row) => <ListRow row={row} />}
       empty={
-        isNarrowed ? (
+        isFiltered ? (
           <NoMatches title={t('requests.list.noMatches')} onClear={clear} />
         ) : (
           <EmptyState

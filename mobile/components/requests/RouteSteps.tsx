@@ -1,8 +1,8 @@
 import type { RouteStep, SkippedStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
-import { useStops } from './stops';
-import { Trail } from './Trail';
+import { useStepItems } from './step-items';
+import { StepList } from './StepList';
 
 interface Props {
   /** Says whether a threshold is money or days. */
@@ -13,7 +13,7 @@ interface Props {
 
 /** Who would approve a request that has not been submitted yet. */
 export function RouteSteps({ type, steps, skipped = [] }: Props): ReactNode {
-  const { skippedBefore, open } = useStops(type);
-  const stops = steps.flatMap((step, index) => [open(step, index + 1), ...skippedBefore(index + 2, skipped)]);
-  return <Trail stops={[...skippedBefore(1, skipped), ...stops]} />;
+  const { skippedBefore, open } = useStepItems(type);
+  const items = steps.flatMap((step, index) => [open(step, index + 1), ...skippedBefore(index + 2, skipped)]);
+  return <StepList items={[...skippedBefore(1, skipped), ...items]} />;
 }

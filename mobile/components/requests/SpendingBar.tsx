@@ -1,10 +1,10 @@
 import { difference } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/kit/Text';
+import { Text } from '@/components/kit/text/Text';
 import { chartColors, colors, radius, space } from '@/constants/theme';
-import { useBaseMoney } from '@/hooks/useBaseMoney';
-import { useI18n } from '@/hooks/useI18n';
+import { useBaseMoney } from '@/hooks/wording/useBaseMoney';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { IconNote } from './IconNote';
 
 /** From this share of a limit on, a bar warns that it is about to be crossed. */

@@ -3,7 +3,7 @@ import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { SpendingBar } from './SpendingBar';
 
 /** Each category against its allowance, and all of them against the approved estimate; or `only` one. */

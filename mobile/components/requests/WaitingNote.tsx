@@ -1,7 +1,7 @@
 import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
-import { useI18n } from '@/hooks/useI18n';
-import { useRouteWords } from '@/hooks/useRouteWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRouteWords } from '@/hooks/wording/useRouteWords';
 import { IconNote } from './IconNote';
 
 /** Who has a pending request, and since when. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/Button';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { useI18n } from '@/hooks/useI18n';
+import { Button } from '@/components/kit/buttons/Button';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { saveServerAddress, serverAddress } from '@/services/server-address';
 
 /** Takes a host alone, or the address of the web app, as well as the server's own. */

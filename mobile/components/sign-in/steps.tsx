@@ -2,10 +2,10 @@ import { limits } from '@expense-approval/core/limits';
 import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { PasswordField, TextField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/Button';
+import { Button } from '@/components/kit/buttons/Button';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import type { SignInForm } from '@/hooks/useSignInForm';
+import { useI18n } from '@/hooks/wording/useI18n';
+import type { SignInForm } from '@/hooks/account/useSignInForm';
 
 interface Props {
   form: SignInForm;

@@ -1,6 +1,6 @@
 import type { City } from '@expense-approval/core/contracts/reference';
 import { useMemo } from 'react';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface CityOption {
   value: string;

@@ -1,7 +1,7 @@
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { useRef, useState } from 'react';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { discardDraft, followServer, saveDraft, submitDraft } from '@/services/drafts';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { DraftHandle, DraftState } from '@/services/drafts/handle';

@@ -1,8 +1,8 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useI18n } from '@/hooks/useI18n';
-import { useRouter } from '@/hooks/useRouter';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import type { DraftState } from '@/services/drafts/handle';
 import { type FormParams, type Link, listLink, requestLink } from '@/services/links';
 import { requestKeys } from '@/services/request-cache';

@@ -3,7 +3,7 @@ import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useParams } from '@/hooks/useRouter';
+import { useParams } from '@/hooks/navigation/useRouter';
 import {
   storeCopy,
   storeRequest,

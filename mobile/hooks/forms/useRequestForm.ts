@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft, followServer } from '@/services/drafts';
 import { isUntouched } from '@/services/drafts/draft';
 import type { DraftHandle, DraftState } from '@/services/drafts/handle';

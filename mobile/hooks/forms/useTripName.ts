@@ -1,7 +1,7 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
 import { useCallback } from 'react';
-import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 
 type Trip = Pick<CountedTrip, 'destinationCityId' | 'destinationName' | 'startDate' | 'endDate'>;
 

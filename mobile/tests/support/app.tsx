@@ -39,7 +39,7 @@ export async function launchApp(path = '/') {
 export async function launchAs(company: Company, who: string, path = '/') {
   const { token } = await company.control.session(company.email(who));
   const { employee } = await company.clientWith(token).get('/me');
-  await appModule('@/services/credential').saveCredential(token);
+  await appModule('@/services/session/credential').saveCredential(token);
   await appModule('@/services/session').rememberEmployee(employee);
   await launchApp(path);
 }

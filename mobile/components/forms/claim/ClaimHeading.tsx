@@ -6,7 +6,7 @@ import { TextField } from '@/components/fields/TextField';
 import { useCityOptions } from '@/hooks/forms/useCityOptions';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
 import { fillLine } from '@/services/drafts/claim-edits';
 import { deviceToday, likelyDate } from '@/services/drafts/starting-values';

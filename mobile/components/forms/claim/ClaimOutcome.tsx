@@ -2,16 +2,16 @@ import type { Assessment, Finding, TripSpending } from '@expense-approval/core/c
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { Text } from '@/components/kit/text/Text';
 import { FindingNote } from '@/components/requests/FindingNote';
-import { Folded } from '@/components/requests/Folded';
+import { TruncatedList } from '@/components/requests/TruncatedList';
 import { NoticeList } from '@/components/requests/NoticeList';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
-import { useFindingWords } from '@/hooks/useFindingWords';
-import { useI18n } from '@/hooks/useI18n';
+import { useFindingWords } from '@/hooks/wording/useFindingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { FormSection, OverStandardPanel } from '../layout';
 
 type Lines = readonly { id: string }[];
@@ -23,7 +23,7 @@ function Findings({ findings, lines }: { findings: Finding[]; lines: Lines }): R
   return (
     <FormSection title={t('findings.overStandard')}>
       <OverStandardPanel>
-        <Folded items={findings} first={8}>
+        <TruncatedList items={findings} first={8}>
           {(finding, position) => (
             <FindingNote key={position} finding={finding}>
               <Text variant="meta" color="warning" style={styles.underWords}>
@@ -31,7 +31,7 @@ function Findings({ findings, lines }: { findings: Finding[]; lines: Lines }): R
               </Text>
             </FindingNote>
           )}
-        </Folded>
+        </TruncatedList>
       </OverStandardPanel>
     </FormSection>
   );

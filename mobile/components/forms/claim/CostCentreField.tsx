@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
-import { Button } from '@/components/kit/Button';
-import { useI18n } from '@/hooks/useI18n';
+import { Button } from '@/components/kit/buttons/Button';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
   costCentres: readonly string[];

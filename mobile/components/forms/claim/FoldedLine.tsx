@@ -3,13 +3,13 @@ import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import { isReason } from '@expense-approval/core/rules/review';
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { Icon } from '@/components/kit/Icon';
-import { Pill } from '@/components/kit/Pill';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { Icon } from '@/components/kit/text/Icon';
+import { Pill } from '@/components/kit/cards/Pill';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { lineIndexOf } from '@/services/drafts/claim-edits';
 import type { LineValues } from '@/services/drafts/values';
 

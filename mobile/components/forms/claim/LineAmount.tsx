@@ -5,7 +5,7 @@ import { completeLine } from '@expense-approval/core/rules/claim';
 import type { ReactNode } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { DecimalField } from '@/components/fields/TextField';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
 import { chooseCurrency, editLine, typeAmount } from '@/services/drafts/claim-edits';
 import { decimalMark } from '@/services/drafts/decimal-mark';

@@ -15,11 +15,11 @@ import { FieldAnchor } from '@/components/fields/anchors';
 import { DateField } from '@/components/fields/DateField';
 import { SelectField } from '@/components/fields/SelectField';
 import { DecimalField, TextField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/Button';
-import { Card } from '@/components/kit/Card';
+import { Button } from '@/components/kit/buttons/Button';
+import { Card } from '@/components/kit/cards/Card';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type { Wording } from '@/i18n/wording';
 import { editDraft } from '@/services/drafts';
 import {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { IconButton } from '@/components/kit/IconButton';
-import { Text } from '@/components/kit/Text';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { IconButton } from '@/components/kit/buttons/IconButton';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
   position: number;

@@ -5,8 +5,8 @@ import { tripReason } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { FindingNote } from '@/components/requests/FindingNote';
-import { Folded } from '@/components/requests/Folded';
-import { useI18n } from '@/hooks/useI18n';
+import { TruncatedList } from '@/components/requests/TruncatedList';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
 import { editLine } from '@/services/drafts/claim-edits';
 import { OverStandardPanel, Suggestion } from '../layout';
@@ -48,9 +48,9 @@ export function LineReason({ trip, ...props }: LineProps & { trip: CountedTrip |
   return (
     <FieldAnchor name={name}>
       <OverStandardPanel>
-        <Folded items={findings} first={3}>
+        <TruncatedList items={findings} first={3}>
           {(finding, position) => <FindingNote key={position} finding={finding} />}
-        </Folded>
+        </TruncatedList>
         <ReasonField
           label={t('requests.fields.overReason')}
           value={overReason}

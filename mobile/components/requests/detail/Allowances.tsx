@@ -2,11 +2,11 @@ import type { Allowance } from '@expense-approval/core/contracts/assessment';
 import { roundMoney, sum } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/kit/Row';
-import { Text } from '@/components/kit/Text';
+import { Row } from '@/components/kit/cards/Row';
+import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import { useBaseMoney } from '@/hooks/useBaseMoney';
-import { useI18n } from '@/hooks/useI18n';
+import { useBaseMoney } from '@/hooks/wording/useBaseMoney';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { Part } from './Section';
 
 /** What the standards allow on a trip, category by category and together. */

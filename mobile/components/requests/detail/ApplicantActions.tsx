@@ -1,15 +1,15 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/kit/Button';
-import { ButtonRow } from '@/components/kit/ButtonRow';
-import { ConfirmDialog } from '@/components/kit/Dialog';
-import { ErrorBanner } from '@/components/kit/ErrorBanner';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useI18n } from '@/hooks/useI18n';
-import { useOnline } from '@/hooks/useOnline';
-import { isOvertaken, useDiscardDraft, useRequestAction } from '@/hooks/useRequests';
-import { useRouter } from '@/hooks/useRouter';
+import { Button } from '@/components/kit/buttons/Button';
+import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
+import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
+import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useOnline } from '@/hooks/device/useOnline';
+import { isStaleRequest, useDiscardDraft, useRequestAction } from '@/hooks/requests/useRequests';
+import { useRouter } from '@/hooks/navigation/useRouter';
 import { showToast } from '@/services/toast';
 import { formLink, listLink } from '@/services/links';
 
@@ -31,7 +31,7 @@ function Removal({ kind, label, perform, onDone }: RemovalProps): ReactNode {
     mutationFn: perform,
     onSuccess: () => showToast(t(`requests.actions.${toasts[kind]}`)),
     onError(failure) {
-      if (!isOvertaken(failure)) return;
+      if (!isStaleRequest(failure)) return;
       showToast(describeError(failure));
       setAsking(false);
     },

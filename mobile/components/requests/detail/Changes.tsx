@@ -3,12 +3,12 @@ import type { AnyRequest, Change } from '@expense-approval/core/contracts/reques
 import { earlierDecision } from '@expense-approval/core/rules/changes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/kit/Icon';
-import { Text } from '@/components/kit/Text';
-import { useFindingWords } from '@/hooks/useFindingWords';
-import { useI18n } from '@/hooks/useI18n';
-import { useEmployee } from '@/hooks/useMe';
-import { Folded } from '../Folded';
+import { Icon } from '@/components/kit/text/Icon';
+import { Text } from '@/components/kit/text/Text';
+import { useFindingWords } from '@/hooks/wording/useFindingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useEmployee } from '@/hooks/account/useMe';
+import { TruncatedList } from '@/components/requests/TruncatedList';
 import { Quote } from '../Quote';
 import { useFieldWords } from './field-words';
 import { ChangePill, FileChange, FilesOf } from './FileChange';
@@ -116,7 +116,7 @@ export function Changes({ request }: { request: AnyRequest }): ReactNode {
         </Quote>
       ))}
       {groups.length === 0 && <Text variant="small">{t('changes.none')}</Text>}
-      <Folded items={groups} first={10}>
+      <TruncatedList items={groups} first={10}>
         {(changes, index) => (
           <Part key={index} isFirst={index === 0}>
             {headingOf(changes[0])}
@@ -125,7 +125,7 @@ export function Changes({ request }: { request: AnyRequest }): ReactNode {
             ))}
           </Part>
         )}
-      </Folded>
+      </TruncatedList>
     </Section>
   );
 }

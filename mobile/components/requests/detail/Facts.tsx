@@ -3,10 +3,10 @@ import type { AnyRequest, FieldValue, Leave, Trip } from '@expense-approval/core
 import { difference } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row } from '@/components/kit/Row';
-import { Text } from '@/components/kit/Text';
+import { Row } from '@/components/kit/cards/Row';
+import { Text } from '@/components/kit/text/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { useFieldWords } from './field-words';
 import { Part, Section } from './Section';
 

@@ -1,10 +1,10 @@
 import type { AnyRequest, FieldValue } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill } from '@/components/kit/Pill';
+import { Pill } from '@/components/kit/cards/Pill';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
+import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
   request: AnyRequest;

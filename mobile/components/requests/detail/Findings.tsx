@@ -4,12 +4,12 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { tripReason } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/kit/Card';
+import { Card } from '@/components/kit/cards/Card';
 import { space, tones } from '@/constants/theme';
-import { useFindingWords } from '@/hooks/useFindingWords';
-import { useI18n } from '@/hooks/useI18n';
+import { useFindingWords } from '@/hooks/wording/useFindingWords';
+import { useI18n } from '@/hooks/wording/useI18n';
 import { FindingNote } from '../FindingNote';
-import { Folded } from '../Folded';
+import { TruncatedList } from '@/components/requests/TruncatedList';
 import { Quote } from '../Quote';
 
 /** Every over-standard item with the applicant's reasons. Lines that share a reason show it once. */
@@ -37,19 +37,19 @@ export function Findings({ request }: { request: AnyRequest }): ReactNode {
 
   return (
     <Card role="group" aria-label={t('findings.overStandard')} style={styles.card}>
-      <Folded items={request.findings} first={8}>
+      <TruncatedList items={request.findings} first={8}>
         {(finding, index) => (
           <FindingNote key={index} finding={finding}>
-            <Folded items={reasonsFor(finding)} first={5}>
+            <TruncatedList items={reasonsFor(finding)} first={5}>
               {({ label, reason }) => (
                 <Quote key={label} onTint label={label}>
                   {reason || t('findings.noReason')}
                 </Quote>
               )}
-            </Folded>
+            </TruncatedList>
           </FindingNote>
         )}
-      </Folded>
+      </TruncatedList>
     </Card>
   );
 }

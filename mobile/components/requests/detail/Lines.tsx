@@ -2,12 +2,12 @@ import type { Claim } from '@expense-approval/core/contracts/requests';
 import { apportion } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/kit/Row';
-import { Text } from '@/components/kit/Text';
+import { Row } from '@/components/kit/cards/Row';
+import { Text } from '@/components/kit/text/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { colors, radius, space } from '@/constants/theme';
-import { useI18n } from '@/hooks/useI18n';
-import { Folded } from '../Folded';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { TruncatedList } from '@/components/requests/TruncatedList';
 import { IconNote } from '../IconNote';
 import { useFieldWords } from './field-words';
 import { Part, Section } from './Section';
@@ -76,9 +76,9 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
 
   return (
     <Section title={t('requests.detail.lines', { count: claim.lines.length })}>
-      <Folded items={claim.lines} first={15}>
+      <TruncatedList items={claim.lines} first={15}>
         {lineView}
-      </Folded>
+      </TruncatedList>
       <Part>
         <Row strong label={t('requests.detail.total')} value={formatMoney(claim.total, claim.currency)} />
       </Part>

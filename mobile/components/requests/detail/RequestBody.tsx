@@ -1,8 +1,8 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { isEditable } from '@expense-approval/core/rules/status';
 import { memo, type ReactNode } from 'react';
-import { useI18n } from '@/hooks/useI18n';
-import { useEmployee } from '@/hooks/useMe';
+import { useI18n } from '@/hooks/wording/useI18n';
+import { useEmployee } from '@/hooks/account/useMe';
 import { CommentBanner } from '../CommentBanner';
 import { NoticeList } from '../NoticeList';
 import { RouteSteps } from '../RouteSteps';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { SectionTitle } from '@/components/kit/SectionTitle';
+import { Card } from '@/components/kit/cards/Card';
+import { SectionTitle } from '@/components/kit/text/SectionTitle';
 import { colors, space } from '@/constants/theme';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -1,11 +1,11 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/kit/Card';
-import { Figure } from '@/components/kit/Figure';
-import { Text } from '@/components/kit/Text';
+import { Card } from '@/components/kit/cards/Card';
+import { Figure } from '@/components/kit/text/Figure';
+import { Text } from '@/components/kit/text/Text';
 import { colors, space } from '@/constants/theme';
-import { useHeadlineWords } from '@/hooks/useHeadlineWords';
+import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 import { IconNote } from '../IconNote';
 import { StatusPills } from '../RequestCard';
 import { WaitingNote } from '../WaitingNote';

@@ -1,7 +1,7 @@
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { AnyRequest, FieldValue } from '@expense-approval/core/contracts/requests';
-import { useHeadlineWords } from '@/hooks/useHeadlineWords';
-import { useI18n } from '@/hooks/useI18n';
+import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
+import { useI18n } from '@/hooks/wording/useI18n';
 import type { TextKey } from '@/i18n/translate';
 
 const amountFields = ['amount', 'hotelRate', 'estimatedTotal'];

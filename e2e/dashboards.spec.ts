@@ -148,3 +148,46 @@ test('a dashboard can be made, filled, read and arranged by keyboard alone', asy
   await keys.press(button(page, 'Back'));
   await expect(page.getByRole('group')).toHaveText([/^Net profit/, /^Revenue/]);
 });
+
+test('an employee is told which indicators are for analysts, and an analyst sees them weighted', async ({
+  page,
+  company,
+  signIn,
+  newDevice,
+}) => {
+  const { path } = await createDashboard(company, 'revenue', 'grossMargin', 'onTimeDelivery');
+  await company.import(
+    indicatorValues(
+      'revenue,2025-01,4532000',
+      'revenue,2025-02,4823500',
+      'grossMargin,2025-01,30',
+      'grossMargin,2025-02,30',
+      'onTimeDelivery,2025-01,90',
+      'onTimeDelivery,2025-02,96',
+    ),
+  );
+  await signIn('employee', path);
+  await page.getByRole('radio', { name: 'Quarter' }).click();
+  await expect(page.getByRole('group')).toHaveText([
+    /^RevenuePartial.*\+10% · Better.*vs the same months of Q4 2024/,
+    /^Gross margin.*Analysts only\D*$/,
+    /^On-time delivery.*93%.*An average of the months/,
+  ]);
+  await expectAccessible(page);
+  await button(page, 'Add indicators').click();
+  await expect(button(page, 'Preview Cash balance')).toContainText('Analysts only');
+  await expect(button(page, 'Add Cash balance')).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'Preview Cash balance').click();
+  await expect(page.getByText('These figures are confidential').last()).toBeVisible();
+  await expect(button(page, 'Add to dashboard')).toBeDisabled();
+
+  const analyst = await signIn('ceo', '/dashboards', await newDevice());
+  await button(analyst, 'Create dashboard').click();
+  await field(analyst, 'Name').fill('Board');
+  await button(analyst, 'Create').click();
+  await button(analyst, 'Add indicators').click();
+  await button(analyst, 'Preview Gross margin').click();
+  await expect(analyst.getByRole('group', { name: 'Gross margin' })).toContainText('30%');
+  await expect(analyst.getByText('Weighted by Revenue')).toBeVisible();
+});

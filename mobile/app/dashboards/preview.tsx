@@ -23,6 +23,7 @@ export default function IndicatorPreview(): ReactNode {
   const adder = useCardAdder(id);
   const added = adder.has(code);
   const data = library.data?.find((each) => each.code === code);
+  const base = library.data?.find((each) => each.code === data?.weightedBy);
 
   return (
     <DetailFrame
@@ -35,7 +36,7 @@ export default function IndicatorPreview(): ReactNode {
           <Button
             icon={added ? 'check' : 'plus'}
             label={t(added ? 'dashboards.library.added' : 'dashboards.library.addToDashboard')}
-            disabled={added || adder.disabled}
+            disabled={added || adder.disabled || data?.restricted}
             onPress={() => adder.add(code)}
           />
         </>
@@ -44,7 +45,9 @@ export default function IndicatorPreview(): ReactNode {
       {(indicator) => (
         <>
           <Text color="muted">{indicator.definition[language]}</Text>
-          <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
+          {!indicator.restricted && (
+            <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
+          )}
           {readings.data ? (
             <IndicatorCard
               title={indicator.name[language]}
@@ -72,7 +75,20 @@ export default function IndicatorPreview(): ReactNode {
               label={t('dashboards.library.better')}
               value={t(indicator.higherIsBetter ? 'dashboards.library.higher' : 'dashboards.library.lower')}
             />
-            <Row label={t('dashboards.library.rollUp')} value={t(`dashboards.rollUp.${indicator.rollUp}`)} />
+            <Row
+              label={t('dashboards.library.rollUp')}
+              value={
+                base
+                  ? t('dashboards.rollUp.weighted', { name: base.name[language] })
+                  : t(`dashboards.rollUp.${indicator.rollUp}`)
+              }
+            />
+            <Row
+              label={t('dashboards.library.audience')}
+              value={t(
+                indicator.audience === 'analysts' ? 'dashboards.analystsOnly' : 'dashboards.library.everyone',
+              )}
+            />
             <Row label={t('dashboards.library.code')} value={indicator.code} />
           </Card>
         </>

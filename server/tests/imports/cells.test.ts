@@ -19,6 +19,7 @@ test.each([
   ['amount', '1,200.00', 1200],
   ['amount', '¥６５０．５', 650.5],
   ['indicatorValue', '(1,200)', -1200],
+  ['indicatorValue', '120000-', -120000],
   ['indicatorValue', '12.5%', 12.5],
 ])('the %s %s is %s', (kind, text, value) => expect(readers[kind](text)).toBe(value));
 
@@ -45,3 +46,11 @@ test.each([
   ['2027年2月28日上午9:00', '09:00:00'],
   ['2027-02-28T18:00', '18:00:00'],
 ])('%s is at %s', (text, at) => expect(time(text)).toEqual({ local: `2027-02-28T${at}`, offset: null }));
+
+test.each([
+  ['amount', '5.000', /point between thousands/],
+  ['indicatorValue', '4.810.000', /point between thousands/],
+  ['day', '46023', /format the column as dates/],
+])('the %s %s is refused with its likely cause', (kind, text, cause) => {
+  expect(readers[kind](text).cause).toMatch(cause);
+});

@@ -175,3 +175,9 @@ test('the template has every sheet, and imports as it is in both languages', asy
   expect(printed()).not.toMatch(/not imported|no spending standard|no approval chain/);
   await expect(writeTemplate(join(folder, 'en.xlsx'), { language: 'en' })).rejects.toThrow('exists already');
 });
+
+test('a formula that was filled down is read as it shows, like the first', async () => {
+  const cell = (formula: string) => `<row><c s="2">${formula}<v>0.666667</v></c></row>`;
+  const xml = cell('<f t="shared" ref="A1:A2" si="0">B1/3</f>') + cell('<f t="shared" si="0"/>');
+  expect((await readWorkbook(await workbookOfXml(xml)))[0].rows).toEqual([['0.67'], ['0.67']]);
+});

@@ -73,7 +73,7 @@ export function someOf(items: readonly string[], shown = 10): string {
 }
 
 export function quoted(text: string): string {
-  return JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+  return JSON.stringify((text.length > 60 ? `${text.slice(0, 60)}…` : text).normalize('NFC'));
 }
 
 /** `row 4`, or `rows 2-301, 305`, from numbers in rising order. */

@@ -33,6 +33,8 @@ const midnight = /[ T](?:0?0:00(?::00(?:\.0+)?)?|12:00(?::00)? ?AM)$/i;
 export const day: CellReader<Day> = (cell) => {
   const [first, second] = readings(cell.replace(midnight, ''), dayFormats);
   if (second) return new Unreadable(`may be ${first} or ${second}; write the year first`);
+  if (/^[34]\d{4}(?:\.\d+)?$/.test(cell))
+    return new Unreadable("is a spreadsheet's number for a date; format the column as dates");
   return first ?? new Unreadable('is not a date with a four-digit year, such as 2027-03-01');
 };
 

@@ -18,8 +18,9 @@ function digitsOf(cell: string, { suffix, measure }: NumberRule): string {
     .replace(/[\uff00-\uffef]+/g, (wide) => wide.normalize('NFKC'))
     .replace('−', '-')
     .replace(/\s+/g, ' ')
-    // A spreadsheet's accounting format puts a loss in brackets.
-    .replace(/^([^\d(]*)\((.+)\)$/, '-$1$2');
+    // A spreadsheet's accounting format puts a loss in brackets, and some ledgers put the minus last.
+    .replace(/^([^\d(]*)\((.+)\)$/, '-$1$2')
+    .replace(/^(.*\d)-$/, '-$1');
   // Whether a currency sign is the organisation's is checked once the organisation is known.
   const digits = measure === 'money' || measure === 'indicator' ? splitCurrencySigns(signed).number : signed;
   // Zeros at the end are padding, except in 1.200, which is twelve hundred in much of Europe.
@@ -30,6 +31,10 @@ export function number(rule: NumberRule): CellReader<number> {
   const { places, least, most, measure } = rule;
   const read: CellReader<number> = (cell, scale = 1) => {
     const { value, fault } = parseDecimal(digitsOf(cell, rule), places + Math.log10(scale));
+    if (fault && /^\D*[1-9]\d{0,2}(?:\.\d{3})+\D*$/.test(cell))
+      return new Unreadable(
+        'has too many decimal places, or a point between thousands; write it like 1234.50',
+      );
     if (fault?.code === 'ambiguousComma')
       return new Unreadable('has a comma that may be a decimal mark; write decimals with a point');
     if (fault?.code === 'notWhole') return new Unreadable('is not a whole number');

@@ -55,14 +55,21 @@ export function saysSomething(unit: Unit | undefined): unit is Unit {
   return unit !== undefined && (unit.scale !== 1 || unit.of !== undefined);
 }
 
+const phrasesInTitle = [
+  /[([【]([^)\]】]+)/g,
+  /(?:单位|币种|\bunits?\b|\bcurrency\b|\bin\b):? ?([^ )\]】,;]+)/gi,
+  /([十百千万萬亿億]+[美港欧日]?元|\b(?:thousands|millions|billions)\b)/gi,
+];
+
 /** The unit in a line above a table, such as `单位：万元` or `Revenue (USD thousands)`. */
 export function unitInTitle(title: string): Unit | undefined {
-  const phrases = title
-    .normalize('NFKC')
-    .matchAll(/[([【]([^)\]】]+)|(?:单位|币种|\bunits?\b|\bcurrency\b|\bin\b):? ?([^)\]】,;]+)/gi);
-  return Array.from(phrases, ([, bracketed, labelled]) => unitOf(bracketed ?? labelled ?? '')).find(
-    saysSomething,
+  const text = title.normalize('NFKC');
+  const phrases = phrasesInTitle.flatMap((pattern) =>
+    Array.from(text.matchAll(pattern), ([, phrase = '']) => phrase.trim()),
   );
+  const units = phrases.map(unitOf).filter(saysSomething);
+  const unit = units.find(({ scale }) => scale !== 1) ?? units[0];
+  return unit && { ...units.find(({ currencies }) => currencies), ...unit };
 }
 
 /** The sign beside a number. */

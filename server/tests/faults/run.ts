@@ -98,9 +98,15 @@ class Run {
     assert.equal(code, 0, output);
   }
 
+  /** With a claim waiting, so that there is a batch to interrupt. */
+  async interruptExport(moment: string) {
+    await this.workload.untilClaimIsApproved(this.chance);
+    await this.finance.exportAndKill(this.chance, moment);
+  }
+
   /** The clients are at rest, so that it is known which of their writes the backup has. */
   async backUp() {
-    await this.finance.exportAndKill(this.chance, 'made');
+    await this.interruptExport('made');
     this.backup = { file: join(this.finance.folder, 'backup.tar.gz'), rewind: this.workload.remember() };
     await this.command('backup', this.backup.file);
   }
@@ -121,7 +127,7 @@ class Run {
   }
 
   async finish() {
-    await this.finance.exportAndKill(this.chance, 'renamed');
+    await this.interruptExport('renamed');
     await this.finance.payTheRest(this.chance);
   }
 }

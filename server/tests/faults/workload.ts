@@ -150,6 +150,13 @@ export class Workload {
     return this.act(roll < 6 ? 'reject' : roll < 9 ? 'return' : 'approve', request, approver, chance);
   }
 
+  async untilClaimIsApproved(chance: Chance) {
+    const { journal } = this.network;
+    const start = journal.length;
+    const isApprovedClaim = ({ answer }) => answer.type === 'expense' && answer.status === 'approved';
+    while (!journal.slice(start).some(isApprovedClaim)) await this.step(chance);
+  }
+
   async step(chance: Chance) {
     if (chance.below(mostOpenRequests) >= this.open.size) return this.file(chance);
     const request = chance.pick([...this.open.values()]);

@@ -38,7 +38,7 @@ export async function registeredRoutes(): Promise<Map<string, RouteOptions>> {
       for (const method of methods) routes.set(`${method} ${route.url}`, route);
     });
   subscribe('fastify.initialization', watch);
-  const app = await buildApp({} as never, { webFolder: tmpdir() });
+  const app = await buildApp({ publicUrl: 'http://localhost' } as never, { webFolder: tmpdir() });
   unsubscribe('fastify.initialization', watch);
   await app.close();
   return routes;

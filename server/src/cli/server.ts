@@ -97,6 +97,7 @@ export async function runServer(
   const app = await buildApp(backend, {
     webFolder: hasWebApp() ? webFolder : undefined,
     trustProxy: settings.trustProxy,
+    phoneApp: settings.phoneApp,
   });
   if (log.isLevelEnabled('debug')) logCalls(app, log);
 

@@ -5,6 +5,7 @@ import { secondsInYear } from 'date-fns/constants';
 import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import type { Backend } from '../services/backend';
 import { notFound } from '../services/refusal';
+import { appLinks, type PhoneApp } from './app-links';
 import { describeRoutes } from './openapi';
 import { problemHandler, sendProblem, validateWithZod } from './problems';
 import { authRoutes } from './routes/auth';
@@ -40,6 +41,7 @@ export interface AppSettings {
   webFolder?: string;
   /** The addresses or ranges of proxies whose X-Forwarded headers are believed. */
   trustProxy?: string | string[];
+  phoneApp?: PhoneApp;
 }
 
 /** Fixed, because helmet works its headers out anew on every call. Only the web app needs all of those. */
@@ -96,6 +98,7 @@ export async function buildApp(backend: Backend, settings: AppSettings = {}): Pr
     });
   }
   await app.register(apiRoutes, { backend });
+  if (settings.phoneApp) await app.register(appLinks, { phoneApp: settings.phoneApp });
   if (settings.webFolder) await app.register(webApp, { folder: settings.webFolder });
   return app;
 }

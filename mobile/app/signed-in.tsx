@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { navigationTheme } from '@/constants/theme';
 import { AccountProvider } from '@/contexts/account';
 import { useAccountLanguage } from '@/hooks/account/useAccountLanguage';
+import { useCameraRecovery } from '@/hooks/drafts/useCameraRecovery';
 import { useDraftSync } from '@/hooks/drafts/useDraftSync';
 import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
 import { useMe } from '@/hooks/account/useMe';
@@ -20,6 +21,7 @@ function BackgroundTasks(): ReactNode {
   useSpending();
   useLeaveLedger();
   useDraftSync();
+  useCameraRecovery();
   useAccountLanguage();
   usePush();
   return null;

@@ -18,7 +18,6 @@ export const receipts = defineTexts({
     errorTitle: 'Not everything was added',
     errors: {
       cameraDenied: 'To photograph a receipt, allow this app to use the camera in Settings.',
-      libraryDenied: 'To choose a receipt from your photos, allow this app to see them in Settings.',
       pickerFailed: 'That couldn’t be opened. Try another way to add the file.',
       tooMany: 'An expense takes at most %{receipts} receipts, so the rest were left out.',
       pdfTooLarge: 'A PDF can be at most %{megabytes} MB. Choose a smaller one, or take a photo.',
@@ -57,7 +56,6 @@ export const receipts = defineTexts({
     errorTitle: '有文件未能添加',
     errors: {
       cameraDenied: '如需拍摄票据，请在设置中允许本应用使用相机。',
-      libraryDenied: '如需从相册选择票据，请在设置中允许本应用访问照片。',
       pickerFailed: '无法打开，请换一种方式添加文件。',
       tooMany: '每笔费用最多 %{receipts} 张票据，其余未添加。',
       pdfTooLarge: 'PDF 不能超过 %{megabytes} MB。请选择较小的文件，或改为拍照。',

@@ -20,7 +20,7 @@ export function ReceiptErrorDialog({
   if (!first) return null;
   const message = errors.map((error) => t(`receipts.errors.${error}`, figures)).join('\n\n');
 
-  if (first === 'cameraDenied' || first === 'libraryDenied') {
+  if (first === 'cameraDenied') {
     return (
       <ConfirmDialog
         visible

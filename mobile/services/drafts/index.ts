@@ -1,6 +1,7 @@
 /** The signed-in user's drafts of every request type: kept on the device first, then sent, each by itself. */
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { Platform } from 'react-native';
 import { isOnline } from '../connectivity';
 import { ApiProblem } from '../http';
 import { createListeners } from '../listeners';
@@ -9,6 +10,7 @@ import type { ReceiptSource } from '../receipts/pick';
 import type { LocalFile } from '../receipts/types';
 import { type PlaceFiles, attachFiles, reportReceiptErrors, resumePreparing } from './attachments';
 import { refreshDraft, sendDelete, sendDraft, sendSubmit } from './calls';
+import { attachPendingPhoto, withCameraNoted } from './camera-recovery';
 import {
   type Draft,
   draftFrom,
@@ -131,9 +133,16 @@ export async function addFiles<Type extends RequestType>(
   place: PlaceFiles<Type>,
 ): Promise<void> {
   const { store } = requireOpen();
-  const { files, errors } = await pickReceipts(source, room);
+  const pick = (): ReturnType<typeof pickReceipts> => pickReceipts(source, room);
+  const mayBeEnded = Platform.OS === 'android' && source === 'camera';
+  const { files, errors } = await (mayBeEnded ? withCameraNoted(store, handle, place, pick) : pick());
   if (errors.length > 0) reportReceiptErrors(handle, errors);
   if (files.length > 0) await attachFiles(store, handle, files, place);
+}
+
+/** Answers the draft that has been given a photo taken as the app's last run was ended, if there is one. */
+export async function recoverPhoto(): Promise<Draft | undefined> {
+  return current ? attachPendingPhoto(current.store).catch(() => undefined) : undefined;
 }
 
 export function removeFile(handle: DraftHandle, fileId: string): void {

@@ -56,7 +56,7 @@ export class DraftStore {
   private readonly closing = new AbortController();
 
   constructor(
-    private readonly userId: string,
+    readonly userId: string,
     readonly announce: (event: DraftEvent) => void,
   ) {
     this.receipts = vaultOf(userId, 'receipts');

@@ -9,8 +9,7 @@ export async function pickReceipts(
 ): Promise<{ files: LocalFile[]; errors: ReceiptError[] }> {
   const picked = await pickFiles(source, room).catch(() => null);
   if (!picked) return { files: [], errors: ['pickerFailed'] };
-  if (picked === 'denied')
-    return { files: [], errors: [source === 'camera' ? 'cameraDenied' : 'libraryDenied'] };
+  if (picked === 'denied') return { files: [], errors: ['cameraDenied'] };
 
   const fitting = picked.filter(({ mime, bytes }) => mime !== pdfMime || bytes <= limits.pdfBytes);
   const errors: ReceiptError[] = [];

@@ -22,7 +22,7 @@ export interface Picture extends Size {
 
 /** Why a file was not added to a draft. */
 export type ReceiptError =
-  'cameraDenied' | 'libraryDenied' | 'pickerFailed' | 'tooMany' | 'pdfTooLarge' | 'unreadable' | 'notStored';
+  'cameraDenied' | 'pickerFailed' | 'tooMany' | 'pdfTooLarge' | 'unreadable' | 'notStored';
 
 export type VaultName = 'receipts' | 'originals';
 

@@ -7,6 +7,7 @@ import { ApiProblem, callApi } from '../http';
 import { saveSecret } from '../payslips/biometrics';
 import { forgetVerification } from '../payslips/verification';
 import { addPendingLogout, dropSupersededLogout, sendPendingLogouts } from './pending-logouts';
+import { clearPickerCache } from '../receipts/picker-cache';
 import { restoreServerAddress } from '../server-address';
 import { recoverEmployee } from './session-recovery';
 import { wipeSyncedCopy } from '../synced-copy';
@@ -68,6 +69,7 @@ export async function forgetSession(userId: string): Promise<void> {
     saveSecret(null),
     AsyncStorage.removeItem(employeeStorageKey),
     wipeSyncedCopy(userId),
+    clearPickerCache(),
     // Receipts that were looked at.
     Image.clearDiskCache(),
     Image.clearMemoryCache(),

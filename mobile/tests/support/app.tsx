@@ -1,7 +1,7 @@
 /** Runs the whole app, through its real navigator, on the test's device. */
 import { act, cleanupAsync, render, waitFor, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Company } from '../../../server/tests/support/company';
 import { createCompany } from '../../../server/tests/support/remote';
@@ -74,7 +74,9 @@ export async function setConnected(connected: boolean) {
 
 /** Has the next picker, or the camera, answer with this file among others. */
 export function offerFile(bytes: Uint8Array, mimeType: string) {
-  const path = join(device.folder, 'cache', randomUUID());
+  const folder = join(device.folder, 'cache/ImagePicker');
+  const path = join(folder, randomUUID());
+  mkdirSync(folder, { recursive: true });
   writeFileSync(path, bytes);
   device.picked.push({ uri: `file://${path}`, mimeType });
 }

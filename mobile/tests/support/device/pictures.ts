@@ -15,9 +15,10 @@ async function pick() {
 }
 
 export const imagePicker = {
-  CameraType: { back: 'back' },
+  __esModule: true,
+  ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
   requestCameraPermissionsAsync: async () => permissionFor('camera'),
-  requestMediaLibraryPermissionsAsync: async () => permissionFor('library'),
+  getPendingResultAsync: async () => (device.picked.length > 0 ? pick() : null),
   launchCameraAsync: pick,
   launchImageLibraryAsync: pick,
 };

@@ -29,10 +29,7 @@ function newDevice() {
     calls: [] as Call[],
     /** Stands between the app and the server: call `send`, throw, or do both to lose a reply. */
     intercept: null as null | ((call: Call, send: () => Promise<Response>) => Promise<Response>),
-    permissions: { camera: 'granted', library: 'granted', notifications: 'granted' } as Record<
-      string,
-      Permission
-    >,
+    permissions: { camera: 'granted', notifications: 'granted' } as Record<string, Permission>,
     /** What the next picker answers; nothing means that the user cancels. */
     picked: [] as { uri: string; mimeType: string }[],
     /** Awaited before a picture is decoded, so that a test can hold that up. */

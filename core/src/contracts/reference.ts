@@ -21,6 +21,11 @@ const standardSchema = z.object({
 });
 export type Standard = z.infer<typeof standardSchema>;
 
+const cityStandardSchema = standardSchema
+  .pick({ grade: true, category: true, limitAmount: true })
+  .extend({ cityId: z.string() });
+export type CityStandard = z.infer<typeof cityStandardSchema>;
+
 const leaveTypeSchema = z.object({
   ...named,
   annualDays: z.number(),
@@ -37,6 +42,7 @@ export const referenceSchema = z.object({
   timeZone: z.string(),
   cities: z.array(citySchema),
   standards: z.array(standardSchema).describe("Those of the reader's grade"),
+  cityStandards: z.array(cityStandardSchema).optional().describe("Limits that win over their city's tier's"),
   costCentres: z.array(z.string()),
   leaveTypes: z.array(leaveTypeSchema),
   holidays: z.array(holidaySchema),

@@ -14,7 +14,7 @@ import {
   spanErrors,
   unknownChoice,
 } from './review';
-import { type Policy, standardFor, tripAllowances, tripTier } from './standards';
+import { type Place, type Policy, standardFor, tripAllowances, tripPlace } from './standards';
 
 export interface TripContext {
   requestId: string;
@@ -30,13 +30,13 @@ export function overlapNotices(id: string, start: Day, end: Day, trips: readonly
     .map((other) => ({ kind: 'overlappingTrip', number: other.number }));
 }
 
-function tripFindings(trip: TripFields, policy: Policy, tier: number): Finding[] {
+function tripFindings(trip: TripFields, policy: Policy, place: Place): Finding[] {
   const findings: Finding[] = [];
-  const nightly = standardFor(policy, tier, 'hotel')?.limitAmount;
+  const nightly = standardFor(policy, place, 'hotel')?.limitAmount;
   if (nightly !== undefined && trip.hotelRate !== null && trip.hotelRate > nightly) {
     findings.push({ kind: 'hotelRate', category: 'hotel', limit: nightly, value: trip.hotelRate, lines: [] });
   }
-  const allowedClass = standardFor(policy, tier, 'transport')?.transportClass;
+  const allowedClass = standardFor(policy, place, 'transport')?.transportClass;
   const chosenClass = trip.transportClass;
   if (allowedClass && chosenClass && transportLevels[chosenClass] > transportLevels[allowedClass]) {
     findings.push({
@@ -64,14 +64,16 @@ function destinationErrors(trip: TripFields, policy: Policy): FieldError[] {
 
 export function reviewTrip(trip: TripFields, { requestId, reference, trips }: TripContext): Review {
   const { startDate, endDate } = trip;
-  const tier = tripTier(reference, trip);
+  const place = tripPlace(reference, trip);
   const dateErrors = spanErrors('endDate', startDate, endDate);
   const dated = startDate !== null && endDate !== null && dateErrors.length === 0;
   const total = trip.estimatedTotal ?? 0;
 
-  const findings = tier === null ? [] : tripFindings(trip, reference, tier);
-  const allowances = tier !== null && dated ? tripAllowances(reference, tier, startDate, endDate) : [];
-  const noStandard = standardCategories.filter((category) => tier && !standardFor(reference, tier, category));
+  const findings = place === null ? [] : tripFindings(trip, reference, place);
+  const allowances = place !== null && dated ? tripAllowances(reference, place, startDate, endDate) : [];
+  const noStandard = standardCategories.filter(
+    (category) => place && !standardFor(reference, place, category),
+  );
   const notices = dated ? overlapNotices(requestId, startDate, endDate, trips) : [];
   const allowed = roundMoney(sum(allowances.map(({ allowance }) => allowance)));
   if (allowances.length > 0 && total > allowed) {

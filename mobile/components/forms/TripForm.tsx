@@ -1,7 +1,7 @@
 import type { TripFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { transportClasses } from '@expense-approval/core/contracts/vocabulary';
-import { standardFor, tripTier } from '@expense-approval/core/rules/standards';
+import { standardFor, tripPlace } from '@expense-approval/core/rules/standards';
 import { reviewTrip } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
@@ -59,9 +59,9 @@ export function TripForm({ handle, reference, history: { trips } }: FormProps<'t
   const cities = useCityOptions(reference.cities);
   const { values, assessment, set, errorAt } = form;
   const currency = reference.baseCurrency;
-  const tier = tripTier(reference, form.fields);
-  const nightly = tier === null ? undefined : standardFor(reference, tier, 'hotel')?.limitAmount;
-  const allowedClass = tier === null ? undefined : standardFor(reference, tier, 'transport')?.transportClass;
+  const place = tripPlace(reference, form.fields);
+  const nightly = place ? standardFor(reference, place, 'hotel')?.limitAmount : undefined;
+  const allowedClass = place ? standardFor(reference, place, 'transport')?.transportClass : undefined;
 
   return (
     <RequestFormFrame form={form} reference={reference}>
@@ -73,7 +73,7 @@ export function TripForm({ handle, reference, history: { trips } }: FormProps<'t
           placeholder={t('forms.trip.destinationPlaceholder')}
           hint={
             values.destinationName && !values.destinationCityId
-              ? t('forms.trip.unlisted', { tier: tier ?? '' })
+              ? t('forms.trip.unlisted', { tier: place?.tier ?? '' })
               : undefined
           }
           error={errorAt('destinationName') ?? errorAt('destinationCityId')}

@@ -1,5 +1,8 @@
-/** The job queue's statements. States are spelled as the partial indexes spell them, so that plans can use those. */
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+/**
+ * The job queue's statements. States are spelled as the partial indexes spell them, so that plans can use those.
+ * None is prepared: a plan made while the queue was empty would scan the whole of a backlog.
+ */
+import { type SQL, and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Connection } from './database';
 import { jobs } from './schema/jobs';
 import { organisations } from './schema/organisation';
@@ -47,12 +50,16 @@ export async function renewLeases({ orm }: Connection, ids: number[]): Promise<v
     .where(and(inArray(jobs.id, ids), eq(jobs.state, 'running')));
 }
 
-export async function selectReadyKinds({ orm }: Connection, kinds: string[]): Promise<string[]> {
+type KindState = { kind: string; running: number; hasReady: boolean };
+
+/** For each kind, how many run on any server and whether another is ready. */
+export async function selectQueueState({ orm }: Connection, kinds: string[]): Promise<KindState[]> {
   // Ordered, to keep to the index. For `exists` the planner scans the table, expecting an early match.
-  const { rows } = await orm.execute<{ wanted: string }>(sql`
-    select wanted from unnest(${sql.param(kinds)}::text[]) as wanted,
-      lateral (select from ${jobs} where state = 'ready' and kind = wanted order by priority desc, id limit 1) as first`);
-  return rows.map(({ wanted }) => wanted);
+  const { rows } = await orm.execute<KindState>(sql`
+    select wanted as kind, (select count(*)::int from ${jobs} where state = 'running' and kind = wanted) as running,
+      (select true from ${jobs} where state = 'ready' and kind = wanted order by priority desc, id limit 1) is true as "hasReady"
+    from unnest(${sql.param(kinds)}::text[]) as wanted`);
+  return rows;
 }
 
 /** Held until the transaction ends, so that each claim counts the jobs that the one before it started. */
@@ -60,24 +67,40 @@ export async function lockJobClaims({ orm }: Connection): Promise<void> {
   await orm.execute(sql`select pg_advisory_xact_lock(hashtext('jobs'), 0)`);
 }
 
-/** Starts up to `count` of these kinds, the most urgent first, while fewer than `inAll` run anywhere. */
+/** The update that starts up to `room` ready jobs of these kinds, the most urgent first. `room` is at most `count`. */
+function startNext(kinds: SQL, count: number, room: SQL, exceptIds: number[] = []): SQL {
+  return sql`
+    update ${jobs} set state = 'running', attempts = attempts + 1, leased_until = now() + ${lease}
+    where id = any(array(
+      select id from unnest(${kinds}) as wanted, lateral (
+        select id, priority from ${jobs} where state = 'ready' and kind = wanted and id <> all(${sql.param(exceptIds)}::bigint[])
+        order by priority desc, id limit ${count} for update skip locked) as first
+      order by priority desc, id limit ${room}))
+    returning id::float8, kind, payload, attempts`;
+}
+
+/** Starts up to `count` of these kinds, while fewer than `inAll` run anywhere. */
 export async function claimJobs(
   { orm }: Connection,
   { kinds, count, inAll }: { kinds: string[]; count: number; inAll?: number },
 ): Promise<ClaimedJob[]> {
   const kindList = sql`${sql.param(kinds)}::text[]`;
   const running = sql`(select count(*) from ${jobs} where state = 'running' and kind = any(${kindList}))`;
-  const room = inAll === undefined ? count : sql`greatest(0, least(${count}, ${inAll} - ${running}))`;
-  const next = sql`
-    select id from unnest(${kindList}) as wanted, lateral (
-      select id, priority from ${jobs} where state = 'ready' and kind = wanted
-      order by priority desc, id limit ${count}) as first
-    order by priority desc, id limit ${room}`;
-  return orm
-    .update(jobs)
-    .set({ state: 'running', attempts: sql`${jobs.attempts} + 1`, leasedUntil: sql`now() + ${lease}` })
-    .where(sql`${jobs.id} = any(array(${next}))`)
-    .returning({ id: jobs.id, kind: jobs.kind, payload: jobs.payload, attempts: jobs.attempts });
+  const room = inAll === undefined ? sql`${count}` : sql`greatest(0, least(${count}, ${inAll} - ${running}))`;
+  return (await orm.execute<ClaimedJob>(startNext(kindList, count, room))).rows;
+}
+
+/** Removes finished jobs and starts as many of these kinds in their places. No more run than before, so it needs no lock. */
+export async function replaceJobs(
+  { orm }: Connection,
+  ids: number[],
+  kinds: string[],
+): Promise<ClaimedJob[]> {
+  const freed = sql`(select count(*) from finished where state = 'running')`;
+  const { rows } = await orm.execute<ClaimedJob>(sql`
+    with finished as (delete from ${jobs} where id = any(${sql.param(ids)}::bigint[]) returning state)
+    ${startNext(sql`${sql.param(kinds)}::text[]`, ids.length, freed, ids)}`);
+  return rows;
 }
 
 /** Changes nothing if another process has taken the job over. */
@@ -86,10 +109,6 @@ export async function updateJob({ orm }: Connection, job: ClaimedJob, change: Jo
     .update(jobs)
     .set({ ...change, leasedUntil: null })
     .where(and(eq(jobs.id, job.id), eq(jobs.attempts, job.attempts)));
-}
-
-export async function deleteJobs({ orm }: Connection, ids: number[]): Promise<void> {
-  await orm.delete(jobs).where(inArray(jobs.id, ids));
 }
 
 export async function deleteJobsOfKind({ orm }: Connection, kind: string): Promise<void> {

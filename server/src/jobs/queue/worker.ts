@@ -2,12 +2,12 @@ import type { Backend } from '../../services/backend';
 import {
   type ClaimedJob,
   claimJobs,
-  deleteJobs,
   insertScheduledJobs,
   lockJobClaims,
   readyDueJobs,
   renewLeases,
-  selectReadyKinds,
+  replaceJobs,
+  selectQueueState,
   updateJob,
 } from '../../storage/jobs';
 import { type Outcome, attemptJob } from './attempt';
@@ -61,28 +61,42 @@ export class JobWorker {
     );
   }
 
+  /** The place of a job that is removed goes straight to the next of its lane. */
   async storeOutcomes(): Promise<void> {
-    const ended = [...this.held.values()].filter(({ outcome }) => outcome !== undefined);
-    if (ended.length === 0) return;
-    await this.backend.database.connect(async (connection) => {
-      const removed = ended.filter(({ outcome }) => outcome === null).map(({ id }) => id);
-      if (removed.length > 0) await deleteJobs(connection, removed);
-      for (const job of ended) if (job.outcome) await updateJob(connection, job, job.outcome);
-    });
-    for (const { id } of ended) this.held.delete(id);
+    const { database } = this.backend;
+    for (const job of [...this.held.values()]) {
+      const { outcome } = job;
+      if (!outcome) continue;
+      await database.connect((connection) => updateJob(connection, job, outcome));
+      this.held.delete(job.id);
+    }
+    for (const [lane, jobs] of this.lanes) {
+      const ids = [...this.held.values()].flatMap((job) =>
+        job.lane === lane && job.outcome === null ? job.id : [],
+      );
+      if (ids.length === 0) continue;
+      const kinds = this.signal.aborted ? [] : [...jobs.keys()];
+      const claimed = await database.connect((connection) => replaceJobs(connection, ids, kinds));
+      for (const id of ids) this.held.delete(id);
+      this.start(lane, jobs, claimed);
+    }
   }
 
   /** Fills the free places of every lane. Answers whether any of them had a job ready. */
   async startReady(): Promise<boolean> {
     const open = [...this.lanes].filter(([lane]) => this.freePlaces(lane) > 0);
     const openKinds = open.flatMap(([, jobs]) => [...jobs.keys()]);
-    const ready = await this.backend.database.connect((connection) =>
-      selectReadyKinds(connection, openKinds),
+    const queue = await this.backend.database.connect((connection) =>
+      selectQueueState(connection, openKinds),
     );
     for (const [lane, jobs] of open) {
-      if (ready.some((kind) => jobs.has(kind))) await this.fill(lane, jobs);
+      const ofLane = queue.filter(({ kind }) => jobs.has(kind));
+      const running = ofLane.reduce((total, kind) => total + kind.running, 0);
+      // A claim is a transaction of its own, not worth opening while other servers fill the lane.
+      if (running < (lane.inAll ?? Infinity) && ofLane.some(({ hasReady }) => hasReady))
+        await this.fill(lane, jobs);
     }
-    return ready.length > 0;
+    return queue.some(({ hasReady }) => hasReady);
   }
 
   private freePlaces(lane: Lane): number {
@@ -95,6 +109,10 @@ export class JobWorker {
       await lockJobClaims(transaction);
       return claimJobs(transaction, claim);
     });
+    this.start(lane, jobs, claimed);
+  }
+
+  private start(lane: Lane, jobs: Map<string, AnyJob>, claimed: ClaimedJob[]): void {
     for (const row of claimed) {
       const job = jobs.get(row.kind);
       const stillHeld = this.held.get(row.id);

@@ -2,7 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { currentPath, device, launchAs, navigate, newCompany, offerFile, restartApp } from './support/app';
+import {
+  currentPath,
+  device,
+  launchAs,
+  navigate,
+  newCompany,
+  offerFile,
+  restartApp,
+  storedText,
+} from './support/app';
 import { allSaved, press, type } from './support/steps';
 
 let company;
@@ -64,15 +73,26 @@ test.each([
   },
 );
 
-test('text that cannot be read outlives an edit on another device, as a draft of its own', async () => {
-  const trip = await openTrip();
-  await type('Estimated total', '2000,50');
-  await waitFor(async () => expect((await employee.reload(trip)).version).toBe(trip.version + 1));
-  await employee.save('trip', await employee.tripFields(), await employee.reload(trip));
-  await restartApp(`/trips/form?id=${trip.id}`);
-  await screen.findByText(/also changed on another device/);
-  expect(screen.getByDisplayValue('2000,50')).toBeOnTheScreen();
-});
+test.each([
+  [
+    'an edit',
+    /also changed on another device/,
+    async (trip) => employee.save('trip', await employee.tripFields(), trip),
+  ],
+  ['a deletion', /deleted on another device before/, (trip) => employee.ok('DELETE', `/trips/${trip.id}`)],
+])(
+  'text that cannot be read outlives %s on another device, as a draft of its own',
+  async (_, message, elsewhere) => {
+    const trip = await openTrip();
+    await type('Estimated total', '2000,50');
+    await waitFor(async () => expect((await employee.reload(trip)).version).toBe(trip.version + 1));
+    await waitFor(() => expect(storedText()).toContain('"saving":null'));
+    await elsewhere(await employee.reload(trip));
+    await restartApp(`/trips/form?id=${trip.id}`);
+    await screen.findByText(message);
+    expect(screen.getByDisplayValue('2000,50')).toBeOnTheScreen();
+  },
+);
 
 test('photos that were still being prepared at a restart reach the server', async () => {
   await launchAs(company, 'employee', '/claims/form');

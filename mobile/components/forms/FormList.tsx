@@ -1,9 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
-import { contentStyle } from '@/components/frames/Screen';
-import { FieldScrollView } from '@/components/kit/scrolling/FieldScrollView';
-import { inBrowser, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { FormListView, PartsContext } from './FormListView';
 
 /** Rows that are drawn only near the screen. */
 export interface FormRows {
@@ -27,14 +26,8 @@ interface Props {
   ref: Ref<FormListHandle>;
 }
 
-/** More than a screenful, and all of most claims. */
-const firstRows = 15;
-/** For a row that has not been drawn yet. */
-const likelyRowHeight = 76;
 /** A scroll follows its field for this many frames, while the rows around it are drawn and measured. */
 const settlingFrames = 20;
-
-const keyOf = (id: string): string => id;
 
 /** How far down `content` the topmost of the views lies. Says nothing when there are none. */
 function measureTopmost(
@@ -55,23 +48,10 @@ function measureTopmost(
 /** A form's scrolling part. */
 export function FormList({ header, rows, footer, locked, ref }: Props): ReactNode {
   const [anchors] = useState(() => new Map<string, View>());
-  // The list's own measurements go stale in a browser, which reports a row that grows but not those that it moves.
-  const heights = useRef(new Map<string, number>());
   const list = useRef<FlatList<string>>(null);
   const content = useRef<View>(null);
   const nextFrame = useRef(0);
   const openId = rows?.openId;
-  const partOf = (id: string): string => (id === openId ? 'open' : id);
-
-  function layoutOf(
-    ids: ArrayLike<string> | null | undefined,
-    index: number,
-  ): { index: number; offset: number; length: number } {
-    const heightAt = (at: number): number => heights.current.get(partOf(ids?.[at] ?? '')) ?? likelyRowHeight;
-    let offset = heights.current.get('header') ?? 0;
-    for (let at = 0; at < index; at += 1) offset += heightAt(at);
-    return { index, offset, length: heightAt(index) };
-  }
 
   function scrollToField(names: readonly string[], inOpenRow = false): void {
     let framesLeft = settlingFrames;
@@ -108,45 +88,13 @@ export function FormList({ header, rows, footer, locked, ref }: Props): ReactNod
 
   return (
     <AnchorsContext value={anchors}>
-      <View style={[styles.fill, locked && styles.locked]} {...closedToKeyboard}>
-        <FlatList
-          ref={list}
-          data={rows?.ids}
-          renderItem={({ item, index }) => (
-            <View
-              onLayout={({ nativeEvent }) => heights.current.set(partOf(item), nativeEvent.layout.height)}
-            >
-              {rows?.render(index)}
-            </View>
-          )}
-          keyExtractor={keyOf}
-          getItemLayout={layoutOf}
-          initialNumToRender={firstRows}
-          windowSize={5}
-          // Android would take the keyboard away from a field that it clips.
-          removeClippedSubviews={false}
-          renderScrollComponent={(props) => <FieldScrollView {...props} contentRef={content} />}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={
-            <View
-              style={styles.part}
-              onLayout={({ nativeEvent }) => heights.current.set('header', nativeEvent.layout.height)}
-            >
-              {header}
-            </View>
-          }
-          ListFooterComponent={<View style={[styles.part, !rows && styles.apart]}>{footer}</View>}
-        />
-      </View>
+      <PartsContext value={{ header, renderRow: rows?.render, footer }}>
+        <View style={[styles.fill, locked && styles.locked]} {...closedToKeyboard}>
+          <FormListView ids={rows?.ids} openId={openId} listRef={list} contentRef={content} />
+        </View>
+      </PartsContext>
     </AnchorsContext>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // In a flex column, a browser lays the whole form out twice at each keystroke.
-  content: { ...contentStyle, gap: 0, ...inBrowser({ display: 'block' }) },
-  part: { gap: space.lg },
-  apart: { paddingTop: space.lg },
-  locked: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, locked: { pointerEvents: 'none' } });

@@ -1,7 +1,7 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { planRoute } from '@expense-approval/core/rules/route';
-import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Header } from '@/components/frames/Header';
 import { Screen } from '@/components/frames/Screen';
 import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
@@ -67,7 +67,6 @@ export function RequestFormFrame<Type extends RequestType>({
   const isDeletedElsewhere = ending?.how === 'deleted' && ending.elsewhere;
   const canDelete = draft.status === 'draft' && !isUntouched(draft) && !ending;
   const askToDelete = (): void => setIsDeleting(true);
-  const routedTotal = useDeferredValue(form.assessment.total);
 
   const shown = useRef({ openRow, revealed });
   useEffect(() => {
@@ -102,7 +101,7 @@ export function RequestFormFrame<Type extends RequestType>({
             {afterRows}
             <PlannedRoute
               type={type}
-              route={planRoute(reference.chains[type], routedTotal, reference.approvers)}
+              route={planRoute(reference.chains[type], form.assessment.total, reference.approvers)}
             />
           </>
         }

@@ -111,7 +111,7 @@ export function SaveStatus<Type extends RequestType>({ form }: { form: RequestFo
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, minWidth: 140, minHeight: sizes.target, justifyContent: 'center' },
+  target: { flex: 1, minWidth: 140, minHeight: sizes.target, paddingVertical: 6, justifyContent: 'center' },
   blocker: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,8 @@ import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Review } from '@expense-approval/core/rules/review';
-import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { dequal } from 'dequal/lite';
 import { useEffect, useState } from 'react';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import { type ParsedValues, parseValues } from '@/services/drafts/parse-values';
@@ -34,7 +35,7 @@ export function useLiveCheck<Type extends RequestType>(
   const { assessment, errors } = applyServerErrors(parsed, review(parsed.fields, id), serverErrors);
 
   const isSynced = saved?.version === version && !hasUnsentEdits(draft) && parsed.faults.length === 0;
-  const isOutdated = isSynced && replaceEqualDeep(saved.findings, assessment.findings) !== saved.findings;
+  const isOutdated = isSynced && !dequal(saved.findings, assessment.findings);
   useEffect(() => {
     if (isOutdated) void refreshRules(client);
   }, [isOutdated, version, client]);

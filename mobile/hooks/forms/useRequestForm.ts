@@ -79,7 +79,13 @@ export function useRequestForm<Type extends RequestType>(
     saved,
     review,
   );
-  const actions = useFormActions(handle, state, reveal, showServerErrors);
+  const {
+    submit: send,
+    running,
+    failure,
+    save,
+    discard,
+  } = useFormActions(handle, state, reveal, showServerErrors);
   const shownErrors = useShownErrors(errors, faults, showsOmissions);
 
   function errorAt(path: string): string | undefined {
@@ -87,16 +93,20 @@ export function useRequestForm<Type extends RequestType>(
     return error && describeFault(error);
   }
 
+  const blockers = isBlocked ? errors : null;
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setShowsOmissions(true);
-    if (isBlocked) reveal(errors);
-    else await actions.submit();
+    if (blockers) reveal(blockers);
+    else await send();
   }
 
   return {
     ...state,
-    ...actions,
+    running,
+    failure,
+    save,
+    discard,
     handle,
     values: draft.values,
     fields,

@@ -6,7 +6,14 @@ import { randomUUID } from 'expo-crypto';
 import { callApi } from '../http';
 import { requestPath } from '../links';
 import { prepareFile } from './attachments';
-import { type ConflictCause, type Draft, hasUnsentEdits, isWaiting, withServerFiles } from './draft';
+import {
+  type ConflictCause,
+  type Draft,
+  hasFaults,
+  hasUnsentEdits,
+  isWaiting,
+  withServerFiles,
+} from './draft';
 import { fileFieldsOf, filesOf } from './draft-files';
 import { finalAnswer } from './final-answer';
 import type { DraftHandle } from './handle';
@@ -147,8 +154,11 @@ export async function refreshDraft(store: DraftStore, handle: DraftHandle): Prom
   if (request) {
     await store.follow(handle, request);
     if (request.version !== draft.version) store.announce({ kind: 'answered', request });
-  } else if (handle.draft.values === draft.values)
-    await store.end(handle, { how: 'deleted', elsewhere: true });
+  } else if (handle.draft.values === draft.values) {
+    await (hasFaults(draft)
+      ? store.fork(handle, 'deleted')
+      : store.end(handle, { how: 'deleted', elsewhere: true }));
+  }
 }
 
 export async function sendSubmit(store: DraftStore, handle: DraftHandle): Promise<void> {

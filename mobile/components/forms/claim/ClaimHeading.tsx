@@ -24,6 +24,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
   const cities = useCityOptions(reference.cities);
   const { handle, set, errorAt } = form;
   const { title, tripId, cityId } = form.values;
+  const cityError = errorAt('cityId');
   const trips = approvedTrips(spending.trips);
   const tripOptions = [
     { value: null, label: t('forms.claim.noTrip') },
@@ -82,7 +83,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
             label={t('requests.fields.cityId')}
             options={cityOptions}
             value={cityId}
-            error={errorAt('cityId')}
+            error={cityError}
             onChange={(id) => set({ cityId: id })}
           />
         )}

@@ -1,6 +1,6 @@
-import type { Assessment, Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
-import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
+import { dequal } from 'dequal/lite';
+import { type ReactNode, memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/kit/cards/Card';
 import { Text } from '@/components/kit/text/Text';
@@ -16,7 +16,16 @@ import { FormSection, OverStandardPanel } from '../layout';
 
 type Lines = readonly { id: string }[];
 
-function Findings({ findings, lines }: { findings: Finding[]; lines: Lines }): ReactNode {
+// The rules answer with new objects at each keystroke, so these three compare their props by value.
+const Notices = memo(NoticeList, dequal);
+
+const Findings = memo(function Findings({
+  findings,
+  lines,
+}: {
+  findings: Finding[];
+  lines: Lines;
+}): ReactNode {
   const { t } = useI18n();
   const { lineNumbers } = useFindingWords();
   if (findings.length === 0) return null;
@@ -35,9 +44,9 @@ function Findings({ findings, lines }: { findings: Finding[]; lines: Lines }): R
       </OverStandardPanel>
     </FormSection>
   );
-}
+}, dequal);
 
-function TripBars({ spending }: { spending: TripSpending }): ReactNode {
+const TripBars = memo(function TripBars({ spending }: { spending: TripSpending }): ReactNode {
   const { t } = useI18n();
   const nameOfTrip = useTripName();
   return (
@@ -48,40 +57,7 @@ function TripBars({ spending }: { spending: TripSpending }): ReactNode {
       </Card>
     </FormSection>
   );
-}
-
-interface Props {
-  assessment: Assessment;
-  saved: AnyRequest | undefined;
-  lines: Lines;
-  openId: string | null;
-}
-
-function Outcome({
-  assessment: { findings, notices, noStandard, spending },
-  saved,
-  lines,
-  openId,
-}: Props): ReactNode {
-  // Only the server can compare files and earlier payments, and it knows the claim as last saved.
-  const serverNotices = (saved?.notices ?? []).filter(
-    (notice) =>
-      (notice.kind === 'duplicateReceipt' || notice.kind === 'alreadyPaid') &&
-      lines.some(({ id }) => notice.lines?.includes(id)),
-  );
-  return (
-    <>
-      <Findings
-        findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
-        lines={lines}
-      />
-      <NoticeList notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
-      {spending.map((trip) => (
-        <TripBars key={trip.tripId} spending={trip} />
-      ))}
-    </>
-  );
-}
+}, dequal);
 
 /** Below the lines, so that nothing above the field being typed in changes its height. */
 export function ClaimOutcome({
@@ -92,8 +68,26 @@ export function ClaimOutcome({
   openId: string | null;
 }): ReactNode {
   // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
-  const { assessment, saved, values } = useDeferredValue(form);
-  return <Outcome assessment={assessment} saved={saved} lines={values.lines} openId={openId} />;
+  const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
+  const lines = form.values.lines.map(({ id }) => ({ id }));
+  // Only the server can compare files and earlier payments, and it knows the claim as last saved.
+  const serverNotices = (form.saved?.notices ?? []).filter(
+    (notice) =>
+      (notice.kind === 'duplicateReceipt' || notice.kind === 'alreadyPaid') &&
+      lines.some(({ id }) => notice.lines?.includes(id)),
+  );
+  return (
+    <>
+      <Findings
+        findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
+        lines={lines}
+      />
+      <Notices notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
+      {spending.map((trip) => (
+        <TripBars key={trip.tripId} spending={trip} />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ underWords: { marginLeft: 28, marginTop: -6 } });

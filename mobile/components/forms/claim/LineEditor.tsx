@@ -68,14 +68,12 @@ function describeStandard(
   });
 }
 
-export function LineEditor({
-  canCopy,
-  onOpen,
-  ...props
-}: LineProps & { canCopy: boolean; onOpen(id: string | null): void }): ReactNode {
+export function LineEditor(
+  props: LineProps & { canCopy: boolean; onOpen(id: string | null): void },
+): ReactNode {
   const wording = useI18n();
   const { t } = wording;
-  const { form, line, index, reference, spending } = props;
+  const { form, line, index, reference, spending, canCopy, onOpen } = props;
   const { handle, errorAt } = form;
   const { id, date, category, receiptFileIds } = line;
   const at = `lines.${index}`;
@@ -87,6 +85,7 @@ export function LineEditor({
   });
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
+  const nightsError = errorAt(`${at}.nights`);
   const standard = category
     ? describeStandard(
         lineStandard(reference, category, trip, form.values.cityId),
@@ -137,7 +136,7 @@ export function LineEditor({
               label={t('requests.fields.nights')}
               inputMode="numeric"
               value={line.nights}
-              error={errorAt(`${at}.nights`)}
+              error={nightsError}
               onChangeText={(nights) => change({ nights })}
             />
           )}

@@ -32,9 +32,9 @@ function ShareReason({ form, line: { overReason } }: LineProps): ReactNode {
 }
 
 /** A flagged line's findings with its reason. A reason that is itself at fault stays in view to be mended. */
-export function LineReason({ trip, ...props }: LineProps & { trip: CountedTrip | null }): ReactNode {
+export function LineReason(props: LineProps & { trip: CountedTrip | null }): ReactNode {
   const { t } = useI18n();
-  const { form, line, index } = props;
+  const { form, line, index, trip } = props;
   const { handle, errorAt } = form;
   const { id, category, overReason } = line;
   const name = `lines.${index}.overReason`;

@@ -13,3 +13,25 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 export function unique<Item>(items: Iterable<Item>): Item[] {
   return [...new Set(items)];
 }
+
+/** Groups the items that share a key, directly or through other items. Their order is kept. */
+export function linkedGroups<Item>(
+  items: readonly Item[],
+  keysOf: (item: Item) => readonly unknown[],
+): Item[][] {
+  const holders = items.flatMap((item) => keysOf(item).map((key) => ({ item, key })));
+  const byKey = groupBy(holders, ({ key }) => key);
+  const firstOf = new Map<Item, Item>();
+  for (const first of items) {
+    const reached = [first];
+    for (const item of reached) {
+      if (firstOf.has(item)) continue;
+      firstOf.set(item, first);
+      for (const key of keysOf(item)) {
+        for (const holder of byKey.get(key) ?? []) reached.push(holder.item);
+        byKey.delete(key);
+      }
+    }
+  }
+  return [...groupBy(items, (item) => firstOf.get(item)).values()];
+}

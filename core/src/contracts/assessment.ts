@@ -18,6 +18,10 @@ export const findingSchema = z.object({
 });
 export type Finding = z.infer<typeof findingSchema>;
 
+/** The notices about a claim's receipts, the gravest first. They can come or go after the submit, as files are read. */
+export const receiptNoticeKinds = ['duplicateInvoice', 'amountOverReceipt', 'duplicateReceipt'] as const;
+export type ReceiptNoticeKind = (typeof receiptNoticeKinds)[number];
+
 const noticeSchema = z.object({
   kind: z.enum([
     'estimateOverAllowance',
@@ -25,17 +29,25 @@ const noticeSchema = z.object({
     'overlappingTrip',
     'dateOutsideTrip',
     'futureDate',
-    'duplicateReceipt',
+    ...receiptNoticeKinds,
     'duplicateLine',
     'alreadyPaid',
   ]),
   lines: z.array(z.string()).optional(),
   limit: z.number().optional(),
   value: z.number().optional(),
+  currency: z
+    .string()
+    .optional()
+    .describe('Of `limit` and `value`. Without it they are in the base currency'),
   number: z.string().optional().describe('The trip or the other claim that the notice is about'),
   approversOnly: z.literal(true).optional().describe("Set when it names a colleague's claim"),
 });
 export type Notice = z.infer<typeof noticeSchema>;
+
+export function isReceiptNotice({ kind }: Notice): boolean {
+  return receiptNoticeKinds.some((receiptKind) => receiptKind === kind);
+}
 
 export const allowanceSchema = z.object({
   category: z.enum(standardCategories),

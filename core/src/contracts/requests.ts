@@ -1,9 +1,10 @@
 /** Requests as the API answers them, and the calls that list, save and move them. */
 import * as z from 'zod';
 import { limits } from '../limits';
-import { assessmentSchema, findingSchema, leaveChargeSchema } from './assessment';
+import { assessmentSchema, findingSchema, leaveChargeSchema, receiptNoticeKinds } from './assessment';
 import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } from './fields';
 import { filter, momentSchema, personSchema, textSchema, versionSchema } from './primitives';
+import { readingSchema } from './readings';
 import { routeStepSchema, skippedStepSchema } from './route';
 import { actions, approverRoles, decisions, requestTypes, statuses } from './vocabulary';
 
@@ -108,7 +109,7 @@ const detailSchema = headerSchema.extend({
     .array(fileRefSchema)
     .optional()
     .describe('The files that `comparedRound` had and this round lacks'),
-  files: z.array(fileRefSchema),
+  files: z.array(fileRefSchema.extend({ reading: readingSchema.optional().describe('On a claim') })),
   allowed: z.array(z.enum([...actions, 'edit', 'delete', 'dismiss'])).describe('What the reader may do now'),
 });
 export type RequestDetail = z.infer<typeof detailSchema>;
@@ -158,6 +159,7 @@ export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 const inboxItemSchema = summarySchema.extend({
   decision: z.enum(decisions).nullable().describe("The reader's last decision on it"),
   decidedAt: momentSchema.nullable(),
+  receiptNotices: z.array(z.enum(receiptNoticeKinds)).optional().describe('Absent when it has none'),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
 

@@ -24,7 +24,7 @@ export function overEstimateNotices({ spent, estimate, number }: TripSpending): 
   return spent > estimate ? [{ kind: 'overEstimate', limit: estimate, value: spent, number }] : [];
 }
 
-/** Every notice of a claim but `duplicateReceipt`, which only the server can know. */
+/** A claim's notices, apart from those about its receipts. */
 export function claimNotices(
   outlays: readonly Outlay[],
   spending: readonly TripSpending[],

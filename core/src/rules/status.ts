@@ -1,3 +1,4 @@
+import type { Notice } from '../contracts/assessment';
 import type { FieldError } from '../contracts/problem';
 import type { RequestDetail } from '../contracts/requests';
 import { type Action, type Status, decisions } from '../contracts/vocabulary';
@@ -51,7 +52,16 @@ export function allowedFor(relation: Relation, now: Progress & Dismissable): Req
   return advance(now, 'withdraw', 0) ? ['withdraw'] : [];
 }
 
-export function commentErrors(action: Action, comment: string | null | undefined): FieldError[] {
-  const required = action === 'reject' || action === 'return';
+export function approvalNeedsComment(notices: readonly Notice[]): boolean {
+  return notices.some(({ kind }) => kind === 'duplicateInvoice');
+}
+
+export function commentErrors(
+  action: Action,
+  comment: string | null | undefined,
+  notices: readonly Notice[] = [],
+): FieldError[] {
+  const required =
+    action === 'reject' || action === 'return' || (action === 'approve' && approvalNeedsComment(notices));
   return required && !comment?.trim() ? [{ path: 'comment', code: 'commentRequired' }] : [];
 }

@@ -9,11 +9,13 @@ interface Props {
   value: string;
   onChangeText(text: string): void;
   error?: string;
+  /** Set when an approval needs a comment too. */
+  whyNeeded?: string;
   ref: Ref<TextInput>;
 }
 
 /** Grows with its text to three lines at most, so that the action bar leaves room to read. */
-export function CommentField({ error, ...input }: Props): ReactNode {
+export function CommentField({ error, whyNeeded, ...input }: Props): ReactNode {
   const { t } = useI18n();
   const errorId = useId();
   return (
@@ -21,14 +23,14 @@ export function CommentField({ error, ...input }: Props): ReactNode {
       <TextBox
         multiline
         aria-label={t('approvals.comment')}
-        aria-describedby={error ? errorId : undefined}
+        aria-describedby={error || whyNeeded ? errorId : undefined}
         invalid={Boolean(error)}
-        placeholder={t('approvals.commentHint')}
+        placeholder={t(whyNeeded ? 'approvals.commentNeeded' : 'approvals.commentHint')}
         maxFontSizeMultiplier={textGrowth.limited}
         contentStyle={styles.input}
         {...input}
       />
-      <FieldNote id={errorId} error={error} />
+      <FieldNote id={errorId} error={error} hint={whyNeeded} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { fieldErrorsOf } from '@expense-approval/core/contracts/problem';
 import { actionBodySchema, type AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Decision } from '@expense-approval/core/contracts/vocabulary';
-import { commentErrors } from '@expense-approval/core/rules/status';
+import { approvalNeedsComment, commentErrors } from '@expense-approval/core/rules/status';
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
@@ -12,7 +12,7 @@ import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useDraftComment } from '@/hooks/approvals/useDraftComment';
 import { useOnline } from '@/hooks/device/useOnline';
-import { isStaleRequest, useRequestAction } from '@/hooks/requests/useRequests';
+import { isStaleRequest, lacksComment, useRequestAction } from '@/hooks/requests/useRequests';
 import { isNotFound } from '@/services/request-cache';
 import { showToast } from '@/services/toast';
 import { CommentField } from './CommentField';
@@ -45,9 +45,12 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
     return () => clearTimeout(timer);
   }, [seenVersion]);
 
+  const whyNeeded = approvalNeedsComment(request.notices) ? t('approvals.duplicateNeedsComment') : undefined;
+
   function faultFor(action: Decision): string | undefined {
     const { error: unfit } = actionBodySchema.safeParse({ version: seenVersion, comment });
-    const [fault] = unfit ? fieldErrorsOf(unfit) : commentErrors(action, comment);
+    const [fault] = unfit ? fieldErrorsOf(unfit) : commentErrors(action, comment, request.notices);
+    if (fault?.code === 'commentRequired' && action === 'approve') return whyNeeded;
     return fault && describeFault(fault);
   }
 
@@ -113,11 +116,12 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   return (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={whyNeeded && lacksComment(error) ? null : error} />
       <CommentField
         ref={field}
         value={comment}
         onChangeText={setComment}
+        whyNeeded={whyNeeded}
         error={tried ? faultFor(tried) : undefined}
       />
       <ButtonRow>

@@ -33,6 +33,7 @@ export const InboxRow = memo(function InboxRow({
       date={t('requests.list.submitted', { day: formatMomentDay(item.submittedAt ?? item.createdAt) })}
       status={isDone ? item.status : undefined}
       overStandard={item.overStandard}
+      receiptNotices={item.receiptNotices}
       dismissedAt={item.dismissedAt}
       footer={
         decision &&

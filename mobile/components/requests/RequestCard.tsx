@@ -1,3 +1,4 @@
+import { type ReceiptNoticeKind, receiptNoticeKinds } from '@expense-approval/core/contracts/assessment';
 import type { Status } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +11,17 @@ import { useI18n } from '@/hooks/wording/useI18n';
 interface Labels {
   status?: Status;
   overStandard: boolean;
+  /** The gravest is shown. */
+  receiptNotices?: readonly ReceiptNoticeKind[];
   dismissedAt?: string | null;
 }
 
-export function StatusPills({ status, overStandard, dismissedAt }: Labels): ReactNode {
+export function StatusPills({ status, overStandard, receiptNotices, dismissedAt }: Labels): ReactNode {
   const { t } = useI18n();
+  const notice = receiptNoticeKinds.find((kind) => receiptNotices?.includes(kind));
   return (
     <View style={styles.pills}>
+      {notice && <Pill tone="warning" icon="receipt-text-outline" label={t(`findings.flag.${notice}`)} />}
       {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
       {status && <StatusPill status={status} />}
       {dismissedAt ? <Pill label={t('requests.dismissed')} /> : null}

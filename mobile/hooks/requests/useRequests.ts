@@ -60,6 +60,11 @@ export function isStaleRequest(error: unknown): boolean {
   );
 }
 
+/** The device asks for a comment first, so this means that a notice has come since the request was loaded. */
+export function lacksComment(error: unknown): boolean {
+  return error instanceof ApiProblem && error.problem.code === 'commentRequired';
+}
+
 type Target = Pick<RequestSummary, 'type' | 'id'>;
 
 export function useRequestAction(target: Target): UseMutationResult<AnyRequest, Error, ActionInput> {
@@ -76,7 +81,7 @@ export function useRequestAction(target: Target): UseMutationResult<AnyRequest, 
     },
     onSuccess: (request) => rememberRequest(client, request),
     onError(error) {
-      if (isStaleRequest(error)) reloadRequest(client, target.id);
+      if (isStaleRequest(error) || lacksComment(error)) reloadRequest(client, target.id);
     },
   });
 }

@@ -27,11 +27,16 @@ function inRuns(numbers: readonly number[]): (string | number)[] {
 }
 
 export function useFindingWords(): FindingWords {
-  const { t, formatDayRange, formatMonth } = useI18n();
-  const money = useBaseMoney();
+  const { t, formatDayRange, formatMonth, formatMoney } = useI18n();
+  const baseMoney = useBaseMoney();
   const separator = t('common.listSeparator');
 
-  function figures({ limit = 0, value = 0 }: { limit?: number; value?: number }): Record<string, string> {
+  function figures({
+    limit = 0,
+    value = 0,
+    currency,
+  }: Pick<Notice, 'limit' | 'value' | 'currency'>): Record<string, string> {
+    const money = (amount: number): string => (currency ? formatMoney(amount, currency) : baseMoney(amount));
     return { limit: money(limit), value: money(value), excess: money(difference(value, limit)) };
   }
 
@@ -59,7 +64,8 @@ export function useFindingWords(): FindingWords {
   return {
     finding: (finding) => ({ title: titleOf(finding), detail: detailOf(finding) }),
     notice({ kind, number = '', lines: ids = [], ...amounts }, lines = []) {
-      const sentence = t(`findings.notice.${kind}`, { ...figures(amounts), number });
+      const key = kind === 'duplicateReceipt' && !number ? 'sharedReceipt' : kind;
+      const sentence = t(`findings.notice.${key}`, { ...figures(amounts), number });
       const notice =
         number && kind.startsWith('duplicate')
           ? t('findings.alsoIn', { notice: sentence, number })

@@ -1,11 +1,20 @@
-import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
+import { type Reading, type ReceiptFacts, noFacts } from '@expense-approval/core/contracts/readings';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
 import type { FileRow } from './files';
 import { files } from './schema/files';
 import { invoiceKeys, readings } from './schema/readings';
 
-export type ReadingRow = typeof readings.$inferSelect;
+/** A file's pages, and its row of `readings` once it has one. */
+export interface StoredReading {
+  pages: number | null;
+  reading: { facts: ReceiptFacts | null } | null;
+}
+
+export function readingOf({ pages, reading }: StoredReading): Reading {
+  const state = reading ? (reading.facts ? 'done' : 'unreadable') : 'pending';
+  return { ...(reading?.facts ?? noFacts), state, pages: pages ?? 1 };
+}
 
 /** Undefined once the file has been read or cleared. */
 export async function selectUnreadFile({ orm }: Connection, id: string): Promise<FileRow | undefined> {
@@ -15,6 +24,12 @@ export async function selectUnreadFile({ orm }: Connection, id: string): Promise
     .leftJoin(readings, eq(readings.fileId, files.id))
     .where(and(eq(files.id, id), isNull(readings.fileId)));
   return found?.file;
+}
+
+/** PostgreSQL stores a NUL or half a character in JSON, and then fails every query that looks inside it. */
+function withPlainText(facts: ReceiptFacts): ReceiptFacts {
+  const plain = (text: string | null): string | null => text && text.replace(/[\p{Cc}\p{Cs}]/gu, '');
+  return { ...facts, seller: plain(facts.seller), invoiceNumber: plain(facts.invoiceNumber) };
 }
 
 /** False when the file has a reading already, or was cleared meanwhile. */
@@ -29,7 +44,10 @@ export async function insertReading(
     .set({ pages })
     .where(and(eq(files.orgId, orgId), eq(files.id, fileId)));
   if (held.rowCount === 0) return false;
-  const inserted = await orm.insert(readings).values({ fileId, facts, readAt }).onConflictDoNothing();
+  const inserted = await orm
+    .insert(readings)
+    .values({ fileId, facts: facts && withPlainText(facts), readAt })
+    .onConflictDoNothing();
   if (inserted.rowCount === 0) return false;
   const keys = facts?.invoiceKeys.map((key) => ({ fileId, orgId, key })) ?? [];
   if (keys.length > 0) await orm.insert(invoiceKeys).values(keys);

@@ -1,32 +1,9 @@
 /** The embedded database runs one transaction at a time, so only PostgreSQL can show a race. */
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
+import { atOnce } from '../support/at-once';
 import { codes } from '../support/sample-company';
 import { actionsOf, flagsOf, inboxOf, outcome, setting, test } from './fixtures';
-
-/**
- * Leaves nothing to luck: holds back every write to requests until all the calls, started in this order, are
- * waiting. Without the product's locks each would by then have read a world without the others.
- */
-async function atOnce({ backend: { database } }, ...calls: (() => Promise<any>)[]) {
-  const answers = [];
-  await database.transaction(async ({ orm }) => {
-    await orm.execute(sql`lock table requests in exclusive mode`);
-    for (const call of calls) {
-      answers.push(call());
-      await vi.waitUntil(
-        async () => {
-          const waiting = await orm.execute(sql`select from pg_locks
-            where not granted and database = (select oid from pg_database where datname = current_database())`);
-          return waiting.rowCount >= answers.length;
-        },
-        { timeout: 30_000, interval: 10 },
-      );
-    }
-  });
-  return Promise.all(answers);
-}
 
 const submitting = (who, drafts) => drafts.map((draft) => () => who.tryTo(draft, 'submit'));
 

@@ -1,5 +1,6 @@
 import type { Claim } from '@expense-approval/core/contracts/requests';
 import { apportion } from '@expense-approval/core/money';
+import { checkLines } from '@expense-approval/core/rules/receipt-notices';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/kit/cards/Row';
@@ -10,6 +11,7 @@ import { useI18n } from '@/hooks/wording/useI18n';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { IconNote } from '../IconNote';
 import { useFieldWords } from './field-words';
+import { ReceiptFacts } from './ReceiptFacts';
 import { Part, Section } from './Section';
 
 /** A claim's lines with their receipts. The viewer pages through the receipts of all of them. */
@@ -24,6 +26,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
     return line.receiptFileIds.map((id) => ({ id, mime: mimes.get(id), caption }));
   });
   const gallery = receipts.flat();
+  const checks = checkLines(claim.lines, claim.files);
   const baseAmounts = apportion(claim.lines);
 
   function lineView(line: Claim['lines'][number], index: number): ReactNode {
@@ -32,6 +35,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
       .filter(Boolean)
       .join(' · ');
     const converted = formatMoney(baseAmounts[index] ?? 0, claim.currency);
+    const check = checks.get(line.id);
     return (
       <Part key={line.id} isFirst={index === 0}>
         <View style={styles.line}>
@@ -67,6 +71,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
                 {t('findings.overStandard')}
               </IconNote>
             )}
+            {check && <ReceiptFacts check={check} />}
             <Thumbnails files={receipts[index] ?? []} gallery={gallery} />
           </View>
         </View>

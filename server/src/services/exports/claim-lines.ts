@@ -4,9 +4,10 @@ import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { Columns } from '../../spreadsheets/write/columns';
 import type { ExportedClaim } from '../../storage/exports/claims';
 import type { Directory } from '../directory';
+import { type ReceiptColumns, receiptColumnsOf } from './receipt-columns';
 
 /** One expense line, as finance gets it. */
-export interface ExportLine {
+export interface ExportLine extends ReceiptColumns {
   batch: number;
   claimNumber: string;
   claimTitle: string;
@@ -30,6 +31,8 @@ export interface ExportLine {
   reason: string | null;
   approvers: string;
   approvedOn: Day | null;
+  claimedBaseAmount: number;
+  reductionReason: string | null;
 }
 
 export const lineColumns: Columns<ExportLine> = {
@@ -56,6 +59,12 @@ export const lineColumns: Columns<ExportLine> = {
   reason: ['text', 30],
   approvers: ['text', 30],
   approvedOn: ['day', 13],
+  claimedBaseAmount: ['money', 20],
+  reductionReason: ['text', 30],
+  invoiceNumbers: ['text', 24],
+  sellers: ['text', 30],
+  taxAmount: ['money', 13],
+  notices: ['text', 40],
 };
 
 function describeFinding({ kind, category, limit, value, from, to = from }: Finding): string {
@@ -73,10 +82,12 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
   const approvedOn = approvedAt === undefined ? null : dayIn(timeZone, new Date(approvedAt * 1000));
   const claimNumber = requestNumber('expense', claim.serial);
   const { title, lines } = claim.fields;
+  const receiptColumns = receiptColumnsOf(lines, claim.notices, claim.receipts);
 
   return claim.charges.map(([baseAmount, department, costCentre, tripSerial], index) => {
     const line = lines[index];
-    if (!line) throw new Error(`${claimNumber} has no line ${index + 1}`);
+    const receipts = receiptColumns[index];
+    if (!line || !receipts) throw new Error(`${claimNumber} has no line ${index + 1}`);
     const findings = claim.findings.filter((finding) => finding.lines.includes(line.id));
     return {
       batch,
@@ -102,6 +113,9 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
       reason: findings.length > 0 ? line.overReason : null,
       approvers,
       approvedOn,
+      claimedBaseAmount: baseAmount,
+      reductionReason: null,
+      ...receipts,
     };
   });
 }

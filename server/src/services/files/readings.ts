@@ -1,21 +1,18 @@
 import { dayIn } from '@expense-approval/core/calendar';
-import { type Reading, type ReceiptFacts, noFacts } from '@expense-approval/core/contracts/readings';
+import type { Reading, ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import type { ReceiptFile } from '../../receipts/receipt-file';
 import { Unopenable } from '../../receipts/unopenable';
 import { readStoredFile } from '../../storage/file-store';
 import { type FileRow, selectReadableFile } from '../../storage/files';
-import { type ReadingRow, insertReading, selectUnreadFile } from '../../storage/readings';
+import { lockOrganisation } from '../../storage/locks';
+import { insertReading, readingOf, selectUnreadFile } from '../../storage/readings';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { notFound } from '../refusal';
+import { recheckClaimsWith } from '../requests/receipt-notices';
 import { isPicture } from './content';
 
 /** The first time zone to reach each day, so that no receipt seems to be from after its upload. */
 const earliestZone = 'Pacific/Kiritimati';
-
-export function readingOf({ pages }: Pick<FileRow, 'pages'>, row: ReadingRow | null): Reading {
-  const state = row ? (row.facts ? 'done' : 'unreadable') : 'pending';
-  return { ...(row?.facts ?? noFacts), state, pages: pages ?? 1 };
-}
 
 export async function findReading(
   backend: Backend,
@@ -26,11 +23,20 @@ export async function findReading(
     selectReadableFile(scope, { id, readerId: reader.id }),
   );
   if (!found) throw notFound();
-  return readingOf(found.file, found.reading);
+  return readingOf({ pages: found.file.pages, reading: found.reading });
 }
 
-async function saveReading(backend: Backend, file: FileRow, facts: ReceiptFacts | null): Promise<void> {
-  await writing(backend, file, (scope) => insertReading(scope, file, facts, backend.now()));
+export function saveReading(
+  backend: Backend,
+  file: Pick<FileRow, 'id' | 'orgId' | 'pages'>,
+  facts: ReceiptFacts | null,
+): Promise<void> {
+  return writing(backend, file, async (scope) => {
+    // So a submit, an approval or another reading comes wholly before this or after it, and misses no notice.
+    await lockOrganisation(scope);
+    const now = backend.now();
+    if (await insertReading(scope, file, facts, now)) await recheckClaimsWith(scope, file.id, now);
+  });
 }
 
 function unreadFile(backend: Backend, id: string): Promise<FileRow | undefined> {

@@ -3,9 +3,11 @@ import { tagFields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Action } from '@expense-approval/core/contracts/vocabulary';
+import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import { missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
-import { lockApplicantOf } from '../../storage/locks';
+import { lockApplicantOf, lockReceipts } from '../../storage/locks';
+import { saveReceiptNotices } from '../../storage/requests/receipt-notices';
 import type { StoredRequest, RequestRow } from '../../storage/requests/records';
 import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
 import { saveClosedStep, saveOpenedStep, saveSubmission } from '../../storage/requests/transitions';
@@ -14,6 +16,7 @@ import { announceJobs } from '../job-queue';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import type { Context } from './context';
+import { noticeRows } from './receipt-notices';
 import { reviewRequest } from './review';
 import { routeStepOf, storedStepOf } from './steps';
 import { relationOf, view } from './view';
@@ -52,10 +55,12 @@ async function startRound(
 ): Promise<StoredRequest> {
   const { scope, now } = context;
   const { id: requestId, type, fields } = transition.request;
-  const { errors, assessment, content, files, route, lines } = await reviewRequest(
+  const workingCopy = tagFields(type, fields);
+  if (type === 'expense') await lockReceipts(scope, fileIdsOf(workingCopy));
+  const { errors, assessment, content, files, readings, receiptNotices, route, lines } = await reviewRequest(
     context,
     requestId,
-    tagFields(type, fields),
+    workingCopy,
   );
   refuseIfAny(errors);
   const role = missingRole(route);
@@ -88,9 +93,12 @@ async function startRound(
     fileIds: files.map(({ id }) => id),
     approverIds: steps[0]?.approverIds ?? [],
   });
+  await saveReceiptNotices(scope, noticeRows(request, receiptNotices, now));
   return {
     ...stored,
     request: { ...request, ...numbered },
+    readings,
+    receiptNotices: receiptNotices.map(({ notice }) => notice),
     submitted: { fields, assessment, files },
     steps,
     timeline: [...stored.timeline, entry],
@@ -144,7 +152,7 @@ function planTransition(
   if (relationOf(stored, actor.id) !== (byApplicant ? 'applicant' : 'currentApprover')) {
     throw new Refusal('notYourStep', 'This request is not waiting for you');
   }
-  refuseIfAny(commentErrors(action, comment));
+  refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
   const step = byApplicant ? 0 : request.currentStep;
   return {
     request: { ...request, ...progress, version: version + 1 },

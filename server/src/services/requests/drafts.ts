@@ -66,7 +66,15 @@ async function createDraft(
   };
   // The id can be taken only by a request that the caller may not read.
   await refusingTakenKey(insertDraft(scope, request), notFound);
-  return { request, submitted: null, inInbox: null, steps: [], timeline: [] };
+  return {
+    request,
+    submitted: null,
+    inInbox: null,
+    steps: [],
+    timeline: [],
+    readings: [],
+    receiptNotices: [],
+  };
 }
 
 async function updateDraft(

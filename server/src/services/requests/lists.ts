@@ -133,6 +133,7 @@ export function listInbox(
         Object.assign(summaryOf(row, directory), {
           decision: row.assignment.decision,
           decidedAt: row.assignment.decidedAt?.toISOString() ?? null,
+          receiptNotices: row.receiptNotices.length > 0 ? row.receiptNotices : undefined,
         }),
     );
     return { ...page, counts };

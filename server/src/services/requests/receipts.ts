@@ -1,14 +1,12 @@
 /** The files that a request names. */
-import { groupBy } from '@expense-approval/core/collections';
-import type { Notice } from '@expense-approval/core/contracts/assessment';
-import type { Line, TaggedFields } from '@expense-approval/core/contracts/fields';
+import type { TaggedFields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
-import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import type { Scope } from '../../storage/database';
-import { type OwnFile, selectOwnFiles } from '../../storage/requests/receipts';
+import { type FileReading, selectOwnFiles } from '../../storage/requests/receipts';
 import { invalid } from '../refusal';
+import { type FoundNotice, noticesFromReadings, sameFileNotices } from './receipt-notices';
 
 function unknownFileErrors({ type, fields }: TaggedFields, known: Set<string>): FieldError[] {
   if (type !== 'expense') return [{ path: 'attachmentId', code: 'unknown' }];
@@ -19,37 +17,27 @@ function unknownFileErrors({ type, fields }: TaggedFields, known: Set<string>): 
   );
 }
 
-function duplicateReceiptNotices(lines: readonly Line[], files: readonly OwnFile[]): Notice[] {
-  const noticesFrom = (source: 'inOwnClaim' | 'inColleaguesClaim'): Notice[] =>
-    [...groupBy(files, (file) => file[source])].flatMap(([serial, claimed]): Notice[] => {
-      if (serial === null) return [];
-      const ids = new Set(claimed.map((file) => file.id));
-      const affected = lines.filter((line) => line.receiptFileIds.some((id) => ids.has(id)));
-      return [
-        {
-          kind: 'duplicateReceipt',
-          lines: affected.map(({ id }) => id),
-          number: requestNumber('expense', serial),
-        },
-      ];
-    });
-  return [
-    ...noticesFrom('inOwnClaim'),
-    ...noticesFrom('inColleaguesClaim').map((notice): Notice => ({ ...notice, approversOnly: true })),
-  ];
+export interface CheckedFiles {
+  files: FileRef[];
+  readings: FileReading[];
+  /** In the order in which stored ones are read. */
+  receiptNotices: FoundNotice[];
 }
 
-/** Refuses any that is not the employee's own, and notes those that were claimed before. */
+/** Refuses any that is not the employee's own, and notes what a claim's receipts say against it. */
 export async function checkFiles(
   scope: Scope,
-  employeeId: string,
+  { requestId, employeeId }: { requestId: string; employeeId: string },
   request: TaggedFields,
-): Promise<{ files: FileRef[]; notices: Notice[] }> {
+): Promise<CheckedFiles> {
   const ids = fileIdsOf(request);
   const own = ids.length > 0 ? await selectOwnFiles(scope, { employeeId, ids }) : [];
   if (own.length < ids.length) throw invalid(unknownFileErrors(request, new Set(own.map(({ id }) => id))));
-  return {
-    files: own.map(({ id, ownerId, mime, sizeBytes }) => ({ id, ownerId, mime, sizeBytes })),
-    notices: request.type === 'expense' ? duplicateReceiptNotices(request.fields.lines, own) : [],
-  };
+  const files = own.map(({ id, ownerId, mime, sizeBytes }) => ({ id, ownerId, mime, sizeBytes }));
+  if (request.type !== 'expense') return { files, readings: [], receiptNotices: [] };
+
+  const receipts = { employeeId, lines: request.fields.lines, files: own };
+  const notices = [...sameFileNotices(receipts), ...(await noticesFromReadings(scope, requestId, receipts))];
+  notices.sort((a, b) => (a.kind + a.subject < b.kind + b.subject ? -1 : 1));
+  return { files, readings: own, receiptNotices: notices };
 }

@@ -1,6 +1,5 @@
 import { dayIn } from '@expense-approval/core/calendar';
 import type { TaggedFields } from '@expense-approval/core/contracts/fields';
-import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, planRoute } from '@expense-approval/core/rules/route';
 import { searchableText } from '@expense-approval/core/search';
@@ -9,11 +8,10 @@ import { alreadyPaidNotices } from '../exports/already-paid';
 import type { Context } from './context';
 import { kinds } from './kinds';
 import type { KindReview } from './kinds/kind';
-import { checkFiles } from './receipts';
+import { type CheckedFiles, checkFiles } from './receipts';
 
-export interface RequestReview extends KindReview {
+export interface RequestReview extends KindReview, CheckedFiles {
   content: Content;
-  files: FileRef[];
   route: Route;
 }
 
@@ -30,8 +28,8 @@ export async function reviewRequest<Type extends RequestType>(
   const department = directory.departmentOf(employeeId);
   const reference = directory.referenceFor(employeeId);
   const today = dayIn(reference.timeZone, now);
-  const [{ files, notices }, { assessment, errors, lines }] = await Promise.all([
-    checkFiles(scope, employeeId, tagged),
+  const [checkedFiles, { assessment, errors, lines }] = await Promise.all([
+    checkFiles(scope, { requestId, employeeId }, tagged),
     kinds[type].review(fields, { scope, requestId, employeeId, reference, department, today }),
   ]);
   const paidBefore =
@@ -46,7 +44,7 @@ export async function reviewRequest<Type extends RequestType>(
   return {
     errors,
     lines,
-    assessment: { ...assessment, notices: [...assessment.notices, ...notices, ...paidBefore] },
+    assessment: { ...assessment, notices: [...assessment.notices, ...paidBefore] },
     content: {
       fields,
       headline: {
@@ -64,7 +62,7 @@ export async function reviewRequest<Type extends RequestType>(
       lastDay: endDate,
       tripId,
     },
-    files,
+    ...checkedFiles,
     route: planRoute(reference.chains[type], total, reference.approvers),
   };
 }

@@ -1,5 +1,5 @@
 /** Turns a stored request into what one reader may see of it. */
-import type { Assessment } from '@expense-approval/core/contracts/assessment';
+import type { Assessment, Notice } from '@expense-approval/core/contracts/assessment';
 import { type Fields, type TaggedFields, tagFields } from '@expense-approval/core/contracts/fields';
 import type {
   AnyRequest,
@@ -10,6 +10,8 @@ import type {
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
+import { readingOf } from '../../storage/readings';
+import type { FileReading } from '../../storage/requests/receipts';
 import type { StoredRequest } from '../../storage/requests/records';
 import type { ActionRow } from '../../storage/requests/timeline';
 import type { Directory } from '../directory';
@@ -24,6 +26,8 @@ interface Visible {
   fields: Fields;
   assessment: Assessment;
   files: FileRef[];
+  readings: FileReading[];
+  receiptNotices: Notice[];
   steps: RouteStep[];
 }
 
@@ -41,10 +45,16 @@ function timelineEntry(
 }
 
 /** The applicant learns nothing of colleagues' claims, and approvers get no list of the applicant's other ones. */
-function disclosed(assessment: Assessment, relation: Relation): Assessment {
+function disclosed({ assessment, receiptNotices }: Visible, relation: Relation): Assessment {
+  const notices = [...assessment.notices, ...receiptNotices];
   return relation === 'applicant'
-    ? { ...assessment, notices: assessment.notices.filter((notice) => !notice.approversOnly) }
-    : { ...assessment, spending: assessment.spending.map((trip) => ({ ...trip, claims: [] })) };
+    ? { ...assessment, notices: notices.filter((notice) => !notice.approversOnly) }
+    : { ...assessment, notices, spending: assessment.spending.map((trip) => ({ ...trip, claims: [] })) };
+}
+
+function filesWithReadings({ files, readings }: Visible): RequestDetail['files'] {
+  const byId = new Map(readings.map((stored) => [stored.id, readingOf(stored)]));
+  return files.map((file) => ({ ...file, reading: byId.get(file.id) }));
 }
 
 function present<Type extends RequestType>(
@@ -68,13 +78,13 @@ async function compose(
     tagFields(type, visible.fields),
     Object.assign(
       headerOf(request, steps[request.currentStep - 1], directory),
-      disclosed(visible.assessment, relation),
+      disclosed(visible, relation),
       comparison,
       {
         round,
         route: visible.steps,
         timeline,
-        files: visible.files,
+        files: filesWithReadings(visible),
         allowed: allowedFor(relation, request),
       },
     ),
@@ -84,14 +94,21 @@ async function compose(
 export function viewWorkingCopy(
   context: Context,
   stored: StoredRequest,
-  { content, assessment, files, route }: RequestReview,
+  { content, assessment, files, readings, receiptNotices, route }: RequestReview,
 ): Promise<AnyRequest> {
-  return compose(context, stored, { fields: content.fields, assessment, files, steps: route.steps });
+  return compose(context, stored, {
+    fields: content.fields,
+    assessment,
+    files,
+    readings,
+    receiptNotices: receiptNotices.map(({ notice }) => notice),
+    steps: route.steps,
+  });
 }
 
 /** The owner of an editable request sees their working copy; everyone else sees what was last submitted. */
 export async function view(context: Context, stored: StoredRequest): Promise<AnyRequest> {
-  const { request, submitted } = stored;
+  const { request, submitted, readings, receiptNotices } = stored;
   const { id: requestId, employeeId, type, status } = request;
   if (!submitted || (isEditable(status) && employeeId === context.actor.id)) {
     return viewWorkingCopy(
@@ -110,5 +127,5 @@ export async function view(context: Context, stored: StoredRequest): Promise<Any
     timeline: stored.timeline.map((action) => timelineEntry(action, context.directory)),
   });
   const steps = stored.steps.map((step) => routeStepOf(step, context.directory));
-  return compose(context, stored, { ...submitted, assessment, steps });
+  return compose(context, stored, { ...submitted, assessment, readings, receiptNotices, steps });
 }

@@ -2,6 +2,7 @@ import { type SQL, and, count, eq, gt, isNull, lte, max, sql } from 'drizzle-orm
 import type { Scope } from '../database';
 import { type BatchOrigin, batches, payables } from '../schema/batches';
 import { requests } from '../schema/requests';
+import { receiptsAsBatched } from './receipts';
 
 export type BatchRow = typeof batches.$inferSelect;
 
@@ -68,7 +69,7 @@ export async function deleteBatch(scope: Scope, number: number): Promise<void> {
   const { orm, orgId } = scope;
   await orm
     .update(payables)
-    .set({ batch: null })
+    .set({ batch: null, receipts: null })
     .where(and(eq(payables.orgId, orgId), eq(payables.batch, number)));
   await orm.delete(batches).where(isBatch(scope, number));
 }
@@ -95,7 +96,7 @@ export async function assignWaiting(
 ): Promise<number> {
   const { rowCount } = await scope.orm
     .update(payables)
-    .set({ batch })
+    .set({ batch, receipts: receiptsAsBatched })
     .where(
       and(
         isWaiting(scope),

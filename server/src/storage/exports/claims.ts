@@ -1,9 +1,9 @@
-import type { Finding } from '@expense-approval/core/contracts/assessment';
+import type { Finding, Notice } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { revisionOf } from '../directory';
-import { payables } from '../schema/batches';
+import { type BatchedReceipts, payables } from '../schema/batches';
 import { actions, claimLines, requests, rounds } from '../schema/requests';
 
 export type ExportedClaim = {
@@ -13,6 +13,9 @@ export type ExportedClaim = {
   employeeId: string;
   fields: ClaimFields;
   findings: Finding[];
+  /** Those that were stored with the round. */
+  notices: Notice[];
+  receipts: BatchedReceipts | null;
   /** What was stored of each line at submit. */
   charges: [baseAmount: number, department: string, costCentre: string, tripSerial: number | null][];
   /** Those of its last round, in order, each with the time in seconds since 1970. */
@@ -32,13 +35,13 @@ export async function selectBatchPage(
 ): Promise<ExportedClaim[]> {
   const { rows } = await orm.execute<ExportedClaim>(sql`
     with page as (
-      select id, claim.serial, round, employee_id
+      select id, claim.serial, round, employee_id, receipts
       from (
-        select claim_id from ${payables} where org_id = ${orgId} and batch = ${batch} and serial > ${afterSerial}
+        select claim_id, receipts from ${payables} where org_id = ${orgId} and batch = ${batch} and serial > ${afterSerial}
         order by serial limit ${limit}
       ) listed join ${requests} claim on claim.id = claim_id)
     select page.serial, ${revisionOf(orgId)} as revision, page.employee_id as "employeeId", submitted.fields,
-      submitted.assessment -> 'findings' as findings,
+      submitted.assessment -> 'findings' as findings, submitted.assessment -> 'notices' as notices, receipts,
       (select json_agg(json_build_array(base_amount, department_name, cost_centre,
           (select serial from ${requests} where id = line.trip_id)) order by position)
         from ${claimLines} line where request_id = page.id and round = page.round) as charges,

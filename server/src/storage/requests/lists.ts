@@ -7,6 +7,7 @@ import { exportedAt } from '../exports/batches';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
+import { receiptNoticeKindsOfRequest } from './receipt-notices';
 import type { RequestRow } from './records';
 import { type Search, type SearchWithNames, matchesSearch, matchesSearchOrApplicant } from './search';
 import { openStepOfRequest } from './steps';
@@ -139,6 +140,7 @@ function inboxStatement(list: InboxList, searching: boolean) {
         request: headerColumns,
         openStep: openStepOfRequest,
         headline: asSubmitted<Headline>('headline'),
+        receiptNotices: receiptNoticeKindsOfRequest,
         assignment: { openedAt: held.openedAt, decision: held.decision, decidedAt: held.decidedAt },
         revision: revisionOf(orgId),
         isAtDepth: held.isAtDepth,

@@ -4,6 +4,8 @@ import { exportedAt } from '../exports/batches';
 import { organisations } from '../schema/organisation';
 import { assignments, type claimLines, idempotencyKeys, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';
+import { receiptNoticesOfRequest } from './receipt-notices';
+import { readingsOfRequest } from './receipts';
 import { stepsOfRequest } from './steps';
 import { timelineOfRequest } from './timeline';
 
@@ -26,6 +28,8 @@ export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>)
       submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
       steps: stepsOfRequest,
       timeline: timelineOfRequest,
+      readings: readingsOfRequest,
+      receiptNotices: receiptNoticesOfRequest,
       inInbox: assignments.open,
       earlierCall: { fingerprint: idempotencyKeys.fingerprint, answer: idempotencyKeys.answer },
     })
@@ -56,7 +60,10 @@ export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>)
 export type LookupRow = Awaited<ReturnType<typeof selectRequest>>[number];
 
 /** All that one reader's view of a request is made from. */
-export interface StoredRequest extends Pick<LookupRow, 'submitted' | 'steps' | 'timeline' | 'inInbox'> {
+export interface StoredRequest extends Pick<
+  LookupRow,
+  'submitted' | 'steps' | 'timeline' | 'readings' | 'receiptNotices' | 'inInbox'
+> {
   request: RequestRow;
 }
 

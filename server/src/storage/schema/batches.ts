@@ -1,5 +1,7 @@
+import type { Notice } from '@expense-approval/core/contracts/assessment';
+import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { exact, moment } from '../columns';
+import { document, exact, moment } from '../columns';
 import { orgReference } from './organisation';
 
 /**
@@ -25,9 +27,19 @@ export const batches = pgTable(
   (table) => [primaryKey({ name: 'batches_key', columns: [table.orgId, table.number] })],
 );
 
+export type BatchedReading = Pick<
+  ReceiptFacts,
+  'total' | 'currency' | 'tax' | 'seller' | 'invoiceNumber' | 'certain' | 'invoiceKeys'
+>;
+
+export interface BatchedReceipts {
+  files: { id: string; reading: BatchedReading }[];
+  notices: Notice[];
+}
+
 /**
  * The batch that a claim is in. A trigger on `requests` adds the row when a claim is approved, unless it has one from
- * being paid before a restore. Narrow and without foreign keys, since a batch rewrites tens of thousands at once.
+ * being paid before a restore. Without foreign keys, since a batch rewrites tens of thousands at once.
  */
 export const payables = pgTable(
   'payables',
@@ -37,6 +49,8 @@ export const payables = pgTable(
     serial: integer().notNull(),
     /** Null while it waits for one. */
     batch: integer(),
+    /** What was known of its receipts when the batch was made. Null in a migrated or recovered batch. */
+    receipts: document<BatchedReceipts>(),
   },
   (table) => [index('payables_by_batch').on(table.orgId, table.batch, table.serial)],
 );

@@ -35,7 +35,8 @@ export function createQueryClient(): QueryClient {
         refetchInterval: ({ state }) => isTemporary(state.error) && pollMs,
       },
       // An action fails while offline; it must not fire by itself later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // None is collected, since the collector polls one that is pending for as long as it is.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }

@@ -9,6 +9,8 @@ export const limits = {
   amountPlaces: 2,
   ratePlaces: 10,
   spanDays: 366,
+  /** After the destination. */
+  stops: 9,
   text: 500,
   title: 100,
   shortestReason: 5,

@@ -2,6 +2,7 @@
 import { type ClaimFields, type Line, tripFieldsSchema } from '../src/contracts/fields';
 import type { CountedClaim, CountedTrip, Standard } from '../src/contracts/reference';
 import { completeLine, flaggedLineIds, reviewClaim } from '../src/rules/claim';
+import { reviewTrip } from '../src/rules/trip';
 
 export const seeded = { seed: 20270301, numRuns: 500 };
 
@@ -42,6 +43,27 @@ export function trip(changes: Partial<CountedTrip> = {}): CountedTrip {
     costCentre: 'CC-210',
     ...changes,
   };
+}
+
+export function stop(day: number, cityId: string | null, hotelRate: number | null = null) {
+  return { from: march(day), cityId, destinationName: null, hotelRate };
+}
+
+/** Reviews a trip's fields as a new request. */
+export function reviewPlan(
+  { id, number, status, allowances, formerIds, ...fields }: CountedTrip,
+  setting: Setting = {},
+) {
+  const { trips = [], others = [], standards = policy.standards, today = march(1) } = setting;
+  const reference = { cities, standards, costCentres: ['CC-210'] };
+  const { assessment, errors } = reviewTrip(fields, {
+    requestId: 'this',
+    reference,
+    trips,
+    claims: others,
+    today,
+  });
+  return { ...assessment, errors };
 }
 
 let serial = 0;

@@ -12,9 +12,11 @@ import { payslips } from './payslips';
 import { problems } from './problems';
 import { profile } from './profile';
 import { receipts } from './receipts';
+import { replacement } from './replacement';
 import { requests } from './requests';
 import { route } from './route';
 import { signIn } from './sign-in';
+import { stops } from './stops';
 import type { KeysOf } from './texts';
 import { vocabulary } from './vocabulary';
 
@@ -31,9 +33,11 @@ export const areas = {
   problems,
   profile,
   receipts,
+  replacement,
   requests,
   route,
   signIn,
+  stops,
   vocabulary,
 };
 

@@ -3,8 +3,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 type RequestRef = { type: RequestType; id: string };
 
-/** A form opens the draft `id`, a copy of `copyOf`, or a new request, which for a claim may name its trip. */
-export type FormParams = { id?: string; tripId?: string; copyOf?: string };
+/** A form opens the draft `id`, a copy of `copyOf`, a change of `changeOf`, or a new request, which for a claim may name its trip. */
+export type FormParams = { id?: string; tripId?: string; copyOf?: string; changeOf?: string };
 
 export type TabParams = { Home: undefined; Approvals: undefined; Profile: undefined };
 

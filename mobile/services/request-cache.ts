@@ -50,6 +50,8 @@ export function rememberRequest(client: QueryClient, request: AnyRequest): void 
   if (request.status === 'draft')
     return void client.invalidateQueries({ queryKey: requestKeys.lists(request.type) });
   void refreshAfterChange(client);
+  // A change that is submitted or withdrawn alters what may be done with the request that it names.
+  if (request.replaces) void client.invalidateQueries({ queryKey: requestKeys.detail(request.replaces.id) });
   // A claim moves its trips' bars without raising their versions, so nothing else renews their synced copies.
   for (const { tripId } of request.spending) {
     if (tripId !== request.id && client.getQueryData(requestKeys.detail(tripId))) {

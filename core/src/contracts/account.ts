@@ -99,7 +99,7 @@ export const deviceTokenSchema = z.strictObject({
   platform: z.enum(['ios', 'android', 'web']),
 });
 
-const notificationEvents = ['assigned', 'approved', 'rejected', 'returned'] as const;
+const notificationEvents = ['assigned', 'approved', 'rejected', 'returned', 'cancelled'] as const;
 export type NotificationEvent = (typeof notificationEvents)[number];
 
 const notificationSchema = z.object({

@@ -2,10 +2,19 @@
 import * as z from 'zod';
 import { categories, standardCategories, statuses, transportClasses } from './vocabulary';
 
+/** A listed city, or else a destination as it was typed. */
+export const destinationSchema = z.object({
+  cityId: z.string().nullable(),
+  destinationName: z.string().nullable(),
+});
+export type Destination = z.infer<typeof destinationSchema>;
+
 export const findingSchema = z.object({
   kind: z
     .enum(['hotelRate', 'transportClass', 'night', 'allowance', 'day', 'month'])
-    .describe('The first two are on trips. For `transportClass`, limit and value are class levels'),
+    .describe(
+      'The first two are on trips, and `allowance` on a change of one. For `transportClass`, limit and value are class levels',
+    ),
   category: z.enum(standardCategories),
   limit: z.number(),
   value: z.number(),
@@ -13,6 +22,7 @@ export const findingSchema = z.object({
   from: z.string().optional().describe('The first night, the day, or the month as `2027-03`'),
   to: z.string().optional().describe('The last night'),
   tripId: z.string().optional(),
+  stop: destinationSchema.optional().describe('For `hotelRate` on a trip with stops'),
   allowedClass: z.enum(transportClasses).optional(),
   chosenClass: z.enum(transportClasses).optional(),
 });
@@ -27,6 +37,7 @@ const noticeSchema = z.object({
     'estimateOverAllowance',
     'overEstimate',
     'overlappingTrip',
+    'pastDates',
     'dateOutsideTrip',
     'futureDate',
     ...receiptNoticeKinds,
@@ -49,11 +60,23 @@ export function isReceiptNotice({ kind }: Notice): boolean {
   return receiptNoticeKinds.some((receiptKind) => receiptKind === kind);
 }
 
-export const allowanceSchema = z.object({
-  category: z.enum(standardCategories),
+const limitSchema = z.object({
   limit: z.number(),
   unit: z.enum(['perNight', 'perDay', 'perTrip']),
+  transportClass: z.enum(transportClasses).nullish(),
+});
+export type Limit = z.infer<typeof limitSchema>;
+
+export const allowanceSchema = z.object({
+  category: z.enum(standardCategories),
+  ...limitSchema.shape,
   allowance: z.number(),
+  byStop: z
+    .array(limitSchema.nullable())
+    .optional()
+    .describe(
+      'On a trip with stops: from the destination on, null where there is no standard. `limit` is the highest',
+    ),
 });
 export type Allowance = z.infer<typeof allowanceSchema>;
 
@@ -62,6 +85,8 @@ const tripSpendingSchema = z.object({
   number: z.string(),
   destinationCityId: z.string().nullable(),
   destinationName: z.string().nullable(),
+  stops: z.array(destinationSchema).optional(),
+  cancelledAt: z.string().optional(),
   startDate: z.string(),
   endDate: z.string(),
   estimate: z.number(),
@@ -92,6 +117,7 @@ export type LeaveCharge = z.infer<typeof leaveChargeSchema>;
 
 export const assessmentSchema = z.object({
   total: z.number().describe("A trip's estimate, a claim's total or a leave request's days"),
+  routedTotal: z.number().optional().describe('For a change: the larger of its total and the old one'),
   findings: z.array(findingSchema),
   notices: z.array(noticeSchema),
   noStandard: z.array(z.enum(categories)),

@@ -11,6 +11,16 @@ function orEmpty<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNu
 const longText = textSchema(limits.text);
 const shortText = textSchema(limits.title);
 
+const replacesId = idSchema.nullish().describe("The applicant's approved request that this one changes");
+
+export const stopSchema = z.strictObject({
+  from: orEmpty(daySchema).describe('The day of arrival'),
+  cityId: orEmpty(idSchema),
+  destinationName: orEmpty(shortText),
+  hotelRate: orEmpty(amountSchema),
+});
+export type Stop = z.infer<typeof stopSchema>;
+
 export const tripFieldsSchema = z.strictObject({
   destinationCityId: orEmpty(idSchema),
   destinationName: orEmpty(shortText).describe('A destination that is not in the list; it counts as tier 3'),
@@ -21,7 +31,12 @@ export const tripFieldsSchema = z.strictObject({
   hotelRate: orEmpty(amountSchema),
   estimatedTotal: orEmpty(amountSchema),
   costCentre: orEmpty(shortText),
-  reasons: z.strictObject({ hotel: longText.optional(), transport: longText.optional() }).default({}),
+  reasons: z
+    .strictObject({ hotel: longText, transport: longText, meal: longText, other: longText })
+    .partial()
+    .default({}),
+  stops: z.array(stopSchema).max(limits.stops).optional().describe('After the destination, in order'),
+  replacesId,
 });
 export type TripFields = z.infer<typeof tripFieldsSchema>;
 
@@ -58,6 +73,7 @@ export const leaveFieldsSchema = z.strictObject({
   endHalf: z.enum(halves).default('full'),
   reason: longText.default(''),
   attachmentId: orEmpty(idSchema),
+  replacesId,
 });
 export type LeaveFields = z.infer<typeof leaveFieldsSchema>;
 

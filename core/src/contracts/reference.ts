@@ -60,6 +60,11 @@ const countedTripSchema = z.object({
   endDate: z.string(),
   estimatedTotal: z.number(),
   allowances: z.array(allowanceSchema).optional().describe('The limits stored at its submit'),
+  formerIds: z
+    .array(z.string())
+    .optional()
+    .describe('The trips that it has replaced, whose claims count on it'),
+  cancelledAt: z.string().optional(),
 });
 export type CountedTrip = z.infer<typeof countedTripSchema>;
 
@@ -68,12 +73,16 @@ const countedClaimSchema = z.object({
   title: z.string(),
   tripId: z.string().nullable(),
   lines: z.array(
-    lineSchema.pick({ date: true, category: true, amount: true, currency: true, fxRate: true, nights: true }),
+    lineSchema
+      .pick({ date: true, category: true, amount: true, currency: true, fxRate: true, nights: true })
+      .extend({
+        tripId: z.string().nullish().describe('The trip that it was on at submit'),
+      }),
   ),
 });
 export type CountedClaim = z.infer<typeof countedClaimSchema>;
 
-/** One employee's pending and approved trips and claims. */
+/** One employee's pending and approved trips and claims, without the trips that were replaced. */
 export const spendingSchema = z.object({
   trips: z.array(countedTripSchema),
   claims: z.array(countedClaimSchema).describe('Latest first'),
@@ -97,7 +106,7 @@ export const leaveBalancesSchema = z.object({ items: z.array(leaveBalanceSchema)
 
 const countedLeaveSchema = z.object({
   ...counted,
-  ...leaveFieldsSchema.pick({ leaveTypeId: true, startHalf: true, endHalf: true }).shape,
+  ...leaveFieldsSchema.pick({ leaveTypeId: true, startHalf: true, endHalf: true, replacesId: true }).shape,
   start: z.string(),
   end: z.string(),
   charges: z.array(z.object({ year: z.number(), days: z.number() })),

@@ -1,7 +1,13 @@
 /** Requests as the API answers them, and the calls that list, save and move them. */
 import * as z from 'zod';
 import { limits } from '../limits';
-import { assessmentSchema, findingSchema, leaveChargeSchema, receiptNoticeKinds } from './assessment';
+import {
+  assessmentSchema,
+  findingSchema,
+  leaveChargeSchema,
+  destinationSchema,
+  receiptNoticeKinds,
+} from './assessment';
 import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } from './fields';
 import { filter, momentSchema, personSchema, textSchema, versionSchema } from './primitives';
 import { readingSchema } from './readings';
@@ -16,7 +22,7 @@ export type ActionBody = z.infer<typeof actionBodySchema>;
 
 const timelineEntrySchema = z.object({
   id: z.string(),
-  action: z.enum([...actions, 'dismiss', 'reassign', 'recount']),
+  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel']),
   round: z.number(),
   step: z.number().describe("0 for the applicant's own actions"),
   role: z.enum(approverRoles).nullable(),
@@ -27,6 +33,7 @@ const timelineEntrySchema = z.object({
   skipped: z.array(skippedStepSchema).optional().describe('On `submit`: the steps left out, and why'),
   from: z.array(personSchema).optional().describe('On `reassign`'),
   to: z.array(personSchema).optional().describe('On `reassign`'),
+  number: z.string().optional().describe('On `replace`: the change that took its place'),
   days: z
     .object({ before: z.number(), after: z.number() })
     .optional()
@@ -68,6 +75,8 @@ const headerSchema = z.object({
   waitingOn: routeStepSchema.extend({ since: momentSchema }).nullable().describe('Who has a pending request'),
   exportedAt: momentSchema.nullable().describe('When an approved claim went to finance'),
   dismissedAt: momentSchema.nullable().describe('When the applicant set a returned request aside'),
+  replacedById: z.string().nullable().describe('The approved change that took the place of a trip or leave'),
+  cancelledAt: momentSchema.nullable().describe('When the applicant called off an approved trip or leave'),
 });
 export type RequestHeader = z.infer<typeof headerSchema>;
 
@@ -75,6 +84,8 @@ const headlineSchema = z.object({
   title: z.string().describe("A trip's purpose, a claim's title or a leave request's reason"),
   destinationCityId: z.string().nullable(),
   destinationName: z.string().nullable(),
+  stops: z.array(destinationSchema).optional(),
+  replacesId: z.string().nullish(),
   leaveTypeId: z.string().nullable(),
   startDate: z.string().nullable(),
   endDate: z.string().nullable(),
@@ -95,6 +106,9 @@ export const fileRefSchema = z.object({
 });
 export type FileRef = z.infer<typeof fileRefSchema>;
 
+const versionLinkSchema = z.object({ id: z.string(), number: z.string(), canOpen: z.boolean() });
+export type VersionLink = z.infer<typeof versionLinkSchema>;
+
 const detailSchema = headerSchema.extend({
   ...assessmentSchema.shape,
   round: z.number(),
@@ -109,8 +123,15 @@ const detailSchema = headerSchema.extend({
     .array(fileRefSchema)
     .optional()
     .describe('The files that `comparedRound` had and this round lacks'),
+  replaces: versionLinkSchema
+    .extend({ changes: z.array(changeSchema) })
+    .optional()
+    .describe('For a change: the request that it names, and what differs from that'),
+  changedBy: versionLinkSchema.optional().describe('Its pending or approved change'),
   files: z.array(fileRefSchema.extend({ reading: readingSchema.optional().describe('On a claim') })),
-  allowed: z.array(z.enum([...actions, 'edit', 'delete', 'dismiss'])).describe('What the reader may do now'),
+  allowed: z
+    .array(z.enum([...actions, 'edit', 'delete', 'dismiss', 'change', 'cancel']))
+    .describe('What the reader may do now'),
 });
 export type RequestDetail = z.infer<typeof detailSchema>;
 

@@ -6,6 +6,10 @@ import { type RequestType, decisions } from '../contracts/vocabulary';
 
 type Flat = Record<string, FieldValue | undefined>;
 
+function under(prefix: string, fields: Flat): Flat {
+  return Object.fromEntries(Object.entries(fields).map(([name, value]) => [`${prefix}.${name}`, value]));
+}
+
 /** Every field but a claim's lines, by its path. */
 function flatten(request: TaggedFields): Flat {
   switch (request.type) {
@@ -14,8 +18,9 @@ function flatten(request: TaggedFields): Flat {
     case 'leave':
       return request.fields;
     case 'trip': {
-      const { reasons, ...rest } = request.fields;
-      return { ...rest, 'reasons.hotel': reasons.hotel, 'reasons.transport': reasons.transport };
+      const { reasons, stops = [], ...rest } = request.fields;
+      const parts = [...stops.map((stop, index) => under(`stops.${index}`, stop)), under('reasons', reasons)];
+      return parts.reduce((flat, part) => ({ ...flat, ...part }), rest);
     }
   }
 }
@@ -72,8 +77,9 @@ interface Round {
   assessment: Pick<Assessment, 'total' | 'spending'>;
 }
 
+/** A linked claim is on one trip: the one that it names, or the one that has replaced that. */
 function tripNumber({ assessment }: Round, id: FieldValue): string | null {
-  return assessment.spending.find(({ tripId }) => tripId === id)?.number ?? null;
+  return id ? (assessment.spending[0]?.number ?? null) : null;
 }
 
 /** The changes of fields, after that of the total, and with the numbers of linked trips. */

@@ -1,6 +1,6 @@
 /** The check during spending. Totals take in every outlay; only the reviewed claim's lines are flagged. */
 import { type Day, monthOf, shiftDay } from '../calendar';
-import { groupBy } from '../collections';
+import { groupBy, unique } from '../collections';
 import type { Finding } from '../contracts/assessment';
 import type { CountedTrip } from '../contracts/reference';
 import type { Category } from '../contracts/vocabulary';
@@ -12,7 +12,9 @@ function ownLineIds(outlays: readonly Outlay[]): string[] {
   return outlays.flatMap((outlay) => outlay.lineId ?? []);
 }
 
-/** Days or nights in a row that the same lines cover, so that each of them has the same total. */
+type StandardOn = (day: Day) => LineStandard | undefined;
+
+/** Nights in a row, at one stop, that the same lines cover, so that each of them has the same total and limit. */
 interface Stretch {
   from: Day;
   /** Exclusive. */
@@ -29,7 +31,9 @@ function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
     steps.set(outlay.date, (steps.get(outlay.date) ?? zero).plus(share));
     steps.set(until, (steps.get(until) ?? zero).minus(share));
   }
-  const edges = [...steps.keys()].sort();
+  const trips = unique(outlays.map(({ trip }) => trip));
+  const arrivals = trips.flatMap((trip) => trip?.stops ?? []).flatMap(({ from }) => from ?? []);
+  const edges = unique([...steps.keys(), ...arrivals]).sort();
   let running = zero;
   return edges.flatMap((from, index) => {
     const until = edges[index + 1];
@@ -39,17 +43,27 @@ function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
 }
 
 /** One finding for each run of nights that are over by the same amount on the same lines. */
-function nightFindings(own: readonly Outlay[], nights: readonly Stretch[], limit: number): Finding[] {
+function nightFindings(
+  own: readonly Outlay[],
+  nights: readonly Stretch[],
+  standardOn: StandardOn,
+): Finding[] {
   const stays = own.map((outlay) => ({ outlay, checkOut: dayAfter(outlay) }));
   const findings: Finding[] = [];
   for (const { from, until, total: value } of nights) {
+    const limit = standardOn(from)?.limit ?? Infinity;
     if (value <= limit) continue;
     const covering = stays.filter(({ outlay, checkOut }) => outlay.date <= from && from < checkOut);
     if (covering.length === 0) continue;
     const lines = ownLineIds(covering.map(({ outlay }) => outlay));
     const to = shiftDay(until, -1);
     const run = findings.at(-1);
-    if (run?.value === value && run.to === shiftDay(from, -1) && run.lines.join() === lines.join())
+    if (
+      run?.value === value &&
+      run.limit === limit &&
+      run.to === shiftDay(from, -1) &&
+      run.lines.join() === lines.join()
+    )
       run.to = to;
     else findings.push({ kind: 'night', category: 'hotel', limit, value, lines, from, to });
   }
@@ -73,11 +87,18 @@ function largestLines(outlays: readonly Outlay[], limit: number): Outlay[] {
 }
 
 /** A finding for each day or month whose total is over the limit. */
-function periodFindings({ category, limit, unit }: LineStandard, outlays: readonly Outlay[]): Finding[] {
-  const kind = unit === 'perDay' ? 'day' : 'month';
+function periodFindings(
+  kind: 'day' | 'month',
+  outlays: readonly Outlay[],
+  standardOn: StandardOn,
+): Finding[] {
   const periods = groupBy(outlays, ({ date }) => (kind === 'day' ? date : monthOf(date)));
   return [...periods].flatMap(([from, inPeriod]): Finding[] => {
-    const value = ownLineIds(inPeriod).length > 0 ? totalOf(inPeriod) : 0;
+    const own = inPeriod.find(({ lineId }) => lineId !== null);
+    const standard = own && standardOn(own.date);
+    if (!standard) return [];
+    const { category, limit } = standard;
+    const value = totalOf(inPeriod);
     if (value <= limit) return [];
     const lines = ownLineIds(kind === 'day' ? inPeriod : largestLines(inPeriod, limit));
     return [{ kind, category, limit, value, lines, from }];
@@ -121,20 +142,24 @@ export function checkOutlays(
     for (const [trip, group] of groupBy(ofCategory, (outlay) => outlay.trip)) {
       const own = group.filter((outlay) => outlay.lineId !== null);
       if (own.length === 0) continue;
-      const standard = lineStandard(policy, category, trip, claimCityId);
-      if (!standard) {
-        noStandard.add(category);
-      } else if (category === 'hotel') {
-        // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none.
-        nights ??= stretchesOf(ofCategory);
-        const nightsOver = nightFindings(own, nights, standard.limit);
+      const standardOn: StandardOn = (day) => lineStandard(policy, category, trip, claimCityId, day);
+      const standards = own.map(({ date }) => standardOn(date));
+      if (standards.includes(undefined)) noStandard.add(category);
+      const standard = standards.find(Boolean);
+      // What is spent at a stop with no standard takes nothing from the other stops' allowance.
+      const limited = trip?.stops?.length ? group.filter(({ date }) => standardOn(date)) : group;
+      if (category === 'hotel' && !trip?.cancelledAt) {
+        // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none. A fee is no stay.
+        nights ??= stretchesOf(ofCategory.filter((outlay) => !outlay.trip?.cancelledAt));
+        const nightsOver = nightFindings(own, nights, standardOn);
         findings.push(...nightsOver);
-        if (trip) findings.push(...allowanceFindings(policy, trip, standard, group, nightsOver));
-      } else if (trip) {
-        const daysOver = standard.unit === 'perDay' ? periodFindings(standard, group) : [];
-        findings.push(...allowanceFindings(policy, trip, standard, group, daysOver));
-      } else {
-        findings.push(...periodFindings(standard, group));
+        if (trip && standard)
+          findings.push(...allowanceFindings(policy, trip, standard, limited, nightsOver));
+      } else if (trip && standard) {
+        const daysOver = standard.unit === 'perDay' ? periodFindings('day', limited, standardOn) : [];
+        findings.push(...allowanceFindings(policy, trip, standard, limited, daysOver));
+      } else if (standard) {
+        findings.push(...periodFindings(standard.unit === 'perDay' ? 'day' : 'month', group, standardOn));
       }
     }
   }

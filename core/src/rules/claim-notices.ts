@@ -33,7 +33,9 @@ export function claimNotices(
 ): Notice[] {
   return [
     ...spending.flatMap(overEstimateNotices),
-    ...spending.flatMap((trip) => overlapNotices(trip.tripId, trip.startDate, trip.endDate, trips)),
+    ...spending.flatMap((trip) =>
+      trip.cancelledAt ? [] : overlapNotices(trip.tripId, trip.startDate, trip.endDate, trips),
+    ),
     ...aboutLines(
       'dateOutsideTrip',
       outlays.filter(({ trip, date }) => trip && !covers(trip, date)),

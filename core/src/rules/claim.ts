@@ -8,7 +8,7 @@ import { limits } from '../limits';
 import { claimTotal } from '../money';
 import { checkOutlays } from './claim-findings';
 import { claimNotices } from './claim-notices';
-import { approvedTrips, countedOutlays, outlaysOf, tripSpending } from './outlays';
+import { approvedTrips, countedOutlays, currentTrip, outlaysOf, tripSpending } from './outlays';
 import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
 import type { Policy } from './standards';
 
@@ -53,7 +53,7 @@ export function reviewClaim(
   { requestId, reference, spending, today }: ClaimContext,
 ): Review {
   const approved = approvedTrips(spending.trips);
-  const linked = approved.find((trip) => trip.id === claim.tripId);
+  const linked = currentTrip(approved, claim.tripId);
   const own = outlaysOf(claim, approved, null);
   const outlays = [...own, ...countedOutlays(spending, requestId)];
   const { findings, noStandard } = checkOutlays(reference, outlays, claim.cityId);

@@ -4,16 +4,25 @@ import { groupBy } from '../collections';
 import { type Assessment, type LeaveCharge, emptyAssessment } from '../contracts/assessment';
 import type { LeaveFields } from '../contracts/fields';
 import type { FieldError } from '../contracts/problem';
-import type { Holiday, LeaveBalance, LeaveLedger, LeaveType, Reference } from '../contracts/reference';
+import type {
+  CountedLeave,
+  Holiday,
+  LeaveBalance,
+  LeaveLedger,
+  LeaveType,
+  Reference,
+} from '../contracts/reference';
 import type { TimelineEntry } from '../contracts/requests';
 import type { Half } from '../contracts/vocabulary';
 import { sum } from '../money';
-import { type Review, missingFields, spanErrors, unknownChoice } from './review';
+import { findReplaced } from './replacement';
+import { type Review, missingFields, pastDatesNotices, spanErrors, unknownChoice } from './review';
 
 export interface LeaveContext {
   requestId: string;
   reference: Pick<Reference, 'leaveTypes' | 'holidays'>;
   ledger: LeaveLedger;
+  today: Day;
 }
 
 interface Span {
@@ -62,12 +71,32 @@ export function asRecounted(
   return charges ? { ...assessment, charges, total: totalDays(charges) } : assessment;
 }
 
+export function daysIn(year: number, charges: CountedLeave['charges']): number {
+  return charges.find((charge) => charge.year === year)?.days ?? 0;
+}
+
+/** While a change is pending the old leave still counts, so the change holds only the days that it adds. */
+function daysHeld(leave: CountedLeave, year: number, { requests }: LeaveLedger): number {
+  const old = requests.find(({ id }) => id === leave.replacesId);
+  const alreadyTaken = old?.leaveTypeId === leave.leaveTypeId ? daysIn(year, old.charges) : 0;
+  return Math.max(0, daysIn(year, leave.charges) - alreadyTaken);
+}
+
+/** As if that leave, and any pending change of it, were gone. */
+export function ledgerWithout(ledger: LeaveLedger, goneId: string | null | undefined): LeaveLedger {
+  if (!goneId) return ledger;
+  const requests = ledger.requests.filter(
+    ({ id, status, replacesId }) => id !== goneId && (status !== 'pending' || replacesId !== goneId),
+  );
+  return { ...ledger, requests };
+}
+
 export function leaveBalance(type: LeaveType, year: number, ledger: LeaveLedger): LeaveBalance {
   const imported = ledger.entitlements.find((entry) => entry.leaveTypeId === type.id && entry.year === year);
   const daysThatAre = (status: 'pending' | 'approved'): number[] =>
     ledger.requests
       .filter((request) => request.leaveTypeId === type.id && request.status === status)
-      .flatMap((request) => request.charges.filter((charge) => charge.year === year).map(({ days }) => days));
+      .map((request) => daysHeld(request, year, ledger));
   const entitled = imported?.entitled ?? type.annualDays;
   const used = sum([imported?.used ?? 0, ...daysThatAre('approved')]);
   const pending = sum(daysThatAre('pending'));
@@ -94,11 +123,16 @@ function overlaps(a: Span, b: Span): boolean {
   return bounds(a).first <= bounds(b).last && bounds(b).first <= bounds(a).last;
 }
 
-export function reviewLeave(leave: LeaveFields, { requestId, reference, ledger }: LeaveContext): Review {
+export function reviewLeave(
+  leave: LeaveFields,
+  { requestId, reference, ledger, today }: LeaveContext,
+): Review {
   const type = reference.leaveTypes.find(({ id }) => id === leave.leaveTypeId);
   const { start, end } = leave;
   const dateErrors = spanErrors('end', start, end);
+  const { replaced, errors: replacementErrors } = findReplaced(requestId, leave.replacesId, ledger.requests);
   const errors = [
+    ...replacementErrors,
     ...missingFields(leave, ['leaveTypeId', 'start', 'end', 'reason']),
     ...unknownChoice('leaveTypeId', leave.leaveTypeId, reference.leaveTypes),
     ...dateErrors,
@@ -108,7 +142,7 @@ export function reviewLeave(leave: LeaveFields, { requestId, reference, ledger }
   if (!start || !end || dateErrors.length > 0) return { assessment: emptyAssessment, errors };
 
   const span = { ...leave, start, end };
-  const others = { ...ledger, requests: ledger.requests.filter(({ id }) => id !== requestId) };
+  const others = ledgerWithout(ledgerWithout(ledger, requestId), replaced?.id);
   const byYear = leaveDaysByYear(span, reference.holidays);
   const total = totalDays(byYear);
   const charges = byYear.flatMap(({ year, days }): LeaveCharge[] =>
@@ -122,5 +156,7 @@ export function reviewLeave(leave: LeaveFields, { requestId, reference, ledger }
   const overdrawn = charges.find(({ days, remaining }) => days > remaining);
   if (overdrawn) errors.push({ path: 'end', code: 'insufficientBalance', limit: overdrawn.remaining });
 
-  return { assessment: { ...emptyAssessment, total, charges }, errors };
+  const routing = replaced && { routedTotal: Math.max(total, totalDays(replaced.charges)) };
+  const notices = pastDatesNotices(end, today);
+  return { assessment: { ...emptyAssessment, total, ...routing, notices, charges }, errors };
 }

@@ -6,6 +6,7 @@ import type { Line } from '../contracts/fields';
 import type { CountedClaim, CountedTrip, Spending } from '../contracts/reference';
 import { type Category, categories } from '../contracts/vocabulary';
 import { type Decimal, baseAmount, roundMoney, sum } from '../money';
+import { destinationOf, stopIndexOn } from './itinerary';
 import { type Policy, allowancesOf } from './standards';
 
 export interface Outlay {
@@ -33,15 +34,29 @@ export function covers(trip: CountedTrip, date: Day): boolean {
   return trip.startDate <= date && date <= trip.endDate;
 }
 
-/** The claim's linked trip, or else the first that has the line's day or, for a hotel, its first night. */
+/** The trip with that id, or the one that has replaced it. */
+export function currentTrip(trips: readonly CountedTrip[], id: string | null): CountedTrip | undefined {
+  return id ? trips.find((trip) => trip.id === id || trip.formerIds?.includes(id)) : undefined;
+}
+
+/**
+ * The claim's linked trip, or else the first that has the line's day or, for a hotel, its first night.
+ * A line that was submitted on a trip follows it through a change, whatever the new dates.
+ */
 export function tripOfLine(
   approved: readonly CountedTrip[],
   linkedId: string | null,
-  { date, category }: Pick<Line, 'date' | 'category'>,
+  { date, category, tripId }: Pick<Line, 'date' | 'category'> & { tripId?: string | null },
 ): CountedTrip | null {
-  if (linkedId) return approved.find((trip) => trip.id === linkedId) ?? null;
+  if (linkedId) return currentTrip(approved, linkedId) ?? null;
+  const successor = tripId && approved.find((trip) => trip.formerIds?.includes(tripId));
+  if (successor) return successor;
   if (!date) return null;
-  return approved.find((trip) => covers(trip, date) && (category !== 'hotel' || date < trip.endDate)) ?? null;
+  return (
+    approved.find(
+      (trip) => !trip.cancelledAt && covers(trip, date) && (category !== 'hotel' || date < trip.endDate),
+    ) ?? null
+  );
 }
 
 type Filed = { tripId: string | null; lines: readonly (CountedClaim['lines'][number] & { id?: string })[] };
@@ -93,6 +108,8 @@ export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonl
     number: trip.number,
     destinationCityId: trip.destinationCityId,
     destinationName: trip.destinationName,
+    ...(trip.stops?.length ? { stops: trip.stops.map(destinationOf) } : {}),
+    ...(trip.cancelledAt ? { cancelledAt: trip.cancelledAt } : {}),
     startDate: trip.startDate,
     endDate: trip.endDate,
     estimate: trip.estimatedTotal,
@@ -118,7 +135,7 @@ export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonl
   };
 }
 
-/** The first run of a trip's nights that no hotel line covers yet, for the form to offer. */
+/** The first run of a trip's nights that no hotel line covers yet, within one stop, for the form to offer. */
 export function unclaimedStay(
   trip: CountedTrip,
   outlays: readonly Outlay[],
@@ -130,9 +147,14 @@ export function unclaimedStay(
     stays.some(({ checkIn, checkOut }) => checkIn <= night && night < checkOut);
   const nights = consecutiveDays(trip.startDate, nightsBetween(trip.startDate, trip.endDate));
   const date = nights.find((night) => !isClaimed(night));
-  if (!date) return null;
+  if (!date || trip.cancelledAt) return null;
   return {
     date,
-    nights: nightsBetween(date, nights.find((night) => night > date && isClaimed(night)) ?? trip.endDate),
+    nights: nightsBetween(
+      date,
+      nights.find(
+        (night) => night > date && (isClaimed(night) || stopIndexOn(trip, night) > stopIndexOn(trip, date)),
+      ) ?? trip.endDate,
+    ),
   };
 }

@@ -1,6 +1,6 @@
 /** What the three reviews share. Each of `trip.ts`, `claim.ts` and `leave.ts` has one, for device and server. */
 import { type Day, nightsBetween } from '../calendar';
-import type { Assessment } from '../contracts/assessment';
+import type { Assessment, Notice } from '../contracts/assessment';
 import { characterCount } from '../contracts/primitives';
 import type { FieldError } from '../contracts/problem';
 import { limits } from '../limits';
@@ -34,6 +34,12 @@ export function spanErrors(path: string, start: Day | null, end: Day | null): Fi
   if (end < start) return [{ path, code: 'endBeforeStart' }];
   const tooLong = nightsBetween(start, end) >= limits.spanDays;
   return tooLong ? [{ path, code: 'spanTooLong', limit: limits.spanDays }] : [];
+}
+
+const pastAfterDays = 30;
+
+export function pastDatesNotices(end: Day, today: Day): Notice[] {
+  return nightsBetween(end, today) > pastAfterDays ? [{ kind: 'pastDates' }] : [];
 }
 
 export function unknownChoice(

@@ -1,5 +1,5 @@
-import { type Day, nightsBetween } from '../calendar';
-import type { Allowance } from '../contracts/assessment';
+import type { Day } from '../calendar';
+import type { Allowance, Limit, Destination } from '../contracts/assessment';
 import type { TripFields } from '../contracts/fields';
 import type { CountedTrip, Reference, Standard } from '../contracts/reference';
 import {
@@ -8,7 +8,8 @@ import {
   type StandardUnit,
   standardCategories,
 } from '../contracts/vocabulary';
-import { Decimal, roundMoney } from '../money';
+import { Decimal, roundMoney, sum } from '../money';
+import { isSamePlace, itineraryOf, stopIndexOn } from './itinerary';
 
 export type Policy = Pick<Reference, 'cities' | 'standards' | 'cityStandards'>;
 
@@ -25,10 +26,6 @@ export function placeOf(policy: Policy, cityId: string | null, typedName?: strin
   const city = policy.cities.find(({ id }) => id === cityId);
   if (city) return { cityId, tier: city.tier };
   return typedName ? { cityId: null, tier: unlistedTier } : null;
-}
-
-export function tripPlace(policy: Policy, trip: TripFields): Place | null {
-  return placeOf(policy, trip.destinationCityId, trip.destinationName);
 }
 
 /** Every limit of a category that could apply at a place, a city's own first. With no place, that is all. */
@@ -49,20 +46,67 @@ export function standardFor(policy: Policy, place: Place | null, category: Categ
   return place ? standards[0] : standards.sort((a, b) => a.limitAmount - b.limitAmount)[0];
 }
 
-export function tripAllowances(policy: Policy, place: Place | null, start: Day, end: Day): Allowance[] {
-  const nights = nightsBetween(start, end);
-  const times = { perNight: nights, perDay: nights + 1, perTrip: 1 };
+function currentLimit(
+  policy: Policy,
+  { cityId, destinationName }: Destination,
+  category: Category,
+): Limit | null {
+  const place = placeOf(policy, cityId, destinationName);
+  const standard = place && standardFor(policy, place, category);
+  if (!standard) return null;
+  const { limitAmount: limit, unit, transportClass } = standard;
+  return category === 'transport' ? { limit, unit, transportClass } : { limit, unit };
+}
+
+function keptLimit(policy: Policy, trip: CountedTrip, stopIndex: number, category: Category): Limit | null {
+  const kept = allowancesOf(policy, trip).find((entry) => entry.category === category);
+  if (!kept) return null;
+  const { category: _, allowance, byStop, ...limit } = kept;
+  return byStop ? (byStop[stopIndex] ?? null) : limit;
+}
+
+/** One for each stop of the itinerary. A change keeps the limits of the trip that it replaces, in the cities it keeps. */
+export function stopLimits(
+  policy: Policy,
+  trip: TripFields,
+  category: Category,
+  replaced?: CountedTrip,
+): (Limit | null)[] {
+  const earlier = replaced ? itineraryOf(replaced) : [];
+  return itineraryOf(trip).map((stop) => {
+    const current = currentLimit(policy, stop, category);
+    const index = earlier.findIndex((was) => isSamePlace(was, stop));
+    if (!replaced || index < 0) return current;
+    const kept = keptLimit(policy, replaced, index, category);
+    // Earlier releases stored no class with a trip's limits.
+    return kept && { ...current, ...kept };
+  });
+}
+
+/** Each stop's limit for its own nights or days, and the highest `perTrip` limit once. */
+export function tripAllowances(policy: Policy, trip: TripFields, replaced?: CountedTrip): Allowance[] {
+  const itinerary = itineraryOf(trip);
   return standardCategories.flatMap((category) => {
-    const standard = standardFor(policy, place, category);
-    if (!standard) return [];
-    const { limitAmount: limit, unit } = standard;
-    return { category, limit, unit, allowance: roundMoney(new Decimal(limit).times(times[unit])) };
+    const byStop = stopLimits(policy, trip, category, replaced);
+    const [highest] = byStop.flatMap((limit) => limit ?? []).sort((a, b) => b.limit - a.limit);
+    if (!highest) return [];
+    const shares = byStop.map((stop, index) => {
+      if (!stop || stop.unit === 'perTrip') return 0;
+      const lastDay = stop.unit === 'perDay' && index === itinerary.length - 1 ? 1 : 0;
+      return new Decimal(stop.limit).times((itinerary[index]?.nights ?? 0) + lastDay);
+    });
+    const once = Math.max(...byStop.map((stop) => (stop?.unit === 'perTrip' ? stop.limit : 0)));
+    const allowance = roundMoney(sum([...shares, once]));
+    return { category, ...highest, allowance, ...(byStop.length > 1 && { byStop }) };
   });
 }
 
 /** A trip keeps the limits of its submit. A device's copy from an earlier release lacks them until it syncs. */
 export function allowancesOf(policy: Policy, trip: CountedTrip): Allowance[] {
-  return trip.allowances ?? tripAllowances(policy, tripPlace(policy, trip), trip.startDate, trip.endDate);
+  const allowances = trip.allowances ?? tripAllowances(policy, trip);
+  return trip.cancelledAt
+    ? allowances.map(({ category }) => ({ category, limit: 0, unit: 'perTrip', allowance: 0 }))
+    : allowances;
 }
 
 export interface LineStandard {
@@ -74,16 +118,20 @@ export interface LineStandard {
   isLowest: boolean;
 }
 
-/** The standard that a claim's line is checked against: its trip's, or else that of the claim's city. */
+/** The standard that a claim's line is checked against: its trip's on that day, or else that of the claim's city. */
 export function lineStandard(
   policy: Policy,
   category: Category,
   trip: CountedTrip | null,
   claimCityId: string | null,
+  day: Day | null,
 ): LineStandard | undefined {
   if (trip) {
     const kept = allowancesOf(policy, trip).find((allowance) => allowance.category === category);
-    return kept && { category: kept.category, limit: kept.limit, unit: kept.unit, isLowest: false };
+    const atStop = kept?.byStop ? kept.byStop[stopIndexOn(trip, day ?? trip.startDate)] : kept;
+    if (!kept || !atStop) return undefined;
+    const { limit, unit } = atStop.unit === 'perTrip' ? kept : atStop;
+    return { category: kept.category, limit, unit, isLowest: false };
   }
   const place = placeOf(policy, claimCityId);
   const standard = standardFor(policy, place, category);

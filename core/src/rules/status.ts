@@ -57,11 +57,12 @@ export function approvalNeedsComment(notices: readonly Notice[]): boolean {
 }
 
 export function commentErrors(
-  action: Action,
+  action: Action | 'cancel',
   comment: string | null | undefined,
   notices: readonly Notice[] = [],
 ): FieldError[] {
   const required =
-    action === 'reject' || action === 'return' || (action === 'approve' && approvalNeedsComment(notices));
+    ['reject', 'return', 'cancel'].includes(action) ||
+    (action === 'approve' && approvalNeedsComment(notices));
   return required && !comment?.trim() ? [{ path: 'comment', code: 'commentRequired' }] : [];
 }

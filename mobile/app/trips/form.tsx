@@ -1,7 +1,7 @@
 import { tripFieldsSchema } from '@expense-approval/core/contracts/fields';
 import type { ReactNode } from 'react';
 import { FormLoader } from '@/components/forms/FormLoader';
-import { TripForm } from '@/components/forms/TripForm';
+import { TripForm } from '@/components/forms/trip/TripForm';
 import { useEmployee } from '@/hooks/account/useMe';
 import { useSpending } from '@/hooks/reference/useSpending';
 import { valuesOf } from '@/services/drafts/values';

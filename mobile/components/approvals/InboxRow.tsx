@@ -34,7 +34,7 @@ export const InboxRow = memo(function InboxRow({
       status={isDone ? item.status : undefined}
       overStandard={item.overStandard}
       receiptNotices={item.receiptNotices}
-      dismissedAt={item.dismissedAt}
+      facts={item}
       footer={
         decision &&
         decidedAt && (

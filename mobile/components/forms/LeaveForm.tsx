@@ -4,7 +4,8 @@ import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { LeaveLedger } from '@expense-approval/core/contracts/reference';
 import { halves } from '@expense-approval/core/contracts/vocabulary';
 import { difference } from '@expense-approval/core/money';
-import { leaveBalance, reviewLeave } from '@expense-approval/core/rules/leave';
+import { leaveBalance, ledgerWithout, reviewLeave } from '@expense-approval/core/rules/leave';
+import { findReplaced } from '@expense-approval/core/rules/replacement';
 import { Fragment, type ReactNode } from 'react';
 import { DateField } from '@/components/fields/DateField';
 import { SelectField } from '@/components/fields/SelectField';
@@ -12,10 +13,12 @@ import { TextField } from '@/components/fields/TextField';
 import { Card } from '@/components/kit/cards/Card';
 import { Row } from '@/components/kit/cards/Row';
 import { Text } from '@/components/kit/text/Text';
+import { NoticeList } from '@/components/requests/NoticeList';
 import { useLeaveSpan } from '@/hooks/forms/useLeaveSpan';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { todayFor } from '@/services/drafts/starting-values';
+import { ChangeBanner } from './ChangeBanner';
 import type { FormProps } from './FormLoader';
 import { FieldRow } from './layout';
 import { ReceiptsField } from './ReceiptsField';
@@ -55,9 +58,10 @@ export function LeaveForm({
 }: FormProps<'leave', LeaveLedger>): ReactNode {
   const { t, nameOf, formatDays } = useI18n();
   const form = useRequestForm(handle, (fields: LeaveFields, requestId) =>
-    reviewLeave(fields, { requestId, reference, ledger }),
+    reviewLeave(fields, { requestId, reference, ledger, today: todayFor(reference) }),
   );
   const { values, fields, assessment, set, errorAt } = form;
+  const { replaced } = findReplaced(form.draft.id, fields.replacesId, ledger.requests);
   const span = useLeaveSpan(form);
   const leaveType = reference.leaveTypes.find(({ id }) => id === values.leaveTypeId);
   const year = yearOf(fields.start ?? todayFor(reference));
@@ -76,6 +80,11 @@ export function LeaveForm({
       reference={reference}
       summary={assessment.total > 0 ? formatDays(assessment.total) : undefined}
     >
+      <ChangeBanner
+        number={replaced?.number}
+        error={errorAt('replacesId')}
+        onMakeNew={() => set({ replacesId: null })}
+      />
       <SelectField
         name="leaveTypeId"
         value={values.leaveTypeId}
@@ -85,7 +94,7 @@ export function LeaveForm({
           leaveType &&
           t('forms.leave.remaining', {
             year,
-            days: formatDays(leaveBalance(leaveType, year, ledger).remaining),
+            days: formatDays(leaveBalance(leaveType, year, ledgerWithout(ledger, replaced?.id)).remaining),
           })
         }
         options={reference.leaveTypes.map((type) => ({ value: type.id, label: nameOf(type) }))}
@@ -133,6 +142,7 @@ export function LeaveForm({
         )}
       </FieldRow>
       {assessment.total > 0 && <Charges days={assessment.total} charges={assessment.charges} />}
+      <NoticeList notices={assessment.notices} noStandard={assessment.noStandard} />
       <TextField
         name="reason"
         value={values.reason}

@@ -101,7 +101,11 @@ export function RequestFormFrame<Type extends RequestType>({
             {afterRows}
             <PlannedRoute
               type={type}
-              route={planRoute(reference.chains[type], form.assessment.total, reference.approvers)}
+              route={planRoute(
+                reference.chains[type],
+                form.assessment.routedTotal ?? form.assessment.total,
+                reference.approvers,
+              )}
             />
           </>
         }

@@ -9,7 +9,7 @@ import { colors, radius, sizes, space, textGrowth, tones } from '@/constants/the
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
-import type { requests } from '@/i18n/requests';
+import { fieldLabel } from '@/i18n/field-label';
 import type { Translate } from '@/i18n/translate';
 import { lineIndexOf } from '@/services/drafts/claim-edits';
 import { hasUnsentEdits, isUntouched } from '@/services/drafts/draft';
@@ -42,11 +42,9 @@ function progressOf(state: DraftState, hasFaults: boolean, online: boolean): Pro
   return upload ? 'uploading' : 'sending';
 }
 
-type FieldName = Exclude<keyof typeof requests.en.fields, 'reasons'> | `reasons.${'hotel' | 'transport'}`;
-
 function describeCorrection({ path }: FieldError, t: Translate): string {
   const index = lineIndexOf(path);
-  const field = t(`requests.fields.${path.replace(/^lines\.\d+\./, '') as FieldName}`);
+  const field = fieldLabel(t, path.replace(/^lines\.\d+\./, ''));
   return index === undefined
     ? t('forms.correct', { field })
     : t('forms.claim.correct', { field, position: index + 1 });

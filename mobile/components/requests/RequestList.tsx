@@ -48,7 +48,7 @@ const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
       date={(type !== 'expense' && words.dates(row)) || lastTouched()}
       status={status}
       overStandard={row.overStandard}
-      dismissedAt={sent?.dismissedAt}
+      facts={row}
       footer={
         sent?.waitingOn ? (
           <WaitingNote step={sent.waitingOn} />

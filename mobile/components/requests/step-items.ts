@@ -11,6 +11,8 @@ const marks: Record<TimelineEntry['action'], Pick<StepItem, 'icon' | 'tone'>> = 
   withdraw: { icon: 'undo-variant', tone: 'neutral' },
   reassign: { icon: 'account-switch-outline', tone: 'neutral' },
   dismiss: { icon: 'eye-off-outline', tone: 'neutral' },
+  replace: { icon: 'swap-vertical', tone: 'neutral' },
+  cancel: { icon: 'close-circle-outline', tone: 'neutral' },
   recount: { icon: 'calendar-blank', tone: 'neutral' },
   approve: { icon: 'check', tone: 'success' },
   return: { icon: 'undo-variant', tone: 'warning' },
@@ -31,7 +33,16 @@ export function useStepItems(type: RequestType): StepItems {
   const { quantity } = useHeadlineWords();
   const words = useRouteWords();
 
-  function titleOf({ action, round, actorName, days, from = [], to = [] }: TimelineEntry): string {
+  function titleOf({
+    action,
+    round,
+    actorName,
+    days,
+    number = '',
+    from = [],
+    to = [],
+  }: TimelineEntry): string {
+    if (action === 'replace') return t('replacement.replacedBy', { number });
     if (action === 'recount') {
       return t('route.recounted', {
         before: formatDays(days?.before ?? 0),

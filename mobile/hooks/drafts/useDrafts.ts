@@ -11,6 +11,7 @@ import { useKnownReference } from '@/contexts/reference';
 import { listDrafts, refreshDrafts, subscribeToDrafts } from '@/services/drafts';
 import { type Draft, isWaiting } from '@/services/drafts/draft';
 import { parseValues } from '@/services/drafts/parse-values';
+import { todayFor } from '@/services/drafts/starting-values';
 
 export interface DraftRow extends Pick<Draft, 'id' | 'type' | 'status' | 'editedAt'> {
   headline: Headline;
@@ -34,10 +35,21 @@ const blankHeadline: Headline = {
 const headlines: {
   [Type in RequestType]: (fields: FieldsOf[Type], reference?: Reference) => Partial<Headline>;
 } = {
-  trip: ({ purpose, destinationCityId, destinationName, startDate, endDate, estimatedTotal }) => ({
+  trip: ({
+    purpose,
+    destinationCityId,
+    destinationName,
+    stops,
+    replacesId,
+    startDate,
+    endDate,
+    estimatedTotal,
+  }) => ({
     title: purpose,
     destinationCityId,
     destinationName,
+    stops,
+    replacesId,
     startDate,
     endDate,
     total: estimatedTotal ?? 0,
@@ -49,11 +61,16 @@ const headlines: {
   leave: (leave, reference) => ({
     title: leave.reason,
     leaveTypeId: leave.leaveTypeId,
+    replacesId: leave.replacesId,
     startDate: leave.start,
     endDate: leave.end,
     total: reference
-      ? reviewLeave(leave, { requestId: '', reference, ledger: { entitlements: [], requests: [] } })
-          .assessment.total
+      ? reviewLeave(leave, {
+          requestId: '',
+          reference,
+          today: todayFor(reference),
+          ledger: { entitlements: [], requests: [] },
+        }).assessment.total
       : 0,
   }),
 };

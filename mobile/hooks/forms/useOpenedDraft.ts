@@ -9,6 +9,7 @@ import {
   storeRequest,
   draftsAreOpen,
   findDraft,
+  startChange,
   startDraft,
   subscribeToDrafts,
 } from '@/services/drafts';
@@ -25,18 +26,18 @@ interface Opening<Type extends RequestType> {
   uneditableId: string | undefined;
 }
 
-/** What a form's link asks for: the draft `id`, a copy of `copyOf`, or else `blank`, once that is known. */
+/** What a form's link asks for: the draft `id`, a copy of `copyOf`, a change of `changeOf`, or else `blank`, once that is known. */
 export function useOpenedDraft<Type extends RequestType>(
   type: Type,
   blank: () => ValuesOf[Type] | undefined,
 ): Opening<Type> {
   // As at opening: the form itself changes the link later, to name the draft that it has made.
-  const [{ id, copyOf }] = useState(useParams<'TripForm' | 'ClaimForm' | 'LeaveForm'>());
+  const [{ id, copyOf, changeOf }] = useState(useParams<'TripForm' | 'ClaimForm' | 'LeaveForm'>());
   const [handle, setHandle] = useState<DraftHandle<Type>>();
   const isOpen = useSyncExternalStore(subscribeToDrafts, draftsAreOpen);
   const [draftId] = useState(() => id ?? randomUUID());
   const onDevice = useSyncExternalStore(subscribeToDrafts, () => findDraft(type, draftId));
-  const sourceId = id ?? copyOf;
+  const sourceId = id ?? copyOf ?? changeOf;
   const source: UseQueryResult<AnyRequest> = useQuery({
     ...requestQuery(type, sourceId ?? ''),
     enabled: isOpen && sourceId !== undefined && !onDevice && !handle,
@@ -44,15 +45,19 @@ export function useOpenedDraft<Type extends RequestType>(
 
   if (isOpen && !handle) {
     const values = sourceId ? undefined : blank();
-    const opened = values ? startDraft(type, draftId, values) : onDevice;
+    const changed = !id && changeOf && source.data?.type === type ? source.data : undefined;
+    const started = changed
+      ? startChange(type, draftId, changed)
+      : values && startDraft(type, draftId, values);
+    const opened = started ?? onDevice;
     if (opened) setHandle(opened);
   }
 
   const request = isOpen && !handle && !onDevice && source.data?.type === type ? source.data : undefined;
   useEffect(() => {
     if (request && id) storeRequest(request);
-    else if (request) storeCopy(request, draftId);
-  }, [request, id, draftId]);
+    else if (request && copyOf) storeCopy(request, draftId);
+  }, [request, id, copyOf, draftId]);
 
   const isUneditable =
     !handle && !onDevice && !source.isFetching && source.data?.allowed.includes('edit') === false;

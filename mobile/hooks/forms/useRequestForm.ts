@@ -70,7 +70,8 @@ export function useRequestForm<Type extends RequestType>(
   const navigation = useNavigation<{ setParams(params: FormParams): void }>();
   const storedId = isUntouched(draft) ? undefined : draft.id;
   useEffect(() => {
-    if (storedId) navigation.setParams({ id: storedId, tripId: undefined, copyOf: undefined });
+    if (storedId)
+      navigation.setParams({ id: storedId, tripId: undefined, copyOf: undefined, changeOf: undefined });
   }, [navigation, storedId]);
 
   const saved = useSavedRequest(handle, state);

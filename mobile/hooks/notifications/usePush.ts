@@ -19,7 +19,7 @@ import { useEmployee, useMe } from '@/hooks/account/useMe';
 import { useRouter } from '@/hooks/navigation/useRouter';
 
 function linkOf({ event, type, requestId: id }: Notification): Link {
-  return event === 'assigned' ? reviewLink({ type, id }) : requestLink({ type, id });
+  return event === 'assigned' || event === 'cancelled' ? reviewLink({ type, id }) : requestLink({ type, id });
 }
 
 function isShown(state: NavigationState | undefined, requestId: string): boolean {

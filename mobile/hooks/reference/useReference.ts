@@ -15,7 +15,9 @@ export function useReference(): UseQueryResult<Reference> {
   });
 }
 
-type ReferenceIds = Partial<Pick<Headline, 'destinationCityId' | 'leaveTypeId'>> & { cityId?: string | null };
+type ReferenceIds = Partial<Pick<Headline, 'destinationCityId' | 'stops' | 'leaveTypeId'>> & {
+  cityId?: string | null;
+};
 
 /** Fetches the reference anew when these name a city or a type of leave that was imported since. */
 export function useReferenceFor(requests: readonly ReferenceIds[]): void {
@@ -25,8 +27,11 @@ export function useReferenceFor(requests: readonly ReferenceIds[]): void {
     [data],
   );
   const newIds = requests
-    .flatMap(({ destinationCityId, leaveTypeId, cityId }) => destinationCityId ?? leaveTypeId ?? cityId ?? [])
-    .filter((id) => known && !known.has(id))
+    .flatMap(({ destinationCityId, stops = [], leaveTypeId, cityId }) => [
+      destinationCityId ?? leaveTypeId ?? cityId,
+      ...stops.map((stop) => stop.cityId),
+    ])
+    .filter((id) => id && known && !known.has(id))
     .join();
   useEffect(() => {
     if (newIds) void refetch();

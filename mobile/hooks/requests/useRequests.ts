@@ -46,7 +46,7 @@ export function useRequestList(
 }
 
 export interface ActionInput {
-  action: Exclude<Action, 'submit'> | 'dismiss';
+  action: Exclude<Action, 'submit'> | 'dismiss' | 'cancel';
   /** The version that the user was looking at, which need not be the latest that this device knows. */
   version: number;
   comment?: string;
@@ -65,6 +65,11 @@ export function lacksComment(error: unknown): boolean {
   return error instanceof ApiProblem && error.problem.code === 'commentRequired';
 }
 
+/** Whether the request is no longer as this device last saw it. */
+export function isConflict(error: unknown): boolean {
+  return error instanceof ApiProblem && error.problem.status === 409;
+}
+
 type Target = Pick<RequestSummary, 'type' | 'id'>;
 
 export function useRequestAction(target: Target): UseMutationResult<AnyRequest, Error, ActionInput> {
@@ -81,7 +86,7 @@ export function useRequestAction(target: Target): UseMutationResult<AnyRequest, 
     },
     onSuccess: (request) => rememberRequest(client, request),
     onError(error) {
-      if (isStaleRequest(error) || lacksComment(error)) reloadRequest(client, target.id);
+      if (isStaleRequest(error) || isConflict(error) || lacksComment(error)) reloadRequest(client, target.id);
     },
   });
 }

@@ -2,6 +2,7 @@ import type { Finding, Notice } from '@expense-approval/core/contracts/assessmen
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import { difference } from '@expense-approval/core/money';
 import { useBaseMoney } from './useBaseMoney';
+import { useHeadlineWords } from './useHeadlineWords';
 import { useI18n } from './useI18n';
 
 type Lines = readonly { id: string }[];
@@ -29,6 +30,7 @@ function inRuns(numbers: readonly number[]): (string | number)[] {
 export function useFindingWords(): FindingWords {
   const { t, formatDayRange, formatMonth, formatMoney } = useI18n();
   const baseMoney = useBaseMoney();
+  const { place } = useHeadlineWords();
   const separator = t('common.listSeparator');
 
   function figures({
@@ -40,7 +42,8 @@ export function useFindingWords(): FindingWords {
     return { limit: money(limit), value: money(value), excess: money(difference(value, limit)) };
   }
 
-  function titleOf({ kind, category, from, to = from }: Finding): string {
+  function titleOf({ kind, category, from, to = from, stop }: Finding): string {
+    if (stop) return t('stops.rateIn', { city: place(stop) ?? '' });
     const when = from && to ? (kind === 'month' ? formatMonth(from) : formatDayRange(from, to)) : '';
     const item = kind === 'night' && from !== to ? 'nights' : kind;
     return t(`findings.item.${item}`, { category: t(`vocabulary.category.${category}`), when });

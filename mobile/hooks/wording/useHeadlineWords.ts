@@ -1,3 +1,4 @@
+import type { Destination } from '@expense-approval/core/contracts/assessment';
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { Headline, RequestHeader } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
@@ -9,11 +10,12 @@ import { useBaseMoney } from './useBaseMoney';
 import { useI18n } from './useI18n';
 
 type Named = { name: string; nameZh?: string | null };
-type Subject = Partial<Pick<Headline, 'destinationCityId' | 'destinationName' | 'leaveTypeId'>>;
+type Subject = Partial<Pick<Headline, 'destinationCityId' | 'destinationName' | 'stops' | 'leaveTypeId'>>;
 type Searchable = Headline & Partial<Pick<RequestHeader, 'number' | 'applicant'>>;
 
 interface HeadlineWords {
-  /** A destination or a type of leave. */
+  place(place: Destination): string | null;
+  /** A trip's cities in order, or a type of leave. */
   subject(request: Subject): string | null;
   /** A trip or a leave request goes by its subject, with its purpose or reason below; a claim by its title. */
   titles(request: Subject & { title: string }): { title: string; subtitle: string };
@@ -28,18 +30,20 @@ function headlineWords(
   reference: Reference | undefined,
   money: (amount: number) => string,
 ): HeadlineWords {
-  function recordOf({ destinationCityId, destinationName, leaveTypeId }: Subject): Named | undefined {
-    if (leaveTypeId) return reference?.leaveTypes.find(({ id }) => id === leaveTypeId);
-    if (destinationCityId) return reference?.cities.find(({ id }) => id === destinationCityId);
-    return destinationName ? { name: destinationName } : undefined;
+  function recordsOf({ destinationCityId, destinationName, stops = [], leaveTypeId }: Subject): Named[] {
+    if (leaveTypeId) return reference?.leaveTypes.filter(({ id }) => id === leaveTypeId) ?? [];
+    return [{ cityId: destinationCityId, destinationName }, ...stops].flatMap<Named>((place) => {
+      if (place.cityId) return reference?.cities.find(({ id }) => id === place.cityId) ?? [];
+      return place.destinationName ? { name: place.destinationName } : [];
+    });
   }
 
   function subject(request: Subject): string | null {
-    const record = recordOf(request);
-    return record ? nameOf(record) : null;
+    return recordsOf(request).map(nameOf).join(' → ') || null;
   }
 
   return {
+    place: ({ cityId, destinationName }) => subject({ destinationCityId: cityId, destinationName }),
     subject,
     titles(request) {
       const title = subject(request);
@@ -52,8 +56,8 @@ function headlineWords(
     quantity: (type, total) => (type === 'leave' ? formatDays(total) : money(total)),
     matches(request, search) {
       if (!search) return true;
-      const record = recordOf(request);
-      const texts = [request.title, request.applicant?.name, record?.name, record?.nameZh];
+      const names = recordsOf(request).flatMap(({ name, nameZh }) => [name, nameZh]);
+      const texts = [request.title, request.applicant?.name, ...names];
       return matchesSearch(search, texts, request.number);
     },
   };

@@ -102,6 +102,16 @@ export function startDraft<Type extends RequestType>(
   return new DraftHandle(draftFrom({ id, type, values }));
 }
 
+/** A change of an approved request, filled in from it. It too is stored at its first edit. */
+export function startChange<Type extends RequestType>(
+  type: Type,
+  id: string,
+  request: AnyRequest,
+): DraftHandle<Type> {
+  const values = { ...copyOfRequest(request), replacesId: request.id } as ValuesOf[Type];
+  return new DraftHandle(draftFrom({ id, type, values, ...withServerFiles(request.files) }));
+}
+
 /** Puts a request from the server on the device, if it can be edited. */
 export function storeRequest(request: AnyRequest): void {
   const draft = draftOfRequest(request);

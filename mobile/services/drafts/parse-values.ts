@@ -5,6 +5,7 @@ import {
   claimFieldsSchema,
   leaveFieldsSchema,
   lineSchema,
+  stopSchema,
   tripFieldsSchema,
 } from '@expense-approval/core/contracts/fields';
 import { type FieldError, fieldErrorsOf } from '@expense-approval/core/contracts/problem';
@@ -68,15 +69,30 @@ function parseLineOnce(line: LineValues): ParsedValues<Line> {
 const parsers: {
   [Type in RequestType]: (values: ValuesOf[Type], saved?: FieldsOf[Type]) => ParsedValues<FieldsOf[Type]>;
 } = {
-  trip({ currency, reasons: typedReasons, ...trip }, saved) {
+  trip({ currency, reasons: typedReasons, stops: typedStops = [], ...trip }, saved) {
     const { fields, faults } = parse(tripFieldsSchema, trip, saved, {
       hotelRate: parseAmount(trip.hotelRate, decimalMark, currency),
       estimatedTotal: parseAmount(trip.estimatedTotal, decimalMark, currency),
     });
     const reasons = parse(tripFieldsSchema.shape.reasons, typedReasons, saved?.reasons);
+    const stops = typedStops.map((stop, index) => {
+      // After a stop before it was removed, the one saved at this position is another's.
+      const savedStop = saved?.stops?.length === typedStops.length ? saved.stops[index] : undefined;
+      return parse(stopSchema, stop, savedStop, {
+        hotelRate: parseAmount(stop.hotelRate, decimalMark, currency),
+      });
+    });
     return {
-      fields: { ...fields, reasons: reasons.fields },
-      faults: [...faults, ...under('reasons', reasons.faults)],
+      fields: {
+        ...fields,
+        reasons: reasons.fields,
+        ...(stops.length > 0 && { stops: stops.map((stop) => stop.fields) }),
+      },
+      faults: [
+        ...faults,
+        ...stops.flatMap((stop, index) => under(`stops.${index}`, stop.faults)),
+        ...under('reasons', reasons.faults),
+      ],
     };
   },
   expense({ lines: typedLines, ...heading }, saved) {

@@ -50,6 +50,7 @@ function retyped(draft: Draft, typedWith: DecimalMark): Draft {
       ...draft.values,
       hotelRate: retype(draft.values.hotelRate, parseAmount),
       estimatedTotal: retype(draft.values.estimatedTotal, parseAmount),
+      stops: draft.values.stops?.map((stop) => ({ ...stop, hotelRate: retype(stop.hotelRate, parseAmount) })),
     };
   } else if (isOfType(draft, 'expense')) {
     const lines = draft.values.lines.map((line) => ({

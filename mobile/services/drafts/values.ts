@@ -4,6 +4,7 @@ import type {
   FieldsOf,
   LeaveFields,
   Line,
+  Stop,
   TripFields,
 } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
@@ -12,8 +13,10 @@ import { decimalMark } from './decimal-mark';
 
 type AsTyped<Fields, Names extends keyof Fields> = Omit<Fields, Names> & Record<Names, string>;
 
-export type TripValues = AsTyped<Omit<TripFields, 'reasons'>, 'hotelRate' | 'estimatedTotal'> & {
-  reasons: { hotel: string; transport: string };
+export type StopValues = AsTyped<Stop, 'hotelRate'>;
+
+export type TripValues = AsTyped<Omit<TripFields, 'stops'>, 'hotelRate' | 'estimatedTotal'> & {
+  stops?: StopValues[];
   /** The currency that stood beside the amounts when they were typed. */
   currency?: string;
 };
@@ -69,7 +72,9 @@ const converters: { [Type in RequestType]: (fields: FieldsOf[Type]) => ValuesOf[
     hotelRate: asTyped(trip.hotelRate),
     estimatedTotal: asTyped(trip.estimatedTotal),
     costCentre: trip.costCentre,
-    reasons: { hotel: trip.reasons.hotel ?? '', transport: trip.reasons.transport ?? '' },
+    reasons: { hotel: '', transport: '', ...trip.reasons },
+    stops: trip.stops?.map((stop) => ({ ...stop, hotelRate: asTyped(stop.hotelRate) })),
+    replacesId: trip.replacesId,
   }),
   expense: ({ title, tripId, cityId, costCentre = null, lines }) => ({
     title,
@@ -78,7 +83,7 @@ const converters: { [Type in RequestType]: (fields: FieldsOf[Type]) => ValuesOf[
     costCentre,
     lines: lines.map(lineValues),
   }),
-  leave: ({ leaveTypeId, start, startHalf, end, endHalf, reason, attachmentId }) => ({
+  leave: ({ leaveTypeId, start, startHalf, end, endHalf, reason, attachmentId, replacesId }) => ({
     leaveTypeId,
     start,
     startHalf,
@@ -86,6 +91,7 @@ const converters: { [Type in RequestType]: (fields: FieldsOf[Type]) => ValuesOf[
     endHalf,
     reason,
     attachmentId,
+    replacesId,
   }),
 };
 

@@ -10,8 +10,8 @@ export interface RequestNews {
   number: string;
   actorName: string;
   headline: Headline;
-  /** The trip's city or the leave's type, when it is one of the organisation's. */
-  listed: { name: string; nameZh: string | null } | undefined;
+  /** The trip's cities in order, or the leave's type. */
+  subjects: { name: string; nameZh: string | null }[];
   currency: string;
   comment: string | null;
   link: string;
@@ -24,6 +24,7 @@ const english = {
     approved: (who: string, what: string) => `${who} approved your ${what}`,
     rejected: (who: string, what: string) => `${who} rejected your ${what}`,
     returned: (who: string, what: string) => `${who} returned your ${what} for changes`,
+    cancelled: (who: string, what: string) => `${who} cancelled their ${what}`,
   },
   title: { trip: 'Purpose: ', expense: 'Title: ', leave: 'Reason: ' },
   total: { trip: 'Estimated total: ', expense: 'Total: ', leave: 'Working days: ' },
@@ -31,7 +32,9 @@ const english = {
   leaveType: 'Leave type: ',
   dates: 'Dates: ',
   overStandard: 'It goes over the spending standard.',
+  isChange: 'It changes a request that was already approved.',
   comment: 'Comment:',
+  whyCancelled: 'Why:',
   open: 'Open it:',
 };
 
@@ -42,6 +45,7 @@ const chinese: typeof english = {
     approved: (who, what) => `${who}已同意你的${what}`,
     rejected: (who, what) => `${who}已驳回你的${what}`,
     returned: (who, what) => `${who}已退回你的${what}，请修改`,
+    cancelled: (who, what) => `${who}已取消其${what}`,
   },
   title: { trip: '出差事由：', expense: '标题：', leave: '请假事由：' },
   total: { trip: '预计总额：', expense: '合计：', leave: '工作日：' },
@@ -49,7 +53,9 @@ const chinese: typeof english = {
   leaveType: '假期类型：',
   dates: '日期：',
   overStandard: '含超标项目。',
+  isChange: '这是对已通过申请的变更。',
   comment: '审批意见：',
+  whyCancelled: '取消原因：',
   open: '查看详情：',
 };
 
@@ -65,14 +71,14 @@ function quoted(text: string): string[] {
 }
 
 function word(news: RequestNews, language: Language): Wording {
-  const { type, headline, listed, comment } = news;
+  const { type, headline, subjects, comment } = news;
   const words = language === 'zh' ? chinese : english;
-  const listedName = (language === 'zh' ? listed?.nameZh : null) ?? listed?.name;
+  const names = subjects.map(({ name, nameZh }) => (language === 'zh' ? nameZh : null) ?? name);
   const subject = oneLine(words.events[news.event](news.actorName, `${words.types[type]} ${news.number}`));
   const days = [...new Set([headline.startDate, headline.endDate])].filter(Boolean);
   const facts: [label: string, value: string | null | undefined][] = [
     [words.title[type], headline.title],
-    [type === 'leave' ? words.leaveType : words.destination, listedName ?? headline.destinationName],
+    [type === 'leave' ? words.leaveType : words.destination, names.join(' → ')],
     [words.dates, days.join(' – ')],
     [words.total[type], type === 'leave' ? `${headline.total}` : formatMoney(headline.total, news.currency)],
   ];
@@ -80,7 +86,8 @@ function word(news: RequestNews, language: Language): Wording {
     [subject],
     facts.flatMap(([label, value]) => (value ? label + oneLine(value) : [])),
     headline.overStandard && news.event === 'assigned' ? [words.overStandard] : [],
-    comment ? [words.comment, ...quoted(comment)] : [],
+    headline.replacesId && news.event === 'assigned' ? [words.isChange] : [],
+    comment ? [news.event === 'cancelled' ? words.whyCancelled : words.comment, ...quoted(comment)] : [],
     [words.open, news.link],
   ];
   return { subject, text: paragraphs.flatMap((lines) => lines.join('\n') || []).join('\n\n') };

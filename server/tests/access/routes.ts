@@ -64,7 +64,11 @@ function onDashboard(suffix = '', body?: object): Expectation {
 
 function requestRoutes(type: string): [string, Expectation][] {
   const path = `/${paths[type]}`;
-  const acting = (action, access, state: 'drafts' | 'pending' | 'returned'): [string, Expectation] => [
+  const acting = (
+    action,
+    access,
+    state: 'drafts' | 'pending' | 'returned' | 'approved',
+  ): [string, Expectation] => [
     `POST ${path}/:id/${action}`,
     {
       access,
@@ -90,6 +94,7 @@ function requestRoutes(type: string): [string, Expectation][] {
     ],
     acting('submit', 'owner', 'drafts'),
     acting('dismiss', 'owner', 'returned'),
+    ...(type === 'expense' ? [] : [acting('cancel', 'owner', 'approved')]),
     acting('withdraw', 'owner', 'pending'),
     ...['approve', 'reject', 'return'].map((action) => acting(action, 'approver', 'pending')),
   ];

@@ -53,6 +53,14 @@ export async function setScene(server) {
     returned[type] = await approver.act(await owner.submit(type, another), 'return', marker);
   }
 
+  const later = { startDate: '2098-03-03', endDate: '2098-03-05', purpose: marker };
+  const approved = {
+    trip: await company.approvedTrip('employee', later),
+    leave: await company.approveFully(
+      await owner.submit('leave', { ...fields.leave, start: '2098-03-03', end: '2098-03-03' }),
+    ),
+  };
+
   const deviceToken = randomUUID();
   await owner.ok('POST', '/device-tokens', { token: deviceToken, platform: 'ios' });
 
@@ -63,7 +71,7 @@ export async function setScene(server) {
     'indicator-values': `indicator,period,value\nrevenue,2024-05,${revenue}`,
   });
 
-  const records = [dashboard, ...[drafts, pending, returned].flatMap(Object.values)];
+  const records = [dashboard, ...[drafts, pending, returned, approved].flatMap(Object.values)];
   const secrets: string[] = [marker, pay, fileId, ...records.map(({ id }) => id)];
   return {
     company,
@@ -74,6 +82,7 @@ export async function setScene(server) {
     drafts,
     pending,
     returned,
+    approved,
     fileId,
     deviceToken,
     dashboard,

@@ -20,6 +20,74 @@ describe.runIf(process.env.TEST_DATABASE_URL)('at the same instant', () => {
     expect(answers.map(outcome)).toEqual(['200', '422 reasonRequired']);
   });
 
+  const orders = [
+    'change cancel claim',
+    'change claim cancel',
+    'cancel change claim',
+    'cancel claim change',
+    'claim change cancel',
+    'claim cancel change',
+  ];
+  for (const order of orders) {
+    test(`${order} on one trip count nothing twice`, async ({ server, company, employee }) => {
+      const trip = await company.approvedTrip();
+      const change = await employee.save(
+        'trip',
+        await employee.tripFields({ endDate: '2027-03-04', replacesId: trip.id }),
+      );
+      const claim = await employee.save(
+        'expense',
+        await employee.claimFields([{ overReason: 'Paid ahead' }], { tripId: trip.id }),
+      );
+      const calls = {
+        change: () => employee.tryTo(change, 'submit'),
+        cancel: () => employee.tryTo(trip, 'cancel', 'Called off'),
+        claim: () => employee.tryTo(claim, 'submit'),
+      };
+      const names = order.split(' ');
+      const answers = await atOnce(server, ...names.map((name) => calls[name]));
+      const answerTo = (name) => answers[names.indexOf(name)];
+      const isCancelled = names[0] === 'cancel';
+      expect(['cancel', 'change'].map((name) => answerTo(name).status)).toEqual(
+        isCancelled ? [200, 422] : [409, 200],
+      );
+      expect(flagsOf(answerTo('claim').body)).toEqual([isCancelled]);
+
+      const current = isCancelled ? trip : await company.approveFully(answerTo('change').body);
+      expect((await employee.get('/spending')).trips).toMatchObject([{ id: current.id }]);
+      expect((await employee.reload(current)).spending).toMatchObject([{ spent: 60 }]);
+    });
+  }
+
+  for (const first of ['approval', 'claim']) {
+    test(`a claim counts once in a change that is being approved, ${first} first`, async ({
+      server,
+      company,
+      employee,
+      manager,
+      finance,
+    }) => {
+      const trip = await company.approvedTrip();
+      const moved = { startDate: '2027-06-01', endDate: '2027-06-03', replacesId: trip.id };
+      const change = await manager.act(await employee.submitTrip(moved), 'approve');
+      const claim = await employee.save('expense', await employee.claimFields([{}], { tripId: trip.id }));
+      const calls = [() => finance.tryTo(change, 'approve'), () => employee.tryTo(claim, 'submit')];
+      const answers = await atOnce(server, ...(first === 'claim' ? calls.reverse() : calls));
+      expect(answers.map(outcome)).toEqual(['200', '200']);
+      expect((await employee.reload(change)).spending).toMatchObject([{ spent: 60 }]);
+      expect((await employee.reload(trip)).spending).toEqual([]);
+    });
+  }
+
+  test('only one of two changes becomes pending', async ({ server, company, employee }) => {
+    const fields = await employee.tripFields({ replacesId: (await company.approvedTrip()).id });
+    const drafts = [await employee.save('trip', fields), await employee.save('trip', fields)];
+    expect((await atOnce(server, ...submitting(employee, drafts))).map(outcome)).toEqual([
+      '200',
+      '422 invalid',
+    ]);
+  });
+
   test('two claims on one trip cannot both pass unflagged', async ({ server, company, employee }) => {
     const answers = await atOnce(server, ...(await twoClaimsOnOneTrip(company, employee, 'With a client')));
     expect(answers.map(({ body }) => flagsOf(body))).toEqual([[false], [true]]);

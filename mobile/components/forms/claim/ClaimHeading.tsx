@@ -1,5 +1,5 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
-import { approvedTrips } from '@expense-approval/core/rules/outlays';
+import { approvedTrips, currentTrip } from '@expense-approval/core/rules/outlays';
 import type { ReactNode } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { TextField } from '@/components/fields/TextField';
@@ -31,7 +31,9 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
     ...[...trips].reverse().map((trip) => ({
       value: trip.id,
       label: nameOfTrip(trip),
-      detail: `${trip.number} · ${trip.purpose}`,
+      detail: [trip.number, trip.cancelledAt && t('replacement.label.cancelled'), trip.purpose]
+        .filter(Boolean)
+        .join(' · '),
     })),
   ];
   const cityOptions = [{ value: null, label: t('forms.claim.noCity') }, ...cities];
@@ -72,7 +74,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
           name="tripId"
           label={t('requests.fields.tripId')}
           options={tripOptions}
-          value={tripId}
+          value={currentTrip(trips, tripId)?.id ?? tripId}
           error={errorAt('tripId')}
           onChange={link}
         />

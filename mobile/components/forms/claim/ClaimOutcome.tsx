@@ -4,6 +4,7 @@ import { type ReactNode, memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/kit/cards/Card';
 import { Text } from '@/components/kit/text/Text';
+import { ChangeTripOffer } from '@/components/requests/ChangeTripOffer';
 import { FindingNote } from '@/components/requests/FindingNote';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { NoticeList } from '@/components/requests/NoticeList';
@@ -82,6 +83,7 @@ export function ClaimOutcome({
         findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
         lines={lines}
       />
+      <ChangeTripOffer claim={form.fields} assessment={form.assessment} />
       <Notices notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
       {spending.map((trip) => (
         <TripBars key={trip.tripId} spending={trip} />

@@ -79,16 +79,14 @@ export function LineEditor(
   const at = `lines.${index}`;
   const change = (changes: LineChanges): void => editDraft(handle, (claim) => editLine(claim, id, changes));
 
-  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, {
-    date: form.fields.lines[index]?.date ?? null,
-    category,
-  });
+  const day = form.fields.lines[index]?.date ?? null;
+  const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, { date: day, category });
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
   const nightsError = errorAt(`${at}.nights`);
   const standard = category
     ? describeStandard(
-        lineStandard(reference, category, trip, form.values.cityId),
+        lineStandard(reference, category, trip, form.values.cityId, day),
         reference.baseCurrency,
         wording,
       )

@@ -59,6 +59,8 @@ export function Dialog({ visible, title, message, onCancel, children }: DialogPr
 
 interface ConfirmProps extends DialogProps {
   confirmLabel: string;
+  /** For when “Cancel” could be taken for the action itself. */
+  cancelLabel?: string;
   onConfirm(): void;
   destructive?: boolean;
   busy?: boolean;
@@ -68,6 +70,7 @@ interface ConfirmProps extends DialogProps {
 /** Its children, such as a comment field, go between the message and the buttons. */
 export function ConfirmDialog({
   confirmLabel,
+  cancelLabel,
   onConfirm,
   destructive,
   busy,
@@ -80,7 +83,7 @@ export function ConfirmDialog({
     <Dialog {...dialog}>
       {children}
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={dialog.onCancel} />
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={dialog.onCancel} />
         <Button
           variant={destructive ? 'destructive' : 'primary'}
           label={confirmLabel}

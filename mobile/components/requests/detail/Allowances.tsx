@@ -1,4 +1,5 @@
-import type { Allowance } from '@expense-approval/core/contracts/assessment';
+import { unique } from '@expense-approval/core/collections';
+import type { Allowance, Limit } from '@expense-approval/core/contracts/assessment';
 import { roundMoney, sum } from '@expense-approval/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,16 +14,27 @@ import { Part } from './Section';
 export function Allowances({ allowances }: { allowances: readonly Allowance[] }): ReactNode {
   const { t } = useI18n();
   const money = useBaseMoney();
+
+  /** Stop by stop, unless they are all alike. */
+  function describe(limits: readonly (Limit | null)[]): string {
+    const texts = limits.map((stop) =>
+      stop
+        ? t('requests.detail.perUnit', { limit: money(stop.limit), unit: t(`vocabulary.unit.${stop.unit}`) })
+        : t('findings.noStandard'),
+    );
+    return (unique(texts).length > 1 ? texts : unique(texts)).join(' → ');
+  }
+
   return (
     <>
-      {allowances.map(({ category, limit, unit, allowance }) => (
+      {allowances.map(({ category, allowance, byStop, ...highest }) => (
         <View key={category}>
           <View style={styles.row}>
             <Text variant="small">{t(`vocabulary.category.${category}`)}</Text>
             <Text style={styles.amount}>{money(allowance)}</Text>
           </View>
           <Text variant="meta" color="secondary">
-            {t('requests.detail.perUnit', { limit: money(limit), unit: t(`vocabulary.unit.${unit}`) })}
+            {describe(highest.unit === 'perTrip' || !byStop ? [highest] : byStop)}
           </Text>
         </View>
       ))}

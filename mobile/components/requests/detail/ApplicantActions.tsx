@@ -12,6 +12,7 @@ import { isStaleRequest, useDiscardDraft, useRequestAction } from '@/hooks/reque
 import { useRouter } from '@/hooks/navigation/useRouter';
 import { showToast } from '@/services/toast';
 import { formLink, listLink } from '@/services/links';
+import { CancelButton } from './CancelButton';
 
 const toasts = { withdraw: 'withdrawn', delete: 'deleted', dismiss: 'dismissed' } as const;
 
@@ -73,13 +74,19 @@ function offersFor({
   type,
   status,
   allowed,
-}: AnyRequest): Record<'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy', boolean> {
+  replacedById,
+}: AnyRequest): Record<
+  'change' | 'cancel' | 'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy',
+  boolean
+> {
   return {
     edit: allowed.includes('edit'),
     delete: allowed.includes('delete'),
     withdraw: allowed.includes('withdraw'),
     dismiss: allowed.includes('dismiss'),
-    claim: type === 'trip' && status === 'approved',
+    change: allowed.includes('change'),
+    cancel: allowed.includes('cancel'),
+    claim: type === 'trip' && status === 'approved' && !replacedById,
     copy: status === 'rejected' || status === 'withdrawn',
   };
 }
@@ -113,6 +120,14 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
           kind="dismiss"
           label={t('requests.actions.dismiss')}
           perform={() => act({ action: 'dismiss', version })}
+        />
+      )}
+      {offers.cancel && request.type !== 'expense' && <CancelButton request={request} />}
+      {offers.change && type !== 'expense' && (
+        <Button
+          variant="secondary"
+          label={t(`replacement.change.${type}`)}
+          onPress={() => router.push(formLink(type, { changeOf: id }))}
         />
       )}
       {offers.edit && (

@@ -26,7 +26,7 @@ function currenciesOf({ changes }: AnyRequest, change: Change): { was?: string |
   return { was: typeof was === 'string' ? was : null, is: currency };
 }
 
-function OneChange({ request, change }: { request: AnyRequest; change: Change }): ReactNode {
+export function OneChange({ request, change }: { request: AnyRequest; change: Change }): ReactNode {
   const { t } = useI18n();
   const words = useFieldWords(request);
   if (!('field' in change)) {

@@ -1,6 +1,7 @@
 import { nightsBetween } from '@expense-approval/core/calendar';
 import type { AnyRequest, FieldValue, Leave, Trip } from '@expense-approval/core/contracts/requests';
 import { difference } from '@expense-approval/core/money';
+import { isInForce } from '@expense-approval/core/rules/replacement';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '@/components/kit/cards/Row';
@@ -27,15 +28,15 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
   function tripFacts(trip: Trip): Fact[] {
     const count = trip.startDate && trip.endDate ? nightsBetween(trip.startDate, trip.endDate) : -1;
     const length = [formatDays(count + 1), ...(count > 0 ? [t('common.nights', { count })] : [])].join(' · ');
+    // The itinerary has each stop's city and rate.
+    const hasOneCity = !trip.stops?.length;
     return [
-      ...fields(
-        trip,
-        trip.destinationCityId ? 'destinationCityId' : 'destinationName',
-        'startDate',
-        'endDate',
-      ),
+      ...(hasOneCity ? fields(trip, trip.destinationCityId ? 'destinationCityId' : 'destinationName') : []),
+      ...fields(trip, 'startDate', 'endDate'),
       [t('requests.detail.length'), count < 0 ? null : length],
-      ...fields(trip, 'transportClass', 'hotelRate', 'estimatedTotal', 'costCentre'),
+      ...fields(trip, 'transportClass'),
+      ...(hasOneCity ? fields(trip, 'hotelRate') : []),
+      ...fields(trip, 'estimatedTotal', 'costCentre'),
     ];
   }
 
@@ -45,8 +46,8 @@ export function Facts({ request }: { request: AnyRequest }): ReactNode {
       const half = leave[`${bound}Half`];
       return [words.label(bound), day && half !== 'full' ? `${day} · ${t(`vocabulary.half.${half}`)}` : day];
     });
-    // Withdrawing, rejecting or returning gives the days back. An editable request shows what it would take.
-    const takesDays = ['pending', 'approved'].includes(leave.status) || leave.allowed.includes('submit');
+    // Withdrawing, rejecting, returning or cancelling gives the days back. An editable request shows what it would take.
+    const takesDays = leave.status === 'pending' || isInForce(leave) || leave.allowed.includes('submit');
     return [
       ...fields(leave, 'leaveTypeId'),
       ...bounds,

@@ -3,6 +3,7 @@ import { isEditable } from '@expense-approval/core/rules/status';
 import { memo, type ReactNode } from 'react';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useEmployee } from '@/hooks/account/useMe';
+import { ChangeTripOffer } from '../ChangeTripOffer';
 import { CommentBanner } from '../CommentBanner';
 import { NoticeList } from '../NoticeList';
 import { RouteSteps } from '../RouteSteps';
@@ -11,10 +12,12 @@ import { Allowances } from './Allowances';
 import { Changes } from './Changes';
 import { Facts } from './Facts';
 import { Findings } from './Findings';
+import { Itinerary } from './Itinerary';
 import { Lines } from './Lines';
 import { Section } from './Section';
 import { Spending } from './Spending';
 import { Summary } from './Summary';
+import { EarlierVersion, LaterVersion } from './Versions';
 
 /** A whole request, the same for its applicant and its approvers, with what bears on a decision first. */
 export const RequestBody = memo(function RequestBody({ request }: { request: AnyRequest }): ReactNode {
@@ -24,14 +27,20 @@ export const RequestBody = memo(function RequestBody({ request }: { request: Any
   return (
     <>
       <CommentBanner request={request} />
+      <LaterVersion request={request} />
       <Summary request={request} isOwn={isOwn} />
+      <EarlierVersion request={request} />
       <Findings request={request} />
+      {claim && isOwn && (isEditable(claim.status) || claim.status === 'pending') && (
+        <ChangeTripOffer claim={claim} assessment={claim} />
+      )}
       <NoticeList notices={request.notices} noStandard={request.noStandard} lines={claim?.lines} />
       <Changes request={request} />
+      {request.type === 'trip' && <Itinerary trip={request} />}
       <Spending request={request} isOwn={isOwn} />
       {claim && <Lines claim={claim} />}
       <Facts request={request} />
-      {request.allowances.length > 0 && request.spending.length === 0 && (
+      {request.allowances.length > 0 && request.spending.length === 0 && !request.replacedById && (
         <Section title={t('requests.detail.allowances')}>
           <Allowances allowances={request.allowances} />
         </Section>

@@ -57,11 +57,7 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
             {number}
           </Text>
         ) : null}
-        <StatusPills
-          status={status}
-          overStandard={request.findings.length > 0}
-          dismissedAt={request.dismissedAt}
-        />
+        <StatusPills status={status} overStandard={request.findings.length > 0} facts={request} />
       </View>
       {(!isOwn || waiting) && (
         <View style={styles.people}>

@@ -2,6 +2,7 @@ import type { Line } from '@expense-approval/core/contracts/fields';
 import type { AnyRequest, FieldValue } from '@expense-approval/core/contracts/requests';
 import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 import { useI18n } from '@/hooks/wording/useI18n';
+import { fieldLabel, stopPath } from '@/i18n/field-label';
 import type { TextKey } from '@/i18n/translate';
 
 const amountFields = ['amount', 'hotelRate', 'estimatedTotal'];
@@ -29,7 +30,14 @@ export function useFieldWords(request: AnyRequest): FieldWords {
       case 'leaveTypeId':
         return subject({ leaveTypeId: text });
       case 'tripId':
-        return request.spending.find(({ tripId }) => tripId === text)?.number ?? t('changes.otherTrip');
+        // A linked claim is on one trip: the one that it names, or the one that has replaced that.
+        return (
+          (request.type === 'expense' && request.tripId === text && request.spending[0]?.number) ||
+          t('changes.otherTrip')
+        );
+      case 'replacesId':
+        return request.replaces?.id === text ? request.replaces.number : t('replacement.anotherRequest');
+      case 'from':
       case 'date':
       case 'start':
       case 'end':
@@ -51,8 +59,9 @@ export function useFieldWords(request: AnyRequest): FieldWords {
     label: (field) =>
       field === 'total'
         ? t(request.type === 'leave' ? 'requests.detail.workingDays' : 'requests.detail.total')
-        : t(`requests.fields.${field}` as TextKey),
-    value(field, value, currency) {
+        : fieldLabel(t, field),
+    value(path, value, currency) {
+      const field = path.replace(stopPath, '');
       if (field === 'total') return quantity(request.type, Number(value));
       if (!value || Array.isArray(value)) return null;
       if (typeof value === 'string') return worded(field, value);

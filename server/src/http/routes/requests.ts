@@ -11,6 +11,7 @@ import {
 import { actions, requestPaths, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import * as z from 'zod';
 import { actOnRequest } from '../../services/requests/actions';
+import { cancelRequest } from '../../services/requests/cancel';
 import { dismissRequest } from '../../services/requests/dismiss';
 import { discardDraft, saveRequest } from '../../services/requests/drafts';
 import { listInbox, listRequests } from '../../services/requests/lists';
@@ -67,17 +68,20 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
       },
     );
 
-    app.post(
-      `${path}/:id/dismiss`,
-      { schema: { params, headers, body: actionBodySchema, response } },
-      (request) =>
-        dismissRequest(backend, request.actor, {
-          type,
-          id: request.params.id,
-          ...request.body,
-          idempotencyKey: request.headers['idempotency-key'],
-        }),
-    );
+    const besideTheRoute = { dismiss: dismissRequest, ...(type !== 'expense' && { cancel: cancelRequest }) };
+    for (const [name, service] of Object.entries(besideTheRoute)) {
+      app.post(
+        `${path}/:id/${name}`,
+        { schema: { params, headers, body: actionBodySchema, response } },
+        (request) =>
+          service(backend, request.actor, {
+            type,
+            id: request.params.id,
+            ...request.body,
+            idempotencyKey: request.headers['idempotency-key'],
+          }),
+      );
+    }
 
     for (const action of actions) {
       app.post(

@@ -6,7 +6,7 @@ import type { JobPayloads } from '../job-queue';
 import { sendMail } from './send';
 
 function linkTo(publicUrl: string, { event, type, requestId }: QueuedMail): string {
-  const area = event === 'assigned' ? 'app/approvals' : 'app';
+  const area = event === 'assigned' || event === 'cancelled' ? 'app/approvals' : 'app';
   return `${publicUrl.replace(/\/$/, '')}/${area}/${requestPaths[type]}/${requestId}`;
 }
 
@@ -24,13 +24,15 @@ export async function sendRequestMail(
   if (!active) return;
 
   const { cities, leaveTypes, baseCurrency } = directory.referenceFor(id);
-  const { destinationCityId, leaveTypeId } = mail.headline;
+  const { destinationCityId, destinationName, stops = [], leaveTypeId } = mail.headline;
+  const places = [{ cityId: destinationCityId, destinationName }, ...stops].map(
+    (place) =>
+      cities.find((city) => city.id === place.cityId) ?? { name: place.destinationName ?? '', nameZh: null },
+  );
   const wording = requestMail(mail.language, {
     ...mail,
     number: requestNumber(mail.type, mail.serial),
-    listed:
-      cities.find((city) => city.id === destinationCityId) ??
-      leaveTypes.find((type) => type.id === leaveTypeId),
+    subjects: leaveTypeId ? leaveTypes.filter((type) => type.id === leaveTypeId) : places,
     currency: baseCurrency,
     link: linkTo(backend.publicUrl, mail),
   });

@@ -17,6 +17,7 @@ import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import type { Context } from './context';
 import { noticeRows } from './receipt-notices';
+import { replaceIfApproved } from './replacement';
 import { reviewRequest } from './review';
 import { routeStepOf, storedStepOf } from './steps';
 import { relationOf, view } from './view';
@@ -106,16 +107,18 @@ async function startRound(
 }
 
 async function closeStep(
-  { scope, now }: Context,
+  context: Context,
   stored: StoredRequest,
   { request: advanced, entry }: Transition,
   action: Exclude<Action, 'submit'>,
 ): Promise<StoredRequest> {
+  const { scope, now } = context;
   const { status } = advanced;
   const request = { ...advanced, waitingSince: status === 'pending' ? now : null };
   const decision = action === 'withdraw' ? null : action;
   const outcome = status === 'approved' || status === 'rejected' || status === 'returned' ? status : null;
   await saveClosedStep(scope, { request, entry, decision, outcome });
+  await replaceIfApproved(context, request);
   return { ...stored, request, timeline: [...stored.timeline, entry], inInbox: false };
 }
 

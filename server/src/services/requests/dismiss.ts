@@ -2,7 +2,7 @@ import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/re
 import { isDismissable } from '@expense-approval/core/rules/status';
 import { lockApplicantOf } from '../../storage/locks';
 import { saveDismissal } from '../../storage/requests/dismissals';
-import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
+import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
@@ -27,18 +27,7 @@ export function dismissRequest(
       if (command.version !== request.version || !isDismissable(request)) throw alreadyProcessed();
       if (request.employeeId !== actor.id)
         throw new Refusal('notYourStep', 'Only its applicant can dismiss a request');
-      const entry: ActionRow = {
-        requestId: request.id,
-        position: positionAfter(stored.timeline),
-        action: 'dismiss',
-        round: request.round,
-        step: 0,
-        role: null,
-        actorId: actor.id,
-        comment: command.comment || null,
-        detail: null,
-        at: context.now,
-      };
+      const entry = applicantEntry(stored, 'dismiss', command.comment, context.now);
       // The version stays, so that an edit still unsent on a device is no conflict and brings the request back.
       const dismissed = { ...request, dismissedAt: entry.at };
       await saveDismissal(context.scope, entry);

@@ -62,6 +62,8 @@ async function createDraft(
     waitingSince: null,
     exportedAt: null,
     dismissedAt: null,
+    replacedById: null,
+    cancelledAt: null,
     ...content,
   };
   // The id can be taken only by a request that the caller may not read.

@@ -30,5 +30,7 @@ export function headerOf(
         : null,
     exportedAt: row.exportedAt?.toISOString() ?? null,
     dismissedAt: row.dismissedAt?.toISOString() ?? null,
+    replacedById: row.replacedById,
+    cancelledAt: row.cancelledAt?.toISOString() ?? null,
   };
 }

@@ -7,23 +7,17 @@ import { unique } from '@expense-approval/core/collections';
 import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import type { CountedLeave, LeaveType } from '@expense-approval/core/contracts/reference';
-import { leaveBalance, leaveDaysByYear, totalDays } from '@expense-approval/core/rules/leave';
+import { daysIn, leaveBalance, leaveDaysByYear, totalDays } from '@expense-approval/core/rules/leave';
 import type { Scope } from '../../storage/database';
 import { type LeaveToRecount, saveRecount, selectLeaveOn } from '../../storage/requests/recounts';
 import type { Directory } from '../directory';
 import { leaveLedger } from './counted';
-
-type DaysByYear = CountedLeave['charges'];
 
 /** A balance that a recount took more days from. */
 interface Debit {
   employeeId: string;
   type: LeaveType;
   year: number;
-}
-
-function daysIn(year: number, charges: DaysByYear): number {
-  return charges.find((charge) => charge.year === year)?.days ?? 0;
 }
 
 async function remainingOf(scope: Scope, { employeeId, type, year }: Debit): Promise<number> {

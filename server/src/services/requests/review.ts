@@ -28,7 +28,7 @@ export async function reviewRequest<Type extends RequestType>(
   const department = directory.departmentOf(employeeId);
   const reference = directory.referenceFor(employeeId);
   const today = dayIn(reference.timeZone, now);
-  const [checkedFiles, { assessment, errors, lines }] = await Promise.all([
+  const [checkedFiles, { assessment, errors, lines, tripId = null }] = await Promise.all([
     checkFiles(scope, { requestId, employeeId }, tagged),
     kinds[type].review(fields, { scope, requestId, employeeId, reference, department, today }),
   ]);
@@ -36,9 +36,9 @@ export async function reviewRequest<Type extends RequestType>(
     tagged.type === 'expense'
       ? alreadyPaidNotices(tagged.fields.lines, directory.paidLinesOf(employeeId))
       : [];
-  const { total, findings } = assessment;
+  const { total, routedTotal = total, findings } = assessment;
   const summary = kinds[type].summarize(fields, reference);
-  const { title = '', startDate = null, endDate = null, tripId = null } = summary;
+  const { title = '', startDate = null, endDate = null, stops, replacesId } = summary;
   const { destinationCityId = null, destinationName = null, leaveTypeId = null } = summary;
   const overStandard = findings.length > 0;
   return {
@@ -51,6 +51,8 @@ export async function reviewRequest<Type extends RequestType>(
         title,
         destinationCityId,
         destinationName,
+        stops,
+        replacesId,
         leaveTypeId,
         startDate,
         endDate,
@@ -61,8 +63,9 @@ export async function reviewRequest<Type extends RequestType>(
       firstDay: startDate,
       lastDay: endDate,
       tripId,
+      replacesId: replacesId ?? null,
     },
     ...checkedFiles,
-    route: planRoute(reference.chains[type], total, reference.approvers),
+    route: planRoute(reference.chains[type], routedTotal, reference.approvers),
   };
 }

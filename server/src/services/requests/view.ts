@@ -1,4 +1,5 @@
 /** Turns a stored request into what one reader may see of it. */
+import { dayIn } from '@expense-approval/core/calendar';
 import type { Assessment, Notice } from '@expense-approval/core/contracts/assessment';
 import { type Fields, type TaggedFields, tagFields } from '@expense-approval/core/contracts/fields';
 import type {
@@ -9,6 +10,7 @@ import type {
 } from '@expense-approval/core/contracts/requests';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { allowedAfterApproval } from '@expense-approval/core/rules/replacement';
 import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
 import { readingOf } from '../../storage/readings';
 import type { FileReading } from '../../storage/requests/receipts';
@@ -19,6 +21,7 @@ import { compareRounds } from './comparison';
 import type { Context } from './context';
 import { headerOf } from './header';
 import { kinds } from './kinds';
+import { linkVersions } from './replacement';
 import { type RequestReview, reviewRequest } from './review';
 import { routeStepOf } from './steps';
 
@@ -64,22 +67,19 @@ function present<Type extends RequestType>(
   return kinds[type].present(fields, detail);
 }
 
-async function compose(
-  { scope, actor, directory }: Context,
-  stored: StoredRequest,
-  visible: Visible,
-): Promise<AnyRequest> {
+async function compose(context: Context, stored: StoredRequest, visible: Visible): Promise<AnyRequest> {
+  const { scope, actor, directory, now } = context;
   const { request, submitted, steps } = stored;
   const { id, type, round } = request;
   const timeline = stored.timeline.map((action) => timelineEntry(action, directory));
   const comparison = await compareRounds(scope, actor.id, { id, type, round, timeline }, submitted);
   const relation = relationOf(stored, actor.id);
-  return present(
+  const shown = present(
     tagFields(type, visible.fields),
     Object.assign(
       headerOf(request, steps[request.currentStep - 1], directory),
       disclosed(visible, relation),
-      comparison,
+      { ...comparison, ...(await linkVersions(context, request, visible)) },
       {
         round,
         route: visible.steps,
@@ -89,6 +89,9 @@ async function compose(
       },
     ),
   );
+  if (relation === 'applicant')
+    shown.allowed.push(...allowedAfterApproval(shown, dayIn(directory.organisation.timeZone, now)));
+  return shown;
 }
 
 export function viewWorkingCopy(

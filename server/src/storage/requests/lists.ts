@@ -25,6 +25,8 @@ const headerColumns = {
   waitingSince: requests.waitingSince,
   exportedAt,
   dismissedAt: requests.dismissedAt,
+  replacedById: requests.replacedById,
+  cancelledAt: requests.cancelledAt,
 };
 export type HeaderRow = Pick<RequestRow, keyof typeof headerColumns>;
 

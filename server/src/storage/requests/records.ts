@@ -67,7 +67,15 @@ export interface StoredRequest extends Pick<
   request: RequestRow;
 }
 
-const contentColumns = ['fields', 'headline', 'searchText', 'firstDay', 'lastDay', 'tripId'] as const;
+const contentColumns = [
+  'fields',
+  'headline',
+  'searchText',
+  'firstDay',
+  'lastDay',
+  'tripId',
+  'replacesId',
+] as const;
 export type Content = Pick<RequestRow, (typeof contentColumns)[number]>;
 
 export const insertDraft = statement((orm, orgId, value: Placeholders<RequestRow>) =>

@@ -3,7 +3,7 @@ import type { LeaveCharge } from '@expense-approval/core/contracts/assessment';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { actions, requests } from '../schema/requests';
-import { isCounted, leaveCharges } from './counted';
+import { isCounted, isInForce, leaveCharges } from './counted';
 import type { RequestRow } from './records';
 import { type ActionRow, nextTimelinePosition } from './timeline';
 
@@ -22,7 +22,7 @@ export async function selectLeaveOn({ orm, orgId }: Scope, days: readonly Day[])
     .where(
       and(
         eq(requests.orgId, orgId),
-        sql`${requests.type} = 'leave' and ${isCounted} and ${lastDay} >= (select min(day) from unnest(${list}) as day)`,
+        sql`${requests.type} = 'leave' and ${isCounted} and ${isInForce} and ${lastDay} >= (select min(day) from unnest(${list}) as day)`,
         sql`exists (select from unnest(${list}) as day where day between ${firstDay} and ${lastDay})`,
       ),
     )

@@ -22,6 +22,30 @@ export function positionAfter(timeline: readonly ActionRow[]): number {
   return (timeline.at(-1)?.position ?? 0) + 1;
 }
 
+/** The next entry, for something that the applicant does outside the route. */
+export function applicantEntry(
+  {
+    request,
+    timeline,
+  }: { request: { id: string; employeeId: string; round: number }; timeline: ActionRow[] },
+  action: ActionRow['action'],
+  comment: string | null | undefined,
+  at: Date,
+): ActionRow {
+  return {
+    requestId: request.id,
+    position: positionAfter(timeline),
+    action,
+    round: request.round,
+    step: 0,
+    role: null,
+    actorId: request.employeeId,
+    comment: comment || null,
+    detail: null,
+    at,
+  };
+}
+
 export function insertAction(orm: Orm, entry: Placeholders<ActionRow>): SQL {
   const names = [
     'requestId',

@@ -47,16 +47,20 @@ export const requests = pgTable(
     fields: document<Fields>().notNull(),
     headline: document<Headline>().notNull(),
     searchText: text().notNull(),
-    /** The days that its fields touch, and a claim's linked trip: how a check finds related requests. */
+    /** The days that its fields touch: how a check finds related requests. */
     firstDay: date(),
     lastDay: date(),
+    /** On a linked claim and on a replaced trip: that trip's latest approved change, or else the trip itself. */
     tripId: uuid(),
+    replacesId: uuid(),
     /** Every role of the chain when it was submitted, from which stand-ins are drawn while it is pending. */
     chainRoles: text().array().$type<ApproverRole[]>(),
     createdAt: moment().notNull(),
     submittedAt: moment(),
     waitingSince: moment(),
     dismissedAt: moment(),
+    replacedById: uuid(),
+    cancelledAt: moment(),
   },
   (table) => [
     index('requests_by_owner').on(table.employeeId, table.type, table.createdAt, table.id),
@@ -72,6 +76,9 @@ export const requests = pgTable(
     index('requests_by_trip')
       .on(table.tripId)
       .where(sql`trip_id is not null`),
+    uniqueIndex('requests_one_change')
+      .on(table.replacesId)
+      .where(sql`replaces_id is not null and status in ('pending', 'approved')`),
     uniqueIndex('requests_serial')
       .on(table.serial)
       .where(sql`serial is not null`),
@@ -167,7 +174,7 @@ export const actions = pgTable(
     role: text().$type<ApproverRole>(),
     actorId: uuid(),
     comment: text(),
-    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'days' | 'charges'>>(),
+    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges'>>(),
     at: moment().notNull(),
   },
   (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.position] })],

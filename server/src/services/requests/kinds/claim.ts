@@ -4,7 +4,7 @@ import type { ClaimFields, Line } from '@expense-approval/core/contracts/fields'
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
 import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
-import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
+import { countedOutlays, currentTrip, tripSpending } from '@expense-approval/core/rules/outlays';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
 import { relatedSpending } from '../counted';
@@ -31,10 +31,10 @@ export const claimKind: RequestKind<ClaimFields> = {
     return { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) };
   },
 
-  summarize({ title, tripId, cityId, lines }, { cities }) {
+  summarize({ title, cityId, lines }, { cities }) {
     const days = daysTouched(lines);
     const words = [...namesOf(cities, cityId), ...unique(lines.map((line) => line.description))];
-    return { title, tripId, startDate: days[0], endDate: days.at(-1), words };
+    return { title, startDate: days[0], endDate: days.at(-1), words };
   },
 
   async review(claim, { scope, employeeId, requestId, reference, department, today }) {
@@ -57,7 +57,7 @@ export const claimKind: RequestKind<ClaimFields> = {
         departmentName: department.name,
       })) as ClaimLineRow[];
     };
-    return { ...review, lines };
+    return { ...review, lines, tripId: currentTrip(spending.trips, claim.tripId)?.id };
   },
 
   async refresh(assessment, { scope, employeeId, reference }) {
@@ -66,7 +66,7 @@ export const claimKind: RequestKind<ClaimFields> = {
     const around = await relatedSpending(scope, employeeId, { from: days[0], to: days.at(-1) });
     const outlays = countedOutlays(around);
     const spending = assessment.spending.map((atSubmit) => {
-      const trip = around.trips.find(({ id }) => id === atSubmit.tripId);
+      const trip = currentTrip(around.trips, atSubmit.tripId);
       return trip ? tripSpending(reference, trip, outlays) : atSubmit;
     });
     return { ...assessment, spending };

@@ -18,10 +18,11 @@ export interface Subject {
 export interface Summary extends Partial<Omit<Headline, 'total' | 'overStandard'>> {
   /** What a search finds it by, besides its title. */
   words: (string | null | undefined)[];
-  tripId?: string | null;
 }
 
 export interface KindReview extends Review {
+  /** A claim's linked trip, or the one that has replaced it. */
+  tripId?: string;
   /** A claim's rows of `claim_lines`. Asked for only when there are no errors. */
   lines?: (round: number) => ClaimLineRow[];
 }

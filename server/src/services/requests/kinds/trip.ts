@@ -1,25 +1,36 @@
 import type { TripFields } from '@expense-approval/core/contracts/fields';
 import { overEstimateNotices } from '@expense-approval/core/rules/claim-notices';
+import { itineraryOf, destinationOf } from '@expense-approval/core/rules/itinerary';
 import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
 import { reviewTrip, tripReason } from '@expense-approval/core/rules/trip';
 import { relatedSpending } from '../counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const tripKind: RequestKind<TripFields> = {
-  complete: (trip) => (trip.destinationCityId ? { ...trip, destinationName: null } : trip),
-
-  summarize: ({ purpose, destinationCityId, destinationName, startDate, endDate }, { cities }) => ({
-    title: purpose,
-    destinationCityId,
-    destinationName,
-    startDate,
-    endDate,
-    words: [destinationName, ...namesOf(cities, destinationCityId)],
+  complete: (trip) => ({
+    ...trip,
+    destinationName: trip.destinationCityId ? null : trip.destinationName,
+    stops: trip.stops?.map((stop) => (stop.cityId ? { ...stop, destinationName: null } : stop)),
   }),
 
-  async review(trip, { scope, employeeId, requestId, reference }) {
-    const { trips } = await relatedSpending(scope, employeeId, { from: trip.startDate, to: trip.endDate });
-    return reviewTrip(trip, { requestId, reference, trips });
+  summarize: (trip, { cities }) => ({
+    title: trip.purpose,
+    destinationCityId: trip.destinationCityId,
+    destinationName: trip.destinationName,
+    stops: trip.stops?.length ? trip.stops.map(destinationOf) : undefined,
+    replacesId: trip.replacesId,
+    startDate: trip.startDate,
+    endDate: trip.endDate,
+    words: itineraryOf(trip).flatMap(({ cityId, destinationName }) => [
+      destinationName,
+      ...namesOf(cities, cityId),
+    ]),
+  }),
+
+  async review(trip, { scope, employeeId, requestId, reference, today }) {
+    const subject = { from: trip.startDate, to: trip.endDate, tripId: trip.replacesId };
+    const spending = await relatedSpending(scope, employeeId, subject);
+    return reviewTrip(trip, { requestId, reference, today, ...spending });
   },
 
   async refresh(assessment, { scope, employeeId, requestId, reference, status }) {
@@ -39,6 +50,8 @@ export const tripKind: RequestKind<TripFields> = {
     ...detail,
     ...trip,
     type: 'trip',
+    stops: trip.stops ?? [],
+    replacesId: trip.replacesId ?? null,
     overStandard: detail.findings.map((finding) => ({
       ...finding,
       reason: tripReason(trip, finding.category),

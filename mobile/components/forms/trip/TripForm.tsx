@@ -1,12 +1,13 @@
 import type { TripFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { transportClasses } from '@expense-approval/core/contracts/vocabulary';
-import { standardFor, tripPlace } from '@expense-approval/core/rules/standards';
-import { reviewTrip } from '@expense-approval/core/rules/trip';
+import { hotelCost } from '@expense-approval/core/rules/itinerary';
+import { findReplaced } from '@expense-approval/core/rules/replacement';
+import { stopLimits } from '@expense-approval/core/rules/standards';
+import { allowedClassOf, reviewTrip } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { DateField } from '@/components/fields/DateField';
-import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { SelectField } from '@/components/fields/SelectField';
 import { DecimalField, TextField } from '@/components/fields/TextField';
 import { Card } from '@/components/kit/cards/Card';
@@ -14,35 +15,40 @@ import { Text } from '@/components/kit/text/Text';
 import { Allowances } from '@/components/requests/detail/Allowances';
 import { FindingNote } from '@/components/requests/FindingNote';
 import { NoticeList } from '@/components/requests/NoticeList';
-import { useCityOptions } from '@/hooks/forms/useCityOptions';
 import { type RequestForm, useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
-import type { FormProps } from './FormLoader';
-import { FieldRow, OverStandardPanel } from './layout';
-import { ReasonField } from './ReasonField';
-import { RequestFormFrame } from './RequestFormFrame';
+import { todayFor } from '@/services/drafts/starting-values';
+import { ChangeBanner } from '../ChangeBanner';
+import type { FormProps } from '../FormLoader';
+import { FieldRow, OverStandardPanel } from '../layout';
+import { ReasonField } from '../ReasonField';
+import { RequestFormFrame } from '../RequestFormFrame';
+import { HotelRateField, PlaceField } from './place-fields';
+import { AddStopButton, StopFields } from './StopFields';
 
-/** One item's finding with its reason. A reason that is itself at fault stays in view to be mended. */
+/** One category's findings with their reason. A reason that is itself at fault stays in view to be mended. */
 function TripFinding({
   form,
   category,
 }: {
   form: RequestForm<'trip'>;
-  category: 'hotel' | 'transport';
+  category: keyof TripFields['reasons'];
 }): ReactNode {
   const { t } = useI18n();
-  const finding = form.assessment.findings.find((found) => found.category === category);
+  const findings = form.assessment.findings.filter((found) => found.category === category);
   const name = `reasons.${category}`;
   const error = form.errorAt(name);
   const { reasons } = form.values;
-  if (!finding && !error) return null;
+  if (findings.length === 0 && !error) return null;
   return (
     <FieldAnchor name={name}>
       <OverStandardPanel>
-        {finding && <FindingNote finding={finding} />}
+        {findings.map((finding, position) => (
+          <FindingNote key={position} finding={finding} />
+        ))}
         <ReasonField
           label={t(`requests.fields.reasons.${category}`)}
-          value={reasons[category]}
+          value={reasons[category] ?? ''}
           error={error}
           onChangeText={(text) => form.set({ reasons: { ...reasons, [category]: text } })}
         />
@@ -51,38 +57,35 @@ function TripFinding({
   );
 }
 
-export function TripForm({ handle, reference, history: { trips } }: FormProps<'trip', Spending>): ReactNode {
+export function TripForm({ handle, reference, history }: FormProps<'trip', Spending>): ReactNode {
   const { t, formatMoney } = useI18n();
-  const form = useRequestForm(handle, (fields: TripFields, requestId) =>
-    reviewTrip(fields, { requestId, reference, trips }),
+  const form = useRequestForm(handle, (trip: TripFields, requestId) =>
+    reviewTrip(trip, { requestId, reference, ...history, today: todayFor(reference) }),
   );
-  const cities = useCityOptions(reference.cities);
-  const { values, assessment, set, errorAt } = form;
+  const { values, fields, assessment, set, errorAt } = form;
+  const { stops = [] } = values;
   const currency = reference.baseCurrency;
-  const place = tripPlace(reference, form.fields);
-  const nightly = place ? standardFor(reference, place, 'hotel')?.limitAmount : undefined;
-  const allowedClass = place ? standardFor(reference, place, 'transport')?.transportClass : undefined;
+  const { replaced } = findReplaced(form.draft.id, fields.replacesId, history.trips);
+  const nightly = stopLimits(reference, fields, 'hotel', replaced);
+  const allowedClass = allowedClassOf(reference, fields, replaced);
+  const hotels = hotelCost(fields);
+  const isBelowHotel = fields.estimatedTotal !== null && fields.estimatedTotal < hotels;
 
   return (
     <RequestFormFrame form={form} reference={reference}>
-      <FieldAnchor name="destinationName">
-        <SearchSelectField
-          name="destinationCityId"
-          value={values.destinationCityId}
-          label={t('requests.fields.destinationCityId')}
-          placeholder={t('forms.trip.destinationPlaceholder')}
-          hint={
-            values.destinationName && !values.destinationCityId
-              ? t('forms.trip.unlisted', { tier: place?.tier ?? '' })
-              : undefined
-          }
-          error={errorAt('destinationName') ?? errorAt('destinationCityId')}
-          options={cities}
-          freeText={values.destinationName}
-          onChange={(cityId) => set({ destinationCityId: cityId, destinationName: null })}
-          onFreeText={(name) => set({ destinationCityId: null, destinationName: name })}
-        />
-      </FieldAnchor>
+      <ChangeBanner
+        number={replaced?.number}
+        error={errorAt('replacesId')}
+        onMakeNew={() => set({ replacesId: null })}
+      />
+      <PlaceField
+        label={t('requests.fields.destinationCityId')}
+        paths={['destinationCityId', 'destinationName']}
+        place={{ cityId: values.destinationCityId, destinationName: values.destinationName }}
+        reference={reference}
+        errorAt={errorAt}
+        onChange={({ cityId, destinationName }) => set({ destinationCityId: cityId, destinationName })}
+      />
       <TextField
         name="purpose"
         value={values.purpose}
@@ -125,30 +128,34 @@ export function TripForm({ handle, reference, history: { trips } }: FormProps<'t
         options={transportClasses.map((value) => ({ value, label: t(`vocabulary.transportClass.${value}`) }))}
       />
       <TripFinding form={form} category="transport" />
-      <DecimalField
+      <HotelRateField
         name="hotelRate"
         value={values.hotelRate}
         error={errorAt('hotelRate')}
+        currency={currency}
+        standard={nightly[0]}
         onChangeText={(hotelRate) => set({ hotelRate, currency })}
-        optional
-        label={t('requests.fields.hotelRate')}
-        unit={currency}
-        hint={
-          nightly === undefined
-            ? undefined
-            : t('forms.standardPer', {
-                amount: formatMoney(nightly, currency),
-                unit: t('vocabulary.unit.perNight'),
-              })
-        }
       />
+      {stops.map((stop, index) => (
+        // A stop has no id, so removing one draws the others afresh.
+        <StopFields
+          key={`${index}/${stops.length}`}
+          form={form}
+          reference={reference}
+          stop={stop}
+          index={index}
+          hotelStandard={nightly[index + 1]}
+        />
+      ))}
       <TripFinding form={form} category="hotel" />
+      <AddStopButton form={form} />
       <DecimalField
         name="estimatedTotal"
         value={values.estimatedTotal}
         error={errorAt('estimatedTotal')}
         onChangeText={(estimatedTotal) => set({ estimatedTotal, currency })}
         label={t('requests.fields.estimatedTotal')}
+        hint={isBelowHotel ? t('stops.belowHotel', { amount: formatMoney(hotels, currency) }) : undefined}
         unit={currency}
       />
       {assessment.allowances.length > 0 && (
@@ -157,6 +164,8 @@ export function TripForm({ handle, reference, history: { trips } }: FormProps<'t
           <Allowances allowances={assessment.allowances} />
         </Card>
       )}
+      <TripFinding form={form} category="meal" />
+      <TripFinding form={form} category="other" />
       <NoticeList notices={assessment.notices} noStandard={assessment.noStandard} />
       <SelectField
         name="costCentre"

@@ -1,0 +1,56 @@
+import { dayIn } from '@expense-approval/core/calendar';
+import { unique } from '@expense-approval/core/collections';
+import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
+import { type CancelObstacle, cancelObstacle, isInForce } from '@expense-approval/core/rules/replacement';
+import { commentErrors } from '@expense-approval/core/rules/status';
+import { lockApplicantOf } from '../../storage/locks';
+import { saveCancellation } from '../../storage/requests/replacements';
+import { applicantEntry } from '../../storage/requests/timeline';
+import type { Actor, Backend } from '../backend';
+import { announceJobs } from '../job-queue';
+import { Refusal, notFound } from '../refusal';
+import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
+import { view } from './view';
+
+const obstacles: Record<CancelObstacle, string> = {
+  changePending: 'A change of this request is pending',
+  tripHasClaims: 'A trip with claims on it cannot be cancelled',
+  leaveBegun: 'Leave that has begun cannot be cancelled',
+};
+
+/** Calls off an approved trip or leave, with no approval, and tells those who approved it. */
+export function cancelRequest(
+  backend: Backend,
+  actor: Actor,
+  command: ChangeCommand & ActionBody,
+): Promise<AnyRequest> {
+  const named = { ...command, action: 'cancel' };
+  return changeRequest(
+    backend,
+    actor,
+    named,
+    (scope) => lockApplicantOf(scope, { requestId: command.id }),
+    async (context, stored) => {
+      if (!stored) throw notFound();
+      const { scope, directory, now } = context;
+      const { request, timeline } = stored;
+      const shown = await view(context, stored);
+      if (command.version !== request.version || !isInForce(shown)) throw alreadyProcessed();
+      if (request.employeeId !== actor.id)
+        throw new Refusal('notYourStep', 'Only its applicant can cancel a request');
+      const obstacle = cancelObstacle(shown, dayIn(directory.organisation.timeZone, now));
+      if (obstacle) throw new Refusal(obstacle, obstacles[obstacle]);
+      const errors = commentErrors('cancel', command.comment);
+      if (errors.length > 0) throw new Refusal('commentRequired', 'A comment is required', { errors });
+
+      const entry = applicantEntry(stored, 'cancel', command.comment, now);
+      const cancelled = { ...request, version: request.version + 1, cancelledAt: now };
+      const approverIds = timeline.flatMap(({ round, action, actorId }) =>
+        round === request.round && action === 'approve' && actorId ? actorId : [],
+      );
+      await saveCancellation(scope, cancelled, entry, unique(approverIds));
+      announceJobs(backend, scope);
+      return view(context, { ...stored, request: cancelled, timeline: [...timeline, entry] });
+    },
+  );
+}

@@ -8,6 +8,9 @@ export const limits = {
   rate: 1e5,
   amountPlaces: 2,
   ratePlaces: 10,
+  /** Of each currency, in `/reference`. A device asks for an older one when a line needs it. */
+  recentRates: 40,
+  attendees: 1000,
   spanDays: 366,
   /** After the destination. */
   stops: 9,

@@ -24,10 +24,13 @@ export function difference(value: number, limit: number): number {
 export interface Priced {
   amount: number | null;
   fxRate: number | null;
+  /** What a card was charged, in the base currency. */
+  chargedAmount?: number | null;
 }
 
 /** A line in the base currency, unrounded. An unfinished line counts nothing. */
 export function baseAmount(line: Priced): Decimal {
+  if (line.chargedAmount) return new Decimal(line.chargedAmount);
   const amount = new Decimal(line.amount ?? 0);
   return line.fxRate === 1 ? amount : amount.times(line.fxRate ?? 0);
 }
@@ -38,14 +41,16 @@ export function claimTotal(lines: readonly Priced[]): number {
 
 /**
  * Each line in the base currency, rounded so that the lines add up to the claim's total. The largest line
- * takes the difference, and what would put it below zero goes to the next largest.
+ * takes the difference, and what would put it below zero goes to the next largest. A card's charge takes none.
  */
 export function apportion(lines: readonly Priced[]): number[] {
   // Most claims have nothing to convert, and exact arithmetic is slow.
-  if (lines.every(({ fxRate }) => fxRate === 1)) return lines.map(({ amount }) => amount ?? 0);
+  if (lines.every(({ fxRate, chargedAmount }) => fxRate === 1 && !chargedAmount))
+    return lines.map(({ amount }) => amount ?? 0);
   const shares = lines.map(baseAmount).map((exact) => ({ exact, rounded: roundMoney(exact) }));
   let remainder = new Decimal(claimTotal(lines)).minus(sum(shares.map(({ rounded }) => rounded)));
-  for (const share of [...shares].sort((a, b) => b.exact.comparedTo(a.exact))) {
+  const converted = shares.filter((_, index) => !lines[index]?.chargedAmount);
+  for (const share of converted.sort((a, b) => b.exact.comparedTo(a.exact))) {
     const adjusted = remainder.plus(share.rounded);
     share.rounded = adjusted.greaterThan(0) ? adjusted.toNumber() : 0;
     remainder = adjusted.minus(share.rounded);

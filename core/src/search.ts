@@ -42,7 +42,43 @@ export function spellsName(query: string, name: string | null | undefined): bool
   return typed !== '' && typed === spelled;
 }
 
-/** The choices that a query finds by any of their names, one that it spells in full first. */
+const han = /[\u3400-\u9fff]/;
+const separators = /[^0-9a-z\u00c0-\u1fff\u3040-\ud7ff]+/;
+
+/** A Chinese name may stand anywhere. Any other must be whole words, so that Xiangyang does not name Xi'an. */
+function placeOfName(words: readonly string[], name: string): number {
+  const sought = normalizeForSearch(name).split(separators).join('');
+  const text = words.join('');
+  // 北京市 in a list is the 北京 of 北京朝阳.
+  if (han.test(sought)) return sought.length > 1 ? text.indexOf(sought.replace(/(..)市$/, '$1')) : -1;
+  const starts = words.map((_, index) => words.slice(0, index).join('').length);
+  const edges = new Set([...starts, text.length]);
+  return starts.find((at) => sought && text.startsWith(sought, at) && edges.has(at + sought.length)) ?? -1;
+}
+
+/** The choices whose whole name is within what was typed, as Beijing is in `Beijing, China`. The earliest comes first. */
+export function choicesNamedIn<Choice>(
+  typed: string,
+  choices: readonly Choice[],
+  namesOf: (choice: Choice) => Texts,
+): Choice[] {
+  const words = normalizeForSearch(typed)
+    .replace(/[\u3400-\u9fff]+/g, ' $& ')
+    .split(separators)
+    .filter(Boolean);
+  if (words.length === 0) return [];
+  const found = choices.flatMap((choice) =>
+    namesOf(choice).map((name) => ({
+      choice,
+      at: placeOfName(words, name ?? ''),
+      length: name?.length ?? 0,
+    })),
+  );
+  const named = found.filter(({ at }) => at >= 0).sort((a, b) => a.at - b.at || b.length - a.length);
+  return unique(named.map(({ choice }) => choice));
+}
+
+/** The choices that a query finds by any of their names, one that it spells in full first, and those that it names last. */
 export function searchChoices<Choice>(
   query: string,
   choices: readonly Choice[],
@@ -54,5 +90,9 @@ export function searchChoices<Choice>(
       query,
       namesOf(choice).flatMap((name) => [name, name?.replace(/\s/g, '')]),
     );
-  return unique([...choices.filter(isSpelled), ...choices.filter(isFound)]);
+  return unique([
+    ...choices.filter(isSpelled),
+    ...choices.filter(isFound),
+    ...choicesNamedIn(query, choices, namesOf),
+  ]);
 }

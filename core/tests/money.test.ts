@@ -93,3 +93,9 @@ describe('the contracts', () => {
     expect(accepted(currencySchema, ['CNY', 'USD', 'RMB', 'ABC', ''])).toEqual(['CNY', 'USD']);
   });
 });
+
+test("a card's charge takes none of the rounding, though it is the largest line", () => {
+  const converted = [10.05, 20.05, 30.05].map((amount) => ({ amount, fxRate: 7.1 }));
+  const charged = { amount: 100, fxRate: null, chargedAmount: 713.37 };
+  expect(apportion([charged, ...converted])).toEqual([713.37, 71.36, 142.36, 213.35]);
+});

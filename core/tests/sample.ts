@@ -71,7 +71,10 @@ let serial = 0;
 export function line(category: Line['category'], amount: number, date: string, more: Partial<Line> = {}) {
   const blank = { currency: null, fxRate: null, nights: null, description: '', overReason: null };
   const id = `line-${++serial}`;
-  return completeLine({ id, date, category, amount, ...blank, receiptFileIds: ['file'], ...more }, 'CNY');
+  return completeLine(
+    { id, date, category, amount, ...blank, receiptFileIds: ['file'], ...more },
+    { baseCurrency: 'CNY' },
+  );
 }
 
 export const meal = (amount: number, date: string) => line('meal', amount, date);
@@ -96,7 +99,7 @@ export function review(lines: Line[], setting: Setting = {}) {
     { title: 'Beijing', tripId: 'trip', cityId: null, lines, ...fields },
     {
       requestId: 'this',
-      reference: { cities, standards },
+      reference: { cities, standards, baseCurrency: 'CNY', chains: { expense: [] } },
       spending: { trips, claims: others },
       today: today ?? '2027-12-31',
     },

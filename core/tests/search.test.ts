@@ -20,3 +20,28 @@ test('a choice is found however its name is spaced, and a whole name comes first
   expect(found('kong hong')).toEqual(['Hong Kong']);
   expect(found('')).toHaveLength(3);
 });
+
+test.each([
+  ['北京市', 'Beijing'],
+  ['Beijing, China', 'Beijing'],
+  ['ＢＥＩＪＩＮＧ（朝阳）', 'Beijing'],
+  ['中国上海浦东', 'Shanghai'],
+  ['上海南京路', 'Shanghai'],
+  ['Shanghai浦东', 'Shanghai'],
+  ['xi an, Shaanxi', "Xi'an"],
+  ['New York, NY', 'New York'],
+  ['洛阳老城', 'Luoyang'],
+  ['Xiangyang', undefined],
+  ['Yorkshire', undefined],
+])('a destination typed as %s offers %s first', (typed, first) => {
+  const cities = [
+    ['Nanjing', '南京'],
+    ['York'],
+    ['Beijing', '北京'],
+    ['Shanghai', '上海'],
+    ["Xi'an", '西安'],
+    ['New York'],
+    ['Luoyang', '洛阳市'],
+  ];
+  expect(searchChoices(typed, cities, (names) => names)[0]?.[0]).toBe(first);
+});

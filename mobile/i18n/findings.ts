@@ -18,6 +18,7 @@ export const findings = defineTexts({
       night: '%{value} a night is %{excess} over the limit of %{limit}.',
       allowance: '%{value} in all is %{excess} over the allowance of %{limit}.',
       day: '%{value} that day is %{excess} over the limit of %{limit}.',
+      party: '%{value} that day for %{people} is %{excess} over the limit of %{limit}.',
       month: '%{value} that month is %{excess} over the limit of %{limit}.',
     },
     reason: 'Reason',
@@ -36,6 +37,12 @@ export const findings = defineTexts({
       duplicateReceipt: 'The same receipt is in another claim.',
       duplicateLine: 'Same date, category and amount as another expense.',
       alreadyPaid: 'An expense with the same date and amount was already paid, in claim %{number}.',
+      unusualRate: 'The rate of %{used} is more than 5% from the company’s %{company} for %{foreign}.',
+      noCompanyRate: 'The company has no exchange rate for that currency and date, so the rate is unchecked.',
+      splitUnderThreshold:
+        'The claims on %{number} come to %{value}. One claim of %{limit} or more would need a further approval.',
+      listedCity:
+        '“%{typed}” counts as an unlisted tier 3 town, but %{city} is listed and may have other limits.',
     },
     flag: {
       duplicateInvoice: 'Duplicate invoice',
@@ -86,6 +93,7 @@ export const findings = defineTexts({
       night: '每晚 %{value}，标准为 %{limit}，超出 %{excess}。',
       allowance: '合计 %{value}，额度为 %{limit}，超出 %{excess}。',
       day: '当天合计 %{value}，标准为 %{limit}，超出 %{excess}。',
+      party: '当天合计 %{value}，%{people}的标准为 %{limit}，超出 %{excess}。',
       month: '当月合计 %{value}，标准为 %{limit}，超出 %{excess}。',
     },
     reason: '超标理由',
@@ -103,6 +111,10 @@ export const findings = defineTexts({
       duplicateReceipt: '同一张票据已用于另一张报销单。',
       duplicateLine: '与另一笔费用的日期、类别和金额相同。',
       alreadyPaid: '日期和金额相同的一笔费用已在报销单 %{number} 中支付。',
+      unusualRate: '汇率 %{used} 与公司的 %{foreign} 汇率 %{company} 相差超过 5%。',
+      noCompanyRate: '公司没有该币种在当天的汇率，所填汇率未经核对。',
+      splitUnderThreshold: '%{number} 的各张报销单合计 %{value}。单张达到 %{limit} 时，还需多一级审批。',
+      listedCity: '“%{typed}”按未列出的 3 类城市计算，但列表中有%{city}，其标准可能不同。',
     },
     flag: { duplicateInvoice: '发票重复', amountOverReceipt: '超出票面', duplicateReceipt: '票据重复' },
     receipt: {

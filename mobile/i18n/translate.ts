@@ -11,6 +11,7 @@ import { home } from './home';
 import { payslips } from './payslips';
 import { problems } from './problems';
 import { profile } from './profile';
+import { rates } from './rates';
 import { receipts } from './receipts';
 import { replacement } from './replacement';
 import { requests } from './requests';
@@ -32,6 +33,7 @@ export const areas = {
   payslips,
   problems,
   profile,
+  rates,
   receipts,
   replacement,
   requests,

@@ -43,6 +43,7 @@ export const vocabulary = defineTexts({
     },
     unit: {
       perNight: 'per night',
+      perPerson: 'per person',
       perDay: 'per day',
       perTrip: 'per trip',
     },
@@ -108,6 +109,7 @@ export const vocabulary = defineTexts({
     },
     unit: {
       perNight: '每晚',
+      perPerson: '每人',
       perDay: '每天',
       perTrip: '每次出差',
     },

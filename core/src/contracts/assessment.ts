@@ -15,7 +15,7 @@ export const findingSchema = z.object({
     .describe(
       'The first two are on trips, and `allowance` on a change of one. For `transportClass`, limit and value are class levels',
     ),
-  category: z.enum(standardCategories),
+  category: z.enum(categories),
   limit: z.number(),
   value: z.number(),
   lines: z.array(z.string()).describe('The ids of the flagged lines'),
@@ -23,6 +23,7 @@ export const findingSchema = z.object({
   to: z.string().optional().describe('The last night'),
   tripId: z.string().optional(),
   stop: destinationSchema.optional().describe('For `hotelRate` on a trip with stops'),
+  attendees: z.number().optional().describe('For entertainment, the number of people that `limit` is for'),
   allowedClass: z.enum(transportClasses).optional(),
   chosenClass: z.enum(transportClasses).optional(),
 });
@@ -43,6 +44,10 @@ const noticeSchema = z.object({
     ...receiptNoticeKinds,
     'duplicateLine',
     'alreadyPaid',
+    'unusualRate',
+    'noCompanyRate',
+    'splitUnderThreshold',
+    'listedCity',
   ]),
   lines: z.array(z.string()).optional(),
   limit: z.number().optional(),
@@ -52,7 +57,15 @@ const noticeSchema = z.object({
     .optional()
     .describe('Of `limit` and `value`. Without it they are in the base currency'),
   number: z.string().optional().describe('The trip or the other claim that the notice is about'),
-  approversOnly: z.literal(true).optional().describe("Set when it names a colleague's claim"),
+  rates: z
+    .object({ currency: z.string(), used: z.number(), company: z.number() })
+    .optional()
+    .describe('For `unusualRate`'),
+  destination: z
+    .object({ typed: z.string(), cityId: z.string() })
+    .optional()
+    .describe('For `listedCity`: an unlisted destination, and the listed city that it names'),
+  approversOnly: z.literal(true).optional().describe('Set when the applicant is not told'),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 

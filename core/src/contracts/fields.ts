@@ -46,7 +46,19 @@ export const lineSchema = z.strictObject({
   category: orEmpty(z.enum(categories)),
   amount: orEmpty(amountSchema),
   currency: orEmpty(currencySchema),
-  fxRate: orEmpty(rateSchema),
+  fxRate: orEmpty(rateSchema).describe("Left empty on a foreign line, it is the company's rate for the date"),
+  chargedAmount: amountSchema
+    .nullish()
+    .describe('What a card was charged for a foreign line, in the base currency, in place of `fxRate`'),
+  companyRateFrom: daySchema
+    .nullish()
+    .describe("Set by the server when `fxRate` is the company's: the day that it holds from"),
+  attendees: z
+    .int('notWhole')
+    .positive('notPositive')
+    .max(limits.attendees)
+    .nullish()
+    .describe('On entertainment, the number of people, the applicant included'),
   nights: orEmpty(z.int('notWhole').positive('notPositive').max(limits.spanDays)),
   description: longText.default(''),
   receiptFileIds: z.array(idSchema).max(limits.receiptsPerLine).default([]),

@@ -2,9 +2,9 @@
 import * as z from 'zod';
 import { allowanceSchema } from './assessment';
 import { lineSchema, leaveFieldsSchema, tripFieldsSchema } from './fields';
-import { filter } from './primitives';
+import { currencySchema, daySchema, filter } from './primitives';
 import { approverPoolSchema, chainSchema } from './route';
-import { requestTypes, standardCategories, standardUnits, transportClasses } from './vocabulary';
+import { categories, requestTypes, transportClasses, units } from './vocabulary';
 
 const named = { id: z.string(), name: z.string(), nameZh: z.string().nullable() };
 
@@ -14,9 +14,9 @@ export type City = z.infer<typeof citySchema>;
 const standardSchema = z.object({
   grade: z.string(),
   cityTier: z.number(),
-  category: z.enum(standardCategories),
+  category: z.enum(categories),
   limitAmount: z.number(),
-  unit: z.enum(standardUnits),
+  unit: z.enum(units),
   transportClass: z.enum(transportClasses).nullable(),
 });
 export type Standard = z.infer<typeof standardSchema>;
@@ -25,6 +25,22 @@ const cityStandardSchema = standardSchema
   .pick({ grade: true, category: true, limitAmount: true })
   .extend({ cityId: z.string() });
 export type CityStandard = z.infer<typeof cityStandardSchema>;
+
+const exchangeRateSchema = z.object({
+  from: z.string(),
+  until: z.string().optional().describe("The next rate's day. Given only where that rate is not in the list"),
+  rate: z.number().describe('The base currency for one unit'),
+});
+export type ExchangeRate = z.infer<typeof exchangeRateSchema>;
+
+const exchangeRatesSchema = z.record(z.string(), z.array(exchangeRateSchema));
+/** By currency, latest first. */
+export type ExchangeRates = z.infer<typeof exchangeRatesSchema>;
+
+export const dayRateQuerySchema = z.strictObject({ currency: currencySchema, date: daySchema });
+export const dayRateSchema = z.object({
+  items: z.array(exchangeRateSchema).describe('The rate that holds on that date, if there is one'),
+});
 
 const leaveTypeSchema = z.object({
   ...named,
@@ -43,6 +59,9 @@ export const referenceSchema = z.object({
   cities: z.array(citySchema),
   standards: z.array(standardSchema).describe("Those of the reader's grade"),
   cityStandards: z.array(cityStandardSchema).optional().describe("Limits that win over their city's tier's"),
+  exchangeRates: exchangeRatesSchema
+    .optional()
+    .describe("Each currency's latest rates, latest first. `/exchange-rates` has the earlier ones"),
   costCentres: z.array(z.string()),
   leaveTypes: z.array(leaveTypeSchema),
   holidays: z.array(holidaySchema),
@@ -74,7 +93,16 @@ const countedClaimSchema = z.object({
   tripId: z.string().nullable(),
   lines: z.array(
     lineSchema
-      .pick({ date: true, category: true, amount: true, currency: true, fxRate: true, nights: true })
+      .pick({
+        date: true,
+        category: true,
+        amount: true,
+        currency: true,
+        fxRate: true,
+        chargedAmount: true,
+        nights: true,
+        attendees: true,
+      })
       .extend({
         tripId: z.string().nullish().describe('The trip that it was on at submit'),
       }),

@@ -19,6 +19,7 @@ export type ApproverRole = (typeof approverRoles)[number];
 export const employeeRoles = ['employee', 'approver', 'analyst', 'admin'] as const;
 export type EmployeeRole = (typeof employeeRoles)[number];
 
+/** Those that a trip has an allowance for. */
 export const standardCategories = ['hotel', 'transport', 'meal', 'other'] as const;
 export type StandardCategory = (typeof standardCategories)[number];
 
@@ -27,6 +28,10 @@ export type Category = (typeof categories)[number];
 
 export const standardUnits = ['perNight', 'perDay', 'perTrip'] as const;
 export type StandardUnit = (typeof standardUnits)[number];
+
+/** Entertainment's unit, and no other category's. */
+export const units = [...standardUnits, 'perPerson'] as const;
+export type Unit = (typeof units)[number];
 
 export const transportLevels = {
   coach: 1,

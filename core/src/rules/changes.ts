@@ -37,7 +37,9 @@ function lineChanges(earlier: readonly Line[], later: readonly Line[]): Change[]
     ...later.flatMap((line): Change[] => {
       const was = earlier.find(({ id }) => id === line.id);
       if (!was) return [{ kind: 'lineAdded', line }];
-      return differences(was, line).map((change) => ({ kind: 'lineField', line, ...change }));
+      return differences(was, line)
+        .filter(({ field }) => field !== 'companyRateFrom')
+        .map((change) => ({ kind: 'lineField', line, ...change }));
     }),
     ...removed.map((line): Change => ({ kind: 'lineRemoved', line })),
   ];

@@ -8,27 +8,33 @@ import { limits } from '../limits';
 import { claimTotal } from '../money';
 import { checkOutlays } from './claim-findings';
 import { claimNotices } from './claim-notices';
-import { approvedTrips, countedOutlays, currentTrip, outlaysOf, tripSpending } from './outlays';
+import { checkEntertainment } from './entertainment';
+import { type RatePolicy, unusualRateNotices, withCompanyRate } from './exchange-rates';
+import { type Outlay, approvedTrips, countedOutlays, currentTrip, outlaysOf, tripSpending } from './outlays';
 import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
+import { splitClaimNotices } from './split-claims';
 import type { Policy } from './standards';
 
 export interface ClaimContext {
   requestId: string;
-  reference: Policy & Pick<Reference, 'costCentres'>;
+  reference: Policy & RatePolicy & Pick<Reference, 'costCentres' | 'chains'>;
   spending: Spending;
   today: Day;
 }
 
-/** Fills in what goes without saying: the base currency and its rate, and a hotel's one night. */
-export function completeLine(line: Line, baseCurrency: string): Line {
+/** Fills in what goes without saying: the base currency, the company's rate, and a hotel's one night. */
+export function completeLine(line: Line, policy: RatePolicy): Line {
+  const { baseCurrency } = policy;
   const currency = line.currency ?? baseCurrency;
-  return {
+  const completed = {
     ...line,
     currency,
     fxRate: currency === baseCurrency ? 1 : line.fxRate,
     nights: line.category === 'hotel' ? (line.nights ?? 1) : null,
+    attendees: line.category === 'entertainment' ? line.attendees : undefined,
     receiptFileIds: unique(line.receiptFileIds),
   };
+  return withCompanyRate(completed, policy);
 }
 
 export function flaggedLineIds(findings: readonly Finding[]): Set<string> {
@@ -37,7 +43,8 @@ export function flaggedLineIds(findings: readonly Finding[]): Set<string> {
 
 function lineErrors(line: Line, index: number, flagged: boolean): FieldError[] {
   const prefix = `lines.${index}.`;
-  const errors = missingFields(line, ['date', 'category', 'amount', 'currency', 'fxRate'], prefix);
+  const errors = missingFields(line, ['date', 'category', 'amount', 'currency'], prefix);
+  if (!line.chargedAmount) errors.push(...missingFields(line, ['fxRate'], prefix));
   if (line.receiptFileIds.length === 0)
     errors.push({ path: `${prefix}receiptFileIds`, code: 'receiptRequired' });
   return flagged ? [...errors, ...reasonErrors(`${prefix}overReason`, line.overReason)] : errors;
@@ -56,11 +63,23 @@ export function reviewClaim(
   const linked = currentTrip(approved, claim.tripId);
   const own = outlaysOf(claim, approved, null);
   const outlays = [...own, ...countedOutlays(spending, requestId)];
-  const { findings, noStandard } = checkOutlays(reference, outlays, claim.cityId);
+  const isHosting = ({ category }: Outlay): boolean => category === 'entertainment';
+  const hosting = checkEntertainment(reference, outlays.filter(isHosting), claim);
+  const { findings, noStandard } = checkOutlays(
+    reference,
+    outlays.filter((outlay) => !isHosting(outlay)),
+    claim.cityId,
+  );
+  findings.push(...hosting.findings);
+  if (hosting.lacksStandard) noStandard.push('entertainment');
   const trips = unique([linked, ...own.map((outlay) => outlay.trip)]).flatMap((trip) => trip ?? []);
   const bars = trips.map((trip) => tripSpending(reference, trip, outlays));
   const notices = claimNotices(outlays, bars, spending.trips, today);
   const total = claimTotal(claim.lines);
+  notices.push(
+    ...unusualRateNotices(claim.lines, reference),
+    ...splitClaimNotices(reference.chains.expense, total, bars),
+  );
   const flagged = flaggedLineIds(findings);
 
   const errors = [
@@ -71,6 +90,7 @@ export function reviewClaim(
   if (claim.tripId && !linked) errors.push({ path: 'tripId', code: 'tripNotApproved' });
   if (claim.lines.length === 0) errors.push({ path: 'lines', code: 'linesRequired' });
   errors.push(...claim.lines.flatMap((line, index) => lineErrors(line, index, flagged.has(line.id))));
+  errors.push(...hosting.errors);
   if (errors.length === 0 && total === 0) errors.push({ path: 'lines', code: 'notPositive' });
   errors.push(...totalErrors(total));
 

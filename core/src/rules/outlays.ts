@@ -20,6 +20,7 @@ export interface Outlay {
   /** A hotel line's nights, or else 1: how many days from `date` its amount is spread over. */
   dayCount: number;
   base: Decimal;
+  attendees?: number | null;
   typed: { amount: number | null; currency: string | null };
 }
 
@@ -78,6 +79,7 @@ export function outlaysOf(
       category,
       dayCount: category === 'hotel' ? (line.nights ?? 1) : 1,
       base: baseAmount(line),
+      attendees: line.attendees,
       typed: line,
     };
   });

@@ -2,12 +2,7 @@ import type { Day } from '../calendar';
 import type { Allowance, Limit, Destination } from '../contracts/assessment';
 import type { TripFields } from '../contracts/fields';
 import type { CountedTrip, Reference, Standard } from '../contracts/reference';
-import {
-  type Category,
-  type StandardCategory,
-  type StandardUnit,
-  standardCategories,
-} from '../contracts/vocabulary';
+import { type Category, type StandardUnit, standardCategories } from '../contracts/vocabulary';
 import { Decimal, roundMoney, sum } from '../money';
 import { isSamePlace, itineraryOf, stopIndexOn } from './itinerary';
 
@@ -53,7 +48,7 @@ function currentLimit(
 ): Limit | null {
   const place = placeOf(policy, cityId, destinationName);
   const standard = place && standardFor(policy, place, category);
-  if (!standard) return null;
+  if (!standard || standard.unit === 'perPerson') return null;
   const { limitAmount: limit, unit, transportClass } = standard;
   return category === 'transport' ? { limit, unit, transportClass } : { limit, unit };
 }
@@ -110,7 +105,7 @@ export function allowancesOf(policy: Policy, trip: CountedTrip): Allowance[] {
 }
 
 export interface LineStandard {
-  category: StandardCategory;
+  category: Category;
   limit: number;
   /** Off a trip, a limit for each trip holds for each calendar month. */
   unit: StandardUnit | 'perMonth';
@@ -135,7 +130,7 @@ export function lineStandard(
   }
   const place = placeOf(policy, claimCityId);
   const standard = standardFor(policy, place, category);
-  if (!standard) return undefined;
+  if (!standard || standard.unit === 'perPerson') return undefined;
   const { limitAmount: limit, unit } = standard;
   return {
     category: standard.category,

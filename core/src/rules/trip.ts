@@ -6,6 +6,7 @@ import type { TripFields } from '../contracts/fields';
 import type { CountedClaim, CountedTrip, Reference } from '../contracts/reference';
 import { type TransportClass, standardCategories, transportLevels } from '../contracts/vocabulary';
 import { roundMoney, sum } from '../money';
+import { listedCityNotices } from './destinations';
 import { arrivalErrors, isNamed, itineraryOf, placeErrors, destinationOf } from './itinerary';
 import { countedOutlays, totalOf } from './outlays';
 import { findReplaced } from './replacement';
@@ -128,6 +129,7 @@ export function reviewTrip(trip: TripFields, context: TripContext): Review {
   const notices = dated
     ? [...overlapNotices(id, startDate, endDate, others), ...pastDatesNotices(endDate, today)]
     : [];
+  notices.push(...listedCityNotices(reference.cities, itinerary));
   const allowed = roundMoney(sum(allowances.map(({ allowance }) => allowance)));
   if (allowances.length > 0 && total > allowed) {
     notices.unshift({ kind: 'estimateOverAllowance', limit: allowed, value: total });

@@ -56,7 +56,7 @@ const headlines: {
   }),
   expense: ({ title, lines }, reference) => ({
     title,
-    total: reference ? claimTotal(lines.map((line) => completeLine(line, reference.baseCurrency))) : 0,
+    total: reference ? claimTotal(lines.map((line) => completeLine(line, reference))) : 0,
   }),
   leave: (leave, reference) => ({
     title: leave.reason,

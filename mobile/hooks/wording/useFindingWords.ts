@@ -28,7 +28,8 @@ function inRuns(numbers: readonly number[]): (string | number)[] {
 }
 
 export function useFindingWords(): FindingWords {
-  const { t, formatDayRange, formatMonth, formatMoney } = useI18n();
+  const { t, formatDayRange, formatMonth, formatMoney, formatNumber } = useI18n();
+  const { subject } = useHeadlineWords();
   const baseMoney = useBaseMoney();
   const { place } = useHeadlineWords();
   const separator = t('common.listSeparator');
@@ -49,12 +50,32 @@ export function useFindingWords(): FindingWords {
     return t(`findings.item.${item}`, { category: t(`vocabulary.category.${category}`), when });
   }
 
-  function detailOf({ kind, allowedClass, chosenClass, ...amounts }: Finding): string {
+  function detailOf({ kind, allowedClass, chosenClass, attendees, ...amounts }: Finding): string {
+    if (attendees)
+      return t('findings.excess.party', {
+        ...figures(amounts),
+        people: t('rates.people', { count: attendees }),
+      });
     if (!allowedClass || !chosenClass) return t(`findings.excess.${kind}`, figures(amounts));
     return t('findings.excess.transportClass', {
       allowed: t(`vocabulary.transportClass.${allowedClass}`),
       chosen: t(`vocabulary.transportClass.${chosenClass}`),
     });
+  }
+
+  function particulars({
+    rates,
+    destination,
+  }: Pick<Notice, 'rates' | 'destination'>): Record<string, string> {
+    if (rates)
+      return {
+        used: formatNumber(rates.used),
+        company: formatNumber(rates.company),
+        foreign: rates.currency,
+      };
+    return destination
+      ? { typed: destination.typed, city: subject({ destinationCityId: destination.cityId }) ?? '' }
+      : {};
   }
 
   function lineNumbers(ids: readonly string[], lines: Lines): string {
@@ -68,7 +89,7 @@ export function useFindingWords(): FindingWords {
     finding: (finding) => ({ title: titleOf(finding), detail: detailOf(finding) }),
     notice({ kind, number = '', lines: ids = [], ...amounts }, lines = []) {
       const key = kind === 'duplicateReceipt' && !number ? 'sharedReceipt' : kind;
-      const sentence = t(`findings.notice.${key}`, { ...figures(amounts), number });
+      const sentence = t(`findings.notice.${key}`, { ...figures(amounts), ...particulars(amounts), number });
       const notice =
         number && kind.startsWith('duplicate')
           ? t('findings.alsoIn', { notice: sentence, number })

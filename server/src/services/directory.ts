@@ -1,8 +1,14 @@
 import { groupBy, unique } from '@expense-approval/core/collections';
 import type { Person } from '@expense-approval/core/contracts/primitives';
-import type { Reference, Standard } from '@expense-approval/core/contracts/reference';
+import type {
+  CityStandard,
+  ExchangeRates,
+  Reference,
+  Standard,
+} from '@expense-approval/core/contracts/reference';
 import type { ApproverPool, Chain } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { limits } from '@expense-approval/core/limits';
 import { normalizeForSearch } from '@expense-approval/core/search';
 import type { Scope } from '../storage/database';
 import {
@@ -12,6 +18,7 @@ import {
   type OrganisationRow,
   selectDirectory,
 } from '../storage/directory';
+import { type ExchangeRateRow, selectExchangeRates } from '../storage/exchange-rates';
 import { type PaidLine, selectPaidLines } from '../storage/exports/restores';
 
 function activePeople(employees: readonly (EmployeeRow | undefined)[]): Person[] {
@@ -36,19 +43,33 @@ function known<Row>(rows: Map<string, Row>, id: string): Row {
   return row;
 }
 
+function ratesByCurrency(rows: readonly ExchangeRateRow[], most?: number): ExchangeRates {
+  return Object.fromEntries(
+    [...groupBy(rows, ({ currency }) => currency)].map(([currency, rates]) => [
+      currency,
+      rates.slice(0, most).map(({ from, rate }) => ({ from, rate })),
+    ]),
+  );
+}
+
 /** One organisation's people and policy at one revision. Only the administrator's commands change them. */
 export class Directory {
   readonly organisation: OrganisationRow;
+  readonly exchangeRates: ExchangeRates;
+  /** Those that devices keep. */
+  readonly recentRates: ExchangeRates;
   private readonly employees: Map<string, EmployeeRow>;
   private readonly searchableNames: Person[];
   private readonly departments: Map<string, DepartmentRow>;
   private readonly standardsByGrade: Map<string, Standard[]>;
+  private readonly cityStandardsByGrade: Map<string, CityStandard[]>;
   private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
   private readonly shared: Omit<Reference, 'standards' | 'approvers'>;
 
   constructor(
     rows: DirectoryRows,
     private readonly paidLines = new Map<string, PaidLine[]>(),
+    rates: readonly ExchangeRateRow[] = [],
   ) {
     const chainOf = (type: RequestType): Chain =>
       rows.chainSteps
@@ -61,6 +82,9 @@ export class Directory {
     this.searchableNames = rows.employees.map(({ id, name }) => ({ id, name: normalizeForSearch(name) }));
     this.departments = new Map(rows.departments.map((department) => [department.id, department]));
     this.standardsByGrade = groupBy(rows.standards.map(withoutOrg), (standard) => standard.grade);
+    this.cityStandardsByGrade = groupBy(rows.cityStandards.map(withoutOrg), (standard) => standard.grade);
+    this.exchangeRates = ratesByCurrency(rates);
+    this.recentRates = ratesByCurrency(rates, limits.recentRates);
     this.offices = {
       finance: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'finance')),
       hr: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'hr')),
@@ -70,6 +94,7 @@ export class Directory {
       baseCurrency: rows.organisation.baseCurrency,
       timeZone: rows.organisation.timeZone,
       cities: rows.cities.map(withoutOrg),
+      exchangeRates: this.exchangeRates,
       costCentres: unique(rows.departments.map(({ costCentre }) => costCentre)).sort(),
       leaveTypes: rows.leaveTypes.map(withoutOrg),
       holidays: rows.holidays.map(withoutOrg),
@@ -78,7 +103,11 @@ export class Directory {
   }
 
   static async load(scope: Scope): Promise<Directory> {
-    return new Directory(await selectDirectory(scope), await selectPaidLines(scope));
+    return new Directory(
+      await selectDirectory(scope),
+      await selectPaidLines(scope),
+      await selectExchangeRates(scope),
+    );
   }
 
   employee(id: string): EmployeeRow {
@@ -121,8 +150,10 @@ export class Directory {
   }
 
   referenceFor(employeeId: string): Reference {
-    const standards = this.standardsByGrade.get(this.employee(employeeId).grade) ?? [];
-    return { ...this.shared, standards, approvers: this.approverPool(employeeId) };
+    const { grade } = this.employee(employeeId);
+    const standards = this.standardsByGrade.get(grade) ?? [];
+    const cityStandards = this.cityStandardsByGrade.get(grade) ?? [];
+    return { ...this.shared, standards, cityStandards, approvers: this.approverPool(employeeId) };
   }
 }
 

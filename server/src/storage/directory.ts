@@ -3,6 +3,7 @@ import type { Connection, Scope } from './database';
 import {
   chainSteps,
   cities,
+  cityStandards,
   departments,
   employees,
   holidays,
@@ -21,6 +22,7 @@ export interface DirectoryRows {
   employees: EmployeeRow[];
   cities: (typeof cities.$inferSelect)[];
   standards: (typeof standards.$inferSelect)[];
+  cityStandards: (typeof cityStandards.$inferSelect)[];
   chainSteps: (typeof chainSteps.$inferSelect)[];
   leaveTypes: (typeof leaveTypes.$inferSelect)[];
   holidays: (typeof holidays.$inferSelect)[];
@@ -40,6 +42,7 @@ export async function selectDirectory({ orm, orgId }: Scope): Promise<DirectoryR
     employees: await orm.select().from(employees).where(eq(employees.orgId, orgId)).orderBy(employees.code),
     cities: await orm.select().from(cities).where(eq(cities.orgId, orgId)).orderBy(cities.tier, cities.name),
     standards: await orm.select().from(standards).where(eq(standards.orgId, orgId)),
+    cityStandards: await orm.select().from(cityStandards).where(eq(cityStandards.orgId, orgId)),
     chainSteps: await orm
       .select()
       .from(chainSteps)

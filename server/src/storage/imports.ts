@@ -4,10 +4,12 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { groupBy } from '@expense-approval/core/collections';
 import type { Connection, Scope } from './database';
 import type { DirectoryRows } from './directory';
+import { exchangeRates } from './schema/exchange-rates';
 import { indicatorAccess, indicatorValues } from './schema/indicators';
 import {
   chainSteps,
   cities,
+  cityStandards,
   departments,
   employees,
   holidays,
@@ -141,6 +143,8 @@ export const upserts = {
   employees: upsert(employees, ['id']),
   cities: upsert(cities, ['id']),
   standards: upsert(standards, ['orgId', 'grade', 'cityTier', 'category']),
+  cityStandards: upsert(cityStandards, ['orgId', 'cityId', 'grade', 'category']),
+  exchangeRates: upsert(exchangeRates, ['orgId', 'currency', 'from']),
   chainSteps: upsert(chainSteps, ['orgId', 'requestType', 'order']),
   leaveTypes: upsert(leaveTypes, ['id']),
   holidays: upsert(holidays, ['orgId', 'date']),

@@ -141,6 +141,10 @@ export const expectations: Record<string, Expectation> = {
   ...Object.fromEntries(Object.keys(paths).flatMap(requestRoutes)),
   'GET /approvals': own,
   'GET /reference': own,
+  'GET /exchange-rates': {
+    access: 'own',
+    call: () => ({ path: '/exchange-rates?currency=USD&date=2027-03-01' }),
+  },
   'GET /spending': own,
   'GET /leave-ledger': own,
   'GET /leave-balances': own,

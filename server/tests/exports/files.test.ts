@@ -19,6 +19,16 @@ test("base amounts add up to the claim's total, and text stays text", async ({ s
   ]);
 });
 
+test("a card's charge is exported exactly, with the rate that it implies", async ({ site }) => {
+  await site.claim([
+    { amount: 30000, currency: 'JPY', fxRate: null, chargedAmount: 1441.01 },
+    halfCent,
+    halfCent,
+  ]);
+  const [charged] = recordsOf(await site.file('a.csv'));
+  expect(charged).toMatchObject({ amount: '30000.00', fxRate: '0.0480336667', baseAmount: '1441.01' });
+});
+
 test("a linked claim has its trip's cost centre, its findings and reasons", async ({ site }) => {
   const trip = await site.request('trip', {
     destinationName: 'Lhasa',

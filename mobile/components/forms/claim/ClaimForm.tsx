@@ -34,7 +34,7 @@ export function ClaimForm({
   const { baseCurrency } = reference;
   const review = (claim: ClaimFields, requestId: string): Review =>
     reviewClaim(
-      { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) },
+      { ...claim, lines: claim.lines.map((line) => completeLine(line, reference)) },
       { requestId, reference, spending, today: todayFor(reference) },
     );
   const form = useRequestForm(handle, review);

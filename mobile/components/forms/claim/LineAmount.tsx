@@ -15,12 +15,13 @@ import type { LineProps } from './line-props';
 /** Those that travellers need most, ahead of the full list. */
 const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
 
-function RateField({ form, line, index, reference: { baseCurrency } }: LineProps): ReactNode {
+function RateField({ form, line, index, reference }: LineProps): ReactNode {
+  const { baseCurrency } = reference;
   const { t, formatMoney } = useI18n();
   const { handle, errorAt } = form;
   const { id } = line;
   const name = `lines.${index}.fxRate`;
-  const converted = apportion(form.fields.lines.map((each) => completeLine(each, baseCurrency)))[index] ?? 0;
+  const converted = apportion(form.fields.lines.map((each) => completeLine(each, reference)))[index] ?? 0;
   return (
     <DecimalField
       name={name}

@@ -10,13 +10,14 @@ import { colors, radius, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { IconNote } from '../IconNote';
+import { Conversion } from './Conversion';
 import { useFieldWords } from './field-words';
 import { ReceiptFacts } from './ReceiptFacts';
 import { Part, Section } from './Section';
 
 /** A claim's lines with their receipts. The viewer pages through the receipts of all of them. */
 export function Lines({ claim }: { claim: Claim }): ReactNode {
-  const { t, formatDay, formatMoney, formatNumber } = useI18n();
+  const { t, formatDay, formatMoney } = useI18n();
   const words = useFieldWords(claim);
   if (claim.lines.length === 0) return null;
 
@@ -30,11 +31,14 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
   const baseAmounts = apportion(claim.lines);
 
   function lineView(line: Claim['lines'][number], index: number): ReactNode {
-    const { category, date, nights, currency, fxRate, description } = line;
-    const when = [date && formatDay(date), nights && t('common.nights', { count: nights })]
+    const { category, date, nights, attendees, currency, description } = line;
+    const when = [
+      date && formatDay(date),
+      nights && t('common.nights', { count: nights }),
+      attendees && t('rates.people', { count: attendees }),
+    ]
       .filter(Boolean)
       .join(' · ');
-    const converted = formatMoney(baseAmounts[index] ?? 0, claim.currency);
     const check = checks.get(line.id);
     return (
       <Part key={line.id} isFirst={index === 0}>
@@ -50,16 +54,12 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
                 <Text variant="section">{category ? t(`vocabulary.category.${category}`) : ''}</Text>
                 <Text variant="section">{words.lineAmount(line)}</Text>
               </View>
-              <View style={styles.spread}>
-                <Text variant="meta" color="secondary">
-                  {when}
-                </Text>
-                {currency !== claim.currency && fxRate !== null && (
-                  <Text variant="meta" color="secondary">
-                    {t('requests.detail.converted', { rate: formatNumber(fxRate), amount: converted })}
-                  </Text>
-                )}
-              </View>
+              <Text variant="meta" color="secondary">
+                {when}
+              </Text>
+              {currency !== claim.currency && (
+                <Conversion line={line} baseAmount={baseAmounts[index] ?? 0} baseCurrency={claim.currency} />
+              )}
             </View>
             {description ? (
               <Text selectable variant="small">

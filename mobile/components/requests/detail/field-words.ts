@@ -65,6 +65,7 @@ export function useFieldWords(request: AnyRequest): FieldWords {
       if (field === 'total') return quantity(request.type, Number(value));
       if (!value || Array.isArray(value)) return null;
       if (typeof value === 'string') return worded(field, value);
+      if (field === 'chargedAmount') return formatMoney(value, request.currency);
       if (!amountFields.includes(field)) return formatNumber(value);
       return formatMoney(value, currency ?? request.currency);
     },

@@ -1,10 +1,13 @@
 import {
+  dayRateQuerySchema,
+  dayRateSchema,
   leaveBalancesQuerySchema,
   leaveBalancesSchema,
   leaveLedgerSchema,
   referenceSchema,
   spendingSchema,
 } from '@expense-approval/core/contracts/reference';
+import { readExchangeRate } from '../../services/exchange-rates';
 import {
   readLeaveBalances,
   readLeaveLedger,
@@ -16,6 +19,12 @@ import type { Routes } from '../routing';
 export const referenceRoutes: Routes = (app, { backend }, done) => {
   app.get('/reference', { schema: { response: { 200: referenceSchema } } }, ({ actor }) =>
     readReference(backend, actor),
+  );
+
+  app.get(
+    '/exchange-rates',
+    { schema: { querystring: dayRateQuerySchema, response: { 200: dayRateSchema } } },
+    ({ actor, query }) => readExchangeRate(backend, actor, query),
   );
 
   app.get('/spending', { schema: { response: { 200: spendingSchema } } }, ({ actor }) =>

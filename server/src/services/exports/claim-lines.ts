@@ -1,6 +1,7 @@
 import { type Day, dayIn } from '@expense-approval/core/calendar';
 import type { Finding } from '@expense-approval/core/contracts/assessment';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
+import { rateOf } from '@expense-approval/core/rules/exchange-rates';
 import type { Columns } from '../../spreadsheets/write/columns';
 import type { ExportedClaim } from '../../storage/exports/claims';
 import type { Directory } from '../directory';
@@ -67,8 +68,8 @@ export const lineColumns: Columns<ExportLine> = {
   notices: ['text', 40],
 };
 
-function describeFinding({ kind, category, limit, value, from, to = from }: Finding): string {
-  const against = `${value.toFixed(2)} against ${limit.toFixed(2)}`;
+function describeFinding({ kind, category, limit, value, from, to = from, attendees }: Finding): string {
+  const against = `${value.toFixed(2)} against ${limit.toFixed(2)}${attendees ? ` for a party of ${attendees}` : ''}`;
   if (kind === 'allowance') return `${category} on the trip: ${against}`;
   if (kind === 'night') return `${category} a night, ${from === to ? from : `${from} to ${to}`}: ${against}`;
   return `${category} ${kind === 'day' ? 'on' : 'in'} ${from}: ${against}`;
@@ -106,7 +107,7 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
       nights: line.nights,
       amount: line.amount,
       currency: line.currency,
-      fxRate: line.fxRate,
+      fxRate: rateOf(line),
       baseAmount,
       baseCurrency,
       findings: findings.map(describeFinding).join('; '),

@@ -32,6 +32,7 @@ const emptyDirectory: Omit<DirectoryRows, 'organisation'> = {
   employees: [],
   cities: [],
   standards: [],
+  cityStandards: [],
   chainSteps: [],
   leaveTypes: [],
   holidays: [],

@@ -8,7 +8,16 @@ const recordsAtOnce = 2000;
 
 export async function savePlan(
   scope: Scope,
-  { organisations, people, policy, entitlements, payslips, indicatorValues, indicatorAccess }: Plan,
+  {
+    organisations,
+    people,
+    policy,
+    exchangeRates,
+    entitlements,
+    payslips,
+    indicatorValues,
+    indicatorAccess,
+  }: Plan,
   onProgress?: (progress: Progress) => void,
 ): Promise<ImportReport['counts']> {
   const counts: ImportReport['counts'] = {};
@@ -33,6 +42,8 @@ export async function savePlan(
   await save('employees', employees, upserts.employees);
   await save('cities', policy.cities, upserts.cities);
   await save('standards', policy.standards, upserts.standards);
+  await save('city-standards', policy.cityStandards, upserts.cityStandards);
+  await save('exchange-rates', exchangeRates, upserts.exchangeRates);
   await save('chains', policy.chainSteps, upserts.chainSteps);
   if (counts.chains) counts.chains.removed = await deleteOtherChainSteps(scope, policy.chainSteps);
   await save('leave-types', policy.leaveTypes, upserts.leaveTypes);

@@ -43,6 +43,8 @@ const indicator = essential(values.indicator, 'indicatorCode 指标 指标编码
 const grade = '职级 级别 等级';
 const nameZh = optional(text, 'chineseName 中文名 中文名称');
 const tier = '城市等级 城市级别 城市类别';
+const category = essential(values.category, '类别 费用类别 费用类型');
+const limitAmount = required(values.amount, 'limit 限额 上限 标准 标准金额 金额');
 
 export const sheets = {
   organisation: {
@@ -82,10 +84,21 @@ export const sheets = {
   standards: {
     grade: essential(code, grade),
     cityTier: essential(values.tier, `tier ${tier}`),
-    category: essential(values.category, '类别 费用类别 费用类型'),
-    limitAmount: required(values.amount, 'limit 限额 上限 标准 标准金额 金额'),
+    category,
+    limitAmount,
     unit: required(values.unit, '单位'),
     transportClass: optional(values.transportClass, '交通等级 舱位 舱位等级 座位等级'),
+  },
+  'city-standards': {
+    city: essential(reference, 'cityName 城市 城市名称'),
+    grade: essential(code, grade),
+    category,
+    limitAmount,
+  },
+  'exchange-rates': {
+    currency: essential(currency, 'currencyCode 币种 货币 币别 外币 货币代码'),
+    from: essential(day, 'date validFrom effectiveDate 生效日期 日期 起始日期 开始日期'),
+    rate: essential(values.rate, 'exchangeRate fxRate 汇率 记账汇率 折算汇率'),
   },
   chains: {
     requestType: essential(values.requestType, 'type 申请类型 类型 单据类型'),
@@ -139,7 +152,7 @@ type ValuesIn<Columns> = { [Key in keyof Columns]: Columns[Key] extends Column<i
 export type Values<Name extends SheetName> = ValuesIn<(typeof sheets)[Name]>;
 
 /** In these, a column that is not read may hold a threshold or a limit, so it stops the import. */
-export const policySheets: readonly SheetName[] = ['standards', 'chains'];
+export const policySheets: readonly SheetName[] = ['standards', 'city-standards', 'exchange-rates', 'chains'];
 
 export const sheetSpellings: Record<SheetName, string> = {
   organisation: 'organization organisations company 公司 组织 企业 组织信息 公司信息',
@@ -147,6 +160,8 @@ export const sheetSpellings: Record<SheetName, string> = {
   employees: 'employee staff 员工 员工表 人员 员工名单 花名册 员工花名册',
   cities: 'city 城市 城市表',
   standards: 'standard spendingStandards 差旅标准 标准 费用标准 报销标准',
+  'city-standards': 'cityStandard 城市标准 城市差旅标准',
+  'exchange-rates': 'exchangeRate fxRates rates 汇率 汇率表 公司汇率',
   chains: 'chain approvalChains 审批链 审批流程 审批流',
   'leave-types': 'leaveType 假期类型 请假类型',
   'leave-balances': 'leaveBalance 假期余额 假期额度',

@@ -49,6 +49,7 @@ export function examplesFor(year: number): Examples {
     cities: [
       { name: 'Beijing', nameZh: '北京', tier: 1 },
       { name: 'Chengdu', nameZh: '成都', tier: 2 },
+      { name: 'Tokyo', nameZh: '东京', tier: 1 },
     ],
     standards: ['G1', 'G2'].flatMap((grade, rank) =>
       [1, 2, 3].flatMap((cityTier) => [
@@ -62,8 +63,19 @@ export function examplesFor(year: number): Examples {
           unit: 'perTrip',
           transportClass: 'airEconomy',
         },
+        { grade, cityTier, category: 'entertainment', limitAmount: 300, unit: 'perPerson' },
       ]),
     ),
+    'city-standards': ['G1', 'G2'].map((grade, rank) => ({
+      city: { en: 'Tokyo', zh: '东京' },
+      grade,
+      category: 'hotel',
+      limitAmount: 1100 + 200 * rank,
+    })),
+    'exchange-rates': [
+      { currency: 'USD', from: `${year}-01-01`, rate: 7.1 },
+      { currency: 'JPY', from: `${year}-01-01`, rate: 0.048 },
+    ],
     chains: [
       { requestType: 'trip', order: 1, approverRole: 'manager' },
       { requestType: 'trip', order: 2, approverRole: 'deptHead', amountOver: 10000 },

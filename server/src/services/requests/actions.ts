@@ -55,8 +55,8 @@ async function startRound(
   transition: Transition,
 ): Promise<StoredRequest> {
   const { scope, now } = context;
-  const { id: requestId, type, fields } = transition.request;
-  const workingCopy = tagFields(type, fields);
+  const { id: requestId, type } = transition.request;
+  const workingCopy = tagFields(type, transition.request.fields);
   if (type === 'expense') await lockReceipts(scope, fileIdsOf(workingCopy));
   const { errors, assessment, content, files, readings, receiptNotices, route, lines } = await reviewRequest(
     context,
@@ -67,11 +67,12 @@ async function startRound(
   const role = missingRole(route);
   if (role) throw new Refusal('noApprover', `Nobody can approve the ${role} step`, { missingRole: role });
 
-  const { headline, searchText } = content;
+  const { fields, headline, searchText } = content;
   const round = transition.request.round + 1;
   const request = {
     ...transition.request,
     round,
+    fields,
     headline,
     chainRoles: route.chainRoles,
     submittedAt: now,

@@ -11,9 +11,10 @@ import { type Actor, type Backend, reading } from '../backend';
 import { latestSpending, leaveLedger } from './counted';
 
 export function readReference(backend: Backend, actor: Actor): Promise<Reference> {
-  return reading(backend, actor, async (scope) =>
-    (await backend.directories.at(scope, actor.revision)).referenceFor(actor.id),
-  );
+  return reading(backend, actor, async (scope) => {
+    const directory = await backend.directories.at(scope, actor.revision);
+    return { ...directory.referenceFor(actor.id), exchangeRates: directory.recentRates };
+  });
 }
 
 export function readSpending(backend: Backend, actor: Actor): Promise<Spending> {

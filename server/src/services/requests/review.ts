@@ -1,5 +1,5 @@
 import { dayIn } from '@expense-approval/core/calendar';
-import type { TaggedFields } from '@expense-approval/core/contracts/fields';
+import { type TaggedFields, tagFields } from '@expense-approval/core/contracts/fields';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Route, planRoute } from '@expense-approval/core/rules/route';
 import { searchableText } from '@expense-approval/core/search';
@@ -22,11 +22,12 @@ export async function reviewRequest<Type extends RequestType>(
   workingCopy: TaggedFields<Type>,
 ): Promise<RequestReview> {
   const { scope, actor, directory, now } = context;
-  const { type, fields } = workingCopy;
-  const tagged = workingCopy as TaggedFields;
+  const { type } = workingCopy;
   const employeeId = actor.id;
   const department = directory.departmentOf(employeeId);
   const reference = directory.referenceFor(employeeId);
+  const fields = kinds[type].update?.(workingCopy.fields, reference) ?? workingCopy.fields;
+  const tagged = tagFields(type, fields) as TaggedFields;
   const today = dayIn(reference.timeZone, now);
   const [checkedFiles, { assessment, errors, lines, tripId = null }] = await Promise.all([
     checkFiles(scope, { requestId, employeeId }, tagged),

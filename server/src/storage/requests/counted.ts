@@ -35,7 +35,8 @@ const identity = {
 const submittedRound = sql`${rounds} where request_id = requests.id and rounds.round = requests.round`;
 const submittedLines = sql`(
   select json_agg(json_build_object('date', date, 'category', category, 'amount', amount, 'currency', currency,
-    'fxRate', fx_rate, 'nights', nights, 'tripId', trip_id) order by position)
+    'fxRate', fx_rate, 'chargedAmount', charged_amount, 'nights', nights, 'attendees', attendees,
+    'tripId', trip_id) order by position)
   from ${claimLines} where request_id = requests.id and claim_lines.round = requests.round)`;
 
 const formerTrips = sql`case when requests.replaces_id is not null then (

@@ -77,6 +77,7 @@ export const saveSubmission = statement((orm, orgId, value: Placeholders<Submiss
       ...columnValues(requests, request, [
         ...progressColumns,
         'round',
+        'fields',
         'headline',
         'chainRoles',
         'submittedAt',

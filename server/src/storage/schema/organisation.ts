@@ -1,10 +1,10 @@
 import type {
   ApproverRole,
+  Category,
   EmployeeRole,
   RequestType,
-  StandardCategory,
-  StandardUnit,
   TransportClass,
+  Unit,
 } from '@expense-approval/core/contracts/vocabulary';
 import { boolean, date, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { exact } from '../columns';
@@ -82,15 +82,35 @@ export const standards = pgTable(
     orgId: orgReference(),
     grade: text().notNull(),
     cityTier: integer().notNull(),
-    category: text().$type<StandardCategory>().notNull(),
+    category: text().$type<Category>().notNull(),
     limitAmount: exact().notNull(),
-    unit: text().$type<StandardUnit>().notNull(),
+    unit: text().$type<Unit>().notNull(),
     transportClass: text().$type<TransportClass>(),
   },
   (table) => [
     primaryKey({
       name: 'standards_key',
       columns: [table.orgId, table.grade, table.cityTier, table.category],
+    }),
+  ],
+);
+
+/** A city's own limit, in the unit that the grade's standards have for the category. */
+export const cityStandards = pgTable(
+  'city_standards',
+  {
+    orgId: orgReference(),
+    cityId: uuid()
+      .notNull()
+      .references(() => cities.id),
+    grade: text().notNull(),
+    category: text().$type<Category>().notNull(),
+    limitAmount: exact().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'city_standards_key',
+      columns: [table.orgId, table.cityId, table.grade, table.category],
     }),
   ],
 );

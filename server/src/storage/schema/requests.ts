@@ -125,8 +125,11 @@ export const claimLines = pgTable(
     category: text().$type<Category>().notNull(),
     amount: exact().notNull(),
     currency: text().notNull(),
+    /** Where a card's charge was given, the rate that it implies. */
     fxRate: exact().notNull(),
+    chargedAmount: exact(),
     nights: integer(),
+    attendees: integer(),
     /** Rounded so that the lines add up to the claim's total. */
     baseAmount: exact().notNull(),
     overStandard: boolean().notNull(),

@@ -1,5 +1,6 @@
 /** Readers of one cell each. They are given trimmed text that is not empty. */
-import { currencySchema, textSchema } from '@expense-approval/core/contracts/primitives';
+import { textSchema } from '@expense-approval/core/contracts/primitives';
+import { splitCurrencySigns } from '@expense-approval/core/currency-signs';
 import { limits } from '@expense-approval/core/limits';
 import * as z from 'zod';
 import { uncalculated } from '../../../spreadsheets/read/worksheet';
@@ -55,9 +56,11 @@ export const email: CellReader<string> = (cell) =>
 /** A code, an email address or a name, looked up once every file has been read. */
 export const reference: CellReader<string> = (cell) => cell;
 
-export const currency: CellReader<string> = (cell) =>
-  currencySchema.safeParse(folded(cell).replace(/^(?:rmb|人民币)$/, 'CNY')).data ??
-  new Unreadable('is not an ISO 4217 currency code, such as CNY');
+/** A code, or a name or sign that only one currency has, such as 美元. */
+export const currency: CellReader<string> = (cell) => {
+  const { number, currencies: [only, other] = [] } = splitCurrencySigns(folded(cell));
+  return only && !other && !number ? only : new Unreadable('is not an ISO 4217 currency code, such as CNY');
+};
 
 export const timeZone: CellReader<string> = (cell) => {
   const unknown = new Unreadable('is not a time zone name, such as Asia/Shanghai');

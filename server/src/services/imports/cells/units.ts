@@ -3,7 +3,7 @@ import { splitCurrencySigns } from '@expense-approval/core/currency-signs';
 import { folded } from '../spelling';
 
 /** What a column's values are. An indicator's depend on the indicator in the row. */
-export type Measure = 'money' | 'days' | 'indicator' | 'time';
+export type Measure = 'money' | 'rate' | 'days' | 'indicator' | 'time';
 
 export interface Unit {
   /** As it was written. */

@@ -2,11 +2,11 @@
 import type { Audience } from '@expense-approval/core/contracts/dashboards';
 import type {
   ApproverRole,
+  Category,
   EmployeeRole,
   RequestType,
-  StandardCategory,
-  StandardUnit,
   TransportClass,
+  Unit,
 } from '@expense-approval/core/contracts/vocabulary';
 import { indicatorLibrary } from '@expense-approval/core/indicators/library';
 import { limits } from '@expense-approval/core/limits';
@@ -34,6 +34,19 @@ export const indicatorValue = number({
   measure: 'indicator',
   suffix: /\s*[%％]$/,
 });
+
+const rateNumber = number({ places: limits.ratePlaces, least: 0, most: limits.rate - 1, measure: 'rate' });
+
+export const rate: CellReader<number> = Object.assign(
+  (cell: string) => {
+    // 7,125 is far more likely 7.125 than seven thousand.
+    if (/[,，]/.test(cell))
+      return new Unreadable('has a comma; write a rate with a decimal point and no thousands separator');
+    const value = rateNumber(cell);
+    return value === 0 ? new Unreadable('must be more than 0') : value;
+  },
+  { measure: rateNumber.measure },
+);
 
 const tierName = choice({
   1: '1.0 tier1 T1 一线 一类 一线城市',
@@ -79,17 +92,19 @@ export const requestType = choice<RequestType>({
   leave: '请假 休假 请假申请',
 });
 
-export const category = choice<StandardCategory>({
+export const category = choice<Category>({
   hotel: 'hotels 住宿 住宿费 酒店',
   transport: '交通 交通费',
   meal: 'meals 餐饮 餐费 餐饮费 伙食 伙食费',
   other: '其他 其它 杂费',
+  entertainment: '招待 招待费 业务招待 业务招待费',
 });
 
-export const unit = choice<StandardUnit>({
+export const unit = choice<Unit>({
   perNight: 'night 每晚 晚 元/晚',
   perDay: 'day 每天 每日 天 元/天',
   perTrip: 'trip 每次 次 每趟 每次出差 元/次',
+  perPerson: 'person perHead 每人 人均 人 元/人',
 });
 
 export const transportClass = choice<TransportClass>({

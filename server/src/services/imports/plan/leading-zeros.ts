@@ -56,7 +56,7 @@ export function refuseDroppedZeros(rows: Rows, stored: DirectoryRows, remarks: R
     stored.departments.map(({ costCentre }) => costCentre),
   );
 
-  const graded = [...rows.standards, ...rows.employees];
+  const graded = [...rows.standards, ...rows['city-standards'], ...rows.employees];
   const padded = graded.flatMap(({ values: { grade } }) => (grade?.startsWith('0') ? grade : []));
   check(graded, 'grade', [
     ...padded,

@@ -1,6 +1,7 @@
 import { unique } from '@expense-approval/core/collections';
 import type { Scope } from '../../../storage/database';
 import type { DirectoryRows, OrganisationRow } from '../../../storage/directory';
+import { type ExchangeRateRow, selectExchangeRates } from '../../../storage/exchange-rates';
 import {
   type EntitlementRow,
   type IndicatorValueRow,
@@ -10,6 +11,7 @@ import {
   selectEntitlements,
 } from '../../../storage/imports';
 import type { IndicatorAccessRow } from '../../../storage/indicators/values';
+import { planExchangeRates } from './exchange-rates';
 import { planEntitlements, planIndicatorAccess, planIndicatorValues } from './figures';
 import { refuseDroppedZeros } from './leading-zeros';
 import { planPayslips } from './payslips';
@@ -24,6 +26,7 @@ export interface Plan {
   organisations: OrganisationRow[];
   people: PeoplePlan;
   policy: PolicyPlan;
+  exchangeRates: ExchangeRateRow[];
   entitlements: EntitlementRow[];
   payslips: PayslipRow[];
   indicatorValues: IndicatorValueRow[];
@@ -61,10 +64,12 @@ export async function planImport(
     remarks,
   };
   const years = unique(rows['leave-balances'].flatMap(({ values }) => values.year ?? []));
+  const storedRates = rows['exchange-rates'].length > 0 ? await selectExchangeRates(scope) : [];
   return {
     organisations: rows.organisation.length > 0 ? [organisation] : [],
     people,
     policy,
+    exchangeRates: planExchangeRates(rows['exchange-rates'], storedRates, organisation, remarks),
     entitlements: planEntitlements(rows['leave-balances'], await selectEntitlements(scope, years), context),
     payslips: planPayslips(rows.payslips, context),
     indicatorValues: planIndicatorValues(rows['indicator-values'], now, context),

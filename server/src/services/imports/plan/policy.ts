@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, unique } from '@expense-approval/core/collections';
 import type { DirectoryRows } from '../../../storage/directory';
+import { planCityStandards } from './city-standards';
 import { type Finder, finder } from './finder';
 import { keyOf, merge } from './merge';
 import type { Rows } from '../read/rows';
 import type { Remarks } from '../report';
 
-type PolicyRows = Pick<DirectoryRows, 'cities' | 'standards' | 'chainSteps' | 'leaveTypes' | 'holidays'>;
+type PolicyRows = Pick<
+  DirectoryRows,
+  'cities' | 'standards' | 'cityStandards' | 'chainSteps' | 'leaveTypes' | 'holidays'
+>;
 
 export interface PolicyPlan extends PolicyRows {
   findLeaveType: Finder;
@@ -16,7 +20,18 @@ function recordsOf<Stored>({ merged }: { merged: { record: Stored }[] }): Stored
   return merged.map(({ record }) => record);
 }
 
-function planStandards(rows: Rows, stored: DirectoryRows, remarks: Remarks): PolicyRows['standards'] {
+type StandardRow = PolicyRows['standards'][number];
+
+function unitsOf(category: StandardRow['category']): StandardRow['unit'][] {
+  if (category === 'hotel') return ['perNight'];
+  return category === 'entertainment' ? ['perPerson'] : ['perDay', 'perTrip'];
+}
+
+function planStandards(
+  rows: Rows,
+  stored: DirectoryRows,
+  remarks: Remarks,
+): { merged: { record: StandardRow }[]; all: StandardRow[] } {
   const standards = merge(
     {
       sheet: 'standards',
@@ -27,8 +42,7 @@ function planStandards(rows: Rows, stored: DirectoryRows, remarks: Remarks): Pol
     },
     remarks,
   );
-  const suits = ({ category, unit }: PolicyRows['standards'][number]): boolean =>
-    (category === 'hotel') === (unit === 'perNight');
+  const suits = ({ category, unit }: StandardRow): boolean => unitsOf(category).includes(unit);
   const alike = groupBy(
     standards.all.filter((standard) => standard.unit && suits(standard)),
     ({ grade, category }) => keyOf(grade, category),
@@ -40,11 +54,7 @@ function planStandards(rows: Rows, stored: DirectoryRows, remarks: Remarks): Pol
     if (!unit) continue;
     const other = alike.get(keyOf(grade, category))?.find((standard) => standard.unit !== unit);
     if (!suits(record))
-      remarks.problem(
-        row,
-        'unit',
-        `Must be ${category === 'hotel' ? 'perNight' : 'perDay or perTrip'} for ${category}`,
-      );
+      remarks.problem(row, 'unit', `Must be ${unitsOf(category).join(' or ')} for ${category}`);
     else if (other)
       remarks.problem(
         row,
@@ -52,14 +62,14 @@ function planStandards(rows: Rows, stored: DirectoryRows, remarks: Remarks): Pol
         `Tier ${other.cityTier} has ${other.unit}, and ${grade} ${category} must have one unit in every tier`,
       );
   }
-  return recordsOf(standards);
+  return standards;
 }
 
 /** A grade is spelled as it first was, so that `g3` in one file is the `G3` of another. */
 export function alignGrades(rows: Rows, stored: DirectoryRows): void {
   const known = unique([...stored.standards, ...stored.employees].map(({ grade }) => grade));
   const spelled = new Map(known.map((grade) => [keyOf(grade), grade]));
-  for (const { values } of [...rows.standards, ...rows.employees]) {
+  for (const { values } of [...rows.standards, ...rows.employees, ...rows['city-standards']]) {
     if (values.grade === undefined) continue;
     values.grade = spelled.get(keyOf(values.grade)) ?? values.grade;
     spelled.set(keyOf(values.grade), values.grade);
@@ -92,9 +102,12 @@ export function planPolicy(rows: Rows, stored: DirectoryRows, remarks: Remarks):
     { sheet: 'chains', rows: rows.chains, stored: [], key: ['requestType', 'order'], fresh: owned },
     remarks,
   );
+  const standards = planStandards(rows, stored, remarks);
+  const afterwards = { ...stored, cities: cities.all, standards: standards.all };
   return {
     cities: recordsOf(cities),
-    standards: planStandards(rows, stored, remarks),
+    standards: recordsOf(standards),
+    cityStandards: planCityStandards(rows['city-standards'], afterwards, remarks),
     chainSteps: recordsOf(chainSteps),
     leaveTypes: recordsOf(leaveTypes),
     holidays: recordsOf(holidays),

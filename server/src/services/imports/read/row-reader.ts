@@ -53,7 +53,8 @@ export function rowReader(
     return { key, position, column, unit, read: remembering((text) => valueIn(text, column)) };
   });
 
-  const hasNumbers = readers.some(({ column }) => (column.read.measure ?? 'time') !== 'time');
+  // Beside a rate, a unit column would say how many units it is for, and must not be passed over.
+  const hasNumbers = readers.some(({ column }) => !['time', 'rate'].includes(column.read.measure ?? 'time'));
   const meanings = headings.map(({ key, text }) => (hasNumbers && !key ? unitColumnMeant(text) : undefined));
   const [unitAt, currencyAt] = [meanings.indexOf('unit'), meanings.indexOf('currency')];
   const [unitNamed, signIn] = [remembering(unitOf), remembering(unitInCell)];

@@ -13,8 +13,13 @@ export function misfit({ of, scale, text }: Unit, measure: Measure): string | un
     return `Leave is counted in days, not in ${quoted(text)}. Convert the values to days`;
   if (measure === 'money' && (of ?? 'currency') !== 'currency')
     return `This is an amount of money, so it cannot be in ${quoted(text)}`;
+  if (measure === 'rate' && (scale !== 1 || (of ?? 'currency') !== 'currency'))
+    return `A rate is the base currency for one unit, so it cannot be in ${quoted(text)}`;
   return undefined;
 }
+
+/** As Chinese banks quote rates. */
+const perHundred = /100\s*(?:外币|单位|units?)|(?:per|每|\/)\s*(?:100(?!\d)|百)/i;
 
 /** The unit of a whole column, if its heading or a title gives one. */
 export function columnUnit(
@@ -23,6 +28,10 @@ export function columnUnit(
   titles: readonly string[],
   { place, remarks }: { place: Place; remarks: Remarks },
 ): Unit | undefined {
+  if (measure === 'rate' && [note ?? '', aside, ...titles].some((text) => perHundred.test(text))) {
+    remarks.problem(place, key, 'These rates are said to be for 100 units. Give the rate for one');
+    return undefined;
+  }
   const noted = note === undefined ? unitOf(aside) : unitOf(note);
   if (note !== undefined && (!noted || (measure === 'time' && saysSomething(noted)))) {
     const plainly =

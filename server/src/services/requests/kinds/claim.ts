@@ -4,6 +4,7 @@ import type { ClaimFields, Line } from '@expense-approval/core/contracts/fields'
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
 import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
+import { noCompanyRateNotices, rateOf, withCompanyRate } from '@expense-approval/core/rules/exchange-rates';
 import { countedOutlays, currentTrip, tripSpending } from '@expense-approval/core/rules/outlays';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
@@ -16,20 +17,31 @@ function daysTouched(lines: readonly Line[]): Day[] {
 }
 
 function contradictions(lines: readonly Line[], baseCurrency: string): FieldError[] {
-  return lines.flatMap(({ id, currency, fxRate }, index): FieldError[] => {
+  return lines.flatMap(({ id, currency, fxRate, chargedAmount }, index): FieldError[] => {
     if (lines.findIndex((line) => line.id === id) < index)
       return [{ path: `lines.${index}.id`, code: 'repeated' }];
-    const converted = (currency ?? baseCurrency) === baseCurrency && (fxRate ?? 1) !== 1;
+    const isForeign = (currency ?? baseCurrency) !== baseCurrency;
+    if (chargedAmount && (!isForeign || fxRate !== null))
+      return [{ path: `lines.${index}.chargedAmount`, code: 'notAllowed' }];
+    const converted = !isForeign && (fxRate ?? 1) !== 1;
     return converted ? [{ path: `lines.${index}.fxRate`, code: 'baseCurrencyRate' }] : [];
   });
 }
 
 export const claimKind: RequestKind<ClaimFields> = {
-  complete(claim, { baseCurrency }) {
-    const errors = contradictions(claim.lines, baseCurrency);
+  complete(claim, reference) {
+    const errors = contradictions(claim.lines, reference.baseCurrency);
     if (errors.length > 0) throw invalid(errors);
-    return { ...claim, lines: claim.lines.map((line) => completeLine(line, baseCurrency)) };
+    return {
+      ...claim,
+      lines: claim.lines.map(({ companyRateFrom, ...line }) => completeLine(line, reference)),
+    };
   },
+
+  update: (claim, reference) => ({
+    ...claim,
+    lines: claim.lines.map((line) => withCompanyRate(line, reference)),
+  }),
 
   summarize({ title, cityId, lines }, { cities }) {
     const days = daysTouched(lines);
@@ -42,15 +54,17 @@ export const claimKind: RequestKind<ClaimFields> = {
     const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId };
     const spending = await relatedSpending(scope, employeeId, subject);
     const review = reviewClaim(claim, { requestId, reference, spending, today });
+    review.assessment.notices.push(...noCompanyRateNotices(claim.lines, reference));
     const lines = (round: number): ClaimLineRow[] => {
       const allocations = allocateLines(claim, spending.trips, department.costCentre);
       const flagged = flaggedLineIds(review.assessment.findings);
-      return claim.lines.map(({ id, description, overReason, ...line }, index) => ({
+      return claim.lines.map(({ id, description, overReason, companyRateFrom, ...line }, index) => ({
         requestId,
         round,
         position: index + 1,
         lineId: id,
         ...line,
+        fxRate: rateOf(line),
         ...allocations[index],
         overStandard: flagged.has(id),
         departmentId: department.id,

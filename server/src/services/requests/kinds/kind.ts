@@ -31,6 +31,8 @@ export interface KindReview extends Review {
 export interface RequestKind<Own extends Fields> {
   /** Fills in what goes without saying, and refuses what even a draft may not hold. */
   complete?(fields: Own, reference: Reference): Own;
+  /** What a working copy takes from today's reference, whenever it is read, saved or submitted. */
+  update?(fields: Own, reference: Reference): Own;
   summarize(fields: Own, reference: Reference): Summary;
   review(fields: Own, subject: Subject & { department: DepartmentRow; today: Day }): Promise<KindReview>;
   /** Brings up to date what does not stay as it was at submit. */

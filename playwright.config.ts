@@ -6,7 +6,9 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   globalSetup: './e2e/support/start-server.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each test has a company of its own. A worker and its browser keep more than one core busy.
+  fullyParallel: true,
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

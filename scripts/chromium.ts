@@ -1,11 +1,11 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-/** Starts the Chromium that is installed, so that Playwright need download none. */
+/** Starts an installed Chromium, so that Playwright need download none. The headless shell takes the least CPU. */
 export function chromiumOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');

@@ -13,7 +13,8 @@ export function FieldScrollView({ ref, contentRef, onLayout, onScroll, ...rest }
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
-  useImperativeHandle<View | null, View | null>(contentRef, () => content.current, []);
+  // react-native-web ignores `innerViewRef`.
+  useImperativeHandle(contentRef, () => content.current ?? scroller.current?.getInnerViewNode(), []);
 
   function resize(height: number): void {
     const shrank = height < viewport.current.height;

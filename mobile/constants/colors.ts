@@ -5,6 +5,8 @@ export const colors = {
   brandText: '#4338CA',
   tint: '#EEF2FF',
   onBrand: '#FFFFFF',
+  /** Over `brand` when it is pressed or pointed at. A light one would leave `onBrand` too faint. */
+  brandRipple: 'rgba(17, 24, 39, 0.2)',
   canvas: '#F1F5F9',
   card: '#FFFFFF',
   chip: '#F3F4F6',

@@ -45,6 +45,7 @@ export function Button({
       compact
       mode={looks[variant].mode}
       icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
+      rippleColor={variant === 'primary' ? colors.brandRipple : undefined}
       loading={busy}
       disabled={disabled || busy}
       accessibilityLabel={accessibilityLabel}

@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { appModule } from './app';
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const query = { name, disabled: false };
+  await screen.findByRole(role, query);
+  // Found again, since an answer that came meanwhile may have put another of that name in its place.
+  fireEvent.press(screen.getByRole(role, query));
 }
 
 export async function type(label: string, text: string) {

@@ -233,8 +233,8 @@ test('receipts open full-screen, zoom, and page through the whole claim', async 
   context.on('request', (request) => fetched.push(request.url().replace(company.url, '')));
   const page = await signIn('manager', reviewPath(claim));
   await expect
-    .poll(() => fetched.filter((path) => path.startsWith('/files')))
-    .toEqual([`/files/${photo}?size=thumb`]);
+    .poll(() => fetched.filter((path) => path.startsWith('/files')).sort())
+    .toEqual([photo, pdf].map((id) => `/files/${id}?page=1&size=thumb`).sort());
 
   await button(page, 'Open file 1 of 1').first().click();
   const viewer = page.getByRole('dialog');
@@ -254,8 +254,10 @@ test('receipts open full-screen, zoom, and page through the whole claim', async 
 
   await button(page, 'Next').click();
   await expect(viewer).toContainText('Expense 2 · Transport');
-  await button(page, 'Open PDF').click();
-  await expect.poll(() => fetched).toContain(`/files/${pdf}`);
+  await expect.poll(() => fetched).toContain(`/files/${pdf}?page=1`);
+  const download = page.waitForEvent('download');
+  await button(page, 'Save the original').click();
+  expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
   await page.keyboard.press('Escape');
   await expect(viewer).toHaveCount(0);
 });

@@ -81,7 +81,7 @@ test('Copy makes its draft at once, and the copy’s PDF opens before the server
   await button(page, /^Copy/).click();
   await expect(page).toHaveURL(/form\?id=/);
   await button(page, 'Open file 1 of 1').click();
-  await expect(page.getByText('Open PDF')).toBeVisible();
+  await expect(button(page, 'Save the original')).toBeVisible();
 
   release();
   await expect

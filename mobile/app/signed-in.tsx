@@ -5,6 +5,7 @@ import { navigationTheme } from '@/constants/theme';
 import { AccountProvider } from '@/contexts/account';
 import { useAccountLanguage } from '@/hooks/account/useAccountLanguage';
 import { useCameraRecovery } from '@/hooks/drafts/useCameraRecovery';
+import { useClaimFilling } from '@/hooks/drafts/useClaimFilling';
 import { useDraftSync } from '@/hooks/drafts/useDraftSync';
 import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
 import { useMe } from '@/hooks/account/useMe';
@@ -21,6 +22,7 @@ function BackgroundTasks(): ReactNode {
   useSpending();
   useLeaveLedger();
   useDraftSync();
+  useClaimFilling();
   useCameraRecovery();
   useAccountLanguage();
   usePush();

@@ -18,7 +18,7 @@ export const problems = defineTexts({
     tooLarge: 'This is too large to send.',
     quotaExceeded:
       'You’ve reached your upload limit for the last 30 days. Try again later, or ask your administrator.',
-    unsupportedType: 'This kind of file isn’t supported. Use a photo or a PDF.',
+    unsupportedType: 'This kind of file isn’t supported. Use a picture, a PDF, an OFD or invoice XML.',
     invalid: 'Some details need correcting.',
     reasonRequired: 'Give a reason for each over-standard item.',
     commentRequired: 'A comment is required.',
@@ -58,7 +58,7 @@ export const problems = defineTexts({
     leaveBegun: '假期已开始，不能取消，请改用变更。',
     tooLarge: '内容过大，无法发送。',
     quotaExceeded: '最近 30 天的上传量已达上限，请稍后重试或联系管理员。',
-    unsupportedType: '不支持该文件类型，请使用图片或 PDF。',
+    unsupportedType: '不支持该文件类型，请使用图片、PDF、OFD 或发票 XML。',
     invalid: '部分内容填写有误，请修改。',
     reasonRequired: '请为每个超标项填写理由。',
     commentRequired: '请填写审批意见。',

@@ -3,8 +3,17 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 type RequestRef = { type: RequestType; id: string };
 
-/** A form opens the draft `id`, a copy of `copyOf`, a change of `changeOf`, or a new request, which for a claim may name its trip. */
-export type FormParams = { id?: string; tripId?: string; copyOf?: string; changeOf?: string };
+/**
+ * A form opens the draft `id`, a copy of `copyOf`, a change of `changeOf`, or a new request.
+ * A new claim may name its trip, and start from receipts.
+ */
+export type FormParams = {
+  id?: string;
+  tripId?: string;
+  copyOf?: string;
+  changeOf?: string;
+  from?: 'receipts';
+};
 
 export type TabParams = { Home: undefined; Approvals: undefined; Profile: undefined };
 

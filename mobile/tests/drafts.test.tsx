@@ -185,7 +185,7 @@ test('a file that the server refuses keeps its draft, and holds up no other', as
   await launchAs(company, 'employee', '/claims/form');
   await type('Title', 'Has a broken file');
   offerFile(Buffer.from('not a PDF at all'), 'application/pdf');
-  await press('PDF');
+  await press('Files');
   await screen.findByText(/File 1 of expense 1 wasn’t accepted/);
   navigate('/trips/form');
   await type('Purpose', 'Goes through');

@@ -10,7 +10,7 @@ import { blankLine, deviceToday, firstLineFor } from '@/services/drafts/starting
 import type { ClaimValues } from '@/services/drafts/values';
 
 export default function ClaimFormScreen(): ReactNode {
-  const { tripId = null } = useParams<'ClaimForm'>();
+  const { tripId = null, from } = useParams<'ClaimForm'>();
   const nameOfTrip = useTripName();
   const query = useSpending();
 
@@ -18,16 +18,18 @@ export default function ClaimFormScreen(): ReactNode {
     const trip = approvedTrips(spending.trips).find(({ id }) => id === tripId);
     const today = deviceToday();
     const { baseCurrency } = reference;
+    const isByHand = from !== 'receipts';
     if (trip)
       return {
         title: nameOfTrip(trip),
         tripId,
         cityId: null,
-        lines: [firstLineFor(trip, spending, baseCurrency, today)],
+        lines: isByHand ? [firstLineFor(trip, spending, baseCurrency, today)] : [],
       };
     // A trip that was approved a moment ago is not in the synced copy yet.
     if (tripId && query.isFetching) return undefined;
-    return { title: '', tripId, cityId: null, lines: [blankLine(today, baseCurrency)] };
+    const lines = isByHand ? [blankLine(today, baseCurrency)] : [];
+    return { title: '', tripId, cityId: null, lines, untouched: tripId ? ['title'] : ['title', 'tripId'] };
   }
 
   return <FormLoader type="expense" history={query} blank={blank} form={ClaimForm} />;

@@ -7,6 +7,7 @@ import { contentStyle, Screen } from '@/components/frames/Screen';
 import { Tile } from '@/components/home/Tile';
 import type { IconName } from '@/components/kit/text/Icon';
 import { Text } from '@/components/kit/text/Text';
+import { AddReceiptsButton } from '@/components/receipts/AddReceiptsButton';
 import { column, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useLargeText } from '@/hooks/device/useLargeText';
@@ -53,6 +54,7 @@ export default function HomeScreen(): ReactNode {
     <Screen header={header}>
       <ScrollView contentContainerStyle={contentStyle} refreshControl={refresh.control}>
         {refresh.failure}
+        <AddReceiptsButton />
         <View style={styles.grid}>
           {tiles.map(({ link, text, icon, badge }) => {
             const isInbox = badge === 'approvals';

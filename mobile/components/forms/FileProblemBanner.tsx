@@ -1,4 +1,4 @@
-import type { Problem } from '@expense-approval/core/contracts/problem';
+import type { FaultCode, Problem } from '@expense-approval/core/contracts/problem';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/kit/feedback/Banner';
 import { Button } from '@/components/kit/buttons/Button';
@@ -12,6 +12,9 @@ import type { DraftHandle } from '@/services/drafts/handle';
 import { ApiProblem } from '@/services/http';
 import { RemoveFileDialog } from './RemoveFileDialog';
 
+/** Faults of the file itself, which no retry mends. */
+const fileFaults: readonly FaultCode[] = ['fileLocked', 'fileDamaged', 'notAnInvoice', 'tooManyPages'];
+
 interface Props {
   handle: DraftHandle;
   draft: Draft;
@@ -22,7 +25,7 @@ interface Props {
 
 /** Names the file that holds the draft up, with the two ways on. */
 export function FileProblemBanner({ handle, draft, fileId, problem }: Props): ReactNode {
-  const { t, describeError } = useI18n();
+  const { t, describeError, describeFault } = useI18n();
   const [isRemoving, setIsRemoving] = useState(false);
   const field = fileFieldsOf(draft).find(({ fileIds }) => fileIds.includes(fileId));
   if (!field) return null;
@@ -32,16 +35,21 @@ export function FileProblemBanner({ handle, draft, fileId, problem }: Props): Re
       ? t('receipts.upload.attachment')
       : t('receipts.upload.ofLine', { position: field.fileIds.indexOf(fileId) + 1, line: line + 1 });
 
+  const fault = problem?.errors.find(({ code }) => fileFaults.includes(code));
+
   function describe(): string {
     if (!problem) return t('receipts.upload.stuck', { file });
     if (problem.code === 'notFound') return t('receipts.upload.lost', { file });
-    return t('receipts.upload.refused', { file, why: describeError(new ApiProblem(problem)) });
+    return t('receipts.upload.refused', {
+      file,
+      why: fault ? describeFault(fault) : describeError(new ApiProblem(problem)),
+    });
   }
 
   return (
     <Banner tone={problem ? 'error' : 'warning'} message={describe()}>
       <ButtonRow>
-        {problem?.code !== 'notFound' && (
+        {problem?.code !== 'notFound' && !fault && (
           <Button variant="text" label={t('common.retry')} onPress={() => retryUpload(handle)} />
         )}
         <Button variant="text" label={t('receipts.upload.remove')} onPress={() => setIsRemoving(true)} />

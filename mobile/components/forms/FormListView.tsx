@@ -25,7 +25,7 @@ function Row({ index }: { index: number }): ReactNode {
 /** More than a screenful, and all of most claims. */
 const firstRows = 15;
 /** For a row that has not been drawn yet. */
-const likelyRowHeight = 76;
+const likelyRowHeight = 70;
 
 const keyOf = (id: string): string => id;
 

@@ -6,7 +6,11 @@ import { ConfirmDialog, Dialog } from '@/components/kit/overlays/Dialog';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { ReceiptError } from '@/services/receipts/types';
 
-const figures = { receipts: limits.receiptsPerLine, megabytes: limits.pdfBytes / 1024 / 1024 };
+const figures = {
+  receipts: limits.receiptsPerLine,
+  lines: limits.linesPerClaim,
+  megabytes: limits.pdfBytes / 1024 / 1024,
+};
 
 export function ReceiptErrorDialog({
   errors,

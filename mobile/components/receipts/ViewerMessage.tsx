@@ -7,8 +7,8 @@ import { colors, space } from '@/constants/theme';
 
 interface Props {
   icon: IconName;
-  message?: string;
-  action: { label: string; busy?: boolean; onPress(): void };
+  message: string;
+  action?: { label: string; onPress(): void };
 }
 
 /** Takes the place of a file that the viewer cannot draw itself. */
@@ -16,12 +16,10 @@ export function ViewerMessage({ icon, message, action }: Props): ReactNode {
   return (
     <View style={styles.centre}>
       <Icon name={icon} size={72} color={colors.onBrand} />
-      {message ? (
-        <Text role="alert" color="onBrand" style={styles.message}>
-          {message}
-        </Text>
-      ) : null}
-      <Button variant="secondary" style={styles.button} {...action} />
+      <Text role="alert" color="onBrand" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="secondary" style={styles.button} {...action} />}
     </View>
   );
 }

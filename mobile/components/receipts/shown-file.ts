@@ -1,6 +1,7 @@
 import { useLocalFile } from '@/hooks/drafts/useLocalFile';
 import { authorisedSource } from '@/services/http';
-import { pdfMime } from '@/services/receipts/types';
+import { isDocument } from '@/services/receipts/file-types';
+import type { Original } from '@/services/receipts/original';
 
 export interface ShownFile {
   id: string;
@@ -8,19 +9,29 @@ export interface ShownFile {
   mime?: string;
   /** What the viewer says under it. */
   caption?: string;
+  /** A draft's file that the server does not have yet. */
+  isUnsent?: boolean;
 }
 
 export type FileSource = ReturnType<typeof authorisedSource>;
 
-/** A file still waiting on the device comes from there, any other from the server. Undefined while looking. */
-export function useFileSource(
-  file: ShownFile,
-  size?: 'thumb',
-): { source: FileSource; isPdf: boolean } | undefined {
+interface FileSources {
+  /** Null for a document that is still to be uploaded, since the server draws its pages. */
+  picture: FileSource | null;
+  /** Null for a picture. */
+  document: Original | null;
+}
+
+/** A file on the device comes from there, any other from the server. Undefined while looking. */
+export function useFileSources(file: ShownFile, page: number, size?: 'thumb'): FileSources | undefined {
   const local = useLocalFile(file.id);
   if (local === undefined) return undefined;
+  const { mime = '' } = local ?? file;
+  const path = `/files/${file.id}`;
+  const drawn = authorisedSource(`${path}?page=${page}${size ? `&size=${size}` : ''}`);
+  if (!isDocument(mime)) return { picture: local ? { uri: local.uri } : drawn, document: null };
   return {
-    source: local ? { uri: local.uri } : authorisedSource(`/files/${file.id}${size ? `?size=${size}` : ''}`),
-    isPdf: (local ?? file).mime === pdfMime,
+    picture: local && file.isUnsent ? null : drawn,
+    document: local ?? { ...authorisedSource(path), mime },
   };
 }

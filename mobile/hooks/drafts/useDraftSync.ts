@@ -16,6 +16,9 @@ export function useDraftSync(): void {
     () =>
       subscribeToDrafts((event) => {
         if (event.kind === 'answered') rememberRequest(client, event.request);
+        // A reading can bring a notice, and changes no version.
+        if (event.kind === 'receiptRead')
+          void client.invalidateQueries({ queryKey: requestKeys.detail(event.id) });
         if (event.kind === 'forked') showToast(t('forms.conflict.toast'));
         if (event.kind !== 'forked' && event.kind !== 'deleted') return;
         client.removeQueries({ queryKey: requestKeys.detail(event.id), type: 'inactive' });

@@ -16,5 +16,6 @@ export function useOpenLine({
     const first = lines[Math.min(...revealed.flatMap((path) => lineIndexOf(path) ?? []))];
     if (first) setOpenId(first.id);
   }
-  return [openId, setOpenId];
+  // A line can go while it is open, by joining another or with its only file.
+  return [lines.some(({ id }) => id === openId) ? openId : null, setOpenId];
 }

@@ -2,8 +2,9 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
+import { isDocument } from '../receipts/file-types';
 import { shrinkPicture } from '../receipts/shrink';
-import { type LocalFile, type ReceiptError, pdfMime } from '../receipts/types';
+import type { LocalFile, ReceiptError } from '../receipts/types';
 import { filesOf, withoutFile } from './draft-files';
 import type { DraftHandle } from './handle';
 import { inOneTab } from './other-tabs';
@@ -70,7 +71,7 @@ export async function attachFiles<Type extends RequestType>(
   void store.edit(handle, place(handle.draft.values, fileIds));
   // All are stored before any is shrunk, which takes far longer.
   for (const { file, fileId } of picked) {
-    const vault = file.mime === pdfMime ? store.receipts : store.originals;
+    const vault = isDocument(file.mime) ? store.receipts : store.originals;
     await vault.keep(fileId, file).catch(() => giveUp(store, handle, fileId, 'notStored'));
   }
   await Promise.all(fileIds.map((fileId) => prepareFile(store, handle, fileId)));

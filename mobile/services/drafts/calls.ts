@@ -9,6 +9,7 @@ import { prepareFile } from './attachments';
 import {
   type ConflictCause,
   type Draft,
+  hasEnteredEdits,
   hasFaults,
   hasUnsentEdits,
   isWaiting,
@@ -41,6 +42,8 @@ async function fetchOrNull<Answer>(store: DraftStore, path: string): Promise<Ans
 class Sending {
   /** So that a file which the server goes on not knowing is sent again only once. */
   private readonly resentFileIds = new Set<string>();
+  /** Files that the server would not take. The others go on, so that they are read meanwhile. */
+  private readonly refusedFiles = new Map<string, Problem>();
 
   constructor(
     private readonly store: DraftStore,
@@ -54,11 +57,14 @@ class Sending {
     while (!signal.aborted && !store.signal.aborted) {
       const { draft, ending, pendingFiles } = handle.getState();
       if (ending || !isWaiting(draft) || draft.sentRevision >= wanted) return;
-      const fileId = filesOf(draft).find((id) => !draft.uploadedFileIds.includes(id));
+      const unsent = filesOf(draft).filter((id) => !draft.uploadedFileIds.includes(id));
+      const fileId = unsent.find((id) => !this.refusedFiles.has(id));
+      const refused = [...this.refusedFiles].find(([id]) => unsent.includes(id));
       if (draft.saving) await this.save(draft, draft.saving);
+      else if (!fileId && refused) await this.refuse(draft.revision, refused[1], refused[0]);
       else if (!fileId) await this.prepareSave(draft);
       else if (pendingFiles[fileId]) return;
-      else await this.upload(draft, fileId);
+      else await this.upload(fileId);
     }
   }
 
@@ -67,15 +73,15 @@ class Sending {
     await this.store.update(this.handle, { saving: null, refusal: editedSince ? null : { problem, fileId } });
   }
 
-  private async upload({ revision }: Draft, fileId: string): Promise<void> {
+  private async upload(fileId: string): Promise<void> {
     const { store, handle } = this;
     // Picked in a tab that has closed since.
     if (await store.originals.find(fileId)) await prepareFile(store, handle, fileId);
     const file = await store.receipts.find(fileId);
     // A file that is not on the device came with a request that the server already has.
     const problem = file && (await uploadDraftFile(handle, fileId, file, this.signal));
-    if (problem) return this.refuse(revision, problem, fileId);
-    await store.update(handle, { uploadedFileIds: [...handle.draft.uploadedFileIds, fileId] });
+    if (problem) this.refusedFiles.set(fileId, problem);
+    else await store.update(handle, { uploadedFileIds: [...handle.draft.uploadedFileIds, fileId] });
   }
 
   /** A field whose text cannot be read keeps the value that the server has. */
@@ -109,9 +115,12 @@ class Sending {
       const cause = conflictCauses[problem.code];
       // A copy that the server has never had cannot conflict, and copying it again would never end.
       const isUnsentCopy = draft.conflict !== null && draft.version === 0;
+      if (!cause || isUnsentCopy) return this.resendOrRefuse(revision, problem);
       // The copy's id is the failed save's key, so a restart halfway through cannot make a second copy.
-      if (cause && !isUnsentCopy) await store.fork(handle, cause, key);
-      else await this.resendOrRefuse(revision, problem);
+      if (hasEnteredEdits(handle.draft)) return store.fork(handle, cause, key);
+      // What was only filled in is not worth a second draft.
+      await store.update(handle, { saving: null, sentRevision: handle.draft.revision });
+      await refreshDraft(store, handle);
     }
   }
 

@@ -5,9 +5,13 @@ import { currencyNamedIn } from '@expense-approval/core/typed-numbers';
 import { lastRateFor } from './starting-values';
 import type { ClaimValues, FillableField, LineValues } from './values';
 
-export type LineChanges = Partial<Omit<LineValues, 'id' | 'untouched'>>;
+export type LineChanges = Partial<Pick<LineValues, FillableField | 'receiptFileIds' | 'overReason'>>;
 
-function replaceLine(claim: ClaimValues, id: string, replace: (line: LineValues) => LineValues): ClaimValues {
+export function replaceLine(
+  claim: ClaimValues,
+  id: string,
+  replace: (line: LineValues) => LineValues,
+): ClaimValues {
   const line = claim.lines.find((candidate) => candidate.id === id);
   const next = line && replace(line);
   if (!next || next === line) return claim;
@@ -22,8 +26,22 @@ export function editLine(
 ): ClaimValues {
   return replaceLine(claim, id, (line) => {
     const changed = typeof changes === 'function' ? changes(line) : changes;
-    return { ...line, ...changed, untouched: line.untouched.filter((name) => !(name in changed)) };
+    const untouched = line.untouched.filter((name) => !(name in changed));
+    return { ...line, ...changed, untouched, isProvisional: undefined };
   });
+}
+
+/** The applicant has looked at these values, which are theirs from then on. */
+export function confirmLine(claim: ClaimValues, id: string, fields: readonly FillableField[]): ClaimValues {
+  return editLine(claim, id, (line) => Object.fromEntries(fields.map((name) => [name, line[name]])));
+}
+
+/** What the applicant enters above the lines. From then on, no receipt changes it. */
+export function editHeading(
+  claim: ClaimValues,
+  changes: Partial<Pick<ClaimValues, 'title' | 'tripId' | 'cityId'>>,
+): ClaimValues {
+  return { ...claim, ...changes, untouched: claim.untouched?.filter((name) => !(name in changes)) };
 }
 
 /** What the app works out for itself. It goes only into fields that the applicant has not touched. */

@@ -20,11 +20,12 @@ const fileFields: {
       lines.map((line, index) => ({ path: `lines.${index}.receiptFileIds`, fileIds: line.receiptFileIds })),
     without: (claim, fileId) => ({
       ...claim,
-      lines: claim.lines.map((line) =>
-        line.receiptFileIds.includes(fileId)
-          ? { ...line, receiptFileIds: line.receiptFileIds.filter((id) => id !== fileId) }
-          : line,
-      ),
+      lines: claim.lines.flatMap((line) => {
+        if (!line.receiptFileIds.includes(fileId)) return line;
+        const receiptFileIds = line.receiptFileIds.filter((id) => id !== fileId);
+        // A line that was made for this file goes with it.
+        return line.isProvisional && receiptFileIds.length === 0 ? [] : { ...line, receiptFileIds };
+      }),
     }),
   },
   leave: {

@@ -1,5 +1,6 @@
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { Problem } from '@expense-approval/core/contracts/problem';
+import type { Reading } from '@expense-approval/core/contracts/readings';
 import type { AnyRequest, FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { parseValues } from './parse-values';
@@ -17,11 +18,15 @@ export interface Draft<Type extends RequestType = RequestType> {
   /** Counts edits, so that an answer can be matched with what was sent. */
   revision: number;
   sentRevision: number;
+  /** Equals `revision` while all that is unsent was filled in from receipts, and none of it entered. */
+  filledRevision?: number;
   /** The server's version that the values build on; 0 until the server has the draft. */
   version: number;
   uploadedFileIds: string[];
   /** What the server last said of the files, for showing those that are not on this device. */
   serverFiles: FileRef[];
+  /** The finished readings of the files that a claim's lines follow, by id. */
+  readings?: Record<string, Reading>;
   /** A save with no answer yet. The server takes its key again only with this exact body. */
   saving: { key: string; revision: number; body: Fields & { version: number } } | null;
   /** A submit with no answer yet. */
@@ -41,6 +46,7 @@ export function draftFrom<Type extends RequestType>(origin: Origin<Type>): Draft
     editedAt: new Date().toISOString(),
     revision: 0,
     sentRevision: 0,
+    filledRevision: undefined,
     version: 0,
     uploadedFileIds: [],
     serverFiles: [],
@@ -70,6 +76,10 @@ export function isUntouched({ version, revision }: Draft): boolean {
 
 export function hasUnsentEdits(draft: Draft): boolean {
   return draft.revision > draft.sentRevision;
+}
+
+export function hasEnteredEdits(draft: Draft): boolean {
+  return hasUnsentEdits(draft) && draft.filledRevision !== draft.revision;
 }
 
 export function isWaiting(draft: Draft): boolean {

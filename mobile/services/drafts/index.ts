@@ -7,7 +7,7 @@ import { ApiProblem } from '../http';
 import { createListeners } from '../listeners';
 import { pickReceipts } from '../receipts/capture';
 import type { ReceiptSource } from '../receipts/pick';
-import type { LocalFile } from '../receipts/types';
+import type { LocalFile, SizedFile } from '../receipts/types';
 import { type PlaceFiles, attachFiles, reportReceiptErrors, resumePreparing } from './attachments';
 import { refreshDraft, sendDelete, sendDraft, sendSubmit } from './calls';
 import { attachPendingPhoto, withCameraNoted } from './camera-recovery';
@@ -21,6 +21,8 @@ import {
   withServerFiles,
 } from './draft';
 import { withoutFile } from './draft-files';
+import type { FillContext } from './filling/fill-claim';
+import { ClaimFiller } from './filling/filler';
 import { DraftHandle } from './handle';
 import { copyOfRequest } from './starting-values';
 import { type DraftEvent, DraftStore, wipeStore } from './store';
@@ -30,7 +32,7 @@ import type { ValuesOf } from './values';
 /** A save or a submit found that another device had edited the draft, which now holds that version. */
 export class ChangedElsewhere extends Error {}
 
-let current: { store: DraftStore; sync: DraftSync } | null = null;
+let current: { store: DraftStore; sync: DraftSync; filler: ClaimFiller } | null = null;
 let latestStore: DraftStore | null = null;
 const { emit: announce, subscribe } = createListeners<DraftEvent>();
 
@@ -49,16 +51,18 @@ export async function openDrafts(userId: string): Promise<void> {
   closeDrafts();
   const store: DraftStore = new DraftStore(userId, (event) => {
     if (store.signal.aborted) return;
+    if (event.kind === 'changed') filler.wake();
     if (event.kind === 'edited') sync.queueOf(event.handle).sendAfterPause();
     else if (event.kind === 'removedByOtherTab') void sync.refresh(event.handle);
     else announce(event);
   });
   const sync = new DraftSync(store);
+  const filler = new ClaimFiller(store);
   latestStore = store;
   await store.load();
   await resumePreparing(store);
   if (store.signal.aborted) return;
-  current = { store, sync };
+  current = { store, sync, filler };
   sync.sendAll();
   announce({ kind: 'changed' });
 }
@@ -135,19 +139,24 @@ export function editDraft<Type extends RequestType>(
   if (values !== handle.draft.values) void current?.store.edit(handle, values);
 }
 
-/** Lets the user pick up to `room` files for a draft. It goes on when the form has closed. */
+/** Lets the user pick up to `room` files for a draft, and answers how many. They are prepared also when the form has closed. */
 export async function addFiles<Type extends RequestType>(
   handle: DraftHandle<Type>,
-  source: ReceiptSource,
+  source: ReceiptSource | SizedFile[],
   room: number,
   place: PlaceFiles<Type>,
-): Promise<void> {
+): Promise<number> {
   const { store } = requireOpen();
   const pick = (): ReturnType<typeof pickReceipts> => pickReceipts(source, room);
   const mayBeEnded = Platform.OS === 'android' && source === 'camera';
   const { files, errors } = await (mayBeEnded ? withCameraNoted(store, handle, place, pick) : pick());
   if (errors.length > 0) reportReceiptErrors(handle, errors);
-  if (files.length > 0) await attachFiles(store, handle, files, place);
+  if (files.length > 0) void attachFiles(store, handle, files, place);
+  return files.length;
+}
+
+export function setFillContext(context: FillContext): void {
+  current?.filler.setContext(context);
 }
 
 /** Answers the draft that has been given a photo taken as the app's last run was ended, if there is one. */
@@ -183,6 +192,7 @@ export function followServer(handle: DraftHandle, request: AnyRequest | null): v
 
 export function uploadDrafts(): void {
   current?.sync.sendAll();
+  current?.filler.wake();
 }
 
 export async function refreshDrafts(): Promise<void> {
@@ -211,8 +221,7 @@ async function refreshOrThrow(store: DraftStore, handle: DraftHandle): Promise<v
   if (handle.draft.id === id && handle.draft.version !== version) throw new ChangedElsewhere();
 }
 
-/** With nothing to send, it asks whether the server still has this draft. The handle tells how it went. */
-export async function saveDraft(handle: DraftHandle): Promise<void> {
+async function save(handle: DraftHandle): Promise<void> {
   const { store, sync } = requireOpen();
   await keepDraft(handle);
   if (!isOnline()) return;
@@ -222,8 +231,12 @@ export async function saveDraft(handle: DraftHandle): Promise<void> {
     .run((signal) => (hasEdits ? flush(store, handle, signal) : refreshOrThrow(store, handle)));
 }
 
-/** Submits only what the user was looking at: not a conflict's copy, nor a draft that has lost a file since. */
-export async function submitDraft(handle: DraftHandle): Promise<void> {
+/** With nothing to send, it asks whether the server still has this draft. The handle tells how it went. */
+export function saveDraft(handle: DraftHandle): Promise<void> {
+  return requireOpen().filler.holding(handle, () => save(handle));
+}
+
+async function submit(handle: DraftHandle): Promise<void> {
   const { store, sync } = requireOpen();
   await keepDraft(handle);
   const { id, values } = handle.draft;
@@ -240,6 +253,11 @@ export async function submitDraft(handle: DraftHandle): Promise<void> {
       if (!handle.getState().ending) throw error;
     }
   });
+}
+
+/** Submits only what the user was looking at: not a conflict's copy, nor a draft that has lost a file since. */
+export function submitDraft(handle: DraftHandle): Promise<void> {
+  return requireOpen().filler.holding(handle, () => submit(handle));
 }
 
 /** Deletes a draft here and on the server. Only one that the server never saw can be deleted offline. */

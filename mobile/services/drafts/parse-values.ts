@@ -47,10 +47,14 @@ function under(prefix: string, faults: readonly FieldError[]): FieldError[] {
   return faults.map((fault) => ({ ...fault, path: `${prefix}.${fault.path}` }));
 }
 
-function parseLine({ untouched: _, ...line }: LineValues, saved?: Line): ParsedValues<Line> {
+/** These leave out what only the device keeps, such as which fields are untouched. */
+const typedLineSchema = lineSchema.strip();
+const typedClaimSchema = claimFieldsSchema.strip();
+
+function parseLine(line: LineValues, saved?: Line): ParsedValues<Line> {
   // An amount or a rate that was saved for another currency is no longer a good value.
   const kept = saved && saved.currency !== line.currency ? { ...saved, amount: null, fxRate: null } : saved;
-  return parse(lineSchema, { ...line, overReason: line.overReason || null }, kept, {
+  return parse(typedLineSchema, { ...line, overReason: line.overReason || null }, kept, {
     amount: parseAmount(line.amount, decimalMark, line.currency),
     fxRate: parseRate(line.fxRate, decimalMark),
     nights: parseNights(line.nights, decimalMark),
@@ -96,7 +100,7 @@ const parsers: {
     };
   },
   expense({ lines: typedLines, ...heading }, saved) {
-    const { fields, faults } = parse(claimFieldsSchema, heading, saved);
+    const { fields, faults } = parse(typedClaimSchema, heading, saved);
     const lines = typedLines.map((line) => {
       const savedLine = saved?.lines.find(({ id }) => id === line.id);
       return savedLine ? parseLine(line, savedLine) : parseLineOnce(line);

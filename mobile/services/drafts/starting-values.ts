@@ -42,7 +42,9 @@ export function firstLineFor(
 
 /** Without the receipts and the reason, which belong to the one expense. */
 export function copyOfLine(line: LineValues): LineValues {
-  return { ...line, id: randomUUID(), receiptFileIds: [], overReason: '', untouched: emptyFieldsOf(line) };
+  const { date, category, amount, currency, fxRate, nights, description } = line;
+  const copied = { date, category, amount, currency, fxRate, nights, description };
+  return { ...blankLine(date, currency), ...copied, untouched: emptyFieldsOf(line) };
 }
 
 export function copyOfRequest(request: AnyRequest): ValuesOf[RequestType] {

@@ -10,6 +10,7 @@ import {
   type Draft,
   draftFrom,
   draftOfRequest,
+  hasEnteredEdits,
   hasFaults,
   hasUnsentEdits,
   isUntouched,
@@ -24,7 +25,7 @@ export type DraftEvent =
   | { kind: 'changed' }
   | { kind: 'edited' | 'removedByOtherTab'; handle: DraftHandle }
   | { kind: 'answered'; request: AnyRequest }
-  | { kind: 'forked' | 'deleted'; id: string };
+  | { kind: 'forked' | 'deleted' | 'receiptRead'; id: string };
 
 /** Shared by every store, so that loading or wiping comes after the writes of a store just closed. */
 const inOrder = pLimit(1);
@@ -106,6 +107,20 @@ export class DraftStore {
     const stored = this.update(handle, { values, editedAt, revision: draft.revision + 1, refusal: null });
     this.announce({ kind: 'edited', handle });
     await (ending ? this.fork(handle, ending.how) : stored);
+  }
+
+  /** Records what was filled in from receipts. A file that the server has refused is not tried again for that. */
+  async fill(handle: DraftHandle<'expense'>, values: ValuesOf['expense']): Promise<void> {
+    const { draft } = handle;
+    const revision = draft.revision + 1;
+    const stored = this.update(handle, {
+      values,
+      revision,
+      filledRevision: hasEnteredEdits(draft) ? undefined : revision,
+      refusal: draft.refusal?.fileId ? draft.refusal : null,
+    });
+    this.announce({ kind: 'edited', handle });
+    await stored;
   }
 
   /** Moves this device's values to a new draft, and leaves the request as another device has it. */

@@ -27,8 +27,18 @@ export type FillableField = (typeof fillableFields)[number];
 export type LineValues = AsTyped<Line, 'amount' | 'fxRate' | 'nights' | 'overReason'> & {
   /** The fields that the applicant has left alone, which the app may still fill in. */
   untouched: FillableField[];
+  /** Those fields follow what its receipts say. A line that was finished before is left as it is. */
+  followsReceipts?: boolean;
+  /** Made for a picked file and not edited since, so it may join the line that has the same invoice. */
+  isProvisional?: boolean;
+  /** The fields that were filled in with a value that may be wrong. */
+  uncertain?: FillableField[];
 };
-export type ClaimValues = Omit<ClaimFields, 'lines'> & { lines: LineValues[] };
+export type ClaimValues = Omit<ClaimFields, 'lines'> & {
+  lines: LineValues[];
+  /** Which of the two the receipts may still decide. */
+  untouched?: ('title' | 'tripId')[];
+};
 export type LeaveValues = LeaveFields;
 
 export interface ValuesOf {
@@ -46,7 +56,7 @@ export function emptyFieldsOf(line: Record<FillableField, unknown>): FillableFie
 }
 
 export function lineValues(line: Line): LineValues {
-  return {
+  const values = {
     id: line.id,
     date: line.date,
     category: line.category,
@@ -58,6 +68,14 @@ export function lineValues(line: Line): LineValues {
     receiptFileIds: line.receiptFileIds,
     overReason: line.overReason ?? '',
     untouched: emptyFieldsOf(line),
+  };
+  if (line.amount !== null || line.receiptFileIds.length === 0) return values;
+  // Saved before its receipts were read. The server has put in the company's currency, which nobody chose.
+  return {
+    ...values,
+    untouched: line.fxRate === 1 ? [...values.untouched, 'currency', 'fxRate'] : values.untouched,
+    followsReceipts: true,
+    isProvisional: !line.date && !line.category && !line.description,
   };
 }
 
@@ -82,6 +100,7 @@ const converters: { [Type in RequestType]: (fields: FieldsOf[Type]) => ValuesOf[
     cityId,
     costCentre,
     lines: lines.map(lineValues),
+    untouched: title ? [] : tripId || cityId ? ['title'] : ['title', 'tripId'],
   }),
   leave: ({ leaveTypeId, start, startHalf, end, endHalf, reason, attachmentId, replacesId }) => ({
     leaveTypeId,

@@ -1,14 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { type SizedFile, pdfMime } from './types';
+import { Platform } from 'react-native';
+import { mimeOf, pdfMime } from './file-types';
+import type { SizedFile } from './types';
 
-export const receiptSources = ['camera', 'library', 'pdf'] as const;
+export const receiptSources = ['camera', 'library', 'files'] as const;
 export type ReceiptSource = (typeof receiptSources)[number];
 
 function picturesIn({ assets }: ImagePicker.ImagePickerResult): SizedFile[] {
-  return (assets ?? []).map(({ uri, mimeType = '', fileSize = 0 }) => ({
+  return (assets ?? []).map(({ uri, mimeType, fileSize = 0 }) => ({
     uri,
-    mime: mimeType,
+    mime: mimeType || 'image/jpeg',
     bytes: fileSize,
   }));
 }
@@ -31,17 +33,19 @@ async function pickPictures(room: number): Promise<SizedFile[]> {
 }
 
 async function pickDocuments(room: number): Promise<SizedFile[]> {
-  const { assets } = await getDocumentAsync({ type: pdfMime, multiple: room > 1, base64: false });
-  return (assets ?? []).map(({ uri, mimeType = pdfMime, size = 0 }) => ({
+  // A phone filters by registered types, and OFD has none.
+  const type = Platform.OS === 'web' ? ['image/*', pdfMime, '.ofd', '.xml'] : '*/*';
+  const { assets } = await getDocumentAsync({ type, multiple: room > 1, base64: false });
+  return (assets ?? []).map(({ uri, name, mimeType, size = 0 }) => ({
     uri,
-    mime: mimeType,
+    mime: mimeOf(name, mimeType),
     bytes: size,
   }));
 }
 
 /** Empty when the user cancels. `room` is a hint to the picker, which a browser ignores. */
 export function pickFiles(source: ReceiptSource, room: number): Promise<SizedFile[] | 'denied'> {
-  return { camera: takePhoto, library: pickPictures, pdf: pickDocuments }[source](room);
+  return { camera: takePhoto, library: pickPictures, files: pickDocuments }[source](room);
 }
 
 /** The photo that the camera took while Android had ended the app. It is given once. */

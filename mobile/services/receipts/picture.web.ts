@@ -1,3 +1,5 @@
+import { pdfMime } from './file-types';
+import type * as native from './picture';
 import type { LocalFile, Picture } from './types';
 
 /** On a canvas: expo-image-manipulator's web build resamples in JavaScript, and freezes the page on a photo. */
@@ -7,7 +9,11 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
   return {
     width: original.width,
     height: original.height,
-    async encode({ width, height }, quality) {
+    async encode(
+      { width, height },
+      quality,
+      band = { top: 0, width: original.width, height: original.height },
+    ) {
       // Not an OffscreenCanvas, which iPhones lack before iOS 16.4.
       const canvas = Object.assign(document.createElement('canvas'), { width, height });
       const context = canvas.getContext('2d');
@@ -16,7 +22,7 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
       context.fillStyle = 'white';
       context.fillRect(0, 0, width, height);
       context.imageSmoothingQuality = 'high';
-      context.drawImage(original, 0, 0, width, height);
+      context.drawImage(original, 0, band.top, band.width, band.height, 0, 0, width, height);
       const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', quality));
       // Safari caps the memory of a page's canvases, and is slow to collect them.
       canvas.width = 0;
@@ -31,3 +37,14 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
     },
   };
 }
+
+export const takeBytes: typeof native.takeBytes = async ({ uri }) => {
+  const bytes = await (await fetch(uri)).arrayBuffer();
+  URL.revokeObjectURL(uri);
+  return new Uint8Array(bytes);
+};
+
+export const savePdf: typeof native.savePdf = (bytes) => ({
+  uri: URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: pdfMime })),
+  mime: pdfMime,
+});

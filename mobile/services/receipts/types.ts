@@ -1,5 +1,3 @@
-export const pdfMime = 'application/pdf';
-
 export interface LocalFile {
   uri: string;
   mime: string;
@@ -14,15 +12,27 @@ export interface Size {
   height: number;
 }
 
+/** A part of a picture, across its whole width. */
+export interface Band extends Size {
+  top: number;
+}
+
 /** A decoded picture, already upright. Encoding it anew leaves out all metadata, the location included. */
 export interface Picture extends Size {
-  encode(size: Size, quality: number): Promise<SizedFile>;
+  /** A band always comes as a JPEG, which a PDF can hold as it is. */
+  encode(size: Size, quality: number, band?: Band): Promise<SizedFile>;
   release(): void;
 }
 
 /** Why a file was not added to a draft. */
 export type ReceiptError =
-  'cameraDenied' | 'pickerFailed' | 'tooMany' | 'pdfTooLarge' | 'unreadable' | 'notStored';
+  | 'cameraDenied'
+  | 'pickerFailed'
+  | 'tooMany'
+  | 'unsupported'
+  | 'documentTooLarge'
+  | 'unreadable'
+  | 'notStored';
 
 export type VaultName = 'receipts' | 'originals';
 

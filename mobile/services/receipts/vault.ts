@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { type LocalFile, type Vault, type VaultName, pdfMime } from './types';
+import { documentExtensions } from './file-types';
+import type { LocalFile, Vault, VaultName } from './types';
 
 const extensions: Record<string, string> = {
   'image/jpeg': 'jpg',
@@ -7,7 +8,7 @@ const extensions: Record<string, string> = {
   'image/png': 'png',
   'image/gif': 'gif',
   'image/heic': 'heic',
-  [pdfMime]: 'pdf',
+  ...documentExtensions,
 };
 
 /** In documents, since the system empties caches. Found by id, since iOS moves that folder at an update. */

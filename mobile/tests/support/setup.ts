@@ -25,8 +25,7 @@ jest.mock(
   'expo-screen-capture/build/ExpoScreenCapture',
   () => jest.requireActual('./device/modules').screenCapture,
 );
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `expenseapproval:/${path}`,

@@ -21,6 +21,8 @@ export interface Control {
   mailTo(email: string): Promise<ReceivedMail[]>;
   /** Reads the files that wait, as a running server would by itself. */
   readReceipts(): Promise<void>;
+  /** Only one person's, on a server where other tests leave photos that nobody needs read. */
+  readReceiptsOf(employeeId: string): Promise<void>;
   /** A JPEG in base64. */
   drawReceipt(text: string): Promise<string>;
   /** The server's clock runs on from this moment; null puts it right again. */

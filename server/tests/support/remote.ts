@@ -41,6 +41,7 @@ function remoteControl({ controlUrl }: RemoteServer): Control {
     emailOf: call('emailOf'),
     mailTo: call('mailTo'),
     readReceipts: call('readReceipts'),
+    readReceiptsOf: call('readReceiptsOf'),
     drawReceipt: call('drawReceipt'),
     setClock: call('setClock'),
   };

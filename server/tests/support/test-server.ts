@@ -9,7 +9,9 @@ import { runDueJobs } from '../../src/jobs/queue/run';
 import { readReceipt } from '../../src/jobs/read-receipt';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { type Backend, createBackend } from '../../src/services/backend';
+import { readFile } from '../../src/services/files/readings';
 import { openDatabase } from '../../src/storage/open';
+import { files } from '../../src/storage/schema/files';
 import { employees } from '../../src/storage/schema/organisation';
 import { addSampleCompany, importSheets } from './store';
 import { checkAnswers } from './check-answers';
@@ -52,6 +54,12 @@ function controlOf(backend: Backend, received: ReceivedMail[]): Omit<Control, 's
       return received.filter(({ to }) => to === email);
     },
     readReceipts: () => runDueJobs(backend, { readReceipt }),
+    async readReceiptsOf(employeeId) {
+      const owned = await backend.database.connect(async ({ orm }) =>
+        orm.select().from(files).where(eq(files.ownerId, employeeId)),
+      );
+      for (const { id } of owned) await readFile(backend, id);
+    },
     drawReceipt: async (text) => (await drawReceipt(text)).toString('base64'),
   };
 }

@@ -5,14 +5,12 @@ import { completeLine, reviewClaim } from '@expense-approval/core/rules/claim';
 import { approvedTrips } from '@expense-approval/core/rules/outlays';
 import type { Review } from '@expense-approval/core/rules/review';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { Banner } from '@/components/kit/feedback/Banner';
 import { Button } from '@/components/kit/buttons/Button';
-import { SectionTitle } from '@/components/kit/text/SectionTitle';
-import { space } from '@/constants/theme';
 import { useOpenLine } from '@/hooks/forms/useOpenLine';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
+import { useAddReceipts } from '@/hooks/receipts/useAddReceipts';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
 import { addLines } from '@/services/drafts/claim-edits';
@@ -22,8 +20,10 @@ import { RequestFormFrame } from '../RequestFormFrame';
 import { ClaimHeading } from './ClaimHeading';
 import { ClaimOutcome } from './ClaimOutcome';
 import { CostCentreField } from './CostCentreField';
-import { FoldedLine, summariseLines } from './FoldedLine';
+import { FoldedLine } from './FoldedLine';
+import { summariseLines } from './line-summary';
 import { LineEditor } from './LineEditor';
+import { LinesHeading } from './LinesHeading';
 
 export function ClaimForm({
   handle,
@@ -39,6 +39,7 @@ export function ClaimForm({
     );
   const form = useRequestForm(handle, review);
   const [openId, open] = useOpenLine(form);
+  const adding = useAddReceipts(handle, baseCurrency, openId, () => open(null));
   const { set, errorAt } = form;
   const { lines } = form.values;
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
@@ -59,7 +60,7 @@ export function ClaimForm({
     return line.id === openId ? (
       <LineEditor {...{ form, line, index, reference, spending }} canCopy={!isFull} onOpen={open} />
     ) : (
-      <FoldedLine {...summaryOf(line, index)} onOpen={open} />
+      <FoldedLine line={summaryOf(line, index)} handle={handle} onOpen={open} />
     );
   }
 
@@ -94,11 +95,7 @@ export function ClaimForm({
       }
     >
       <ClaimHeading form={form} reference={reference} spending={spending} />
-      <View style={styles.aboveLines}>
-        <SectionTitle>{t('requests.detail.lines', { count: lines.length })}</SectionTitle>
-      </View>
+      <LinesHeading form={form} baseCurrency={baseCurrency} adding={adding} isLineOpen={openId !== null} />
     </RequestFormFrame>
   );
 }
-
-const styles = StyleSheet.create({ aboveLines: { paddingBottom: space.sm } });

@@ -8,7 +8,7 @@ import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { fillLine } from '@/services/drafts/claim-edits';
+import { editHeading, fillLine } from '@/services/drafts/claim-edits';
 import { deviceToday, likelyDate } from '@/services/drafts/starting-values';
 import { FieldRow } from '../layout';
 
@@ -22,7 +22,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
   const { t } = useI18n();
   const nameOfTrip = useTripName();
   const cities = useCityOptions(reference.cities);
-  const { handle, set, errorAt } = form;
+  const { handle, errorAt } = form;
   const { title, tripId, cityId } = form.values;
   const cityError = errorAt('cityId');
   const trips = approvedTrips(spending.trips);
@@ -38,6 +38,10 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
   ];
   const cityOptions = [{ value: null, label: t('forms.claim.noCity') }, ...cities];
 
+  function set(changes: Parameters<typeof editHeading>[1]): void {
+    editDraft(handle, (claim) => editHeading(claim, changes));
+  }
+
   function link(chosenId: string | null): void {
     const trip = trips.find(({ id }) => id === chosenId);
     if (!trip) return set({ tripId: chosenId });
@@ -45,15 +49,14 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
       // Only what the user has not written is filled in.
       const isOwnTitle =
         claim.title !== '' &&
+        !claim.untouched?.includes('title') &&
         !trips.some((other) => other.id === claim.tripId && nameOfTrip(other) === claim.title);
       const linked = {
-        ...claim,
-        tripId: trip.id,
-        cityId: null,
+        ...editHeading(claim, { tripId: trip.id, cityId: null }),
         title: isOwnTitle ? claim.title : nameOfTrip(trip),
       };
       const [first] = claim.lines;
-      if (!first || claim.lines.length > 1 || first.amount !== '') return linked;
+      if (!first || claim.lines.length > 1 || first.amount !== '' || first.followsReceipts) return linked;
       return fillLine(linked, first.id, { date: likelyDate(trip, first.date ?? deviceToday()) });
     });
   }
@@ -86,7 +89,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
             options={cityOptions}
             value={cityId}
             error={cityError}
-            onChange={(id) => set({ cityId: id })}
+            onChange={(id) => set({ tripId, cityId: id })}
           />
         )}
       </FieldRow>

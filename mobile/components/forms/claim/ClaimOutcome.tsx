@@ -1,4 +1,9 @@
-import type { Finding, TripSpending } from '@expense-approval/core/contracts/assessment';
+import {
+  type Finding,
+  type TripSpending,
+  isReceiptNotice,
+} from '@expense-approval/core/contracts/assessment';
+import { receiptNotices } from '@expense-approval/core/rules/receipt-notices';
 import { dequal } from 'dequal/lite';
 import { type ReactNode, memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
@@ -71,10 +76,15 @@ export function ClaimOutcome({
   // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
   const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
   const lines = form.values.lines.map(({ id }) => ({ id }));
+  const read = Object.entries(form.draft.readings ?? {}).map(([id, reading]) => ({ id, reading }));
+  const overReceipt = receiptNotices(useDeferredValue(form.fields.lines), [
+    ...(form.saved?.files ?? []),
+    ...read,
+  ]).filter(({ kind }) => kind === 'amountOverReceipt');
   // Only the server can compare files and earlier payments, and it knows the claim as last saved.
   const serverNotices = (form.saved?.notices ?? []).filter(
     (notice) =>
-      (notice.kind === 'duplicateReceipt' || notice.kind === 'alreadyPaid') &&
+      (notice.kind === 'alreadyPaid' || (isReceiptNotice(notice) && notice.kind !== 'amountOverReceipt')) &&
       lines.some(({ id }) => notice.lines?.includes(id)),
   );
   return (
@@ -84,7 +94,11 @@ export function ClaimOutcome({
         lines={lines}
       />
       <ChangeTripOffer claim={form.fields} assessment={form.assessment} />
-      <Notices notices={[...notices, ...serverNotices]} noStandard={noStandard} lines={lines} />
+      <Notices
+        notices={[...notices, ...overReceipt, ...serverNotices]}
+        noStandard={noStandard}
+        lines={lines}
+      />
       {spending.map((trip) => (
         <TripBars key={trip.tripId} spending={trip} />
       ))}

@@ -1,99 +1,124 @@
-import type { Category } from '@expense-approval/core/contracts/vocabulary';
-import { flaggedLineIds } from '@expense-approval/core/rules/claim';
-import { isReason } from '@expense-approval/core/rules/review';
+import { dequal } from 'dequal/lite';
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Tappable } from '@/components/kit/buttons/Tappable';
 import { Card } from '@/components/kit/cards/Card';
-import { Icon } from '@/components/kit/text/Icon';
 import { Pill } from '@/components/kit/cards/Pill';
 import { Text } from '@/components/kit/text/Text';
-import { colors, space, textGrowth } from '@/constants/theme';
-import type { RequestForm } from '@/hooks/forms/useRequestForm';
+import { space, textGrowth, tones } from '@/constants/theme';
+import { useOnline } from '@/hooks/device/useOnline';
 import { useI18n } from '@/hooks/wording/useI18n';
-import { lineIndexOf } from '@/services/drafts/claim-edits';
-import type { LineValues } from '@/services/drafts/values';
+import type { DraftHandle } from '@/services/drafts/handle';
+import type { FillableField } from '@/services/drafts/values';
+import type { LineSummary } from './line-summary';
+import { LineThumbnail } from './LineThumbnail';
 
-/** Plain values only, so that typing in one line draws none of the others again. */
-interface LineSummary {
-  id: string;
-  position: number;
-  category: Category | null;
-  date: string | null;
-  description: string;
-  amount: number | null;
-  currency: string;
-  receiptCount: number;
-  flag: 'explained' | 'unexplained' | null;
-  isFaulty: boolean;
-}
-
-export function summariseLines(
-  { fields, assessment, shownErrors, draft, upload }: RequestForm<'expense'>,
-  baseCurrency: string,
-): (line: LineValues, index: number) => LineSummary {
-  const flagged = flaggedLineIds(assessment.findings);
-  const faulty = new Set(
-    shownErrors.filter(({ code }) => code !== 'reasonRequired').map(({ path }) => lineIndexOf(path)),
-  );
-  const heldUpBy = draft.refusal?.fileId ?? (upload?.isStuck ? upload.fileId : '');
-  return (line, index) => ({
-    id: line.id,
-    position: index + 1,
-    category: line.category,
-    date: fields.lines[index]?.date ?? null,
-    description: line.description,
-    amount: fields.lines[index]?.amount ?? null,
-    currency: line.currency ?? baseCurrency,
-    receiptCount: line.receiptFileIds.length,
-    flag: !flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained',
-    isFaulty: faulty.has(index) || line.receiptFileIds.includes(heldUpBy),
+function Marks({ line: { toCheck, missing, flag, isFaulty, fileIds } }: { line: LineSummary }): ReactNode {
+  const { t } = useI18n();
+  const named = (fields: readonly FillableField[]): { fields: string } => ({
+    fields: fields.map((name) => t(`receipts.line.fields.${name}`)).join(t('receipts.line.separator')),
   });
+  const lacksReceipt = fileIds.length === 0;
+  if (toCheck.length + missing.length === 0 && !flag && !isFaulty && !lacksReceipt) return null;
+  return (
+    <View style={styles.pills}>
+      {toCheck.length > 0 && (
+        <Pill tone="info" icon="help-circle-outline" label={t('receipts.line.check', named(toCheck))} />
+      )}
+      {missing.length > 0 && (
+        <Pill tone="warning" icon="pencil-outline" label={t('receipts.line.missing', named(missing))} />
+      )}
+      {lacksReceipt && <Pill tone="warning" label={t('forms.claim.noReceipt')} />}
+      {flag && (
+        <Pill
+          tone="warning"
+          icon="alert-outline"
+          label={t(flag === 'explained' ? 'findings.overStandard' : 'forms.claim.reasonNeeded')}
+        />
+      )}
+      {isFaulty && <Pill tone="error" icon="alert-circle-outline" label={t('forms.claim.unfinished')} />}
+    </View>
+  );
 }
 
-export const FoldedLine = memo(function FoldedLine(
-  line: LineSummary & { onOpen(id: string): void },
-): ReactNode {
+interface Props {
+  line: LineSummary;
+  handle: DraftHandle;
+  onOpen(id: string): void;
+}
+
+function Line({ line, handle, onOpen }: Props): ReactNode {
   const { t, formatDay, formatMoney } = useI18n();
-  const { category, date, amount, receiptCount, flag, isFaulty } = line;
-  const name = category ? t(`vocabulary.category.${category}`) : t('forms.claim.noCategory');
+  const online = useOnline();
+  const { position, category, date, nights, amount, reading, toCheck } = line;
+  const markOn = (...fields: FillableField[]): object | false =>
+    fields.some((name) => toCheck.includes(name)) && styles.uncertain;
+  const unnamed = t(line.fileIds.length > 0 && reading ? 'receipts.line.receipt' : 'forms.claim.noCategory');
+  const name = `${position}. ${category ? t(`vocabulary.category.${category}`) : unnamed}`;
+  const money = amount === null ? '—' : formatMoney(amount, line.currency);
+  const when = [date && formatDay(date), nights && t('common.nights', { count: nights })]
+    .filter(Boolean)
+    .join(' · ');
+  const note = reading
+    ? t(`receipts.line.${reading === 'pending' && !online ? 'waiting' : reading}`)
+    : line.description;
+
   return (
-    <Card style={styles.card} onPress={() => line.onOpen(line.id)}>
-      <View style={styles.row}>
-        <Text variant="section" numberOfLines={1} style={styles.grow}>
-          {`${line.position}. ${name}`}
-        </Text>
-        <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
-          {amount === null ? '—' : formatMoney(amount, line.currency)}
-        </Text>
-      </View>
-      <View style={styles.row}>
-        <Text variant="meta" color="secondary" numberOfLines={1} style={styles.grow}>
-          {[date && formatDay(date), line.description].filter(Boolean).join(' · ')}
-        </Text>
-        <Text variant="meta" color={receiptCount > 0 ? 'secondary' : 'warning'}>
-          {receiptCount > 0 ? t('forms.claim.receipts', { count: receiptCount }) : t('forms.claim.noReceipt')}
-        </Text>
-        <Icon name="chevron-down" size={18} color={colors.secondary} />
-      </View>
-      {(flag || isFaulty) && (
-        <View style={styles.pills}>
-          {flag && (
-            <Pill
-              tone="warning"
-              icon="alert-outline"
-              label={t(flag === 'explained' ? 'findings.overStandard' : 'forms.claim.reasonNeeded')}
-            />
-          )}
-          {isFaulty && <Pill tone="error" icon="alert-circle-outline" label={t('forms.claim.unfinished')} />}
+    <Card style={styles.card}>
+      <LineThumbnail
+        handle={handle}
+        fileIds={line.fileIds}
+        position={position}
+        caption={[name, money, when, line.description].filter(Boolean).join(' · ')}
+      />
+      <Tappable style={styles.body} onPress={() => onOpen(line.id)}>
+        <View style={styles.row}>
+          <Text
+            variant="section"
+            color={category ? 'text' : 'secondary'}
+            numberOfLines={1}
+            style={styles.grow}
+          >
+            {name}
+          </Text>
+          <Text
+            variant="section"
+            maxFontSizeMultiplier={textGrowth.limited}
+            style={markOn('amount', 'currency')}
+          >
+            {money}
+          </Text>
         </View>
-      )}
+        <Text variant="meta" color={reading === 'unreadable' ? 'warning' : 'secondary'} numberOfLines={1}>
+          <Text variant="meta" color="secondary" style={markOn('date', 'nights')}>
+            {when}
+          </Text>
+          {when && note ? ` · ${note}` : note}
+        </Text>
+        <Marks line={line} />
+      </Tappable>
     </Card>
   );
-});
+}
+
+export const FoldedLine = memo(
+  Line,
+  (before, after) =>
+    before.handle === after.handle && before.onOpen === after.onOpen && dequal(before.line, after.line),
+);
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: space.md, marginBottom: space.sm, width: '100%' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 0,
+    padding: 0,
+    marginBottom: space.sm,
+    width: '100%',
+  },
+  body: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
+  uncertain: { color: tones.info.text, textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: 2 },
 });

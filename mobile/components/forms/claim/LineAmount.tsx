@@ -11,6 +11,7 @@ import { chooseCurrency, editLine, typeAmount } from '@/services/drafts/claim-ed
 import { decimalMark } from '@/services/drafts/decimal-mark';
 import { FieldRow } from '../layout';
 import type { LineProps } from './line-props';
+import { markIfUncertain } from './uncertain-field';
 
 /** Those that travellers need most, ahead of the full list. */
 const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
@@ -32,6 +33,7 @@ function RateField({ form, line, index, reference }: LineProps): ReactNode {
           ? t('forms.claim.converted', { amount: formatMoney(converted, baseCurrency) })
           : undefined
       }
+      {...markIfUncertain(line, 'fxRate', t)}
       value={line.fxRate}
       error={errorAt(name)}
       onChangeText={(fxRate) => editDraft(handle, (claim) => editLine(claim, id, { fxRate }))}
@@ -59,6 +61,7 @@ export function LineAmount(props: LineProps): ReactNode {
           name={`${at}.amount`}
           label={t('requests.fields.amount')}
           placeholder={`0${decimalMark}00`}
+          {...markIfUncertain(line, 'amount', t)}
           value={line.amount}
           error={errorAt(`${at}.amount`)}
           onChangeText={(text) =>
@@ -69,6 +72,7 @@ export function LineAmount(props: LineProps): ReactNode {
           name={`${at}.currency`}
           label={t('requests.fields.currency')}
           options={currencies}
+          {...markIfUncertain(line, 'currency', t)}
           value={currency}
           error={errorAt(`${at}.currency`)}
           onChange={(code) =>

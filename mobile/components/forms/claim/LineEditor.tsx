@@ -1,6 +1,5 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { categories } from '@expense-approval/core/contracts/vocabulary';
-import { limits } from '@expense-approval/core/limits';
 import {
   approvedTrips,
   countedOutlays,
@@ -15,7 +14,6 @@ import { FieldAnchor } from '@/components/fields/anchors';
 import { DateField } from '@/components/fields/DateField';
 import { SelectField } from '@/components/fields/SelectField';
 import { DecimalField, TextField } from '@/components/fields/TextField';
-import { Button } from '@/components/kit/buttons/Button';
 import { Card } from '@/components/kit/cards/Card';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import { space } from '@/constants/theme';
@@ -31,11 +29,13 @@ import {
 } from '@/services/drafts/claim-edits';
 import { copyOfLine } from '@/services/drafts/starting-values';
 import { FieldRow, Suggestion } from '../layout';
-import { ReceiptsField } from '../ReceiptsField';
 import type { LineProps } from './line-props';
 import { LineAmount } from './LineAmount';
 import { LineHeader } from './LineHeader';
 import { LineReason } from './LineReason';
+import { LineReceipts } from './LineReceipts';
+import { ReceiptPane } from './ReceiptPane';
+import { markIfUncertain } from './uncertain-field';
 
 function StayOffer({ form, line, trip, spending }: LineProps & { trip: CountedTrip }): ReactNode {
   const { t, formatDay } = useI18n();
@@ -110,11 +110,13 @@ export function LineEditor(
           onCopy={copy}
           onRemove={() => editDraft(handle, (claim) => removeLine(claim, id))}
         />
+        <ReceiptPane handle={handle} line={line} />
         <SelectField
           name={`${at}.category`}
           label={t('requests.fields.category')}
           hint={standard}
           options={categories.map((value) => ({ value, label: t(`vocabulary.category.${value}`) }))}
+          {...markIfUncertain(line, 'category', t)}
           value={category}
           error={errorAt(`${at}.category`)}
           onChange={(chosen) => editDraft(handle, (claim) => chooseCategory(claim, id, chosen))}
@@ -123,6 +125,7 @@ export function LineEditor(
           <DateField
             name={`${at}.date`}
             label={t(isHotel ? 'forms.claim.checkIn' : 'requests.fields.date')}
+            {...markIfUncertain(line, 'date', t)}
             value={date}
             error={errorAt(`${at}.date`)}
             onChange={(day) => change({ date: day })}
@@ -133,6 +136,7 @@ export function LineEditor(
               name={`${at}.nights`}
               label={t('requests.fields.nights')}
               inputMode="numeric"
+              {...markIfUncertain(line, 'nights', t)}
               value={line.nights}
               error={nightsError}
               onChangeText={(nights) => change({ nights })}
@@ -151,19 +155,7 @@ export function LineEditor(
           error={errorAt(`${at}.description`)}
           onChangeText={(description) => change({ description })}
         />
-        <ReceiptsField
-          name={`${at}.receiptFileIds`}
-          label={t('requests.fields.receiptFileIds')}
-          error={errorAt(`${at}.receiptFileIds`)}
-          handle={handle}
-          fileIds={receiptFileIds}
-          limit={limits.receiptsPerLine}
-          place={(claim, added) =>
-            editLine(claim, id, (latest) => ({ receiptFileIds: [...latest.receiptFileIds, ...added] }))
-          }
-          onRemove={(fileId) => change({ receiptFileIds: receiptFileIds.filter((kept) => kept !== fileId) })}
-        />
-        <Button variant="text" icon="check" label={t('common.done')} onPress={() => onOpen(null)} />
+        <LineReceipts {...props} />
       </Card>
     </FieldAnchor>
   );

@@ -5,6 +5,7 @@ import { Button } from '@/components/kit/buttons/Button';
 import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
 import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { AddReceiptsButton } from '@/components/receipts/AddReceiptsButton';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
@@ -139,11 +140,12 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
       )}
       {offers.claim && (
         <Button
-          icon="receipt-text-outline"
+          variant="secondary"
           label={t('requests.actions.claim')}
           onPress={() => router.push(formLink('expense', { tripId: id }))}
         />
       )}
+      {offers.claim && <AddReceiptsButton tripId={id} />}
       {offers.copy && (
         <Button
           variant="secondary"

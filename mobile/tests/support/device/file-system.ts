@@ -37,6 +37,18 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
+  create() {
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+
+  write(bytes: Uint8Array) {
+    fs.writeFileSync(this.path, bytes);
+  }
+
+  bytes() {
+    return fs.promises.readFile(this.path);
+  }
+
   /** As the system's uploader does it: the parameters, then the file. */
   async upload(url, { uploadType, fieldName, mimeType, parameters, headers, signal, onProgress }) {
     if (uploadType !== UploadType.MULTIPART) throw new Error('Only multipart uploads are stood in for');

@@ -37,7 +37,12 @@ function manipulate(source: string | { path: string }) {
   if (typeof source !== 'string' && !device.bitmaps.has(source)) throw new Error('The picture was released');
   const path = typeof source === 'string' ? pathOfUri(source) : source.path;
   let size: { width: number; height: number } | undefined;
+  let band;
   const context = bitmap({
+    crop({ originX: left, originY: top, width, height }) {
+      band = { left, top, width, height };
+      return context;
+    },
     resize(to) {
       size = to;
       return context;
@@ -49,7 +54,8 @@ function manipulate(source: string | { path: string }) {
         const folder = new Directory(Paths.cache, 'ImageManipulator');
         folder.create({ idempotent: true });
         const file = new File(folder, `${randomUUID()}.${format}`);
-        const resized = sharp(path).autoOrient().resize(width, height, { fit: 'fill' });
+        const upright = sharp(path).autoOrient();
+        const resized = (band ? upright.extract(band) : upright).resize(width, height, { fit: 'fill' });
         await resized.toFormat(format, { quality: Math.round(compress * 100) }).toFile(file.path);
         return { uri: file.uri, width, height };
       }

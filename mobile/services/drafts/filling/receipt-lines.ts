@@ -1,0 +1,77 @@
+/** Which line of a claim each receipt is on. */
+import { unique } from '@expense-approval/core/collections';
+import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
+import { limits } from '@expense-approval/core/limits';
+import { addLines, editLine, removeLine, replaceLine } from '../claim-edits';
+import { blankLine } from '../starting-values';
+import type { ClaimValues, LineValues } from '../values';
+
+export function addToLine(claim: ClaimValues, id: string, fileIds: readonly string[]): ClaimValues {
+  return replaceLine(claim, id, (line) => ({
+    ...line,
+    receiptFileIds: unique([...line.receiptFileIds, ...fileIds]),
+    followsReceipts: true,
+  }));
+}
+
+/** It has no receipt, and nothing that the applicant would miss. */
+function isSpare(line: LineValues): boolean {
+  const isEntered = (name: 'category' | 'amount' | 'description'): boolean =>
+    Boolean(line[name]) && !line.untouched.includes(name);
+  return (
+    line.receiptFileIds.length === 0 &&
+    line.overReason === '' &&
+    !(['category', 'amount', 'description'] as const).some(isEntered)
+  );
+}
+
+function withoutBlankLines(claim: ClaimValues): ClaimValues {
+  return { ...claim, lines: claim.lines.filter((line) => line.amount !== '' || !isSpare(line)) };
+}
+
+export function roomForLines(claim: ClaimValues): number {
+  return limits.linesPerClaim - withoutBlankLines(claim).lines.length;
+}
+
+/** A line for each file, in place of any blank one. */
+export function addLineForEach(
+  claim: ClaimValues,
+  fileIds: readonly string[],
+  currency: string,
+): ClaimValues {
+  const lines = fileIds.map((fileId) => ({
+    ...blankLine(null, currency),
+    receiptFileIds: [fileId],
+    followsReceipts: true,
+    isProvisional: true,
+  }));
+  return addLines(withoutBlankLines(claim), lines);
+}
+
+/** The line that it leaves goes too, if all it had came from that receipt. */
+export function moveReceipt(claim: ClaimValues, fileId: string, fromId: string, toId: string): ClaimValues {
+  const taken = editLine(claim, fromId, ({ receiptFileIds }) => ({
+    receiptFileIds: receiptFileIds.filter((id) => id !== fileId),
+  }));
+  const moved = addToLine(editLine(taken, toId, {}), toId, [fileId]);
+  return moved.lines.some((line) => line.id === fromId && isSpare(line)) ? removeLine(moved, fromId) : moved;
+}
+
+/** Only a provisional line joins another, so an invoice that the applicant has split stays split. */
+export function joinSameInvoices(
+  claim: ClaimValues,
+  receiptsOf: (line: LineValues) => ReceiptFacts[],
+): ClaimValues {
+  const lineIds = new Map<string, string>();
+  let joined = claim;
+  const provisional = claim.lines.filter((line) => line.isProvisional);
+  for (const line of [...claim.lines.filter((each) => !each.isProvisional), ...provisional]) {
+    const keys = receiptsOf(line).flatMap(({ invoiceKeys }) => invoiceKeys);
+    const firstId = line.isProvisional && keys.map((key) => lineIds.get(key)).find(Boolean);
+    const first = firstId && joined.lines.find(({ id }) => id === firstId);
+    const joins = first && first.receiptFileIds.length + line.receiptFileIds.length <= limits.receiptsPerLine;
+    if (joins) joined = removeLine(addToLine(joined, first.id, line.receiptFileIds), line.id);
+    for (const key of keys) if (!lineIds.has(key)) lineIds.set(key, joins ? first.id : line.id);
+  }
+  return joined;
+}

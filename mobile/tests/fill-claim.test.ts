@@ -1,0 +1,126 @@
+import { tripFieldsSchema } from '@expense-approval/core/contracts/fields';
+import { noFacts } from '@expense-approval/core/contracts/readings';
+import { editHeading, editLine } from '@/services/drafts/claim-edits';
+import { draftFrom } from '@/services/drafts/draft';
+import { fillClaim } from '@/services/drafts/filling/fill-claim';
+import { fieldsToCheck } from '@/services/drafts/filling/line-state';
+import { addLineForEach, addToLine, moveReceipt } from '@/services/drafts/filling/receipt-lines';
+import { blankLine } from '@/services/drafts/starting-values';
+import type { ClaimValues } from '@/services/drafts/values';
+
+const march = (day: number) => `2027-03-0${day}`;
+const trip = {
+  ...tripFieldsSchema.parse({}),
+  id: 'trip',
+  status: 'approved',
+  startDate: march(1),
+  endDate: march(5),
+};
+const context: any = {
+  baseCurrency: 'CNY',
+  spending: { trips: [trip, { ...trip, id: 'cancelled', cancelledAt: '2027-02-20T00:00:00Z' }], claims: [] },
+  nameOfTrip: () => 'Beijing',
+  nameOfDays: (first, last) => `${first} to ${last}`,
+};
+const blank: ClaimValues = {
+  title: '',
+  tripId: null,
+  cityId: null,
+  lines: [],
+  untouched: ['title', 'tripId'],
+};
+const id = (serial: number) => `00000000-0000-4000-8000-00000000000${serial}`;
+const read = (facts) => ({
+  ...noFacts,
+  state: 'done',
+  pages: 1,
+  date: march(2),
+  total: 50,
+  currency: 'CNY',
+  category: 'meal',
+  certain: ['date', 'total', 'currency'],
+  ...facts,
+});
+const linesFor = (count: number) =>
+  addLineForEach(
+    blank,
+    Array.from({ length: count }, (_, at) => id(at)),
+    'CNY',
+  );
+
+/** Also checks that a second go changes nothing, since each change is sent and starts another. */
+function fill(values: ClaimValues, ...facts: object[]) {
+  const readings = Object.fromEntries(facts.map((each, at) => [id(at), read(each)]));
+  const filledIn = (claim) =>
+    fillClaim(draftFrom({ id: 'draft', type: 'expense', values: claim, readings }), context);
+  const filled = filledIn(values);
+  expect(filledIn(filled)).toBe(filled);
+  return filled;
+}
+
+test('the trip and title are proposed, unless the applicant has chosen', () => {
+  expect(fill(linesFor(2), {}, {})).toMatchObject({ tripId: 'trip', title: 'Beijing' });
+  const own = editHeading(linesFor(2), { tripId: null });
+  expect(fill(own, {}, { date: march(3) })).toMatchObject({
+    tripId: null,
+    title: `${march(2)} to ${march(3)}`,
+  });
+  expect(fill(editHeading(linesFor(1), { title: '' }), {})).toMatchObject({ tripId: 'trip', title: '' });
+});
+
+test('two hotel invoices without nights share out the trip’s, in the order of their dates', () => {
+  const { lines } = fill(
+    linesFor(2),
+    { category: 'hotel', date: march(5) },
+    { category: 'hotel', date: march(2) },
+  );
+  expect(lines).toMatchObject([
+    { date: march(2), nights: '3' },
+    { date: march(1), nights: '1' },
+  ]);
+  expect(fieldsToCheck(lines[0])).toEqual(['date', 'nights']);
+});
+
+test.each([
+  ['360', 'CNY'],
+  ['50', 'USD'],
+])('a typed amount of %s beside a receipt of USD 50 is in %s', (amount, currency) => {
+  const line = blankLine(march(9), 'CNY');
+  const typed = editLine({ ...blank, lines: [line] }, line.id, { amount });
+  expect(fill(addToLine(typed, line.id, [id(0)]), { currency: 'USD' }).lines).toMatchObject([
+    { amount, currency, date: march(2) },
+  ]);
+});
+
+test('a rate that is typed once serves the other receipts in that currency', () => {
+  const facts = [{ currency: 'USD' }, { currency: 'USD' }, { currency: 'EUR' }];
+  const filled = fill(linesFor(3), ...facts);
+  const { lines } = fill(editLine(filled, filled.lines[1].id, { fxRate: '7.2' }), ...facts);
+  expect(lines.map(({ fxRate }) => fxRate)).toEqual(['7.2', '7.2', '']);
+});
+
+test('a receipt that names no currency keeps the company’s, marked', () => {
+  const [line] = fill(linesFor(1), { currency: null }).lines;
+  expect([line.currency, fieldsToCheck(line)]).toEqual(['CNY', ['currency']]);
+});
+
+test('one invoice’s files share a line, and stay apart once the applicant has moved one', () => {
+  const facts = [{ invoiceKeys: ['A'] }, { total: 20 }, { invoiceKeys: ['A'] }];
+  const joined = fill(linesFor(3), ...facts);
+  expect(joined.lines).toMatchObject([{ amount: '50', receiptFileIds: [id(0), id(2)] }, { amount: '20' }]);
+  const moved = fill(moveReceipt(joined, id(2), joined.lines[0].id, joined.lines[1].id), ...facts);
+  expect(moved.lines).toMatchObject([{ amount: '50' }, { amount: '70', receiptFileIds: [id(1), id(2)] }]);
+  expect(fieldsToCheck(moved.lines[1])).toEqual(['amount']);
+});
+
+test('a line that was finished before is left as it is', () => {
+  const finished = {
+    ...blank,
+    lines: [{ ...blankLine(march(9), 'CNY'), amount: '5', receiptFileIds: [id(0)] }],
+  };
+  expect(fill(finished, { seller: 'Lakeside' })).toBe(finished);
+});
+
+test('of the categories, only Other is marked', () => {
+  expect(fill(linesFor(2), { category: 'other' }, {}).lines.map(fieldsToCheck)).toEqual([['category'], []]);
+});

@@ -7,6 +7,7 @@ const tasks = {
   readReceipt: async () => (await import('./read-receipt')).readReceipt,
   countPages: async () => (await import('./pages')).countPages,
   drawPage: async () => (await import('./pages')).drawPage,
+  drawSamples: async () => (await import('./specimens/samples')).drawSamples,
 };
 
 export type Tasks = { [Name in keyof typeof tasks]: Awaited<ReturnType<(typeof tasks)[Name]>> };

@@ -6,6 +6,7 @@ import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchServer } from '../../../scripts/launch';
+import { runOffline } from './offline';
 import { signInToDemo } from './program';
 
 const folder = await mkdtemp(join(tmpdir(), 'expense-approval-package-'));
@@ -51,6 +52,13 @@ try {
   const demo = await launchServer([program], { dataFolder: join(folder, 'demo') }, ['demo']);
   await doMainJob(demo.url).finally(demo.stop);
   console.log('The installed package served the web app, and a trip and its claim were approved.');
+
+  const how = await runOffline(
+    join(folder, 'node_modules/expense-approval'),
+    join(import.meta.dirname, 'check-offline-reading.ts'),
+    [program, join(folder, 'offline')],
+  );
+  console.log(`From its first start ${how}, it read a PDF and a photo.`);
 } finally {
   await rm(folder, { recursive: true });
 }

@@ -83,6 +83,20 @@ describe('an embedded demo', slow, () => {
     expect(existsSync(join(source.dataFolder, 'outbox'))).toBe(false);
   });
 
+  test('has receipts that are read, with a duplicate invoice and a line over its receipt', async () => {
+    const manager = await signInToDemo(demo.url, 'manager');
+    const { items } = await manager.get('/approvals?type=expense');
+    expect(items.flatMap(({ receiptNotices = [] }) => receiptNotices).sort()).toEqual([
+      'amountOverReceipt',
+      'duplicateInvoice',
+    ]);
+    const files = (await Promise.all(items.map((item) => manager.reload(item)))).flatMap(
+      (claim) => claim.files,
+    );
+    expect(new Set(files.map(({ reading }) => reading.state))).toEqual(new Set(['done']));
+    expect(await readdir(/^Receipts to try.* in (.+)$/m.exec(demo.output())[1])).toContain('hotel.pdf');
+  });
+
   test('refuses a second server on its folder', async () => {
     expect(await run(source, 'serve', '--port', '0')).toEqual({
       code: 1,

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { type Program, launch, launchServer } from '../../../scripts/launch';
 import { demoPassword, emailOf } from '../../src/services/demo/company';
@@ -25,7 +26,7 @@ export function startServer(store, args: string[]) {
 
 export async function signInToDemo(url: string, who: string) {
   const draw = (item) =>
-    drawReceipt({ issuer: 'Test', item: item.slice(0, 20), date: '2027-03-01', total: ['TOTAL', '60'] }, 1);
+    drawReceipt({ issuer: 'Test', item, date: '2027-03-01', number: String(randomInt(1e7, 1e8)) }, 1);
   const credentials = { email: emailOf(who), password: demoPassword };
   const { token, employee } = await new Client(url, null, '', draw).ok('POST', '/auth/login', credentials);
   return new Client(url, token, employee.id, draw);

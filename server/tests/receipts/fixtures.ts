@@ -2,8 +2,10 @@
 import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { writePdf } from '../../src/receipts/formats/pdf-writer';
-import { drawPage } from '../../src/receipts/pages';
+import { photoOf, screenshotOf } from '../../src/receipts/specimens/photos';
 import type { Sale } from '../../src/receipts/specimens/specimens';
+
+export { photoOf, screenshotOf };
 
 export const dinner: Sale = {
   seller: '杭州湖畔餐饮有限公司',
@@ -12,20 +14,6 @@ export const dinner: Sale = {
   total: 980,
   number: '26332000000012345678',
 };
-
-export async function screenshotOf(pdf: Uint8Array, longerSide = 1200) {
-  return Buffer.from((await drawPage({ mime: 'application/pdf', bytes: pdf, page: 1, longerSide }))!);
-}
-
-/** The sheet on a desk, turned by so many degrees. */
-export async function photoOf(pdf: Uint8Array, degrees = 2) {
-  const desk = '#8a7a66';
-  const margin = { top: 60, bottom: 60, left: 60, right: 60, background: desk };
-  const onDesk = await sharp(await screenshotOf(pdf, 700))
-    .extend(margin)
-    .toBuffer();
-  return sharp(onDesk).rotate(degrees, { background: desk }).jpeg({ quality: 70 }).toBuffer();
-}
 
 /** A scan, with the scanner's guess at its text hidden under the picture. */
 export async function scanOf(pdf: Uint8Array, hiddenText: string) {

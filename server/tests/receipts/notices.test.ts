@@ -9,6 +9,7 @@ import { recordsOf } from '../exports/fixtures';
 import { idsOf, outcome, test } from '../requests/fixtures';
 import { atOnce } from '../support/at-once';
 import { Company } from '../support/company';
+import { promptReader } from '../support/prompt-reader';
 import { select } from '../support/store';
 import { dinner, ofdOf, screenshotOf } from './fixtures';
 
@@ -17,6 +18,9 @@ const xml = digitalInvoiceXml(dinner);
 const ofd = ofdOf(dinner);
 const invoiceOf = (total: number, last = total) =>
   digitalInvoiceXml({ ...dinner, total, number: `263320000000${String(last).padStart(8, '0')}` });
+
+const receiptReader = promptReader();
+test.beforeEach(({ server }) => void Object.assign(server.backend, { receiptReader }));
 
 let days = 0;
 
@@ -52,14 +56,29 @@ async function ownerOf({ backend }, { id }) {
 }
 
 describe('duplicateInvoice', () => {
-  test("is on a colleague's screenshot of a claimed PDF, and its applicant is never told", async ({
+  test("is on a colleague's screenshot of a claimed PDF", async ({
     company,
     employee,
     newcomer,
     manager,
   }) => {
     const first = await claimOf(newcomer, [980, pdf]);
-    const unread = await draftOf(employee, [980, await screenshotOf(pdf)]);
+    const second = await claimOf(employee, [980, await screenshotOf(pdf)]);
+    await company.control.readReceipts();
+    expect([await noticesOf(manager, first), await noticesOf(manager, second)]).toEqual([
+      [],
+      [sameInvoiceAs(first, second)],
+    ]);
+  });
+
+  test("never tells an applicant of a colleague's claim", async ({
+    company,
+    employee,
+    newcomer,
+    manager,
+  }) => {
+    const first = await claimOf(newcomer, [980, xml]);
+    const unread = await draftOf(employee, [980, ofd]);
     await company.control.readReceipts();
     const draft = await employee.reload(unread);
     const second = await employee.act(draft, 'submit');
@@ -249,7 +268,7 @@ test('a notice keeps when it first applied', async ({ server, company, employee 
   const draft = await draftOf(employee, [195, invoiceOf(95)]);
   await company.control.readReceipts();
   const later = await draftOf(employee, [20, invoiceOf(10)]);
-  const both = [...draft.lines, ...later.lines].map(({ overStandard, ...line }) => line);
+  const both = [...draft.lines, ...later.lines].map((line) => ({ ...line, overStandard: undefined }));
   const claim = await company.approveFully(await employee.submit('expense', { title: 'Both', lines: both }));
   await company.control.setClock('2027-04-20T04:00:00Z');
   await company.control.readReceipts();

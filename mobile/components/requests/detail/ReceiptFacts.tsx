@@ -16,15 +16,15 @@ export function ReceiptFacts({ check }: { check: ReceiptCheck<Reading> }): React
   function describe({ state, total, currency, certain, seller, invoiceNumber }: Reading): string {
     if (state !== 'done') return t(`findings.receipt.${state}`);
     const amount = total !== null && (currency ? formatMoney(total, currency) : formatNumber(total));
-    return [
+    const sale = [
       amount
         ? t(`findings.receipt.${certain.includes('total') ? 'total' : 'likelyTotal'}`, { amount })
         : t('findings.receipt.noTotal'),
       seller,
-      invoiceNumber && t('findings.receipt.number', { number: invoiceNumber }),
     ]
       .filter(Boolean)
       .join(' · ');
+    return invoiceNumber ? `${sale}\n${t('findings.receipt.number', { number: invoiceNumber })}` : sale;
   }
 
   const { result, isShared, readings } = check;

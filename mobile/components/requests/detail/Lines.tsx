@@ -28,6 +28,9 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
   });
   const gallery = receipts.flat();
   const checks = checkLines(claim.lines, claim.files);
+  const duplicated = new Set(
+    claim.notices.flatMap(({ kind, lines = [] }) => (kind === 'duplicateInvoice' ? lines : [])),
+  );
   const baseAmounts = apportion(claim.lines);
 
   function lineView(line: Claim['lines'][number], index: number): ReactNode {
@@ -71,7 +74,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
                 {t('findings.overStandard')}
               </IconNote>
             )}
-            {check && <ReceiptFacts check={check} />}
+            {check && <ReceiptFacts check={check} isDuplicate={duplicated.has(line.id)} />}
             <Thumbnails files={receipts[index] ?? []} gallery={gallery} />
           </View>
         </View>

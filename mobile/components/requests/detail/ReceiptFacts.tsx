@@ -9,8 +9,14 @@ const marks = {
   over: { icon: 'alert-outline', color: 'warning' },
 } as const;
 
+interface Props {
+  check: ReceiptCheck<Reading>;
+  /** One of its invoices is in another claim. */
+  isDuplicate: boolean;
+}
+
 /** What a line's receipts say, and whether the line agrees with them. */
-export function ReceiptFacts({ check }: { check: ReceiptCheck<Reading> }): ReactNode {
+export function ReceiptFacts({ check, isDuplicate }: Props): ReactNode {
   const { t, formatMoney, formatNumber } = useI18n();
 
   function describe({ state, total, currency, certain, seller, invoiceNumber }: Reading): string {
@@ -40,6 +46,7 @@ export function ReceiptFacts({ check }: { check: ReceiptCheck<Reading> }): React
           {t(`findings.receipt.${result}.${isShared ? 'shared' : 'alone'}`)}
         </IconNote>
       )}
+      {isDuplicate && <IconNote {...marks.over}>{t('findings.flag.duplicateInvoice')}</IconNote>}
     </>
   );
 }

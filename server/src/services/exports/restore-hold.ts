@@ -1,6 +1,7 @@
 /** A restored store does not know what was numbered, batched or paid after its backup was taken. */
 import { groupBy, unique } from '@expense-approval/core/collections';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import {
   type ClaimPayment,
   deleteBatch,
@@ -34,17 +35,20 @@ import { claimSerialOf } from './claim-numbers';
 
 /**
  * Numbers jump by more than can have been used since the backup. The jump grows with the clock, which is all that two
- * restores of one backup share, so the second also clears the numbers that the first gave out.
+ * restores of one backup share, so the second also clears the numbers that the first gave out. It grows fastest in the
+ * backup's first hour, when a move or a rehearsal may repeat a restore within seconds.
  */
 const jumps = {
-  request: { least: 10_000, perSecond: 10, highest: 2 ** 31 - 1 },
-  batch: { least: 100, perSecond: 3, highest: 999_999_999 },
+  request: { least: 10_000, perMinute: { firstHour: 600, later: 60 }, highest: 2 ** 31 - 1 },
+  batch: { least: 100, perMinute: { firstHour: 180, later: 1 }, highest: 999_999_999 },
 };
 
-function jumpFrom(number: number, kind: keyof typeof jumps, seconds: number): number {
-  const { least, perSecond, highest } = jumps[kind];
-  // A backup that is many years old must leave numbers to use.
-  return number + Math.floor(Math.min(least + perSecond * Math.max(seconds, 0), (highest - number) / 2));
+function jumpFrom(number: number, kind: keyof typeof jumps, minutes: number): number {
+  const { least, perMinute, highest } = jumps[kind];
+  const inFirstHour = Math.min(minutes, minutesInHour);
+  const jump = least + perMinute.firstHour * inFirstHour + perMinute.later * (minutes - inFirstHour);
+  // A clock that is decades wrong must leave numbers to use.
+  return number + Math.floor(Math.min(jump, (highest - number) / 2));
 }
 
 /** Part of the restore's transaction. */
@@ -53,9 +57,9 @@ export async function holdAfterRestore(
   backupTakenAt: Date,
   now: Date,
 ): Promise<void> {
-  const seconds = (now.getTime() - backupTakenAt.getTime()) / 1000;
+  const minutes = Math.max(now.getTime() - backupTakenAt.getTime(), 0) / millisecondsInMinute;
   const lastSerial = await selectLastSerial(connection);
-  await skipSerialsThrough(connection, jumpFrom(lastSerial, 'request', seconds));
+  await skipSerialsThrough(connection, jumpFrom(lastSerial, 'request', minutes));
 
   for (const { id: orgId } of await selectOrganisations(connection)) {
     const scope = { ...connection, orgId };
@@ -69,7 +73,7 @@ export async function holdAfterRestore(
       ...(earlier?.heldThroughSerial
         ? earlier
         : { orgId, backupTakenAt, firstLostBatch: unwritten?.number ?? nextBatch }),
-      nextBatch: jumpFrom(nextBatch, 'batch', seconds),
+      nextBatch: jumpFrom(nextBatch, 'batch', minutes),
       heldThroughSerial: lastSerial,
     });
   }
@@ -96,7 +100,7 @@ export interface HoldReport {
   paidTwice: Repeat<number>[];
   /** Claims batched since the restore that repeat a line of a lost one. */
   enteredAgain: Repeat<string>[];
-  /** Numbers below the files' highest that no file had. While there are any, the hold stays. */
+  /** Batches that may have been written since the backup, and that no file had. While there are any, the hold stays. */
   missingBatches: number[];
   released: boolean;
 }
@@ -170,7 +174,13 @@ async function recordPayments(
 }
 
 /** Only before the nearest place where a restore can have jumped to, since a gap there is no missing file. */
-async function findMissingBatches(scope: Scope, { firstLostBatch }: RestoreRow): Promise<number[]> {
+async function findMissingBatches(
+  scope: Scope,
+  { firstLostBatch, nextBatch }: RestoreRow,
+  lines: readonly PaidLine[],
+): Promise<number[]> {
+  // Files from before the backup or after the restore say nothing about the time between.
+  if (!lines.some(({ batch }) => batch >= firstLostBatch && batch < nextBatch)) return [firstLostBatch];
   const numbers = await selectBatchNumbers(scope, firstLostBatch, firstLostBatch + jumps.batch.least - 1);
   const expected = Array.from(
     { length: Math.max(firstLostBatch, ...numbers) - firstLostBatch },
@@ -197,7 +207,7 @@ export function releaseHold(backend: Backend, owner: Owner, { lines }: LostPayme
       }),
     );
     const isHeld = restore.heldThroughSerial !== null;
-    const missingBatches = isHeld && lines.length > 0 ? await findMissingBatches(scope, restore) : [];
+    const missingBatches = isHeld && lines.length > 0 ? await findMissingBatches(scope, restore, lines) : [];
     const released = isHeld && missingBatches.length === 0;
     if (released) await saveRestore(scope, { ...restore, heldThroughSerial: null });
     return { ...recorded, enteredAgain, missingBatches, released };

@@ -38,8 +38,13 @@ export function smtpTransport(url: string, answerMilliseconds = 10 * 60_000): Tr
   });
 }
 
-/** Late refusals that are about the sending account: it must sign in, is over its quota, or may not use the sender. */
-const aboutAccount = /^530|\b5\.4\.5\b|QuotaExceededException|SendAsDenied/;
+/** Many servers refuse the sending account only once they have the recipient, or the whole mail. */
+const aboutAccount = [
+  /^530|authentication (is )?required/i,
+  /\b5\.4\.5\b|QuotaExceededException/,
+  /relay(ing)? (access )?(denied|not permitted)|unable to relay|client host rejected/i,
+  /SendAsDenied|sender address rejected|sender verify failed|verified sender|address is not verified/i,
+];
 
 /**
  * Whether the server will never take this mail. A refused password or sender is not that: it stops all mail
@@ -48,5 +53,6 @@ const aboutAccount = /^530|\b5\.4\.5\b|QuotaExceededException|SendAsDenied/;
 export function isRefusedForGood(error: unknown): boolean {
   const { responseCode = 0, response = '', command, code } = error as NodemailerError;
   if (command === 'API') return code === 'EENVELOPE' && /recipient/i.test((error as Error).message);
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA') && !aboutAccount.test(response);
+  if (aboutAccount.some((wording) => wording.test(response))) return false;
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
 }

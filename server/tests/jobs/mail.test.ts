@@ -47,6 +47,12 @@ describe('mail about a request', () => {
   test.for([
     ['a busy server', { onRcptTo: refuseOnce(451, 'Try later') }],
     ['a sender that is not allowed', { onMailFrom: refuseOnce(553, 'Not your address') }],
+    ['a relay that is closed to us', { onRcptTo: refuseOnce(554, '5.7.1 Relay access denied') }],
+    ['a sender refused at the recipient', { onRcptTo: refuseOnce(553, '5.7.1 Sender address rejected') }],
+    [
+      'a sender refused after the content',
+      { accept: vi.fn().mockRejectedValueOnce(smtpRefusal(554, 'Email address is not verified')) },
+    ],
     ['a spent daily allowance', { onRcptTo: refuseOnce(550, '5.4.5 Daily limit exceeded') }],
   ])('waits out %s', async ([, behaviour], { server, employee, wait }) => {
     const smtp = await liveSmtp(behaviour);
@@ -57,7 +63,7 @@ describe('mail about a request', () => {
   });
 
   test.for([
-    ['recipient', { onRcptTo: refuseOnce(550, 'No such user') }],
+    ['recipient', { onRcptTo: refuseOnce(550, 'User unknown in relay recipient table') }],
     ['content', { accept: vi.fn().mockRejectedValueOnce(smtpRefusal(554, 'Spam')) }],
   ])(
     'is not tried again when its %s is refused for good',

@@ -42,9 +42,11 @@ export class SignInThrottle {
   /** Checked in its turn, so that tries sent at once meet the failures of those before them. */
   attempt<Result>(request: SignInCall, signIn: () => Promise<Result>): Promise<Result> {
     const { ip, body } = request;
-    const parts = [`email ${body.email}`, ...(body.password ? [`password ${body.password}`] : [])].map(
-      sha256,
-    );
+    // Apart, so that a stranger's wrong passwords never keep someone from signing in with a code.
+    const tried = body.password
+      ? [`password for ${body.email}`, `password is ${body.password}`]
+      : [`code for ${body.email}`];
+    const parts = tried.map(sha256);
     return this.inTurn(request, async () => {
       this.refuseSecondTry(ip, parts);
       return signIn().catch((error: unknown) => {

@@ -118,6 +118,16 @@ describe('rate limits', () => {
     expect(outcome(await form.verify('manager', await form.code('manager')))).toBe('200');
   });
 
+  test('let someone in with a code whose password is being guessed from the same address', async ({
+    server,
+    signIn,
+  }) => {
+    const form = signIn.on((await strictServer(server)).nobody);
+    await times(3, (index) => form.login('employee', `guess-${index}`));
+    expect(outcome(await form.login('employee', 'guess-3'))).toBe('429 tooManyRequests');
+    expect(outcome(await form.verify('employee', await form.code('employee')))).toBe('200');
+  });
+
   test('give an address that fails often one try at each email, and see through a configured proxy', async ({
     server,
     signIn,

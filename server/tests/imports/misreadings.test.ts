@@ -58,6 +58,7 @@ describe('units', () => {
   test.for([
     '指标,期间,数值（万元）\nrevenue,2027-01,481.2345',
     'indicator,period,value (thousands)\nrevenue,2027-01,4812.345',
+    'Indicator 指标,Period 期间,Value 数值（万元）\nrevenue,2027-01,481.2345',
     'indicator,period,value [RMB million]\nrevenue,2027-01,4.812345',
     '单位：万元\nindicator,period,value\nrevenue,2027-01,481.2345',
     '单位：万元,日期：2027年1月\nindicator,period,value\nrevenue,2027-01,481.2345',

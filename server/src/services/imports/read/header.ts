@@ -31,14 +31,17 @@ function headingReader(columns: Columns): (cell: string) => Heading {
   const meant = spellings(
     Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, column.spellings])),
   );
+  /** Also with both languages in one cell, as in `Name 姓名`. */
+  const keyOf = (name: string): string | undefined => {
+    const halves = unique((name.match(/\p{sc=Han}+|[a-z][a-z ]*/giu) ?? []).map(meant));
+    return meant(name) ?? (halves.length === 1 && !/\d/.test(name) ? halves[0] : undefined);
+  };
   return (cell) => {
     const text = trimmed(cell);
     const [, name = '', note = ''] = /^(.+?)[(（[【]([^)）\]】]*)[)）\]】][\s*]*$/s.exec(text) ?? [];
-    const key = meant(name);
-    if (key) return meant(note) === key ? { text, key } : { text, key, note };
-    // Both languages in one cell, as in `Name 姓名`.
-    const halves = unique((text.match(/\p{sc=Han}+|[a-z][a-z ]*/giu) ?? []).map(meant));
-    return { text, key: meant(text) ?? (halves.length === 1 && !/\d/.test(text) ? halves[0] : undefined) };
+    const key = keyOf(name);
+    if (!key) return { text, key: keyOf(text) };
+    return meant(note) === key ? { text, key } : { text, key, note };
   };
 }
 

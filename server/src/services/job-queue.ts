@@ -31,11 +31,6 @@ export async function addJob<Kind extends keyof JobPayloads>(
     transaction,
     notBefore ? { ...job, state: 'waiting', dueAt: notBefore, deferredAt: backend.now() } : job,
   );
-  announceJobs(backend, transaction);
-}
-
-/** For a transaction whose SQL adds jobs. Without this they start within a second. */
-export function announceJobs(backend: Backend, transaction: Connection): void {
   afterCommit(transaction, () => backend.events.emit('jobAdded'));
 }
 

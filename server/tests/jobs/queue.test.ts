@@ -90,6 +90,29 @@ describe('a job', () => {
     await eventually(() => expect(slow.run).toHaveBeenCalledTimes(3));
   });
 
+  test('that fails gives its place to the next at once', async ({ backend }) => {
+    // Stands still, so that the regular look at the queue never comes.
+    const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+    onTestFinished(() => clock.mockRestore());
+    const run = vi.fn().mockRejectedValue(new Error('No'));
+    await times(3, (n) => add(backend, 'work', { n }));
+    start(backend, { work: jobOf(run) });
+    await eventually(() => expect(run).toHaveBeenCalledTimes(3));
+  });
+
+  test('shares one statement with those of its lane that end with it', async ({ backend }) => {
+    const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+    onTestFinished(() => clock.mockRestore());
+    const connect = vi.fn(backend.database.connect);
+    const run = vi.fn();
+    await times(30, (n) => add(backend, 'work', { n }));
+    const counted = { ...backend, database: { ...backend.database, connect } };
+    start(counted, { work: jobOf(run, { lane: { perProcess: 3 } }) });
+    await eventually(() => expect(run).toHaveBeenCalledTimes(30));
+    const forFirstLook = 3;
+    expect(connect.mock.calls.length).toBeLessThanOrEqual(forFirstLook + 30 / 3);
+  });
+
   test('runs once among many servers, which keep to the limit of its lane together', async ({ backend }) => {
     const seen = [];
     const running = { now: 0, most: 0 };

@@ -47,6 +47,10 @@ export function startJobs(backend: Backend, jobs: Jobs): { stop: () => Promise<v
   const worker = new JobWorker(backend, jobs, signal, alarm.wake);
   const heartbeat = atMostEvery(milliseconds.heartbeat, () => worker.heartbeat());
   const readyDue = atMostEvery(milliseconds.poll / 2, () => worker.readyDue());
+  const onJobAdded = (): void => {
+    worker.expectWork();
+    alarm.wake();
+  };
   let busyShare = 0;
 
   /** Calls go before jobs: the busier they kept the process during the last rest, the longer the next. */
@@ -77,11 +81,11 @@ export function startJobs(backend: Backend, jobs: Jobs): { stop: () => Promise<v
     }
   }
 
-  backend.events.on('jobAdded', alarm.wake);
+  backend.events.on('jobAdded', onJobAdded);
   const running = run();
   return {
     async stop() {
-      backend.events.off('jobAdded', alarm.wake);
+      backend.events.off('jobAdded', onJobAdded);
       stopping.abort();
       alarm.wake();
       await running;

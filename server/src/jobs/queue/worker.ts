@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Backend } from '../../services/backend';
 import {
   type ClaimedJob,
@@ -19,12 +20,17 @@ interface HeldJob extends ClaimedJob {
   outcome?: Outcome;
 }
 
+/** How long a finished job waits for the others of its lane, so that one statement replaces them all. */
+const gatherMilliseconds = 10;
+
 /** One process's share of the queue. It holds no connection while a job runs. */
 export class JobWorker {
   private readonly lanes = new Map<Lane, Map<string, AnyJob>>();
   private readonly scheduledKinds: string[];
   /** From the claim until the outcome is stored, however long the database is away. */
   private readonly held = new Map<number, HeldJob>();
+  /** While this is false, finished jobs fetch their successors and the queue needs no other look. */
+  private expectsWork = true;
 
   constructor(
     private readonly backend: Backend,
@@ -55,7 +61,12 @@ export class JobWorker {
     });
   }
 
+  expectWork(): void {
+    this.expectsWork = true;
+  }
+
   readyDue(): Promise<void> {
+    this.expectWork();
     return this.backend.database.connect((connection) =>
       readyDueJobs(connection, this.backend.now(), [...this.held.keys()]),
     );
@@ -69,6 +80,7 @@ export class JobWorker {
       if (!outcome) continue;
       await database.connect((connection) => updateJob(connection, job, outcome));
       this.held.delete(job.id);
+      this.expectWork();
     }
     for (const [lane, jobs] of this.lanes) {
       const ids = [...this.held.values()].flatMap((job) =>
@@ -84,6 +96,8 @@ export class JobWorker {
 
   /** Fills the free places of every lane. Answers whether any of them had a job ready. */
   async startReady(): Promise<boolean> {
+    if (!this.expectsWork) return false;
+    this.expectsWork = false;
     const open = [...this.lanes].filter(([lane]) => this.freePlaces(lane) > 0);
     const openKinds = open.flatMap(([, jobs]) => [...jobs.keys()]);
     const queue = await this.backend.database.connect((connection) =>
@@ -125,6 +139,11 @@ export class JobWorker {
   private async attempt(job: AnyJob, held: HeldJob): Promise<void> {
     this.held.set(held.id, held);
     held.outcome = await attemptJob(this.backend, job, held, this.signal);
-    this.onAttemptEnd();
+    const othersRun = [...this.held.values()].some(
+      ({ lane, outcome }) => lane === held.lane && outcome === undefined,
+    );
+    if (!othersRun) return this.onAttemptEnd();
+    await pause(gatherMilliseconds);
+    if (this.held.get(held.id) === held) this.onAttemptEnd();
   }
 }

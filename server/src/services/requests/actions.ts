@@ -12,7 +12,6 @@ import type { StoredRequest, RequestRow } from '../../storage/requests/records';
 import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
 import { saveClosedStep, saveOpenedStep, saveSubmission } from '../../storage/requests/transitions';
 import type { Actor, Backend } from '../backend';
-import { announceJobs } from '../job-queue';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import type { Context } from './context';
@@ -185,7 +184,6 @@ export function actOnRequest(backend: Backend, actor: Actor, command: ActionComm
       if (!stored) throw notFound();
       const transition = planTransition(context, stored, command);
       const { action } = command;
-      announceJobs(backend, context.scope);
       if (action === 'submit') return view(context, await startRound(context, stored, transition));
       return view(context, await openNextStep(context, await closeStep(context, stored, transition, action)));
     },

@@ -7,7 +7,6 @@ import { lockApplicantOf } from '../../storage/locks';
 import { saveCancellation } from '../../storage/requests/replacements';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
-import { announceJobs } from '../job-queue';
 import { Refusal, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import { view } from './view';
@@ -49,7 +48,6 @@ export function cancelRequest(
         round === request.round && action === 'approve' && actorId ? actorId : [],
       );
       await saveCancellation(scope, cancelled, entry, unique(approverIds));
-      announceJobs(backend, scope);
       return view(context, { ...stored, request: cancelled, timeline: [...timeline, entry] });
     },
   );

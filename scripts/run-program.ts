@@ -11,12 +11,12 @@ export async function runProgram(
   options: SpawnOptions = {},
 ): Promise<number> {
   const child = spawn(command, args, { stdio: 'inherit', ...options });
-  const passOn = (signal: NodeJS.Signals): boolean => child.kill(signal);
-  process.on('SIGINT', passOn).on('SIGTERM', passOn);
+  const forward = (signal: NodeJS.Signals): boolean => child.kill(signal);
+  process.on('SIGINT', forward).on('SIGTERM', forward);
   try {
     const [code] = await once(child, 'exit');
     return code ?? 1;
   } finally {
-    process.off('SIGINT', passOn).off('SIGTERM', passOn);
+    process.off('SIGINT', forward).off('SIGTERM', forward);
   }
 }

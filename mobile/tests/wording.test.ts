@@ -12,7 +12,7 @@ const zh = wordingFor('zh');
 /** A process reads its time zone once, so each zone needs one of its own. */
 function datesIn(timeZone: string) {
   const script = `
-    const { dateWording } = require('./i18n/dates.ts');
+    const { dateWording } = require('./i18n/wording/dates.ts');
     const { formatDay, formatMoment } = dateWording('en');
     console.log(JSON.stringify([formatDay('2027-03-01'), formatMoment('2027-05-22T16:30:00Z')]));`;
   const options = {

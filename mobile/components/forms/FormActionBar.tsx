@@ -7,7 +7,7 @@ import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
 import { Text } from '@/components/kit/text/Text';
 import { sizes, space, textGrowth } from '@/constants/theme';
-import { useKeyboardShown } from '@/hooks/forms/useKeyboardShown';
+import { useKeyboardShown } from '@/hooks/device/useKeyboardShown';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';

@@ -1,6 +1,6 @@
 import { dayToLocalDate, yearOf, type Day } from '@expense-approval/core/calendar';
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
-import { translatorFor } from './translate';
+import { translatorFor } from '../translate';
 
 export interface DateWording {
   formatDay(day: Day): string;

@@ -4,7 +4,7 @@ import { formatMoney } from '@expense-approval/core/money';
 import { ApiProblem, Unreachable } from '@/services/http';
 import { serverNeedsHttps } from '@/services/server-address';
 import { dateWording, type DateWording } from './dates';
-import { translatorFor, type Translate } from './translate';
+import { translatorFor, type Translate } from '../translate';
 
 export interface Wording extends DateWording {
   t: Translate;

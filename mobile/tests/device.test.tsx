@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { common } from '@/i18n/common';
+import { requests } from '@/i18n/requests';
 import { appModule, currentPath, launchAs, newCompany } from './support/app';
-import { press } from './support/steps';
+import { press, type } from './support/steps';
 
 const native = () => appModule('react-native');
 const onlyOn = (system: string) => (native().Platform.OS === system ? test : test.skip);
@@ -27,6 +29,23 @@ test('a double tap on Back goes back one screen, and a later tap goes back anoth
   expect(currentPath()).toBe('/trips');
   tap(back(), { x: 24, time: 1700 });
   await waitFor(() => expect(currentPath()).toBe('/'));
+});
+
+test('the Chinese calendar names the month in view, and not one that is drawn beside it', async () => {
+  const company = await newCompany();
+  await (await company.as('employee')).ok('PATCH', '/me', { language: 'zh' });
+  await launchAs(company, 'employee', '/trips/form');
+  await type(requests.zh.fields.startDate, '2027-01-15');
+  fireEvent.press(screen.getAllByRole('button', { name: common.zh.openCalendar })[0]!);
+  // The calendar draws nothing until it knows its size.
+  const [calendar] = screen.UNSAFE_getAllByProps({ id: 'calendar' });
+  const [sized] = calendar!.findAll((view) => view.props.onLayout);
+  act(() => sized!.props.onLayout({ nativeEvent: { layout: { width: 360, height: 440 } } }));
+  const heading = () => screen.getByText(/^\d+年\d+月$/, { includeHiddenElements: true });
+
+  expect(heading()).toHaveTextContent('2027年1月');
+  fireEvent.press(screen.getByTestId('react-native-paper-dates-prev-month'));
+  expect(heading()).toHaveTextContent('2026年12月');
 });
 
 onlyOn('android')(

@@ -1,5 +1,5 @@
 import { dayToLocalDate, localDateToDay, yearOf, type Day } from '@expense-approval/core/calendar';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation, zh } from 'react-native-paper-dates';
@@ -36,9 +36,18 @@ const themeWithoutHeading = {
   fonts: { ...theme.fonts, titleSmall: { ...theme.fonts.titleSmall, opacity: 0, width: headingWidth } },
 };
 
-/** Drawn in a month's first day, which is the only way in which the calendar tells what month it shows. */
-function MonthReporter({ month, onShown }: { month: string; onShown(month: string): void }): ReactNode {
-  useLayoutEffect(() => onShown(month), [month, onShown]);
+/** Drawn in a month's first day, which is the only way in which the calendar tells what months it has drawn. */
+function MonthReporter({
+  month,
+  setDrawn,
+}: {
+  month: string;
+  setDrawn: Dispatch<SetStateAction<string[]>>;
+}): ReactNode {
+  useLayoutEffect(() => {
+    setDrawn((months) => [...months, month].sort());
+    return () => setDrawn((months) => months.filter((other) => other !== month));
+  }, [month, setDrawn]);
   return null;
 }
 
@@ -52,7 +61,9 @@ interface Props {
 /** Tapping a day chooses it; there is no second step. */
 export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode {
   const { language, formatMonth } = useI18n();
-  const [month, setMonth] = useState<string>();
+  const [drawn, setDrawn] = useState<string[]>([]);
+  // A phone also draws the month on either side, ready for a swipe.
+  const month = drawn[Math.floor(drawn.length / 2)];
   const [thisYear] = useState(() => new Date().getFullYear());
   const openedYear = day ? yearOf(day) : thisYear;
   const isYearFirst = language === 'zh';
@@ -76,7 +87,7 @@ export function CalendarModal({ label, day, onPick, onClose }: Props): ReactNode
               endYear={Math.max(thisYear, openedYear) + yearsAround}
               dayContent={({ day: dayOfMonth, date }) =>
                 dayOfMonth === 1 && (
-                  <MonthReporter month={localDateToDay(date).slice(0, 7)} onShown={setMonth} />
+                  <MonthReporter month={localDateToDay(date).slice(0, 7)} setDrawn={setDrawn} />
                 )
               }
               onChange={singleTap(pick)}

@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
 import { space } from '@/constants/theme';
@@ -52,17 +60,18 @@ export function FormList({ header, rows, footer, locked, ref }: Props): ReactNod
   const content = useRef<View>(null);
   const nextFrame = useRef(0);
   const openId = rows?.openId;
+  const openIndex = rows && openId ? rows.ids.indexOf(openId) : -1;
+
+  // A scroll that waited for a row that has since been folded would never end, and hold the list in place.
+  useLayoutEffect(() => () => cancelAnimationFrame(nextFrame.current), [openId, openIndex]);
 
   function scrollToField(names: readonly string[], inOpenRow = false): void {
     let framesLeft = settlingFrames;
     let target: number | undefined;
 
     function follow(): void {
-      const index =
-        inOpenRow && openId && !anchors.has(openId)
-          ? (list.current?.props.data as string[] | undefined)?.indexOf(openId)
-          : -1;
-      if (index !== undefined && index >= 0) list.current?.scrollToIndex({ index, animated: false });
+      const awaitsRow = inOpenRow && openId && openIndex >= 0 && !anchors.has(openId);
+      if (awaitsRow) list.current?.scrollToIndex({ index: openIndex, animated: false });
       else {
         framesLeft -= 1;
         measureTopmost(
@@ -74,7 +83,7 @@ export function FormList({ header, rows, footer, locked, ref }: Props): ReactNod
           },
         );
       }
-      if (framesLeft > 0 && list.current) nextFrame.current = requestAnimationFrame(follow);
+      if (framesLeft > 0) nextFrame.current = requestAnimationFrame(follow);
     }
 
     cancelAnimationFrame(nextFrame.current);

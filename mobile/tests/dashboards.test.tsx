@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
+import { common } from '@/i18n/common';
+import { pollMs } from '@/services/queries';
 import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
 import { device, launchAs, newCompany, setConnected } from './support/app';
 import { press, pullToRefresh, type } from './support/steps';
@@ -120,6 +122,16 @@ test('offline, the arrows lead back from a period that is not on the device', as
   await screen.findByText('Not on this device yet');
   await press('Later period');
   await screen.findByText('CNY 4,385,000.00');
+});
+
+test('a failure to load the list leaves by itself once the server is well', async () => {
+  const { company } = await dashboardOf('netProfit');
+  device.intercept = async ({ path }, send) =>
+    path === '/dashboards' ? new Response('', { status: 500 }) : send();
+  await launchAs(company, 'employee', '/dashboards');
+  await screen.findByRole('button', { name: common.en.retry });
+  device.intercept = (_call, send) => send();
+  await screen.findByText('Sales', {}, { timeout: 2 * pollMs });
 });
 
 test('figures that fail to load are reported once', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { pollMs } from '@/services/queries';
 import { pathOf } from '../../server/tests/support/client';
 import { codes } from '../../server/tests/support/sample-company';
 import {
@@ -191,6 +192,18 @@ test('Leave shows each balance for this year and the next, and a rejected reques
   await press('Copy to a new draft');
   expect(currentPath()).toMatch(/^\/leave-requests\/form/);
   expect(await screen.findByDisplayValue('Family visit')).toBeOnTheScreen();
+});
+
+test('with push off, the balances follow a decision made while Leave is open', async () => {
+  const year = new Date().getFullYear();
+  const company = await newCompany({ sheets: { holidays: `date,name,kind\n${year}-03-15,Worked,workday` } });
+  const employee = await company.as('employee');
+  await employee.ok('PATCH', '/me', { notifyByPush: false });
+  const leave = await employee.submitLeave({ start: `${year}-03-15`, end: `${year}-03-15` });
+  await launchAs(company, 'employee', '/leave-requests');
+  await (await section('Annual leave')).findByText('Pending 1');
+  await (await company.as('manager')).act(leave, 'reject', 'Stock-taking day');
+  await (await section('Annual leave')).findByText('Pending 0', {}, { timeout: 2 * pollMs });
 });
 
 test('a pull on Leave brings new balances and new types of leave', async () => {

@@ -1,6 +1,7 @@
 import { yearOf } from '@expense-approval/core/calendar';
 import type { LeaveBalance } from '@expense-approval/core/contracts/reference';
 import { leaveBalance } from '@expense-approval/core/rules/leave';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
@@ -49,7 +50,7 @@ function BalanceCard({ name, balance }: { name: string; balance: LeaveBalance })
 export function LeaveBalances(): ReactNode {
   const { t, nameOf } = useI18n();
   const reference = useReference();
-  const ledger = useLeaveLedger();
+  const ledger = useLeaveLedger({ poll: useIsFocused() });
   const [yearsAhead, setYearsAhead] = useState(0);
   useRefreshOnFocus(ledger.refetch);
 

@@ -27,7 +27,8 @@ export function useDashboards(refetchInterval: number | false = false): UseQuery
     queryKey,
     queryFn: async ({ signal }) =>
       (await callApi<{ items: Dashboard[] }>('GET', '/dashboards', { signal })).items,
-    refetchInterval,
+    // `false` would also turn off the default, which asks again after a failure.
+    ...(refetchInterval && { refetchInterval }),
     meta: synced,
   });
 }

@@ -23,6 +23,8 @@ export function OwnRequest({ type }: { type: RequestType }): ReactNode {
 
   return (
     <DetailFrame<AnyRequest>
+      // A copy takes over its original's screen once it is submitted, and starts at the top.
+      key={id}
       title={t(`requests.${type}.one`)}
       parent={listLink(type)}
       query={query}

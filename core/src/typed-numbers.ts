@@ -85,6 +85,10 @@ export function parseRate(typed: string, mark: DecimalMark = '.'): Parsed {
   return positive(parseDecimal(typed, limits.ratePlaces, mark), limits.rate);
 }
 
+export function parseAttendees(typed: string, mark: DecimalMark = '.'): Parsed {
+  return positive(parseDecimal(typed, 0, mark), limits.attendees + 1, limits.attendees);
+}
+
 export function parseNights(typed: string, mark: DecimalMark = '.'): Parsed {
   return positive(parseDecimal(typed, 0, mark), limits.spanDays + 1, limits.spanDays);
 }

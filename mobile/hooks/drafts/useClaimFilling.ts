@@ -8,7 +8,7 @@ import { setFillContext } from '@/services/drafts';
 /** Gives the drafts what they need to fill claims in from receipts. Mounted once for a signed-in user. */
 export function useClaimFilling(): void {
   const { t, formatDayRange } = useI18n();
-  const baseCurrency = useKnownReference()?.baseCurrency;
+  const { baseCurrency, exchangeRates } = useKnownReference() ?? {};
   const spending = useSpending().data;
   const nameOfTrip = useTripName();
 
@@ -16,9 +16,10 @@ export function useClaimFilling(): void {
     if (!baseCurrency || !spending) return;
     setFillContext({
       baseCurrency,
+      exchangeRates,
       spending,
       nameOfTrip,
       nameOfDays: (first, last) => t('receipts.proposedTitle', { days: formatDayRange(first, last) }),
     });
-  }, [baseCurrency, spending, nameOfTrip, t, formatDayRange]);
+  }, [baseCurrency, exchangeRates, spending, nameOfTrip, t, formatDayRange]);
 }

@@ -1,11 +1,12 @@
 /** Changes to a claim's values, for `editDraft`. Lines go by id, since they can move while a file is on its way. */
+import { unique } from '@expense-approval/core/collections';
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import { currencyNamedIn } from '@expense-approval/core/typed-numbers';
 import { lastRateFor } from './starting-values';
 import type { ClaimValues, FillableField, LineValues } from './values';
 
-export type LineChanges = Partial<Pick<LineValues, FillableField | 'receiptFileIds' | 'overReason'>>;
+export type LineChanges = Partial<Pick<LineValues, FillableField | 'receiptFileIds' | 'overReason' | 'chargedAmount' | 'chargedIn' | 'attendees'>>;
 
 export function replaceLine(
   claim: ClaimValues,
@@ -76,20 +77,26 @@ export function removeLine(claim: ClaimValues, id: string): ClaimValues {
   return { ...claim, lines: claim.lines.filter((line) => line.id !== id) };
 }
 
-/** A foreign currency brings the rate that was last used for it. */
+/** A foreign currency that the company has no rates for brings the one that was last used for it. */
 export function chooseCurrency(
   claim: ClaimValues,
   id: string,
   currency: string | null,
-  { baseCurrency }: Reference,
+  { baseCurrency, exchangeRates }: Reference,
   spending: Spending,
 ): ClaimValues {
   const isSame = claim.lines.some((line) => line.id === id && line.currency === currency);
   const chosen = editLine(claim, id, { currency });
   if (isSame) return chosen;
   const fxRate =
-    currency === null || currency === baseCurrency ? '' : lastRateFor(currency, claim.lines, spending);
-  return replaceLine(chosen, id, (line) => ({ ...line, fxRate }));
+    currency === null || currency === baseCurrency || exchangeRates?.[currency]
+      ? ''
+      : lastRateFor(currency, claim.lines, spending);
+  return replaceLine(chosen, id, ({ chargedAmount, ...line }) => ({
+    ...line,
+    fxRate,
+    untouched: unique([...line.untouched, 'fxRate']),
+  }));
 }
 
 /** `US$50` also makes it a line in dollars. */

@@ -10,7 +10,13 @@ import {
 } from '@expense-approval/core/contracts/fields';
 import { type FieldError, fieldErrorsOf } from '@expense-approval/core/contracts/problem';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { type Parsed, parseAmount, parseNights, parseRate } from '@expense-approval/core/typed-numbers';
+import {
+  type Parsed,
+  parseAmount,
+  parseAttendees,
+  parseNights,
+  parseRate,
+} from '@expense-approval/core/typed-numbers';
 import type { ZodType } from 'zod';
 import { decimalMark } from './decimal-mark';
 import type { LineValues, ValuesOf } from './values';
@@ -53,10 +59,17 @@ const typedClaimSchema = claimFieldsSchema.strip();
 
 function parseLine(line: LineValues, saved?: Line): ParsedValues<Line> {
   // An amount or a rate that was saved for another currency is no longer a good value.
-  const kept = saved && saved.currency !== line.currency ? { ...saved, amount: null, fxRate: null } : saved;
-  return parse(typedLineSchema, { ...line, overReason: line.overReason || null }, kept, {
+  const kept =
+    saved && saved.currency !== line.currency
+      ? { ...saved, amount: null, fxRate: null, chargedAmount: null }
+      : saved;
+  const { chargedAmount, chargedIn, attendees, ...typed } = line;
+  const hasGuests = attendees !== undefined && line.category === 'entertainment';
+  return parse(typedLineSchema, { ...typed, overReason: line.overReason || null }, kept, {
     amount: parseAmount(line.amount, decimalMark, line.currency),
-    fxRate: parseRate(line.fxRate, decimalMark),
+    fxRate: parseRate(chargedAmount === undefined ? line.fxRate : '', decimalMark),
+    ...(chargedAmount ? { chargedAmount: parseAmount(chargedAmount, decimalMark, chargedIn) } : {}),
+    ...(hasGuests ? { attendees: parseAttendees(attendees, decimalMark) } : {}),
     nights: parseNights(line.nights, decimalMark),
   });
 }

@@ -43,8 +43,9 @@ export function firstLineFor(
 /** Without the receipts and the reason, which belong to the one expense. */
 export function copyOfLine(line: LineValues): LineValues {
   const { date, category, amount, currency, fxRate, nights, description } = line;
+  const { chargedAmount, attendees } = line;
   const copied = { date, category, amount, currency, fxRate, nights, description };
-  return { ...blankLine(date, currency), ...copied, untouched: emptyFieldsOf(line) };
+  return { ...blankLine(date, currency), ...copied, chargedAmount, attendees, untouched: emptyFieldsOf(line) };
 }
 
 export function copyOfRequest(request: AnyRequest): ValuesOf[RequestType] {

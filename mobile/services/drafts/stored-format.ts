@@ -57,6 +57,7 @@ function retyped(draft: Draft, typedWith: DecimalMark): Draft {
       ...line,
       amount: retype(line.amount, parseAmount),
       fxRate: retype(line.fxRate, parseRate),
+      ...(line.chargedAmount ? { chargedAmount: retype(line.chargedAmount, parseAmount) } : {}),
     }));
     values = { ...draft.values, lines };
   }

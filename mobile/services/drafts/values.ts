@@ -24,7 +24,15 @@ export type TripValues = AsTyped<Omit<TripFields, 'stops'>, 'hotelRate' | 'estim
 const fillableFields = ['date', 'category', 'amount', 'currency', 'fxRate', 'nights', 'description'] as const;
 export type FillableField = (typeof fillableFields)[number];
 
-export type LineValues = AsTyped<Line, 'amount' | 'fxRate' | 'nights' | 'overReason'> & {
+export type LineValues = AsTyped<
+  Omit<Line, 'chargedAmount' | 'attendees' | 'companyRateFrom'>,
+  'amount' | 'fxRate' | 'nights' | 'overReason'
+> & {
+  /** Present, even if empty, while the applicant gives it in place of the rate. */
+  chargedAmount?: string;
+  /** The currency that stood beside it when it was typed. */
+  chargedIn?: string;
+  attendees?: string;
   /** The fields that the applicant has left alone, which the app may still fill in. */
   untouched: FillableField[];
   /** Those fields follow what its receipts say. A line that was finished before is left as it is. */
@@ -56,18 +64,22 @@ export function emptyFieldsOf(line: Record<FillableField, unknown>): FillableFie
 }
 
 export function lineValues(line: Line): LineValues {
+  // The company's rate is no typed value: it follows the line's date.
+  const fxRate = line.companyRateFrom ? null : line.fxRate;
   const values = {
     id: line.id,
     date: line.date,
     category: line.category,
     amount: asTyped(line.amount),
     currency: line.currency,
-    fxRate: asTyped(line.fxRate),
+    fxRate: asTyped(fxRate),
+    ...(line.chargedAmount ? { chargedAmount: asTyped(line.chargedAmount) } : {}),
+    ...(line.attendees ? { attendees: asTyped(line.attendees) } : {}),
     nights: asTyped(line.nights),
     description: line.description,
     receiptFileIds: line.receiptFileIds,
     overReason: line.overReason ?? '',
-    untouched: emptyFieldsOf(line),
+    untouched: emptyFieldsOf({ ...line, fxRate }),
   };
   if (line.amount !== null || line.receiptFileIds.length === 0) return values;
   // Saved before its receipts were read. The server has put in the company's currency, which nobody chose.

@@ -11,6 +11,7 @@ import { Button } from '@/components/kit/buttons/Button';
 import { useOpenLine } from '@/hooks/forms/useOpenLine';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useAddReceipts } from '@/hooks/receipts/useAddReceipts';
+import { useEarlierRates } from '@/hooks/reference/useEarlierRates';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
 import { addLines } from '@/services/drafts/claim-edits';
@@ -27,10 +28,11 @@ import { LinesHeading } from './LinesHeading';
 
 export function ClaimForm({
   handle,
-  reference,
+  reference: synced,
   history: spending,
 }: FormProps<'expense', Spending>): ReactNode {
   const { t, formatMoney, describeFault } = useI18n();
+  const reference = useEarlierRates(synced, handle);
   const { baseCurrency } = reference;
   const review = (claim: ClaimFields, requestId: string): Review =>
     reviewClaim(
@@ -44,7 +46,7 @@ export function ClaimForm({
   const { lines } = form.values;
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
   const isFull = lines.length >= limits.linesPerClaim;
-  const summaryOf = summariseLines(form, baseCurrency);
+  const summaryOf = summariseLines(form, reference);
 
   function addLine(): void {
     const { tripId, lines: latest } = handle.draft.values;
@@ -95,7 +97,7 @@ export function ClaimForm({
       }
     >
       <ClaimHeading form={form} reference={reference} spending={spending} />
-      <LinesHeading form={form} baseCurrency={baseCurrency} adding={adding} isLineOpen={openId !== null} />
+      <LinesHeading form={form} reference={reference} adding={adding} isLineOpen={openId !== null} />
     </RequestFormFrame>
   );
 }

@@ -1,45 +1,19 @@
 import { unique } from '@expense-approval/core/collections';
 import { currencyCodes } from '@expense-approval/core/currencies';
-import { apportion } from '@expense-approval/core/money';
-import { completeLine } from '@expense-approval/core/rules/claim';
 import type { ReactNode } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { DecimalField } from '@/components/fields/TextField';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { chooseCurrency, editLine, typeAmount } from '@/services/drafts/claim-edits';
+import { chooseCurrency, typeAmount } from '@/services/drafts/claim-edits';
 import { decimalMark } from '@/services/drafts/decimal-mark';
 import { FieldRow } from '../layout';
 import type { LineProps } from './line-props';
 import { markIfUncertain } from './uncertain-field';
+import { LineRate } from './LineRate';
 
 /** Those that travellers need most, ahead of the full list. */
 const commonCurrencies = ['USD', 'EUR', 'HKD', 'JPY', 'GBP', 'SGD'];
-
-function RateField({ form, line, index, reference }: LineProps): ReactNode {
-  const { baseCurrency } = reference;
-  const { t, formatMoney } = useI18n();
-  const { handle, errorAt } = form;
-  const { id } = line;
-  const name = `lines.${index}.fxRate`;
-  const converted = apportion(form.fields.lines.map((each) => completeLine(each, reference)))[index] ?? 0;
-  return (
-    <DecimalField
-      name={name}
-      label={t('requests.fields.fxRate')}
-      unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: line.currency ?? '' })}
-      hint={
-        converted > 0
-          ? t('forms.claim.converted', { amount: formatMoney(converted, baseCurrency) })
-          : undefined
-      }
-      {...markIfUncertain(line, 'fxRate', t)}
-      value={line.fxRate}
-      error={errorAt(name)}
-      onChangeText={(fxRate) => editDraft(handle, (claim) => editLine(claim, id, { fxRate }))}
-    />
-  );
-}
 
 /** A line's amount and currency, and the rate of a foreign one. */
 export function LineAmount(props: LineProps): ReactNode {
@@ -80,7 +54,7 @@ export function LineAmount(props: LineProps): ReactNode {
           }
         />
       </FieldRow>
-      {currency !== null && currency !== baseCurrency && <RateField {...props} />}
+      {currency !== null && currency !== baseCurrency && <LineRate {...props} />}
     </>
   );
 }

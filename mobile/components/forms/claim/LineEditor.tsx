@@ -1,5 +1,6 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { categories } from '@expense-approval/core/contracts/vocabulary';
+import { perPersonLimit } from '@expense-approval/core/rules/entertainment';
 import {
   approvedTrips,
   countedOutlays,
@@ -31,6 +32,7 @@ import { copyOfLine } from '@/services/drafts/starting-values';
 import { FieldRow, Suggestion } from '../layout';
 import type { LineProps } from './line-props';
 import { LineAmount } from './LineAmount';
+import { LineGuests } from './LineGuests';
 import { LineHeader } from './LineHeader';
 import { LineReason } from './LineReason';
 import { LineReceipts } from './LineReceipts';
@@ -56,7 +58,7 @@ function StayOffer({ form, line, trip, spending }: LineProps & { trip: CountedTr
 }
 
 function describeStandard(
-  standard: LineStandard | undefined,
+  standard: { limit: number; unit: LineStandard['unit'] | 'perPerson'; isLowest?: boolean } | undefined,
   currency: string,
   { t, formatMoney }: Wording,
 ): string {
@@ -84,9 +86,15 @@ export function LineEditor(
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
   const nightsError = errorAt(`${at}.nights`);
+  const perPerson =
+    category === 'entertainment'
+      ? perPersonLimit(reference, trip, form.values.cityId, form.fields.lines[index]?.date ?? null)
+      : undefined;
   const standard = category
     ? describeStandard(
-        lineStandard(reference, category, trip, form.values.cityId, day),
+        perPerson
+          ? { limit: perPerson, unit: 'perPerson' }
+          : lineStandard(reference, category, trip, form.values.cityId, day),
         reference.baseCurrency,
         wording,
       )
@@ -145,16 +153,17 @@ export function LineEditor(
         </FieldRow>
         {isHotel && trip && <StayOffer {...props} trip={trip} />}
         <LineAmount {...props} />
+        {perPerson !== undefined && <LineGuests {...props} />}
         {bars && category && <TripSpendingBars spending={bars} only={category} />}
         <LineReason {...props} trip={trip} />
-        <TextField
+        {perPerson === undefined && <TextField
           optional
           name={`${at}.description`}
           label={t('requests.fields.description')}
           value={line.description}
           error={errorAt(`${at}.description`)}
           onChangeText={(description) => change({ description })}
-        />
+        />}
         <LineReceipts {...props} />
       </Card>
     </FieldAnchor>

@@ -1,3 +1,4 @@
+import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';
@@ -26,10 +27,10 @@ const icons = {
 /** One line that keeps its place, so that the list does not jump as the receipts are read. */
 function ReadingProgress({
   draft,
-  baseCurrency,
+  reference,
 }: {
   draft: Draft<'expense'>;
-  baseCurrency: string;
+  reference: Reference;
 }): ReactNode {
   const { t } = useI18n();
   const online = useOnline();
@@ -39,7 +40,7 @@ function ReadingProgress({
     .flatMap((line) => unreadFilesOf(line, draft.readings))
     .filter((id) => id !== draft.refusal?.fileId);
   const toCheck = lines.filter(
-    (line) => fieldsToCheck(line).length + missingFields(line, baseCurrency).length > 0,
+    (line) => fieldsToCheck(line).length + missingFields(line, reference).length > 0,
   );
   const state =
     unread.length > 0 ? (online ? 'reading' : 'waiting') : toCheck.length > 0 ? 'toCheck' : 'done';
@@ -59,13 +60,13 @@ function ReadingProgress({
 
 interface Props {
   form: RequestForm<'expense'>;
-  baseCurrency: string;
+  reference: Reference;
   adding: AddingReceipts;
   /** Nothing may come or go above a field that is being typed in. */
   isLineOpen: boolean;
 }
 
-export function LinesHeading({ form, baseCurrency, adding, isLineOpen }: Props): ReactNode {
+export function LinesHeading({ form, reference, adding, isLineOpen }: Props): ReactNode {
   const { t } = useI18n();
   const hasRoom = roomForLines(form.values) > 0;
   const count = form.values.lines.length;
@@ -107,7 +108,7 @@ export function LinesHeading({ form, baseCurrency, adding, isLineOpen }: Props):
           )}
         </Card>
       )}
-      {!isLineOpen && <ReadingProgress draft={form.draft} baseCurrency={baseCurrency} />}
+      {!isLineOpen && <ReadingProgress draft={form.draft} reference={reference} />}
     </View>
   );
 }

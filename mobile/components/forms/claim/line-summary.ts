@@ -1,5 +1,6 @@
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
 import { flaggedLineIds } from '@expense-approval/core/rules/claim';
+import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
 import { isReason } from '@expense-approval/core/rules/review';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { lineIndexOf } from '@/services/drafts/claim-edits';
@@ -33,7 +34,7 @@ export interface LineSummary {
 
 export function summariseLines(
   { fields, assessment, shownErrors, draft, upload }: RequestForm<'expense'>,
-  baseCurrency: string,
+  policy: RatePolicy,
 ): (line: LineValues, index: number) => LineSummary {
   const flagged = flaggedLineIds(assessment.findings);
   const faulty = new Set(
@@ -60,12 +61,12 @@ export function summariseLines(
       nights: line.category === 'hotel' ? nights : null,
       description: line.description,
       amount,
-      currency: line.currency ?? baseCurrency,
+      currency: line.currency ?? policy.baseCurrency,
       fileIds: line.receiptFileIds,
       reading,
       toCheck: fieldsToCheck(line),
       missing:
-        line.followsReceipts && unread.length === 0 && !reading ? missingFields(line, baseCurrency) : [],
+        line.followsReceipts && unread.length === 0 && !reading ? missingFields(line, policy) : [],
       flag: !flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained',
       isFaulty: faulty.has(index) || line.receiptFileIds.includes(heldUpBy),
     };

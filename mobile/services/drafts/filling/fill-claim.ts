@@ -22,8 +22,7 @@ import type { ClaimValues, LineValues } from '../values';
 import { applyProposal, fittingProposal } from './fill-line';
 import { joinSameInvoices } from './receipt-lines';
 
-export interface FillContext {
-  baseCurrency: string;
+export interface FillContext extends RatePolicy {
   spending: Spending;
   nameOfTrip(trip: CountedTrip): string;
   /** The title of a claim that has no trip. */

@@ -1,5 +1,6 @@
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
+import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
 import type { LineProposal, Proposed } from '@expense-approval/core/rules/proposals';
 import { fillLine, replaceLine } from '../claim-edits';
 import { lastRateFor } from '../starting-values';
@@ -27,13 +28,14 @@ export function fittingProposal(
   };
 }
 
-/** A rate that is typed once serves the claim's other receipts in that currency. */
+/** Left empty, the line has the company's rate. Without those, a rate that is typed once serves the claim's other receipts in that currency. */
 function proposeRate(
   { lines }: ClaimValues,
   line: LineValues,
   currency: string,
-  spending: Spending,
+  { exchangeRates, spending }: RatePolicy & { spending: Spending },
 ): Proposed<string> {
+  if (exchangeRates?.[currency]) return { value: '', isCertain: true };
   const typed = lines.find(
     (other) => other.currency === currency && other.fxRate !== '' && !other.untouched.includes('fxRate'),
   );
@@ -47,10 +49,10 @@ export function applyProposal(
   claim: ClaimValues,
   line: LineValues,
   { date, amount, currency, nights, category, description }: LineProposal,
-  { baseCurrency, spending }: { baseCurrency: string; spending: Spending },
+  context: RatePolicy & { spending: Spending },
 ): ClaimValues {
   const code = (line.untouched.includes('currency') ? currency?.value : undefined) ?? line.currency;
-  const fxRate = code && code !== baseCurrency ? proposeRate(claim, line, code, spending) : undefined;
+  const fxRate = code && code !== context.baseCurrency ? proposeRate(claim, line, code, context) : undefined;
   const isHotel = category === 'hotel';
   const filled = fillLine(claim, line.id, {
     date: date?.value,

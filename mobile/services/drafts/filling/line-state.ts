@@ -1,3 +1,4 @@
+import { type RatePolicy, companyRate } from '@expense-approval/core/rules/exchange-rates';
 import type { Draft } from '../draft';
 import type { FillableField, LineValues } from '../values';
 
@@ -26,9 +27,10 @@ export function fieldsToCheck({ uncertain = [], untouched }: LineValues): Fillab
 }
 
 /** What a submit needs, and the line does not have. */
-export function missingFields(line: LineValues, baseCurrency: string): FillableField[] {
+export function missingFields(line: LineValues, { baseCurrency, exchangeRates }: RatePolicy): FillableField[] {
   const isForeign = (line.currency ?? baseCurrency) !== baseCurrency;
+  const needsRate = isForeign && !line.chargedAmount && !companyRate(exchangeRates, line);
   return (['category', 'amount', 'date', 'fxRate'] as const).filter(
-    (name) => !line[name] && (name !== 'fxRate' || isForeign),
+    (name) => !line[name] && (name !== 'fxRate' || needsRate),
   );
 }

@@ -3,7 +3,7 @@ import { noFacts } from '@expense-approval/core/contracts/readings';
 import { editHeading, editLine } from '@/services/drafts/claim-edits';
 import { draftFrom } from '@/services/drafts/draft';
 import { fillClaim } from '@/services/drafts/filling/fill-claim';
-import { fieldsToCheck } from '@/services/drafts/filling/line-state';
+import { fieldsToCheck, missingFields } from '@/services/drafts/filling/line-state';
 import { addLineForEach, addToLine, moveReceipt } from '@/services/drafts/filling/receipt-lines';
 import { blankLine } from '@/services/drafts/starting-values';
 import type { ClaimValues } from '@/services/drafts/values';
@@ -18,6 +18,7 @@ const trip = {
 };
 const context: any = {
   baseCurrency: 'CNY',
+  exchangeRates: { SGD: [{ from: march(2), rate: 5.45 }] },
   spending: { trips: [trip, { ...trip, id: 'cancelled', cancelledAt: '2027-02-20T00:00:00Z' }], claims: [] },
   nameOfTrip: () => 'Beijing',
   nameOfDays: (first, last) => `${first} to ${last}`,
@@ -97,6 +98,14 @@ test('a rate that is typed once serves the other receipts in that currency', () 
   const filled = fill(linesFor(3), ...facts);
   const { lines } = fill(editLine(filled, filled.lines[1].id, { fxRate: '7.2' }), ...facts);
   expect(lines.map(({ fxRate }) => fxRate)).toEqual(['7.2', '7.2', '']);
+});
+
+test('a receipt in a currency that the company has rates for takes its rate, not one typed on another line', () => {
+  const facts = [{ currency: 'SGD' }, { currency: 'SGD' }, { currency: 'SGD', date: march(1) }];
+  const filled = fill(linesFor(3), ...facts);
+  const { lines } = fill(editLine(filled, filled.lines[0].id, { fxRate: '5.6' }), ...facts);
+  expect(lines.map(({ fxRate }) => fxRate)).toEqual(['5.6', '', '']);
+  expect(lines.map((line) => missingFields(line, context))).toEqual([[], [], ['fxRate']]);
 });
 
 test('a receipt that names no currency keeps the company’s, marked', () => {

@@ -6,7 +6,12 @@ import { currencyNamedIn } from '@expense-approval/core/typed-numbers';
 import { lastRateFor } from './starting-values';
 import type { ClaimValues, FillableField, LineValues } from './values';
 
-export type LineChanges = Partial<Pick<LineValues, FillableField | 'receiptFileIds' | 'overReason' | 'chargedAmount' | 'chargedIn' | 'attendees'>>;
+export type LineChanges = Partial<
+  Pick<
+    LineValues,
+    FillableField | 'receiptFileIds' | 'overReason' | 'chargedAmount' | 'chargedIn' | 'attendees'
+  >
+>;
 
 export function replaceLine(
   claim: ClaimValues,

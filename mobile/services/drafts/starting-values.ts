@@ -45,7 +45,13 @@ export function copyOfLine(line: LineValues): LineValues {
   const { date, category, amount, currency, fxRate, nights, description } = line;
   const { chargedAmount, attendees } = line;
   const copied = { date, category, amount, currency, fxRate, nights, description };
-  return { ...blankLine(date, currency), ...copied, chargedAmount, attendees, untouched: emptyFieldsOf(line) };
+  return {
+    ...blankLine(date, currency),
+    ...copied,
+    chargedAmount,
+    attendees,
+    untouched: emptyFieldsOf(line),
+  };
 }
 
 export function copyOfRequest(request: AnyRequest): ValuesOf[RequestType] {

@@ -156,14 +156,16 @@ export function LineEditor(
         {perPerson !== undefined && <LineGuests {...props} />}
         {bars && category && <TripSpendingBars spending={bars} only={category} />}
         <LineReason {...props} trip={trip} />
-        {perPerson === undefined && <TextField
-          optional
-          name={`${at}.description`}
-          label={t('requests.fields.description')}
-          value={line.description}
-          error={errorAt(`${at}.description`)}
-          onChangeText={(description) => change({ description })}
-        />}
+        {perPerson === undefined && (
+          <TextField
+            optional
+            name={`${at}.description`}
+            label={t('requests.fields.description')}
+            value={line.description}
+            error={errorAt(`${at}.description`)}
+            onChangeText={(description) => change({ description })}
+          />
+        )}
         <LineReceipts {...props} />
       </Card>
     </FieldAnchor>

@@ -25,13 +25,7 @@ const icons = {
 } as const;
 
 /** One line that keeps its place, so that the list does not jump as the receipts are read. */
-function ReadingProgress({
-  draft,
-  reference,
-}: {
-  draft: Draft<'expense'>;
-  reference: Reference;
-}): ReactNode {
+function ReadingProgress({ draft, reference }: { draft: Draft<'expense'>; reference: Reference }): ReactNode {
   const { t } = useI18n();
   const online = useOnline();
   const lines = draft.values.lines.filter((line) => line.followsReceipts);

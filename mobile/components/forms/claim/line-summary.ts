@@ -65,8 +65,7 @@ export function summariseLines(
       fileIds: line.receiptFileIds,
       reading,
       toCheck: fieldsToCheck(line),
-      missing:
-        line.followsReceipts && unread.length === 0 && !reading ? missingFields(line, policy) : [],
+      missing: line.followsReceipts && unread.length === 0 && !reading ? missingFields(line, policy) : [],
       flag: !flagged.has(line.id) ? null : isReason(line.overReason) ? 'explained' : 'unexplained',
       isFaulty: faulty.has(index) || line.receiptFileIds.includes(heldUpBy),
     };

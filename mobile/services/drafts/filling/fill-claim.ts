@@ -3,6 +3,7 @@ import type { Day } from '@expense-approval/core/calendar';
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import type { CountedTrip, Spending } from '@expense-approval/core/contracts/reference';
+import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
 import {
   approvedTrips,
   countedOutlays,

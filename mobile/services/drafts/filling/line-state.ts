@@ -27,7 +27,10 @@ export function fieldsToCheck({ uncertain = [], untouched }: LineValues): Fillab
 }
 
 /** What a submit needs, and the line does not have. */
-export function missingFields(line: LineValues, { baseCurrency, exchangeRates }: RatePolicy): FillableField[] {
+export function missingFields(
+  line: LineValues,
+  { baseCurrency, exchangeRates }: RatePolicy,
+): FillableField[] {
   const isForeign = (line.currency ?? baseCurrency) !== baseCurrency;
   const needsRate = isForeign && !line.chargedAmount && !companyRate(exchangeRates, line);
   return (['category', 'amount', 'date', 'fxRate'] as const).filter(

@@ -4,6 +4,7 @@ import {
   currentPath,
   device,
   launchAs,
+  navigate,
   newCompany,
   offerFile,
   restartApp,
@@ -79,7 +80,7 @@ test('a reading that comes after another device has submitted the claim makes no
   expect(storedText()).not.toContain('draft/');
 });
 
-test('the camera opens again after each shot, until it is closed', async () => {
+test('the camera opens again after each shot until it is closed, and the shots take the blank line’s place', async () => {
   const picker = jest.requireMock('expo-image-picker');
   const shoot = picker.launchCameraAsync;
   const shots = await Promise.all(['One', 'Two', 'Three'].map((text) => employee.drawReceipt(text)));
@@ -87,6 +88,8 @@ test('the camera opens again after each shot, until it is closed', async () => {
     if (shots.length > 0) offerFile(shots.pop(), 'image/jpeg');
     return shoot();
   });
+  navigate('/claims/form');
+  await screen.findByLabelText('Amount');
   await press('Add receipts');
   await press('Camera');
   await waitFor(() => expect(camera).toHaveBeenCalledTimes(4));

@@ -1,16 +1,29 @@
 import { defineConfig } from 'vitest/config';
 
+/** `npm run test:postgres` runs the `server` project again, and would learn nothing new from these. */
+const withoutDatabase = [
+  'imports/cells',
+  'imports/encodings',
+  'operations/app-links',
+  'operations/engines',
+  'receipts/documents',
+  'receipts/fields',
+  'receipts/ocr',
+].map((name) => `server/tests/${name}.test.ts`);
+
 export default defineConfig({
   test: {
+    // Files share a worker's modules, so that each does not load the server and compile its database anew.
+    // `vi.mock` would therefore not work: use `vi.spyOn`.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
     projects: [
-      { test: { name: 'core', include: ['core/tests/**/*.test.ts'], testTimeout: 60_000 } },
+      { extends: true, test: { name: 'core', include: ['core/tests/**/*.test.ts'] } },
+      { extends: true, test: { name: 'no-database', include: withoutDatabase } },
       {
-        test: {
-          name: 'server',
-          include: ['server/tests/**/*.test.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
-        },
+        extends: true,
+        test: { name: 'server', include: ['server/tests/**/*.test.ts'], exclude: withoutDatabase },
       },
     ],
   },

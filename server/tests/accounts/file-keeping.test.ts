@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, statfs, writeFile } from 'node:fs/promises';
+import fs, { readdir, statfs, writeFile } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { runDueJobs } from '../../src/jobs/queue/run';
 import { removeFile, unusedFiles } from '../../src/jobs/unused-files';
@@ -8,11 +9,16 @@ import { outcome } from '../requests/fixtures';
 import { select } from '../support/store';
 import { test as base } from './fixtures';
 
-// A real disk cannot be filled without privileges, so these two calls can be made to answer as a full one does.
-vi.mock('node:fs/promises', async (importOriginal) => {
-  const real: any = await importOriginal();
-  return { ...real, statfs: vi.fn(real.statfs), writeFile: vi.fn(real.writeFile) };
-});
+/** A real disk cannot be filled without privileges, so a call is made to answer as a full one does. */
+function spyOnDisk(name: 'statfs' | 'writeFile') {
+  const spy = vi.spyOn(fs, name);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+  return spy;
+}
 
 const day = 24 * 60;
 
@@ -113,8 +119,8 @@ test('one person may upload 2 GB in 30 days, and repeat an upload beyond that', 
 describe('a full disk', () => {
   test('refuses uploads and fails the health check, while reading goes on', async ({ employee }) => {
     const id = await employee.receipt();
-    vi.mocked(statfs).mockResolvedValue({ ...(await statfs('.')), bavail: 10 });
-    onTestFinished(() => void vi.mocked(statfs).mockReset());
+    const space = await statfs('.');
+    spyOnDisk('statfs').mockResolvedValue({ ...space, bavail: 10 });
     const answers = [
       await employee.tryUpload(await employee.drawReceipt('taxi')),
       await employee.call('GET', '/health'),
@@ -126,7 +132,7 @@ describe('a full disk', () => {
   test('that an upload runs into leaves no part of the file', async ({ server, employee }) => {
     await employee.receipt();
     const stored = await filesOnDisk(server);
-    vi.mocked(writeFile).mockImplementationOnce(async (path) => {
+    spyOnDisk('writeFile').mockImplementationOnce(async (path) => {
       await writeFile(path, 'the first half');
       throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
     });

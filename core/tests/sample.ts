@@ -50,10 +50,7 @@ export function stop(day: number, cityId: string | null, hotelRate: number | nul
 }
 
 /** Reviews a trip's fields as a new request. */
-export function reviewPlan(
-  { id, number, status, allowances, formerIds, ...fields }: CountedTrip,
-  setting: Setting = {},
-) {
+export function reviewPlan(fields: CountedTrip, setting: Setting = {}) {
   const { trips = [], others = [], standards = policy.standards, today = march(1) } = setting;
   const reference = { cities, standards, costCentres: ['CC-210'] };
   const { assessment, errors } = reviewTrip(fields, {

@@ -29,6 +29,23 @@ test('a line is charged to its trip, linked or not, or else to the department', 
   expect(unlinked.costCentre).toBeNull();
 });
 
+test('a change of the trip leaves its earlier lines charged as they were', async ({
+  server,
+  company,
+  employee,
+}) => {
+  const old = await company.approvedTrip('employee', { costCentre: 'CC-300' });
+  const earlier = await employee.submitClaim([{}], { tripId: old.id });
+  const change = await company.approvedTrip('employee', { replacesId: old.id });
+  const later = await employee.submitClaim([{ amount: 20 }], { tripId: old.id });
+  expect(await linesOf(server, earlier, 'trip_id, cost_centre')).toEqual([
+    { trip_id: old.id, cost_centre: 'CC-300' },
+  ]);
+  expect(await linesOf(server, later, 'trip_id, cost_centre')).toEqual([
+    { trip_id: change.id, cost_centre: 'CC-210' },
+  ]);
+});
+
 test("the claim's own cost centre wins, and must be one of the company's", async ({
   server,
   company,

@@ -9,7 +9,7 @@ export const stops = defineTexts({
     field: 'Stop %{position}: %{field}',
     fields: { from: 'Arrival', cityId: 'City', destinationName: 'City', hotelRate: 'Hotel rate per night' },
     rateIn: 'Hotel rate in %{city}',
-    rate: 'Hotel %{amount} a night',
+    rate: '%{amount} a night',
     belowHotel: 'The hotel alone comes to %{amount}',
   },
   zh: {
@@ -20,7 +20,7 @@ export const stops = defineTexts({
     field: '第 %{position} 站：%{field}',
     fields: { from: '到达日期', cityId: '城市', destinationName: '城市', hotelRate: '每晚房价' },
     rateIn: '%{city}的酒店房价',
-    rate: '酒店每晚 %{amount}',
+    rate: '每晚 %{amount}',
     belowHotel: '仅住宿就需 %{amount}',
   },
 });

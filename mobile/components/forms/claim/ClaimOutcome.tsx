@@ -93,7 +93,9 @@ export function ClaimOutcome({
         findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
         lines={lines}
       />
-      <ChangeTripOffer claim={form.fields} assessment={form.assessment} />
+      {!form.assessment.findings.some((finding) => finding.lines.includes(openId ?? '')) && (
+        <ChangeTripOffer claim={form.fields} assessment={form.assessment} />
+      )}
       <Notices
         notices={[...notices, ...overReceipt, ...serverNotices]}
         noStandard={noStandard}

@@ -4,6 +4,7 @@ import { isReason } from '@expense-approval/core/rules/review';
 import { tripReason } from '@expense-approval/core/rules/trip';
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
+import { ChangeTripOffer } from '@/components/requests/ChangeTripOffer';
 import { FindingNote } from '@/components/requests/FindingNote';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { useI18n } from '@/hooks/wording/useI18n';
@@ -64,6 +65,7 @@ export function LineReason(props: LineProps & { trip: CountedTrip | null }): Rea
           />
         )}
         {isReason(overReason) && <ShareReason {...props} />}
+        {findings.length > 0 && <ChangeTripOffer claim={form.fields} assessment={form.assessment} />}
       </OverStandardPanel>
     </FieldAnchor>
   );

@@ -1,6 +1,6 @@
 /** A change of an approved trip or leave is a request of its own, which takes the old one's place when approved. */
 import type { Assessment } from '@expense-approval/core/contracts/assessment';
-import type { Fields } from '@expense-approval/core/contracts/fields';
+import { type Fields, tagFields } from '@expense-approval/core/contracts/fields';
 import type { RequestDetail } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { changesBetweenRounds } from '@expense-approval/core/rules/changes';
@@ -27,8 +27,10 @@ export async function linkVersions(
   { id, type, employeeId, status }: RequestRow,
   visible: { fields: Fields; assessment: Assessment },
 ): Promise<Pick<RequestDetail, 'replaces' | 'changedBy'>> {
-  const replacesId = ('replacesId' in visible.fields && visible.fields.replacesId) || null;
-  if (type === 'expense' || (status !== 'approved' && !replacesId)) return {};
+  const tagged = tagFields(type, visible.fields);
+  if (tagged.type === 'expense') return {};
+  const replacesId = tagged.fields.replacesId ?? null;
+  if (status !== 'approved' && !replacesId) return {};
   const links: Pick<RequestDetail, 'replaces' | 'changedBy'> = {};
   for (const other of await selectVersions(scope, { id, type, employeeId, replacesId, readerId: actor.id })) {
     const link = { id: other.id, number: requestNumber(type, other.serial), canOpen: other.canOpen };

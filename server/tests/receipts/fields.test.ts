@@ -138,6 +138,13 @@ describe('the currency', () => {
   });
 });
 
+test.each([
+  ['老街面馆|牛肉面  28.00|合计  28.00', 'meal'],
+  ['City Cabs|Fare  14.50|Total  14.50', 'transport'],
+  ['Harbour Hotel|Room charge  130.00|Total  130.00', 'hotel'],
+  ['Paper Shop|Stapler  4.00|Total  4.00', 'other'],
+])('%s is likely %s', (print, category) => expect(read(print).category).toBe(category));
+
 describe('a Chinese invoice', () => {
   const print =
     '发票代码:012001800311|发票号码:03207675|开票日期:2026年05月08日|名称:示例有限公司|*住宿服务*住宿费  晚  2  1000.00  6%  60.00|' +

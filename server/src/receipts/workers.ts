@@ -4,7 +4,8 @@ import { type WorkerProcess, createWorkerProcess } from './worker-process';
 /** For `readReceipt`, which nobody waits for, so it gives way to the server's calls. */
 export function createReader(): WorkerProcess {
   return createWorkerProcess({
-    taskMilliseconds: 120_000,
+    // Far beyond any receipt's need, since a busy machine leaves it little of the processor.
+    taskMilliseconds: 300_000,
     idleMilliseconds: 60_000,
     priority: constants.priority.PRIORITY_BELOW_NORMAL,
   });

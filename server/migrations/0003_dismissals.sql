@@ -1,2 +1,0 @@
-ALTER TABLE "requests" ADD COLUMN "dismissed_at" timestamp (3) with time zone;--> statement-breakpoint
-CREATE INDEX "requests_counted_leave" ON "requests" USING btree ("org_id","last_day") WHERE type = 'leave' and status in ('pending', 'approved');

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { countedOutlays, unclaimedStay } from '../src/rules/outlays';
+import { countedExpenses, unclaimedStay } from '../src/rules/expenses';
 import { filed, hotel, line, march, meal, review, trip } from './sample';
 
 describe('notices', () => {
@@ -91,7 +91,7 @@ describe("a trip's spending", () => {
     [[hotel(1, march(1), 5)], null],
   ])('offers the first unclaimed nights of 1–6 March (%#)', (lines, stay) => {
     const week = trip({ endDate: march(6) });
-    expect(unclaimedStay(week, countedOutlays({ trips: [week], claims: [filed(lines)] }))).toEqual(stay);
+    expect(unclaimedStay(week, countedExpenses({ trips: [week], claims: [filed(lines)] }))).toEqual(stay);
   });
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { type ReceiptFacts, noFacts } from '../src/contracts/readings';
-import { outlaysOf } from '../src/rules/outlays';
+import { expensesOf } from '../src/rules/expenses';
 import { proposeLine, proposeStay, proposeTrip } from '../src/rules/proposals';
 import { hotel, march, trip } from './sample';
 
@@ -89,7 +89,7 @@ describe('a hotel invoice with no day of arrival, on a trip of 1 to 5 March', ()
     proposeStay(
       { date: sure(march(issued)), nights: nights ? sure(nights) : undefined },
       long,
-      outlaysOf({ tripId: long.id, lines: claimed }, [long], null),
+      expensesOf({ tripId: long.id, lines: claimed }, [long], null),
     );
 
   test('is certain when its nights are the trip’s', () => {

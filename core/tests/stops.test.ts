@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { changesBetween } from '../src/rules/changes';
 import { hotelCost } from '../src/rules/itinerary';
-import { unclaimedStay } from '../src/rules/outlays';
+import { unclaimedStay } from '../src/rules/expenses';
 import { filed, hotel, march, meal, review, reviewPlan, standards, stop, trip } from './sample';
 
 const twoCities = trip({ endDate: march(5), stops: [stop(3, 'hangzhou', 400)] });

@@ -1,15 +1,15 @@
-/** The check during spending. Totals take in every outlay; only the reviewed claim's lines are flagged. */
+/** The check during spending. Totals take in every expense; only the reviewed claim's lines are flagged. */
 import { type Day, monthOf, shiftDay } from '../calendar';
 import { groupBy, unique } from '../collections';
 import type { Finding } from '../contracts/assessment';
 import type { CountedTrip } from '../contracts/reference';
 import type { Category } from '../contracts/vocabulary';
 import { type Decimal, roundMoney, sum, zero } from '../money';
-import { type Outlay, dayAfter, totalOf } from './outlays';
+import { type Expense, dayAfter, totalOf } from './expenses';
 import { type LineStandard, type Policy, allowancesOf, lineStandard } from './standards';
 
-function ownLineIds(outlays: readonly Outlay[]): string[] {
-  return outlays.flatMap((outlay) => outlay.lineId ?? []);
+function ownLineIds(expenses: readonly Expense[]): string[] {
+  return expenses.flatMap((expense) => expense.lineId ?? []);
 }
 
 type StandardOn = (day: Day) => LineStandard | undefined;
@@ -23,15 +23,15 @@ interface Stretch {
 }
 
 /** Spreads each line evenly over its days. Its cost follows the number of lines, however long the stays. */
-function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
+function stretchesOf(expenses: readonly Expense[]): Stretch[] {
   const steps = new Map<Day, Decimal>();
-  for (const outlay of outlays) {
-    const share = outlay.dayCount === 1 ? outlay.base : outlay.base.dividedBy(outlay.dayCount);
-    const until = dayAfter(outlay);
-    steps.set(outlay.date, (steps.get(outlay.date) ?? zero).plus(share));
+  for (const expense of expenses) {
+    const share = expense.dayCount === 1 ? expense.base : expense.base.dividedBy(expense.dayCount);
+    const until = dayAfter(expense);
+    steps.set(expense.date, (steps.get(expense.date) ?? zero).plus(share));
     steps.set(until, (steps.get(until) ?? zero).minus(share));
   }
-  const trips = unique(outlays.map(({ trip }) => trip));
+  const trips = unique(expenses.map(({ trip }) => trip));
   const arrivals = trips.flatMap((trip) => trip?.stops ?? []).flatMap(({ from }) => from ?? []);
   const edges = unique([...steps.keys(), ...arrivals]).sort();
   let running = zero;
@@ -44,18 +44,18 @@ function stretchesOf(outlays: readonly Outlay[]): Stretch[] {
 
 /** One finding for each run of nights that are over by the same amount on the same lines. */
 function nightFindings(
-  own: readonly Outlay[],
+  own: readonly Expense[],
   nights: readonly Stretch[],
   standardOn: StandardOn,
 ): Finding[] {
-  const stays = own.map((outlay) => ({ outlay, checkOut: dayAfter(outlay) }));
+  const stays = own.map((expense) => ({ expense, checkOut: dayAfter(expense) }));
   const findings: Finding[] = [];
   for (const { from, until, total: value } of nights) {
     const limit = standardOn(from)?.limit ?? Infinity;
     if (value <= limit) continue;
-    const covering = stays.filter(({ outlay, checkOut }) => outlay.date <= from && from < checkOut);
+    const covering = stays.filter(({ expense, checkOut }) => expense.date <= from && from < checkOut);
     if (covering.length === 0) continue;
-    const lines = ownLineIds(covering.map(({ outlay }) => outlay));
+    const lines = ownLineIds(covering.map(({ expense }) => expense));
     const to = shiftDay(until, -1);
     const run = findings.at(-1);
     if (
@@ -71,28 +71,28 @@ function nightFindings(
 }
 
 /** The claim's largest lines, as few as leave the rest within the limit. */
-function largestLines(outlays: readonly Outlay[], limit: number): Outlay[] {
-  const largestFirst = outlays
-    .filter((outlay) => outlay.lineId !== null)
+function largestLines(expenses: readonly Expense[], limit: number): Expense[] {
+  const largestFirst = expenses
+    .filter((expense) => expense.lineId !== null)
     // Of equal lines the later is blamed, whatever their order in the claim.
     .sort((a, b) => b.base.comparedTo(a.base) || (a.date + a.lineId < b.date + b.lineId ? 1 : -1));
-  const blamed = new Set<Outlay>();
-  let rest = sum(outlays.map((outlay) => outlay.base));
-  for (const outlay of largestFirst) {
+  const blamed = new Set<Expense>();
+  let rest = sum(expenses.map((expense) => expense.base));
+  for (const expense of largestFirst) {
     if (roundMoney(rest) <= limit) break;
-    blamed.add(outlay);
-    rest = rest.minus(outlay.base);
+    blamed.add(expense);
+    rest = rest.minus(expense.base);
   }
-  return outlays.filter((outlay) => blamed.has(outlay));
+  return expenses.filter((expense) => blamed.has(expense));
 }
 
 /** A finding for each day or month whose total is over the limit. */
 function periodFindings(
   kind: 'day' | 'month',
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
   standardOn: StandardOn,
 ): Finding[] {
-  const periods = groupBy(outlays, ({ date }) => (kind === 'day' ? date : monthOf(date)));
+  const periods = groupBy(expenses, ({ date }) => (kind === 'day' ? date : monthOf(date)));
   return [...periods].flatMap(([from, inPeriod]): Finding[] => {
     const own = inPeriod.find(({ lineId }) => lineId !== null);
     const standard = own && standardOn(own.date);
@@ -113,34 +113,34 @@ function allowanceFindings(
   policy: Policy,
   trip: CountedTrip,
   { category, unit }: LineStandard,
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
   daysOver: readonly Finding[],
 ): Finding[] {
   const limit =
     allowancesOf(policy, trip).find((entry) => entry.category === category)?.allowance ?? Infinity;
-  const value = totalOf(outlays);
+  const value = totalOf(expenses);
   if (value <= limit) return [];
-  const blaming = (blamed: readonly Outlay[]): Finding[] => [
+  const blaming = (blamed: readonly Expense[]): Finding[] => [
     { kind: 'allowance', category, limit, value, lines: ownLineIds(blamed), tripId: trip.id },
   ];
-  if (unit === 'perTrip') return blaming(largestLines(outlays, limit));
+  if (unit === 'perTrip') return blaming(largestLines(expenses, limit));
   const onDaysOver = new Set<string | null>(daysOver.flatMap((finding) => finding.lines));
-  if (totalOf(outlays.filter(({ lineId }) => !onDaysOver.has(lineId))) > limit) return blaming(outlays);
+  if (totalOf(expenses.filter(({ lineId }) => !onDaysOver.has(lineId))) > limit) return blaming(expenses);
   // Those hotel lines already have a finding for their nights, which says the same more exactly.
-  return category === 'hotel' ? [] : blaming(outlays.filter(({ lineId }) => onDaysOver.has(lineId)));
+  return category === 'hotel' ? [] : blaming(expenses.filter(({ lineId }) => onDaysOver.has(lineId)));
 }
 
-export function checkOutlays(
+export function checkExpenses(
   policy: Policy,
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
   claimCityId: string | null,
 ): { findings: Finding[]; noStandard: Category[] } {
   const findings: Finding[] = [];
   const noStandard = new Set<Category>();
-  for (const [category, ofCategory] of groupBy(outlays, (outlay) => outlay.category)) {
+  for (const [category, ofCategory] of groupBy(expenses, (expense) => expense.category)) {
     let nights: Stretch[] | undefined;
-    for (const [trip, group] of groupBy(ofCategory, (outlay) => outlay.trip)) {
-      const own = group.filter((outlay) => outlay.lineId !== null);
+    for (const [trip, group] of groupBy(ofCategory, (expense) => expense.trip)) {
+      const own = group.filter((expense) => expense.lineId !== null);
       if (own.length === 0) continue;
       const standardOn: StandardOn = (day) => lineStandard(policy, category, trip, claimCityId, day);
       const standards = own.map(({ date }) => standardOn(date));
@@ -150,7 +150,7 @@ export function checkOutlays(
       const limited = trip?.stops?.length ? group.filter(({ date }) => standardOn(date)) : group;
       if (category === 'hotel' && !trip?.cancelledAt) {
         // A person sleeps in one bed, so a night's total counts hotel lines on any trip or none. A fee is no stay.
-        nights ??= stretchesOf(ofCategory.filter((outlay) => !outlay.trip?.cancelledAt));
+        nights ??= stretchesOf(ofCategory.filter((expense) => !expense.trip?.cancelledAt));
         const nightsOver = nightFindings(own, nights, standardOn);
         findings.push(...nightsOver);
         if (trip && standard)

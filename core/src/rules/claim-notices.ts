@@ -2,16 +2,16 @@ import type { Day } from '../calendar';
 import { groupBy } from '../collections';
 import type { Notice, TripSpending } from '../contracts/assessment';
 import type { CountedTrip } from '../contracts/reference';
-import { type Outlay, covers } from './outlays';
+import { type Expense, covers } from './expenses';
 import { overlapNotices } from './trip';
 
-function aboutLines(kind: Notice['kind'], outlays: readonly Outlay[], number?: string): Notice[] {
-  const lines = outlays.flatMap((outlay) => outlay.lineId ?? []);
+function aboutLines(kind: Notice['kind'], expenses: readonly Expense[], number?: string): Notice[] {
+  const lines = expenses.flatMap((expense) => expense.lineId ?? []);
   return lines.length > 0 ? [{ kind, lines, ...(number ? { number } : {}) }] : [];
 }
 
-function duplicateLineNotices(outlays: readonly Outlay[]): Notice[] {
-  const priced = outlays.filter(({ typed }) => typed.amount !== null);
+function duplicateLineNotices(expenses: readonly Expense[]): Notice[] {
+  const priced = expenses.filter(({ typed }) => typed.amount !== null);
   const alike = groupBy(priced, ({ date, category, typed }) =>
     [date, category, typed.amount, typed.currency].join(),
   );
@@ -26,7 +26,7 @@ export function overEstimateNotices({ spent, estimate, number }: TripSpending): 
 
 /** A claim's notices, apart from those about its receipts. */
 export function claimNotices(
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
   spending: readonly TripSpending[],
   trips: readonly CountedTrip[],
   today: Day,
@@ -38,12 +38,12 @@ export function claimNotices(
     ),
     ...aboutLines(
       'dateOutsideTrip',
-      outlays.filter(({ trip, date }) => trip && !covers(trip, date)),
+      expenses.filter(({ trip, date }) => trip && !covers(trip, date)),
     ),
     ...aboutLines(
       'futureDate',
-      outlays.filter(({ date }) => date > today),
+      expenses.filter(({ date }) => date > today),
     ),
-    ...duplicateLineNotices(outlays),
+    ...duplicateLineNotices(expenses),
   ];
 }

@@ -6,11 +6,18 @@ import type { FieldError } from '../contracts/problem';
 import type { Reference, Spending } from '../contracts/reference';
 import { limits } from '../limits';
 import { claimTotal } from '../money';
-import { checkOutlays } from './claim-findings';
+import { checkExpenses } from './claim-findings';
 import { claimNotices } from './claim-notices';
 import { checkEntertainment } from './entertainment';
 import { type RatePolicy, unusualRateNotices, withCompanyRate } from './exchange-rates';
-import { type Outlay, approvedTrips, countedOutlays, currentTrip, outlaysOf, tripSpending } from './outlays';
+import {
+  type Expense,
+  approvedTrips,
+  countedExpenses,
+  currentTrip,
+  expensesOf,
+  tripSpending,
+} from './expenses';
 import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
 import { splitClaimNotices } from './split-claims';
 import type { Policy } from './standards';
@@ -61,20 +68,20 @@ export function reviewClaim(
 ): Review {
   const approved = approvedTrips(spending.trips);
   const linked = currentTrip(approved, claim.tripId);
-  const own = outlaysOf(claim, approved, null);
-  const outlays = [...own, ...countedOutlays(spending, requestId)];
-  const isHosting = ({ category }: Outlay): boolean => category === 'entertainment';
-  const hosting = checkEntertainment(reference, outlays.filter(isHosting), claim);
-  const { findings, noStandard } = checkOutlays(
+  const own = expensesOf(claim, approved, null);
+  const expenses = [...own, ...countedExpenses(spending, requestId)];
+  const isHosting = ({ category }: Expense): boolean => category === 'entertainment';
+  const hosting = checkEntertainment(reference, expenses.filter(isHosting), claim);
+  const { findings, noStandard } = checkExpenses(
     reference,
-    outlays.filter((outlay) => !isHosting(outlay)),
+    expenses.filter((expense) => !isHosting(expense)),
     claim.cityId,
   );
   findings.push(...hosting.findings);
   if (hosting.lacksStandard) noStandard.push('entertainment');
-  const trips = unique([linked, ...own.map((outlay) => outlay.trip)]).flatMap((trip) => trip ?? []);
-  const bars = trips.map((trip) => tripSpending(reference, trip, outlays));
-  const notices = claimNotices(outlays, bars, spending.trips, today);
+  const trips = unique([linked, ...own.map((expense) => expense.trip)]).flatMap((trip) => trip ?? []);
+  const bars = trips.map((trip) => tripSpending(reference, trip, expenses));
+  const notices = claimNotices(expenses, bars, spending.trips, today);
   const total = claimTotal(claim.lines);
   notices.push(
     ...unusualRateNotices(claim.lines, reference),

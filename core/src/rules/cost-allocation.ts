@@ -1,7 +1,7 @@
 import type { ClaimFields } from '../contracts/fields';
 import type { CountedTrip } from '../contracts/reference';
 import { apportion } from '../money';
-import { approvedTrips, tripOfLine } from './outlays';
+import { approvedTrips, tripOfLine } from './expenses';
 
 export interface Allocation {
   /** Rounded so that the claim's lines add up to its total. */

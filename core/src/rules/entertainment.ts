@@ -7,7 +7,7 @@ import type { FieldError } from '../contracts/problem';
 import type { CountedTrip } from '../contracts/reference';
 import { Decimal, roundMoney } from '../money';
 import { itineraryOf, stopIndexOn } from './itinerary';
-import { type Outlay, totalOf } from './outlays';
+import { type Expense, totalOf } from './expenses';
 import { type Policy, placeOf, standardFor } from './standards';
 
 /** Where the trip is on that day, or else in the claim's city. */
@@ -23,10 +23,13 @@ export function perPersonLimit(
 }
 
 /** A day's lines, of every claim, against the limit times their largest number of people. */
-function dayFindings(outlays: readonly Outlay[], limitOf: (outlay: Outlay) => number | undefined): Finding[] {
-  const attendees = Math.max(...outlays.map((outlay) => outlay.attendees ?? 0));
-  const value = totalOf(outlays);
-  const own = outlays.filter(({ lineId }) => lineId !== null);
+function dayFindings(
+  expenses: readonly Expense[],
+  limitOf: (expense: Expense) => number | undefined,
+): Finding[] {
+  const attendees = Math.max(...expenses.map((expense) => expense.attendees ?? 0));
+  const value = totalOf(expenses);
+  const own = expenses.filter(({ lineId }) => lineId !== null);
   return [...groupBy(own, limitOf)].flatMap(([each, checked]) => {
     if (each === undefined || attendees === 0) return [];
     const limit = roundMoney(new Decimal(each).times(attendees));
@@ -45,17 +48,19 @@ function guestErrors({ attendees, description }: Line, index: number): FieldErro
   return errors;
 }
 
-/** Takes the entertainment outlays alone. */
+/** Takes the entertainment expenses alone. */
 export function checkEntertainment(
   policy: Policy,
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
   { cityId, lines }: { cityId: string | null; lines: readonly Line[] },
 ): { findings: Finding[]; errors: FieldError[]; lacksStandard: boolean } {
-  const limitOf = ({ trip, date }: Outlay): number | undefined => perPersonLimit(policy, trip, cityId, date);
-  const own = outlays.filter(({ lineId }) => lineId !== null);
-  const limited = new Set(own.filter((outlay) => limitOf(outlay) !== undefined).map(({ lineId }) => lineId));
+  const limitOf = ({ trip, date }: Expense): number | undefined => perPersonLimit(policy, trip, cityId, date);
+  const own = expenses.filter(({ lineId }) => lineId !== null);
+  const limited = new Set(
+    own.filter((expense) => limitOf(expense) !== undefined).map(({ lineId }) => lineId),
+  );
   return {
-    findings: [...groupBy(outlays, ({ date }) => date).values()].flatMap((day) => dayFindings(day, limitOf)),
+    findings: [...groupBy(expenses, ({ date }) => date).values()].flatMap((day) => dayFindings(day, limitOf)),
     errors: lines.flatMap((line, index) => (limited.has(line.id) ? guestErrors(line, index) : [])),
     lacksStandard: limited.size < own.length,
   };

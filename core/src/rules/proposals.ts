@@ -6,7 +6,7 @@ import type { CountedTrip } from '../contracts/reference';
 import type { Category } from '../contracts/vocabulary';
 import { limits } from '../limits';
 import { Decimal, roundMoney, sum } from '../money';
-import { type Outlay, covers, unclaimedStay } from './outlays';
+import { type Expense, covers, unclaimedStay } from './expenses';
 
 export interface Proposed<Value> {
   value: Value;
@@ -103,14 +103,14 @@ export function proposeTrip(days: readonly Day[], trips: readonly CountedTrip[])
 
 /**
  * The check-in and nights of a hotel's invoice that names no day of arrival. It is issued at check-out or
- * later, so its own date is not the stay's. `outlays` has the stays that are claimed already.
+ * later, so its own date is not the stay's. `expenses` has the stays that are claimed already.
  */
 export function proposeStay(
   { date, nights }: LineProposal,
   trip: CountedTrip | undefined,
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
 ): Pick<LineProposal, 'date' | 'nights'> {
-  const free = trip && unclaimedStay(trip, outlays);
+  const free = trip && unclaimedStay(trip, expenses);
   if (!free) {
     const checkIn = date && { value: shiftDay(date.value, -(nights?.value ?? 1)), isCertain: false };
     return { date: checkIn, nights: nights ?? { value: 1, isCertain: false } };

@@ -8,7 +8,7 @@ import { type TransportClass, standardCategories, transportLevels } from '../con
 import { roundMoney, sum } from '../money';
 import { listedCityNotices } from './destinations';
 import { arrivalErrors, isNamed, itineraryOf, placeErrors, destinationOf } from './itinerary';
-import { countedOutlays, totalOf } from './outlays';
+import { countedExpenses, totalOf } from './expenses';
 import { findReplaced } from './replacement';
 import {
   type Review,
@@ -77,14 +77,14 @@ function claimedFindings(
 ): Finding[] {
   const formerIds = [replaced.id, ...(replaced.formerIds ?? [])];
   const approved = { ...replaced, stops: [], ...change, formerIds };
-  const outlays = countedOutlays({
+  const expenses = countedExpenses({
     trips: trips.map((trip) => (trip === replaced ? approved : trip)),
     claims,
   });
   return allowancesOf(reference, approved).flatMap(({ category, allowance: limit }): Finding[] => {
     const value = totalOf(
-      outlays
-        .filter((outlay) => outlay.trip === approved && outlay.category === category)
+      expenses
+        .filter((expense) => expense.trip === approved && expense.category === category)
         .filter(({ date }) => lineStandard(reference, category, approved, null, date)),
     );
     return value > limit ? [{ kind: 'allowance', category, limit, value, lines: [] }] : [];

@@ -1,5 +1,5 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
-import { approvedTrips } from '@expense-approval/core/rules/outlays';
+import { approvedTrips } from '@expense-approval/core/rules/expenses';
 import type { ReactNode } from 'react';
 import { ClaimForm } from '@/components/forms/claim/ClaimForm';
 import { FormLoader } from '@/components/forms/FormLoader';

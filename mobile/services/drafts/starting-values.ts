@@ -4,7 +4,7 @@ import { lineSchema } from '@expense-approval/core/contracts/fields';
 import type { CountedTrip, Reference, Spending } from '@expense-approval/core/contracts/reference';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { countedOutlays, covers, unclaimedStay } from '@expense-approval/core/rules/outlays';
+import { countedExpenses, covers, unclaimedStay } from '@expense-approval/core/rules/expenses';
 import { randomUUID } from 'expo-crypto';
 import { type LineValues, type ValuesOf, asTyped, emptyFieldsOf, lineValues, valuesOf } from './values';
 
@@ -34,7 +34,7 @@ export function firstLineFor(
   currency: string,
   today: Day,
 ): LineValues {
-  const stay = trip.hotelRate === null ? null : unclaimedStay(trip, countedOutlays(spending));
+  const stay = trip.hotelRate === null ? null : unclaimedStay(trip, countedExpenses(spending));
   return stay
     ? { ...blankLine(stay.date, currency), category: 'hotel', nights: String(stay.nights) }
     : blankLine(likelyDate(trip, today), currency);

@@ -1,6 +1,6 @@
 import { shiftDay } from '@expense-approval/core/calendar';
 import { reviewClaim } from '@expense-approval/core/rules/claim';
-import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
+import { countedExpenses, tripSpending } from '@expense-approval/core/rules/expenses';
 import { reviewTrip } from '@expense-approval/core/rules/trip';
 import { expect } from 'vitest';
 import { Chance } from '../../../scripts/chance';
@@ -54,7 +54,7 @@ test.for(['first', 'second'])(
     expect(findings).toBeGreaterThan(10);
     for (const trip of spending.trips.filter(({ status }) => status === 'approved')) {
       const { spending: bars } = await employee.get(`/trips/${trip.id}`);
-      expect(bars).toEqual([tripSpending(reference, trip, countedOutlays(spending))]);
+      expect(bars).toEqual([tripSpending(reference, trip, countedExpenses(spending))]);
     }
   },
 );

@@ -2,7 +2,7 @@ import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
 import { completeLine, reviewClaim } from '@expense-approval/core/rules/claim';
-import { approvedTrips } from '@expense-approval/core/rules/outlays';
+import { approvedTrips } from '@expense-approval/core/rules/expenses';
 import type { Review } from '@expense-approval/core/rules/review';
 import type { ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';

@@ -1,5 +1,5 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
-import { approvedTrips, currentTrip } from '@expense-approval/core/rules/outlays';
+import { approvedTrips, currentTrip } from '@expense-approval/core/rules/expenses';
 import type { ReactNode } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { TextField } from '@/components/fields/TextField';

@@ -3,11 +3,11 @@ import { categories } from '@expense-approval/core/contracts/vocabulary';
 import { perPersonLimit } from '@expense-approval/core/rules/entertainment';
 import {
   approvedTrips,
-  countedOutlays,
-  outlaysOf,
+  countedExpenses,
+  expensesOf,
   tripOfLine,
   unclaimedStay,
-} from '@expense-approval/core/rules/outlays';
+} from '@expense-approval/core/rules/expenses';
 import { type LineStandard, lineStandard } from '@expense-approval/core/rules/standards';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -41,11 +41,11 @@ import { markIfUncertain } from './uncertain-field';
 
 function StayOffer({ form, line, trip, spending }: LineProps & { trip: CountedTrip }): ReactNode {
   const { t, formatDay } = useI18n();
-  const claimed = countedOutlays(spending, form.draft.id);
+  const claimed = countedExpenses(spending, form.draft.id);
   const otherStays = form.fields.lines.filter(({ id, category }) => id !== line.id && category === 'hotel');
   const stay = unclaimedStay(trip, [
     ...claimed,
-    ...outlaysOf({ tripId: trip.id, lines: otherStays }, [trip], null),
+    ...expensesOf({ tripId: trip.id, lines: otherStays }, [trip], null),
   ]);
   if (!stay || (stay.date === line.date && String(stay.nights) === line.nights)) return null;
   const offered = { date: stay.date, nights: String(stay.nights) };

@@ -6,11 +6,11 @@ import type { CountedTrip, Spending } from '@expense-approval/core/contracts/ref
 import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
 import {
   approvedTrips,
-  countedOutlays,
+  countedExpenses,
   currentTrip,
-  outlaysOf,
+  expensesOf,
   tripOfLine,
-} from '@expense-approval/core/rules/outlays';
+} from '@expense-approval/core/rules/expenses';
 import {
   type LineProposal,
   proposeLine,
@@ -58,7 +58,7 @@ function withStays(entries: Entry[], tripId: string | null, draftId: string, spe
     .sort((a, b) => issued(a).localeCompare(issued(b)));
   if (open.length === 0) return entries;
   const trips = approvedTrips(spending.trips);
-  const claimed = countedOutlays(spending, draftId);
+  const claimed = countedExpenses(spending, draftId);
   const lines = entries.filter(({ lacksStay }) => !lacksStay).map(expected);
   const settled = new Map<Entry, Entry>();
   for (const entry of open) {
@@ -67,7 +67,7 @@ function withStays(entries: Entry[], tripId: string | null, draftId: string, spe
     const stay = proposeStay(
       { date: proposal.date, nights: ownNights ? { value: ownNights, isCertain: true } : proposal.nights },
       tripOfLine(trips, tripId, { date: proposal.date?.value ?? null, category: null }) ?? undefined,
-      [...claimed, ...outlaysOf({ tripId, lines }, trips, null)],
+      [...claimed, ...expensesOf({ tripId, lines }, trips, null)],
     );
     const withStay = { ...entry, proposal: { ...proposal, ...stay } };
     settled.set(entry, withStay);

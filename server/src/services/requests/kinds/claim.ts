@@ -5,7 +5,7 @@ import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/core/rules/claim';
 import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
 import { noCompanyRateNotices, rateOf, withCompanyRate } from '@expense-approval/core/rules/exchange-rates';
-import { countedOutlays, currentTrip, tripSpending } from '@expense-approval/core/rules/outlays';
+import { countedExpenses, currentTrip, tripSpending } from '@expense-approval/core/rules/expenses';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
 import { relatedSpending } from '../counted';
@@ -78,10 +78,10 @@ export const claimKind: RequestKind<ClaimFields> = {
     const days = assessment.spending.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
     if (days.length === 0) return assessment;
     const around = await relatedSpending(scope, employeeId, { from: days[0], to: days.at(-1) });
-    const outlays = countedOutlays(around);
+    const expenses = countedExpenses(around);
     const spending = assessment.spending.map((atSubmit) => {
       const trip = currentTrip(around.trips, atSubmit.tripId);
-      return trip ? tripSpending(reference, trip, outlays) : atSubmit;
+      return trip ? tripSpending(reference, trip, expenses) : atSubmit;
     });
     return { ...assessment, spending };
   },

@@ -1,7 +1,7 @@
 import type { TripFields } from '@expense-approval/core/contracts/fields';
 import { overEstimateNotices } from '@expense-approval/core/rules/claim-notices';
 import { itineraryOf, destinationOf } from '@expense-approval/core/rules/itinerary';
-import { countedOutlays, tripSpending } from '@expense-approval/core/rules/outlays';
+import { countedExpenses, tripSpending } from '@expense-approval/core/rules/expenses';
 import { reviewTrip, tripReason } from '@expense-approval/core/rules/trip';
 import { relatedSpending } from '../counted';
 import { type RequestKind, namesOf } from './kind';
@@ -38,7 +38,7 @@ export const tripKind: RequestKind<TripFields> = {
     const around = await relatedSpending(scope, employeeId, { tripId: requestId });
     const trip = around.trips.find(({ id }) => id === requestId);
     if (!trip) return assessment;
-    const spending = tripSpending(reference, trip, countedOutlays(around));
+    const spending = tripSpending(reference, trip, countedExpenses(around));
     return {
       ...assessment,
       spending: [spending],

@@ -9,7 +9,7 @@ import { type Decimal, baseAmount, roundMoney, sum } from '../money';
 import { destinationOf, stopIndexOn } from './itinerary';
 import { type Policy, allowancesOf } from './standards';
 
-export interface Outlay {
+export interface Expense {
   /** Set on the lines of the claim under review. */
   lineId: string | null;
   /** Set on the lines of every other claim. */
@@ -63,11 +63,11 @@ export function tripOfLine(
 type Filed = { tripId: string | null; lines: readonly (CountedClaim['lines'][number] & { id?: string })[] };
 
 /** A line with no date or category yet is left out. */
-export function outlaysOf(
+export function expensesOf(
   filed: Filed,
   approved: readonly CountedTrip[],
   claim: CountedClaim | null,
-): Outlay[] {
+): Expense[] {
   return filed.lines.flatMap((line) => {
     const { date, category } = line;
     if (!date || !category) return [];
@@ -85,25 +85,25 @@ export function outlaysOf(
   });
 }
 
-export function countedOutlays(spending: Spending, exceptClaimId?: string): Outlay[] {
+export function countedExpenses(spending: Spending, exceptClaimId?: string): Expense[] {
   const approved = approvedTrips(spending.trips);
   return spending.claims.flatMap((claim) =>
-    claim.id === exceptClaimId ? [] : outlaysOf(claim, approved, claim),
+    claim.id === exceptClaimId ? [] : expensesOf(claim, approved, claim),
   );
 }
 
 /** The day after the last one that a line covers: a hotel's check-out. */
-export function dayAfter({ date, dayCount }: Outlay): Day {
+export function dayAfter({ date, dayCount }: Expense): Day {
   return shiftDay(date, dayCount);
 }
 
-export function totalOf(outlays: readonly Outlay[]): number {
-  return roundMoney(sum(outlays.map((outlay) => outlay.base)));
+export function totalOf(expenses: readonly Expense[]): number {
+  return roundMoney(sum(expenses.map((expense) => expense.base)));
 }
 
 /** Spent against allowed on one trip, for its bars. */
-export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonly Outlay[]): TripSpending {
-  const onTrip = outlays.filter((outlay) => outlay.trip?.id === trip.id);
+export function tripSpending(policy: Policy, trip: CountedTrip, expenses: readonly Expense[]): TripSpending {
+  const onTrip = expenses.filter((expense) => expense.trip?.id === trip.id);
   const allowances = allowancesOf(policy, trip);
   return {
     tripId: trip.id,
@@ -119,11 +119,11 @@ export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonl
     categories: categories
       .map((category) => ({
         category,
-        spent: totalOf(onTrip.filter((outlay) => outlay.category === category)),
+        spent: totalOf(onTrip.filter((expense) => expense.category === category)),
         allowance: allowances.find((entry) => entry.category === category)?.allowance ?? null,
       }))
       .filter(({ spent, allowance }) => spent > 0 || allowance !== null),
-    claims: [...groupBy(onTrip, (outlay) => outlay.claim)].flatMap(([claim, ofClaim]) =>
+    claims: [...groupBy(onTrip, (expense) => expense.claim)].flatMap(([claim, ofClaim]) =>
       claim
         ? {
             id: claim.id,
@@ -140,11 +140,11 @@ export function tripSpending(policy: Policy, trip: CountedTrip, outlays: readonl
 /** The first run of a trip's nights that no hotel line covers yet, within one stop, for the form to offer. */
 export function unclaimedStay(
   trip: CountedTrip,
-  outlays: readonly Outlay[],
+  expenses: readonly Expense[],
 ): { date: Day; nights: number } | null {
-  const stays = outlays
+  const stays = expenses
     .filter(({ category }) => category === 'hotel')
-    .map((outlay) => ({ checkIn: outlay.date, checkOut: dayAfter(outlay) }));
+    .map((expense) => ({ checkIn: expense.date, checkOut: dayAfter(expense) }));
   const isClaimed = (night: Day): boolean =>
     stays.some(({ checkIn, checkOut }) => checkIn <= night && night < checkOut);
   const nights = consecutiveDays(trip.startDate, nightsBetween(trip.startDate, trip.endDate));

@@ -130,7 +130,7 @@ test('splitting each line in two changes no finding but for the lines that it na
         }));
       });
       const [split, whole] = [review(parts, setting), review(lines, setting)];
-      const excesses = ({ findings }) => findings.map(({ lines: _, ...excess }) => excess);
+      const excesses = ({ findings }) => findings.map((finding) => ({ ...finding, lines: [] }));
       expect(excesses(split)).toEqual(excesses(whole));
       // Fares are blamed largest first, so a part may take another's place.
       const exceptFares = (flags) => flags.filter((_, at) => parts[at].category !== 'transport');

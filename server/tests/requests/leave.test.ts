@@ -79,11 +79,15 @@ test('days are charged to their own year, and each year must cover its share', a
   expect(await balanceOf(employee, 2027)).toBe('10 − 3 used − 2 pending = 5');
 });
 
-test('a make-up Sunday is a working day, and days are fixed at submit', async ({ company, employee }) => {
+test('a make-up Sunday is a working day, and stays one when the leave is recounted', async ({
+  company,
+  employee,
+}) => {
   const leave = await employee.submitLeave({ start: '2027-02-08', end: '2027-02-15' });
+  expect(leave.days).toBe(2);
   await company.import({ holidays: 'date,name,kind\n2027-02-15,Extra day,holiday' });
-  expect((await company.approveFully(leave)).days).toBe(2);
-  expect(await balanceOf(employee)).toBe('10 − 5 used − 0 pending = 5');
+  expect((await company.approveFully(leave)).days).toBe(1);
+  expect(await balanceOf(employee)).toBe('10 − 4 used − 0 pending = 6');
 });
 
 test('days approved here add to the imported ones, and survive a new import', async ({

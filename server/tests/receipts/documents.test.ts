@@ -66,6 +66,13 @@ describe('reading a document', () => {
     ['UBL in Latin-1', Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${ubl}`, 'latin1')],
   ])('%s', async (_, bytes) => expect(await read(xml, bytes)).toMatchObject(europeanFacts));
 
+  test.each([
+    ['UBL', ubl.replaceAll(/(?<=<\/?)Invoice\b/g, 'CreditNote')],
+    ['CII', crossIndustry.replace('</ram:ID>', '</ram:ID><ram:TypeCode>381</ram:TypeCode>')],
+  ])('a credit note in %s is money owed back', async (_, text) => {
+    expect(await read(xml, text)).toMatchObject({ total: -119, tax: -19 });
+  });
+
   test("a PDF's attached XML wins over its print", async () => {
     const bytes = await writePdf((page) => {
       page.addPage().text('Total 999.00');

@@ -32,6 +32,7 @@ describe('amounts', () => {
     ['¥1,200', 120000],
     ['金额:20:00', 2000],
     ['12,-', 1200],
+    ['₹1,23,456.00', 12345600],
     ['09/03/2026 12:41 6% ****2825 7.50', 750],
   ])('%s is %i cents', (text, cents) => {
     expect(amountsIn(text).map((amount) => amount.cents)).toEqual([cents]);
@@ -72,10 +73,30 @@ describe('the total', () => {
     ['it has no label', 'Ticket  EUR 10,30', 10.3],
     ['its label is over it', '票价  燃油附加费  合计|CNY 980.00  CNY 70.00  CNY 1050.00', 1050],
     ['a larger deposit was paid before', 'Deposit  1,222.32|Mastercard  200.00|Total  200.00', 200],
+    ['it is a refund', 'REFUND|Total  45.00|Visa  45.00', 45],
+    ['it is below zero', 'Total  -45.00|Visa  -45.00', 45],
+    ['the invoice cancels another', '价税合计(大写)  (负数)陆佰圆整  (小写)¥-600.00', 600],
+    ['a tip may be written in', 'Subtotal  37.00|Tax  3.00|Total  40.00|Tip  ____|Total  ____', 40],
   ])('is uncertain where %s', (_, print, total) => {
     const facts = read(print);
     expect(facts.total).toBe(total);
     expect(facts.certain).not.toContain('total');
+  });
+
+  test('is uncertain in a currency with three decimals', () => {
+    expect(read('Total  KWD 12.500|Visa  KWD 12.500').certain).not.toContain('total');
+  });
+
+  test('is uncertain in a file of two invoices, though the first has a QR code', () => {
+    const invoice = (number: string) => `发票号码:${number}|价税合计(大写)  陆佰圆整  (小写)¥600.00`;
+    const [first, second] = ['26332000000012345678', '26332000000012345679'];
+    const code = invoiceInVatCode(`01,32,,${first},600.00,20260309,,0000`);
+    expect(read(`${invoice(first)}|${invoice(first)}`, code).certain).toContain('total');
+    expect(read(`${invoice(first)}|${invoice(second)}`, code).certain).not.toContain('total');
+  });
+
+  test('is read beside a remark of a million characters', () => {
+    expect(read('', { total: 1, descriptions: ['发'.repeat(1_000_000)] }).total).toBe(1);
   });
 
   test('text with no amount, date or number says nothing', () => {
@@ -189,6 +210,18 @@ describe('the same invoice', () => {
 
   test("is not another day's sale with a till's short number", () => {
     expect(same(fare('1023'), fare('1023').replace('19/03', '20/04'))).toBe(false);
+  });
+
+  test.each(['12345 Main Street', '10115 Berlin', '555-123-4567', 'Keep receipt 1-800-555-0199'])(
+    'is not every sale of a shop that prints “%s” under its heading',
+    (line) => {
+      const slip = (day: string) => `Cafe Roma|Receipt|${line}|${day}/03/2026 08:15|Total  ${day}.00`;
+      expect(same(slip('19'), slip('20'))).toBe(false);
+    },
+  );
+
+  test('is known by a number under its heading', () => {
+    expect(read('Invoice No  Date|48213  19/03/2026|Total  20.00').invoiceNumber).toBe('48213');
   });
 
   test('with no number is known by seller, date, time and total', () => {

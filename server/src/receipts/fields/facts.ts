@@ -11,6 +11,7 @@ import { amountsIn } from './amounts';
 import { categoryOf } from './category';
 import { currencyOn } from './currency';
 import { daysOn } from './days';
+import { hasSeveralInvoices, isPrintInDoubt } from './doubts';
 import type { InvoiceData } from './invoice-data';
 import { invoiceKeysOf } from './invoice-keys';
 import { invoiceNumberOn } from './invoice-number';
@@ -25,6 +26,9 @@ export interface Evidence {
   /** When the file was uploaded, which no purchase can be after. */
   today: Day;
 }
+
+/** Searched for the currency and category. The time that takes can grow with the square of the length. */
+const mostCharacters = 20_000;
 
 const toCents = (amount: number | undefined): number | undefined =>
   amount === undefined ? undefined : Math.round(amount * 100);
@@ -51,7 +55,9 @@ function rowsOfRemarks(descriptions: string[]): Row[] {
 }
 
 export function factsFrom({ data, rows, today }: Evidence): ReceiptFacts {
-  const text = [...(data.descriptions ?? []), data.seller ?? '', ...rows.map((row) => row.text)].join('\n');
+  const text = [...(data.descriptions ?? []), data.seller ?? '', ...rows.map((row) => row.text)]
+    .join('\n')
+    .slice(0, mostCharacters);
   const printedNumber = invoiceNumberOn(rows);
 
   const [net, statedTax] = [toCents(data.net), toCents(data.tax)];
@@ -85,8 +91,11 @@ export function factsFrom({ data, rows, today }: Evidence): ReceiptFacts {
   if (found.total === null && found.date === null && found.invoiceNumber === null) return noFacts;
 
   const isTotalCertain =
-    statedTotal !== undefined ||
-    (printed?.confirmed === true && (net === undefined || taxByNet !== undefined));
+    !hasSeveralInvoices(rows) &&
+    (statedTotal !== undefined ||
+      (printed?.confirmed === true &&
+        !isPrintInDoubt(rows) &&
+        (net === undefined || taxByNet !== undefined)));
   const isCertain: Record<ReadingField, boolean> = {
     date: data.date !== undefined || days.confirmed,
     total: isTotalCertain,

@@ -16,13 +16,17 @@ const labels = [
   String.raw`(?:booking|confirmation|reservation)[ .-]{0,2}${numberWord}|账单号|帐单号|订单号|订单编号|流水号|交易单号|小票号|电子客票号码`,
 ].map((label) => new RegExp(`(?:${label})[ .:#]*`, 'gi'));
 
+/** A shop prints these by the word "Receipt", and as a number they would make all its sales one invoice. */
+const phoneNumber = /^(1-)?\d{3}[.-]\d{3}[.-]\d{4}$/;
+const address = /^\d+ \p{L}/u;
+
 function numberAtStartOf(text: string | undefined): string | undefined {
   const found = /^[A-Z\d](?:[\w/-]|\.(?=\d{3}|\d-)){2,38}[A-Z\d](?![\w%]|[.,:]\d)/i.exec(text ?? '')?.[0];
   const isDate = datesIn(text ?? '').some(
     ({ start, end, separator, isPlain }) =>
       start === 0 && end >= (found?.length ?? 0) && (separator ?? isPlain),
   );
-  return found && /\d.*\d.*\d/.test(found) && !isDate ? found : undefined;
+  return found && /\d.*\d.*\d/.test(found) && !isDate && !phoneNumber.test(found) ? found : undefined;
 }
 
 function afterLabel(rows: Row[], label: RegExp): string | undefined {
@@ -31,7 +35,8 @@ function afterLabel(rows: Row[], label: RegExp): string | undefined {
       row.text.slice(match.index + match[0].length),
     );
     const headings = row.cells.filter(({ text }) => text.replace(label, '') === '');
-    return [...beside, ...headings.map((heading) => cellBelow(rows, index, heading)?.text)];
+    const below = headings.flatMap((heading) => cellBelow(rows, index, heading)?.text ?? []);
+    return [...beside, ...below.filter((text) => !address.test(text))];
   });
   return places.map(numberAtStartOf).find(Boolean);
 }

@@ -89,6 +89,8 @@ const dialects: Dialect[] = [
   },
 ];
 
+const creditNoteType = '381';
+
 function amountOf(text: string | undefined): number | undefined {
   const digits = text?.replace(/[¥￥,\s]/g, '');
   return digits && /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : undefined;
@@ -109,8 +111,23 @@ function nightsOf(root: XmlElement): number | undefined {
   return Number.isInteger(nights) && nights > 0 ? nights : undefined;
 }
 
+/** A European credit note states its amounts without a sign, and says by its type that they are owed back. */
+function isCreditNote(root: XmlElement): boolean {
+  const type = textAt(
+    root,
+    'InvoiceTypeCode',
+    'ExchangedDocument/TypeCode',
+    'HeaderExchangedDocument/TypeCode',
+  );
+  return root.name === 'CreditNote' || type === creditNoteType;
+}
+
 function dataIn(root: XmlElement, dialect: Dialect): InvoiceData {
   const text = (field: Field | OptionalField): string | undefined => textAt(root, ...(dialect[field] ?? []));
+  const signed = (field: 'total' | 'net' | 'tax'): number | undefined => {
+    const amount = amountOf(text(field));
+    return amount && isCreditNote(root) ? -Math.abs(amount) : amount;
+  };
   const currency = dialect.currency ? text('currency')?.toUpperCase() : 'CNY';
   const descriptions = (dialect.descriptions ?? [])
     .flatMap((path) => select(root, path))
@@ -120,9 +137,9 @@ function dataIn(root: XmlElement, dialect: Dialect): InvoiceData {
     invoiceNumber: text('invoiceNumber'),
     invoiceCode: text('invoiceCode'),
     date: dateOf(text('date')),
-    total: amountOf(text('total')),
-    net: amountOf(text('net')),
-    tax: amountOf(text('tax')),
+    total: signed('total'),
+    net: signed('net'),
+    tax: signed('tax'),
     currency: currencyCodes.find((code) => code === currency),
     seller: text('seller'),
     serviceDate: dateOf(text('serviceDate')),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { tripsToExtend } from '../src/rules/replacement';
-import { filed, hotel, line, march, meal, review, reviewPlan, seeded, stop, trip } from './sample';
+import { filed, hotel, line, march, meal, review, reviewPlan, seeded, standards, stop, trip } from './sample';
 
 test('“Change the trip” is for a flagged night or day beyond it, and for no other excess', () => {
   const offers = (lines, tripId = 'trip') =>
@@ -11,6 +11,37 @@ test('“Change the trip” is for a flagged night or day beyond it, and for no 
   expect(offers([meal(300, march(3)), meal(60, march(4))])).toBe(1);
   expect(offers([hotel(1450, march(1), 2)])).toBe(0);
   expect(offers([meal(60, march(4))])).toBe(0);
+});
+
+const dinner = (amount, day) =>
+  line('entertainment', amount, march(day), { attendees: 2, description: 'Mr Li' });
+const hosting = {
+  ...standards[0],
+  cityTier: 1,
+  category: 'entertainment',
+  limitAmount: 300,
+  unit: 'perPerson',
+};
+
+test('a dear dinner after the trip is flagged, but a longer trip would not help it', () => {
+  const lines = [dinner(900, 4)];
+  const reviewed = review(lines, { standards: [hosting] });
+  expect(reviewed.flagged).toEqual([true]);
+  expect(tripsToExtend({ tripId: 'trip', lines }, reviewed)).toEqual([]);
+});
+
+test.each([
+  ['entertainment', [hosting]],
+  ['entertainment', []],
+  ['other', []],
+])('a cancelled trip allows no %s, with a standard or without (%#)', (category, standards) => {
+  const trips = [trip({ cancelledAt: '2027-02-20T00:00:00Z', allowances: [] })];
+  const reviewed = review([line(category, 200, march(1))], { trips, standards });
+  expect(reviewed).toMatchObject({
+    findings: [{ kind: 'allowance', category, limit: 0, value: 200 }],
+    noStandard: [],
+    spending: [{ categories: [{ category, spent: 200, allowance: 0 }] }],
+  });
 });
 
 test('a fee on a cancelled trip is flagged, and is no stay in a night of another trip', () => {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { changesBetween } from '../src/rules/changes';
 import { hotelCost } from '../src/rules/itinerary';
 import { unclaimedStay } from '../src/rules/expenses';
-import { filed, hotel, march, meal, review, reviewPlan, standards, stop, trip } from './sample';
+import { filed, hotel, line, march, meal, review, reviewPlan, standards, stop, trip } from './sample';
 
 const twoCities = trip({ endDate: march(5), stops: [stop(3, 'hangzhou', 400)] });
 const allowed = (plan, setting = {}) =>
@@ -57,6 +57,15 @@ test('a stop with no standard is not checked, and takes nothing from the othersâ
   const others = [filed([hotel(5000, march(3), 2)], { tripId: 'trip' })];
   expect(flagsOn(twoCities, [hotel(1000, march(1), 2)], { ...setting, others })).toEqual([false]);
   expect(flagsOn(twoCities, [hotel(501, march(2)), hotel(5000, march(3))], setting)).toEqual([true, false]);
+});
+
+test('a limit for the whole trip holds at a stop that has none of its own', () => {
+  const setting = {
+    standards: standards.filter((row) => row.cityTier !== 2 || row.category !== 'transport'),
+  };
+  const fares = (back) => [line('transport', 1400, march(1)), line('transport', back, march(5))];
+  expect(flagsOn(twoCities, fares(1600), setting)).toEqual([false, false]);
+  expect(flagsOn(twoCities, fares(1601), setting)).toEqual([false, true]);
 });
 
 test.each([

@@ -135,6 +135,12 @@ export const assessmentSchema = z.object({
   notices: z.array(noticeSchema),
   noStandard: z.array(z.enum(categories)),
   allowances: z.array(allowanceSchema).describe("A trip's allowances"),
+  perPersonLimits: z
+    .array(z.number().nullable())
+    .optional()
+    .describe(
+      "A trip's limits for entertainment, from the destination on. Where it has none, today's applies",
+    ),
   spending: z.array(tripSpendingSchema).describe('An approved trip, or each trip that a claim is on'),
   charges: z.array(leaveChargeSchema).describe("A leave request's days by year"),
 });

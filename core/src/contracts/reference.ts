@@ -1,6 +1,6 @@
 /** What the rules need to know besides the request itself. The device keeps a copy for its live check. */
 import * as z from 'zod';
-import { allowanceSchema } from './assessment';
+import { allowanceSchema, assessmentSchema } from './assessment';
 import { lineSchema, leaveFieldsSchema, tripFieldsSchema } from './fields';
 import { currencySchema, daySchema, filter } from './primitives';
 import { approverPoolSchema, chainSchema } from './route';
@@ -79,6 +79,7 @@ const countedTripSchema = z.object({
   endDate: z.string(),
   estimatedTotal: z.number(),
   allowances: z.array(allowanceSchema).optional().describe('The limits stored at its submit'),
+  perPersonLimits: assessmentSchema.shape.perPersonLimits,
   formerIds: z
     .array(z.string())
     .optional()

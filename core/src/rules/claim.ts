@@ -70,7 +70,9 @@ export function reviewClaim(
   const linked = currentTrip(approved, claim.tripId);
   const own = expensesOf(claim, approved, null);
   const expenses = [...own, ...countedExpenses(spending, requestId)];
-  const isHosting = ({ category }: Expense): boolean => category === 'entertainment';
+  // On a cancelled trip it is a fee like any other.
+  const isHosting = ({ category, trip }: Expense): boolean =>
+    category === 'entertainment' && !trip?.cancelledAt;
   const hosting = checkEntertainment(reference, expenses.filter(isHosting), claim);
   const { findings, noStandard } = checkExpenses(
     reference,

@@ -1,14 +1,34 @@
 /** Entertainment is limited for each person and day, on a trip or off it. It is no part of a trip's allowances. */
 import type { Day } from '../calendar';
 import { groupBy } from '../collections';
-import type { Finding } from '../contracts/assessment';
-import type { Line } from '../contracts/fields';
+import type { Destination, Finding } from '../contracts/assessment';
+import type { Line, TripFields } from '../contracts/fields';
 import type { FieldError } from '../contracts/problem';
 import type { CountedTrip } from '../contracts/reference';
 import { Decimal, roundMoney } from '../money';
-import { itineraryOf, stopIndexOn } from './itinerary';
+import { isSamePlace, itineraryOf, stopIndexOn } from './itinerary';
 import { type Expense, totalOf } from './expenses';
-import { type Policy, placeOf, standardFor } from './standards';
+import { type Place, type Policy, placeOf, standardFor } from './standards';
+
+function currentLimit(policy: Policy, place: Place | null): number | undefined {
+  return standardFor(policy, place, 'entertainment')?.limitAmount;
+}
+
+/** The limit that a trip has stored for a place, or else today's. */
+function limitAt(policy: Policy, stop: Destination, trip?: CountedTrip): number | undefined {
+  const kept = trip?.perPersonLimits?.[itineraryOf(trip).findIndex((was) => isSamePlace(was, stop))];
+  return kept ?? currentLimit(policy, placeOf(policy, stop.cityId, stop.destinationName));
+}
+
+/** For a trip to store, one for each stop. A change keeps those of the cities that it keeps. */
+export function perPersonLimitsOf(
+  policy: Policy,
+  trip: TripFields,
+  replaced?: CountedTrip,
+): (number | null)[] | undefined {
+  const limits = itineraryOf(trip).map((stop) => limitAt(policy, stop, replaced) ?? null);
+  return limits.some((limit) => limit !== null) ? limits : undefined;
+}
 
 /** Where the trip is on that day, or else in the claim's city. */
 export function perPersonLimit(
@@ -17,9 +37,9 @@ export function perPersonLimit(
   claimCityId: string | null,
   day: Day | null,
 ): number | undefined {
+  if (trip?.cancelledAt) return undefined;
   const stop = trip && itineraryOf(trip)[stopIndexOn(trip, day ?? trip.startDate)];
-  const place = stop ? placeOf(policy, stop.cityId, stop.destinationName) : placeOf(policy, claimCityId);
-  return standardFor(policy, place, 'entertainment')?.limitAmount;
+  return stop ? limitAt(policy, stop, trip) : currentLimit(policy, placeOf(policy, claimCityId));
 }
 
 /** A day's lines, of every claim, against the limit times their largest number of people. */

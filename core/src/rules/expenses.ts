@@ -122,7 +122,7 @@ export function tripSpending(policy: Policy, trip: CountedTrip, expenses: readon
         spent: totalOf(onTrip.filter((expense) => expense.category === category)),
         allowance: allowances.find((entry) => entry.category === category)?.allowance ?? null,
       }))
-      .filter(({ spent, allowance }) => spent > 0 || allowance !== null),
+      .filter(({ spent, allowance }) => spent > 0 || (allowance !== null && !trip.cancelledAt)),
     claims: [...groupBy(onTrip, (expense) => expense.claim)].flatMap(([claim, ofClaim]) =>
       claim
         ? {

@@ -65,7 +65,8 @@ export function tripsToExtend(
     ({ startDate, endDate, cancelledAt }) =>
       !cancelledAt &&
       flagged.some(({ date, category, nights }) => {
-        if (!date) return false;
+        // Entertainment is limited for each day, however long the trip.
+        if (!date || category === 'entertainment') return false;
         if (date < startDate || date > endDate) return tripId !== null;
         return category === 'hotel' && shiftDay(date, nights ?? 1) > endDate;
       }),

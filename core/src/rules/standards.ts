@@ -2,7 +2,7 @@ import type { Day } from '../calendar';
 import type { Allowance, Limit, Destination } from '../contracts/assessment';
 import type { TripFields } from '../contracts/fields';
 import type { CountedTrip, Reference, Standard } from '../contracts/reference';
-import { type Category, type StandardUnit, standardCategories } from '../contracts/vocabulary';
+import { type Category, type StandardUnit, categories, standardCategories } from '../contracts/vocabulary';
 import { Decimal, roundMoney, sum } from '../money';
 import { isSamePlace, itineraryOf, stopIndexOn } from './itinerary';
 
@@ -96,12 +96,17 @@ export function tripAllowances(policy: Policy, trip: TripFields, replaced?: Coun
   });
 }
 
-/** A trip keeps the limits of its submit. A device's copy from an earlier release lacks them until it syncs. */
-export function allowancesOf(policy: Policy, trip: CountedTrip): Allowance[] {
-  const allowances = trip.allowances ?? tripAllowances(policy, trip);
+/**
+ * A trip keeps the limits of its submit. A device's copy from an earlier release lacks them until it syncs.
+ * A cancelled trip allows nothing, also in a category that has no standard.
+ */
+export function allowancesOf(
+  policy: Policy,
+  trip: CountedTrip,
+): (Omit<Allowance, 'category'> & { category: Category })[] {
   return trip.cancelledAt
-    ? allowances.map(({ category }) => ({ category, limit: 0, unit: 'perTrip', allowance: 0 }))
-    : allowances;
+    ? categories.map((category) => ({ category, limit: 0, unit: 'perTrip', allowance: 0 }))
+    : (trip.allowances ?? tripAllowances(policy, trip));
 }
 
 export interface LineStandard {
@@ -123,7 +128,8 @@ export function lineStandard(
 ): LineStandard | undefined {
   if (trip) {
     const kept = allowancesOf(policy, trip).find((allowance) => allowance.category === category);
-    const atStop = kept?.byStop ? kept.byStop[stopIndexOn(trip, day ?? trip.startDate)] : kept;
+    const byStop = kept?.unit === 'perTrip' ? undefined : kept?.byStop;
+    const atStop = byStop ? byStop[stopIndexOn(trip, day ?? trip.startDate)] : kept;
     if (!kept || !atStop) return undefined;
     const { limit, unit } = atStop.unit === 'perTrip' ? kept : atStop;
     return { category: kept.category, limit, unit, isLowest: false };

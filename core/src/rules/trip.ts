@@ -8,6 +8,7 @@ import { type TransportClass, standardCategories, transportLevels } from '../con
 import { roundMoney, sum } from '../money';
 import { listedCityNotices } from './destinations';
 import { arrivalErrors, isNamed, itineraryOf, placeErrors, destinationOf } from './itinerary';
+import { perPersonLimitsOf } from './entertainment';
 import { countedExpenses, totalOf } from './expenses';
 import { findReplaced } from './replacement';
 import {
@@ -107,6 +108,7 @@ export function reviewTrip(trip: TripFields, context: TripContext): Review {
   const total = trip.estimatedTotal ?? 0;
 
   const allowances = planned ? tripAllowances(reference, trip, replaced) : [];
+  const perPersonLimits = planned && perPersonLimitsOf(reference, trip, replaced);
   const findings = [
     ...rateFindings(reference, trip, replaced),
     ...classFindings(reference, trip, replaced),
@@ -137,7 +139,16 @@ export function reviewTrip(trip: TripFields, context: TripContext): Review {
   const routing = replaced && { routedTotal: Math.max(total, replaced.estimatedTotal) };
 
   return {
-    assessment: { ...emptyAssessment, total, ...routing, findings, notices, noStandard, allowances },
+    assessment: {
+      ...emptyAssessment,
+      total,
+      ...routing,
+      findings,
+      notices,
+      noStandard,
+      allowances,
+      ...(perPersonLimits && { perPersonLimits }),
+    },
     errors: [
       ...replacementErrors,
       ...itinerary.flatMap((stop, index) =>

@@ -92,6 +92,21 @@ test("a day's entertainment is summed over lines, claims and trips, against the 
   expect(second.findings).toMatchObject([{ limit: 1200, value: 1201, attendees: 4 }]);
 });
 
+test('a trip keeps its limit for entertainment, through a change too', async ({ company, employee }) => {
+  await company.import(perPerson);
+  const old = await company.approvedTrip();
+  await company.import({ standards: perPerson.standards.replaceAll('300', '200') });
+  const limitsOn = async (date) => {
+    const fields = await employee.claimFields([dinner(1201, 4, { date })]);
+    return (await employee.save('expense', fields)).findings.map(({ limit }) => limit);
+  };
+  expect([await limitsOn('2027-03-02'), await limitsOn('2027-03-04')]).toEqual([[1200], [800]]);
+
+  await company.approveFully(await employee.submitTrip({ endDate: '2027-03-04', replacesId: old.id }));
+  expect(await limitsOn('2027-03-04')).toEqual([1200]);
+  expect((await employee.get('/spending')).trips).toMatchObject([{ perPersonLimits: [300] }]);
+});
+
 test('entertainment needs its people and guests only where it has a standard', async ({
   company,
   employee,

@@ -29,7 +29,7 @@ function spendingOf(rows: readonly CountedRow[]): Spending {
   } of rows) {
     if (claim) spending.claims.push({ id, number: requestNumber('expense', serial), status, ...claim });
     if (trip) {
-      const { fields, allowances, formerIds, cancelledAt } = trip;
+      const { fields, allowances, perPersonLimits, formerIds, cancelledAt } = trip;
       // Submit made sure of the dates and the estimate.
       spending.trips.push({
         id,
@@ -37,6 +37,7 @@ function spendingOf(rows: readonly CountedRow[]): Spending {
         status,
         ...fields,
         allowances,
+        ...(perPersonLimits && { perPersonLimits }),
         ...(formerIds && { formerIds }),
         ...(cancelledAt && { cancelledAt: new Date(cancelledAt).toISOString() }),
       } as CountedTrip);

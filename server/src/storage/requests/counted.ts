@@ -45,6 +45,7 @@ const formerTrips = sql`case when requests.replaces_id is not null then (
 interface TripRow {
   fields: TripFields;
   allowances: Allowance[];
+  perPersonLimits: (number | null)[] | null;
   formerIds: string[] | null;
   cancelledAt: string | null;
 }
@@ -53,6 +54,7 @@ const tripOrClaim = {
   request: identity,
   trip: sql<TripRow | null>`case when requests.type = 'trip' then
     json_build_object('fields', requests.fields, 'allowances', (select assessment -> 'allowances' from ${submittedRound}),
+      'perPersonLimits', (select assessment -> 'perPersonLimits' from ${submittedRound}),
       'formerIds', ${formerTrips}, 'cancelledAt', requests.cancelled_at) end`,
   claim: sql<Pick<CountedClaim, 'title' | 'tripId' | 'lines'> | null>`case when requests.type = 'expense' then
     json_build_object('title', requests.headline -> 'title', 'tripId', requests.trip_id, 'lines', ${submittedLines}) end`,

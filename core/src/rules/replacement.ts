@@ -35,8 +35,10 @@ export function findReplaced<Request extends Counted>(
   return { replaced, errors: rival && rival.id !== requestId ? [{ path, code: 'changePending' }] : [] };
 }
 
+type Standing = Pick<AnyRequest, 'type' | 'status' | 'replacedById'> & { cancelledAt: string | Date | null };
+
 /** An approved trip or leave that has been neither replaced nor cancelled. */
-export function isInForce({ type, status, replacedById, cancelledAt }: AnyRequest): boolean {
+export function isInForce({ type, status, replacedById, cancelledAt }: Standing): boolean {
   return type !== 'expense' && status === 'approved' && !replacedById && !cancelledAt;
 }
 

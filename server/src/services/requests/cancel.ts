@@ -3,12 +3,12 @@ import { unique } from '@expense-approval/core/collections';
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type CancelObstacle, cancelObstacle, isInForce } from '@expense-approval/core/rules/replacement';
 import { commentErrors } from '@expense-approval/core/rules/status';
-import { lockApplicantOf } from '../../storage/locks';
 import { saveCancellation } from '../../storage/requests/replacements';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
-import { Refusal, notFound } from '../refusal';
-import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
+import { Refusal } from '../refusal';
+import { actAsApplicant } from './applicant-action';
+import type { ChangeCommand } from './change';
 import { view } from './view';
 
 const obstacles: Record<CancelObstacle, string> = {
@@ -23,20 +23,13 @@ export function cancelRequest(
   actor: Actor,
   command: ChangeCommand & ActionBody,
 ): Promise<AnyRequest> {
-  const named = { ...command, action: 'cancel' };
-  return changeRequest(
-    backend,
-    actor,
-    named,
-    (scope) => lockApplicantOf(scope, { requestId: command.id }),
-    async (context, stored) => {
-      if (!stored) throw notFound();
+  return actAsApplicant(backend, actor, command, {
+    name: 'cancel',
+    appliesTo: isInForce,
+    async perform(context, stored) {
       const { scope, directory, now } = context;
       const { request, timeline } = stored;
       const shown = await view(context, stored);
-      if (command.version !== request.version || !isInForce(shown)) throw alreadyProcessed();
-      if (request.employeeId !== actor.id)
-        throw new Refusal('notYourStep', 'Only its applicant can cancel a request');
       const obstacle = cancelObstacle(shown, dayIn(directory.organisation.timeZone, now));
       if (obstacle) throw new Refusal(obstacle, obstacles[obstacle]);
       const errors = commentErrors('cancel', command.comment);
@@ -50,5 +43,5 @@ export function cancelRequest(
       await saveCancellation(scope, cancelled, entry, unique(approverIds));
       return view(context, { ...stored, request: cancelled, timeline: [...timeline, entry] });
     },
-  );
+  });
 }

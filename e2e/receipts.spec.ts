@@ -117,6 +117,13 @@ test('large photos that are still being prepared at a reload are kept', async ({
   await page.evaluate(() => void (window.createImageBitmap = () => new Promise(() => {})));
   await attach(page, 'Photos', photos);
   await expect(page.getByText('Preparing 3 files…')).toBeVisible();
+  const storedOriginals = async () => {
+    const { name } = (await indexedDB.databases()).find((database) => database.name.startsWith('originals'));
+    const answer = (request) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    return answer((await answer(indexedDB.open(name))).transaction('files').objectStore('files').count());
+  };
+  await expect.poll(() => page.evaluate(storedOriginals)).toBe(3);
   await page.reload();
   await expect(button(page, 'Open file 3 of 3')).toBeVisible();
   expect((await storedFiles(company, await finish(page, 'Save draft'))).files).toHaveLength(3);

@@ -86,7 +86,9 @@ for (const language of ['en', 'zh'] as const) {
         section(page, `${requests.fields.receiptFileIds}: ${changes[kind]}`).getByRole('button');
       await expect(receipts('added')).toHaveCount(1);
       await expectAccessible(page);
-      const opened = page.waitForResponse(new RegExp(`/files/${fields.lines[0].receiptFileIds[0]}$`));
+      const opened = page.waitForResponse(
+        new RegExp(`/files/${fields.lines[0].receiptFileIds[0]}\\?page=1$`),
+      );
       await receipts('removed').click();
       expect((await opened).status()).toBe(200);
     });

@@ -19,6 +19,8 @@ export type PlaceFiles<Type extends RequestType> = (
 
 /** A decoded photo takes some 50 MB. */
 const onePictureAtATime = pLimit(1);
+/** Until a file is stored a restart loses it, but each is in memory meanwhile. */
+const severalAtATime = pLimit(12);
 
 function markPending(handle: DraftHandle, fileId: string, stage: 'storing' | 'shrinking' | null): void {
   const { [fileId]: _, ...others } = handle.getState().pendingFiles;
@@ -70,10 +72,10 @@ export async function attachFiles<Type extends RequestType>(
   for (const fileId of fileIds) markPending(handle, fileId, 'storing');
   void store.edit(handle, place(handle.draft.values, fileIds));
   // All are stored before any is shrunk, which takes far longer.
-  for (const { file, fileId } of picked) {
+  await severalAtATime.map(picked, ({ file, fileId }) => {
     const vault = isDocument(file.mime) ? store.receipts : store.originals;
-    await vault.keep(fileId, file).catch(() => giveUp(store, handle, fileId, 'notStored'));
-  }
+    return vault.keep(fileId, file).catch(() => giveUp(store, handle, fileId, 'notStored'));
+  });
   await Promise.all(fileIds.map((fileId) => prepareFile(store, handle, fileId)));
 }
 

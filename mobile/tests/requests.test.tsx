@@ -3,6 +3,7 @@ import { pollMs } from '@/services/queries';
 import { pathOf } from '../../server/tests/support/client';
 import { codes } from '../../server/tests/support/sample-company';
 import {
+  device,
   currentPath,
   launchAs,
   navigate,
@@ -77,19 +78,23 @@ test('deleting a draft asks first, and takes it off the server and the list', as
 });
 
 test.each([
-  ['detail', pathOf, 'Delete'],
-  ['form', ({ id }) => `/trips/form?id=${id}`, 'Delete draft'],
+  ['detail', pathOf, 'Delete', 'This request was already processed'],
+  ['form', ({ id }) => `/trips/form?id=${id}`, 'Delete draft', /already submitted on another device, as TR-/],
 ])(
-  'deleting, from its %s, a draft that was submitted elsewhere says "already processed" and reloads',
-  async (_, linkTo, button) => {
+  'deleting, from its %s, a draft that was submitted elsewhere says so and reloads',
+  async (_, linkTo, button, message) => {
     const company = await newCompany();
     const employee = await company.as('employee');
     const draft = await employee.save('trip', await employee.tripFields());
     await launchAs(company, 'employee', linkTo(draft));
     await press(button);
-    await employee.act(draft, 'submit');
+    // At the last moment, or the screen's own fetch could learn of it first.
+    device.intercept = async (call, send) => {
+      if (call.method === 'DELETE') await employee.act(draft, 'submit');
+      return send();
+    };
     fireEvent.press((await section('Delete this draft?')).getByRole('button', { name: 'Delete' }));
-    await screen.findAllByText('This request was already processed');
+    await screen.findAllByText(message);
     await screen.findByRole('button', { name: 'Withdraw' });
     expect(currentPath()).toBe(pathOf(draft));
   },

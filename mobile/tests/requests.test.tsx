@@ -126,8 +126,10 @@ test('each finding and notice of a claim is worded with its figures and lines', 
     twin,
   ];
   await launchAs(company, 'employee', pathOf(await employee.submitClaim(lines, { tripId: trip.id })));
-  expect(await screen.findByLabelText('Over standard')).toHaveTextContent(
-    /Hotel, nights of 1 Mar – 2 Mar 2027CNY 550.00 a night is CNY 50.00 over the limit of CNY 500.00.Reason · Expense 1Trade fair week.*Meals on this tripCNY 320.00 in all is CNY 20.00 over the allowance of CNY 300.00.Reason · Expense 2/,
+  await waitFor(() =>
+    expect(screen.getByLabelText('Over standard')).toHaveTextContent(
+      /Hotel, nights of 1 Mar – 2 Mar 2027CNY 550.00 a night is CNY 50.00 over the limit of CNY 500.00.Reason · Expense 1Trade fair week.*Meals on this tripCNY 320.00 in all is CNY 20.00 over the allowance of CNY 300.00.Reason · Expense 2/,
+    ),
   );
   for (const sentence of [
     'Spending on the trip, CNY 1,450.00, is CNY 450.00 over its approved estimate of CNY 1,000.00.',
@@ -165,7 +167,7 @@ test('the largest claim draws its first lines, and the rest on request', async (
     receiptFileIds,
   }));
   await launchAs(company, 'employee', pathOf(await employee.submitClaim(lines)));
-  expect(await screen.findByLabelText('Expenses (200)')).toHaveTextContent(/TotalCNY 201.00$/);
+  await waitFor(() => expect(screen.getByLabelText('Expenses (200)')).toHaveTextContent(/TotalCNY 201.00$/));
   expect(screen.getAllByText(/^Fare/)).toHaveLength(15);
   for (const count of [50, 50, 50, 35]) fireEvent.press(screen.getByLabelText(`Show ${count} more`));
   expect(screen.getAllByText(/^Fare/)).toHaveLength(200);

@@ -19,3 +19,10 @@ export const phoneOptions = {
   locale: 'en-GB',
   timezoneId: 'Asia/Shanghai',
 } satisfies BrowserContextOptions;
+
+export const deskOptions = {
+  ...phoneOptions,
+  viewport: { width: 1440, height: 900 },
+  isMobile: false,
+  hasTouch: false,
+} satisfies BrowserContextOptions;

@@ -1,5 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import type { Company } from '../../server/tests/support/company';
 import { createCompany, type RemoteServer } from '../../server/tests/support/remote';
 
@@ -16,7 +22,7 @@ interface Fixtures {
   /** Opens the app at a path such as `/trips` as one who signed in earlier, in `page` unless given another. */
   signIn(who: string, path?: string, on?: Page): Promise<Page>;
   /** A page in another browser, with storage of its own. */
-  newDevice(options?: { language?: Language; timezoneId?: string }): Promise<Page>;
+  newDevice(options?: { language?: Language } & BrowserContextOptions): Promise<Page>;
 }
 
 /** A script error or a breach of the content security policy fails the test that caused it. */

@@ -18,6 +18,9 @@ export const sizes = {
   tallControl: 52,
   textArea: 80,
   column: 680,
+  fullWidth: 1280,
+  /** The narrowest window that gets the desk layout. */
+  desk: 1000,
   dialog: 400,
   chart: 160,
 } as const;

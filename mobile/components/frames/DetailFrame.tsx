@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { tabStop } from '@/components/kit/scrolling/tab-stop';
+import { useColumn } from './FullWidth';
 import { Header, type BackProps } from './Header';
 import { useRefresh } from './refresh';
 import { contentStyle, Screen } from './Screen';
@@ -18,6 +19,7 @@ interface Props<Data> extends BackProps {
 
 export function DetailFrame<Data>({ query, trailing, actions, children, ...header }: Props<Data>): ReactNode {
   const refresh = useRefresh(query);
+  const width = useColumn();
   const data = readableData(query);
   return (
     <Screen
@@ -36,7 +38,7 @@ export function DetailFrame<Data>({ query, trailing, actions, children, ...heade
     >
       <ScrollView
         {...tabStop}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, width]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh.control}
       >

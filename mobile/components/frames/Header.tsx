@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/kit/buttons/IconButton';
 import { Text } from '@/components/kit/text/Text';
-import { column, sizes, space, textGrowth } from '@/constants/theme';
+import { sizes, space, textGrowth } from '@/constants/theme';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useLargeText } from '@/hooks/device/useLargeText';
 import type { Link } from '@/services/links';
+import { useColumn } from './FullWidth';
 
 export interface BackProps {
   /** Where back leads when the screen was opened by a link or a reload. Home unless given. */
@@ -25,8 +26,9 @@ interface BarProps {
 }
 
 export function HeaderBar({ title, leading, trailing }: BarProps & { leading: ReactNode }): ReactNode {
+  const width = useColumn();
   return (
-    <View style={styles.bar}>
+    <View style={[width, styles.bar]}>
       <View style={styles.side}>{leading}</View>
       <Text role="heading" variant="barTitle" numberOfLines={1} style={styles.centredTitle}>
         {title}
@@ -50,8 +52,9 @@ interface LargeProps extends BarProps, BackProps {
 /** A large title on the left, for lists and tabs. */
 export function LargeHeader({ title, count, trailing, isTab, parent }: LargeProps): ReactNode {
   const titleNeedsRoom = useLargeText();
+  const width = useColumn();
   return (
-    <View style={[styles.bar, styles.large, isTab && styles.tab]}>
+    <View style={[width, styles.bar, styles.large, isTab && styles.tab]}>
       {!isTab && <BackButton parent={parent} />}
       <View style={styles.titles}>
         <Text role="heading" variant="listTitle" numberOfLines={2} style={styles.shrink}>
@@ -69,7 +72,7 @@ export function LargeHeader({ title, count, trailing, isTab, parent }: LargeProp
 }
 
 const styles = StyleSheet.create({
-  bar: { ...column, flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.target, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
   centredTitle: { flexShrink: 1, maxWidth: '52%', textAlign: 'center' },

@@ -2,9 +2,10 @@ import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'reac
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';
 import { IconButton } from '@/components/kit/buttons/IconButton';
-import { column, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
+import { useColumn } from './FullWidth';
 import { LargeHeader, type BackProps } from './Header';
 import { useRefresh } from './refresh';
 import { contentStyle, Screen } from './Screen';
@@ -52,6 +53,7 @@ export function ListFrame<Item>({
   ...header
 }: Props<Item>): ReactNode {
   const { t } = useI18n();
+  const width = useColumn();
   const online = useOnline();
   const refresh = useRefresh(query, refreshIntro);
   const hasMore = online && Boolean(query.hasNextPage);
@@ -77,13 +79,13 @@ export function ListFrame<Item>({
 
   return (
     <Screen header={<LargeHeader {...header} trailing={trailing} />}>
-      {filters ? <View style={styles.filters}>{filters}</View> : null}
+      {filters ? <View style={[width, styles.filters]}>{filters}</View> : null}
       <FlatList
         ref={list}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, width]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh.control}
         onEndReached={query.error ? undefined : loadMore}
@@ -113,6 +115,6 @@ export function ListFrame<Item>({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.xs },
-  filters: { ...column, gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  filters: { gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.xs },
   intro: { gap: space.md },
 });

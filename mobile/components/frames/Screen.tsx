@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '@/constants/theme';
 import { keepToastsAbove } from '@/services/toast';
+import { useColumn } from './FullWidth';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 /** What every frame stands on: safe areas, the keyboard, the offline banner and the action bar. */
 export function Screen({ header, actions, children }: Props): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const width = useColumn();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = aboveTabBar ? 0 : bottom;
   const contentInset = actions ? 0 : paddingBottom;
@@ -39,7 +41,7 @@ export function Screen({ header, actions, children }: Props): ReactNode {
         </View>
         {actions ? (
           <View style={[styles.actionBar, { paddingBottom }]}>
-            <View style={styles.actions}>{actions}</View>
+            <View style={[width, styles.actions]}>{actions}</View>
           </View>
         ) : null}
       </View>
@@ -61,5 +63,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   fill: { flex: 1 },
   actionBar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
-  actions: { ...column, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  actions: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
 });

@@ -17,6 +17,7 @@ export const limits = {
   text: 500,
   title: 100,
   shortestReason: 5,
+  commentsPerRequest: 200,
   shortestPassword: 8,
   passwordBytes: 72,
   jsonBytes: 1024 * 1024,

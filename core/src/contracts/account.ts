@@ -99,8 +99,21 @@ export const deviceTokenSchema = z.strictObject({
   platform: z.enum(['ios', 'android', 'web']),
 });
 
-const notificationEvents = ['assigned', 'approved', 'rejected', 'returned', 'cancelled'] as const;
+const notificationEvents = [
+  'assigned',
+  'approved',
+  'rejected',
+  'returned',
+  'cancelled',
+  'approverCommented',
+  'applicantCommented',
+] as const;
 export type NotificationEvent = (typeof notificationEvents)[number];
+
+/** The others go to the applicant. */
+export function isForApprover(event: NotificationEvent): boolean {
+  return ['assigned', 'cancelled', 'applicantCommented'].includes(event);
+}
 
 const notificationSchema = z.object({
   id: z.number(),
@@ -108,7 +121,7 @@ const notificationSchema = z.object({
   requestId: z.string(),
   type: z.enum(requestTypes),
   number: z.string(),
-  actorName: z.string().describe('The applicant for `assigned`, else the approver'),
+  actorName: z.string().describe('Whose action it is about'),
   at: momentSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;

@@ -26,19 +26,22 @@ export function textSchema(limit: number): z.ZodString {
     .refine((text) => characterCount(text) <= limit, { error: 'tooLong', params: { limit } });
 }
 
-function positiveDecimal(places: number, below: number): z.ZodNumber {
-  return z
-    .number('notANumber')
-    .positive('notPositive')
-    .lt(below)
-    .refine((value) => new Decimal(value).decimalPlaces() <= places, {
-      error: 'tooManyDecimals',
-      params: { limit: places },
-    });
+function decimal(number: z.ZodNumber, places: number, below: number): z.ZodNumber {
+  return number.lt(below).refine((value) => new Decimal(value).decimalPlaces() <= places, {
+    error: 'tooManyDecimals',
+    params: { limit: places },
+  });
 }
 
-export const amountSchema = positiveDecimal(limits.amountPlaces, limits.amount);
-export const rateSchema = positiveDecimal(limits.ratePlaces, limits.rate);
+const positive = z.number('notANumber').positive('notPositive');
+
+export const amountSchema = decimal(positive, limits.amountPlaces, limits.amount);
+export const amountOrZeroSchema = decimal(
+  z.number('notANumber').nonnegative('negative'),
+  limits.amountPlaces,
+  limits.amount,
+);
+export const rateSchema = decimal(positive, limits.ratePlaces, limits.rate);
 
 export const currencySchema = z
   .string()

@@ -106,6 +106,7 @@ const countedClaimSchema = z.object({
       })
       .extend({
         tripId: z.string().nullish().describe('The trip that it was on at submit'),
+        reducedTo: z.number().nullish().describe('What a reduced line counts as, in the base currency'),
       }),
   ),
 });

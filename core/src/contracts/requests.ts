@@ -1,6 +1,7 @@
 /** Requests as the API answers them, and the calls that list, save and move them. */
 import * as z from 'zod';
 import { limits } from '../limits';
+import { questionSchema, reductionSchema } from './approving';
 import {
   assessmentSchema,
   findingSchema,
@@ -22,9 +23,9 @@ export type ActionBody = z.infer<typeof actionBodySchema>;
 
 const timelineEntrySchema = z.object({
   id: z.string(),
-  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel']),
+  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel', 'comment']),
   round: z.number(),
-  step: z.number().describe("0 for the applicant's own actions"),
+  step: z.number().describe("0 for a comment, and for the applicant's own actions"),
   role: z.enum(approverRoles).nullable(),
   actorId: z.string().nullable(),
   actorName: z.string().nullable(),
@@ -39,6 +40,7 @@ const timelineEntrySchema = z.object({
     .optional()
     .describe('On `recount`, after a change of holidays'),
   charges: z.array(leaveChargeSchema).optional().describe('On `recount`: the days by year from then on'),
+  reductions: z.array(reductionSchema).optional().describe('On `approve`: those that this approver made'),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
@@ -77,6 +79,11 @@ const headerSchema = z.object({
   dismissedAt: momentSchema.nullable().describe('When the applicant set a returned request aside'),
   replacedById: z.string().nullable().describe('The approved change that took the place of a trip or leave'),
   cancelledAt: momentSchema.nullable().describe('When the applicant called off an approved trip or leave'),
+  question: questionSchema.optional(),
+  approvedTotal: z
+    .number()
+    .optional()
+    .describe("A claim's total less its reductions. A list's row has it only if there are any"),
 });
 export type RequestHeader = z.infer<typeof headerSchema>;
 
@@ -128,6 +135,10 @@ const detailSchema = headerSchema.extend({
     .optional()
     .describe('For a change: the request that it names, and what differs from that'),
   changedBy: versionLinkSchema.optional().describe('Its pending or approved change'),
+  reductions: z
+    .array(reductionSchema)
+    .optional()
+    .describe('On a claim: those in force, in the order of its lines'),
   files: z.array(fileRefSchema.extend({ reading: readingSchema.optional().describe('On a claim') })),
   allowed: z
     .array(z.enum([...actions, 'edit', 'delete', 'dismiss', 'change', 'cancel']))
@@ -181,6 +192,7 @@ const inboxItemSchema = summarySchema.extend({
   decision: z.enum(decisions).nullable().describe("The reader's last decision on it"),
   decidedAt: momentSchema.nullable(),
   receiptNotices: z.array(z.enum(receiptNoticeKinds)).optional().describe('Absent when it has none'),
+  clean: z.boolean().optional().describe('On the pending tab: whether `onlyIfClean` would approve it'),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
 

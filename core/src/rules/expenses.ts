@@ -5,7 +5,7 @@ import type { TripSpending } from '../contracts/assessment';
 import type { Line } from '../contracts/fields';
 import type { CountedClaim, CountedTrip, Spending } from '../contracts/reference';
 import { type Category, categories } from '../contracts/vocabulary';
-import { type Decimal, baseAmount, roundMoney, sum } from '../money';
+import { Decimal, baseAmount, roundMoney, sum } from '../money';
 import { destinationOf, stopIndexOn } from './itinerary';
 import { type Policy, allowancesOf } from './standards';
 
@@ -78,7 +78,7 @@ export function expensesOf(
       date,
       category,
       dayCount: category === 'hotel' ? (line.nights ?? 1) : 1,
-      base: baseAmount(line),
+      base: typeof line.reducedTo === 'number' ? new Decimal(line.reducedTo) : baseAmount(line),
       attendees: line.attendees,
       typed: line,
     };

@@ -14,6 +14,7 @@ const marks: Record<TimelineEntry['action'], Pick<StepItem, 'icon' | 'tone'>> = 
   replace: { icon: 'swap-vertical', tone: 'neutral' },
   cancel: { icon: 'close-circle-outline', tone: 'neutral' },
   recount: { icon: 'calendar-blank', tone: 'neutral' },
+  comment: { icon: 'comment-text-outline', tone: 'neutral' },
   approve: { icon: 'check', tone: 'success' },
   return: { icon: 'undo-variant', tone: 'warning' },
   reject: { icon: 'close', tone: 'error' },

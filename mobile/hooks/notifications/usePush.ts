@@ -1,4 +1,4 @@
-import type { Notification } from '@expense-approval/core/contracts/account';
+import { isForApprover, type Notification } from '@expense-approval/core/contracts/account';
 import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -19,7 +19,7 @@ import { useEmployee, useMe } from '@/hooks/account/useMe';
 import { useRouter } from '@/hooks/navigation/useRouter';
 
 function linkOf({ event, type, requestId: id }: Notification): Link {
-  return event === 'assigned' || event === 'cancelled' ? reviewLink({ type, id }) : requestLink({ type, id });
+  return isForApprover(event) ? reviewLink({ type, id }) : requestLink({ type, id });
 }
 
 function isShown(state: NavigationState | undefined, requestId: string): boolean {

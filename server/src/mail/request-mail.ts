@@ -1,4 +1,5 @@
 import type { NotificationEvent } from '@expense-approval/core/contracts/account';
+import type { Reduction } from '@expense-approval/core/contracts/approving';
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { formatMoney } from '@expense-approval/core/money';
@@ -13,6 +14,7 @@ export interface RequestNews {
   /** The trip's cities in order, or the leave's type. */
   subjects: { name: string; nameZh: string | null }[];
   currency: string;
+  reduced?: { approvedTotal: number; reductions: Reduction[] };
   comment: string | null;
   link: string;
 }
@@ -25,6 +27,8 @@ const english = {
     rejected: (who: string, what: string) => `${who} rejected your ${what}`,
     returned: (who: string, what: string) => `${who} returned your ${what} for changes`,
     cancelled: (who: string, what: string) => `${who} cancelled their ${what}`,
+    approverCommented: (who: string, what: string) => `${who} commented on your ${what}`,
+    applicantCommented: (who: string, what: string) => `${who} commented on their ${what}`,
   },
   title: { trip: 'Purpose: ', expense: 'Title: ', leave: 'Reason: ' },
   total: { trip: 'Estimated total: ', expense: 'Total: ', leave: 'Working days: ' },
@@ -35,6 +39,19 @@ const english = {
   isChange: 'It changes a request that was already approved.',
   comment: 'Comment:',
   whyCancelled: 'Why:',
+  message: 'They wrote:',
+  approvedLess: (who: string, what: string) => `${who} approved your ${what} at a reduced amount`,
+  claimed: 'Claimed: ',
+  approved: 'Approved: ',
+  categories: {
+    hotel: 'hotel',
+    transport: 'transport',
+    meal: 'meals',
+    other: 'other',
+    entertainment: 'entertainment',
+  },
+  reduction: (line: number, category: string, from: string, to: string) =>
+    `Line ${line}, ${category}, was reduced from ${from} to ${to}:`,
   open: 'Open it:',
 };
 
@@ -46,6 +63,8 @@ const chinese: typeof english = {
     rejected: (who, what) => `${who}已驳回你的${what}`,
     returned: (who, what) => `${who}已退回你的${what}，请修改`,
     cancelled: (who, what) => `${who}已取消其${what}`,
+    approverCommented: (who, what) => `${who}在你的${what} 中留言`,
+    applicantCommented: (who, what) => `${who}在其${what} 中留言`,
   },
   title: { trip: '出差事由：', expense: '标题：', leave: '请假事由：' },
   total: { trip: '预计总额：', expense: '合计：', leave: '工作日：' },
@@ -56,6 +75,12 @@ const chinese: typeof english = {
   isChange: '这是对已通过申请的变更。',
   comment: '审批意见：',
   whyCancelled: '取消原因：',
+  message: '留言：',
+  approvedLess: (who, what) => `${who}已同意你的${what}，金额有核减`,
+  claimed: '申报金额：',
+  approved: '核准金额：',
+  categories: { hotel: '住宿', transport: '交通', meal: '餐费', other: '其他', entertainment: '业务招待' },
+  reduction: (line, category, from, to) => `第 ${line} 笔（${category}）由 ${from} 核减为 ${to}：`,
   open: '查看详情：',
 };
 
@@ -70,24 +95,41 @@ function quoted(text: string): string[] {
   return text.split(lineBreaks).map((line) => `> ${line}`);
 }
 
+function reductionLines(reduction: Reduction, words: typeof english): string[] {
+  const { line, category, currency, claimedAmount, amount, reason } = reduction;
+  const [from, to] = [formatMoney(claimedAmount, currency), formatMoney(amount, currency)];
+  return [words.reduction(line, words.categories[category], from, to), ...quoted(reason)];
+}
+
+function commentLabel(event: NotificationEvent, words: typeof english): string {
+  if (event === 'cancelled') return words.whyCancelled;
+  return event === 'approverCommented' || event === 'applicantCommented' ? words.message : words.comment;
+}
+
 function word(news: RequestNews, language: Language): Wording {
-  const { type, headline, subjects, comment } = news;
+  const { type, headline, subjects, comment, reduced } = news;
   const words = language === 'zh' ? chinese : english;
   const names = subjects.map(({ name, nameZh }) => (language === 'zh' ? nameZh : null) ?? name);
-  const subject = oneLine(words.events[news.event](news.actorName, `${words.types[type]} ${news.number}`));
+  const sentence = reduced && news.event === 'approved' ? words.approvedLess : words.events[news.event];
+  const subject = oneLine(sentence(news.actorName, `${words.types[type]} ${news.number}`));
   const days = [...new Set([headline.startDate, headline.endDate])].filter(Boolean);
   const facts: [label: string, value: string | null | undefined][] = [
     [words.title[type], headline.title],
     [type === 'leave' ? words.leaveType : words.destination, names.join(' → ')],
     [words.dates, days.join(' – ')],
-    [words.total[type], type === 'leave' ? `${headline.total}` : formatMoney(headline.total, news.currency)],
+    [
+      reduced ? words.claimed : words.total[type],
+      type === 'leave' ? `${headline.total}` : formatMoney(headline.total, news.currency),
+    ],
+    [words.approved, reduced && formatMoney(reduced.approvedTotal, news.currency)],
   ];
   const paragraphs = [
     [subject],
     facts.flatMap(([label, value]) => (value ? label + oneLine(value) : [])),
     headline.overStandard && news.event === 'assigned' ? [words.overStandard] : [],
     headline.replacesId && news.event === 'assigned' ? [words.isChange] : [],
-    comment ? [news.event === 'cancelled' ? words.whyCancelled : words.comment, ...quoted(comment)] : [],
+    (reduced?.reductions ?? []).flatMap((reduction) => reductionLines(reduction, words)),
+    comment ? [commentLabel(news.event, words), ...quoted(comment)] : [],
     [words.open, news.link],
   ];
   return { subject, text: paragraphs.flatMap((lines) => lines.join('\n') || []).join('\n\n') };

@@ -59,6 +59,12 @@ export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id
       headline: sql`case when ${requests.round} = ${rounds.round} and ${requests.status} <> 'returned'
         then ${requests.headline} else ${rounds.headline} end`.mapWith(rounds.headline),
       comment: notifications.comment,
+      approval: {
+        round: requests.round,
+        reductions: requests.reductions,
+        approvedTotal: requests.approvedTotal,
+      },
+      round: notifications.round,
     })
     .from(notifications)
     .innerJoin(requests, eq(requests.id, notifications.requestId))

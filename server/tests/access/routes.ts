@@ -96,6 +96,16 @@ function requestRoutes(type: string): [string, Expectation][] {
     acting('dismiss', 'owner', 'returned'),
     ...(type === 'expense' ? [] : [acting('cancel', 'owner', 'approved')]),
     acting('withdraw', 'owner', 'pending'),
+    [
+      `POST ${path}/:id/comments`,
+      {
+        access: 'approver',
+        call: ({ pending }) => ({
+          path: `${pathOf(pending[type])}/comments`,
+          body: { text: 'Who else came?' },
+        }),
+      },
+    ],
     ...['approve', 'reject', 'return'].map((action) => acting(action, 'approver', 'pending')),
   ];
 }

@@ -1,3 +1,4 @@
+import { approvalOptionsSchema, commentBodySchema } from '@expense-approval/core/contracts/approving';
 import { fieldsSchemas } from '@expense-approval/core/contracts/fields';
 import { idSchema, versionSchema } from '@expense-approval/core/contracts/primitives';
 import {
@@ -10,6 +11,7 @@ import {
 } from '@expense-approval/core/contracts/requests';
 import { actions, requestPaths, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import * as z from 'zod';
+import { addComment } from '../../services/approving/comments';
 import { actOnRequest } from '../../services/requests/actions';
 import { cancelRequest } from '../../services/requests/cancel';
 import { dismissRequest } from '../../services/requests/dismiss';
@@ -31,6 +33,9 @@ const saveSchemas = {
   expense: fieldsSchemas.expense.extend({ version: versionSchema }),
   leave: fieldsSchemas.leave.extend({ version: versionSchema }),
 };
+
+const claimApproval = actionBodySchema.extend(approvalOptionsSchema.shape);
+const otherApproval = claimApproval.omit({ reductions: true });
 
 export const requestRoutes: Routes = (app, { backend }, done) => {
   for (const type of requestTypes) {
@@ -83,10 +88,23 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
       );
     }
 
+    app.post(
+      `${path}/:id/comments`,
+      { schema: { params, headers, body: commentBodySchema, response } },
+      (request) =>
+        addComment(backend, request.actor, {
+          type,
+          id: request.params.id,
+          ...request.body,
+          idempotencyKey: request.headers['idempotency-key'],
+        }),
+    );
+
+    const approval = type === 'expense' ? claimApproval : otherApproval;
     for (const action of actions) {
       app.post(
         `${path}/:id/${action}`,
-        { schema: { params, headers, body: actionBodySchema, response } },
+        { schema: { params, headers, body: action === 'approve' ? approval : actionBodySchema, response } },
         (request) =>
           actOnRequest(backend, request.actor, {
             type,

@@ -90,6 +90,7 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
     const receipts = receiptColumns[index];
     if (!line || !receipts) throw new Error(`${claimNumber} has no line ${index + 1}`);
     const findings = claim.findings.filter((finding) => finding.lines.includes(line.id));
+    const reduction = claim.reductions?.[line.id];
     return {
       batch,
       claimNumber,
@@ -108,14 +109,14 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
       amount: line.amount,
       currency: line.currency,
       fxRate: rateOf(line),
-      baseAmount,
+      baseAmount: reduction?.baseAmount ?? baseAmount,
       baseCurrency,
       findings: findings.map(describeFinding).join('; '),
       reason: findings.length > 0 ? line.overReason : null,
       approvers,
       approvedOn,
       claimedBaseAmount: baseAmount,
-      reductionReason: null,
+      reductionReason: reduction?.reason ?? null,
       ...receipts,
     };
   });

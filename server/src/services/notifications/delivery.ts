@@ -1,12 +1,14 @@
+import { isForApprover } from '@expense-approval/core/contracts/account';
 import { requestNumber, requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { requestMail } from '../../mail/request-mail';
 import { type QueuedMail, selectQueuedMail } from '../../storage/notifications';
+import { reductionsInForce } from '../approving/reductions';
 import { type Backend, reading } from '../backend';
 import type { JobPayloads } from '../job-queue';
 import { sendMail } from './send';
 
 function linkTo(publicUrl: string, { event, type, requestId }: QueuedMail): string {
-  const area = event === 'assigned' || event === 'cancelled' ? 'app/approvals' : 'app';
+  const area = isForApprover(event) ? 'app/approvals' : 'app';
   return `${publicUrl.replace(/\/$/, '')}/${area}/${requestPaths[type]}/${requestId}`;
 }
 
@@ -29,11 +31,14 @@ export async function sendRequestMail(
     (place) =>
       cities.find((city) => city.id === place.cityId) ?? { name: place.destinationName ?? '', nameZh: null },
   );
+  const { round, reductions, approvedTotal } = mail.approval;
+  const isReduced = approvedTotal !== null && round === mail.round;
   const wording = requestMail(mail.language, {
     ...mail,
     number: requestNumber(mail.type, mail.serial),
     subjects: leaveTypeId ? leaveTypes.filter((type) => type.id === leaveTypeId) : places,
     currency: baseCurrency,
+    reduced: isReduced ? { approvedTotal, reductions: reductionsInForce({ reductions }) } : undefined,
     link: linkTo(backend.publicUrl, mail),
   });
   // Not the notification's id alone, which a restore gives out again.

@@ -1,9 +1,11 @@
 /** The five actions, for every type of request. */
+import type { ApprovalOptions } from '@expense-approval/core/contracts/approving';
 import { tagFields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Action } from '@expense-approval/core/contracts/vocabulary';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
+import { questionAfterAction } from '@expense-approval/core/rules/comments';
 import { missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
 import { lockApplicantOf, lockReceipts } from '../../storage/locks';
@@ -11,6 +13,8 @@ import { saveReceiptNotices } from '../../storage/requests/receipt-notices';
 import type { StoredRequest, RequestRow } from '../../storage/requests/records';
 import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
 import { saveClosedStep, saveOpenedStep, saveSubmission } from '../../storage/requests/transitions';
+import { refuseUnlessClean } from '../approving/clean';
+import { withReductions } from '../approving/reductions';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
@@ -21,7 +25,7 @@ import { reviewRequest } from './review';
 import { routeStepOf, storedStepOf } from './steps';
 import { relationOf, view } from './view';
 
-export interface ActionCommand extends ChangeCommand, ActionBody {
+export interface ActionCommand extends ChangeCommand, ActionBody, ApprovalOptions {
   action: Action;
 }
 
@@ -155,10 +159,10 @@ function planTransition(
   if (relationOf(stored, actor.id) !== (byApplicant ? 'applicant' : 'currentApprover')) {
     throw new Refusal('notYourStep', 'This request is not waiting for you');
   }
-  refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
   const step = byApplicant ? 0 : request.currentStep;
+  const question = questionAfterAction(request.question, action, progress.status);
   return {
-    request: { ...request, ...progress, version: version + 1 },
+    request: { ...request, ...progress, question, version: version + 1 },
     entry: {
       requestId: request.id,
       position: positionAfter(timeline),
@@ -182,8 +186,10 @@ export function actOnRequest(backend: Backend, actor: Actor, command: ActionComm
     (scope) => lockApplicantOf(scope, { requestId: command.id }),
     async (context, stored) => {
       if (!stored) throw notFound();
-      const transition = planTransition(context, stored, command);
-      const { action } = command;
+      const transition = withReductions(planTransition(context, stored, command), command.reductions);
+      const { action, comment } = command;
+      if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
+      refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
       if (action === 'submit') return view(context, await startRound(context, stored, transition));
       return view(context, await openNextStep(context, await closeStep(context, stored, transition, action)));
     },

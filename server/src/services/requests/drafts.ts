@@ -64,6 +64,9 @@ async function createDraft(
     dismissedAt: null,
     replacedById: null,
     cancelledAt: null,
+    question: null,
+    reductions: null,
+    approvedTotal: null,
     ...content,
   };
   // The id can be taken only by a request that the caller may not read.

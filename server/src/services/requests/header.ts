@@ -32,5 +32,7 @@ export function headerOf(
     dismissedAt: row.dismissedAt?.toISOString() ?? null,
     replacedById: row.replacedById,
     cancelledAt: row.cancelledAt?.toISOString() ?? null,
+    question: row.question ?? undefined,
+    approvedTotal: row.approvedTotal ?? undefined,
   };
 }

@@ -134,6 +134,7 @@ export function listInbox(
           decision: row.assignment.decision,
           decidedAt: row.assignment.decidedAt?.toISOString() ?? null,
           receiptNotices: row.receiptNotices.length > 0 ? row.receiptNotices : undefined,
+          clean: pending ? row.isClean : undefined,
         }),
     );
     return { ...page, counts };

@@ -16,6 +16,7 @@ import { readingOf } from '../../storage/readings';
 import type { FileReading } from '../../storage/requests/receipts';
 import type { StoredRequest } from '../../storage/requests/records';
 import type { ActionRow } from '../../storage/requests/timeline';
+import { reductionsInForce } from '../approving/reductions';
 import type { Directory } from '../directory';
 import { compareRounds } from './comparison';
 import type { Context } from './context';
@@ -84,6 +85,7 @@ async function compose(context: Context, stored: StoredRequest, visible: Visible
         round,
         route: visible.steps,
         timeline,
+        reductions: type === 'expense' ? reductionsInForce(request) : undefined,
         files: filesWithReadings(visible),
         allowed: allowedFor(relation, request),
       },

@@ -1,4 +1,5 @@
 import { type SQL, and, count, eq, gt, isNull, lte, max, sql } from 'drizzle-orm';
+import { approvedTotalOfRequest } from '../approving/reductions';
 import type { Scope } from '../database';
 import { type BatchOrigin, batches, payables } from '../schema/batches';
 import { requests } from '../schema/requests';
@@ -115,7 +116,7 @@ export async function saveBatch(
 ): Promise<BatchRow> {
   const { orm, orgId } = scope;
   // A subquery and not a join, so that no plan reads every request.
-  const claimTotal = sql`(select (headline ->> 'total')::numeric from ${requests} where requests.id = claim_id)`;
+  const claimTotal = sql`(select ${approvedTotalOfRequest} from ${requests} where requests.id = claim_id)`;
   const [sums = { count: 0, total: 0 }] = await orm
     .select({ count: count(), total: sql`coalesce(sum(${claimTotal}), 0)`.mapWith(Number) })
     .from(payables)

@@ -1,3 +1,4 @@
+import type { Reduction } from '@expense-approval/core/contracts/approving';
 import type { Finding, Notice } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { sql } from 'drizzle-orm';
@@ -16,6 +17,8 @@ export type ExportedClaim = {
   /** Those that were stored with the round. */
   notices: Notice[];
   receipts: BatchedReceipts | null;
+  /** By line id. */
+  reductions: Record<string, Reduction> | null;
   /** What was stored of each line at submit. */
   charges: [baseAmount: number, department: string, costCentre: string, tripSerial: number | null][];
   /** Those of its last round, in order, each with the time in seconds since 1970. */
@@ -35,13 +38,13 @@ export async function selectBatchPage(
 ): Promise<ExportedClaim[]> {
   const { rows } = await orm.execute<ExportedClaim>(sql`
     with page as (
-      select id, claim.serial, round, employee_id, receipts
+      select id, claim.serial, round, employee_id, receipts, reductions
       from (
         select claim_id, receipts from ${payables} where org_id = ${orgId} and batch = ${batch} and serial > ${afterSerial}
         order by serial limit ${limit}
       ) listed join ${requests} claim on claim.id = claim_id)
     select page.serial, ${revisionOf(orgId)} as revision, page.employee_id as "employeeId", submitted.fields,
-      submitted.assessment -> 'findings' as findings, submitted.assessment -> 'notices' as notices, receipts,
+      submitted.assessment -> 'findings' as findings, submitted.assessment -> 'notices' as notices, receipts, reductions,
       (select json_agg(json_build_array(base_amount, department_name, cost_centre,
           (select serial from ${requests} where id = line.trip_id)) order by position)
         from ${claimLines} line where request_id = page.id and round = page.round) as charges,

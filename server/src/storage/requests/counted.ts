@@ -4,6 +4,7 @@ import type { LeaveFields, TripFields } from '@expense-approval/core/contracts/f
 import type { CountedClaim } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type Placeholder, type SQL, and, desc, eq, sql } from 'drizzle-orm';
+import { reducedBaseAmount } from '../approving/reductions';
 import { leaveEntitlements } from '../schema/organisation';
 import { actions, claimLines, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
@@ -36,7 +37,7 @@ const submittedRound = sql`${rounds} where request_id = requests.id and rounds.r
 const submittedLines = sql`(
   select json_agg(json_build_object('date', date, 'category', category, 'amount', amount, 'currency', currency,
     'fxRate', fx_rate, 'chargedAmount', charged_amount, 'nights', nights, 'attendees', attendees,
-    'tripId', trip_id) order by position)
+    'tripId', trip_id, 'reducedTo', ${reducedBaseAmount(sql`line_id`)}) order by position)
   from ${claimLines} where request_id = requests.id and claim_lines.round = requests.round)`;
 
 const formerTrips = sql`case when requests.replaces_id is not null then (

@@ -3,6 +3,7 @@ import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
 import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { isClean } from '../approving/clean';
 import { exportedAt } from '../exports/batches';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
@@ -27,6 +28,8 @@ const headerColumns = {
   dismissedAt: requests.dismissedAt,
   replacedById: requests.replacedById,
   cancelledAt: requests.cancelledAt,
+  question: requests.question,
+  approvedTotal: requests.approvedTotal,
 };
 export type HeaderRow = Pick<RequestRow, keyof typeof headerColumns>;
 
@@ -143,6 +146,7 @@ function inboxStatement(list: InboxList, searching: boolean) {
         openStep: openStepOfRequest,
         headline: asSubmitted<Headline>('headline'),
         receiptNotices: receiptNoticeKindsOfRequest,
+        isClean: list === inboxLists.pending ? isClean : sql<boolean>`false`,
         assignment: { openedAt: held.openedAt, decision: held.decision, decidedAt: held.decidedAt },
         revision: revisionOf(orgId),
         isAtDepth: held.isAtDepth,

@@ -18,7 +18,16 @@ import type { ClaimLineRow, RequestRow, RoundRow } from './records';
 import type { StepRow } from './steps';
 import { type ActionRow, insertAction } from './timeline';
 
-const progressColumns = ['status', 'version', 'currentStep', 'waitingSince', 'dismissedAt'] as const;
+const progressColumns = [
+  'status',
+  'version',
+  'currentStep',
+  'waitingSince',
+  'dismissedAt',
+  'question',
+  'reductions',
+  'approvedTotal',
+] as const;
 
 function assignApprovers(request: Placeholders<RequestRow>, approverIds: Placeholder): SQL[] {
   const rows = sql`(

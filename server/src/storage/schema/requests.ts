@@ -1,4 +1,5 @@
 import type { NotificationEvent } from '@expense-approval/core/contracts/account';
+import type { Question, Reduction } from '@expense-approval/core/contracts/approving';
 import type { Assessment } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { FileRef, Headline, TimelineEntry } from '@expense-approval/core/contracts/requests';
@@ -61,6 +62,11 @@ export const requests = pgTable(
     dismissedAt: moment(),
     replacedById: uuid(),
     cancelledAt: moment(),
+    question: text().$type<Question>(),
+    /** Those in force, by line id and in the lines' order. The timeline has who made each. Null without any. */
+    reductions: document<Record<string, Reduction>>(),
+    /** Null without reductions. */
+    approvedTotal: exact(),
   },
   (table) => [
     index('requests_by_owner').on(table.employeeId, table.type, table.createdAt, table.id),
@@ -177,7 +183,10 @@ export const actions = pgTable(
     role: text().$type<ApproverRole>(),
     actorId: uuid(),
     comment: text(),
-    detail: document<Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges'>>(),
+    detail:
+      document<
+        Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges' | 'reductions'>
+      >(),
     at: moment().notNull(),
   },
   (table) => [primaryKey({ name: 'actions_key', columns: [table.requestId, table.position] })],

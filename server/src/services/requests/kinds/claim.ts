@@ -89,6 +89,14 @@ export const claimKind: RequestKind<ClaimFields> = {
   present(claim, detail) {
     const flagged = flaggedLineIds(detail.findings);
     const lines = claim.lines.map((line) => ({ ...line, overStandard: flagged.has(line.id) }));
-    return { ...detail, ...claim, type: 'expense', costCentre: claim.costCentre ?? null, lines };
+    const { total, approvedTotal = total } = detail;
+    return {
+      ...detail,
+      ...claim,
+      type: 'expense',
+      costCentre: claim.costCentre ?? null,
+      lines,
+      approvedTotal,
+    };
   },
 };

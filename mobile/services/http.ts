@@ -22,15 +22,19 @@ export class Unreachable extends Error {
   }
 }
 
+/** Empty values are left out. */
+export type Query = Record<string, string | number | boolean | null | undefined>;
+
 interface CallOptions {
   body?: unknown;
-  /** Empty values are left out. */
-  query?: Record<string, string | number | boolean | null | undefined>;
+  query?: Query;
   idempotencyKey?: string;
   /** The headers of a session other than the current one. */
   credential?: Record<string, string>;
   /** Sent in place of a body, with no deadline: its caller sees whether it moves. */
   upload?: FileUpload;
+  /** Only finds out whether the server would answer, and hangs up if it does. */
+  checkOnly?: boolean;
   timeoutMs?: number;
   signal?: AbortSignal;
 }
@@ -42,7 +46,7 @@ const refusals = createListeners();
 /** Tells when the server no longer knows this device's session. */
 export const subscribeToSessionRefusal = refusals.subscribe;
 
-function urlOf(path: string, query: CallOptions['query'] = {}): string {
+function urlOf(path: string, query: Query = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value === null || value === undefined || value === '' ? [] : [[name, String(value)]],
   );
@@ -52,7 +56,7 @@ function urlOf(path: string, query: CallOptions['query'] = {}): string {
 async function exchange(
   method: Method,
   path: string,
-  { body, query, idempotencyKey, credential, upload, timeoutMs = defaultTimeoutMs, signal }: CallOptions,
+  { body, query, idempotencyKey, credential, upload, checkOnly, timeoutMs, signal }: CallOptions,
 ): Promise<{ status: number; text: string }> {
   const headers = { ...(credential ?? credentialHeaders()) };
   if (body !== undefined) headers['content-type'] = 'application/json';
@@ -61,7 +65,7 @@ async function exchange(
   // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const deadline = upload ? undefined : setTimeout(abort, timeoutMs);
+  const deadline = upload ? undefined : setTimeout(abort, timeoutMs ?? defaultTimeoutMs);
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
@@ -72,7 +76,10 @@ async function exchange(
       body: body === undefined ? undefined : JSON.stringify(body),
       signal: controller.signal,
     });
-    return { status: response.status, text: await response.text() };
+    const { status } = response;
+    if (!checkOnly || status >= 400) return { status, text: await response.text() };
+    abort();
+    return { status, text: '' };
   } catch (error) {
     if (signal?.aborted) throw error;
     const timedOut = controller.signal.aborted;
@@ -113,7 +120,8 @@ export async function callApi<Answer>(
 }
 
 /** For an image or a download. A browser sends its cookie by itself, and needs no headers. */
-export function authorisedSource(path: string): { uri: string; headers?: Record<string, string> } {
+export function authorisedSource(path: string, query?: Query): { uri: string; headers?: Record<string, string> } {
   const { authorization } = credentialHeaders();
-  return authorization ? { uri: urlOf(path), headers: { authorization } } : { uri: urlOf(path) };
+  const uri = urlOf(path, query);
+  return authorization ? { uri, headers: { authorization } } : { uri };
 }

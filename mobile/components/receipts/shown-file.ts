@@ -1,7 +1,7 @@
 import { useLocalFile } from '@/hooks/drafts/useLocalFile';
+import type { FileToSave } from '@/services/downloads/save-file';
 import { authorisedSource } from '@/services/http';
-import { isDocument } from '@/services/receipts/file-types';
-import type { Original } from '@/services/receipts/original';
+import { documentExtensions, isDocument } from '@/services/receipts/file-types';
 
 export interface ShownFile {
   id: string;
@@ -19,7 +19,7 @@ interface FileSources {
   /** Null for a document that is still to be uploaded, since the server draws its pages. */
   picture: FileSource | null;
   /** Null for a picture. */
-  document: Original | null;
+  document: FileToSave | null;
 }
 
 /** A file on the device comes from there, any other from the server. Undefined while looking. */
@@ -32,6 +32,6 @@ export function useFileSources(file: ShownFile, page: number, size?: 'thumb'): F
   if (!isDocument(mime)) return { picture: local ? { uri: local.uri } : drawn, document: null };
   return {
     picture: local && file.isUnsent ? null : drawn,
-    document: local ?? { ...authorisedSource(path), mime },
+    document: { ...(local ?? authorisedSource(path)), mime, name: `receipt.${documentExtensions[mime]}` },
   };
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import pLimit from 'p-limit';
 import { restoreCredential, saveCredential } from './credential';
+import { removeSavedCopies } from '../downloads/save-file';
 import { ApiProblem, callApi } from '../http';
 import { saveSecret } from '../payslips/biometrics';
 import { forgetVerification } from '../payslips/verification';
@@ -63,6 +64,7 @@ export async function startSession(path: SignInPath, body: object): Promise<Empl
 
 /** Leaves only the user's drafts on the device. */
 export async function forgetSession(userId: string): Promise<void> {
+  removeSavedCopies();
   await Promise.all([
     forgetVerification(),
     saveCredential(null),

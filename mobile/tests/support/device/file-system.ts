@@ -33,6 +33,16 @@ class Entry {
 }
 
 export class File extends Entry {
+  /** As on both phones: the folder must exist, and a refusal leaves no file. */
+  static async downloadFileAsync(url: string, target: File, { headers, idempotent, signal }) {
+    const response = await sendFromDevice(url, { headers });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    if (signal?.aborted) throw new Error('The operation was aborted.');
+    if (!response.ok) throw new Error(`response has status ${response.status}`);
+    fs.writeFileSync(target.path, bytes, { flag: idempotent ? 'w' : 'wx' });
+    return target;
+  }
+
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }

@@ -57,7 +57,7 @@ export default defineConfig(
   forbidImports(['server/src/**', 'mobile/**']),
   forbidImports(
     ['core/src/**'],
-    '^(?!\\.|zod$|date-fns|decimal\\.js$)',
+    '^(?!\\.|zod$|date-fns|decimal\\.js$|i18n-js$)',
     'Core is pure: no I/O, no platform.',
   ),
   forbidImports(['server/src/storage/**'], '/(services|http|cli|mail)/|/jobs/', 'Storage knows only core.'),

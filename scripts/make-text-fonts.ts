@@ -29,7 +29,9 @@ async function textIn(folder: string): Promise<string> {
 }
 
 const ownWording =
-  (await textIn(join(mobile, 'i18n'))) + (await textIn(join(mobile, '../core/src/indicators')));
+  (await textIn(join(mobile, 'i18n'))) +
+  (await textIn(join(mobile, '../core/src/wording'))) +
+  (await textIn(join(mobile, '../core/src/indicators')));
 // Noto draws curly quotes a whole Chinese character wide, which would open a gap inside "isn’t".
 const withoutQuotes = (text: string): string => text.replace(/[‘’“”·]/g, '');
 const latin = withoutQuotes(String.fromCodePoint(...range(0x20, 0x7e), ...range(0xa0, 0xff)) + '–−€');

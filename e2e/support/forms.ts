@@ -27,7 +27,8 @@ export async function finish(page: Page, name: string) {
 }
 
 /** One area of the app's own texts, in both languages. The app is CommonJS to Node, so it is required. */
-export const textsOf = (area: string) => createRequire(import.meta.url)(`../../mobile/i18n/${area}.ts`)[area];
+export const textsOf = (area: string) =>
+  createRequire(import.meta.url)('../../mobile/i18n/translate.ts').areas[area];
 
 /** Waits until the device's storage holds that text. */
 export async function stored(page: Page, text: string) {

@@ -1,4 +1,4 @@
-import { defineTexts } from './texts';
+import { defineTexts } from '@expense-approval/core/wording/texts/define';
 
 export const home = defineTexts({
   en: {

@@ -120,7 +120,10 @@ export async function callApi<Answer>(
 }
 
 /** For an image or a download. A browser sends its cookie by itself, and needs no headers. */
-export function authorisedSource(path: string, query?: Query): { uri: string; headers?: Record<string, string> } {
+export function authorisedSource(
+  path: string,
+  query?: Query,
+): { uri: string; headers?: Record<string, string> } {
   const { authorization } = credentialHeaders();
   const uri = urlOf(path, query);
   return authorization ? { uri, headers: { authorization } } : { uri };

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { axisTicks, brokenLine, gaugeRange } from '@/components/charts/scale';
-import { common } from '@/i18n/common';
+import { common } from '@expense-approval/core/wording/texts/common';
 import { pollMs } from '@/services/queries';
 import { figures, indicatorValues } from '../../server/tests/support/sample-figures';
 import { device, launchAs, newCompany, setConnected } from './support/app';

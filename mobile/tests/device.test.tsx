@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { common } from '@/i18n/common';
-import { requests } from '@/i18n/requests';
+import { common } from '@expense-approval/core/wording/texts/common';
+import { requests } from '@expense-approval/core/wording/texts/requests';
 import { appModule, currentPath, launchAs, newCompany } from './support/app';
 import { press, type } from './support/steps';
 

@@ -12,8 +12,8 @@ const zh = wordingFor('zh');
 /** A process reads its time zone once, so each zone needs one of its own. */
 function datesIn(timeZone: string) {
   const script = `
-    const { dateWording } = require('./i18n/wording/dates.ts');
-    const { formatDay, formatMoment } = dateWording('en');
+    const { wordsFor } = require('../core/src/wording/words.ts');
+    const { formatDay, formatMoment } = wordsFor(require('./i18n/translate.ts').translatorFor('en'), 'en');
     console.log(JSON.stringify([formatDay('2027-03-01'), formatMoment('2027-05-22T16:30:00Z')]));`;
   const options = {
     cwd: join(__dirname, '..'),

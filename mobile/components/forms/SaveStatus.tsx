@@ -1,3 +1,4 @@
+import { fieldLabel } from '@expense-approval/core/wording/field-label';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { colors, radius, sizes, space, textGrowth, tones } from '@/constants/the
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
-import { fieldLabel } from '@/i18n/field-label';
 import type { Translate } from '@/i18n/translate';
 import { lineIndexOf } from '@/services/drafts/claim-edits';
 import { hasUnsentEdits, isUntouched } from '@/services/drafts/draft';

@@ -1,6 +1,6 @@
 import { type ReceiptNoticeKind, receiptNoticeKinds } from '@expense-approval/core/contracts/assessment';
-import type { RequestSummary } from '@expense-approval/core/contracts/requests';
 import type { Status } from '@expense-approval/core/contracts/vocabulary';
+import { type LabelledFacts, secondLabels } from '@expense-approval/core/wording/labels';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/cards/Card';
@@ -15,21 +15,21 @@ interface Labels {
   /** The gravest is shown. */
   receiptNotices?: readonly ReceiptNoticeKind[];
   /** What gives it a second label. */
-  facts?: Partial<Pick<RequestSummary, 'dismissedAt' | 'replacesId' | 'replacedById' | 'cancelledAt'>>;
+  facts?: LabelledFacts;
 }
 
 export function StatusPills({ status, overStandard, receiptNotices, facts = {} }: Labels): ReactNode {
-  const { t } = useI18n();
-  const { dismissedAt, replacesId, replacedById, cancelledAt } = facts;
-  const version = cancelledAt ? 'cancelled' : replacedById ? 'replaced' : replacesId ? 'change' : null;
+  const words = useI18n();
+  const { t } = words;
   const notice = receiptNoticeKinds.find((kind) => receiptNotices?.includes(kind));
   return (
     <View style={styles.pills}>
       {notice && <Pill tone="warning" icon="receipt-text-outline" label={t(`findings.flag.${notice}`)} />}
       {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
       {status && <StatusPill status={status} />}
-      {version && <Pill label={t(`replacement.label.${version}`)} />}
-      {dismissedAt ? <Pill label={t('requests.dismissed')} /> : null}
+      {secondLabels(words, facts).map((label) => (
+        <Pill key={label} label={label} />
+      ))}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import type { RouteStep, SkippedStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import { plannedSteps } from '@expense-approval/core/wording/timeline';
 import type { ReactNode } from 'react';
-import { useStepItems } from './step-items';
+import { useOrganisationWords } from '@/hooks/wording/useOrganisationWords';
+import { stepItem } from './step-items';
 import { StepList } from './StepList';
 
 interface Props {
@@ -13,7 +15,5 @@ interface Props {
 
 /** Who would approve a request that has not been submitted yet. */
 export function RouteSteps({ type, steps, skipped = [] }: Props): ReactNode {
-  const { skippedBefore, open } = useStepItems(type);
-  const items = steps.flatMap((step, index) => [open(step, index + 1), ...skippedBefore(index + 2, skipped)]);
-  return <StepList items={[...skippedBefore(1, skipped), ...items]} />;
+  return <StepList items={plannedSteps(useOrganisationWords(), type, steps, skipped).map(stepItem)} />;
 }

@@ -19,7 +19,10 @@ export function removeSavedCopies(): void {
 }
 
 /** Hands a file to the share sheet, where it can be saved, printed or opened in another app. */
-export async function saveFile({ uri, headers, name, mime }: FileToSave, signal?: AbortSignal): Promise<void> {
+export async function saveFile(
+  { uri, headers, name, mime }: FileToSave,
+  signal?: AbortSignal,
+): Promise<void> {
   if (uri.startsWith('file:')) return shareAsync(uri, { mimeType: mime });
   copies().create({ idempotent: true });
   const copy = new File(copies(), name);

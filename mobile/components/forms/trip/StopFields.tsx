@@ -1,3 +1,4 @@
+import { stopPosition } from '@expense-approval/core/wording/field-label';
 import type { Limit } from '@expense-approval/core/contracts/assessment';
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
@@ -11,7 +12,6 @@ import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
-import { stopPosition } from '@/i18n/field-label';
 import { editDraft } from '@/services/drafts';
 import type { StopValues } from '@/services/drafts/values';
 import { FieldRow } from '../layout';

@@ -1,5 +1,5 @@
 import type { Line } from '@expense-approval/core/contracts/fields';
-import { rateOf } from '@expense-approval/core/rules/exchange-rates';
+import { lineConversion } from '@expense-approval/core/wording/lines';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/kit/text/Text';
@@ -12,23 +12,16 @@ interface Props {
   baseCurrency: string;
 }
 
-/** What a foreign line comes to, and where its rate is from. */
 export function Conversion({ line, baseAmount, baseCurrency }: Props): ReactNode {
-  const { t, formatDay, formatMoney, formatNumber } = useI18n();
-  const rate = rateOf(line);
-  if (rate === null) return null;
-  const { chargedAmount, companyRateFrom } = line;
-  const ownSource = t(chargedAmount ? 'rates.charged' : 'rates.ownRate');
+  const conversion = lineConversion(useI18n(), line, { amount: baseAmount, currency: baseCurrency });
+  if (!conversion) return null;
   return (
     <View style={styles.row}>
       <Text variant="meta" color="secondary">
-        {companyRateFrom ? t('rates.companyRate', { day: formatDay(companyRateFrom) }) : ownSource}
+        {conversion.source}
       </Text>
       <Text variant="meta" color="secondary">
-        {t('requests.detail.converted', {
-          rate: formatNumber(rate, chargedAmount ? 6 : undefined),
-          amount: formatMoney(baseAmount, baseCurrency),
-        })}
+        {conversion.result}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Claim } from '@expense-approval/core/contracts/requests';
 import { apportion } from '@expense-approval/core/money';
 import { checkLines } from '@expense-approval/core/rules/receipt-notices';
+import { lineCounts } from '@expense-approval/core/wording/lines';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/kit/cards/Row';
@@ -17,7 +18,8 @@ import { Part, Section } from './Section';
 
 /** A claim's lines with their receipts. The viewer pages through the receipts of all of them. */
 export function Lines({ claim }: { claim: Claim }): ReactNode {
-  const { t, formatDay, formatMoney } = useI18n();
+  const wording = useI18n();
+  const { t, formatDay, formatMoney } = wording;
   const words = useFieldWords(claim);
   if (claim.lines.length === 0) return null;
 
@@ -34,14 +36,8 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
   const baseAmounts = apportion(claim.lines);
 
   function lineView(line: Claim['lines'][number], index: number): ReactNode {
-    const { category, date, nights, attendees, currency, description } = line;
-    const when = [
-      date && formatDay(date),
-      nights && t('common.nights', { count: nights }),
-      attendees && t('rates.people', { count: attendees }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    const { category, date, currency, description } = line;
+    const when = [date && formatDay(date), ...lineCounts(wording, line)].filter(Boolean).join(' · ');
     const check = checks.get(line.id);
     return (
       <Part key={line.id} isFirst={index === 0}>

@@ -1,5 +1,6 @@
 import type { Reading } from '@expense-approval/core/contracts/readings';
 import type { ReceiptCheck } from '@expense-approval/core/rules/receipt-notices';
+import { describeAgreement, describeReading } from '@expense-approval/core/wording/lines';
 import type { ReactNode } from 'react';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { IconNote } from '../IconNote';
@@ -17,36 +18,18 @@ interface Props {
 
 /** What a line's receipts say, and whether the line agrees with them. */
 export function ReceiptFacts({ check, isDuplicate }: Props): ReactNode {
-  const { t, formatMoney, formatNumber } = useI18n();
-
-  function describe({ state, total, currency, certain, seller, invoiceNumber }: Reading): string {
-    if (state !== 'done') return t(`findings.receipt.${state}`);
-    const amount = total !== null && (currency ? formatMoney(total, currency) : formatNumber(total));
-    const sale = [
-      amount
-        ? t(`findings.receipt.${certain.includes('total') ? 'total' : 'likelyTotal'}`, { amount })
-        : t('findings.receipt.noTotal'),
-      seller,
-    ]
-      .filter(Boolean)
-      .join(' · ');
-    return invoiceNumber ? `${sale}\n${t('findings.receipt.number', { number: invoiceNumber })}` : sale;
-  }
-
-  const { result, isShared, readings } = check;
+  const words = useI18n();
+  const { result, readings } = check;
+  const agreement = describeAgreement(words, check);
   return (
     <>
       {readings.map((reading, index) => (
         <IconNote key={index} icon="receipt-text-outline">
-          {describe(reading)}
+          {describeReading(words, reading)}
         </IconNote>
       ))}
-      {result && (
-        <IconNote {...marks[result]}>
-          {t(`findings.receipt.${result}.${isShared ? 'shared' : 'alone'}`)}
-        </IconNote>
-      )}
-      {isDuplicate && <IconNote {...marks.over}>{t('findings.flag.duplicateInvoice')}</IconNote>}
+      {result && agreement && <IconNote {...marks[result]}>{agreement}</IconNote>}
+      {isDuplicate && <IconNote {...marks.over}>{words.t('findings.flag.duplicateInvoice')}</IconNote>}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { defineTexts } from './texts';
+import { defineTexts } from './define';
 
 export const common = defineTexts({
   en: {

@@ -1,4 +1,4 @@
-import { defineTexts } from './texts';
+import { defineTexts } from './define';
 
 export const vocabulary = defineTexts({
   en: {

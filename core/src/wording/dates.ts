@@ -1,20 +1,22 @@
-import { dayToLocalDate, yearOf, type Day } from '@expense-approval/core/calendar';
-import type { Language } from '@expense-approval/core/contracts/vocabulary';
-import { translatorFor } from '../translate';
+import { dayToLocalDate, yearOf, type Day } from '../calendar';
+import type { Language } from '../contracts/vocabulary';
+import type { Translate } from './translate';
 
 export interface DateWording {
   formatDay(day: Day): string;
   formatDayRange(start: Day, end: Day): string;
   /** Takes `2027-03`. */
   formatMonth(month: string): string;
-  /** Date and time in the device's zone. */
+  /** Date and time. */
   formatMoment(moment: string): string;
-  /** The date alone, in the device's zone. */
+  /** The date alone. */
   formatMomentDay(moment: string): string;
 }
 
-export function dateWording(language: Language): DateWording {
-  const t = translatorFor(language);
+/** Gives a date whose fields read in the zone that moments are to be shown in. */
+export type InZone = (moment: string) => Date;
+
+export function dateWording(t: Translate, language: Language, inZone: InZone): DateWording {
   const monthNames = t('common.date.months').split(' ');
 
   // Worded here rather than by Intl, whose patterns differ between Hermes on iOS, on Android, and browsers.
@@ -35,7 +37,7 @@ export function dateWording(language: Language): DateWording {
   }
 
   function formatMoment(moment: string): string {
-    const date = new Date(moment);
+    const date = inZone(moment);
     const time = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
     return t('common.date.withTime', { date: wordDate(date, 'full'), time });
   }
@@ -45,6 +47,6 @@ export function dateWording(language: Language): DateWording {
     formatDayRange,
     formatMonth: (month) => wordDate(dayToLocalDate(`${month}-01`), 'month'),
     formatMoment,
-    formatMomentDay: (moment) => wordDate(new Date(moment), 'full'),
+    formatMomentDay: (moment) => wordDate(inZone(moment), 'full'),
   };
 }

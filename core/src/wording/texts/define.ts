@@ -13,7 +13,7 @@ export type KeysOf<Source> = {
   [Key in keyof Source & string]: Source[Key] extends Phrase ? Key : `${Key}.${KeysOf<Source[Key]>}`;
 }[keyof Source & string];
 
-interface Area<English> {
+export interface Area<English> {
   en: English;
   zh: SameKeys<English>;
 }

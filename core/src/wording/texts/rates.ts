@@ -1,4 +1,4 @@
-import { defineTexts } from './texts';
+import { defineTexts } from './define';
 
 /** A claim line's exchange rate and guests. */
 export const rates = defineTexts({

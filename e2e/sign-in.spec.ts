@@ -119,6 +119,7 @@ test('signing out while offline ends the session as soon as the server is back',
 }) => {
   await signIn('employee');
   await expect(home(page)).toBeVisible();
+  await shellCached(page);
   await context.setOffline(true);
   await signOut(page);
   await context.setOffline(false);

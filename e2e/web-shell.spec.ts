@@ -36,7 +36,7 @@ test('a cold start with no network shows the last synced copy, and no answer of 
   await expect(reopened.getByText('Offline', { exact: true })).toBeHidden();
 });
 
-test('the first load to a usable inbox transfers under 800 KB', async ({ page, company, signIn }) => {
+test('the first load to a usable inbox transfers under 550 KB', async ({ page, company, signIn }) => {
   await (await company.as('employee')).submitTrip();
   await signIn('manager', '/approvals');
   await expect(page.getByText('Chen Lu 陈露').first()).toBeVisible();
@@ -51,7 +51,7 @@ test('the first load to a usable inbox transfers under 800 KB', async ({ page, c
   const bytes = sizes.reduce((total, size) => total + size, 0);
   test.info().annotations.push({ type: 'bytes', description: String(bytes) });
   expect(bytes).toBeGreaterThan(100_000);
-  expect(bytes).toBeLessThan(800_000);
+  expect(bytes).toBeLessThan(550_000);
 });
 
 test.describe('with a server of its own', () => {

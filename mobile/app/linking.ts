@@ -5,7 +5,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { takeEntryLink, linkPrefixes } from '@/services/entry-link';
-import type { ScreenParams } from '@/services/links';
+import type { ScreenName, ScreenParams } from '@/services/links';
 
 /** `/app/` in the web build, and nothing on a phone. */
 const base = process.env.EXPO_BASE_URL?.replaceAll('/', '') || undefined;
@@ -34,6 +34,8 @@ const screens = {
   DashboardPreview: 'dashboards/preview',
   NotFound: '*',
 } satisfies Required<NonNullable<LinkingOptions<ScreenParams>['config']>['screens']>;
+
+export const screenNames = Object.keys(screens) as ScreenName[];
 
 export const navigationRef = createNavigationContainerRef<ScreenParams>();
 

@@ -13,6 +13,7 @@ import { usePush } from '@/hooks/notifications/usePush';
 import { useSpending } from '@/hooks/reference/useSpending';
 import { closeDrafts, openDrafts } from '@/services/drafts';
 import { linkingOptions, navigationRef, pathOf } from './linking';
+import { useScreensAhead } from './load-screens';
 import Navigator from './navigator';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
@@ -26,6 +27,7 @@ function BackgroundTasks(): ReactNode {
   useCameraRecovery();
   useAccountLanguage();
   usePush();
+  useScreensAhead();
   return null;
 }
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { Platform, type TextStyle } from 'react-native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// By the name `MD3LightTheme`, it would bring all of Paper: its Babel plugin does not know that one.
+import { configureFonts, DefaultTheme as paperDefaults, type MD3Theme } from 'react-native-paper';
 import { colors, type tones } from './colors';
 import { fonts } from './fonts';
 
@@ -54,7 +55,7 @@ export function inBrowser(style: Record<string, string>): object | undefined {
 const paperFonts = configureFonts({ config: { ...fonts.regular, letterSpacing: 0 } });
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...paperDefaults,
   roundness: radius.field,
   fonts: {
     ...paperFonts,
@@ -62,7 +63,7 @@ export const paperTheme: MD3Theme = {
     labelLarge: { ...paperFonts.labelLarge, ...typography.cardTitle },
   },
   colors: {
-    ...MD3LightTheme.colors,
+    ...paperDefaults.colors,
     primary: colors.brand,
     onPrimary: colors.onBrand,
     primaryContainer: colors.tint,

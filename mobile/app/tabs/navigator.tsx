@@ -4,13 +4,14 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/home/TabBar';
 import type { TabParams } from '@/services/links';
+import { screenNamed } from '../load-screens';
 import Approvals from './approvals';
 import Home from './home';
-import Profile from './profile';
 
 // Off by default in a browser, where the keyboard could then reach the tabs that are out of sight.
 if (Platform.OS === 'web') enableScreens();
 
+const Profile = screenNamed('Profile');
 const Tab = createBottomTabNavigator<TabParams>();
 
 export default function Tabs(): ReactNode {

@@ -1,5 +1,0 @@
-import { Viewer } from './Viewer';
-
-export function loadViewer(): Promise<typeof Viewer> {
-  return Promise.resolve(Viewer);
-}

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { ApproverPool, Chain } from '../src/contracts/route';
 import { approverRoles } from '../src/contracts/vocabulary';
-import { missingRole, planRoute, staffSteps, withoutEarlierApprovers } from '../src/rules/route';
+import {
+  afterApproval,
+  missingRole,
+  planRoute as plan,
+  staffSteps,
+  withoutEarlierApprovers,
+} from '../src/rules/route';
 import { seeded } from './sample';
 
 const people = (ids: string[]) => ids.map((id) => ({ id, name: id }));
@@ -28,6 +34,7 @@ function pool(applicantId: string, left: string[] = []): ApproverPool {
       deptHead: active([head, 'ceo']).slice(0, 1),
       finance: active(['finance', 'finance2']),
       hr: active(['hr']),
+      executive: active(['ceo']),
     },
     managersAbove: active(managers),
     admins: active(['admin']),
@@ -49,6 +56,8 @@ const worded = (steps) =>
       return standIn ? `(${names})` : names;
     })
     .join(' → ');
+const planRoute = (chain, total, everyone, type: any = chain === chains.claim ? 'expense' : 'trip') =>
+  plan(chain, total, everyone, type);
 const routeOf = (...args: Parameters<typeof planRoute>) => worded(planRoute(...args).steps);
 
 test.each([
@@ -56,7 +65,9 @@ test.each([
   ['employee', 'trip', 10_000, 'manager → head → finance or finance2'],
   ['head', 'trip', 20_000, 'ceo → finance or finance2'],
   ['finance', 'claim', 100, 'ceo → finance2'],
-  ['finance2', 'claim', 100, 'finance → finance'],
+  ['finance2', 'claim', 100, 'finance → (ceo)'],
+  ['finance2', 'trip', 100, 'finance → finance'],
+  ['finance2', 'claim', 5000, 'finance → finance → (ceo)'],
   ['ceo', 'trip', 100, 'finance or finance2'],
   ['ceo', 'leave', 1, '(admin)'],
   ['ceo', 'leave', 5, 'hr'],
@@ -131,9 +142,52 @@ test('who approved an earlier step is left out of a later one, unless they are i
 test('a change of people restaffs the open steps and leaves the approved ones', () => {
   const done = planRoute(chains.trip, 100, pool('employee')).steps.slice(0, 1);
   const restaffed = (left: string[]) =>
-    worded(staffSteps(done, ['finance'], ['manager', 'finance'], pool('employee', left)));
+    worded(
+      staffSteps(
+        done,
+        ['finance'],
+        { type: 'trip', chainRoles: ['manager', 'finance'] },
+        pool('employee', left),
+      ),
+    );
   expect(restaffed(['manager', 'finance'])).toBe('manager → finance2');
   expect(restaffed(['finance', 'finance2'])).toBe('manager → (head)');
+});
+
+describe('one person, one tap', () => {
+  const approving = (type, roles: string[], everyone: ApproverPool, approverId: string) => {
+    const route = planRoute(
+      roles.map((role) => step(role)),
+      1,
+      everyone,
+      type,
+    );
+    const { passed, next } = afterApproval({ ...route, type, approvedBy: people([approverId]) }, everyone);
+    return [passed.length, next && worded([next])];
+  };
+
+  test('passes the following steps that only that person holds, but never finance', () => {
+    expect(
+      approving('trip', ['manager', 'deptHead', 'finance'], pool('finance2', ['finance2']), 'finance'),
+    ).toEqual([1, 'finance']);
+    expect(approving('trip', ['manager', 'deptHead', 'executive'], pool('admin'), 'ceo')).toEqual([
+      2,
+      undefined,
+    ]);
+  });
+
+  test('stops at a step of somebody else, although a later one is theirs', () => {
+    expect(approving('leave', ['manager', 'hr', 'executive'], pool('admin'), 'ceo')).toEqual([0, 'hr']);
+  });
+
+  test('leaves the last step of a claim to a second person, if there is one', () => {
+    expect(approving('expense', ['manager', 'executive'], pool('head'), 'ceo')).toEqual([0, '(admin)']);
+    expect(approving('expense', ['manager', 'executive'], pool('admin'), 'ceo')).toEqual([1, undefined]);
+  });
+
+  test('goes by who really approved: after a cover, the last step is its own holder’s again', () => {
+    expect(approving('expense', ['manager', 'finance'], pool('finance2'), 'ceo')).toEqual([0, 'finance']);
+  });
 });
 
 describe('in any organisation', () => {
@@ -142,7 +196,13 @@ describe('in any organisation', () => {
     .record({
       applicantId: fc.constant('me'),
       hasManager: fc.boolean(),
-      byRole: fc.record({ manager: some(1), deptHead: some(1), finance: some(3), hr: some(2) }),
+      byRole: fc.record({
+        manager: some(1),
+        deptHead: some(1),
+        finance: some(3),
+        hr: some(2),
+        executive: some(2),
+      }),
       managersAbove: some(3),
       admins: some(2),
     })
@@ -161,7 +221,7 @@ describe('in any organisation', () => {
 
   test('nobody approves their own request, at submit or after a change of people', () => {
     always((route, _, everyone) => {
-      const restaffed = staffSteps([], approverRoles, route.chainRoles, everyone);
+      const restaffed = staffSteps([], approverRoles, { ...route, type: 'expense' }, everyone);
       expect(worded([...route.steps, ...restaffed])).not.toContain('me');
     });
   });

@@ -15,6 +15,7 @@ export const problems = defineTexts({
     notClean: 'This request needs a closer look. Open it to decide.',
     changePending: 'A change of this request is waiting for approval, so it can’t be cancelled now.',
     tripHasClaims: 'This trip has claims on it, so it can’t be cancelled. Change it instead.',
+    alreadyReminded: 'You have already sent a reminder today.',
     leaveBegun: 'This leave has begun, so it can’t be cancelled. Change it instead.',
     tooLarge: 'This is too large to send.',
     quotaExceeded:
@@ -57,6 +58,7 @@ export const problems = defineTexts({
     notClean: '该申请需要核对，请打开后再审批。',
     changePending: '该申请有变更正在审批，暂时不能取消。',
     tripHasClaims: '本次出差已有报销单，不能取消，请改用变更。',
+    alreadyReminded: '今天已经催办过了。',
     leaveBegun: '假期已开始，不能取消，请改用变更。',
     tooLarge: '内容过大，无法发送。',
     quotaExceeded: '最近 30 天的上传量已达上限，请稍后重试或联系管理员。',

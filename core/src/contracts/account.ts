@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../limits';
+import { awaySchema } from './away';
 import { characterCount, momentSchema, textSchema } from './primitives';
 import { employeeRoles, languages, requestTypes } from './vocabulary';
 
@@ -90,6 +91,7 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 export const meSchema = z.object({
   employee: employeeSchema,
   isApprover: z.boolean(),
+  away: awaySchema.nullish().describe('The period that the employee set, until it has ended'),
   badges: z.record(z.enum([...requestTypes, 'approvals']), z.number()),
 });
 export type Me = z.infer<typeof meSchema>;
@@ -107,12 +109,13 @@ const notificationEvents = [
   'cancelled',
   'approverCommented',
   'applicantCommented',
+  'reminded',
 ] as const;
 export type NotificationEvent = (typeof notificationEvents)[number];
 
 /** The others go to the applicant. */
 export function isForApprover(event: NotificationEvent): boolean {
-  return ['assigned', 'cancelled', 'applicantCommented'].includes(event);
+  return ['assigned', 'cancelled', 'applicantCommented', 'reminded'].includes(event);
 }
 
 const notificationSchema = z.object({

@@ -83,6 +83,7 @@ export const problemStatuses = {
   noApprover: 422,
   insufficientBalance: 422,
   overlap: 422,
+  alreadyReminded: 429,
   locked: 429,
   tooManyRequests: 429,
   internal: 500,

@@ -23,7 +23,7 @@ export type ActionBody = z.infer<typeof actionBodySchema>;
 
 const timelineEntrySchema = z.object({
   id: z.string(),
-  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel', 'comment']),
+  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel', 'comment', 'remind']),
   round: z.number(),
   step: z.number().describe("0 for a comment, and for the applicant's own actions"),
   role: z.enum(approverRoles).nullable(),
@@ -31,6 +31,7 @@ const timelineEntrySchema = z.object({
   actorName: z.string().nullable(),
   comment: z.string().nullable(),
   at: momentSchema,
+  coverFor: personSchema.optional().describe('On a decision by a cover: the approver who was away'),
   skipped: z.array(skippedStepSchema).optional().describe('On `submit`: the steps left out, and why'),
   from: z.array(personSchema).optional().describe('On `reassign`'),
   to: z.array(personSchema).optional().describe('On `reassign`'),

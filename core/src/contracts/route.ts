@@ -19,9 +19,18 @@ export const approverPoolSchema = z.object({
 });
 export type ApproverPool = z.infer<typeof approverPoolSchema>;
 
+const approverSchema = personSchema.extend({
+  coverFor: personSchema
+    .optional()
+    .describe('In `waitingOn`: the approver who is away, if this is their cover'),
+});
+export type Approver = z.infer<typeof approverSchema>;
+
 export const routeStepSchema = z.object({
   role: roleSchema,
-  approvers: peopleSchema.describe('The first to act decides. Empty when nobody is left to approve'),
+  approvers: z
+    .array(approverSchema)
+    .describe('The first to act decides. Empty when nobody is left to approve'),
   standIn: z.boolean(),
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;

@@ -13,7 +13,11 @@ export type Decision = (typeof decisions)[number];
 export const actions = ['submit', 'withdraw', ...decisions] as const;
 export type Action = (typeof actions)[number];
 
-export const approverRoles = ['manager', 'deptHead', 'finance', 'hr'] as const;
+/** The roles that are held by `approvesAs`, whoever applies. */
+export const offices = ['finance', 'hr', 'executive'] as const;
+export type Office = (typeof offices)[number];
+
+export const approverRoles = ['manager', 'deptHead', ...offices] as const;
 export type ApproverRole = (typeof approverRoles)[number];
 
 export const employeeRoles = ['employee', 'approver', 'analyst', 'admin'] as const;

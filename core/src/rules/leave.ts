@@ -40,11 +40,15 @@ function bounds({ start, startHalf, end, endHalf }: Span): { first: string; last
   };
 }
 
-function workingHalves(span: Span, holidays: readonly Holiday[]): string[] {
+export function workingDayTest(holidays: readonly Holiday[]): (day: Day) => boolean {
   const kinds = new Map(holidays.map(({ date, kind }) => [date, kind]));
+  return (day) => (kinds.has(day) ? kinds.get(day) === 'workday' : !isWeekend(dayToLocalDate(day)));
+}
+
+function workingHalves(span: Span, holidays: readonly Holiday[]): string[] {
   const { first, last } = bounds(span);
   return consecutiveDays(span.start, nightsBetween(span.start, span.end) + 1)
-    .filter((day) => (kinds.has(day) ? kinds.get(day) === 'workday' : !isWeekend(dayToLocalDate(day))))
+    .filter(workingDayTest(holidays))
     .flatMap((day) => [`${day} am`, `${day} pm`])
     .filter((half) => first <= half && half <= last);
 }

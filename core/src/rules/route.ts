@@ -1,6 +1,6 @@
 import type { Person } from '../contracts/primitives';
 import type { ApproverPool, Chain, RouteStep, SkippedStep } from '../contracts/route';
-import type { ApproverRole } from '../contracts/vocabulary';
+import type { ApproverRole, RequestType } from '../contracts/vocabulary';
 
 export interface Route {
   steps: RouteStep[];
@@ -9,22 +9,61 @@ export interface Route {
   chainRoles: ApproverRole[];
 }
 
+/** A pending request's route, and who approved each of its steps so far. */
+export interface RouteProgress {
+  type: RequestType;
+  chainRoles: readonly ApproverRole[];
+  steps: readonly RouteStep[];
+  approvedBy: readonly Person[];
+}
+
 function withoutApplicant(people: readonly Person[], pool: ApproverPool): Person[] {
   return people.filter((person) => person.id !== pool.applicantId);
 }
 
-function standIns(pool: ApproverPool, chainRoles: readonly ApproverRole[], steps: RouteStep[]): Person[] {
-  const onRoute = new Set(steps.flatMap((step) => step.approvers.map((person) => person.id)));
-  const manager = withoutApplicant(pool.managersAbove, pool).find((person) => !onRoute.has(person.id));
+export function isOnRoute({ id }: Person, steps: readonly RouteStep[]): boolean {
+  return steps.some(({ approvers }) => approvers.some((person) => person.id === id));
+}
+
+export function standIns(
+  pool: ApproverPool,
+  chainRoles: readonly ApproverRole[],
+  steps: readonly RouteStep[],
+  isEligible: (person: Person) => boolean = () => true,
+): Person[] {
+  const eligible = (people: readonly Person[]): Person[] => withoutApplicant(people, pool).filter(isEligible);
+  const manager = eligible(pool.managersAbove).find((person) => !isOnRoute(person, steps));
   if (manager) return [manager];
-  const admins = withoutApplicant(pool.admins, pool);
+  const admins = eligible(pool.admins);
   if (admins.length > 0) return admins;
-  const ofChain = chainRoles.flatMap((role) => withoutApplicant(pool.byRole[role], pool));
+  const ofChain = chainRoles.flatMap((role) => eligible(pool.byRole[role]));
   return [...new Map(ofChain.map((person) => [person.id, person])).values()];
 }
 
+function soleApproverId({ approvers }: RouteStep): string | undefined {
+  return approvers.length === 1 ? approvers[0]?.id : undefined;
+}
+
+/** Two people for money: whoever passes every other step of a claim may not pass its last. */
+function barredId(
+  type: RequestType,
+  stepCount: number,
+  earlierIds: readonly (string | undefined)[],
+): string | undefined {
+  const isLastOfClaim = type === 'expense' && earlierIds.length === stepCount - 1;
+  return isLastOfClaim && new Set(earlierIds).size === 1 ? earlierIds[0] : undefined;
+}
+
+export function barredFromNextStep({ type, steps, approvedBy }: RouteProgress): string | undefined {
+  const earlierIds = approvedBy.map(({ id }) => id);
+  return barredId(type, steps.length, earlierIds);
+}
+
 /** Whoever approved an earlier step is left out of a later one, unless nobody else is on it. */
-export function withoutEarlierApprovers(step: RouteStep, earlierIds: readonly string[]): RouteStep {
+export function withoutEarlierApprovers(
+  step: RouteStep,
+  earlierIds: readonly (string | undefined)[],
+): RouteStep {
   const others = step.approvers.filter((person) => !earlierIds.includes(person.id));
   return others.length > 0 ? { ...step, approvers: others } : step;
 }
@@ -36,7 +75,7 @@ export function withoutEarlierApprovers(step: RouteStep, earlierIds: readonly st
 export function staffSteps(
   done: readonly RouteStep[],
   openRoles: readonly ApproverRole[],
-  chainRoles: readonly ApproverRole[],
+  { type, chainRoles }: Pick<RouteProgress, 'type' | 'chainRoles'>,
   pool: ApproverPool,
 ): RouteStep[] {
   const open = openRoles.map((role): RouteStep => {
@@ -48,16 +87,45 @@ export function staffSteps(
   }
   const steps = [...done];
   for (const step of open) {
-    // A step's only approver is sure to have approved it by the time that a later step opens.
-    const certain = steps.flatMap(({ approvers }) => (approvers.length === 1 ? approvers : []));
-    steps.push(
-      withoutEarlierApprovers(
-        step,
-        certain.map((person) => person.id),
-      ),
-    );
+    // A step's only approver is expected to have approved it by the time that a later step opens.
+    const earlierIds = steps.map(soleApproverId);
+    const staffed = withoutEarlierApprovers(step, earlierIds);
+    const barred = barredId(type, done.length + open.length, earlierIds);
+    const others =
+      barred && barred === soleApproverId(staffed)
+        ? standIns(pool, chainRoles, steps, ({ id }) => id !== barred)
+        : [];
+    steps.push(others.length > 0 ? { ...staffed, approvers: others, standIn: true } : staffed);
   }
   return steps;
+}
+
+/** The steps that are not yet approved, with today's people, given who really approved the others. */
+export function staffOpenSteps(progress: RouteProgress, pool: ApproverPool): RouteStep[] {
+  const { steps, approvedBy } = progress;
+  const done = steps.flatMap((step, index) => {
+    const approver = approvedBy[index];
+    return approver ? { ...step, approvers: [approver] } : [];
+  });
+  const openRoles = steps.slice(done.length).map(({ role }) => role);
+  return staffSteps(done, openRoles, progress, pool).slice(done.length);
+}
+
+/**
+ * One person, one tap: the latest approval also passes the following steps that only that person holds, but never
+ * a finance step. Answers those, the progress after them, and the step that opens unless none is left.
+ */
+export function afterApproval(
+  progress: RouteProgress,
+  pool: ApproverPool,
+): { passed: RouteStep[]; progress: RouteProgress; next?: RouteStep } {
+  const open = staffOpenSteps(progress, pool);
+  const approverId = progress.approvedBy.at(-1)?.id;
+  const next = open.find((step) => step.role === 'finance' || soleApproverId(step) !== approverId);
+  const passed = next ? open.slice(0, open.indexOf(next)) : open;
+  const approvedBy = [...progress.approvedBy, ...passed.flatMap(({ approvers }) => approvers)];
+  const steps = [...progress.steps.slice(0, progress.approvedBy.length), ...open];
+  return { passed, progress: { ...progress, steps, approvedBy }, next };
 }
 
 function reasonToPassUp(role: ApproverRole, pool: ApproverPool): SkippedStep['reason'] | null {
@@ -66,7 +134,7 @@ function reasonToPassUp(role: ApproverRole, pool: ApproverPool): SkippedStep['re
   return people.length > 0 && withoutApplicant(people, pool).length === 0 ? 'applicant' : null;
 }
 
-export function planRoute(chain: Chain, total: number, pool: ApproverPool): Route {
+export function planRoute(chain: Chain, total: number, pool: ApproverPool, type: RequestType): Route {
   const applies = chain.map(({ amountOver }) => amountOver === null || amountOver <= total);
   const lastApplying = applies.lastIndexOf(true);
   const roles: ApproverRole[] = [];
@@ -80,7 +148,7 @@ export function planRoute(chain: Chain, total: number, pool: ApproverPool): Rout
   const chainRoles = chain.map((step) => step.approverRole);
   const steps: RouteStep[] =
     roles.length > 0
-      ? staffSteps([], roles, chainRoles, pool)
+      ? staffSteps([], roles, { type, chainRoles }, pool)
       : [{ role: 'manager', approvers: standIns(pool, chainRoles, []), standIn: true }];
   return { steps, skipped, chainRoles };
 }

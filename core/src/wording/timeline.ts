@@ -32,6 +32,7 @@ function stepWords(organisation: OrganisationWords, type: RequestType): StepWord
     action,
     round,
     actorName,
+    coverFor,
     days,
     number = '',
     from = [],
@@ -46,7 +47,7 @@ function stepWords(organisation: OrganisationWords, type: RequestType): StepWord
     }
     if (action !== 'reassign') {
       return t(`route.did.${action === 'submit' && round > 1 ? 'resubmit' : action}`, {
-        name: actorName ?? '',
+        name: words.approver({ name: actorName ?? '', coverFor }),
       });
     }
     const move = to.length === 0 ? 'unassigned' : from.length === 0 ? 'assigned' : 'reassigned';

@@ -105,6 +105,7 @@ export function RequestFormFrame<Type extends RequestType>({
                 reference.chains[type],
                 form.assessment.routedTotal ?? form.assessment.total,
                 reference.approvers,
+                type,
               )}
             />
           </>

@@ -12,6 +12,7 @@ const marks: Record<Step['kind'], Pick<StepItem, 'icon' | 'tone'>> = {
   dismiss: { icon: 'eye-off-outline', tone: 'neutral' },
   replace: { icon: 'swap-vertical', tone: 'neutral' },
   cancel: { icon: 'close-circle-outline', tone: 'neutral' },
+  remind: { icon: 'clock-outline', tone: 'neutral' },
   recount: { icon: 'calendar-blank', tone: 'neutral' },
   comment: { icon: 'comment-text-outline', tone: 'neutral' },
   approve: { icon: 'check', tone: 'success' },

@@ -2,6 +2,7 @@ import { type SignedIn, cookieSessionHeader } from '@expense-approval/core/contr
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type SessionActor, authenticate, sessionSeconds } from '../services/accounts/sessions';
 import type { NewSession } from '../services/accounts/sign-in';
+import { keepCoverCurrent } from '../services/approving/cover';
 import type { Backend } from '../services/backend';
 import { callsPerMinute, limitBySession } from './rate-limits';
 
@@ -38,6 +39,7 @@ export function requireSessions(api: FastifyInstance, backend: Backend): void {
     if (request.routeOptions.config.public) return;
     request.actor = await authenticate(backend, tokenOf(request));
     await limitCalls(request);
+    await keepCoverCurrent(backend, request.actor);
   });
 }
 

@@ -23,6 +23,7 @@ const english = {
   types: { trip: 'trip request', expense: 'expense claim', leave: 'leave request' },
   events: {
     assigned: (who: string, what: string) => `${who}'s ${what} is waiting for your approval`,
+    reminded: (who: string, what: string) => `Reminder: ${who}'s ${what} is waiting for your approval`,
     approved: (who: string, what: string) => `${who} approved your ${what}`,
     rejected: (who: string, what: string) => `${who} rejected your ${what}`,
     returned: (who: string, what: string) => `${who} returned your ${what} for changes`,
@@ -59,6 +60,7 @@ const chinese: typeof english = {
   types: { trip: '出差申请', expense: '报销单', leave: '请假申请' },
   events: {
     assigned: (who, what) => `${who}的${what} 等待你审批`,
+    reminded: (who, what) => `催办：${who}的${what} 等待你审批`,
     approved: (who, what) => `${who}已同意你的${what}`,
     rejected: (who, what) => `${who}已驳回你的${what}`,
     returned: (who, what) => `${who}已退回你的${what}，请修改`,

@@ -7,9 +7,11 @@ import type {
   Standard,
 } from '@expense-approval/core/contracts/reference';
 import type { ApproverPool, Chain } from '@expense-approval/core/contracts/route';
-import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
+import type { Office, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
+import type { Workforce } from '@expense-approval/core/rules/cover';
 import { normalizeForSearch } from '@expense-approval/core/search';
+import { type AwayList, selectAwayList } from '../storage/approving/away';
 import type { Scope } from '../storage/database';
 import {
   type DepartmentRow,
@@ -52,8 +54,8 @@ function ratesByCurrency(rows: readonly ExchangeRateRow[], most?: number): Excha
   );
 }
 
-/** One organisation's people and policy at one revision. Only the administrator's commands change them. */
-export class Directory {
+/** One organisation's people and policy at one revision, and who is away. */
+export class Directory implements Workforce {
   readonly organisation: OrganisationRow;
   readonly exchangeRates: ExchangeRates;
   /** Those that devices keep. */
@@ -63,14 +65,19 @@ export class Directory {
   private readonly departments: Map<string, DepartmentRow>;
   private readonly standardsByGrade: Map<string, Standard[]>;
   private readonly cityStandardsByGrade: Map<string, CityStandard[]>;
-  private readonly offices: Record<'finance' | 'hr' | 'admins', Person[]>;
+  private readonly offices: Record<Office | 'admins', Person[]>;
+  /** Of everyone who is away. */
+  private readonly namedCoverIds: Map<string, string | null>;
   private readonly shared: Omit<Reference, 'standards' | 'approvers'>;
 
   constructor(
     rows: DirectoryRows,
     private readonly paidLines = new Map<string, PaidLine[]>(),
     rates: readonly ExchangeRateRow[] = [],
+    readonly awayList?: AwayList,
   ) {
+    const holdersOf = (office: Office): Person[] =>
+      activePeople(rows.employees.filter(({ approvesAs }) => approvesAs.includes(office)));
     const chainOf = (type: RequestType): Chain =>
       rows.chainSteps
         .filter((step) => step.requestType === type)
@@ -86,10 +93,12 @@ export class Directory {
     this.exchangeRates = ratesByCurrency(rates);
     this.recentRates = ratesByCurrency(rates, limits.recentRates);
     this.offices = {
-      finance: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'finance')),
-      hr: activePeople(rows.employees.filter(({ approvesAs }) => approvesAs === 'hr')),
+      finance: holdersOf('finance'),
+      hr: holdersOf('hr'),
+      executive: holdersOf('executive'),
       admins: activePeople(rows.employees.filter(({ roles }) => roles.includes('admin'))),
     };
+    this.namedCoverIds = new Map(awayList?.absences.map(({ employeeId, coverId }) => [employeeId, coverId]));
     this.shared = {
       baseCurrency: rows.organisation.baseCurrency,
       timeZone: rows.organisation.timeZone,
@@ -107,11 +116,45 @@ export class Directory {
       await selectDirectory(scope),
       await selectPaidLines(scope),
       await selectExchangeRates(scope),
+      await selectAwayList(scope),
     );
   }
 
   employee(id: string): EmployeeRow {
     return known(this.employees, id);
+  }
+
+  person(id: string): Person {
+    return { id, name: this.employee(id).name };
+  }
+
+  isActive(id: string): boolean {
+    return this.employees.get(id)?.active === true;
+  }
+
+  isApprover(id: string): boolean {
+    return this.employee(id).roles.includes('approver');
+  }
+
+  isAway(id: string): boolean {
+    return this.namedCoverIds.has(id);
+  }
+
+  namedCoverOf(id: string): Person | undefined {
+    return activePeople([this.employees.get(this.namedCoverIds.get(id) ?? '')])[0];
+  }
+
+  /** Leavers too. */
+  private reportingLine(id: string): EmployeeRow[] {
+    return upwards(this.employees, this.employee(id).managerId, (manager) => manager.managerId);
+  }
+
+  managersAbove(id: string): Person[] {
+    return activePeople(this.reportingLine(id));
+  }
+
+  isBelow(id: string, managerId: string): boolean {
+    return this.reportingLine(id).some((manager) => manager.id === managerId);
   }
 
   /** What was paid to them in the time that a restore lost. Nearly always nothing, so it is worth no query. */
@@ -130,19 +173,18 @@ export class Directory {
 
   approverPool(applicantId: string): ApproverPool {
     const { managerId, departmentId } = this.employee(applicantId);
-    const managers = upwards(this.employees, managerId, (manager) => manager.managerId);
+    const managers = this.reportingLine(applicantId);
     const heads = upwards(this.departments, departmentId, (department) => department.parentId).map(
       ({ headId }) => this.employees.get(headId ?? ''),
     );
-    const { finance, hr, admins } = this.offices;
+    const { admins, ...offices } = this.offices;
     return {
       applicantId,
       hasManager: managerId !== null,
       byRole: {
         manager: activePeople(managers.slice(0, 1)),
         deptHead: activePeople(heads).slice(0, 1),
-        finance,
-        hr,
+        ...offices,
       },
       managersAbove: activePeople(managers),
       admins,
@@ -161,9 +203,14 @@ export class Directory {
 export class DirectoryCache {
   private readonly latest = new Map<string, { revision: number; directory: Promise<Directory> }>();
 
+  cached(orgId: string, revision: number): Promise<Directory> | undefined {
+    const latest = this.latest.get(orgId);
+    return latest && latest.revision >= revision ? latest.directory : undefined;
+  }
+
   at(scope: Scope, revision: number): Promise<Directory> {
-    const cached = this.latest.get(scope.orgId);
-    if (cached && cached.revision >= revision) return cached.directory;
+    const cached = this.cached(scope.orgId, revision);
+    if (cached) return cached;
     const directory = Directory.load(scope);
     this.latest.set(scope.orgId, { revision, directory });
     directory.catch(() => this.latest.delete(scope.orgId));

@@ -33,6 +33,11 @@ export function revisionOf(orgId: string | Placeholder): SQL<number> {
   return sql`(select revision from ${organisations} where organisations.id = ${orgId})`;
 }
 
+export async function revisionNow({ orm, orgId }: Scope): Promise<number> {
+  const { rows } = await orm.execute<{ revision: number }>(sql`select ${revisionOf(orgId)} as revision`);
+  return rows[0]?.revision ?? 0;
+}
+
 export async function selectDirectory({ orm, orgId }: Scope): Promise<DirectoryRows> {
   const [organisation] = await orm.select().from(organisations).where(eq(organisations.id, orgId));
   if (!organisation) throw new Error(`There is no organisation ${orgId}`);

@@ -126,6 +126,9 @@ export const expectations: Record<string, Expectation> = {
   'POST /auth/logout': own,
   'GET /me': own,
   'PATCH /me': { access: 'own', call: () => ({ body: { language: 'zh', notifyByEmail: false } }) },
+  'PUT /me/away': { access: 'own', call: () => ({ body: { from: '2098-06-02', to: '2098-06-06' } }) },
+  'DELETE /me/away': own,
+  'GET /colleagues': own,
   'GET /notifications': own,
   'POST /device-tokens': { access: 'own', call: () => ({ body: { token: 'local-1', platform: 'android' } }) },
   'DELETE /device-tokens/:token': {

@@ -93,6 +93,7 @@ describe.for([
           role,
           approver_ids: approvers.map((person) => person.id),
           stand_in: standIn,
+          covers: null,
         })),
       ),
     );

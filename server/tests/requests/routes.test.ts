@@ -15,7 +15,7 @@ test.for([
   ['ceo', 'trip', 100, 'finance or finance2'],
   ['employee', 'expense', 5000, 'manager → head → finance or finance2'],
   ['finance', 'expense', 100, 'ceo → finance2'],
-  ['finance2', 'expense', 100, 'finance → finance'],
+  ['finance2', 'expense', 100, 'finance → (ceo)'],
   ['ceo', 'leave', 1, '(admin)'],
   ['employee', 'leave', 4, 'manager'],
   ['employee', 'leave', 5, 'manager → hr'],
@@ -81,11 +81,11 @@ test('two finance steps take two people, and a new round starts afresh', async (
   expect((await finance2.act(await finance.act(again, 'approve'), 'approve')).status).toBe('approved');
 });
 
-test("a step's only approver acts again, and finds it in their inbox again", async ({
+test("a finance step's only approver acts again, and finds it in their inbox again", async ({
   finance,
   finance2,
 }) => {
-  const halfway = await finance.act(await finance2.submitClaim(), 'approve');
+  const halfway = await finance.act(await finance2.submitTrip(), 'approve');
   expect(halfway).toMatchObject({
     status: 'pending',
     currentStep: 2,

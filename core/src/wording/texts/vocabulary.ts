@@ -27,6 +27,7 @@ export const vocabulary = defineTexts({
       deptHead: 'Department head',
       finance: 'Finance',
       hr: 'HR',
+      executive: 'Executive',
     },
     employeeRole: {
       employee: 'Employee',
@@ -93,6 +94,7 @@ export const vocabulary = defineTexts({
       deptHead: '部门负责人',
       finance: '财务',
       hr: '人事',
+      executive: '公司领导',
     },
     employeeRole: {
       employee: '员工',

@@ -1,3 +1,4 @@
+import { dayIn } from '@expense-approval/core/calendar';
 import type { Me, Preferences } from '@expense-approval/core/contracts/account';
 import { selectProfile, updateAccounts } from '../../storage/accounts/accounts';
 import { type Actor, type Backend, reading, writing } from '../backend';
@@ -9,16 +10,22 @@ export function readMe(backend: Backend, actor: Actor): Promise<Me> {
     const [profile] = await selectProfile(scope, { employeeId: actor.id });
     if (!profile) throw notFound();
 
-    const { trip, expense, leave, approvals, hadAssignment, ...preferences } = profile;
+    const { trip, expense, leave, approvals, hadAssignment, period, ...preferences } = profile;
     const { id, orgId, name, email, departmentId, grade, managerId, roles, active } = directory.employee(
       actor.id,
     );
     const { name: department, costCentre } = directory.departmentOf(id);
-    const { name: orgName, industry } = directory.organisation;
+    const { name: orgName, industry, timeZone } = directory.organisation;
+    const cover =
+      period?.coverId && directory.isActive(period.coverId) ? directory.person(period.coverId) : null;
     const placing = { orgId, orgName, industry, departmentId, department, costCentre, grade, managerId };
     return {
       employee: { id, name, email, roles, active, ...placing, ...preferences },
       isApprover: roles.includes('approver') || approvals > 0 || hadAssignment,
+      away:
+        period && period.to >= dayIn(timeZone, backend.now())
+          ? { from: period.from, to: period.to, cover }
+          : null,
       badges: { trip, expense, leave, approvals },
     };
   });

@@ -5,6 +5,7 @@ import { limits } from '@expense-approval/core/limits';
 import { questionAfterComment, takesComments } from '@expense-approval/core/rules/comments';
 import { saveComment } from '../../storage/approving/comments';
 import { lockApplicantOf } from '../../storage/locks';
+import { holdersOf } from '../../storage/requests/assignments';
 import type { StoredRequest } from '../../storage/requests/records';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
@@ -20,7 +21,8 @@ async function approversToTell(
   { scope, actor }: Context,
   { request, steps, timeline }: StoredRequest,
 ): Promise<string[]> {
-  const holders = request.status === 'pending' ? (steps[request.currentStep - 1]?.approverIds ?? []) : [];
+  const step = request.status === 'pending' ? steps[request.currentStep - 1] : undefined;
+  const holders = step ? holdersOf(step).map(({ approver }) => approver) : [];
   const others = timeline
     .filter(({ round, action }) => round === request.round && (action === 'comment' || action === 'return'))
     .flatMap(({ actorId }) => (actorId && actorId !== actor.id && !holders.includes(actorId) ? actorId : []));

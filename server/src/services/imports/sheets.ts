@@ -2,7 +2,7 @@
  * The import files and their columns. Other spellings of a name are separated by spaces, and the first
  * Chinese one is what the template writes.
  */
-import type { EmployeeRole } from '@expense-approval/core/contracts/vocabulary';
+import type { EmployeeRole, Office } from '@expense-approval/core/contracts/vocabulary';
 import { type CellReader, code, currency, email, reference, text, timeZone, yesOrNo } from './cells/readers';
 import { day, month, period, time } from './cells/dates';
 import { bare, spellings } from './spelling';
@@ -69,7 +69,7 @@ export const sheets = {
     grade: required(code, grade),
     manager: optional(reference, 'lineManager reportsTo 直属上级 上级 直接上级 主管 直属主管 经理'),
     roles: defaulting<EmployeeRole[]>(values.roles, 'role 角色', ['employee']),
-    approvesAs: optional(values.office, '审批身份 审批角色 审批职能'),
+    approvesAs: defaulting<Office[]>(values.offices, '审批身份 审批角色 审批职能', []),
     active: {
       ...defaulting(yesOrNo('active 在职', 'inactive 离职'), 'status 是否在职 在职 在职状态 状态 启用', true),
       // A blank must never reopen a leaver's account.

@@ -41,9 +41,13 @@ export function examplesFor(year: number): Examples {
       },
     ],
     employees: [
-      { ...person('E001', 'Wang Lei', '王磊', 'HQ', 'G2'), roles: 'employee|approver|analyst' },
+      {
+        ...person('E001', 'Wang Lei', '王磊', 'HQ', 'G2'),
+        roles: 'employee|approver|analyst',
+        approvesAs: 'executive',
+      },
       { ...person('E002', 'Li Na', '李娜', 'SALES', 'G2'), manager: 'E001' },
-      { ...person('E003', 'Zhang Min', '张敏', 'HQ', 'G1'), manager: 'E001', approvesAs: 'finance' },
+      { ...person('E003', 'Zhang Min', '张敏', 'HQ', 'G1'), manager: 'E001', approvesAs: 'finance|hr' },
       { ...person('E004', 'Liu Yang', '刘洋', 'SALES', 'G1'), manager: 'E002', roles: 'employee' },
     ],
     cities: [
@@ -80,7 +84,8 @@ export function examplesFor(year: number): Examples {
       { requestType: 'trip', order: 1, approverRole: 'manager' },
       { requestType: 'trip', order: 2, approverRole: 'deptHead', amountOver: 10000 },
       { requestType: 'expense', order: 1, approverRole: 'manager' },
-      { requestType: 'expense', order: 2, approverRole: 'finance' },
+      { requestType: 'expense', order: 2, approverRole: 'executive', amountOver: 50000 },
+      { requestType: 'expense', order: 3, approverRole: 'finance' },
       { requestType: 'leave', order: 1, approverRole: 'manager' },
     ],
     'leave-types': [

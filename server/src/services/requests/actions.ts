@@ -6,15 +6,19 @@ import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/re
 import type { Action } from '@expense-approval/core/contracts/vocabulary';
 import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import { questionAfterAction } from '@expense-approval/core/rules/comments';
-import { missingRole, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { missingRole } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
 import { lockApplicantOf, lockReceipts } from '../../storage/locks';
+import { holdersOf } from '../../storage/requests/assignments';
 import { saveReceiptNotices } from '../../storage/requests/receipt-notices';
 import type { StoredRequest, RequestRow } from '../../storage/requests/records';
-import { type ActionRow, positionAfter } from '../../storage/requests/timeline';
+import type { StoredStep } from '../../storage/requests/steps';
+import { type ActionRow, positionAfter, saveEntries } from '../../storage/requests/timeline';
 import { saveClosedStep, saveOpenedStep, saveSubmission } from '../../storage/requests/transitions';
 import { refuseUnlessClean } from '../approving/clean';
 import { withReductions } from '../approving/reductions';
+import { noteLeaveChange } from '../approving/cover';
+import { routeDecision } from '../approving/next-step';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
@@ -22,7 +26,7 @@ import type { Context } from './context';
 import { noticeRows } from './receipt-notices';
 import { replaceIfApproved } from './replacement';
 import { reviewRequest } from './review';
-import { routeStepOf, storedStepOf } from './steps';
+import { coveredStepOf, storedStepOf } from './steps';
 import { relationOf, view } from './view';
 
 export interface ActionCommand extends ChangeCommand, ActionBody, ApprovalOptions {
@@ -57,7 +61,7 @@ async function startRound(
   stored: StoredRequest,
   transition: Transition,
 ): Promise<StoredRequest> {
-  const { scope, now } = context;
+  const { scope, actor, directory, now } = context;
   const { id: requestId, type } = transition.request;
   const workingCopy = tagFields(type, transition.request.fields);
   if (type === 'expense') await lockReceipts(scope, fileIdsOf(workingCopy));
@@ -83,11 +87,12 @@ async function startRound(
     dismissedAt: null,
   };
   const entry = { ...transition.entry, round, detail: { skipped: route.skipped } };
+  const progress = { ...route, type, approvedBy: [] };
   const steps = route.steps.map((step, index) => ({
     requestId,
     round,
     position: index + 1,
-    ...storedStepOf(step),
+    ...(index === 0 ? coveredStepOf(step, progress, actor.id, directory) : storedStepOf(step)),
   }));
   const [numbered] = await saveSubmission(scope, {
     request,
@@ -96,7 +101,7 @@ async function startRound(
     steps,
     lines: lines?.(round) ?? [],
     fileIds: files.map(({ id }) => id),
-    approverIds: steps[0]?.approverIds ?? [],
+    holders: steps.slice(0, 1).flatMap(holdersOf),
   });
   await saveReceiptNotices(scope, noticeRows(request, receiptNotices, now));
   return {
@@ -113,36 +118,37 @@ async function startRound(
 async function closeStep(
   context: Context,
   stored: StoredRequest,
-  { request: advanced, entry }: Transition,
+  transition: Transition,
   action: Exclude<Action, 'submit'>,
 ): Promise<StoredRequest> {
   const { scope, now } = context;
+  const { request: advanced, entry, furtherEntries, nextStep } = routeDecision(context, stored, transition);
   const { status } = advanced;
   const request = { ...advanced, waitingSince: status === 'pending' ? now : null };
   const decision = action === 'withdraw' ? null : action;
   const outcome = status === 'approved' || status === 'rejected' || status === 'returned' ? status : null;
   await saveClosedStep(scope, { request, entry, decision, outcome });
+  await saveEntries(scope, furtherEntries);
   await replaceIfApproved(context, request);
-  return { ...stored, request, timeline: [...stored.timeline, entry], inInbox: false };
+  await noteLeaveChange(context, request);
+  const timeline = [...stored.timeline, entry, ...furtherEntries];
+  const closed = { ...stored, request, timeline, inInbox: false };
+  return nextStep ? openNextStep(context, closed, nextStep) : closed;
 }
 
 /** Puts a request that is still pending in the inboxes of its next step. */
 async function openNextStep(
-  { scope, actor, directory }: Context,
+  { scope, actor }: Context,
   stored: StoredRequest,
+  step: StoredStep,
 ): Promise<StoredRequest> {
-  const { request, steps, timeline } = stored;
-  const planned = steps[request.currentStep - 1];
-  if (request.status !== 'pending' || !planned) return stored;
-  const approvedBy = timeline.flatMap(({ round, action, actorId }) =>
-    round === request.round && action === 'approve' && actorId ? actorId : [],
-  );
-  const step = storedStepOf(withoutEarlierApprovers(routeStepOf(planned, directory), approvedBy));
-  await saveOpenedStep(scope, { request, approverIds: step.approverIds });
+  const { request, steps } = stored;
+  const holders = holdersOf(step);
+  await saveOpenedStep(scope, { request, step, holders });
   return {
     ...stored,
     steps: steps.with(request.currentStep - 1, step),
-    inInbox: step.approverIds.includes(actor.id),
+    inInbox: holders.some(({ approver }) => approver === actor.id),
   };
 }
 
@@ -191,7 +197,7 @@ export function actOnRequest(backend: Backend, actor: Actor, command: ActionComm
       if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
       refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
       if (action === 'submit') return view(context, await startRound(context, stored, transition));
-      return view(context, await openNextStep(context, await closeStep(context, stored, transition, action)));
+      return view(context, await closeStep(context, stored, transition, action));
     },
   );
 }

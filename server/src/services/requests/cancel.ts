@@ -5,6 +5,7 @@ import { type CancelObstacle, cancelObstacle, isInForce } from '@expense-approva
 import { commentErrors } from '@expense-approval/core/rules/status';
 import { saveCancellation } from '../../storage/requests/replacements';
 import { applicantEntry } from '../../storage/requests/timeline';
+import { noteLeaveChange } from '../approving/cover';
 import type { Actor, Backend } from '../backend';
 import { Refusal } from '../refusal';
 import { actAsApplicant } from './applicant-action';
@@ -41,6 +42,7 @@ export function cancelRequest(
         round === request.round && action === 'approve' && actorId ? actorId : [],
       );
       await saveCancellation(scope, cancelled, entry, unique(approverIds));
+      await noteLeaveChange(context, cancelled);
       return view(context, { ...stored, request: cancelled, timeline: [...timeline, entry] });
     },
   });

@@ -3,7 +3,7 @@ import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { HeaderRow } from '../../storage/requests/lists';
 import type { StoredStep } from '../../storage/requests/steps';
 import type { Directory } from '../directory';
-import { routeStepOf } from './steps';
+import { openStepOf } from './steps';
 
 /** What a request's list row and its detail have in common. `step` is the one that it is at. */
 export function headerOf(
@@ -26,7 +26,7 @@ export function headerOf(
     submittedAt: row.submittedAt?.toISOString() ?? null,
     waitingOn:
       step && row.waitingSince
-        ? { ...routeStepOf(step, directory), since: row.waitingSince.toISOString() }
+        ? { ...openStepOf(step, directory), since: row.waitingSince.toISOString() }
         : null,
     exportedAt: row.exportedAt?.toISOString() ?? null,
     dismissedAt: row.dismissedAt?.toISOString() ?? null,

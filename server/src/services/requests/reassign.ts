@@ -1,8 +1,9 @@
 import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
-import { staffSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { staffOpenSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import type { Scope } from '../../storage/database';
+import { type Holder, holdersOf } from '../../storage/requests/assignments';
 import {
   type PendingRequest,
   type Reassignment,
@@ -10,9 +11,9 @@ import {
   selectPending,
 } from '../../storage/requests/reassignments';
 import type { Directory } from '../directory';
-import { routeStepOf, storedStepOf } from './steps';
+import { coveredStepOf, progressOf, routeStepOf, storedStepOf } from './steps';
 
-interface OpenStep {
+interface MovedStep {
   position: number;
   /** Who it is stored with. */
   from: Person[];
@@ -20,45 +21,56 @@ interface OpenStep {
   step: RouteStep;
 }
 
-function absentFrom(others: readonly Person[], people: readonly Person[]): Person[] {
-  return people.filter((person) => !others.some(({ id }) => id === person.id));
+function haveSamePeople(some: readonly Person[], others: readonly Person[]): boolean {
+  return some.length === others.length && some.every((person) => others.some(({ id }) => id === person.id));
 }
 
-function openStepsOf({ request, steps, approvedBy }: PendingRequest, directory: Directory): OpenStep[] {
-  const route = steps.map((step) => routeStepOf(step, directory));
-  const done = route.slice(0, request.currentStep - 1);
-  const openRoles = route.slice(done.length).map(({ role }) => role);
-  const staffed = staffSteps(
-    done,
-    openRoles,
-    request.chainRoles ?? [],
-    directory.approverPool(request.employeeId),
-  );
-  return route.flatMap((stored, index) => {
-    const fresh = staffed[index];
-    if (index < done.length || !fresh) return [];
-    const from = withoutEarlierApprovers(stored, approvedBy).approvers;
-    return { position: index + 1, from, step: withoutEarlierApprovers(fresh, approvedBy) };
+function movedStepsOf({ request, steps, approvedBy }: PendingRequest, directory: Directory): MovedStep[] {
+  const progress = progressOf(request, steps, approvedBy, directory);
+  return staffOpenSteps(progress, directory.approverPool(request.employeeId)).flatMap((step, index) => {
+    const position = request.currentStep + index;
+    const from = withoutEarlierApprovers(progress.steps[position - 1] ?? step, approvedBy).approvers;
+    return haveSamePeople(from, step.approvers) ? [] : { position, from, step };
   });
 }
 
-function hasChanged({ from, step }: OpenStep): boolean {
-  return from.length !== step.approvers.length || absentFrom(step.approvers, from).length > 0;
-}
-
-/** The request keeps its version and its wait: what people have open stays valid, and inboxes stay in order. */
+/**
+ * Null when nothing changes. The request keeps its version and its wait: what people have open stays valid, and
+ * inboxes stay in order. A change of cover alone adds nothing to the timeline.
+ */
 function reassignmentOf(
-  { request, nextTimelinePosition }: PendingRequest,
-  changed: OpenStep[],
+  { request, steps, approvedBy, nextTimelinePosition }: PendingRequest,
+  moved: MovedStep[],
+  directory: Directory,
   at: Date,
-): Reassignment {
-  const { id: requestId, round } = request;
-  const current = changed.find(({ position }) => position === request.currentStep);
-  const [before, after] = [current?.from ?? [], current?.step.approvers ?? []];
+): Reassignment | null {
+  const { id: requestId, round, currentStep } = request;
+  const stored = steps[currentStep - 1];
+  if (!stored) return null;
+  const movedTo = (position: number): RouteStep | undefined =>
+    moved.find((step) => step.position === position)?.step;
+  const progress = progressOf(request, steps, approvedBy, directory);
+  const current = coveredStepOf(
+    movedTo(currentStep) ?? routeStepOf(stored, directory),
+    { ...progress, steps: progress.steps.map((step, index) => movedTo(index + 1) ?? step) },
+    request.employeeId,
+    directory,
+  );
+  const [before, after] = [holdersOf(stored), holdersOf(current)];
+  const holds = (holders: Holder[], { approver }: Holder): Holder | undefined =>
+    holders.find((holder) => holder.approver === approver);
+  const removed = before.filter((holder) => !holds(after, holder));
+  const added = after.filter((holder) => holds(before, holder)?.cover_for !== holder.cover_for);
+  if (moved.length + removed.length + added.length === 0) return null;
+
+  const later = moved.filter(({ position }) => position > currentStep);
   return {
     request,
-    steps: changed.map(({ position, step }) => ({ requestId, round, position, ...storedStepOf(step) })),
-    entries: changed.map(({ position, from, step }, index) => ({
+    steps: [
+      { requestId, round, position: currentStep, ...current },
+      ...later.map(({ position, step }) => ({ requestId, round, position, ...storedStepOf(step) })),
+    ],
+    entries: moved.map(({ position, from, step }, index) => ({
       requestId,
       position: nextTimelinePosition + index,
       action: 'reassign',
@@ -70,8 +82,8 @@ function reassignmentOf(
       detail: { from, to: step.approvers },
       at,
     })),
-    removedIds: absentFrom(after, before).map(({ id }) => id),
-    addedIds: absentFrom(before, after).map(({ id }) => id),
+    removed,
+    added,
   };
 }
 
@@ -83,14 +95,28 @@ export async function reassignOpenSteps(
 ): Promise<{ moved: number; withoutApprover: string[] }> {
   const reassignments: Reassignment[] = [];
   const withoutApprover: string[] = [];
-  for (const pending of await selectPending(scope, {})) {
+  for (const pending of await selectPending(scope)) {
     const { type, serial } = pending.request;
-    const open = openStepsOf(pending, directory);
-    const changed = open.filter(hasChanged);
-    if (changed.length > 0) reassignments.push(reassignmentOf(pending, changed, now));
-    if (serial !== null && open.some(({ step }) => step.approvers.length === 0))
-      withoutApprover.push(requestNumber(type, serial));
+    const reassignment = reassignmentOf(pending, movedStepsOf(pending, directory), directory, now);
+    if (reassignment) reassignments.push(reassignment);
+    const isUnstaffed = pending.steps.some((stored, index) => {
+      const step = reassignment?.steps.find(({ position }) => position === index + 1) ?? stored;
+      return index >= pending.approvedBy.length && step.approverIds.length === 0;
+    });
+    if (serial !== null && isUnstaffed) withoutApprover.push(requestNumber(type, serial));
   }
   await saveReassignments(scope, reassignments, now);
-  return { moved: reassignments.length, withoutApprover };
+  return { moved: reassignments.filter(({ entries }) => entries.length > 0).length, withoutApprover };
+}
+
+/** Gives what is in these people's inboxes the directory's covers. The caller holds the organisation's lock. */
+export async function reassignCovers(
+  scope: Scope,
+  directory: Directory,
+  approverIds: string[],
+  now: Date,
+): Promise<void> {
+  const waiting = await selectPending(scope, approverIds);
+  const reassignments = waiting.flatMap((pending) => reassignmentOf(pending, [], directory, now) ?? []);
+  await saveReassignments(scope, reassignments, now);
 }

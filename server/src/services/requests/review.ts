@@ -67,6 +67,6 @@ export async function reviewRequest<Type extends RequestType>(
       replacesId: replacesId ?? null,
     },
     ...checkedFiles,
-    route: planRoute(reference.chains[type], routedTotal, reference.approvers),
+    route: planRoute(reference.chains[type], routedTotal, reference.approvers, type),
   };
 }

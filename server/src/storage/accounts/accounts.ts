@@ -4,6 +4,7 @@ import { type SQL, and, eq, sql } from 'drizzle-orm';
 import type { Connection } from '../database';
 import { pendingCountOf } from '../requests/inbox-counts';
 import { accounts } from '../schema/accounts';
+import { awayPeriods } from '../schema/away';
 import { employees, organisations } from '../schema/organisation';
 import { assignments, requests } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
@@ -67,6 +68,7 @@ export const selectProfile = statement((orm, orgId, value: Placeholders<{ employ
       trip: inProgress('trip'),
       expense: inProgress('expense'),
       leave: inProgress('leave'),
+      period: { from: awayPeriods.firstDay, to: awayPeriods.lastDay, coverId: awayPeriods.coverId },
       approvals: pendingCountOf(employees.id),
       // Ordered, to keep to the index. For `exists` the planner scans the table, expecting an early match.
       hadAssignment: sql<boolean>`(select true from ${assignments} where approver_id = ${employees.id} and not open
@@ -74,5 +76,6 @@ export const selectProfile = statement((orm, orgId, value: Placeholders<{ employ
     })
     .from(employees)
     .leftJoin(accounts, eq(accounts.employeeId, employees.id))
+    .leftJoin(awayPeriods, eq(awayPeriods.employeeId, employees.id))
     .where(and(eq(employees.orgId, orgId), eq(employees.id, value('employeeId'))));
 });

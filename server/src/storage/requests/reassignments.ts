@@ -1,15 +1,20 @@
 /** Gives many requests to other approvers at once, since one leaver may have thousands waiting. */
-import { type SQL, and, eq, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { actions, approvalSteps, assignments, requests } from '../schema/requests';
-import { jsonRows, statement } from '../statement';
-import { insertAssignments } from './assignments';
+import { jsonRows } from '../statement';
+import { type Holder, insertAssignments } from './assignments';
 import { type StepRow, stepsOfRequest } from './steps';
 import { type ActionRow, nextTimelinePosition } from './timeline';
 
-/** Every pending request of the organisation, with who has approved it in this round. */
-export const selectPending = statement((orm, orgId) => {
+/** The organisation's pending requests, or those in these people's inboxes, with who approved each step so far. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
+export function selectPending({ orm, orgId }: Scope, approverIds?: string[]) {
   const { id, employeeId, type, serial, round, currentStep, chainRoles, waitingSince } = requests;
+  const isPending = sql`${requests.orgId} = ${orgId} and status = 'pending'`;
+  // As an array, so that the planner starts from the inboxes and not from all that is pending.
+  const isInInbox = (ids: string[]): SQL => sql`${id} = any(array(
+    select request_id from ${assignments} where open and approver_id = any(${sql.param(ids)}::uuid[])))`;
   return orm
     .select({
       request: { id, employeeId, type, serial, round, currentStep, chainRoles, waitingSince },
@@ -17,39 +22,39 @@ export const selectPending = statement((orm, orgId) => {
       nextTimelinePosition,
       approvedBy: sql<string[]>`array(
         select actor_id::text from ${actions}
-        where request_id = requests.id and actions.round = requests.round and action = 'approve')`,
+        where request_id = requests.id and actions.round = requests.round and action = 'approve' order by position)`,
     })
     .from(requests)
-    .where(and(eq(requests.orgId, orgId), sql`status = 'pending'`));
-});
+    .where(approverIds ? sql`${isInInbox(approverIds)} and (${isPending}) is true` : isPending);
+}
 export type PendingRequest = Awaited<ReturnType<typeof selectPending>>[number];
 
 export interface Reassignment {
   request: PendingRequest['request'];
-  /** Those that changed, and a timeline entry for each. */
+  /** Those that changed, and a timeline entry for each that went to other approvers. */
   steps: StepRow[];
   entries: ActionRow[];
   /** Whose inboxes it leaves, and whose it enters. */
-  removedIds: string[];
-  addedIds: string[];
+  removed: Holder[];
+  added: Holder[];
 }
 
 const requestsAtOnce = 1000;
 
-function approverRows(reassignments: readonly Reassignment[], side: 'removedIds' | 'addedIds'): SQL {
+function approverRows(reassignments: readonly Reassignment[], side: 'removed' | 'added'): SQL {
   const rows = reassignments.flatMap(
-    ({ request: { id, type, round, employeeId, waitingSince }, [side]: ids }) =>
-      ids.map((approver) => ({
+    ({ request: { id, type, round, employeeId, waitingSince }, [side]: holders }) =>
+      holders.map((holder) => ({
         id,
         type,
         round,
         applicant: employeeId,
         waiting_since: waitingSince,
-        approver,
+        ...holder,
       })),
   );
   return sql`json_to_recordset(${JSON.stringify(rows)}::json)
-    as given (id uuid, type request_type, round int, applicant uuid, waiting_since timestamptz, approver uuid)`;
+    as given (id uuid, type request_type, round int, applicant uuid, waiting_since timestamptz, approver uuid, cover_for uuid)`;
 }
 
 async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment[], at: Date): Promise<void> {
@@ -58,7 +63,8 @@ async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment
     reassignments.flatMap(({ steps }) => steps),
   );
   await orm.execute(sql`
-    update ${approvalSteps} set approver_ids = given."approverIds", stand_in = given."standIn" from (${steps}) given
+    update ${approvalSteps} set approver_ids = given."approverIds", stand_in = given."standIn", covers = given.covers
+    from (${steps}) given
     where (request_id, approval_steps.round, approval_steps.position) = (given."requestId", given.round, given.position)`);
   await orm.insert(actions).select(
     jsonRows(
@@ -67,13 +73,13 @@ async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment
     ),
   );
 
-  const removed = approverRows(reassignments, 'removedIds');
+  const removed = approverRows(reassignments, 'removed');
   const isRemoved = sql`request_id = given.id and approver_id = given.approver`;
-  // Whoever once decided on the request keeps it among their done items; anyone else loses it.
-  await orm.execute(sql`delete from ${assignments} using ${removed} where ${isRemoved} and decision is null`);
+  // Whoever once decided on the request keeps it, and so does a cover who had it in their own right before.
+  await orm.execute(sql`delete from ${assignments} using ${removed} where ${isRemoved} and decision is null
+    and (given.cover_for is null or assignments.cover_for is not null)`);
   await orm.execute(sql`update ${assignments} set open = false from ${removed} where ${isRemoved}`);
-  for (const write of insertAssignments(approverRows(reassignments, 'addedIds'), at))
-    await orm.execute(write);
+  for (const write of insertAssignments(approverRows(reassignments, 'added'), at)) await orm.execute(write);
 }
 
 export async function saveReassignments(

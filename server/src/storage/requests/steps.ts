@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import { approvalSteps } from '../schema/requests';
 
 export type StepRow = typeof approvalSteps.$inferSelect;
-export type StoredStep = Pick<StepRow, 'role' | 'approverIds' | 'standIn'>;
+export type StoredStep = Pick<StepRow, 'role' | 'approverIds' | 'standIn' | 'covers'>;
 
-const step = sql`json_build_object('role', role, 'approverIds', approver_ids, 'standIn', stand_in)`;
+const step = sql`json_build_object('role', role, 'approverIds', approver_ids, 'standIn', stand_in, 'covers', covers)`;
 const ofRound = sql`${approvalSteps} where request_id = requests.id and approval_steps.round = requests.round`;
 
 export const stepsOfRequest = sql<StoredStep[]>`(

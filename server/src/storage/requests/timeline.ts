@@ -1,5 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
-import type { Orm } from '../database';
+import type { Orm, Scope } from '../database';
 import { actions } from '../schema/requests';
 import { type Placeholders, columnValues } from '../statement';
 
@@ -44,6 +44,10 @@ export function applicantEntry(
     detail: null,
     at,
   };
+}
+
+export async function saveEntries({ orm }: Scope, entries: ActionRow[]): Promise<void> {
+  if (entries.length > 0) await orm.insert(actions).values(entries);
 }
 
 export function insertAction(orm: Orm, entry: Placeholders<ActionRow>): SQL {

@@ -13,9 +13,9 @@ import {
   rounds,
 } from '../schema/requests';
 import { type Placeholders, asCtes, columnValues, isAmong, jsonRows, nested, statement } from '../statement';
-import { insertAssignments } from './assignments';
+import { type Holder, insertAssignments } from './assignments';
 import type { ClaimLineRow, RequestRow, RoundRow } from './records';
-import type { StepRow } from './steps';
+import type { StepRow, StoredStep } from './steps';
 import { type ActionRow, insertAction } from './timeline';
 
 const progressColumns = [
@@ -29,11 +29,12 @@ const progressColumns = [
   'approvedTotal',
 ] as const;
 
-function assignApprovers(request: Placeholders<RequestRow>, approverIds: Placeholder): SQL[] {
+function assignApprovers(request: Placeholders<RequestRow>, holders: Placeholder): SQL[] {
+  const json = sql.param<unknown, string>(holders, { mapToDriverValue: (value) => JSON.stringify(value) });
   const rows = sql`(
     select ${request('id')}::uuid as id, ${request('type')}::request_type as type, ${request('round')}::int as round,
       ${request('employeeId')}::uuid as applicant, ${request('waitingSince')}::timestamptz as waiting_since,
-      unnest(${approverIds}::uuid[]) as approver) as given`;
+      approver, cover_for from json_to_recordset(${json}::json) as holders (approver uuid, cover_for uuid)) as given`;
   return insertAssignments(rows, request('waitingSince'));
 }
 
@@ -45,7 +46,7 @@ interface Submission {
   lines: ClaimLineRow[];
   fileIds: string[];
   /** Those of the first step. */
-  approverIds: string[];
+  holders: Holder[];
 }
 
 /** Starts a round, and numbers the request if it is the first. */
@@ -77,7 +78,7 @@ export const saveSubmission = statement((orm, orgId, value: Placeholders<Submiss
     sql`insert into ${attachments} (file_id, request_id, round, org_id, owner_id, sha256)
       select id, ${request('id')}, ${request('round')}, org_id, owner_id, sha256 from ${files}
       where org_id = ${orgId} and ${isAmong(files.id, value('fileIds'))}`,
-    ...assignApprovers(request, value('approverIds')),
+    ...assignApprovers(request, value('holders')),
   ];
   return orm
     .with(...asCtes(orm, writes))
@@ -114,7 +115,8 @@ export const saveClosedStep = statement((orm, orgId, value: Placeholders<ClosedS
     insertAction(orm, entry),
     sql`update ${assignments} set open = false,
         decision = case when ${isActor} then ${value('decision')} else decision end,
-        decided_at = case when ${isActor} then ${entry('at')} else decided_at end
+        decided_at = case when ${isActor} then ${entry('at')} else decided_at end,
+        cover_for = case when ${isActor} then null else cover_for end
       where request_id = ${request('id')} and open`,
     sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, comment, at)
       select ${request('employeeId')}, ${request('id')}, ${value('outcome')}, ${entry('actorId')}, ${entry('round')},
@@ -130,12 +132,12 @@ export const saveClosedStep = statement((orm, orgId, value: Placeholders<ClosedS
 
 /** Apart from closing the step before, since one person can be on both and a statement changes a row once. */
 export const saveOpenedStep = statement(
-  (orm, _, value: Placeholders<{ request: RequestRow; approverIds: string[] }>) => {
+  (orm, _, value: Placeholders<{ request: RequestRow; step: StoredStep; holders: Holder[] }>) => {
     const request = nested(value, 'request');
     return orm
-      .with(...asCtes(orm, assignApprovers(request, value('approverIds'))))
+      .with(...asCtes(orm, assignApprovers(request, value('holders'))))
       .update(approvalSteps)
-      .set({ approverIds: sql`${value('approverIds')}` })
+      .set(columnValues(approvalSteps, nested(value, 'step'), ['approverIds', 'standIn', 'covers']))
       .where(
         and(
           eq(approvalSteps.requestId, request('id')),

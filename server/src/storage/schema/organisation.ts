@@ -2,6 +2,7 @@ import type {
   ApproverRole,
   Category,
   EmployeeRole,
+  Office,
   RequestType,
   TransportClass,
   Unit,
@@ -55,7 +56,7 @@ export const employees = pgTable(
     grade: text().notNull(),
     managerId: uuid(),
     roles: text().array().$type<EmployeeRole[]>().notNull(),
-    approvesAs: text().$type<'finance' | 'hr'>(),
+    approvesAs: text().array().$type<Office[]>().notNull(),
     active: boolean().notNull(),
   },
   (table) => [

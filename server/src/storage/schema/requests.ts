@@ -4,6 +4,7 @@ import type { Assessment } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { FileRef, Headline, TimelineEntry } from '@expense-approval/core/contracts/requests';
 import type { ApproverRole, Category, Decision, Status } from '@expense-approval/core/contracts/vocabulary';
+import type { Cover } from '@expense-approval/core/rules/cover';
 import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
@@ -163,6 +164,8 @@ export const approvalSteps = pgTable(
     role: text().$type<ApproverRole>().notNull(),
     approverIds: uuid().array().notNull(),
     standIn: boolean().notNull(),
+    /** Who else has the step while it is open and its approvers are away. */
+    covers: document<Cover[]>(),
   },
   (table) => [
     primaryKey({ name: 'approval_steps_key', columns: [table.requestId, table.round, table.position] }),
@@ -185,7 +188,10 @@ export const actions = pgTable(
     comment: text(),
     detail:
       document<
-        Pick<TimelineEntry, 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges' | 'reductions'>
+        Pick<
+          TimelineEntry,
+          'coverFor' | 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges' | 'reductions'
+        >
       >(),
     at: moment().notNull(),
   },
@@ -203,12 +209,17 @@ export const assignments = pgTable(
     openedAt: moment().notNull(),
     decision: text().$type<Decision>(),
     decidedAt: moment(),
+    /** On a row that is only there because of cover: the approver who is away. It goes when they are back. */
+    coverFor: uuid(),
   },
   (table) => [
     primaryKey({ name: 'assignments_key', columns: [table.requestId, table.approverId] }),
     index('assignments_pending')
       .on(table.approverId, table.type, table.openedAt, table.requestId)
       .where(sql`open`),
+    index('assignments_by_cover')
+      .on(table.coverFor)
+      .where(sql`cover_for is not null`),
     index('assignments_closed')
       .on(table.approverId, table.decidedAt, table.requestId)
       .where(sql`not open`),

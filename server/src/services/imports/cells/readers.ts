@@ -84,7 +84,10 @@ export function choices<Value extends string>(keywords: Record<Value, string>): 
   const meant = spellings(keywords);
   const all = Object.keys(keywords) as Value[];
   const read: CellReader<Value[]> = (cell) => {
-    const parts = folded(cell).match(/[^|,;/+、\s]+/g) ?? [];
+    // A space separates too, except within a name such as "Human Resources".
+    const parts = (folded(cell).match(/[^|,;/+、]+/g) ?? []).flatMap((part) =>
+      meant(part) ? part : (part.match(/\S+/g) ?? []),
+    );
     const chosen = parts.map(meant);
     return parts.length === 0 || chosen.includes(undefined)
       ? new Unreadable(`is not a list of ${all.join(', ')}`)

@@ -76,14 +76,18 @@ export const roles = choices<EmployeeRole>({
   admin: 'administrator 管理员',
 });
 
-const offices = { finance: '财务', hr: 'humanResources 人事 人力 人力资源' };
+const officeWords = {
+  finance: '财务',
+  hr: 'humanResources 人事 人力 人力资源',
+  executive: 'exec CEO CFO 高管 公司领导 总经理 财务总监',
+};
 
-export const office = choice(offices);
+export const offices = choices(officeWords);
 
 export const approverRole = choice<ApproverRole>({
   manager: 'lineManager 直属上级 上级 直接上级 主管 直属主管 经理',
   deptHead: 'departmentHead 部门负责人 部门主管 部门经理',
-  ...offices,
+  ...officeWords,
 });
 
 export const requestType = choice<RequestType>({

@@ -68,7 +68,7 @@ export async function countRows(backend: Backend): Promise<Evidence['rows']> {
   const [rows] = await select(
     backend,
     `select (select count(*)::int from requests) as requests, (select count(*)::int from files) as files,
-      (select count(*)::int from notifications where event <> 'assigned') as "outcomeNotifications"`,
+      (select count(*)::int from notifications where event in ('approved', 'rejected', 'returned')) as "outcomeNotifications"`,
   );
   return rows;
 }

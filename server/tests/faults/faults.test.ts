@@ -16,11 +16,15 @@ test(
     expect(report.violations).toEqual([]);
 
     // A run in which little happened would prove nothing.
-    expect(Object.keys(report.acknowledged).join()).toBe('approve,reject,return,save,submit,upload,withdraw');
+    expect(Object.keys(report.acknowledged).join()).toBe(
+      'approve,comments,reject,return,save,submit,upload,withdraw',
+    );
     expect(Object.keys(report.refused)).toEqual(
       expect.arrayContaining(['alreadyProcessed', 'notYourStep', 'overlap']),
     );
-    expect(Math.min(report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(0);
+    expect(Math.min(report.reductions, report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(
+      0,
+    );
     expect(Math.min(report.exportsKilled, report.lostByRestores, report.paidFiles)).toBeGreaterThan(0);
   },
 );

@@ -1,6 +1,7 @@
 /** What must hold after any run. Each check answers its violations, and uses none of the product's rules. */
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@expense-approval/core/collections';
+import { amountsOf, approvingInvariants } from './approving-invariants';
 import type { Evidence } from './evidence';
 import type { Write } from './network';
 import { paymentInvariants } from './payment-invariants';
@@ -9,6 +10,7 @@ import { invoiceXml } from '../support/documents';
 const otherPerDay = 80;
 
 const isDecision = ({ action }) => ['approve', 'reject', 'return'].includes(action);
+const isMove = ({ action }) => action !== 'comment';
 const counts = ({ status }) => status === 'pending' || status === 'approved';
 const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const unless = (holds: boolean, violation: string) => (holds ? [] : [violation]);
@@ -20,7 +22,7 @@ function holdsAll(stored, sent): boolean {
 }
 
 function writesExistOnce({ journal, requests, rows }: Evidence) {
-  const changes = journal.filter(({ name }) => name !== 'upload');
+  const changes = journal.filter(({ name }) => name !== 'upload' && name !== 'comments');
   const byRequest = groupBy(changes, ({ path }) => path.split('/')[2]);
   const stored = new Set(requests.map(({ id }) => id));
   const entryOf = ({ name, by, body }: Write) => `${name} ${by.id} ${body.comment}`;
@@ -31,9 +33,9 @@ function writesExistOnce({ journal, requests, rows }: Evidence) {
     ),
     ...[...byRequest.keys()].flatMap((id) => unless(stored.has(id), `${id} is lost`)),
     ...requests.flatMap((request) => {
-      const timeline = request.timeline.map(
-        ({ action, actorId, comment }) => `${action} ${actorId} ${comment}`,
-      );
+      const timeline = request.timeline
+        .filter(isMove)
+        .map(({ action, actorId, comment }) => `${action} ${actorId} ${comment}`);
       // A submit that the rules refused may yet have passed, if its abandoned attempt arrived later.
       const slippedIn = (write: Write) =>
         write.abandoned && write.status === 422 && timeline.includes(entryOf(write));
@@ -74,7 +76,10 @@ function filesExistOnce({ journal, files, rows }: Evidence) {
 function eachStepHasOneDecision({ requests }: Evidence) {
   const letters = { submit: 's', approve: 'a', reject: 'x', return: 'r', withdraw: 'w' };
   return requests.flatMap(({ id, status, currentStep, route, timeline }) => {
-    const history = timeline.map(({ action }) => letters[action]).join('');
+    const history = timeline
+      .filter(isMove)
+      .map(({ action }) => letters[action])
+      .join('');
     const lastRound = {
       draft: '',
       pending: `sa{${currentStep - 1}}`,
@@ -148,7 +153,13 @@ function leaveNeverOverlaps({ requests }: Evidence) {
 function noExcessIsUnflagged({ requests }: Evidence) {
   const unflagged = requests
     .filter((request) => request.type === 'expense' && counts(request))
-    .flatMap(({ employeeId, lines }) => lines.map((line) => ({ ...line, employeeId })))
+    .flatMap((claim) =>
+      claim.lines.map((line) => ({
+        ...line,
+        employeeId: claim.employeeId,
+        amount: amountsOf(claim, line).at(-1),
+      })),
+    )
     .filter(({ overStandard }) => !overStandard);
   return [...groupBy(unflagged, ({ employeeId, date }) => `${employeeId} on ${date}`)].flatMap(
     ([day, lines]) => unless(total(lines.map(({ amount }) => amount)) <= otherPerDay, day),
@@ -185,6 +196,7 @@ const invariants = {
   'No excess is unflagged': noExcessIsUnflagged,
   'Each outcome has one notification': outcomesAreToldOnce,
   'Each submitted request has its own number': numbersAreUnique,
+  ...approvingInvariants,
   ...paymentInvariants,
 };
 

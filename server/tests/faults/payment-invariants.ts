@@ -29,7 +29,7 @@ function approvedClaimsArePaid(evidence: Evidence) {
 
 function paidAsApproved(evidence: Evidence) {
   const approvals = numberedAnswers(evidence).filter(({ status }) => status === 'approved');
-  const approved = new Set(approvals.map(({ number, total }) => `${number} at ${total}`));
+  const approved = new Set(approvals.map(({ number, approvedTotal }) => `${number} at ${approvedTotal}`));
   return evidence.paidFiles.flatMap(({ name, rows }) =>
     [...groupBy(rows, ({ claimNumber }) => claimNumber)]
       .map(([number, lines]) => `${number} at ${lines.reduce((sum, { baseAmount }) => sum + baseAmount, 0)}`)

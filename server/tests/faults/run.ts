@@ -171,6 +171,7 @@ export async function runFaults(plan: Plan) {
         writes.filter(({ status }) => status >= 300),
         ({ answer }) => answer.code,
       ),
+      reductions: writes.filter(({ status, body }) => status === 200 && body.reductions).length,
       kills: faultRun.kills,
       ...faults,
       requests: rows.requests,

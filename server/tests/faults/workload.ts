@@ -120,7 +120,24 @@ export class Workload {
   }
 
   act(action: string, request, by: Person, chance: Chance) {
-    return this.change(action, request, by, { comment: chance.uuid() }, chance);
+    const reduces = action === 'approve' && request.type === 'expense' && chance.below(2) === 0;
+    const reductions = reduces ? [this.reductionOf(request, chance)] : undefined;
+    return this.change(action, request, by, { comment: chance.uuid(), reductions }, chance);
+  }
+
+  /** Some are no lower than the line, or than an earlier reduction of it. */
+  reductionOf({ lines }, chance: Chance) {
+    const line = chance.pick<any>(lines);
+    return { lineId: line.id, amount: chance.below(line.amount + 5), reason: chance.uuid() };
+  }
+
+  /** By the applicant, or by anyone who has had the request. */
+  comment(request, chance: Chance) {
+    const readers = [...request.timeline.map(({ actorId }) => actorId), request.waitingOn?.approvers[0]?.id];
+    const by = this.person(chance.pick(readers.filter(Boolean)));
+    const path = `${pathOf(request)}/comments`;
+    const call = { by, method: 'POST', path, key: chance.uuid(), body: { text: chance.uuid() } } as const;
+    return this.network.write('comments', call, chance);
   }
 
   /** One or two new requests of one person and type, submitted together. */
@@ -138,6 +155,7 @@ export class Workload {
 
   move(request, chance: Chance) {
     const owner = this.person(request.employeeId);
+    if (request.status !== 'draft' && chance.below(8) === 0) return this.comment(request, chance);
     if (request.status !== 'pending')
       return chance.below(3) === 0
         ? this.save(request, owner, chance)

@@ -69,12 +69,21 @@ export function currencyNamedIn(typed: string): string | undefined {
   return currencies?.length === 1 ? currencies[0] : undefined;
 }
 
-/** With a `currency`, the sign of any other is a fault. */
-export function parseAmount(typed: string, mark: DecimalMark = '.', currency: string | null = null): Parsed {
+function parseMoney(typed: string, mark: DecimalMark, currency: string | null): Parsed {
   const { number, currencies } = splitCurrencySigns(narrow(typed));
   if (currencies && currency && !currencies.includes(currency)) return { fault: { code: 'otherCurrency' } };
   if (currencies && number === '') return { fault: { code: 'notANumber' } };
-  return positive(parseDecimal(number, limits.amountPlaces, mark), limits.amount);
+  return parseDecimal(number, limits.amountPlaces, mark);
+}
+
+/** With a `currency`, the sign of any other is a fault. */
+export function parseAmount(typed: string, mark: DecimalMark = '.', currency: string | null = null): Parsed {
+  return positive(parseMoney(typed, mark, currency), limits.amount);
+}
+
+export function parseAmountOrZero(typed: string, mark: DecimalMark, currency: string): Parsed {
+  const parsed = parseMoney(typed, mark, currency);
+  return (parsed.value ?? 0) < 0 ? { fault: { code: 'negative' } } : parsed;
 }
 
 /** A rate may well have three decimals, so `7,125` is read only where the comma is the decimal mark. */

@@ -5,6 +5,7 @@ import {
   translators,
 } from '@expense-approval/core/wording/translate';
 import { approvals } from './approvals';
+import { comments, reducing, together } from './approving';
 import { dashboards } from './dashboards';
 import { faults } from './faults';
 import { forms } from './forms';
@@ -18,6 +19,7 @@ import { signIn } from './sign-in';
 export const areas = {
   ...sharedAreas,
   approvals,
+  comments,
   dashboards,
   faults,
   forms,
@@ -26,7 +28,9 @@ export const areas = {
   problems,
   profile,
   receipts,
+  reducing,
   signIn,
+  together,
 };
 
 export type TextKey = KeyIn<typeof areas>;

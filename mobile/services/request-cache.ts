@@ -66,12 +66,13 @@ export function reloadRequest(client: QueryClient, id: string): void {
   void refreshAfterChange(client);
 }
 
-/** Unless the device already has that version. */
+/** Unless the device already has that version. A question and its answer raise none. */
 export async function prefetchDetail(
   client: QueryClient,
-  { type, id, version }: RequestSummary,
+  { type, id, version, question }: RequestSummary,
 ): Promise<void> {
   const query = requestQuery(type, id);
   const known = client.getQueryData<AnyRequest>(query.queryKey);
-  if (!known || known.version < version) await client.prefetchQuery(query);
+  const lacksComment = known?.version === version && known.question !== question;
+  if (!known || known.version < version || lacksComment) await client.prefetchQuery(query);
 }

@@ -2,6 +2,7 @@ import type { RequestDetail, RequestHeader, TimelineEntry } from '../contracts/r
 import type { RouteStep, SkippedStep } from '../contracts/route';
 import type { RequestType } from '../contracts/vocabulary';
 import { headlineWords } from './headlines';
+import { describeReduction } from './reductions';
 import { routeWords } from './route';
 import type { OrganisationWords } from './words';
 
@@ -13,6 +14,8 @@ export interface Step {
   /** When it was done. */
   when?: string;
   comment?: string | null;
+  /** An approval's reductions, each with its reason. */
+  reductions?: string[];
 }
 
 interface StepWords {
@@ -81,6 +84,7 @@ function stepWords(organisation: OrganisationWords, type: RequestType): StepWord
       notes: entry.role ? [words.step(entry.step, entry.role)] : [],
       when: formatMoment(entry.at),
       comment: entry.comment,
+      reductions: entry.reductions?.map((reduction) => describeReduction(organisation, reduction)),
     }),
   };
 }

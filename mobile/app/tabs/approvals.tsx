@@ -4,6 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InboxRow } from '@/components/approvals/InboxRow';
 import { InboxTabs } from '@/components/approvals/InboxTabs';
+import { SelectionBar } from '@/components/approvals/together/SelectionBar';
+import { SelectionOffer } from '@/components/approvals/together/SelectionOffer';
 import { ListFrame } from '@/components/frames/ListFrame';
 import { NoMatches } from '@/components/frames/NoMatches';
 import { ChipRow } from '@/components/kit/inputs/Chips';
@@ -13,6 +15,7 @@ import { SearchField } from '@/components/kit/inputs/SearchField';
 import { SectionTitle } from '@/components/kit/text/SectionTitle';
 import { space } from '@/constants/theme';
 import { useInbox, type InboxTab } from '@/hooks/approvals/useApprovals';
+import { useCleanSelection } from '@/hooks/approvals/useCleanSelection';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useRouter } from '@/hooks/navigation/useRouter';
 import { reviewLink } from '@/services/links';
@@ -24,7 +27,11 @@ export default function ApprovalsScreen(): ReactNode {
   const [type, setType] = useState<RequestType | null>(null);
   // Null while the search field is put away.
   const [search, setSearch] = useState<string | null>(null);
-  const { query, items, firstPage, isFiltered } = useInbox(tab, type, search ?? '');
+  const inbox = useInbox(tab, type, search ?? '');
+  const { query, items, firstPage, isFiltered } = inbox;
+  const filterKey = `${tab} ${type} ${search?.trim() ?? ''}`;
+  const selection = useCleanSelection(inbox, filterKey);
+  const { selected } = selection;
   const queueSearch = tab === 'pending' ? search?.trim() : undefined;
   const counts = tab === 'pending' && !search ? firstPage?.counts : undefined;
 
@@ -35,13 +42,17 @@ export default function ApprovalsScreen(): ReactNode {
 
   function renderItem(item: InboxItem, index: number): ReactElement {
     const opensGroup = tab === 'pending' && !type && items[index - 1]?.type !== item.type;
+    const isSelectable = selected && item.clean;
     return (
       <View style={styles.item}>
         {opensGroup && <SectionTitle>{groupName(item.type)}</SectionTitle>}
         <InboxRow
           item={item}
           isDone={tab === 'done'}
-          onPress={() => router.push(reviewLink(item, type, queueSearch))}
+          checked={isSelectable ? selected.includes(item) : undefined}
+          onPress={() =>
+            isSelectable ? selection.toggle(item) : router.push(reviewLink(item, type, queueSearch))
+          }
         />
       </View>
     );
@@ -83,7 +94,11 @@ export default function ApprovalsScreen(): ReactNode {
       title={t('approvals.title')}
       count={counts && counts.trip + counts.expense + counts.leave}
       filters={filters}
-      filterKey={`${tab} ${type} ${search?.trim() ?? ''}`}
+      filterKey={filterKey}
+      intro={
+        tab === 'pending' && (selection.isOffered || selected) && <SelectionOffer selection={selection} />
+      }
+      actions={selected && <SelectionBar selection={selection} />}
       query={query}
       items={items}
       keyOf={({ id }) => id}

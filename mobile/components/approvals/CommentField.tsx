@@ -11,6 +11,8 @@ interface Props {
   error?: string;
   /** Set when an approval needs a comment too. */
   whyNeeded?: string;
+  /** Inside the box, on the right. */
+  trailing?: ReactNode;
   ref: Ref<TextInput>;
 }
 

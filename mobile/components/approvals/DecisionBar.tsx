@@ -9,8 +9,11 @@ import { Button } from '@/components/kit/buttons/Button';
 import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
 import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
+import { IconNote } from '@/components/requests/IconNote';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useDraftComment } from '@/hooks/approvals/useDraftComment';
+import { useDraftReductions } from '@/hooks/approvals/useDraftReductions';
+import { useSendComment } from '@/hooks/approvals/useSendComment';
 import { useOnline } from '@/hooks/device/useOnline';
 import { isStaleRequest, lacksComment, useRequestAction } from '@/hooks/requests/useRequests';
 import { isNotFound } from '@/services/request-cache';
@@ -31,10 +34,12 @@ interface Props {
 }
 
 export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished }: Props): ReactNode {
-  const { t, describeFault } = useI18n();
+  const { t, describeFault, formatMoney } = useI18n();
   const online = useOnline();
   const field = useRef<TextInput>(null);
   const [comment, setComment] = useDraftComment(request);
+  const question = useSendComment(request, comment);
+  const draft = useDraftReductions(request);
   const [tried, setTried] = useState<Decision | null>(null);
   const [askingToReject, setAskingToReject] = useState(false);
   const [settledVersion, setSettledVersion] = useState<number>();
@@ -47,6 +52,13 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   const whyNeeded = approvalNeedsComment(request.notices) ? t('approvals.duplicateNeedsComment') : undefined;
 
+  const isReducing = draft.asked.length > 0;
+  const leavesNothing = isReducing && draft.total === 0;
+  const amounts = {
+    amount: formatMoney(draft.total, request.currency),
+    total: formatMoney(request.total, request.currency),
+  };
+
   function faultFor(action: Decision): string | undefined {
     const { error: unfit } = actionBodySchema.safeParse({ version: seenVersion, comment });
     const [fault] = unfit ? fieldErrorsOf(unfit) : commentErrors(action, comment, request.notices);
@@ -56,13 +68,20 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   function send(action: Decision): void {
     setAskingToReject(false);
+    const reductions = action === 'approve' && isReducing ? draft.asked : undefined;
     mutate(
-      { action, version: seenVersion, comment: comment.trim() || undefined },
+      { action, version: seenVersion, comment: comment.trim() || undefined, reductions },
       {
         onSuccess() {
           setComment('');
+          draft.set([]);
           void notificationAsync();
-          showToast(t(`approvals.decided.${action}`, { number: request.number ?? '' }));
+          showToast(
+            t(reductions ? 'reducing.approved' : `approvals.decided.${action}`, {
+              number: request.number ?? '',
+              ...amounts,
+            }),
+          );
           onFinished();
         },
         // When the request is gone, so is this bar.
@@ -76,6 +95,12 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
     if (faultFor(action)) field.current?.focus();
     else if (action === 'reject') setAskingToReject(true);
     else send(action);
+  }
+
+  function ask(): void {
+    // A comment that is too long has the same fault for every decision.
+    setTried(question.fault ? 'return' : null);
+    question.send(() => setComment(''));
   }
 
   function acknowledge(): void {
@@ -102,7 +127,9 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   function button(action: Decision, variant: 'primary' | 'secondary' | 'destructive'): ReactNode {
     const busy = isSending && variables?.action === action;
-    const disabled = !busy && (isSending || !online || settledVersion !== seenVersion);
+    const disabled =
+      !busy &&
+      (isSending || !online || settledVersion !== seenVersion || (action === 'approve' && leavesNothing));
     return (
       <Button
         variant={variant}
@@ -116,12 +143,29 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
 
   return (
     <>
-      <ErrorBanner error={whyNeeded && lacksComment(error) ? null : error} />
+      <ErrorBanner error={whyNeeded && lacksComment(error) ? null : (error ?? question.error)} />
+      {isReducing && (
+        <IconNote icon="content-cut" color={leavesNothing ? 'danger' : 'brandText'}>
+          {leavesNothing ? t('faults.nothingLeft') : t('reducing.approving', amounts)}
+        </IconNote>
+      )}
       <CommentField
         ref={field}
         value={comment}
         onChangeText={setComment}
         whyNeeded={whyNeeded}
+        trailing={
+          comment.trim() !== '' && (
+            <Button
+              variant="text"
+              label={t('comments.askShort')}
+              accessibilityLabel={t('comments.askInstead')}
+              busy={question.isPending}
+              disabled={!online || isSending}
+              onPress={ask}
+            />
+          )
+        }
         error={tried ? faultFor(tried) : undefined}
       />
       <ButtonRow>

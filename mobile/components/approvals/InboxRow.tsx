@@ -10,10 +10,13 @@ const decisionIcons = { approve: 'check', reject: 'close', return: 'undo-variant
 export const InboxRow = memo(function InboxRow({
   item,
   isDone,
+  checked,
   onPress,
 }: {
   item: InboxItem;
   isDone: boolean;
+  /** Set on a clean request while selecting. */
+  checked?: boolean;
   onPress(): void;
 }): ReactNode {
   const { t, formatMomentDay } = useI18n();
@@ -27,7 +30,7 @@ export const InboxRow = memo(function InboxRow({
   return (
     <RequestCard
       title={item.applicant.name}
-      quantity={words.quantity(type, item.total)}
+      quantity={words.quantity(type, item.approvedTotal ?? item.total)}
       subtitle={about.filter(Boolean).join(' · ')}
       number={item.number}
       date={t('requests.list.submitted', { day: formatMomentDay(item.submittedAt ?? item.createdAt) })}
@@ -35,6 +38,8 @@ export const InboxRow = memo(function InboxRow({
       overStandard={item.overStandard}
       receiptNotices={item.receiptNotices}
       facts={item}
+      question={isDone ? undefined : item.question}
+      checked={checked}
       footer={
         decision &&
         decidedAt && (

@@ -49,7 +49,7 @@ export function StaleRequestNotice({
   }
 
   // Their own decision, made on another device or one whose reply was lost.
-  const latest = request.timeline.at(-1);
+  const latest = request.timeline.findLast(({ action }) => action !== 'comment' && action !== 'remind');
   const ownDecision =
     isReloaded && latest?.actorId === myId && decisions.find((decision) => decision === latest.action);
   const wasMoved = code === 'notYourStep' || (!code && latest?.action === 'reassign');

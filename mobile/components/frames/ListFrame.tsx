@@ -37,6 +37,8 @@ interface Props<Item> extends BackProps {
   renderItem(item: Item, index: number): ReactElement;
   /** Shown once the query has answered with nothing. */
   empty: ReactElement;
+  /** The action bar's content. */
+  actions?: ReactNode;
 }
 
 export function ListFrame<Item>({
@@ -50,6 +52,7 @@ export function ListFrame<Item>({
   keyOf,
   renderItem,
   empty,
+  actions,
   ...header
 }: Props<Item>): ReactNode {
   const { t } = useI18n();
@@ -78,7 +81,7 @@ export function ListFrame<Item>({
   );
 
   return (
-    <Screen header={<LargeHeader {...header} trailing={trailing} />}>
+    <Screen header={<LargeHeader {...header} trailing={trailing} />} actions={actions}>
       {filters ? <View style={[width, styles.filters]}>{filters}</View> : null}
       <FlatList
         ref={list}

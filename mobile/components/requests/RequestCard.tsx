@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/kit/cards/Card';
 import { Pill, StatusPill } from '@/components/kit/cards/Pill';
+import { Icon } from '@/components/kit/text/Icon';
 import { Text } from '@/components/kit/text/Text';
 import { colors, space, textGrowth } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
@@ -16,14 +17,31 @@ interface Labels {
   receiptNotices?: readonly ReceiptNoticeKind[];
   /** What gives it a second label. */
   facts?: LabelledFacts;
+  /** `toAnswer` is an open question as its applicant sees it. */
+  question?: keyof typeof questionTones;
 }
 
-export function StatusPills({ status, overStandard, receiptNotices, facts = {} }: Labels): ReactNode {
+const questionTones = { toAnswer: 'warning', open: 'neutral', answered: 'success' } as const;
+
+export function StatusPills({
+  status,
+  overStandard,
+  receiptNotices,
+  question,
+  facts = {},
+}: Labels): ReactNode {
   const words = useI18n();
   const { t } = words;
   const notice = receiptNoticeKinds.find((kind) => receiptNotices?.includes(kind));
   return (
     <View style={styles.pills}>
+      {question && (
+        <Pill
+          tone={questionTones[question]}
+          icon="comment-text-outline"
+          label={t(`comments.mark.${question}`)}
+        />
+      )}
       {notice && <Pill tone="warning" icon="receipt-text-outline" label={t(`findings.flag.${notice}`)} />}
       {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
       {status && <StatusPill status={status} />}
@@ -43,6 +61,8 @@ interface Props extends Labels {
   date: string;
   /** Under a rule, at the bottom. */
   footer?: ReactNode;
+  /** Makes the card a checkbox. */
+  checked?: boolean;
   onPress(): void;
 }
 
@@ -54,13 +74,21 @@ export function RequestCard({
   number,
   date,
   footer,
+  checked,
   onPress,
   ...labels
 }: Props): ReactNode {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}>
       <View style={styles.heading}>
         <View style={styles.top}>
+          {checked !== undefined && (
+            <Icon
+              name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              size={24}
+              color={checked ? colors.brand : colors.secondary}
+            />
+          )}
           <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>

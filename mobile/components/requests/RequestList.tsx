@@ -43,12 +43,13 @@ const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
   return (
     <RequestCard
       {...words.titles(row)}
-      quantity={row.total > 0 ? words.quantity(type, row.total) : ''}
+      quantity={row.total > 0 ? words.quantity(type, sent?.approvedTotal ?? row.total) : ''}
       number={sent?.number}
       date={(type !== 'expense' && words.dates(row)) || lastTouched()}
       status={status}
       overStandard={row.overStandard}
       facts={row}
+      question={sent?.question === 'open' ? 'toAnswer' : undefined}
       footer={
         sent?.waitingOn ? (
           <WaitingNote step={sent.waitingOn} />

@@ -12,6 +12,7 @@ export interface StepItem {
   title: string;
   notes: string[];
   comment?: string | null;
+  reductions?: string[];
 }
 
 const markSize = 28;
@@ -20,7 +21,8 @@ const markSize = 28;
 export function StepList({ items }: { items: readonly StepItem[] }): ReactNode {
   return (
     <View role="list">
-      {items.map(({ icon, tone, title, notes, comment }, index) => {
+      {items.map(({ icon, tone, title, notes, comment, reductions = [] }, index) => {
+        const said = [...reductions, ...(comment ? [comment] : [])].join('\n');
         const isLast = index === items.length - 1;
         return (
           <View key={index} role="listitem" style={styles.item}>
@@ -37,9 +39,9 @@ export function StepList({ items }: { items: readonly StepItem[] }): ReactNode {
                   {note}
                 </Text>
               ))}
-              {comment ? (
+              {said ? (
                 <View style={styles.comment}>
-                  <Quote>{comment}</Quote>
+                  <Quote>{said}</Quote>
                 </View>
               ) : null}
             </View>

@@ -1,6 +1,6 @@
 import type { InboxPage, InboxQuery, RequestSummary } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { queryKeys } from '@/services/queries';
 import { prefetchDetail } from '@/services/request-cache';
@@ -18,6 +18,20 @@ export function useInbox(tab: InboxTab, type: RequestType | null, search = ''): 
     filter: { type },
     search,
   });
+}
+
+export function removeFromPending(client: QueryClient, ids: readonly string[]): void {
+  client.setQueriesData<InfiniteData<InboxPage>>(
+    { queryKey: inboxKey('pending') },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter(({ id }) => !ids.includes(id)),
+        })),
+      },
+  );
 }
 
 interface Queue {
@@ -54,19 +68,5 @@ export function useQueue(currentId: string, type: RequestType | null, search = '
     if (next && online) void prefetchDetail(client, next);
   }, [client, next, online]);
 
-  function removeFromInbox(): void {
-    client.setQueriesData<InfiniteData<InboxPage>>(
-      { queryKey: inboxKey('pending') },
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({
-            ...page,
-            items: page.items.filter(({ id }) => id !== currentId),
-          })),
-        },
-    );
-  }
-
-  return { next, removeFromInbox };
+  return { next, removeFromInbox: () => removeFromPending(client, [currentId]) };
 }

@@ -19,13 +19,16 @@ function readKept(
 }
 
 /**
- * An approver's comment as it is typed. It waits in their synced copy, through leaving the screen or the app.
+ * A decision's comment, or a message, as it is typed. It waits in the synced copy, through leaving the screen or the app.
  * It is about one round, and is not offered again after a resubmit.
  */
-export function useDraftComment(request: AnyRequest): [string, (comment: string) => void] {
+export function useDraftComment(
+  request: AnyRequest,
+  kind: 'comment' | 'message' = 'comment',
+): [string, (comment: string) => void] {
   const client = useQueryClient();
   const { id, round } = request;
-  const queryKey = ['comment', id];
+  const queryKey = [kind, id];
   const [kept, setKept] = useState(() => readKept(client.getQueryState(queryKey), request));
 
   function keep(text: string): void {

@@ -1,3 +1,4 @@
+import type { ApprovalOptions, CommentBody } from '@expense-approval/core/contracts/approving';
 import type {
   AnyRequest,
   RequestOf,
@@ -45,12 +46,14 @@ export function useRequestList(
   });
 }
 
-export interface ActionInput {
+interface VersionedInput extends Pick<ApprovalOptions, 'reductions'> {
   action: Exclude<Action, 'submit'> | 'dismiss' | 'cancel';
   /** The version that the user was looking at, which need not be the latest that this device knows. */
   version: number;
   comment?: string;
 }
+
+export type ActionInput = VersionedInput | ({ action: 'comments' } & CommentBody);
 
 /** Whether the server refused because the request has moved on, so that trying again cannot help. */
 export function isStaleRequest(error: unknown): boolean {
@@ -77,12 +80,15 @@ export function useRequestAction(target: Target): UseMutationResult<AnyRequest, 
   // A repeat of an action keeps its key, so a lost reply is answered again and not refused as already processed.
   const [keys] = useState(() => new Map<string, string>());
   return useMutation({
-    mutationFn({ action, ...body }: ActionInput) {
+    async mutationFn({ action, ...body }: ActionInput) {
       const path = `${requestPath(target)}/${action}`;
       const call = JSON.stringify([path, body]);
       const idempotencyKey = keys.get(call) ?? randomUUID();
       keys.set(call, idempotencyKey);
-      return callApi<AnyRequest>('POST', path, { body, idempotencyKey });
+      const request = await callApi<AnyRequest>('POST', path, { body, idempotencyKey });
+      // The same words, sent again on purpose, are a new comment.
+      keys.delete(call);
+      return request;
     },
     onSuccess: (request) => rememberRequest(client, request),
     onError(error) {

@@ -2,6 +2,7 @@ import { changes } from './changes';
 import { common } from './common';
 import { findings } from './findings';
 import { rates } from './rates';
+import { reductions } from './reductions';
 import { replacement } from './replacement';
 import { requests } from './requests';
 import { route } from './route';
@@ -14,6 +15,7 @@ export const sharedAreas = {
   common,
   findings,
   rates,
+  reductions,
   replacement,
   requests,
   route,

@@ -19,7 +19,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 /** In a browser the Space bar should press these, but presses buttons only. */
-const pressedBySpace: TappableProps['role'][] = ['tab', 'radio', 'option', 'combobox'];
+const pressedBySpace: TappableProps['role'][] = ['tab', 'radio', 'checkbox', 'option', 'combobox'];
 
 /** Anything that can be pressed: a button unless `role` says otherwise, dimmed while pressed or disabled. */
 export function Tappable({ style, onPress, repeatable, ...rest }: TappableProps): ReactNode {

@@ -2,12 +2,15 @@ import type { Claim } from '@expense-approval/core/contracts/requests';
 import { apportion } from '@expense-approval/core/money';
 import { checkLines } from '@expense-approval/core/rules/receipt-notices';
 import { lineCounts } from '@expense-approval/core/wording/lines';
+import { claimTotals } from '@expense-approval/core/wording/reductions';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LineReduction } from '@/components/approvals/reductions/LineReduction';
 import { Row } from '@/components/kit/cards/Row';
 import { Text } from '@/components/kit/text/Text';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { colors, radius, space } from '@/constants/theme';
+import { useDraftReductions } from '@/hooks/approvals/useDraftReductions';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { IconNote } from '../IconNote';
@@ -19,8 +22,9 @@ import { Part, Section } from './Section';
 /** A claim's lines with their receipts. The viewer pages through the receipts of all of them. */
 export function Lines({ claim }: { claim: Claim }): ReactNode {
   const wording = useI18n();
-  const { t, formatDay, formatMoney } = wording;
+  const { t, formatDay } = wording;
   const words = useFieldWords(claim);
+  const draft = useDraftReductions(claim);
   if (claim.lines.length === 0) return null;
 
   const mimes = new Map(claim.files.map(({ id, mime }) => [id, mime]));
@@ -72,6 +76,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
             )}
             {check && <ReceiptFacts check={check} isDuplicate={duplicated.has(line.id)} />}
             <Thumbnails files={receipts[index] ?? []} gallery={gallery} />
+            <LineReduction claim={claim} line={line} position={index + 1} draft={draft} />
           </View>
         </View>
       </Part>
@@ -84,7 +89,9 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
         {lineView}
       </TruncatedList>
       <Part>
-        <Row strong label={t('requests.detail.total')} value={formatMoney(claim.total, claim.currency)} />
+        {claimTotals(wording, { ...claim, approvedTotal: draft.total }).map((row, index, rows) => (
+          <Row key={row.label} strong={index === rows.length - 1} {...row} />
+        ))}
       </Part>
     </Section>
   );

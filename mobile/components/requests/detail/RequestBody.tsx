@@ -1,10 +1,15 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { takesComments } from '@expense-approval/core/rules/comments';
 import { isEditable } from '@expense-approval/core/rules/status';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import { ReductionBanner } from '@/components/approvals/reductions/ReductionBanner';
+import { Button } from '@/components/kit/buttons/Button';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useEmployee } from '@/hooks/account/useMe';
 import { ChangeTripOffer } from '../ChangeTripOffer';
 import { CommentBanner } from '../CommentBanner';
+import { CommentDialog, commentLabelKey } from '../comments/CommentDialog';
+import { QuestionBanner } from '../comments/QuestionBanner';
 import { NoticeList } from '../NoticeList';
 import { RouteSteps } from '../RouteSteps';
 import { Timeline } from '../Timeline';
@@ -23,12 +28,15 @@ import { EarlierVersion, LaterVersion } from './Versions';
 export const RequestBody = memo(function RequestBody({ request }: { request: AnyRequest }): ReactNode {
   const { t } = useI18n();
   const isOwn = useEmployee().id === request.employeeId;
+  const [isCommenting, setCommenting] = useState(false);
   const claim = request.type === 'expense' ? request : undefined;
   return (
     <>
       <CommentBanner request={request} />
+      <QuestionBanner request={request} isOwn={isOwn} onReply={() => setCommenting(true)} />
       <LaterVersion request={request} />
       <Summary request={request} isOwn={isOwn} />
+      {claim && <ReductionBanner claim={claim} />}
       <EarlierVersion request={request} />
       <Findings request={request} />
       {claim && isOwn && (isEditable(claim.status) || claim.status === 'pending') && (
@@ -48,8 +56,17 @@ export const RequestBody = memo(function RequestBody({ request }: { request: Any
       {request.timeline.length > 0 && (
         <Section title={t('route.timeline')}>
           <Timeline request={request} />
+          {takesComments(request.status) && (
+            <Button
+              variant="text"
+              icon="comment-text-outline"
+              label={t(commentLabelKey(request, isOwn))}
+              onPress={() => setCommenting(true)}
+            />
+          )}
         </Section>
       )}
+      {isCommenting && <CommentDialog request={request} isOwn={isOwn} onClose={() => setCommenting(false)} />}
       {isOwn && isEditable(request.status) && request.route.length > 0 && (
         <Section title={t('route.title')}>
           <RouteSteps type={request.type} steps={request.route} />

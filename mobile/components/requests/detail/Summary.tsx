@@ -41,7 +41,7 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
           </Text>
           {total > 0 && (
             <Figure color="brandText" style={styles.shrink}>
-              {words.quantity(type, total)}
+              {words.quantity(type, request.approvedTotal ?? total)}
             </Figure>
           )}
         </View>

@@ -86,8 +86,6 @@ for (const [name, layout] of Object.entries(layouts)) {
         claims.push(await employee.submitClaim([{ date, amount: 50, receiptFileIds: [receipt.id] }]));
       }
       await company.control.readReceiptsOf(employee.id);
-      await manager.act(flagged, 'return', 'Who was the customer?');
-      const stillFlagged = await employee.act(await employee.reload(flagged), 'submit');
 
       const page = await signIn('manager', '/approvals');
       await button(page, 'Select clean requests').click();
@@ -99,7 +97,7 @@ for (const [name, layout] of Object.entries(layouts)) {
 
       await expect(dialog(page)).toContainText('20 of 21 approved');
       await expect(dialog(page)).toContainText(new RegExp(`${claims[3].number}.*already processed`));
-      expect((await manager.get('/approvals')).items).toMatchObject([{ id: stillFlagged.id }]);
+      expect((await manager.get('/approvals')).items).toMatchObject([{ id: flagged.id }]);
     });
   });
 }

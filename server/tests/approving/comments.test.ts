@@ -97,7 +97,8 @@ test('an empty or long comment is refused, and so is the 201st', async ({ server
 
 test('a comment sent again with its key is stored once', async ({ employee, manager }) => {
   const trip = await employee.submitTrip();
-  for (const _ of [1, 2]) await tryToComment(manager, trip, 'Why by air?', { 'idempotency-key': 'once' });
+  for (let sent = 0; sent < 2; sent++)
+    await tryToComment(manager, trip, 'Why by air?', { 'idempotency-key': 'once' });
   expect(actionsOf(await employee.reload(trip))).toEqual(['submit', 'comment']);
 });
 

@@ -33,5 +33,7 @@ export const limits = {
   dashboardName: 40,
   dashboardCards: 20,
   dashboardsPerEmployee: 50,
+  /** That one call names for a batch. */
+  chosenClaims: 10_000,
   pageSize: 20,
 } as const;

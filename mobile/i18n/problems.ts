@@ -17,6 +17,8 @@ export const problems = defineTexts({
     tripHasClaims: 'This trip has claims on it, so it can’t be cancelled. Change it instead.',
     alreadyReminded: 'You have already sent a reminder today.',
     leaveBegun: 'This leave has begun, so it can’t be cancelled. Change it instead.',
+    nothingToPay: 'No claim is waiting for a batch now. A colleague may have just made one.',
+    heldAfterRestore: 'Claims from before the restore are held until your administrator says what was paid.',
     tooLarge: 'This is too large to send.',
     quotaExceeded:
       'You’ve reached your upload limit for the last 30 days. Try again later, or ask your administrator.',
@@ -60,6 +62,8 @@ export const problems = defineTexts({
     tripHasClaims: '本次出差已有报销单，不能取消，请改用变更。',
     alreadyReminded: '今天已经催办过了。',
     leaveBegun: '假期已开始，不能取消，请改用变更。',
+    nothingToPay: '目前没有待生成批次的报销单，可能同事刚刚生成了批次。',
+    heldAfterRestore: '数据恢复前的报销单已暂停支付，需管理员先确认哪些已付款。',
     tooLarge: '内容过大，无法发送。',
     quotaExceeded: '最近 30 天的上传量已达上限，请稍后重试或联系管理员。',
     unsupportedType: '不支持该文件类型，请使用图片、PDF、OFD 或发票 XML。',

@@ -92,6 +92,11 @@ export const meSchema = z.object({
   employee: employeeSchema,
   isApprover: z.boolean(),
   away: awaySchema.nullish().describe('The period that the employee set, until it has ended'),
+  isFinance: z.boolean().optional().describe('Whether they have the register and batches'),
+  owed: z
+    .object({ count: z.number(), total: z.number() })
+    .optional()
+    .describe('Their approved claims that are still to be paid'),
   badges: z.record(z.enum([...requestTypes, 'approvals']), z.number()),
 });
 export type Me = z.infer<typeof meSchema>;
@@ -110,6 +115,8 @@ const notificationEvents = [
   'approverCommented',
   'applicantCommented',
   'reminded',
+  'paid',
+  'voided',
 ] as const;
 export type NotificationEvent = (typeof notificationEvents)[number];
 

@@ -13,7 +13,7 @@ import { claimFieldsSchema, leaveFieldsSchema, lineSchema, tripFieldsSchema } fr
 import { filter, momentSchema, personSchema, textSchema, versionSchema } from './primitives';
 import { readingSchema } from './readings';
 import { routeStepSchema, skippedStepSchema } from './route';
-import { actions, approverRoles, decisions, requestTypes, statuses } from './vocabulary';
+import { actions, approverRoles, decisions, paymentStates, requestTypes, statuses } from './vocabulary';
 
 export const actionBodySchema = z.strictObject({
   version: versionSchema,
@@ -23,7 +23,19 @@ export type ActionBody = z.infer<typeof actionBodySchema>;
 
 const timelineEntrySchema = z.object({
   id: z.string(),
-  action: z.enum([...actions, 'dismiss', 'reassign', 'recount', 'replace', 'cancel', 'comment', 'remind']),
+  action: z.enum([
+    ...actions,
+    'dismiss',
+    'reassign',
+    'recount',
+    'replace',
+    'cancel',
+    'comment',
+    'remind',
+    'pay',
+    'correctPayment',
+    'void',
+  ]),
   round: z.number(),
   step: z.number().describe("0 for a comment, and for the applicant's own actions"),
   role: z.enum(approverRoles).nullable(),
@@ -36,6 +48,10 @@ const timelineEntrySchema = z.object({
   from: z.array(personSchema).optional().describe('On `reassign`'),
   to: z.array(personSchema).optional().describe('On `reassign`'),
   number: z.string().optional().describe('On `replace`: the change that took its place'),
+  payment: z
+    .object({ paidOn: z.string(), reference: z.string().nullable() })
+    .optional()
+    .describe('On `pay` and `correctPayment`'),
   days: z
     .object({ before: z.number(), after: z.number() })
     .optional()
@@ -77,6 +93,9 @@ const headerSchema = z.object({
   submittedAt: momentSchema.nullable(),
   waitingOn: routeStepSchema.extend({ since: momentSchema }).nullable().describe('Who has a pending request'),
   exportedAt: momentSchema.nullable().describe('When an approved claim went to finance'),
+  payment: z.enum(paymentStates).nullable().describe("Where an approved claim's money is"),
+  paidOn: z.string().nullable(),
+  voidedAt: momentSchema.nullable().describe('When finance marked a claim not to be paid'),
   dismissedAt: momentSchema.nullable().describe('When the applicant set a returned request aside'),
   replacedById: z.string().nullable().describe('The approved change that took the place of a trip or leave'),
   cancelledAt: momentSchema.nullable().describe('When the applicant called off an approved trip or leave'),
@@ -103,7 +122,7 @@ const headlineSchema = z.object({
 /** What a list row says about a request's content. */
 export type Headline = z.infer<typeof headlineSchema>;
 
-const summarySchema = headerSchema.extend(headlineSchema.shape);
+export const summarySchema = headerSchema.extend(headlineSchema.shape);
 export type RequestSummary = z.infer<typeof summarySchema>;
 
 export const fileRefSchema = z.object({
@@ -142,7 +161,7 @@ const detailSchema = headerSchema.extend({
     .describe('On a claim: those in force, in the order of its lines'),
   files: z.array(fileRefSchema.extend({ reading: readingSchema.optional().describe('On a claim') })),
   allowed: z
-    .array(z.enum([...actions, 'edit', 'delete', 'dismiss', 'change', 'cancel']))
+    .array(z.enum([...actions, 'edit', 'delete', 'dismiss', 'change', 'cancel', 'void']))
     .describe('What the reader may do now'),
 });
 export type RequestDetail = z.infer<typeof detailSchema>;

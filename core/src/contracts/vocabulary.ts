@@ -7,6 +7,10 @@ export const requestPaths = { trip: 'trips', expense: 'claims', leave: 'leave-re
 export const statuses = ['draft', 'pending', 'returned', 'approved', 'rejected', 'withdrawn'] as const;
 export type Status = (typeof statuses)[number];
 
+/** Where an approved claim's money is. `batched` is with finance and unpaid; `exported` never counts as owed. */
+export const paymentStates = ['waiting', 'batched', 'paid', 'exported', 'void'] as const;
+export type PaymentState = (typeof paymentStates)[number];
+
 export const decisions = ['approve', 'reject', 'return'] as const;
 export type Decision = (typeof decisions)[number];
 

@@ -57,12 +57,12 @@ export function approvalNeedsComment(notices: readonly Notice[]): boolean {
 }
 
 export function commentErrors(
-  action: Action | 'cancel',
+  action: Action | 'cancel' | 'void',
   comment: string | null | undefined,
   notices: readonly Notice[] = [],
 ): FieldError[] {
   const required =
-    ['reject', 'return', 'cancel'].includes(action) ||
+    ['reject', 'return', 'cancel', 'void'].includes(action) ||
     (action === 'approve' && approvalNeedsComment(notices));
   return required && !comment?.trim() ? [{ path: 'comment', code: 'commentRequired' }] : [];
 }

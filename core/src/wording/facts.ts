@@ -9,7 +9,7 @@ export type Fact = [label: string, value: string | null];
 
 /** Every field but a claim's lines and the applicant's own words. One that is empty is left out. */
 export function requestFacts(organisation: OrganisationWords, request: AnyRequest): Fact[] {
-  const { t, formatDays, formatMoment } = organisation;
+  const { t, formatDay, formatDays, formatMoment } = organisation;
   const words = fieldWords(organisation, request);
 
   function fields<Source extends Partial<Record<Name, FieldValue>>, Name extends string>(
@@ -55,7 +55,7 @@ export function requestFacts(organisation: OrganisationWords, request: AnyReques
     ];
   }
 
-  const { type, status, submittedAt, exportedAt } = request;
+  const { type, status, submittedAt, exportedAt, paidOn, voidedAt } = request;
   const facts: Fact[] = [
     ...(type === 'trip'
       ? tripFacts(request)
@@ -65,11 +65,12 @@ export function requestFacts(organisation: OrganisationWords, request: AnyReques
     [t('requests.detail.submittedAt'), submittedAt && formatMoment(submittedAt)],
   ];
   // After a restore, a claim that is still pending may be known to have been paid.
-  if (type === 'expense' && (status === 'approved' || exportedAt)) {
+  if (type === 'expense' && ((status === 'approved' && !voidedAt) || exportedAt)) {
     facts.push([
       t('requests.detail.exportedAt'),
       exportedAt ? formatMoment(exportedAt) : t('requests.detail.notExported'),
     ]);
   }
+  if (paidOn) facts.push([t('payment.paidOn'), formatDay(paidOn)]);
   return facts.filter(([, value]) => value);
 }

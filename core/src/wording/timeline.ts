@@ -27,7 +27,7 @@ interface StepWords {
 }
 
 function stepWords(organisation: OrganisationWords, type: RequestType): StepWords {
-  const { t, formatDays, formatMoment } = organisation;
+  const { t, formatDay, formatDays, formatMoment } = organisation;
   const { quantity } = headlineWords(organisation);
   const words = routeWords(organisation);
 
@@ -37,11 +37,17 @@ function stepWords(organisation: OrganisationWords, type: RequestType): StepWord
     actorName,
     coverFor,
     days,
+    payment,
     number = '',
     from = [],
     to = [],
   }: TimelineEntry): string {
     if (action === 'replace') return t('replacement.replacedBy', { number });
+    if (action === 'pay' || action === 'correctPayment' || action === 'void')
+      return t(`payment.did.${action}`, {
+        name: actorName ?? '',
+        day: payment ? formatDay(payment.paidOn) : '',
+      });
     if (action === 'recount') {
       return t('route.recounted', {
         before: formatDays(days?.before ?? 0),
@@ -81,7 +87,10 @@ function stepWords(organisation: OrganisationWords, type: RequestType): StepWord
     done: (entry) => ({
       kind: entry.action,
       title: titleOf(entry),
-      notes: entry.role ? [words.step(entry.step, entry.role)] : [],
+      notes: [
+        ...(entry.role ? [words.step(entry.step, entry.role)] : []),
+        ...(entry.payment?.reference ? [t('payment.reference', { reference: entry.payment.reference })] : []),
+      ],
       when: formatMoment(entry.at),
       comment: entry.comment,
       reductions: entry.reductions?.map((reduction) => describeReduction(organisation, reduction)),

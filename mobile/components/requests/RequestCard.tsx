@@ -23,6 +23,14 @@ interface Labels {
 
 const questionTones = { toAnswer: 'warning', open: 'neutral', answered: 'success' } as const;
 
+export const paymentTones = {
+  waiting: 'neutral',
+  batched: 'info',
+  paid: 'success',
+  exported: 'neutral',
+  void: 'error',
+} as const;
+
 export function StatusPills({
   status,
   overStandard,
@@ -32,6 +40,7 @@ export function StatusPills({
 }: Labels): ReactNode {
   const words = useI18n();
   const { t } = words;
+  const { payment, ...plainFacts } = facts;
   const notice = receiptNoticeKinds.find((kind) => receiptNotices?.includes(kind));
   return (
     <View style={styles.pills}>
@@ -45,7 +54,8 @@ export function StatusPills({
       {notice && <Pill tone="warning" icon="receipt-text-outline" label={t(`findings.flag.${notice}`)} />}
       {overStandard && <Pill tone="warning" icon="alert-outline" label={t('findings.overStandard')} />}
       {status && <StatusPill status={status} />}
-      {secondLabels(words, facts).map((label) => (
+      {payment && <Pill tone={paymentTones[payment]} label={t(`payment.state.${payment}`)} />}
+      {secondLabels(words, plainFacts).map((label) => (
         <Pill key={label} label={label} />
       ))}
     </View>

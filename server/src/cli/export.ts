@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { Writable } from 'node:stream';
+import { groupBy } from '@expense-approval/core/collections';
+import type { LeftOut } from '../services/exports/batches';
 import type { BatchFile, BatchSummary } from '../services/exports/batch-file';
 import type { ExportChoice, ExportPlan } from '../services/exports/export-run';
 import { someOf } from '../services/imports/report';
@@ -21,6 +23,11 @@ interface Options extends ExportChoice {
   nonePaid?: boolean;
   encoding?: string;
 }
+
+const whyLeftOut: Record<LeftOut['reason'], string> = {
+  alreadyPaid: 'a line was already paid before a restore and no approver was told',
+  lateNotice: 'a duplicate invoice or an amount over its receipt was found after the last approval',
+};
 
 function formatOf(out: string | undefined): BatchFile['format'] {
   const format = out === undefined ? 'csv' : extname(out).slice(1).toLowerCase();
@@ -60,9 +67,10 @@ class ExportRun {
       tell(`Batch ${batch.number}: ${content}${out === undefined ? '' : `, in ${out}`}`);
       if (batch.state === 'unwritten') tell('No new batch was made. Run the export again for other claims.');
     }
-    if (leftOut.length > 0) {
+    for (const [reason, claims] of groupBy(leftOut, (claim) => claim.reason)) {
+      const numbers = someOf(claims.map(({ number }) => number));
       tell(
-        `Left out, since a line was already paid before a restore and no approver was told: ${someOf(leftOut)}. To pay one all the same, name it with --claims.`,
+        `Left out, since ${whyLeftOut[reason]}: ${numbers}. To pay one all the same, name it with --claims.`,
       );
     }
     if (hold && !batch && hold.claims > 0)

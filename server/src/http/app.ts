@@ -11,6 +11,7 @@ import { problemHandler, sendProblem, validateWithZod } from './problems';
 import { authRoutes } from './routes/auth';
 import { dashboardRoutes } from './routes/dashboards';
 import { fileRoutes } from './routes/files';
+import { financeRoutes } from './routes/finance';
 import { healthRoutes } from './routes/health';
 import { indicatorRoutes } from './routes/indicators';
 import { meRoutes } from './routes/me';
@@ -27,6 +28,7 @@ const resources: Routes[] = [
   authRoutes,
   dashboardRoutes,
   fileRoutes,
+  financeRoutes,
   healthRoutes,
   indicatorRoutes,
   meRoutes,

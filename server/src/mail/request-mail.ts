@@ -6,7 +6,7 @@ import { formatMoney } from '@expense-approval/core/money';
 import { type Wording, wordedFor } from './wording';
 
 export interface RequestNews {
-  event: NotificationEvent;
+  event: Exclude<NotificationEvent, 'paid'>;
   type: RequestType;
   number: string;
   actorName: string;
@@ -30,6 +30,7 @@ const english = {
     cancelled: (who: string, what: string) => `${who} cancelled their ${what}`,
     approverCommented: (who: string, what: string) => `${who} commented on your ${what}`,
     applicantCommented: (who: string, what: string) => `${who} commented on their ${what}`,
+    voided: (who: string, what: string) => `${who} marked your ${what} not to be paid`,
   },
   title: { trip: 'Purpose: ', expense: 'Title: ', leave: 'Reason: ' },
   total: { trip: 'Estimated total: ', expense: 'Total: ', leave: 'Working days: ' },
@@ -53,6 +54,7 @@ const english = {
   },
   reduction: (line: number, category: string, from: string, to: string) =>
     `Line ${line}, ${category}, was reduced from ${from} to ${to}:`,
+  whyVoided: 'Why:',
   open: 'Open it:',
 };
 
@@ -67,6 +69,7 @@ const chinese: typeof english = {
     cancelled: (who, what) => `${who}已取消其${what}`,
     approverCommented: (who, what) => `${who}在你的${what} 中留言`,
     applicantCommented: (who, what) => `${who}在其${what} 中留言`,
+    voided: (who, what) => `${who}已将你的${what} 标记为不予支付`,
   },
   title: { trip: '出差事由：', expense: '标题：', leave: '请假事由：' },
   total: { trip: '预计总额：', expense: '合计：', leave: '工作日：' },
@@ -83,13 +86,14 @@ const chinese: typeof english = {
   approved: '核准金额：',
   categories: { hotel: '住宿', transport: '交通', meal: '餐费', other: '其他', entertainment: '业务招待' },
   reduction: (line, category, from, to) => `第 ${line} 笔（${category}）由 ${from} 核减为 ${to}：`,
+  whyVoided: '不予支付的原因：',
   open: '查看详情：',
 };
 
 const lineBreaks = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
 
 /** So that what someone typed cannot pass for a line of ours. */
-function oneLine(text: string): string {
+export function oneLine(text: string): string {
   return text.replace(lineBreaks, ' ');
 }
 
@@ -104,6 +108,7 @@ function reductionLines(reduction: Reduction, words: typeof english): string[] {
 }
 
 function commentLabel(event: NotificationEvent, words: typeof english): string {
+  if (event === 'voided') return words.whyVoided;
   if (event === 'cancelled') return words.whyCancelled;
   return event === 'approverCommented' || event === 'applicantCommented' ? words.message : words.comment;
 }

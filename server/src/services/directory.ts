@@ -157,6 +157,23 @@ export class Directory implements Workforce {
     return this.reportingLine(id).some((manager) => manager.id === managerId);
   }
 
+  department(id: string): DepartmentRow {
+    return known(this.departments, id);
+  }
+
+  get allEmployees(): EmployeeRow[] {
+    return [...this.employees.values()];
+  }
+
+  get allDepartments(): DepartmentRow[] {
+    return [...this.departments.values()];
+  }
+
+  /** Finance reads every submitted trip and claim, and pays. */
+  isFinance(employeeId: string): boolean {
+    return this.offices.finance.some(({ id }) => id === employeeId);
+  }
+
   /** What was paid to them in the time that a restore lost. Nearly always nothing, so it is worth no query. */
   paidLinesOf(employeeId: string): readonly PaidLine[] {
     return this.paidLines.get(employeeId) ?? [];

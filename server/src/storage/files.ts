@@ -1,5 +1,6 @@
-import { and, eq, exists, gt, inArray, lte, min, not, or, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNotNull, lte, min, not, or, sql } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
+import { isReadByFinance } from './finance/access';
 import { files } from './schema/files';
 import { readings } from './schema/readings';
 import { assignments, attachments, requests } from './schema/requests';
@@ -29,15 +30,24 @@ export const insertFile = statement((orm, orgId, value: Placeholders<Omit<FileRo
     .returning({ id: files.id }),
 );
 
-/** A file is read by its owner, and by whoever has or had in their inbox a request that was sent with it. */
+/** A file is read by its owner, and by whoever may read a request that was sent with it. */
 export const selectReadableFile = statement(
-  (orm, orgId, value: Placeholders<{ id: string; readerId: string }>) => {
+  (orm, orgId, value: Placeholders<{ id: string; readerId: string; isFinance: boolean }>) => {
     const [id, readerId] = [value('id'), value('readerId')];
     const sentToReader = orm
       .select({ fileId: attachments.fileId })
       .from(attachments)
-      .innerJoin(assignments, eq(assignments.requestId, attachments.requestId))
-      .where(and(eq(attachments.fileId, files.id), eq(assignments.approverId, readerId)));
+      .innerJoin(requests, eq(requests.id, attachments.requestId))
+      .leftJoin(
+        assignments,
+        and(eq(assignments.requestId, requests.id), eq(assignments.approverId, readerId)),
+      )
+      .where(
+        and(
+          eq(attachments.fileId, files.id),
+          or(isNotNull(assignments.open), isReadByFinance(value('isFinance'))),
+        ),
+      );
     return orm
       .select({ file: files, reading: readings })
       .from(files)

@@ -1,7 +1,9 @@
 import { type Reading, type ReceiptFacts, noFacts } from '@expense-approval/core/contracts/readings';
+import { searchableText } from '@expense-approval/core/search';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
 import type { FileRow } from './files';
+import { addToRegisterSearch } from './finance/register-search';
 import { files } from './schema/files';
 import { invoiceKeys, readings } from './schema/readings';
 
@@ -44,12 +46,15 @@ export async function insertReading(
     .set({ pages })
     .where(and(eq(files.orgId, orgId), eq(files.id, fileId)));
   if (held.rowCount === 0) return false;
+  const plain = facts && withPlainText(facts);
+  const searchText = searchableText([plain?.seller, plain?.invoiceNumber]) || null;
   const inserted = await orm
     .insert(readings)
-    .values({ fileId, facts: facts && withPlainText(facts), readAt })
+    .values({ fileId, facts: plain, searchText, readAt })
     .onConflictDoNothing();
   if (inserted.rowCount === 0) return false;
   const keys = facts?.invoiceKeys.map((key) => ({ fileId, orgId, key })) ?? [];
   if (keys.length > 0) await orm.insert(invoiceKeys).values(keys);
+  if (searchText) await addToRegisterSearch({ orm, orgId }, fileId, searchText);
   return true;
 }

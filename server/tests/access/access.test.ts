@@ -41,9 +41,10 @@ async function recordsOf({ backend }, { owner }: Scene) {
 }
 
 function expectedFor(route: string, outsider: string) {
-  const { access, answer } = expectations[route];
+  const { access, answer, forAnyFinance } = expectations[route];
   if (access !== 'public' && (outsider === 'nobody' || outsider === 'deactivated user'))
     return '401 unauthenticated';
+  if (forAnyFinance && outsider === "another organisation's finance") return '200';
   return (
     answer ?? (access === 'public' || access === 'own' ? expect.stringMatching(/^20\d$/) : '404 notFound')
   );

@@ -61,7 +61,7 @@ function replacements(value: any, bad: unknown): [path: string, body: unknown][]
   });
 }
 
-function* badBodiesOf(call: Call, takesBody: boolean): Generator<BadCall> {
+function* badBodiesOf(call: Call, needsBody: boolean): Generator<BadCall> {
   const raw = (name, body, type, tolerable = false) => ({
     ...call,
     name,
@@ -77,7 +77,7 @@ function* badBodiesOf(call: Call, takesBody: boolean): Generator<BadCall> {
   ]) {
     yield raw(type, 'a=1', type);
   }
-  if (takesBody) yield { ...call, name: 'no body', body: undefined };
+  if (needsBody) yield { ...call, name: 'no body', body: undefined };
   if (call.body?.constructor === Object) {
     yield {
       ...call,
@@ -91,7 +91,7 @@ function* badBodiesOf(call: Call, takesBody: boolean): Generator<BadCall> {
   }
   for (const [name, body] of Object.entries(badBodies)) {
     const isJson = /^a bare|^deep/.test(name);
-    if (takesBody || !isJson) yield raw(name, body, 'application/json');
+    if (needsBody || !isJson) yield raw(name, body, 'application/json');
   }
 }
 
@@ -126,5 +126,6 @@ export function* spoilt(
     for (const value of ['\xff', 'x'.repeat(3000)])
       yield { ...call, name: `header ${key}`, headers: { [key]: value } };
   }
-  if (call.method !== 'GET') yield* badBodiesOf(call, schema.body !== undefined);
+  const needsBody = (schema.body as any)?.safeParse(null).success === false;
+  if (call.method !== 'GET') yield* badBodiesOf(call, needsBody);
 }

@@ -16,8 +16,10 @@ export interface Call {
 }
 
 export interface Expectation {
-  /** `own`: anyone signed in, about themselves. `owner` and `approver`: that person alone; 404 for the rest. */
-  access: 'public' | 'own' | 'owner' | 'approver';
+  /** `own`: anyone signed in, about themselves. `owner`, `approver` and `finance`: they alone; 404 for the rest. */
+  access: 'public' | 'own' | 'owner' | 'approver' | 'finance';
+  /** Another organisation's finance gets past the door, and is answered about their own. */
+  forAnyFinance?: true;
   /** By default, the route's path with no body. */
   call?: (scene: Scene) => Partial<Call>;
   /** What an outsider who gets past the door is answered, when that is a refusal other than the usual. */
@@ -46,6 +48,12 @@ export async function registeredRoutes(): Promise<Map<string, RouteOptions>> {
 
 const own: Expectation = { access: 'own' };
 const open: Expectation = { access: 'public' };
+
+const financeList: Expectation = { access: 'finance', forAnyFinance: true };
+
+function onBatch(suffix = '', body?: object): Expectation {
+  return { access: 'finance', call: ({ batch }) => ({ path: `/batches/${batch.number}${suffix}`, body }) };
+}
 
 function signingIn(body: object, answer: string): Expectation {
   return {
@@ -94,7 +102,7 @@ function requestRoutes(type: string): [string, Expectation][] {
     ],
     acting('submit', 'owner', 'drafts'),
     acting('dismiss', 'owner', 'returned'),
-    ...(type === 'expense' ? [] : [acting('cancel', 'owner', 'approved')]),
+    type === 'expense' ? acting('void', 'finance', 'approved') : acting('cancel', 'owner', 'approved'),
     acting('withdraw', 'owner', 'pending'),
     [
       `POST ${path}/:id/comments`,
@@ -162,6 +170,19 @@ export const expectations: Record<string, Expectation> = {
   'GET /leave-ledger': own,
   'GET /leave-balances': own,
 
+  'GET /register': financeList,
+  'GET /register/choices': financeList,
+  'GET /register/file': financeList,
+  'GET /payables': financeList,
+  'GET /batches': financeList,
+  'POST /batches': {
+    access: 'finance',
+    call: ({ approved }) => ({ body: { claimIds: [approved.expense.id] } }),
+  },
+  'GET /batches/:number': onBatch(),
+  'GET /batches/:number/file': onBatch('/file'),
+  'POST /batches/:number/paid': onBatch('/paid', { paidOn: '2024-05-06', reference: 'Transfer 1' }),
+
   'GET /payslips': own,
   'GET /payslips/:period': { access: 'owner', reverified: true, call: () => ({ path: '/payslips/2024-05' }) },
   'GET /indicators': own,
@@ -187,10 +208,11 @@ export function usesUpScene(route: string) {
   const { access } = expectations[route];
   return (
     route === 'POST /auth/logout' ||
-    (!route.startsWith('GET') && (access === 'owner' || access === 'approver'))
+    (!route.startsWith('GET') && ['owner', 'approver', 'finance'].includes(access))
   );
 }
 
 export function entitledTo(route: string, scene: Scene) {
-  return expectations[route].access === 'approver' ? scene.approver : scene.owner;
+  const { access } = expectations[route];
+  return access === 'approver' || access === 'finance' ? scene[access] : scene.owner;
 }

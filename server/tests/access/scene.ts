@@ -21,6 +21,7 @@ export async function setScene(server) {
     admin: await company.as('admin'),
     'deactivated user': await company.as('hr'),
     "another organisation's admin": await otherCompany.as('admin'),
+    "another organisation's finance": await otherCompany.as('finance'),
   };
   await setPassword(
     server.backend,
@@ -54,7 +55,13 @@ export async function setScene(server) {
   }
 
   const later = { startDate: '2098-03-03', endDate: '2098-03-05', purpose: marker };
+  const finance = await company.as('finance');
+  const approvedClaim = async () =>
+    company.approveFully(await owner.submitClaim([{ amount: 1 }], { title: marker }));
+  const batched = await approvedClaim();
+  const batch = await finance.ok('POST', '/batches', {});
   const approved = {
+    expense: await approvedClaim(),
     trip: await company.approvedTrip('employee', later),
     leave: await company.approveFully(
       await owner.submit('leave', { ...fields.leave, start: '2098-03-03', end: '2098-03-03' }),
@@ -71,12 +78,14 @@ export async function setScene(server) {
     'indicator-values': `indicator,period,value\nrevenue,2024-05,${revenue}`,
   });
 
-  const records = [dashboard, ...[drafts, pending, returned, approved].flatMap(Object.values)];
+  const records = [dashboard, batched, ...[drafts, pending, returned, approved].flatMap(Object.values)];
   const secrets: string[] = [marker, pay, fileId, ...records.map(({ id }) => id)];
   return {
     company,
     owner,
     approver,
+    finance,
+    batch,
     outsiders,
     fields,
     drafts,

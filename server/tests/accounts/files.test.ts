@@ -162,12 +162,15 @@ describe('a file', () => {
   test('is read by an approver only once its request has reached them', async ({
     employee,
     manager,
-    finance,
+    head,
   }) => {
     const id = await employee.receipt();
     const readers = () =>
-      Promise.all([manager, finance].map(async (who) => (await who.call('GET', `/files/${id}`)).status));
-    const draft = await employee.save('expense', await employee.claimFields([{ receiptFileIds: [id] }]));
+      Promise.all([manager, head].map(async (who) => (await who.call('GET', `/files/${id}`)).status));
+    const draft = await employee.save(
+      'expense',
+      await employee.claimFields([{ amount: 6000, overReason: 'A banquet', receiptFileIds: [id] }]),
+    );
     expect(await readers()).toEqual([404, 404]);
     const claim = await employee.act(draft, 'submit');
     expect(await readers()).toEqual([200, 404]);

@@ -12,24 +12,28 @@ async function readersOf(company: Company, path: string) {
   return everyone.filter((_, index) => statuses[index] === 200);
 }
 
-test('a claim and its receipt are read by the owner, and by each approver from when it reaches them', async ({
+test('a claim and its receipt are read by the owner, by finance from its submit, and by each approver from when it reaches them', async ({
   company,
   employee,
   manager,
+  head,
   finance,
 }) => {
-  const draft = await employee.save('expense', await employee.claimFields());
+  const draft = await employee.save(
+    'expense',
+    await employee.claimFields([{ amount: 6000, overReason: 'A banquet' }]),
+  );
   const expectReaders = async (...readers) => {
     expect(await readersOf(company, `/claims/${draft.id}`)).toEqual(readers);
     expect(await readersOf(company, `/files/${draft.files[0].id}`)).toEqual(readers);
   };
   await expectReaders('employee');
   const submitted = await employee.act(draft, 'submit');
-  await expectReaders('employee', 'manager');
+  await expectReaders('employee', 'manager', 'finance', 'finance2');
   const halfway = await manager.act(submitted, 'approve');
-  await expectReaders('employee', 'manager', 'finance', 'finance2');
-  await finance.act(halfway, 'approve');
-  await expectReaders('employee', 'manager', 'finance', 'finance2');
+  await expectReaders('employee', 'manager', 'finance', 'finance2', 'head');
+  await finance.act(await head.act(halfway, 'approve'), 'approve');
+  await expectReaders('employee', 'manager', 'finance', 'finance2', 'head');
 });
 
 test('another organisation finds nothing, and cannot use its cities', async ({ server, employee }) => {
@@ -89,7 +93,12 @@ describe("a returned request's unsent edits", () => {
     });
     expect(await manager.reload(edited)).toEqual({ ...returned, version: edited.version });
     expect(await readersOf(company, `/files/${edited.files[0].id}`)).toEqual(['employee']);
-    expect(await readersOf(company, `/files/${returned.files[0].id}`)).toEqual(['employee', 'manager']);
+    expect(await readersOf(company, `/files/${returned.files[0].id}`)).toEqual([
+      'employee',
+      'manager',
+      'finance',
+      'finance2',
+    ]);
   });
 
   test("show in the owner's list, and not in the inbox", async ({ employee, manager }) => {

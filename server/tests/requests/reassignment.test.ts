@@ -93,7 +93,7 @@ test('a new finance approver joins the open step, and a former one leaves it', a
   expect((await admin.reload(halfway)).waitingOn.since).toBe(halfway.waitingOn.since);
 });
 
-test('a later step gets its new people too, who see nothing until it opens', async ({
+test('a later step gets its new people too, who are asked nothing until it opens', async ({
   company,
   employee,
   manager,
@@ -101,7 +101,7 @@ test('a later step gets its new people too, who see nothing until it opens', asy
 }) => {
   const trip = await employee.submitTrip();
   await company.import(setting('approvesAs', { admin: 'finance', finance: '', finance2: '' }));
-  expect(await statusFor(admin, trip)).toBe(404);
+  expect(await inboxOf(admin)).toEqual([]);
   const halfway = await manager.act(await manager.reload(trip), 'approve');
   expect([await routeOf(company, halfway), await inboxOf(admin)]).toEqual(['manager → admin', [trip.id]]);
 });

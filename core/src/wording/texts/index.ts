@@ -1,6 +1,7 @@
 import { changes } from './changes';
 import { common } from './common';
 import { findings } from './findings';
+import { payment } from './payment';
 import { rates } from './rates';
 import { reductions } from './reductions';
 import { replacement } from './replacement';
@@ -14,6 +15,7 @@ export const sharedAreas = {
   changes,
   common,
   findings,
+  payment,
   rates,
   reductions,
   replacement,

@@ -12,6 +12,7 @@ import {
 import { actions, requestPaths, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import * as z from 'zod';
 import { addComment } from '../../services/approving/comments';
+import { voidClaim } from '../../services/finance/void';
 import { actOnRequest } from '../../services/requests/actions';
 import { cancelRequest } from '../../services/requests/cancel';
 import { dismissRequest } from '../../services/requests/dismiss';
@@ -73,7 +74,10 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
       },
     );
 
-    const besideTheRoute = { dismiss: dismissRequest, ...(type !== 'expense' && { cancel: cancelRequest }) };
+    const besideTheRoute = {
+      dismiss: dismissRequest,
+      ...(type === 'expense' ? { void: voidClaim } : { cancel: cancelRequest }),
+    };
     for (const [name, service] of Object.entries(besideTheRoute)) {
       app.post(
         `${path}/:id/${name}`,

@@ -10,7 +10,7 @@ export function readMe(backend: Backend, actor: Actor): Promise<Me> {
     const [profile] = await selectProfile(scope, { employeeId: actor.id });
     if (!profile) throw notFound();
 
-    const { trip, expense, leave, approvals, hadAssignment, period, ...preferences } = profile;
+    const { trip, expense, leave, approvals, hadAssignment, period, owed, ...preferences } = profile;
     const { id, orgId, name, email, departmentId, grade, managerId, roles, active } = directory.employee(
       actor.id,
     );
@@ -26,6 +26,8 @@ export function readMe(backend: Backend, actor: Actor): Promise<Me> {
         period && period.to >= dayIn(timeZone, backend.now())
           ? { from: period.from, to: period.to, cover }
           : null,
+      isFinance: directory.isFinance(id),
+      owed,
       badges: { trip, expense, leave, approvals },
     };
   });

@@ -1,10 +1,11 @@
 import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as pause } from 'node:timers/promises';
+import type { SpreadsheetFormat } from '@expense-approval/core/contracts/finance';
 import { Decimal } from '@expense-approval/core/money';
 import type { Columns } from '../../spreadsheets/write/columns';
 import { csvStream } from '../../spreadsheets/write/csv';
-import { workbookStream, worksheet } from '../../spreadsheets/write/workbook';
+import { mostRowsInWorksheet, workbookStream, worksheet } from '../../spreadsheets/write/workbook';
 import { type ExportedClaim, selectBatchPage } from '../../storage/exports/claims';
 import { type Backend, reading } from '../backend';
 import { Refusal } from '../refusal';
@@ -13,7 +14,7 @@ import { type ExportLine, lineColumns, linesOf } from './claim-lines';
 
 export interface BatchFile {
   batch: number;
-  format: 'csv' | 'xlsx';
+  format: SpreadsheetFormat;
 }
 
 export interface BatchSummary {
@@ -39,7 +40,6 @@ const totalColumns: Columns<EmployeeTotal> = {
 
 /** A page is this small, so that an embedded server answers its users in between. */
 const claimsPerPage = 500;
-const mostLinesInWorksheet = 1_048_575;
 
 /** Counts lines and adds them up. Whole cents are as exact as decimals, and many times quicker. */
 class Tally {
@@ -91,7 +91,7 @@ function workbookOf(pages: AsyncIterable<ExportLine[]>): Readable {
     let count = 0;
     for await (const page of pages) {
       count += page.length;
-      if (count > mostLinesInWorksheet)
+      if (count > mostRowsInWorksheet)
         throw new Refusal('invalid', 'A worksheet cannot hold so many lines. Use .csv.');
       for (const line of page) {
         const tally = byEmployee.get(line.employeeCode) ?? new Tally();
@@ -112,19 +112,27 @@ function workbookOf(pages: AsyncIterable<ExportLine[]>): Readable {
   ]);
 }
 
-/** One row for each line, in claim order. Leaves `output` open. */
-export async function writeBatchFile(
+/** One row for each line, in claim order, of a batch that `findBatch` has found. */
+export function batchStream(
   backend: Backend,
   owner: Owner,
   { batch, format }: BatchFile,
+  tally = new Tally(),
+): Readable {
+  const pages = readLines(backend, owner, batch, tally);
+  return format === 'csv' ? csvStream(lineColumns, pages) : workbookOf(pages);
+}
+
+/** Leaves `output` open. */
+export async function writeBatchFile(
+  backend: Backend,
+  owner: Owner,
+  file: BatchFile,
   output: Writable,
 ): Promise<BatchSummary> {
-  await reading(backend, owner, (scope) => findBatch(scope, batch));
+  await reading(backend, owner, (scope) => findBatch(scope, file.batch));
   const tally = new Tally();
-  const pages = readLines(backend, owner, batch, tally);
-  await pipeline(format === 'csv' ? csvStream(lineColumns, pages) : workbookOf(pages), output, {
-    end: false,
-  });
+  await pipeline(batchStream(backend, owner, file, tally), output, { end: false });
   const { claims, lines, first, total } = tally;
   return { claims, lines, total: `${first?.baseCurrency} ${total.toFixed(2)}` };
 }

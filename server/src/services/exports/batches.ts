@@ -9,9 +9,10 @@ import {
   selectBatch,
   selectClaimPayments,
   selectLastBatch,
+  selectWaitingWithLateNotice,
 } from '../../storage/exports/batches';
 import type { Scope } from '../../storage/database';
-import { selectRestore } from '../../storage/exports/restores';
+import { type PayableClaim, type RestoreRow, selectRestore } from '../../storage/exports/restores';
 import { type Backend, writing } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import { claimsPaidBefore } from './already-paid';
@@ -34,12 +35,18 @@ export interface BatchRequest {
   claimIds?: readonly string[];
 }
 
+/** A waiting claim that joins a batch only when it is chosen, since its approvers lacked a warning. */
+export interface LeftOut {
+  id: string;
+  number: string;
+  reason: 'alreadyPaid' | 'lateNotice';
+}
+
 export interface BatchOutcome {
   /** Null when no claim was there to take. */
   batch: BatchRow | null;
   hold: Hold | null;
-  /** The numbers of claims that join a batch only when chosen. */
-  leftOut: string[];
+  leftOut: LeftOut[];
 }
 
 export async function nextBatchNumber(scope: Scope): Promise<number> {
@@ -66,15 +73,50 @@ export async function findBatch(scope: Scope, number: number): Promise<BatchRow>
 async function refuseUnlessWaiting(scope: Scope, ids: readonly string[], heldThrough: number): Promise<void> {
   const claims = await selectClaimPayments(scope, { ids });
   if (claims.length < new Set(ids).size) throw notFound();
-  const reasons = claims.flatMap(({ serial, approved, batch }) => {
+  const reasons = claims.flatMap(({ serial, approved, voidedAt, batch }) => {
     const number = requestNumber('expense', serial);
     if (batch !== null) return `${number} is already in batch ${batch}.`;
-    if (!approved) return `${number} is not approved.`;
-    return serial <= heldThrough
-      ? `${number} may have been paid before the store was restored, and is held until export claims --already-paid or --none-paid.`
-      : [];
+    if (voidedAt) return `${number} is marked not to be paid.`;
+    return approved ? [] : `${number} is not approved.`;
   });
   if (reasons.length > 0) throw new Refusal('alreadyProcessed', `${reasons.join(' ')} No batch was made.`);
+  const held = claims.flatMap(({ serial }) =>
+    serial <= heldThrough ? requestNumber('expense', serial) : [],
+  );
+  if (held.length === 0) return;
+  throw new Refusal(
+    'heldAfterRestore',
+    `${held.join(', ')} may have been paid before the store was restored, and ${held.length > 1 ? 'are' : 'is'} held until export claims --already-paid or --none-paid. No batch was made.`,
+  );
+}
+
+/** An approver who saw the notice has decided on it. One who approved before it was known has not. */
+async function paidBeforeUnnoticed(scope: Scope): Promise<PayableClaim[]> {
+  const claims = await claimsPaidBefore(scope);
+  return claims.filter(({ notices }) => !notices.some(({ kind }) => kind === 'alreadyPaid'));
+}
+
+export async function claimsLeftOut(scope: Scope): Promise<LeftOut[]> {
+  const found = [
+    ...(await selectWaitingWithLateNotice(scope)).map((claim) => ({
+      ...claim,
+      reason: 'lateNotice' as const,
+    })),
+    ...(await paidBeforeUnnoticed(scope)).map((claim) => ({ ...claim, reason: 'alreadyPaid' as const })),
+  ];
+  const once = new Map(
+    found.map(({ id, serial, reason }) => [id, { id, number: requestNumber('expense', serial), reason }]),
+  );
+  return [...once.values()];
+}
+
+export async function holdOf(scope: Scope, restore: RestoreRow | undefined): Promise<Hold | null> {
+  if (!restore?.heldThroughSerial) return null;
+  return {
+    claims: await countWaiting(scope, restore.heldThroughSerial),
+    backupTakenAt: restore.backupTakenAt.toISOString(),
+    firstLostBatch: restore.firstLostBatch,
+  };
 }
 
 /** One transaction, so that a batch has all of its claims or does not exist. */
@@ -89,29 +131,16 @@ export function makeBatch(
     const heldThrough = restore?.heldThroughSerial ?? 0;
     if (claimIds) await refuseUnlessWaiting(scope, claimIds, heldThrough);
 
-    // An approver who saw the notice has decided on it. One who approved before it was known has not.
-    const unnoticed = claimIds
-      ? []
-      : (await claimsPaidBefore(scope)).filter(
-          ({ notices }) => !notices.some(({ kind }) => kind === 'alreadyPaid'),
-        );
     const number = await nextBatchNumber(scope);
     const taken = await assignWaiting(scope, number, {
       afterSerial: heldThrough,
       only: claimIds,
-      except: unnoticed.map(({ id }) => id),
+      except: claimIds ? [] : (await paidBeforeUnnoticed(scope)).map(({ id }) => id),
     });
     return {
       batch: taken > 0 ? await saveBatch(scope, { number, origin, madeAt: backend.now() }) : null,
-      hold:
-        restore && heldThrough > 0
-          ? {
-              claims: await countWaiting(scope, heldThrough),
-              backupTakenAt: restore.backupTakenAt.toISOString(),
-              firstLostBatch: restore.firstLostBatch,
-            }
-          : null,
-      leftOut: unnoticed.map(({ serial }) => requestNumber('expense', serial)),
+      hold: await holdOf(scope, restore),
+      leftOut: claimIds ? [] : await claimsLeftOut(scope),
     };
   });
 }

@@ -1,9 +1,9 @@
 import { limits } from '@expense-approval/core/limits';
 import { readStoredFile } from '../../storage/file-store';
-import { selectReadableFile } from '../../storage/files';
-import { type Actor, type Backend, reading } from '../backend';
+import type { Actor, Backend } from '../backend';
 import { notFound } from '../refusal';
 import { isPicture, thumbnailOf, thumbnailPixels } from './content';
+import { findReadableFile } from './access';
 import { drawPage } from './documents';
 
 export interface OpenFile {
@@ -21,14 +21,11 @@ export interface FileView {
 
 export async function openFile(
   backend: Backend,
-  reader: Pick<Actor, 'id' | 'orgId'>,
+  reader: Actor,
   id: string,
   { size, page }: FileView = {},
 ): Promise<OpenFile> {
-  const [found] = await reading(backend, reader, (scope) =>
-    selectReadableFile(scope, { id, readerId: reader.id }),
-  );
-  if (!found) throw notFound();
+  const found = await findReadableFile(backend, reader, id);
   const { mime, sha256, storageId } = found.file;
   const read = (): Promise<Buffer> => readStoredFile(backend.dataFolder, storageId);
   if (isPicture(mime)) {

@@ -3,26 +3,19 @@ import type { Reading, ReceiptFacts } from '@expense-approval/core/contracts/rea
 import type { ReceiptFile } from '../../receipts/receipt-file';
 import { Unopenable } from '../../receipts/unopenable';
 import { readStoredFile } from '../../storage/file-store';
-import { type FileRow, selectReadableFile } from '../../storage/files';
+import type { FileRow } from '../../storage/files';
 import { lockOrganisation } from '../../storage/locks';
 import { insertReading, readingOf, selectUnreadFile } from '../../storage/readings';
-import { type Actor, type Backend, reading, writing } from '../backend';
-import { notFound } from '../refusal';
+import { type Actor, type Backend, writing } from '../backend';
 import { recheckClaimsWith } from '../requests/receipt-notices';
+import { findReadableFile } from './access';
 import { isPicture } from './content';
 
 /** The first time zone to reach each day, so that no receipt seems to be from after its upload. */
 const earliestZone = 'Pacific/Kiritimati';
 
-export async function findReading(
-  backend: Backend,
-  reader: Pick<Actor, 'id' | 'orgId'>,
-  id: string,
-): Promise<Reading> {
-  const [found] = await reading(backend, reader, (scope) =>
-    selectReadableFile(scope, { id, readerId: reader.id }),
-  );
-  if (!found) throw notFound();
+export async function findReading(backend: Backend, reader: Actor, id: string): Promise<Reading> {
+  const found = await findReadableFile(backend, reader, id);
   return readingOf({ pages: found.file.pages, reading: found.reading });
 }
 

@@ -4,6 +4,7 @@ import { requestMail } from '../../mail/request-mail';
 import { type QueuedMail, selectQueuedMail } from '../../storage/notifications';
 import { reductionsInForce } from '../approving/reductions';
 import { type Backend, reading } from '../backend';
+import { wordPayment } from '../finance/payment-mail';
 import type { JobPayloads } from '../job-queue';
 import { sendMail } from './send';
 
@@ -33,14 +34,19 @@ export async function sendRequestMail(
   );
   const { round, reductions, approvedTotal } = mail.approval;
   const isReduced = approvedTotal !== null && round === mail.round;
-  const wording = requestMail(mail.language, {
-    ...mail,
-    number: requestNumber(mail.type, mail.serial),
-    subjects: leaveTypeId ? leaveTypes.filter((type) => type.id === leaveTypeId) : places,
-    currency: baseCurrency,
-    reduced: isReduced ? { approvedTotal, reductions: reductionsInForce({ reductions }) } : undefined,
-    link: linkTo(backend.publicUrl, mail),
-  });
+  const { event } = mail;
+  const wording =
+    event === 'paid'
+      ? await wordPayment(backend, mail, baseCurrency)
+      : requestMail(mail.language, {
+          ...mail,
+          event,
+          number: requestNumber(mail.type, mail.serial),
+          subjects: leaveTypeId ? leaveTypes.filter((type) => type.id === leaveTypeId) : places,
+          currency: baseCurrency,
+          reduced: isReduced ? { approvedTotal, reductions: reductionsInForce({ reductions }) } : undefined,
+          link: linkTo(backend.publicUrl, mail),
+        });
   // Not the notification's id alone, which a restore gives out again.
   const mailId = `${mail.requestId}.${mail.event}.${notificationId}`;
   await sendMail(backend, id, { id: mailId, to: { name, address: email }, ...wording });

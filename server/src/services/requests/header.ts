@@ -1,5 +1,7 @@
 import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
+import { paymentStateOf } from '@expense-approval/core/rules/payment';
+import { trackedOrigins } from '../../storage/exports/batches';
 import type { HeaderRow } from '../../storage/requests/lists';
 import type { StoredStep } from '../../storage/requests/steps';
 import type { Directory } from '../directory';
@@ -12,11 +14,12 @@ export function headerOf(
   directory: Directory,
 ): RequestHeader {
   const { id, name, grade } = directory.employee(row.employeeId);
+  const { type, status, batch, voidedAt } = row;
   return {
     id: row.id,
-    type: row.type,
+    type,
     number: row.serial === null ? null : requestNumber(row.type, row.serial),
-    status: row.status,
+    status,
     version: row.version,
     currentStep: row.currentStep,
     employeeId: id,
@@ -28,7 +31,15 @@ export function headerOf(
       step && row.waitingSince
         ? { ...openStepOf(step, directory), since: row.waitingSince.toISOString() }
         : null,
-    exportedAt: row.exportedAt?.toISOString() ?? null,
+    exportedAt: batch && new Date(batch.madeAt).toISOString(),
+    payment: paymentStateOf({
+      type,
+      status,
+      voidedAt,
+      batch: batch && { paidOn: batch.paidOn, isTracked: trackedOrigins.includes(batch.origin) },
+    }),
+    paidOn: batch?.paidOn ?? null,
+    voidedAt: voidedAt?.toISOString() ?? null,
     dismissedAt: row.dismissedAt?.toISOString() ?? null,
     replacedById: row.replacedById,
     cancelledAt: row.cancelledAt?.toISOString() ?? null,

@@ -1,4 +1,4 @@
-import { daySchema, idSchema, momentSchema } from '@expense-approval/core/contracts/primitives';
+import { idSchema } from '@expense-approval/core/contracts/primitives';
 import type {
   Headline,
   InboxPage,
@@ -16,29 +16,19 @@ import type { SearchWithNames } from '../../storage/requests/search';
 import type { StoredStep } from '../../storage/requests/steps';
 import { compactPendingCounts, selectPendingCounts } from '../../storage/requests/inbox-counts';
 import { type Actor, type Backend, reading } from '../backend';
+import { cursorMoment, readCursor, writeCursor } from '../cursor';
 import type { Directory } from '../directory';
-import { invalid } from '../refusal';
 import { headerOf } from './header';
 
 type Cursor = Position & { type: RequestType };
 
-const cursorSchema = z.tuple([
-  z.enum(requestTypes),
-  momentSchema.refine((at) => daySchema.safeParse(at.slice(0, 10)).success),
-  idSchema,
-]);
+const cursorSchema = z
+  .tuple([z.enum(requestTypes), cursorMoment, idSchema])
+  .transform(([type, at, id]): Cursor => ({ type, at, id }));
 
 const nilId = '00000000-0000-0000-0000-000000000000';
 const beforeAll: Position = { at: '-infinity', id: nilId };
 const afterAll: Position = { at: 'infinity', id: nilId };
-
-function readCursor(cursor: string | undefined): Cursor | undefined {
-  if (cursor === undefined) return undefined;
-  const parsed = cursorSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
-  if (!parsed.success) throw invalid([{ path: 'cursor', code: 'invalid' }]);
-  const [type, at, id] = parsed.data;
-  return { type, at, id };
-}
 
 interface ListRow {
   request: HeaderRow;
@@ -60,9 +50,7 @@ function paged<Row extends ListRow, Item>(
       .filter((row) => row.isMatch !== false)
       .map(itemOf),
     nextCursor: last
-      ? Buffer.from([last.request.type, sortedBy(last)?.toISOString(), last.request.id].join(' ')).toString(
-          'base64url',
-        )
+      ? writeCursor([last.request.type, sortedBy(last)?.toISOString() ?? '', last.request.id])
       : null,
   };
 }
@@ -83,7 +71,7 @@ export function listRequests(
   type: RequestType,
   query: ListQuery,
 ): Promise<RequestPage> {
-  const position = readCursor(query.cursor) ?? afterAll;
+  const position = readCursor(cursorSchema, query.cursor) ?? afterAll;
   const filter = {
     ...position,
     words: searchWords(query.q ?? ''),
@@ -108,7 +96,7 @@ export function listInbox(
   actor: Actor,
   { tab = 'pending', type, cursor, q }: InboxQuery,
 ): Promise<InboxPage> {
-  const from = readCursor(cursor);
+  const from = readCursor(cursorSchema, cursor);
   const pending = tab === 'pending';
   const selectPage = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
   return reading(backend, actor, async (scope) => {

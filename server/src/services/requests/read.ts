@@ -22,6 +22,7 @@ export async function findRequest(
     id,
     type,
     readerId: actor.id,
+    isFinance: (await backend.directories.at(scope, actor.revision)).isFinance(actor.id),
     idempotencyKey: idempotencyKey ?? null,
   });
   if (!row) throw notFound();

@@ -23,7 +23,7 @@ export async function replaceIfApproved({ scope, now }: Context, request: Reques
 
 /** The links to the request that this one changes, with the differences, and to the one that changes it. */
 export async function linkVersions(
-  { scope, actor }: Context,
+  { scope, actor, directory }: Context,
   { id, type, employeeId, status }: RequestRow,
   visible: { fields: Fields; assessment: Assessment },
 ): Promise<Pick<RequestDetail, 'replaces' | 'changedBy'>> {
@@ -32,7 +32,8 @@ export async function linkVersions(
   const replacesId = tagged.fields.replacesId ?? null;
   if (status !== 'approved' && !replacesId) return {};
   const links: Pick<RequestDetail, 'replaces' | 'changedBy'> = {};
-  for (const other of await selectVersions(scope, { id, type, employeeId, replacesId, readerId: actor.id })) {
+  const reader = { readerId: actor.id, isFinance: directory.isFinance(actor.id) };
+  for (const other of await selectVersions(scope, { id, type, employeeId, replacesId, ...reader })) {
     const link = { id: other.id, number: requestNumber(type, other.serial), canOpen: other.canOpen };
     if (other.id === replacesId) {
       const total = type === 'leave' ? totalDays(other.charges) : other.assessment.total;

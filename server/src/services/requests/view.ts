@@ -93,6 +93,7 @@ async function compose(context: Context, stored: StoredRequest, visible: Visible
   );
   if (relation === 'applicant')
     shown.allowed.push(...allowedAfterApproval(shown, dayIn(directory.organisation.timeZone, now)));
+  else if (shown.payment === 'waiting' && directory.isFinance(actor.id)) shown.allowed.push('void');
   return shown;
 }
 

@@ -3,6 +3,9 @@ import { ZipFile } from 'yazl';
 import type { CellValue, Columns, Pages } from './columns';
 import { fixedParts, sheetPath, sheetXml } from './sheet-xml';
 
+/** Under its header. */
+export const mostRowsInWorksheet = 1_048_575;
+
 export interface Worksheet {
   name: string;
   xml: AsyncIterable<Buffer>;

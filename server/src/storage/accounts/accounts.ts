@@ -2,6 +2,7 @@ import type { Preferences } from '@expense-approval/core/contracts/account';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, and, eq, sql } from 'drizzle-orm';
 import type { Connection } from '../database';
+import { owedTo } from '../finance/owed';
 import { pendingCountOf } from '../requests/inbox-counts';
 import { accounts } from '../schema/accounts';
 import { awayPeriods } from '../schema/away';
@@ -70,6 +71,7 @@ export const selectProfile = statement((orm, orgId, value: Placeholders<{ employ
       leave: inProgress('leave'),
       period: { from: awayPeriods.firstDay, to: awayPeriods.lastDay, coverId: awayPeriods.coverId },
       approvals: pendingCountOf(employees.id),
+      owed: owedTo(employees.id),
       // Ordered, to keep to the index. For `exists` the planner scans the table, expecting an early match.
       hadAssignment: sql<boolean>`(select true from ${assignments} where approver_id = ${employees.id} and not open
         order by decided_at limit 1) is true`,

@@ -1,8 +1,9 @@
-import { type SQL, and, count, eq, gt, isNull, lte, max, sql } from 'drizzle-orm';
+import { type SQL, and, count, eq, gt, isNull, lte, max, not, sql } from 'drizzle-orm';
 import { approvedTotalOfRequest } from '../approving/reductions';
 import type { Scope } from '../database';
 import { type BatchOrigin, batches, payables } from '../schema/batches';
 import { requests } from '../schema/requests';
+import { hasLateNotice } from './late-notices';
 import { receiptsAsBatched } from './receipts';
 
 export type BatchRow = typeof batches.$inferSelect;
@@ -11,6 +12,17 @@ export type BatchRow = typeof batches.$inferSelect;
 export const exportedAt = sql`(
   select made_at from payables join batches on (batches.org_id, number) = (payables.org_id, batch)
   where claim_id = requests.id)`.mapWith(batches.madeAt) as SQL<Date | null>;
+
+/** Of the others, nobody will say when they were paid. */
+export const trackedOrigins: readonly BatchOrigin[] = ['command', 'app'];
+
+export type RequestBatch = Pick<BatchRow, 'number' | 'origin' | 'paidOn'> & { madeAt: string };
+
+/** Likewise. */
+export const batchOfRequest = sql<RequestBatch | null>`case when requests.type = 'expense' then (
+  select json_build_object('number', number, 'origin', origin, 'madeAt', made_at, 'paidOn', paid_on)
+  from payables join batches on (batches.org_id, number) = (payables.org_id, batch)
+  where claim_id = requests.id) end`;
 
 /** One parameter, however many ids there are. */
 export function anyOf(ids: readonly string[]): SQL {
@@ -83,6 +95,14 @@ export async function countWaiting(scope: Scope, throughSerial: number): Promise
   return waiting?.count ?? 0;
 }
 
+export function selectWaitingWithLateNotice(scope: Scope): Promise<{ id: string; serial: number }[]> {
+  return scope.orm
+    .select({ id: payables.claimId, serial: payables.serial })
+    .from(payables)
+    .where(and(isWaiting(scope), hasLateNotice))
+    .orderBy(payables.serial);
+}
+
 export interface ClaimChoice {
   afterSerial: number;
   only?: readonly string[];
@@ -102,7 +122,8 @@ export async function assignWaiting(
       and(
         isWaiting(scope),
         gt(payables.serial, afterSerial),
-        only && sql`${payables.claimId} = ${anyOf(only)}`,
+        // Here, so that a notice which comes while the batch is being made still keeps its claim out.
+        only ? sql`${payables.claimId} = ${anyOf(only)}` : not(hasLateNotice),
         sql`not ${payables.claimId} = ${anyOf(except)}`,
       ),
     );
@@ -121,7 +142,7 @@ export async function saveBatch(
     .select({ count: count(), total: sql`coalesce(sum(${claimTotal}), 0)`.mapWith(Number) })
     .from(payables)
     .where(and(eq(payables.orgId, orgId), eq(payables.batch, batch.number)));
-  const row = { orgId, ...batch, ...sums, writtenAt: null, stagedFile: null };
+  const row = { orgId, ...batch, ...sums, writtenAt: null, stagedFile: null, paidOn: null, reference: null };
   await orm
     .insert(batches)
     .values(row)
@@ -134,6 +155,7 @@ export interface ClaimPayment {
   serial: number;
   employeeId: string;
   approved: boolean;
+  voidedAt: Date | null;
   batch: number | null;
 }
 
@@ -148,6 +170,7 @@ export function selectClaimPayments(
       serial: sql<number>`${requests.serial}`,
       employeeId: requests.employeeId,
       approved: sql<boolean>`${requests.status} = 'approved'`,
+      voidedAt: requests.voidedAt,
       batch: payables.batch,
     })
     .from(requests)

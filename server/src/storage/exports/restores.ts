@@ -7,6 +7,7 @@ import { anyOf } from './batches';
 import type { Connection, Scope } from '../database';
 import { batches, paidLines, payables, restores } from '../schema/batches';
 import { employees } from '../schema/organisation';
+import { register } from '../schema/register';
 import { requests, rounds } from '../schema/requests';
 
 export type RestoreRow = typeof restores.$inferSelect;
@@ -51,6 +52,10 @@ export async function assignPaid({ orm, orgId }: Scope, batch: number, claimIds:
     insert into ${payables} (claim_id, org_id, serial, batch)
     select id, org_id, serial, ${batch} from ${requests} where org_id = ${orgId} and id = ${anyOf(claimIds)}
     on conflict (claim_id) do update set batch = excluded.batch where payables.batch is null`);
+  await orm
+    .update(register)
+    .set({ paid: null })
+    .where(sql`${register.requestId} = ${anyOf(claimIds)}`);
 }
 
 export async function insertPaidLines({ orm, orgId }: Scope, lines: readonly PaidLine[]): Promise<void> {

@@ -13,7 +13,7 @@ interface Owner {
   employeeId: string;
 }
 
-export const isCounted = sql`${requests.status} in ('pending', 'approved')`;
+export const isCounted = sql`${requests.status} in ('pending', 'approved') and ${requests.voidedAt} is null`;
 const isCurrent = sql`${requests.replacedById} is null`;
 /** A cancelled trip still takes the lines that are linked to it, but cancelled leave counts nowhere. */
 export const isInForce = sql`${isCurrent} and ${requests.cancelledAt} is null`;

@@ -4,7 +4,7 @@ import type { RequestType, Status } from '@expense-approval/core/contracts/vocab
 import { limits } from '@expense-approval/core/limits';
 import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { isClean } from '../approving/clean';
-import { exportedAt } from '../exports/batches';
+import { batchOfRequest } from '../exports/batches';
 import { revisionOf } from '../directory';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
@@ -13,7 +13,7 @@ import type { RequestRow } from './records';
 import { type Search, type SearchWithNames, matchesSearch, matchesSearchOrApplicant } from './search';
 import { openStepOfRequest } from './steps';
 
-const headerColumns = {
+export const headerColumns = {
   id: requests.id,
   type: requests.type,
   serial: requests.serial,
@@ -24,7 +24,8 @@ const headerColumns = {
   createdAt: requests.createdAt,
   submittedAt: requests.submittedAt,
   waitingSince: requests.waitingSince,
-  exportedAt,
+  batch: batchOfRequest,
+  voidedAt: requests.voidedAt,
   dismissedAt: requests.dismissedAt,
   replacedById: requests.replacedById,
   cancelledAt: requests.cancelledAt,
@@ -114,7 +115,7 @@ const inboxLists = {
 const searchDepth = literal(10_000);
 
 /** The owner of a returned request may be editing it, and those edits are theirs alone. */
-function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
+export function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value> {
   return sql`case when ${requests.status} = 'returned'
     then (select ${rounds[column]} from ${rounds} where request_id = requests.id and rounds.round = requests.round)
     else ${requests[column]} end`;

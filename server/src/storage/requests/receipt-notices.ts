@@ -12,16 +12,16 @@ export const fileIdsOfClaim = sql`array(
   select unnest(receipt_file_ids) from ${claimLines} where request_id = requests.id and claim_lines.round = requests.round)`;
 
 /** The notices that apply to a request's latest round, for a `from` in a query on `requests`. */
-const applying = sql`${receiptNotices}
+export const applyingNotices = sql`${receiptNotices}
   where receipt_notices.request_id = requests.id and receipt_notices.round = requests.round
     and (other_id is null or (select ${isCounted} and requests.round = other_round from ${requests} where id = other_id))`;
 
 export const receiptNoticesOfRequest = sql<Notice[]>`(
-  select coalesce(json_agg(notice order by kind, subject), '[]') from ${applying})`;
+  select coalesce(json_agg(notice order by kind, subject), '[]') from ${applyingNotices})`;
 
 export const receiptNoticeKindsOfRequest = sql<
   ReceiptNoticeKind[]
->`array(select distinct kind from ${applying})`;
+>`array(select distinct kind from ${applyingNotices})`;
 
 /** A notice that is stored already keeps the time at which it first applied. */
 export async function saveReceiptNotices({ orm }: Scope, rows: ReceiptNoticeRow[]): Promise<void> {

@@ -1,6 +1,7 @@
 /** Reading and writing one request. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { exportedAt } from '../exports/batches';
+import { type RequestBatch, batchOfRequest } from '../exports/batches';
+import { isReadByFinance } from '../finance/access';
 import { organisations } from '../schema/organisation';
 import { assignments, type claimLines, idempotencyKeys, requests, rounds } from '../schema/requests';
 import { type Placeholders, columnValues, statement } from '../statement';
@@ -9,22 +10,23 @@ import { readingsOfRequest } from './receipts';
 import { stepsOfRequest } from './steps';
 import { timelineOfRequest } from './timeline';
 
-export type RequestRow = typeof requests.$inferSelect & { exportedAt: Date | null };
+export type RequestRow = typeof requests.$inferSelect & { batch: RequestBatch | null };
 export type RoundRow = typeof rounds.$inferSelect;
 export type ClaimLineRow = typeof claimLines.$inferSelect;
 
 interface Lookup extends Pick<RequestRow, 'id' | 'type'> {
   readerId: string;
+  isFinance: boolean;
   /** A change looks up its key in the same statement. */
   idempotencyKey: string | null;
 }
 
-/** Answers one row. Its `request` is null unless the reader owns the request or has had it in their inbox. */
+/** Answers one row. Its `request` is null unless the reader owns the request, has had it in their inbox or is finance. */
 export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>) =>
   orm
     .select({
       revision: organisations.revision,
-      request: { ...getTableColumns(requests), exportedAt },
+      request: { ...getTableColumns(requests), batch: batchOfRequest },
       submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
       steps: stepsOfRequest,
       timeline: timelineOfRequest,
@@ -51,7 +53,8 @@ export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>)
         eq(requests.id, value('id')),
         // `is true` keeps the planner to the id, and off the indexes of all that the employee has.
         sql`(${requests.orgId} = ${orgId} and ${requests.type} = ${value('type')}
-          and (${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null)) is true`,
+          and (${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null
+            or ${isReadByFinance(value('isFinance'))})) is true`,
       ),
     )
     .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))

@@ -1,6 +1,7 @@
 /** The links between an approved trip or leave and its changes, and calling one off. */
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
+import { isReadByFinance } from '../finance/access';
 import { actions, assignments, notifications, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 import { isCounted, leaveCharges } from './counted';
@@ -9,6 +10,7 @@ import { type ActionRow, nextTimelinePosition } from './timeline';
 
 interface Neighbours extends Pick<RequestRow, 'id' | 'type' | 'employeeId' | 'replacesId'> {
   readerId: string;
+  isFinance: boolean;
 }
 
 /** The request that one names as replaced, and its own pending or approved change. Only its applicant's are found. */
@@ -20,7 +22,7 @@ export const selectVersions = statement((orm, orgId, value: Placeholders<Neighbo
       fields: rounds.fields,
       assessment: rounds.assessment,
       charges: leaveCharges,
-      canOpen: sql<boolean>`${requests.employeeId} = ${value('readerId')} or exists (
+      canOpen: sql<boolean>`${requests.employeeId} = ${value('readerId')} or ${isReadByFinance(value('isFinance'))} or exists (
         select from ${assignments} where request_id = requests.id and approver_id = ${value('readerId')})`,
     })
     .from(requests)

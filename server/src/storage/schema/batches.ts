@@ -23,6 +23,8 @@ export const batches = pgTable(
     writtenAt: moment(),
     /** The file that the command was about to rename. If it is gone, the rename happened. */
     stagedFile: text(),
+    paidOn: date(),
+    reference: text(),
   },
   (table) => [primaryKey({ name: 'batches_key', columns: [table.orgId, table.number] })],
 );

@@ -13,6 +13,8 @@ export const readings = pgTable('readings', {
   fileId: fileReference().primaryKey(),
   /** Null for a file that could not be read. */
   facts: document<ReceiptFacts>(),
+  /** Its seller and invoice number, as core normalises them for search. */
+  searchText: text(),
   readAt: moment().notNull(),
 });
 

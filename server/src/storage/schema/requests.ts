@@ -68,6 +68,7 @@ export const requests = pgTable(
     reductions: document<Record<string, Reduction>>(),
     /** Null without reductions. */
     approvedTotal: exact(),
+    voidedAt: moment(),
   },
   (table) => [
     index('requests_by_owner').on(table.employeeId, table.type, table.createdAt, table.id),
@@ -190,7 +191,7 @@ export const actions = pgTable(
       document<
         Pick<
           TimelineEntry,
-          'coverFor' | 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges' | 'reductions'
+          'coverFor' | 'skipped' | 'from' | 'to' | 'number' | 'days' | 'charges' | 'reductions' | 'payment'
         >
       >(),
     at: moment().notNull(),

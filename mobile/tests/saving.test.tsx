@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   currentPath,
@@ -108,6 +108,19 @@ test('photos that were still being prepared at a restart reach the server', asyn
   await allSaved();
   expect((await onlyClaim()).files).toHaveLength(3);
   expect(readdirSync(join(device.folder, 'document/originals', employee.id))).toEqual([]);
+});
+
+test('a photo whose shrunk copy cannot be stored stays on the draft, and goes once it can', async () => {
+  await launchAs(company, 'employee', '/claims/form');
+  await screen.findByLabelText('Amount');
+  const inTheWay = join(device.folder, 'document/receipts');
+  writeFileSync(inTheWay, '');
+  await pickPhotos(1);
+  await screen.findByText(/couldn’t store a file/);
+  rmSync(inTheWay);
+  await press('Close');
+  await allSaved();
+  expect((await onlyClaim()).files).toHaveLength(1);
 });
 
 test('a stalled upload holds up no other request, and can be tried again', async () => {

@@ -4,9 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { isDocument } from '../receipts/file-types';
 import { shrinkPicture } from '../receipts/shrink';
-import type { LocalFile, ReceiptError } from '../receipts/types';
+import { type LocalFile, ReadInterrupted, type ReceiptError } from '../receipts/types';
 import { filesOf, withoutFile } from './draft-files';
 import type { DraftHandle } from './handle';
+import { askBeforeLeaving } from './leaving';
 import { inOneTab } from './other-tabs';
 import type { DraftStore } from './store';
 import type { ValuesOf } from './values';
@@ -36,31 +37,35 @@ function giveUp(store: DraftStore, handle: DraftHandle, fileId: string, error: R
   return store.edit(handle, withoutFile(handle.draft, fileId));
 }
 
-async function shrinkOriginal(store: DraftStore, fileId: string): Promise<ReceiptError | null> {
+/** Only a fault of the picture itself takes it off the draft. Anything else throws, and leaves the original. */
+async function shrinkOriginal(store: DraftStore, handle: DraftHandle, fileId: string): Promise<void> {
   const original = await store.originals.find(fileId);
   // Another tab, or the run before this one, got that far.
   if (original && !(await store.receipts.find(fileId))) {
-    const shrunk = await shrinkPicture(original).catch(() => null);
-    if (!shrunk) return 'unreadable';
-    if (store.signal.aborted) return null;
-    await store.receipts.keep(fileId, shrunk);
+    const shrunk = await shrinkPicture(original).catch((error: unknown) => {
+      if (error instanceof ReadInterrupted) throw error;
+    });
+    if (store.signal.aborted) return;
+    await (shrunk ? store.receipts.keep(fileId, shrunk) : giveUp(store, handle, fileId, 'unreadable'));
   }
   await store.originals.remove([fileId]);
-  return null;
 }
 
-/** Turns a picture's original into the receipt that is uploaded, or else takes it off the draft and says why. */
-export async function prepareFile(store: DraftStore, handle: DraftHandle, fileId: string): Promise<void> {
+/** Turns a picture's original into the receipt that is uploaded. Answers false if that needs another try. */
+export async function prepareFile(store: DraftStore, handle: DraftHandle, fileId: string): Promise<boolean> {
   markPending(handle, fileId, 'shrinking');
-  const error = await onePictureAtATime(() => inOneTab(fileId, () => shrinkOriginal(store, fileId))).catch(
-    (): ReceiptError => 'notStored',
+  const isDone = await onePictureAtATime(() =>
+    inOneTab(fileId, () => shrinkOriginal(store, handle, fileId)),
+  ).then(
+    () => true,
+    () => false,
   );
-  if (error) await giveUp(store, handle, fileId, error);
   markPending(handle, fileId, null);
   store.announce({ kind: 'edited', handle });
+  return isDone;
 }
 
-/** The draft names the files at once. Resolves when each is ready to upload or has been given up. */
+/** The draft names the files at once. Resolves when each has had its turn at being prepared. */
 export async function attachFiles<Type extends RequestType>(
   store: DraftStore,
   handle: DraftHandle<Type>,
@@ -72,11 +77,13 @@ export async function attachFiles<Type extends RequestType>(
   for (const fileId of fileIds) markPending(handle, fileId, 'storing');
   void store.edit(handle, place(handle.draft.values, fileIds));
   // All are stored before any is shrunk, which takes far longer.
-  await severalAtATime.map(picked, ({ file, fileId }) => {
+  const stored = severalAtATime.map(picked, ({ file, fileId }) => {
     const vault = isDocument(file.mime) ? store.receipts : store.originals;
     return vault.keep(fileId, file).catch(() => giveUp(store, handle, fileId, 'notStored'));
   });
-  await Promise.all(fileIds.map((fileId) => prepareFile(store, handle, fileId)));
+  await askBeforeLeaving(stored);
+  const prepared = await Promise.all(fileIds.map((fileId) => prepareFile(store, handle, fileId)));
+  if (prepared.includes(false)) reportReceiptErrors(handle, ['notStored']);
 }
 
 /** Takes up the pictures that the last run of the app did not get to. */

@@ -75,8 +75,11 @@ class Sending {
 
   private async upload(fileId: string): Promise<void> {
     const { store, handle } = this;
-    // Picked in a tab that has closed since.
-    if (await store.originals.find(fileId)) await prepareFile(store, handle, fileId);
+    // Picked in a tab that has closed since, or left by a try that failed.
+    if ((await store.originals.find(fileId)) && !(await prepareFile(store, handle, fileId))) {
+      handle.setState({ upload: { fileId, percent: 0, isStuck: true } });
+      throw new Error('A picture could not be prepared');
+    }
     const file = await store.receipts.find(fileId);
     // A file that is not on the device came with a request that the server already has.
     const problem = file && (await uploadDraftFile(handle, fileId, file, this.signal));

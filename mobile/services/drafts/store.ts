@@ -207,10 +207,13 @@ export class DraftStore {
   }
 
   private async dropUnusedFiles(candidates?: readonly string[]): Promise<void> {
-    const used = new Set(this.all().flatMap(({ draft }) => filesOf(draft)));
     try {
-      for (const vault of [this.receipts, this.originals])
-        await vault.remove((candidates ?? (await vault.list())).filter((id) => !used.has(id)));
+      for (const vault of [this.receipts, this.originals]) {
+        const fileIds = candidates ?? (await vault.list());
+        // After the list, since another tab may have picked files meanwhile.
+        const used = new Set(this.all().flatMap(({ draft }) => filesOf(draft)));
+        await vault.remove(fileIds.filter((id) => !used.has(id)));
+      }
     } catch {
       // Only space is at stake, and the next start tries again.
     }

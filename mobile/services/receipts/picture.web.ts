@@ -1,10 +1,19 @@
 import { pdfMime } from './file-types';
 import type * as native from './picture';
-import type { LocalFile, Picture } from './types';
+import { type LocalFile, type Picture, ReadInterrupted } from './types';
+
+/** A page that is being left or reloaded has its reads failed, and runs on for a moment. */
+async function blobAt(uri: string): Promise<Blob> {
+  try {
+    return await (await fetch(uri)).blob();
+  } catch (cause) {
+    throw new ReadInterrupted(uri, { cause });
+  }
+}
 
 /** On a canvas: expo-image-manipulator's web build resamples in JavaScript, and freezes the page on a photo. */
 export async function openPicture({ uri }: LocalFile): Promise<Picture> {
-  const original = await createImageBitmap(await (await fetch(uri)).blob());
+  const original = await createImageBitmap(await blobAt(uri));
   let lastAttempt = '';
   return {
     width: original.width,
@@ -31,15 +40,12 @@ export async function openPicture({ uri }: LocalFile): Promise<Picture> {
       lastAttempt = URL.createObjectURL(blob);
       return { uri: lastAttempt, mime: blob.type, bytes: blob.size };
     },
-    release() {
-      original.close();
-      URL.revokeObjectURL(uri);
-    },
+    release: () => original.close(),
   };
 }
 
 export const takeBytes: typeof native.takeBytes = async ({ uri }) => {
-  const bytes = await (await fetch(uri)).arrayBuffer();
+  const bytes = await (await blobAt(uri)).arrayBuffer();
   URL.revokeObjectURL(uri);
   return new Uint8Array(bytes);
 };

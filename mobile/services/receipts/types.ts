@@ -34,6 +34,9 @@ export type ReceiptError =
   | 'unreadable'
   | 'notStored';
 
+/** A file's bytes did not arrive, which says nothing against the file. */
+export class ReadInterrupted extends Error {}
+
 export type VaultName = 'receipts' | 'originals';
 
 /** Where one user's receipts stay for as long as a draft on this device names them. */

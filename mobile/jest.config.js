@@ -6,32 +6,36 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const untranspiled =
   'react-native|@react-native|@react-navigation|expo|@expo|@openspacelabs|color|make-plural|p-limit|yocto-queue';
 
-/** With React Compiler, as Metro builds the app. */
-function babelOptions(preset) {
-  const caller = { ...preset.caller, supportsReactCompiler: true };
-  return { ...preset, caller, configFile: require.resolve('./babel.config.js') };
+/** The files that reach code which differs on Android. All files run with iOS's modules. */
+const alsoOnAndroid = ['camera', 'device', 'expo-go', 'filling', 'push'];
+
+/** As Metro builds the app: for Hermes, and with React Compiler on all but the libraries. */
+function transformsOf({ transform }) {
+  const [scripts, [, { caller }]] = Object.entries(transform).find(([, use]) => use[0] === 'babel-jest');
+  const babel = (supportsReactCompiler) => [
+    'babel-jest',
+    {
+      caller: { ...caller, engine: 'hermes', supportsReactCompiler },
+      // The presets' own Babel options do not reach core and the server's test support, outside this folder.
+      configFile: require.resolve('./babel.config.js'),
+    },
+  ];
+  return { [`/(node_modules|tests|core)/.*${scripts}`]: babel(false), ...transform, [scripts]: babel(true) };
 }
 
-/** Every test runs twice: with iOS's modules and with Android's. */
-function projectFor({ watchPlugins, ...preset }) {
+function projectFor({ watchPlugins, ...preset }, files) {
   return {
     ...preset,
-    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    testMatch: files.map((name) => `<rootDir>/tests/**/${name}.test.{ts,tsx}`),
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
-    // The presets' own Babel options do not reach core and the server's test support, outside this folder.
-    transform: Object.fromEntries(
-      Object.entries(preset.transform).map(([files, use]) => [
-        files,
-        use[0] === 'babel-jest' ? [use[0], babelOptions(use[1])] : use,
-      ]),
-    ),
+    transform: transformsOf(preset),
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };
 }
 
 module.exports = {
-  projects: [getIOSPreset(), getAndroidPreset()].map(projectFor),
+  projects: [projectFor(getIOSPreset(), ['*']), projectFor(getAndroidPreset(), alsoOnAndroid)],
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
   // A worker's first test also compiles the whole app.

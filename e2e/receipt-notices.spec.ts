@@ -59,7 +59,7 @@ for (const language of ['en', 'zh'] as const) {
       const page = await signIn('manager', `/approvals${pathOf(claim)}`);
       await expect(button(page, words.approve)).toBeEnabled();
 
-      await company.control.readReceipts();
+      for (const { id } of [newcomer, employee]) await company.control.readReceiptsOf(id);
       await button(page, words.approve).click();
       await expect(page.getByRole('alert').filter({ hasText: words.why })).toBeVisible();
 

@@ -25,12 +25,22 @@ interface Fixtures {
   newDevice(options?: { language?: Language } & BrowserContextOptions): Promise<Page>;
 }
 
+/** Installing the service worker is a third of a short test's work, so it waits for `shellCached`. */
+function holdServiceWorker() {
+  const workers = navigator.serviceWorker;
+  if (!workers || workers.controller) return;
+  const register = workers.register.bind(workers);
+  const allowed = new Promise((allowServiceWorker) => Object.assign(window, { allowServiceWorker }));
+  workers.register = (...args) => allowed.then(() => register(...args));
+}
+
 /** A script error or a breach of the content security policy fails the test that caused it. */
 async function prepare(context: BrowserContext, language: Language, errors: string[]) {
   context.on('weberror', (error) => errors.push(error.error().stack ?? error.error().message));
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) errors.push(message.text());
   });
+  await context.addInitScript(holdServiceWorker);
   await context.addInitScript(
     (setting) => {
       if (location.pathname.startsWith('/app') && !localStorage.getItem('language'))
@@ -84,15 +94,21 @@ export const test = base.extend<Fixtures>({
     }),
 });
 
-/** Waits until the app's own files are cached, so that it can be opened or reloaded offline. */
+/** Has the app cache its own files, so that it can be opened or reloaded offline. */
 export async function shellCached(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await page.waitForFunction(() => {
+    (window as any).allowServiceWorker?.();
+    return navigator.serviceWorker.controller?.state === 'activated';
+  });
 }
 
 /** Scans until the page is at rest: a button that is enabled halfway through a scan is read in two states. */
 export async function expectAccessible(page: Page) {
   async function violations() {
     const scan = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      // The other mode opens a second page, for the sake of frames that the app does not have.
+      .setLegacyMode()
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
       .analyze();
     return scan.violations.map(

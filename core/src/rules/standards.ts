@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import type { Allowance, Limit, Destination } from '../contracts/assessment';
-import type { TripFields } from '../contracts/fields';
+import type { ClaimFields, TripFields } from '../contracts/fields';
 import type { CountedTrip, Reference, Standard } from '../contracts/reference';
 import { type Category, type StandardUnit, categories, standardCategories } from '../contracts/vocabulary';
 import { Decimal, roundMoney, sum } from '../money';
@@ -144,4 +144,12 @@ export function lineStandard(
     unit: unit === 'perTrip' ? 'perMonth' : unit,
     isLowest: !place && standardsAt(policy, null, category).some((other) => other.limitAmount > limit),
   };
+}
+
+/** The categories of a claim for which `lineStandard` can answer `perMonth`. */
+export function monthlyCategories({ standards }: Policy, { tripId, lines }: ClaimFields): Category[] {
+  const isMonthly = (category: Category): boolean =>
+    lines.some((line) => line.category === category) &&
+    standards.some((standard) => standard.category === category && standard.unit === 'perTrip');
+  return tripId ? [] : categories.filter(isMonthly);
 }

@@ -68,6 +68,7 @@ export function writing<Result>(
   backend: Backend,
   { orgId }: { orgId: string },
   work: (scope: Scope) => Promise<Result>,
+  opening?: string,
 ): Promise<Result> {
-  return backend.database.transaction(({ orm }) => work({ orm, orgId }), { retry: true });
+  return backend.database.transaction(({ orm }) => work({ orm, orgId }), { retry: true, opening });
 }

@@ -20,6 +20,8 @@ export interface TransactionOptions {
   retry?: boolean;
   /** Fails a statement that has waited this long for a lock. */
   lockMilliseconds?: number;
+  /** A statement with no parameters, such as one that takes a lock. It goes with `begin`, which saves a round trip. */
+  opening?: string;
 }
 
 export interface Database {
@@ -69,9 +71,9 @@ async function transact<Result>(
   begin: string,
   work: Work<Result>,
 ): Promise<Result> {
-  await client.query(begin);
   let result: Result;
   try {
+    await client.query(begin);
     result = await work(connection);
   } catch (error) {
     // A rollback fails only on a lost connection, which rolls back too. The first error says more.
@@ -92,8 +94,9 @@ export function databaseOn(
   const withSession = withCommitCallbacks(withEngineSession);
   return {
     engine,
-    transaction(work, { lockMilliseconds } = {}) {
-      const begin = lockMilliseconds ? `begin; set local lock_timeout = ${lockMilliseconds}` : 'begin';
+    transaction(work, { lockMilliseconds, opening } = {}) {
+      const timeout = lockMilliseconds && `set local lock_timeout = ${lockMilliseconds}`;
+      const begin = ['begin', timeout, opening].filter(Boolean).join('; ');
       return withSession((session) => transact(session, begin, work));
     },
     snapshot: (work) =>

@@ -4,38 +4,28 @@
  * and so does storing a reading.
  */
 import { type SQL, type SQLWrapper, and, eq, sql } from 'drizzle-orm';
+import pg from 'pg';
 import type { Scope } from './database';
 import { files } from './schema/files';
-import { employees } from './schema/organisation';
 import { invoiceKeys } from './schema/readings';
-import { requests } from './schema/requests';
 import { type Placeholders, isAmong, statement } from './statement';
 
+/** As in the SQL function `lock_applicant`. */
 function keyOf(id: SQLWrapper): SQL {
   return sql`hashtextextended(${id}::text, 0)`;
 }
 
-function locksOn(orgId: SQLWrapper, employeeId: SQLWrapper): { organisation: SQL; applicant: SQL } {
-  return {
-    organisation: sql`pg_advisory_xact_lock_shared(${keyOf(orgId)})`,
-    applicant: sql`pg_advisory_xact_lock(${keyOf(employeeId)})`,
-  };
+export async function lockApplicant(
+  { orm, orgId }: Scope,
+  { employeeId }: { employeeId: string },
+): Promise<void> {
+  await orm.execute(sql`select lock_applicant(${orgId}, ${employeeId})`);
 }
 
-export const lockApplicant = statement((orm, orgId, value: Placeholders<{ employeeId: string }>) =>
-  orm
-    .select(locksOn(employees.orgId, employees.id))
-    .from(employees)
-    .where(and(eq(employees.orgId, orgId), eq(employees.id, value('employeeId')))),
-);
-
-/** Answers no row, and locks nothing, when there is no such request. */
-export const lockApplicantOf = statement((orm, orgId, value: Placeholders<{ requestId: string }>) =>
-  orm
-    .select(locksOn(requests.orgId, requests.employeeId))
-    .from(requests)
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, value('requestId')))),
-);
+/** A transaction's opening. A request that does not exist yet can only become the caller's. */
+export function applicantLockOf(requestId: string, caller: { id: string; orgId: string }): string {
+  return `select lock_applicant(${[caller.orgId, caller.id, requestId].map(pg.escapeLiteral).join()})`;
+}
 
 export async function lockOrganisation({ orm, orgId }: Scope): Promise<void> {
   await orm.execute(sql`select pg_advisory_xact_lock(${keyOf(sql`${orgId}`)})`);

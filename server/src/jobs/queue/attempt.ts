@@ -1,5 +1,7 @@
 /** One attempt at a job, and what becomes of the job afterwards. */
-import { addDays, addSeconds, min } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { min } from 'date-fns/min';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Backend } from '../../services/backend';
 import { loggable } from '../../services/faults';

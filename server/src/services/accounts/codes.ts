@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { codeMail } from '../../mail/code-mail';
 import { type Account, selectActiveAccount } from '../../storage/accounts/accounts';

@@ -1,4 +1,5 @@
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 import { type Account, selectActiveAccount, updateAccounts } from '../../storage/accounts/accounts';
 import type { Connection } from '../../storage/database';
 import { type Guard, updateGuard } from '../../storage/accounts/sign-in-guards';

@@ -1,4 +1,5 @@
-import { subDays, subSeconds } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subSeconds } from 'date-fns/subSeconds';
 import { deleteDeviceTokensBefore } from '../../storage/accounts/device-tokens';
 import { deleteSentNotificationsBefore } from '../../storage/notifications';
 import { deleteExpiredSessions } from '../../storage/accounts/sessions';

@@ -1,5 +1,5 @@
 import type { Reverified } from '@expense-approval/core/contracts/account';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { selectDeviceSecretHash, updateSession } from '../../storage/accounts/sessions';
 import { type Backend, reading } from '../backend';
 import { withPassword, wrongPassword } from './passwords';

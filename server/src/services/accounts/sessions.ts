@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Connection, Scope } from '../../storage/database';
 import {
   deleteSession,

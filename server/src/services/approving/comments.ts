@@ -4,7 +4,6 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { limits } from '@expense-approval/core/limits';
 import { questionAfterComment, takesComments } from '@expense-approval/core/rules/comments';
 import { saveComment } from '../../storage/approving/comments';
-import { lockApplicantOf } from '../../storage/locks';
 import { holdersOf } from '../../storage/requests/assignments';
 import type { StoredRequest } from '../../storage/requests/records';
 import { applicantEntry } from '../../storage/requests/timeline';
@@ -40,28 +39,22 @@ export function addComment(
   actor: Actor,
   command: ChangeCommand & CommentBody,
 ): Promise<AnyRequest> {
-  return changeRequest(
-    backend,
-    actor,
-    command,
-    (scope) => lockApplicantOf(scope, { requestId: command.id }),
-    async (context, stored) => {
-      if (!stored) throw notFound();
-      const { request: before, timeline } = stored;
-      if (!takesComments(before.status)) throw alreadyProcessed();
-      if (timeline.filter(({ action }) => action === 'comment').length >= limits.commentsPerRequest)
-        throw invalid([{ path: 'text', code: 'tooMany', limit: limits.commentsPerRequest }]);
+  return changeRequest(backend, actor, command, async (context, stored) => {
+    if (!stored) throw notFound();
+    const { request: before, timeline } = stored;
+    if (!takesComments(before.status)) throw alreadyProcessed();
+    if (timeline.filter(({ action }) => action === 'comment').length >= limits.commentsPerRequest)
+      throw invalid([{ path: 'text', code: 'tooMany', limit: limits.commentsPerRequest }]);
 
-      const byApplicant = before.employeeId === actor.id;
-      const request = { ...before, question: questionAfterComment(before.question, byApplicant) };
-      const entry = { ...applicantEntry(stored, 'comment', command.text, context.now), actorId: actor.id };
-      await saveComment(context.scope, {
-        request,
-        entry,
-        event: byApplicant ? 'applicantCommented' : 'approverCommented',
-        recipientIds: byApplicant ? await approversToTell(backend, context, stored) : [request.employeeId],
-      });
-      return view(context, { ...stored, request, timeline: [...timeline, entry] });
-    },
-  );
+    const byApplicant = before.employeeId === actor.id;
+    const request = { ...before, question: questionAfterComment(before.question, byApplicant) };
+    const entry = { ...applicantEntry(stored, 'comment', command.text, context.now), actorId: actor.id };
+    await saveComment(context.scope, {
+      request,
+      entry,
+      event: byApplicant ? 'applicantCommented' : 'approverCommented',
+      recipientIds: byApplicant ? await approversToTell(backend, context, stored) : [request.employeeId],
+    });
+    return view(context, { ...stored, request, timeline: [...timeline, entry] });
+  });
 }

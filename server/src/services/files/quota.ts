@@ -1,4 +1,6 @@
-import { addDays, differenceInSeconds, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
 import { selectUploadedSince } from '../../storage/files';
 import { Refusal } from '../refusal';

@@ -1,5 +1,5 @@
 import { groupBy } from '@expense-approval/core/collections';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { removeStoredFile } from '../../storage/file-store';
 import {
   deleteUnusedFiles,

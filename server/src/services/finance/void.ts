@@ -3,7 +3,6 @@ import { commentErrors } from '@expense-approval/core/rules/status';
 import { lockBatches } from '../../storage/exports/batches';
 import { selectRestore } from '../../storage/exports/restores';
 import { saveVoid } from '../../storage/finance/payables';
-import { lockApplicantOf } from '../../storage/locks';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
@@ -22,11 +21,6 @@ export function voidClaim(
     backend,
     actor,
     named,
-    async (scope) => {
-      // First, so that waiting for a large batch holds up none of the applicant's own calls.
-      if ((await backend.directories.at(scope, actor.revision)).isFinance(actor.id)) await lockBatches(scope);
-      return lockApplicantOf(scope, { requestId: command.id });
-    },
     async (context, stored) => {
       if (!stored) throw notFound();
       const { scope, directory, now } = context;
@@ -47,6 +41,9 @@ export function voidClaim(
       const voided = { ...request, version: request.version + 1, voidedAt: now };
       await saveVoid(scope, voided, entry);
       return view(context, { ...stored, request: voided, timeline: [...timeline, entry] });
+    },
+    async (scope) => {
+      if ((await backend.directories.at(scope, actor.revision)).isFinance(actor.id)) await lockBatches(scope);
     },
   );
 }

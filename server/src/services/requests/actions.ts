@@ -8,7 +8,7 @@ import { fileIdsOf } from '@expense-approval/core/rules/attachments';
 import { questionAfterAction } from '@expense-approval/core/rules/comments';
 import { missingRole } from '@expense-approval/core/rules/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/status';
-import { lockApplicantOf, lockReceipts } from '../../storage/locks';
+import { lockReceipts } from '../../storage/locks';
 import { holdersOf } from '../../storage/requests/assignments';
 import { saveReceiptNotices } from '../../storage/requests/receipt-notices';
 import type { StoredRequest, RequestRow } from '../../storage/requests/records';
@@ -185,19 +185,13 @@ function planTransition(
 }
 
 export function actOnRequest(backend: Backend, actor: Actor, command: ActionCommand): Promise<AnyRequest> {
-  return changeRequest(
-    backend,
-    actor,
-    command,
-    (scope) => lockApplicantOf(scope, { requestId: command.id }),
-    async (context, stored) => {
-      if (!stored) throw notFound();
-      const transition = withReductions(planTransition(context, stored, command), command.reductions);
-      const { action, comment } = command;
-      if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
-      refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
-      if (action === 'submit') return view(context, await startRound(context, stored, transition));
-      return view(context, await closeStep(context, stored, transition, action));
-    },
-  );
+  return changeRequest(backend, actor, command, async (context, stored) => {
+    if (!stored) throw notFound();
+    const transition = withReductions(planTransition(context, stored, command), command.reductions);
+    const { action, comment } = command;
+    if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
+    refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
+    if (action === 'submit') return view(context, await startRound(context, stored, transition));
+    return view(context, await closeStep(context, stored, transition, action));
+  });
 }

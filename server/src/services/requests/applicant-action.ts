@@ -1,5 +1,4 @@
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
-import { lockApplicantOf } from '../../storage/locks';
 import type { RequestRow, StoredRequest } from '../../storage/requests/records';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
@@ -21,18 +20,12 @@ export function actAsApplicant(
 ): Promise<AnyRequest> {
   // Named, so that an idempotency key cannot stand for another action with the same body.
   const named = { ...command, action: name };
-  return changeRequest(
-    backend,
-    actor,
-    named,
-    (scope) => lockApplicantOf(scope, { requestId: command.id }),
-    async (context, stored) => {
-      if (!stored) throw notFound();
-      const { request } = stored;
-      if (command.version !== request.version || !appliesTo(request)) throw alreadyProcessed();
-      if (request.employeeId !== actor.id)
-        throw new Refusal('notYourStep', `Only its applicant can ${name} a request`);
-      return perform(context, stored);
-    },
-  );
+  return changeRequest(backend, actor, named, async (context, stored) => {
+    if (!stored) throw notFound();
+    const { request } = stored;
+    if (command.version !== request.version || !appliesTo(request)) throw alreadyProcessed();
+    if (request.employeeId !== actor.id)
+      throw new Refusal('notYourStep', `Only its applicant can ${name} a request`);
+    return perform(context, stored);
+  });
 }

@@ -2,11 +2,12 @@
 import { hash } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
+import { applicantLockOf } from '../../storage/locks';
 import type { StoredRequest } from '../../storage/requests/records';
 import { deleteIdempotencyKeysBefore, insertIdempotencyKey } from '../../storage/requests/idempotency-keys';
 import { isKeyTaken } from '../../storage/statement';
 import { type Actor, type Backend, writing } from '../backend';
-import { Refusal, notFound } from '../refusal';
+import { Refusal } from '../refusal';
 import type { Context, RequestAddress } from './context';
 import { findRequest } from './read';
 
@@ -33,18 +34,18 @@ function keyReused(): Refusal {
   });
 }
 
-/** `lock` answers a row when it took the applicant's lock. `work` gets no request when the caller can read none. */
+/** `work` gets no request when the caller can read none. `alsoLock` comes before the request is read. */
 export async function changeRequest<Answer>(
   backend: Backend,
   actor: Actor,
   command: ChangeCommand,
-  lock: (scope: Scope) => Promise<unknown[]>,
   work: (context: Context, stored: StoredRequest | undefined) => Promise<Answer>,
+  alsoLock?: (scope: Scope) => Promise<void>,
 ): Promise<Answer> {
   const { idempotencyKey: key, ...content } = command;
   const fingerprint = key === undefined ? '' : hash('sha256', JSON.stringify(content), 'base64');
-  return writing(backend, actor, async (scope) => {
-    if ((await lock(scope)).length === 0) throw notFound();
+  const change = async (scope: Scope): Promise<Answer> => {
+    await alsoLock?.(scope);
     const { context, stored, earlierCall } = await findRequest(backend, scope, actor, command);
     if (earlierCall && earlierCall.fingerprint !== fingerprint) throw keyReused();
     if (earlierCall) return earlierCall.answer as Answer;
@@ -56,7 +57,8 @@ export async function changeRequest<Answer>(
       await refusingTakenKey(insertIdempotencyKey(scope, call), keyReused);
     }
     return answer;
-  });
+  };
+  return writing(backend, actor, change, applicantLockOf(command.id, actor));
 }
 
 /** After this a repeated call meets the version check, so it still changes nothing. */

@@ -1,5 +1,4 @@
 /** An employee's pending and approved requests, in the form that core's rules count them. */
-import type { Day } from '@expense-approval/core/calendar';
 import type {
   CountedLeave,
   CountedTrip,
@@ -10,6 +9,7 @@ import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { Scope } from '../../storage/database';
 import {
   type CountedRow,
+  type RelatedTo,
   selectCountedLeave,
   selectCountedTrips,
   selectEntitlements,
@@ -59,9 +59,9 @@ export async function latestSpending(scope: Scope, employeeId: string): Promise<
 export async function relatedSpending(
   scope: Scope,
   employeeId: string,
-  { from = null, to = null, tripId = null }: { from?: Day | null; to?: Day | null; tripId?: string | null },
+  { from = null, to = null, tripId = null, monthly = [] }: Partial<RelatedTo>,
 ): Promise<Spending> {
-  return spendingOf(await selectRelatedRequests(scope, { employeeId, from, to, tripId }));
+  return spendingOf(await selectRelatedRequests(scope, { employeeId, from, to, tripId, monthly }));
 }
 
 export async function leaveLedger(scope: Scope, employeeId: string): Promise<LeaveLedger> {

@@ -3,8 +3,6 @@ import type { FaultCode } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { isEditable } from '@expense-approval/core/rules/status';
-import type { Scope } from '../../storage/database';
-import { lockApplicant } from '../../storage/locks';
 import {
   type Content,
   type StoredRequest,
@@ -28,10 +26,6 @@ export interface SaveCommand extends ChangeCommand {
   /** The version that the edit builds on; 0 for a new draft. */
   version: number;
   fields: Fields;
-}
-
-function ownLock(actor: Actor): (scope: Scope) => Promise<unknown[]> {
-  return (scope) => lockApplicant(scope, { employeeId: actor.id });
 }
 
 function completed<Type extends RequestType>(
@@ -95,7 +89,7 @@ async function updateDraft(
 
 /** Saves a new draft, or an edit of a draft or a returned request. */
 export function saveRequest(backend: Backend, actor: Actor, command: SaveCommand): Promise<AnyRequest> {
-  return changeRequest(backend, actor, command, ownLock(actor), async (context, stored) => {
+  return changeRequest(backend, actor, command, async (context, stored) => {
     const request = stored?.request;
     if (request ? request.employeeId !== actor.id : command.version > 0) throw notFound();
     if (request && !isEditable(request.status)) throw alreadyProcessed();
@@ -118,7 +112,7 @@ export function saveRequest(backend: Backend, actor: Actor, command: SaveCommand
 }
 
 export function discardDraft(backend: Backend, actor: Actor, address: RequestAddress): Promise<void> {
-  return changeRequest(backend, actor, address, ownLock(actor), async ({ scope }, stored) => {
+  return changeRequest(backend, actor, address, async ({ scope }, stored) => {
     if (stored?.request.employeeId !== actor.id) throw notFound();
     if (stored.request.status !== 'draft') throw alreadyProcessed();
     await deleteDraft(scope, address);

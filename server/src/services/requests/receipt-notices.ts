@@ -85,7 +85,7 @@ export async function noticesFromReadings(
   receipts: Receipts,
   counts: (match: InvoiceMatch) => boolean = () => true,
 ): Promise<FoundNotice[]> {
-  const fileIds = receipts.files.flatMap(({ id, reading }) => (reading?.facts?.invoiceKeys.length ? id : []));
+  const fileIds = receipts.files.flatMap(({ id, isInvoiceSubmitted }) => (isInvoiceSubmitted ? id : []));
   const matches = fileIds.length > 0 ? await selectInvoiceMatches(scope, { fileIds }) : [];
   const earlier = matches.filter((match) => match.claim.id !== requestId && counts(match));
   return [...withinClaimNotices(receipts), ...sameInvoiceNotices(receipts, earlier)];

@@ -30,6 +30,11 @@ export const selectOwnFiles = statement(
         reading: { fileId: readings.fileId, facts: readings.facts },
         inOwnClaim: claimedBy(sql`attachments.owner_id = files.owner_id`),
         inColleaguesClaim: claimedBy(sql`attachments.owner_id <> files.owner_id`),
+        /** Seldom true, so it spares most reviews `selectInvoiceMatches`. */
+        isInvoiceSubmitted: sql<boolean>`(select true from ${invoiceKeys} own
+          join ${invoiceKeys} same on (same.org_id, same.key) = (own.org_id, own.key)
+          where own.file_id = files.id and (select true from ${attachments} where file_id = same.file_id limit 1)
+          limit 1) is true`,
       })
       .from(files)
       .leftJoin(readings, eq(readings.fileId, files.id))

@@ -6,6 +6,7 @@ import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/cor
 import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
 import { noCompanyRateNotices, rateOf, withCompanyRate } from '@expense-approval/core/rules/exchange-rates';
 import { countedExpenses, currentTrip, tripSpending } from '@expense-approval/core/rules/expenses';
+import { monthlyCategories } from '@expense-approval/core/rules/standards';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
 import { relatedSpending } from '../counted';
@@ -51,7 +52,8 @@ export const claimKind: RequestKind<ClaimFields> = {
 
   async review(claim, { scope, employeeId, requestId, reference, department, today }) {
     const days = daysTouched(claim.lines);
-    const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId };
+    const monthly = monthlyCategories(reference, claim);
+    const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId, monthly };
     const spending = await relatedSpending(scope, employeeId, subject);
     const review = reviewClaim(claim, { requestId, reference, spending, today });
     review.assessment.notices.push(...noCompanyRateNotices(claim.lines, reference));

@@ -51,10 +51,10 @@ for (const [name, layout] of Object.entries(layouts)) {
         tripId: (await company.approvedTrip()).id,
       });
       const page = await signIn('manager', `/approvals${pathOf(claim)}`);
-      await button(page, 'Reduce to the standard, line 1').click();
+      await button(page, 'Reduce to the standard, expense 1').click();
       await expect(page.getByText(/You are approving CNY\s1,096\.00 of CNY\s1,396\.00/)).toBeVisible();
 
-      await button(page, 'Reduce, line 2').click();
+      await button(page, 'Reduce, expense 2').click();
       await field(page, 'Amount to approve').fill('960');
       await confirm(page, 'Reduce');
       await expect(field(page, 'Amount to approve')).toHaveAccessibleDescription('Enter less than 96');

@@ -1,8 +1,19 @@
 import type { Question } from '../contracts/approving';
+import type { RequestDetail, TimelineEntry } from '../contracts/requests';
 import type { Action, Status } from '../contracts/vocabulary';
 
 export function takesComments(status: Status): boolean {
   return status === 'pending' || status === 'returned';
+}
+
+/** The latest comment that is not the applicant's, and what they have written since. */
+export function latestExchange({ timeline, employeeId }: Pick<RequestDetail, 'timeline' | 'employeeId'>): {
+  asked?: TimelineEntry;
+  answers: TimelineEntry[];
+} {
+  const comments = timeline.filter(({ action }) => action === 'comment');
+  const index = comments.map(({ actorId }) => actorId === employeeId).lastIndexOf(false);
+  return { asked: comments[index], answers: comments.slice(index + 1) };
 }
 
 export function questionAfterComment(question: Question | null, byApplicant: boolean): Question | null {

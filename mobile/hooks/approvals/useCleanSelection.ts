@@ -37,11 +37,11 @@ export function useCleanSelection({ query, items }: PagedList<InboxPage>, listKe
     setLoading(true);
     let listed = items;
     let page: Pick<typeof query, 'data' | 'hasNextPage' | 'isError'> = query;
-    while (page.hasNextPage && !page.isError && (page.data?.pages.length ?? 0) < mostPages) {
-      const before = page.data?.pages.length;
+    // A refresh of the list can cut a fetch short, so one may add no page.
+    for (let tries = 0; tries < 2 * mostPages; tries++) {
+      if (!page.hasNextPage || page.isError || (page.data?.pages.length ?? 0) >= mostPages) break;
       page = await query.fetchNextPage();
       listed = page.data?.pages.flatMap((loaded) => loaded.items) ?? listed;
-      if (page.data?.pages.length === before) break;
     }
     setLoading(false);
     const keys = listed.filter((item) => item.clean).map(keyOf);

@@ -7,7 +7,7 @@ export const reductions = defineTexts({
     afterReductions: 'After reductions',
     reducedFrom: 'Reduced from %{amount}',
     reducedTo: 'Reduced to %{amount}',
-    made: 'Line %{line} reduced from %{claimed} to %{amount}: %{reason}',
+    made: 'Expense %{line} reduced from %{claimed} to %{amount}: %{reason}',
   },
   zh: {
     claimed: '申报金额',

@@ -1,4 +1,5 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { latestExchange } from '@expense-approval/core/rules/comments';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
 import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
@@ -7,6 +8,7 @@ import { useDraftComment } from '@/hooks/approvals/useDraftComment';
 import { useSendComment } from '@/hooks/approvals/useSendComment';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useI18n } from '@/hooks/wording/useI18n';
+import { Quote } from '../Quote';
 
 interface Props {
   request: AnyRequest;
@@ -29,6 +31,7 @@ export function CommentDialog({ request, isOwn, onClose }: Props): ReactNode {
   const [text, setText] = useDraftComment(request, 'message');
   const [wasTried, setWasTried] = useState(false);
   const { send, fault, isPending, error } = useSendComment(request, text);
+  const asked = isOwn && request.question === 'open' && latestExchange(request).asked;
 
   function confirm(): void {
     setWasTried(true);
@@ -49,6 +52,9 @@ export function CommentDialog({ request, isOwn, onClose }: Props): ReactNode {
       onConfirm={confirm}
       onCancel={onClose}
     >
+      {asked && (
+        <Quote label={t('comments.askedBy', { name: asked.actorName ?? '' })}>{asked.comment ?? ''}</Quote>
+      )}
       <TextField
         multiline
         autoFocus

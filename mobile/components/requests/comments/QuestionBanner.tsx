@@ -1,4 +1,5 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import { latestExchange } from '@expense-approval/core/rules/comments';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';
@@ -15,9 +16,8 @@ interface Props {
 /** The latest question, to whoever has to answer it, waits for the answer, or has not decided since it came. */
 export function QuestionBanner({ request, isOwn, onReply }: Props): ReactNode {
   const { t } = useI18n();
-  const { question, timeline, applicant } = request;
-  const comments = timeline.filter(({ action }) => action === 'comment');
-  const asked = comments.findLast(({ actorId }) => actorId !== applicant.id);
+  const { question, applicant } = request;
+  const { asked, answers } = latestExchange(request);
   if (!question || !asked || (isOwn && question === 'answered')) return null;
   const askedBy = t('comments.askedBy', { name: asked.actorName ?? '' });
 
@@ -28,13 +28,12 @@ export function QuestionBanner({ request, isOwn, onReply }: Props): ReactNode {
       </Banner>
     );
   }
-  const answers = comments.slice(comments.indexOf(asked) + 1).map(({ comment }) => comment);
   return (
     <Banner
       tone="info"
       icon="comment-text-outline"
       title={t(question === 'open' ? 'comments.awaiting' : 'comments.answeredBy', { name: applicant.name })}
-      message={answers.join('\n')}
+      message={answers.map(({ comment }) => comment).join('\n')}
     >
       <Quote onTint label={askedBy}>
         {asked.comment ?? ''}

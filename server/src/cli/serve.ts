@@ -1,40 +1,10 @@
 import cluster from 'node:cluster';
-import type { Logger } from 'pino';
-import { senderWarning, smtpProblem } from '../mail/diagnosis';
-import { outboxFolder } from '../mail/mailer';
-import type { Backend } from '../services/backend';
-import { storeContents } from '../services/demo/contents';
 import { CommandFailure } from './failure';
 import { logCrashes } from './lifetime';
+import { type Listener, urlOf } from './listener';
 import { createLog } from './log';
-import { type Listener, hasWebApp, runServer, urlOf, withBackend } from './server';
 import type { Settings } from './settings';
 import { superviseWorkers } from './workers';
-
-/** Beside the start, which a mail server that is down must not hold up. */
-async function checkMail(backend: Backend, settings: Settings, log: Logger): Promise<void> {
-  const { smtpUrl, publicUrl, dataFolder } = settings;
-  if (!smtpUrl) return log.warn({}, `SMTP_URL is not set, so mail is written to ${outboxFolder(dataFolder)}`);
-  if (!publicUrl)
-    log.warn({}, 'PUBLIC_URL is not set, so links in mail name the address that the server listens on');
-  const warning = senderWarning({ ...settings, publicUrl: backend.publicUrl });
-  if (warning) log.warn({}, warning);
-  const problem = await smtpProblem(smtpUrl);
-  if (problem) log.error({}, problem);
-  else log.info({}, 'The mail server answers');
-}
-
-async function checkSetUp(backend: Backend, settings: Settings, log: Logger): Promise<void> {
-  const contents = await storeContents(backend);
-  if (contents === 'demo') {
-    throw new CommandFailure(
-      'This store holds the demo company, whose passwords are public. Run demo, or choose another data folder or database.',
-    );
-  }
-  if (contents === 'nothing') log.warn({}, 'Nobody can sign in until an organisation is imported');
-  void checkMail(backend, settings, log);
-  if (!hasWebApp()) log.warn({}, 'The web app has not been built, so only the API is served');
-}
 
 export async function serve(
   settings: Settings,
@@ -45,22 +15,20 @@ export async function serve(
     throw new CommandFailure('Several workers need PostgreSQL. Set DATABASE_URL.');
   const log = createLog(settings.logLevel, process.stdout);
   logCrashes(log);
-  const run = { settings, listener, log };
   const announce = (url: string): void =>
     log.info({ url, engine: databaseUrl ? 'postgres' : 'embedded', dataFolder, workers }, 'Listening');
+  const { worker } = cluster;
+  if (workers > 1 && !worker)
+    return superviseWorkers(workers, log, (port) => announce(urlOf({ ...listener, port })));
 
-  if (cluster.worker) {
-    // Its channel to the primary would keep it alive.
-    await withBackend(settings, log, (backend) => runServer(backend, run)).finally(() =>
-      cluster.worker?.disconnect(),
-    );
-  } else if (workers > 1) {
-    await withBackend(settings, log, (backend) => checkSetUp(backend, settings, log));
-    await superviseWorkers(workers, log, (port) => announce(urlOf({ ...listener, port })));
-  } else {
-    await withBackend(settings, log, async (backend) => {
-      await checkSetUp(backend, settings, log);
-      await runServer(backend, { ...run, onListening: announce });
-    });
-  }
+  // Loaded here, which spares the process that supervises workers half its memory.
+  const [{ runServer, withBackend }, { checkSetUp }] = await Promise.all([
+    import('./server'),
+    import('./set-up'),
+  ]);
+  await withBackend(settings, log, async (backend) => {
+    if (!worker || worker.id === 1) await checkSetUp(backend, settings, log);
+    await runServer(backend, { settings, listener, log, onListening: worker ? undefined : announce });
+    // A worker's channel to its supervisor would keep it alive.
+  }).finally(() => worker?.disconnect());
 }

@@ -1,6 +1,6 @@
 /** One serving process, as `serve`, each of its workers and `demo` run it. */
 import { existsSync } from 'node:fs';
-import { type AddressInfo, isIPv6 } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { webFolder } from '../assets';
@@ -14,18 +14,9 @@ import { openForServer } from '../storage/open-for-server';
 import { answerCommands } from '../control/server';
 import { CommandFailure } from './failure';
 import { untilToldToStop } from './lifetime';
+import { type Listener, urlOf } from './listener';
 import type { Settings } from './settings';
 import { takeStore } from './store';
-
-export interface Listener {
-  host: string;
-  port: number;
-}
-
-export function urlOf({ host, port }: Listener): string {
-  const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
-  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
-}
 
 export function hasWebApp(): boolean {
   return existsSync(webFolder);

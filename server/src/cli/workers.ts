@@ -35,7 +35,7 @@ export async function superviseWorkers(
     });
   };
   const startAll = async (): Promise<number> => {
-    // One first, so that a port in use is reported once.
+    // One first, so that it alone migrates, and a port in use is reported once.
     const port = await portOf(fork());
     const others = port ? await Promise.all(Array.from({ length: count - 1 }, () => portOf(fork()))) : [];
     if (!port || others.includes(undefined)) throw new CommandFailure('A worker could not start.');

@@ -2,6 +2,7 @@
 import type { ComponentType } from 'react';
 import type { ScreenName } from '@/services/links';
 import ApprovalDetail from './approvals/detail';
+import Away from './away';
 import ClaimDetail from './claims/detail';
 import ClaimForm from './claims/form';
 import ClaimList from './claims/list';
@@ -26,6 +27,7 @@ export type DeferredName = Exclude<ScreenName, 'Tabs'> | 'Profile';
 export const deferredScreens: Record<DeferredName, ComponentType> = {
   Profile,
   ApprovalDetail,
+  Away,
   TripList,
   TripDetail,
   TripForm,

@@ -16,6 +16,7 @@ export const homePath = base ? `/${base}/` : '/';
 const screens = {
   Tabs: { screens: { Home: { path: '', alias: ['sign-in'] }, Approvals: 'approvals', Profile: 'profile' } },
   ApprovalDetail: 'approvals/:kind/:id',
+  Away: 'profile/away',
   TripList: 'trips',
   TripDetail: 'trips/:id',
   TripForm: 'trips/form',

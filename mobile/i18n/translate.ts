@@ -6,6 +6,7 @@ import {
 } from '@expense-approval/core/wording/translate';
 import { approvals } from './approvals';
 import { comments, reducing, together } from './approving';
+import { away } from './away';
 import { dashboards } from './dashboards';
 import { faults } from './faults';
 import { forms } from './forms';
@@ -20,6 +21,7 @@ export const areas = {
   ...sharedAreas,
   approvals,
   comments,
+  away,
   dashboards,
   faults,
   forms,

@@ -22,6 +22,7 @@ export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   /** `kind` is a type as addresses spell it. The requests that follow are of the type `only`, and match the search `q`. */
   ApprovalDetail: { kind: string; id: string; only?: string; q?: string };
+  Away: undefined;
   TripList: undefined;
   TripDetail: { id: string };
   TripForm: FormParams | undefined;
@@ -53,6 +54,7 @@ export type Link = {
 const areas = { trip: 'Trip', expense: 'Claim', leave: 'Leave' } as const;
 
 export const homeLink: Link = { screen: 'Tabs', params: { screen: 'Home' } };
+export const profileLink: Link = { screen: 'Tabs', params: { screen: 'Profile' } };
 export const inboxLink: Link = { screen: 'Tabs', params: { screen: 'Approvals' } };
 
 export function listLink(type: RequestType): Link {

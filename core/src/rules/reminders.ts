@@ -1,16 +1,15 @@
-import { type Day, dayIn, shiftDay } from '../calendar';
+import { type Day, shiftDay } from '../calendar';
 import type { Holiday } from '../contracts/reference';
 import type { TimelineEntry } from '../contracts/requests';
 import { workingDayTest } from './leave';
 
 /** An applicant can remind a request's approvers once on each of the organisation's days. */
-export function wasRemindedToday(
-  timeline: readonly { action: TimelineEntry['action']; at: Date | string }[],
-  timeZone: string,
+export function wasRemindedOn(
   now: Date,
+  timeline: readonly { action: TimelineEntry['action']; at: Date | string }[],
+  dayOf: (moment: Date) => Day,
 ): boolean {
-  const today = dayIn(timeZone, now);
-  return timeline.some(({ action, at }) => action === 'remind' && dayIn(timeZone, new Date(at)) === today);
+  return timeline.some(({ action, at }) => action === 'remind' && dayOf(new Date(at)) === dayOf(now));
 }
 
 /**

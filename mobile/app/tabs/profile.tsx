@@ -7,6 +7,7 @@ import { Card } from '@/components/kit/cards/Card';
 import { Row } from '@/components/kit/cards/Row';
 import { SectionTitle } from '@/components/kit/text/SectionTitle';
 import { Text } from '@/components/kit/text/Text';
+import { AwayCard } from '@/components/profile/AwayCard';
 import { LanguagePills } from '@/components/profile/LanguagePills';
 import { NotificationSettings } from '@/components/profile/NotificationSettings';
 import { SignOutButton } from '@/components/profile/SignOutButton';
@@ -41,6 +42,8 @@ export default function ProfileScreen(): ReactNode {
           <Row label={t('profile.role')} value={roleNames.join(t('common.listSeparator'))} />
           <Row label={t('profile.grade')} value={grade} />
         </Card>
+
+        <AwayCard />
 
         <SectionTitle>{t('profile.language')}</SectionTitle>
         <Card>

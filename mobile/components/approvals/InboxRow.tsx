@@ -2,6 +2,7 @@ import type { InboxItem } from '@expense-approval/core/contracts/requests';
 import { memo, type ReactNode } from 'react';
 import { IconNote } from '@/components/requests/IconNote';
 import { RequestCard } from '@/components/requests/RequestCard';
+import { WaitedNote } from '@/components/requests/WaitedNote';
 import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 import { useI18n } from '@/hooks/wording/useI18n';
 
@@ -21,12 +22,18 @@ export const InboxRow = memo(function InboxRow({
 }): ReactNode {
   const { t, formatMomentDay } = useI18n();
   const words = useHeadlineWords();
-  const { type, decision, decidedAt } = item;
+  const { type, decision, decidedAt, waitingOn } = item;
   const about = [
     t(`vocabulary.requestType.${type}`),
     words.subject(item),
     type === 'leave' ? words.dates(item) : item.title,
   ];
+  const waited = !isDone && waitingOn && <WaitedNote step={waitingOn} />;
+  const decided = decision && decidedAt && (
+    <IconNote icon={decisionIcons[decision]}>
+      {t(`approvals.youDid.${decision}`, { when: formatMomentDay(decidedAt) })}
+    </IconNote>
+  );
   return (
     <RequestCard
       title={item.applicant.name}
@@ -41,11 +48,11 @@ export const InboxRow = memo(function InboxRow({
       question={isDone ? undefined : item.question}
       checked={checked}
       footer={
-        decision &&
-        decidedAt && (
-          <IconNote icon={decisionIcons[decision]}>
-            {t(`approvals.youDid.${decision}`, { when: formatMomentDay(decidedAt) })}
-          </IconNote>
+        (decided || waited) && (
+          <>
+            {waited}
+            {decided}
+          </>
         )
       }
       onPress={onPress}

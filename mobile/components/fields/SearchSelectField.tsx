@@ -23,6 +23,8 @@ interface ListProps<Value> {
   onChange(value: Value): void;
   /** Offers the typed text itself when no option has that name. */
   onFreeText?(text: string): void;
+  /** For a list too long to hold, whose options are fetched for what is typed. */
+  onSearch?(text: string): void;
 }
 
 interface Props<Value> extends FieldProps, ListProps<Value> {
@@ -38,6 +40,7 @@ function SearchList<Value>({
   value,
   onChange,
   onFreeText,
+  onSearch,
   onClose,
 }: ListProps<Value> & { title: string; listId: string; onClose(): void }): ReactNode {
   const { t } = useI18n();
@@ -79,7 +82,10 @@ function SearchList<Value>({
           autoFocus
           label={t('common.search')}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            setTyped(text);
+            onSearch?.(text);
+          }}
           onSubmitEditing={() => typed.trim() && choose(rows[0])}
         />
         {rows.length === 0 ? (
@@ -114,6 +120,7 @@ export function SearchSelectField<Value>({
   value,
   onChange,
   onFreeText,
+  onSearch,
   freeText,
   placeholder,
   ...field
@@ -133,8 +140,11 @@ export function SearchSelectField<Value>({
       {open && (
         <SearchList
           title={field.label}
-          onClose={() => setOpen(false)}
-          {...{ listId, options, value, onChange, onFreeText }}
+          onClose={() => {
+            setOpen(false);
+            onSearch?.('');
+          }}
+          {...{ listId, options, value, onChange, onFreeText, onSearch }}
         />
       )}
     </Field>

@@ -29,14 +29,21 @@ export function useEmployee(): Employee {
   return useQuery({ ...meQuery, select: ({ employee }) => employee }).data ?? atSignIn;
 }
 
-export function useSavePreferences(): UseMutationResult<Me, Error, Preferences> {
+/** For a call that answers the changed `Me`. They run one at a time, so that the last answer is the latest. */
+export function useChangeMe<Change>(
+  send: (change: Change) => Promise<Me>,
+): UseMutationResult<Me, Error, Change> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (body: Preferences) => callApi<Me>('PATCH', '/me', { body }),
-    scope: { id: 'preferences' },
+    mutationFn: send,
+    scope: { id: 'me' },
     async onSuccess(me) {
       await client.cancelQueries({ queryKey: queryKeys.me });
       client.setQueryData(queryKeys.me, me);
     },
   });
+}
+
+export function useSavePreferences(): UseMutationResult<Me, Error, Preferences> {
+  return useChangeMe((body: Preferences) => callApi<Me>('PATCH', '/me', { body }));
 }

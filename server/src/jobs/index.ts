@@ -3,6 +3,7 @@ import { housekeeping } from './housekeeping';
 import { codeMail, requestMail } from './mail';
 import type { Job, ScheduledJob } from './queue/job';
 import { readReceipt } from './read-receipt';
+import { approvalDay, reminderMail } from './reminders';
 import { removeFile, unusedFiles } from './unused-files';
 
 /** The queue stores these names, so renaming one needs a migration. */
@@ -10,12 +11,14 @@ export const queuedJobs: { [Kind in keyof JobPayloads]: Job<JobPayloads[Kind]> }
   // One line a job.
   codeMail,
   readReceipt,
+  reminderMail,
   removeFile,
   requestMail,
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {
   // One line a job.
+  approvalDay,
   housekeeping,
   unusedFiles,
 };

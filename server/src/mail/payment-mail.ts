@@ -1,7 +1,7 @@
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
 import { formatMoney, sum } from '@expense-approval/core/money';
-import { oneLine } from './request-mail';
-import { type Wording, wordedFor } from './wording';
+
+import { type Wording, oneLine, wordedFor } from './wording';
 
 /** One applicant's part of a batch. */
 export interface PaymentNews {

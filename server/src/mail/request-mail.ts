@@ -3,7 +3,7 @@ import type { Reduction } from '@expense-approval/core/contracts/approving';
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { Language, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { formatMoney } from '@expense-approval/core/money';
-import { type Wording, wordedFor } from './wording';
+import { type Wording, oneLine, quoted, wordedFor } from './wording';
 
 export interface RequestNews {
   event: Exclude<NotificationEvent, 'paid'>;
@@ -89,17 +89,6 @@ const chinese: typeof english = {
   whyVoided: '不予支付的原因：',
   open: '查看详情：',
 };
-
-const lineBreaks = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
-
-/** So that what someone typed cannot pass for a line of ours. */
-export function oneLine(text: string): string {
-  return text.replace(lineBreaks, ' ');
-}
-
-function quoted(text: string): string[] {
-  return text.split(lineBreaks).map((line) => `> ${line}`);
-}
 
 function reductionLines(reduction: Reduction, words: typeof english): string[] {
   const { line, category, currency, claimedAmount, amount, reason } = reduction;

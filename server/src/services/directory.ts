@@ -124,6 +124,10 @@ export class Directory implements Workforce {
     return known(this.employees, id);
   }
 
+  get holidays(): Reference['holidays'] {
+    return this.shared.holidays;
+  }
+
   person(id: string): Person {
     return { id, name: this.employee(id).name };
   }

@@ -8,6 +8,7 @@ import type { Backend } from './backend';
 export interface JobPayloads {
   codeMail: { employeeId: string; emailHash: string; requestedAt: number; language: Language | null };
   readReceipt: { fileId: string };
+  reminderMail: { orgId: string; employeeId: string; day: string };
   removeFile: { storageId: string };
   requestMail: { notificationId: number };
 }

@@ -22,9 +22,27 @@ const noticeColumns = {
   actorName: actors.name,
 };
 
-/** An approver who was replaced has lost the request, and is told no more about it. */
-const stillConcerned = sql<boolean>`(${notifications.event} <> 'assigned' or exists (select from ${assignments}
-  where ${assignments.requestId} = ${notifications.requestId} and ${assignments.approverId} = ${notifications.employeeId}))`;
+const recipientsAssignment = sql`select from ${assignments}
+  where ${assignments.requestId} = ${notifications.requestId} and ${assignments.approverId} = ${notifications.employeeId}`;
+
+/**
+ * An approver who was replaced, or whose cover has ended, has lost the request and is told no more about it.
+ * Finance can comment on a trip or claim with no assignment, and hears the answer.
+ */
+const stillConcerned = sql<boolean>`(${notifications.event} not in ('assigned', 'reminded', 'applicantCommented')
+  or exists (${recipientsAssignment})
+  or ${notifications.event} = 'applicantCommented' and ${requests.type} <> 'leave' and exists (
+    select from ${employees} as recipients
+    where recipients.id = ${notifications.employeeId} and 'finance' = any(recipients.approves_as)))`;
+
+/** Whether what a mail would ask for has been done, or overtaken, before it could be sent. */
+const hasMovedOn = sql<boolean>`case
+  when ${notifications.event} in ('assigned', 'reminded')
+    then ${requests.round} <> ${notifications.round} or not exists (${recipientsAssignment} and ${assignments.open})
+  when ${notifications.event} = 'returned' then ${requests.round} <> ${notifications.round}
+  when ${notifications.event} in ('approverCommented', 'applicantCommented')
+    then ${requests.status} not in ('pending', 'returned')
+  else false end`;
 
 export const selectLatestNotifications = statement(
   (orm, orgId, value: Placeholders<{ employeeId: string }>) =>
@@ -52,6 +70,7 @@ export const selectQueuedMail = unscopedStatement((orm, value: Placeholders<{ id
       ...noticeColumns,
       ...preferenceColumns,
       stillConcerned,
+      hasMovedOn,
       recipientId: notifications.employeeId,
       orgId: requests.orgId,
       revision: organisations.revision,

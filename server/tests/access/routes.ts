@@ -105,6 +105,10 @@ function requestRoutes(type: string): [string, Expectation][] {
     type === 'expense' ? acting('void', 'finance', 'approved') : acting('cancel', 'owner', 'approved'),
     acting('withdraw', 'owner', 'pending'),
     [
+      `POST ${path}/:id/remind`,
+      { access: 'owner', call: ({ pending }) => ({ path: `${pathOf(pending[type])}/remind` }) },
+    ],
+    [
       `POST ${path}/:id/comments`,
       {
         access: 'approver',

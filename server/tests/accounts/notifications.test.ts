@@ -33,14 +33,14 @@ describe('mail', () => {
     manager,
   }) => {
     await employee.ok('PATCH', '/me', { language: 'zh' });
-    const leave = await manager.act(await employee.submitLeave(), 'return', '请改到下周');
+    const submitted = await employee.submitLeave();
+    const [asking] = await company.mailTo('manager');
+    const leave = await manager.act(submitted, 'return', '请改到下周');
     const [{ subject, text }] = await company.mailTo('employee');
     expect(subject).toBe(`Zhou Min 周敏已退回你的请假申请 ${leave.number}，请修改`);
     for (const part of ['假期类型：年假', '工作日：1', '> 请改到下周', `/app/leave-requests/${leave.id}`])
       expect(text).toContain(part);
-    expect((await company.mailTo('manager'))[0].subject).toMatch(
-      /waiting for your approval \/ .*等待你审批$/,
-    );
+    expect(asking.subject).toMatch(/waiting for your approval \/ .*等待你审批$/);
   });
 
   test('names decisions in the words of the app', async ({ company, employee, manager }) => {

@@ -31,6 +31,7 @@ test('the key is checked before the version, so a retried action is not "already
   const trip = await employee.submitTrip();
   const key = newKey();
   const first = await manager.tryTo(trip, 'approve', 'Fine', key);
+  await company.mailTo('finance');
   await finance.act(first.body, 'approve');
   const retry = await manager.tryTo(trip, 'approve', 'Fine', key);
   expect([retry.status, retry.body]).toEqual([200, first.body]);

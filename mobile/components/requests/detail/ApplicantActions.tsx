@@ -14,6 +14,7 @@ import { useRouter } from '@/hooks/navigation/useRouter';
 import { showToast } from '@/services/toast';
 import { formLink, listLink } from '@/services/links';
 import { CancelButton } from './CancelButton';
+import { RemindButton } from './RemindButton';
 
 const toasts = { withdraw: 'withdrawn', delete: 'deleted', dismiss: 'dismissed' } as const;
 
@@ -76,8 +77,9 @@ function offersFor({
   status,
   allowed,
   replacedById,
+  waitingOn,
 }: AnyRequest): Record<
-  'change' | 'cancel' | 'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy',
+  'change' | 'cancel' | 'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy' | 'remind',
   boolean
 > {
   return {
@@ -88,6 +90,7 @@ function offersFor({
     change: allowed.includes('change'),
     cancel: allowed.includes('cancel'),
     claim: type === 'trip' && status === 'approved' && !replacedById,
+    remind: Boolean(waitingOn?.approvers.length),
     copy: status === 'rejected' || status === 'withdrawn',
   };
 }
@@ -116,6 +119,7 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
           perform={() => act({ action: 'withdraw', version })}
         />
       )}
+      {offers.remind && <RemindButton request={request} />}
       {offers.dismiss && (
         <Removal
           kind="dismiss"

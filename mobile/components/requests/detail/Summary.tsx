@@ -8,6 +8,7 @@ import { colors, space } from '@/constants/theme';
 import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 import { IconNote } from '../IconNote';
 import { StatusPills } from '../RequestCard';
+import { WaitedNote } from '../WaitedNote';
 import { WaitingNote } from '../WaitingNote';
 
 function ownWordsOf(request: AnyRequest): string {
@@ -25,7 +26,9 @@ export function Summary({ request, isOwn }: { request: AnyRequest; isOwn: boolea
   const dates =
     request.type !== 'expense' &&
     words.dates(request.type === 'trip' ? request : { startDate: request.start, endDate: request.end });
-  const waiting = waitingOn && !allowed.includes('approve') && <WaitingNote step={waitingOn} />;
+  const waiting =
+    waitingOn &&
+    (allowed.includes('approve') ? <WaitedNote step={waitingOn} /> : <WaitingNote step={waitingOn} />);
   return (
     <Card>
       <View>

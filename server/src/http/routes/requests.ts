@@ -13,6 +13,7 @@ import { actions, requestPaths, requestTypes } from '@expense-approval/core/cont
 import * as z from 'zod';
 import { addComment } from '../../services/approving/comments';
 import { voidClaim } from '../../services/finance/void';
+import { remindApprovers } from '../../services/approving/remind';
 import { actOnRequest } from '../../services/requests/actions';
 import { cancelRequest } from '../../services/requests/cancel';
 import { dismissRequest } from '../../services/requests/dismiss';
@@ -102,6 +103,14 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
           ...request.body,
           idempotencyKey: request.headers['idempotency-key'],
         }),
+    );
+
+    app.post(`${path}/:id/remind`, { schema: { params, headers, response } }, (request) =>
+      remindApprovers(backend, request.actor, {
+        type,
+        id: request.params.id,
+        idempotencyKey: request.headers['idempotency-key'],
+      }),
     );
 
     const approval = type === 'expense' ? claimApproval : otherApproval;

@@ -50,13 +50,16 @@ async function updateCovers(scope: Scope, clock: () => Date): Promise<void> {
 }
 
 /** Whatever can change who is away today raises the revision, so one check holds for a directory and a day. */
-const checks = new WeakMap<Directory, { day: Day; done: Promise<void> }>();
+const checks = new WeakMap<Directory, { day: Day; done: Promise<boolean> }>();
 
-/** Call it before reading or changing requests. It asks the database once a day, and after a new revision. */
+/**
+ * Call it before reading or changing requests. It asks the database once a day, and after a new revision.
+ * Answers whether what was read at that revision is out of date.
+ */
 export async function keepCoverCurrent(
   backend: Backend,
   organisation: { orgId: string; revision: number },
-): Promise<void> {
+): Promise<boolean> {
   const { orgId, revision } = organisation;
   const directory = await (backend.directories.cached(orgId, revision) ??
     reading(backend, organisation, (scope) => backend.directories.at(scope, revision)));
@@ -64,9 +67,10 @@ export async function keepCoverCurrent(
   const earlier = checks.get(directory);
   if (earlier?.day === day) return earlier.done;
 
-  const check = async (): Promise<void> => {
-    if (await reading(backend, organisation, (scope) => changedAbsences(scope, directory, day)))
-      await writing(backend, organisation, (scope) => updateCovers(scope, backend.now));
+  const check = async (): Promise<boolean> => {
+    const changed = await reading(backend, organisation, (scope) => changedAbsences(scope, directory, day));
+    if (changed) await writing(backend, organisation, (scope) => updateCovers(scope, backend.now));
+    return changed !== null;
   };
   const done = check();
   checks.set(directory, { day, done });

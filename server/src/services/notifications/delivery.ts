@@ -2,15 +2,22 @@ import { isForApprover } from '@expense-approval/core/contracts/account';
 import { requestNumber, requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { requestMail } from '../../mail/request-mail';
 import { type QueuedMail, selectQueuedMail } from '../../storage/notifications';
+import { keepCoverCurrent } from '../approving/cover';
 import { reductionsInForce } from '../approving/reductions';
 import { type Backend, reading } from '../backend';
 import { wordPayment } from '../finance/payment-mail';
 import type { JobPayloads } from '../job-queue';
-import { sendMail } from './send';
+import { appLink, sendMail } from './send';
 
-function linkTo(publicUrl: string, { event, type, requestId }: QueuedMail): string {
-  const area = isForApprover(event) ? 'app/approvals' : 'app';
-  return `${publicUrl.replace(/\/$/, '')}/${area}/${requestPaths[type]}/${requestId}`;
+function linkTo(backend: Backend, { event, type, requestId }: QueuedMail): string {
+  return appLink(backend, `${isForApprover(event) ? 'approvals/' : ''}${requestPaths[type]}/${requestId}`);
+}
+
+/** Read again if cover changed meanwhile, as it does when a mail that was held up is the day's first work. */
+async function currentMail(backend: Backend, id: number): Promise<QueuedMail | undefined> {
+  const [mail] = await backend.database.connect((connection) => selectQueuedMail(connection, { id }));
+  if (!mail || !(await keepCoverCurrent(backend, mail))) return mail;
+  return (await backend.database.connect((connection) => selectQueuedMail(connection, { id })))[0];
 }
 
 /** The recipient's address and wishes are those of the moment of sending. */
@@ -18,10 +25,8 @@ export async function sendRequestMail(
   backend: Backend,
   { notificationId }: JobPayloads['requestMail'],
 ): Promise<void> {
-  const [mail] = await backend.database.connect((connection) =>
-    selectQueuedMail(connection, { id: notificationId }),
-  );
-  if (!mail?.notifyByEmail || !mail.stillConcerned) return;
+  const mail = await currentMail(backend, notificationId);
+  if (!mail?.notifyByEmail || !mail.stillConcerned || mail.hasMovedOn) return;
   const directory = await reading(backend, mail, (scope) => backend.directories.at(scope, mail.revision));
   const { id, name, email, active } = directory.employee(mail.recipientId);
   if (!active) return;
@@ -45,7 +50,7 @@ export async function sendRequestMail(
           subjects: leaveTypeId ? leaveTypes.filter((type) => type.id === leaveTypeId) : places,
           currency: baseCurrency,
           reduced: isReduced ? { approvedTotal, reductions: reductionsInForce({ reductions }) } : undefined,
-          link: linkTo(backend.publicUrl, mail),
+          link: linkTo(backend, mail),
         });
   // Not the notification's id alone, which a restore gives out again.
   const mailId = `${mail.requestId}.${mail.event}.${notificationId}`;

@@ -19,6 +19,7 @@ export interface Evidence {
   inboxes: Map<string, string[]>;
   /** Each person's badge of pending approvals. */
   badges: Map<string, number>;
+  awayIds: Set<string>;
   balances: any[];
   rows: { requests: number; files: number; outcomeNotifications: number };
 }
@@ -32,6 +33,7 @@ export async function readBack(network: Network, people: Person[], chance: Chanc
     files: new Map(),
     inboxes: new Map(),
     badges: new Map(),
+    awayIds: new Set(),
     balances: [],
   };
 
@@ -49,7 +51,9 @@ export async function readBack(network: Network, people: Person[], chance: Chanc
       person.id,
       (await allPages('/approvals')).map(({ id }) => id),
     );
-    found.badges.set(person.id, (await read('/me')).badges.approvals);
+    const { badges, away } = await read('/me');
+    found.badges.set(person.id, badges.approvals);
+    if (away) found.awayIds.add(person.id);
     for (const year of unique(own.flatMap(({ start }) => start?.slice(0, 4) ?? []))) {
       const { items } = await read(`/leave-balances?year=${year}`);
       found.balances.push(...items.map((balance) => ({ ...balance, employeeId: person.id })));

@@ -17,7 +17,7 @@ test(
 
     // A run in which little happened would prove nothing.
     expect(Object.keys(report.acknowledged).join()).toBe(
-      'approve,comments,reject,return,save,submit,upload,withdraw',
+      'approve,away,comments,reject,return,save,submit,upload,withdraw',
     );
     expect(Object.keys(report.refused)).toEqual(
       expect.arrayContaining(['alreadyProcessed', 'notYourStep', 'overlap']),
@@ -25,6 +25,7 @@ test(
     expect(Math.min(report.reductions, report.repliesLost, report.hungUp, report.cutByKill)).toBeGreaterThan(
       0,
     );
+    expect(report.decidedByCover).toBeGreaterThan(0);
     expect(Math.min(report.exportsKilled, report.lostByRestores, report.paidFiles)).toBeGreaterThan(0);
   },
 );

@@ -2,6 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@expense-approval/core/collections';
 import { amountsOf, approvingInvariants } from './approving-invariants';
+import { coverInvariants } from './cover-invariants';
 import type { Evidence } from './evidence';
 import type { Write } from './network';
 import { paymentInvariants } from './payment-invariants';
@@ -11,6 +12,8 @@ const otherPerDay = 80;
 
 const isDecision = ({ action }) => ['approve', 'reject', 'return'].includes(action);
 const isMove = ({ action }) => action !== 'comment';
+/** Every action is sent with a comment, which the further steps that one tap passes do not repeat. */
+const isFurtherStep = ({ action, comment }) => action === 'approve' && comment === null;
 const counts = ({ status }) => status === 'pending' || status === 'approved';
 const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const unless = (holds: boolean, violation: string) => (holds ? [] : [violation]);
@@ -22,7 +25,7 @@ function holdsAll(stored, sent): boolean {
 }
 
 function writesExistOnce({ journal, requests, rows }: Evidence) {
-  const changes = journal.filter(({ name }) => name !== 'upload' && name !== 'comments');
+  const changes = journal.filter(({ name }) => !['upload', 'comments', 'away'].includes(name));
   const byRequest = groupBy(changes, ({ path }) => path.split('/')[2]);
   const stored = new Set(requests.map(({ id }) => id));
   const entryOf = ({ name, by, body }: Write) => `${name} ${by.id} ${body.comment}`;
@@ -34,7 +37,7 @@ function writesExistOnce({ journal, requests, rows }: Evidence) {
     ...[...byRequest.keys()].flatMap((id) => unless(stored.has(id), `${id} is lost`)),
     ...requests.flatMap((request) => {
       const timeline = request.timeline
-        .filter(isMove)
+        .filter((entry) => isMove(entry) && !isFurtherStep(entry))
         .map(({ action, actorId, comment }) => `${action} ${actorId} ${comment}`);
       // A submit that the rules refused may yet have passed, if its abandoned attempt arrived later.
       const slippedIn = (write: Write) =>
@@ -107,11 +110,11 @@ function nobodyDecidesTheirOwn({ requests }: Evidence) {
 }
 
 function pendingIsInAnInbox({ requests, inboxes }: Evidence) {
-  return requests.flatMap(({ id, status, route, currentStep }) => {
+  return requests.flatMap(({ id, status, waitingOn }) => {
     const holders = [...inboxes].flatMap(([person, ids]) =>
       ids.filter((held) => held === id).map(() => person),
     );
-    const due = status === 'pending' ? route[currentStep - 1].approvers.map((person) => person.id) : [];
+    const due = status === 'pending' ? waitingOn.approvers.map((person) => person.id) : [];
     const right = isDeepStrictEqual(holders.sort(), due.sort()) && (status !== 'pending' || due.length > 0);
     return unless(right, `${id} is ${status} and in ${holders.length} inboxes`);
   });
@@ -197,6 +200,7 @@ const invariants = {
   'Each outcome has one notification': outcomesAreToldOnce,
   'Each submitted request has its own number': numbersAreUnique,
   ...approvingInvariants,
+  ...coverInvariants,
   ...paymentInvariants,
 };
 

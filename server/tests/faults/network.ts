@@ -6,10 +6,12 @@ import type { Person } from './people';
 
 export interface Call {
   by: Person;
-  method: 'GET' | 'PUT' | 'POST';
+  method: 'GET' | 'PUT' | 'POST' | 'DELETE';
   path: string;
   body?: any;
   key?: string;
+  /** Never hung up on: the right to make it comes and goes, so an attempt that came late might succeed unheard. */
+  patient?: boolean;
 }
 
 export interface Write extends Call {
@@ -83,11 +85,13 @@ export class Network {
   /** One write in ten loses its reply, and one in ten is hung up on within a few milliseconds. */
   async write(name: string, call: Call, chance: Chance): Promise<Write> {
     const fate = chance.below(10);
+    const hangsUp = fate === 1 && !call.patient;
     const unheard =
-      fate > 1 ? undefined : await this.attempt(call, chance, fate === 1 ? chance.below(15) : undefined);
+      fate > 1 ? undefined : await this.attempt(call, chance, hangsUp ? chance.below(15) : undefined);
     if (unheard) this.faults.repliesLost++;
     const { status, answer, attempts } = await this.untilAnswered(call, chance);
-    if (unheard && unheard.status < 300 && !isDeepStrictEqual(unheard.answer, answer))
+    // Going away answers the badges of the moment.
+    if (name !== 'away' && unheard && unheard.status < 300 && !isDeepStrictEqual(unheard.answer, answer))
       this.violations.push(`A retry got another answer: ${name} ${call.path}`);
     for (const failure of [unheard?.status, status].filter((code) => code >= 500))
       this.violations.push(`The server failed: ${failure} to ${name} ${call.path}`);

@@ -146,6 +146,7 @@ export async function runFaults(plan: Plan) {
     const people = await withBackend(fleet.store, enrol);
     await faultRun.startServers();
     faultRun.workload = new Workload(network, people, await network.read(people[0], '/reference', chance));
+    await faultRun.workload.sendApproversAway(chance);
     const stages = stagesOf(plan);
     for (const [index, stage] of stages.entries()) {
       await faultRun.workUntil((plan.operations * (index + 1)) / stages.length);
@@ -171,7 +172,9 @@ export async function runFaults(plan: Plan) {
         writes.filter(({ status }) => status >= 300),
         ({ answer }) => answer.code,
       ),
-      reductions: writes.filter(({ status, body }) => status === 200 && body.reductions).length,
+      reductions: writes.filter(({ status, body }) => status === 200 && body?.reductions).length,
+      decidedByCover: evidence.requests.flatMap(({ timeline }) => timeline).filter(({ coverFor }) => coverFor)
+        .length,
       kills: faultRun.kills,
       ...faults,
       requests: rows.requests,

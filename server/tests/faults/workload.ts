@@ -1,4 +1,5 @@
 /** What the clients do. They share a few applicants, dates and open requests, so that they often collide. */
+import { localDateToDay, shiftDay } from '@expense-approval/core/calendar';
 import { pathOf } from '../support/client';
 import { codes } from '../support/sample-company';
 import type { Chance } from '../../../scripts/chance';
@@ -8,8 +9,14 @@ import { invoiceXml } from '../support/documents';
 
 /** Between them they meet every kind of route: skipped steps, a stand-in, and one approver twice. */
 const applicantCodes = [codes.employee, codes.newcomer, codes.head, codes.finance2, codes.ceo];
+const awayCodes = [codes.manager, codes.head, codes.ceo, codes.finance, codes.finance2];
+/** Leave lies in the future, where it makes nobody away. */
+const firstYear = new Date().getFullYear() + 1;
 const mostOpenRequests = 30;
 const operationsPerYear = 400;
+
+const isApproverOf = ({ route, currentStep }, { id }: Person) =>
+  route[currentStep - 1]?.approvers.some((approver) => approver.id === id);
 
 export class Workload {
   network: Network;
@@ -59,7 +66,7 @@ export class Workload {
 
   /** The year moves on as the run does, so that balances and daily limits never stay used up. */
   async fieldsFor(type: string, by: Person, chance: Chance) {
-    const year = 2028 + (Math.floor(this.network.journal.length / operationsPerYear) % 150);
+    const year = firstYear + (Math.floor(this.network.journal.length / operationsPerYear) % 100);
     const march = (day: number) => `${year}-03-${day + 10}`;
     const mark = chance.uuid();
     if (type === 'leave') {
@@ -105,6 +112,7 @@ export class Workload {
       method,
       path,
       key: chance.uuid(),
+      patient: by.id !== request.employeeId && !isApproverOf(request, by),
       body: { ...body, version: request.version },
     } as const;
     const { status, answer } = await this.network.write(name, call, chance);
@@ -168,6 +176,24 @@ export class Workload {
     return this.act(roll < 6 ? 'reject' : roll < 9 ? 'return' : 'approve', request, approver, chance);
   }
 
+  /** An approver goes away, names another cover or comes back. */
+  changeAway(chance: Chance, code = chance.pick(awayCodes), isBack = chance.below(3) === 0) {
+    const by = this.people.find((person) => person.code === code);
+    const today = localDateToDay(new Date());
+    const coverId = chance.pick([null, chance.pick(this.people.filter((person) => person !== by)).id]);
+    const body = isBack ? undefined : { from: shiftDay(today, -9), to: shiftDay(today, 9), coverId };
+    return this.network.write(
+      'away',
+      { by, method: isBack ? 'DELETE' : 'PUT', path: '/me/away', body },
+      chance,
+    );
+  }
+
+  /** So that covers have work from the start. */
+  async sendApproversAway(chance: Chance) {
+    for (const code of [codes.manager, codes.ceo]) await this.changeAway(chance, code, false);
+  }
+
   async untilClaimIsApproved(chance: Chance) {
     const { journal } = this.network;
     const start = journal.length;
@@ -176,8 +202,12 @@ export class Workload {
   }
 
   async step(chance: Chance) {
+    if (chance.below(30) === 0) return this.changeAway(chance);
     if (chance.below(mostOpenRequests) >= this.open.size) return this.file(chance);
     const request = chance.pick([...this.open.values()]);
+    const holders = request.waitingOn?.approvers ?? [];
+    if (holders.some(({ coverFor }) => coverFor) && chance.below(3) === 0)
+      return Promise.all(holders.map(({ id }) => this.act('approve', request, this.person(id), chance)));
     await Promise.all(Array.from({ length: chance.pick([1, 1, 1, 2]) }, () => this.move(request, chance)));
   }
 }

@@ -83,6 +83,13 @@ describe('an embedded demo', slow, () => {
     expect(existsSync(join(source.dataFolder, 'outbox'))).toBe(false);
   });
 
+  test('has a manager who is away, and whose cover has their requests', async () => {
+    const { items } = await (await signInToDemo(demo.url, 'head')).get('/approvals');
+    expect(items.map(({ waitingOn }) => waitingOn.approvers.at(-1).coverFor?.name)).toContain(
+      'Fang Zheng 方正',
+    );
+  });
+
   test('has receipts that are read, with a duplicate invoice and a line over its receipt', async () => {
     const manager = await signInToDemo(demo.url, 'manager');
     const { items } = await manager.get('/approvals?type=expense');

@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { codes } from '../support/sample-company';
 import { inboxOf, test as base } from '../requests/fixtures';
 
@@ -16,7 +17,7 @@ export const test = base.extend<{
     { auto: true },
   ],
   /** Everyone who has the request in their inbox. The applicant must be shown the same, and badges must agree. */
-  holdersOf: ({ company, expect }, use) =>
+  holdersOf: ({ company }, use) =>
     use(async (request) => {
       const [names, ids] = [[], []];
       let shown;

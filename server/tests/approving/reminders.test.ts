@@ -94,7 +94,8 @@ describe('the daily mail', () => {
     expect([(await remindersTo('head')).length, await remindersTo('manager')]).toEqual([1, []]);
   });
 
-  test('names the 20 longest waits and counts the rest', async ({
+  test('names the 20 longest waits and counts the rest, and a new cover is mailed no more than that', async ({
+    company,
     march,
     remindersTo,
     manager,
@@ -110,6 +111,9 @@ describe('the daily mail', () => {
       20,
     ]);
     expect(text).toContain('And 2 more.');
+
+    await goAway(manager, null, { from: '2027-03-04' });
+    expect(await company.mailTo('head')).toHaveLength(20);
   });
 
   test('is dropped when all of it was decided before it could be sent', async ({

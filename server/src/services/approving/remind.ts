@@ -2,7 +2,6 @@ import { dayIn } from '@expense-approval/core/calendar';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { wasRemindedOn } from '@expense-approval/core/rules/reminders';
 import { saveReminder } from '../../storage/approving/reminders';
-import { lockApplicantOf } from '../../storage/locks';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
@@ -13,24 +12,18 @@ import { view } from '../requests/view';
 export function remindApprovers(backend: Backend, actor: Actor, command: ChangeCommand): Promise<AnyRequest> {
   // Named, so that an idempotency key cannot stand for another call with no body.
   const named = { ...command, action: 'remind' };
-  return changeRequest(
-    backend,
-    actor,
-    named,
-    (scope) => lockApplicantOf(scope, { requestId: command.id }),
-    async (context, stored) => {
-      if (!stored) throw notFound();
-      const { scope, directory, now } = context;
-      const { request, timeline } = stored;
-      if (request.status !== 'pending') throw alreadyProcessed();
-      if (request.employeeId !== actor.id)
-        throw new Refusal('notYourStep', 'Only its applicant can send a reminder of a request');
-      if (wasRemindedOn(now, timeline, (moment) => dayIn(directory.organisation.timeZone, moment)))
-        throw new Refusal('alreadyReminded', 'A reminder of this request was already sent today');
+  return changeRequest(backend, actor, named, async (context, stored) => {
+    if (!stored) throw notFound();
+    const { scope, directory, now } = context;
+    const { request, timeline } = stored;
+    if (request.status !== 'pending') throw alreadyProcessed();
+    if (request.employeeId !== actor.id)
+      throw new Refusal('notYourStep', 'Only its applicant can send a reminder of a request');
+    if (wasRemindedOn(now, timeline, (moment) => dayIn(directory.organisation.timeZone, moment)))
+      throw new Refusal('alreadyReminded', 'A reminder of this request was already sent today');
 
-      const entry = applicantEntry(stored, 'remind', null, now);
-      await saveReminder(scope, entry);
-      return view(context, { ...stored, timeline: [...timeline, entry] });
-    },
-  );
+    const entry = applicantEntry(stored, 'remind', null, now);
+    await saveReminder(scope, entry);
+    return view(context, { ...stored, timeline: [...timeline, entry] });
+  });
 }

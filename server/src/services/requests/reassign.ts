@@ -1,6 +1,7 @@
 import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
+import { limits } from '@expense-approval/core/limits';
 import { staffOpenSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
 import type { Scope } from '../../storage/database';
 import { type Holder, holdersOf } from '../../storage/requests/assignments';
@@ -84,6 +85,7 @@ function reassignmentOf(
     })),
     removed,
     added,
+    told: added,
   };
 }
 
@@ -118,5 +120,14 @@ export async function reassignCovers(
 ): Promise<void> {
   const waiting = await selectPending(scope, approverIds);
   const reassignments = waiting.flatMap((pending) => reassignmentOf(pending, [], directory, now) ?? []);
+  // A long inbox must not become as many mails: a cover is told of the first few, and the daily reminder counts the rest.
+  const toldCounts = new Map<string, number>();
+  for (const reassignment of reassignments) {
+    reassignment.told = reassignment.added.filter(({ approver }) => {
+      const count = (toldCounts.get(approver) ?? 0) + 1;
+      toldCounts.set(approver, count);
+      return count <= limits.pageSize;
+    });
+  }
   await saveReassignments(scope, reassignments, now);
 }

@@ -16,10 +16,10 @@ export function holdersOf({ approverIds, covers }: StoredStep): Holder[] {
 }
 
 /**
- * The writes that put requests in inboxes and notify their approvers.
+ * The writes that put requests in inboxes and notify their approvers, or only those of `toldRows`.
  * `rows` has the columns id, type, round, applicant, waiting_since and those of a `Holder`.
  */
-export function insertAssignments(rows: SQL, at: Date | Placeholder): SQL[] {
+export function insertAssignments(rows: SQL, at: Date | Placeholder, toldRows = rows): SQL[] {
   return [
     // Whoever could read the request in their own right keeps that right after covering it.
     sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at, cover_for)
@@ -27,6 +27,6 @@ export function insertAssignments(rows: SQL, at: Date | Placeholder): SQL[] {
       on conflict (request_id, approver_id) do update set open = true, opened_at = excluded.opened_at,
         cover_for = case when assignments.cover_for is not null then excluded.cover_for end`,
     sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at)
-      select approver, id, 'assigned', applicant, round, ${at} from ${rows}`,
+      select approver, id, 'assigned', applicant, round, ${at} from ${toldRows}`,
   ];
 }

@@ -37,11 +37,13 @@ export interface Reassignment {
   /** Whose inboxes it leaves, and whose it enters. */
   removed: Holder[];
   added: Holder[];
+  /** Those of the added who are notified. */
+  told: Holder[];
 }
 
 const requestsAtOnce = 1000;
 
-function approverRows(reassignments: readonly Reassignment[], side: 'removed' | 'added'): SQL {
+function approverRows(reassignments: readonly Reassignment[], side: 'removed' | 'added' | 'told'): SQL {
   const rows = reassignments.flatMap(
     ({ request: { id, type, round, employeeId, waitingSince }, [side]: holders }) =>
       holders.map((holder) => ({
@@ -79,7 +81,8 @@ async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment
   await orm.execute(sql`delete from ${assignments} using ${removed} where ${isRemoved} and decision is null
     and (given.cover_for is null or assignments.cover_for is not null)`);
   await orm.execute(sql`update ${assignments} set open = false from ${removed} where ${isRemoved}`);
-  for (const write of insertAssignments(approverRows(reassignments, 'added'), at)) await orm.execute(write);
+  const [added, told] = [approverRows(reassignments, 'added'), approverRows(reassignments, 'told')];
+  for (const write of insertAssignments(added, at, told)) await orm.execute(write);
 }
 
 export async function saveReassignments(

@@ -71,6 +71,11 @@ export default defineConfig(
     '/(services|http|cli|storage|mail|jobs)/',
     'Receipts know only core.',
   ),
+  forbidImports(
+    ['server/src/printing/**'],
+    '/(services|http|cli|storage|mail|jobs)/',
+    'Printing knows only core and the font.',
+  ),
   forbidImports(['server/src/mail/**'], '/(services|http|cli|storage|jobs)/', 'Mail knows only core.'),
   forbidImports(
     ['server/src/services/**'],

@@ -27,7 +27,6 @@ export const forms = defineTexts({
     reasonsMissing: { one: 'Give a reason to submit', other: 'Give %{count} reasons to submit' },
     reasonPlaceholder: 'Tell the approver why',
     reasonHint: 'At least %{count} characters',
-    standard: 'Standard: %{standard}',
     standardPer: 'Standard: %{amount} %{unit}',
     tier: 'Tier %{tier}',
     elsewhere: {
@@ -115,7 +114,6 @@ export const forms = defineTexts({
     reasonsMissing: '填写 %{count} 项理由后可提交',
     reasonPlaceholder: '向审批人说明原因',
     reasonHint: '至少 %{count} 个字',
-    standard: '标准：%{standard}',
     standardPer: '标准：%{unit} %{amount}',
     tier: '%{tier} 类城市',
     elsewhere: {

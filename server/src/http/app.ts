@@ -17,6 +17,7 @@ import { indicatorRoutes } from './routes/indicators';
 import { meRoutes } from './routes/me';
 import { notificationRoutes } from './routes/notifications';
 import { payslipRoutes } from './routes/payslips';
+import { printingRoutes } from './routes/printing';
 import { referenceRoutes } from './routes/reference';
 import { requestRoutes } from './routes/requests';
 import type { Routes } from './routing';
@@ -34,6 +35,7 @@ const resources: Routes[] = [
   meRoutes,
   notificationRoutes,
   payslipRoutes,
+  printingRoutes,
   referenceRoutes,
   requestRoutes,
 ];

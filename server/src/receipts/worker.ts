@@ -1,4 +1,4 @@
-/** The child process in which files from outside are opened. It does one task at a time. */
+/** The child process in which files from outside are opened, or documents printed. It does one task at a time. */
 import sharp from 'sharp';
 import { Unopenable, type UnopenableCause } from './unopenable';
 
@@ -8,6 +8,10 @@ const tasks = {
   countPages: async () => (await import('./pages')).countPages,
   drawPage: async () => (await import('./pages')).drawPage,
   drawSamples: async () => (await import('./specimens/samples')).drawSamples,
+  startDocument: async () => (await import('../printing/documents')).startDocument,
+  addReceiptPage: async () => (await import('../printing/documents')).addReceiptPage,
+  endDocument: async () => (await import('../printing/documents')).endDocument,
+  dropDocument: async () => (await import('../printing/documents')).dropDocument,
 };
 
 export type Tasks = { [Name in keyof typeof tasks]: Awaited<ReturnType<(typeof tasks)[Name]>> };

@@ -15,3 +15,9 @@ export function createReader(): WorkerProcess {
 export function createViewer(): WorkerProcess {
   return createWorkerProcess({ taskMilliseconds: 20_000, idleMilliseconds: 60_000 });
 }
+
+/** For the tasks of `printing/documents`. It opens no file from outside, so none can end the documents under way. */
+export function createPrinter(): WorkerProcess {
+  // A download that stalls for less than the idle time goes on afterwards.
+  return createWorkerProcess({ taskMilliseconds: 120_000, idleMilliseconds: 600_000 });
+}

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
 import type { WorkerProcess } from '../receipts/worker-process';
-import { createReader, createViewer } from '../receipts/workers';
+import { createPrinter, createReader, createViewer } from '../receipts/workers';
 import type { Database, Scope } from '../storage/database';
 import { DirectoryCache } from './directory';
 
@@ -21,6 +21,7 @@ export interface Backend {
   mailer: Mailer;
   receiptReader: WorkerProcess;
   receiptViewer: WorkerProcess;
+  printer: WorkerProcess;
   /** Within this process alone. */
   events: EventEmitter<{ jobAdded: [] }>;
   /** Where people reach the server, for links in mail. */
@@ -41,6 +42,7 @@ export function createBackend(settings: BackendSettings): Backend {
     mailer: createMailer(settings),
     receiptReader: createReader(),
     receiptViewer: createViewer(),
+    printer: createPrinter(),
     events: new EventEmitter(),
   };
 }

@@ -70,6 +70,13 @@ export async function selectOwnFile(
   return file;
 }
 
+export function selectFiles({ orm, orgId }: Scope, ids: string[]): Promise<FileRow[]> {
+  return orm
+    .select()
+    .from(files)
+    .where(and(eq(files.orgId, orgId), inArray(files.id, ids)));
+}
+
 export async function selectUploadedSince(
   { orm, orgId }: Scope,
   ownerId: string,

@@ -164,6 +164,14 @@ export const expectations: Record<string, Expectation> = {
   'GET /files/:id': { access: 'approver', call: ({ fileId }) => ({ path: `/files/${fileId}` }) },
 
   ...Object.fromEntries(Object.keys(paths).flatMap(requestRoutes)),
+  'GET /trips/:id/pdf': {
+    access: 'approver',
+    call: ({ pending }) => ({ path: `${pathOf(pending.trip)}/pdf` }),
+  },
+  'GET /claims/:id/pdf': {
+    access: 'approver',
+    call: ({ pending }) => ({ path: `${pathOf(pending.expense)}/pdf` }),
+  },
   'GET /approvals': own,
   'GET /reference': own,
   'GET /exchange-rates': {

@@ -1,4 +1,4 @@
-/** Has the installed program read its demo's sample receipts. `check-package.ts` runs this with no network. */
+/** Has the installed program read its demo's sample receipts, and print a claim. `check-package.ts` runs this with no network. */
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -22,6 +22,11 @@ try {
     assert.deepEqual([name, reading.state, reading.total], [name, 'done', total]);
     assert.equal((await employee.call('GET', `/files/${id}?page=1`)).status, 200);
   }
+  const [claim] = (await employee.get('/claims?status=approved')).items;
+  assert.match(
+    (await employee.get(`/claims/${claim.id}/pdf`)).toString('latin1'),
+    /^%PDF-[^]*\/DCTDecode[^]*%%EOF\n$/,
+  );
 } finally {
   await demo.stop();
 }

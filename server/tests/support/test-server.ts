@@ -98,9 +98,10 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
     backend.mailer.close();
     backend.receiptReader.stop();
     backend.receiptViewer.stop();
+    backend.printer.stop();
     await database.close();
     await smtp.stop();
     await store.remove();
   }
-  return { url, backend, control, stop };
+  return { url, backend, control, stop, http: app.server };
 }

@@ -65,6 +65,7 @@ export const findings = defineTexts({
     alsoIn: '%{notice} See %{number}.',
     aboutLines: '%{lines}: %{notice}',
     lines: { one: 'Expense %{numbers}', other: 'Expenses %{numbers}' },
+    standard: 'Standard: %{standard}',
     noStandard: 'No standard set',
     noStandardFor: 'No standard set: %{categories}',
     bar: {
@@ -130,6 +131,7 @@ export const findings = defineTexts({
     alsoIn: '%{notice}见 %{number}。',
     aboutLines: '%{lines}：%{notice}',
     lines: '第 %{numbers} 笔',
+    standard: '标准：%{standard}',
     noStandard: '未设置标准',
     noStandardFor: '未设置标准：%{categories}',
     bar: {

@@ -2,6 +2,7 @@ import { changes } from './changes';
 import { common } from './common';
 import { findings } from './findings';
 import { payment } from './payment';
+import { printing } from './printing';
 import { rates } from './rates';
 import { reductions } from './reductions';
 import { replacement } from './replacement';
@@ -16,6 +17,7 @@ export const sharedAreas = {
   common,
   findings,
   payment,
+  printing,
   rates,
   reductions,
   replacement,

@@ -122,7 +122,7 @@ export function TripForm({ handle, reference, history }: FormProps<'trip', Spend
         label={t('requests.fields.transportClass')}
         hint={
           allowedClass
-            ? t('forms.standard', { standard: t(`vocabulary.transportClass.${allowedClass}`) })
+            ? t('findings.standard', { standard: t(`vocabulary.transportClass.${allowedClass}`) })
             : undefined
         }
         options={transportClasses.map((value) => ({ value, label: t(`vocabulary.transportClass.${value}`) }))}

@@ -1,40 +1,28 @@
-import { unique } from '@expense-approval/core/collections';
-import type { Allowance, Limit } from '@expense-approval/core/contracts/assessment';
+import type { Allowance } from '@expense-approval/core/contracts/assessment';
 import { roundMoney, sum } from '@expense-approval/core/money';
+import { describeLimits } from '@expense-approval/core/wording/trips';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/kit/cards/Row';
 import { Text } from '@/components/kit/text/Text';
 import { space } from '@/constants/theme';
-import { useBaseMoney } from '@/hooks/wording/useBaseMoney';
-import { useI18n } from '@/hooks/wording/useI18n';
+import { useOrganisationWords } from '@/hooks/wording/useOrganisationWords';
 import { Part } from './Section';
 
 /** What the standards allow on a trip, category by category and together. */
 export function Allowances({ allowances }: { allowances: readonly Allowance[] }): ReactNode {
-  const { t } = useI18n();
-  const money = useBaseMoney();
-
-  /** Stop by stop, unless they are all alike. */
-  function describe(limits: readonly (Limit | null)[]): string {
-    const texts = limits.map((stop) =>
-      stop
-        ? t('requests.detail.perUnit', { limit: money(stop.limit), unit: t(`vocabulary.unit.${stop.unit}`) })
-        : t('findings.noStandard'),
-    );
-    return (unique(texts).length > 1 ? texts : unique(texts)).join(' → ');
-  }
-
+  const words = useOrganisationWords();
+  const { t, baseMoney: money } = words;
   return (
     <>
-      {allowances.map(({ category, allowance, byStop, ...highest }) => (
-        <View key={category}>
+      {allowances.map((each) => (
+        <View key={each.category}>
           <View style={styles.row}>
-            <Text variant="small">{t(`vocabulary.category.${category}`)}</Text>
-            <Text style={styles.amount}>{money(allowance)}</Text>
+            <Text variant="small">{t(`vocabulary.category.${each.category}`)}</Text>
+            <Text style={styles.amount}>{money(each.allowance)}</Text>
           </View>
           <Text variant="meta" color="secondary">
-            {describe(highest.unit === 'perTrip' || !byStop ? [highest] : byStop)}
+            {describeLimits(words, each)}
           </Text>
         </View>
       ))}

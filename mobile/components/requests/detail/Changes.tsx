@@ -1,11 +1,11 @@
-import { groupBy, unique } from '@expense-approval/core/collections';
+import { groupBy } from '@expense-approval/core/collections';
 import type { AnyRequest, Change } from '@expense-approval/core/contracts/requests';
-import { earlierDecision } from '@expense-approval/core/rules/changes';
+import { changeWords } from '@expense-approval/core/wording/changes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/kit/text/Icon';
 import { Text } from '@/components/kit/text/Text';
-import { useFindingWords } from '@/hooks/wording/useFindingWords';
+import { useOrganisationWords } from '@/hooks/wording/useOrganisationWords';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useEmployee } from '@/hooks/account/useMe';
 import { TruncatedList } from '@/components/requests/TruncatedList';
@@ -16,19 +16,10 @@ import { Part, Section } from './Section';
 
 const fileFields = ['receiptFileIds', 'attachmentId'];
 
-/** A line's currency may have changed along with its amount. */
-function currenciesOf({ changes }: AnyRequest, change: Change): { was?: string | null; is?: string | null } {
-  if (change.kind !== 'lineField') return {};
-  const { id, currency } = change.line;
-  const [was = currency] = changes.flatMap((other) =>
-    other.kind === 'lineField' && other.line.id === id && other.field === 'currency' ? other.before : [],
-  );
-  return { was: typeof was === 'string' ? was : null, is: currency };
-}
-
 export function OneChange({ request, change }: { request: AnyRequest; change: Change }): ReactNode {
   const { t } = useI18n();
   const words = useFieldWords(request);
+  const { beforeAndAfter } = changeWords(useOrganisationWords(), request);
   if (!('field' in change)) {
     const { line, kind } = change;
     return (
@@ -56,11 +47,7 @@ export function OneChange({ request, change }: { request: AnyRequest; change: Ch
     );
   }
 
-  const currency = currenciesOf(request, change);
-  const numbers = change.kind === 'field' ? change.numbers : undefined;
-  const before =
-    numbers?.before ?? words.value(change.field, change.before, currency.was) ?? t('changes.empty');
-  const after = numbers?.after ?? words.value(change.field, change.after, currency.is) ?? t('changes.empty');
+  const { before, after } = beforeAndAfter(change);
   return (
     <View accessible role="group" aria-label={t('changes.fromTo', { field, before, after })}>
       <Text variant="meta" color="secondary">
@@ -82,29 +69,20 @@ export function OneChange({ request, change }: { request: AnyRequest; change: Ch
 /** After a resubmit: what this reader said last time, why it was last returned, and what has changed since. */
 export function Changes({ request }: { request: AnyRequest }): ReactNode {
   const { t } = useI18n();
-  const { lineNumbers } = useFindingWords();
-  const { lineTitle } = useFieldWords(request);
-  const own = earlierDecision(request.timeline, request.round, useEmployee().id);
-  const returned = request.timeline.filter(({ action }) => action === 'return').at(-1);
-  if (!returned || request.status !== 'pending') return null;
+  const { heading, sinceReturn } = changeWords(useOrganisationWords(), request);
+  const since = sinceReturn(useEmployee().id);
+  if (!since) return null;
 
-  const commented = unique([own ?? returned, returned]).filter(({ comment }) => comment);
-  const since =
-    own?.action === 'approve' ? 'sinceApproval' : own && own !== returned ? 'sinceOwnReturn' : 'title';
-  const lines = request.type === 'expense' ? request.lines : [];
+  const commented = since.decisions.filter(({ comment }) => comment);
   const groups = [...groupBy(request.changes, (change) => ('line' in change ? change.line.id : '')).values()];
 
   function headingOf(change: Change | undefined): ReactNode {
     if (!change || !('line' in change)) return null;
-    return (
-      <Text variant="label">
-        {[lineNumbers([change.line.id], lines), lineTitle(change.line)].filter(Boolean).join(' · ')}
-      </Text>
-    );
+    return <Text variant="label">{heading(change)}</Text>;
   }
 
   return (
-    <Section title={t(`changes.${since}`)}>
+    <Section title={since.title}>
       {commented.map(({ id, action, actorName, comment }) => (
         <Quote
           key={id}

@@ -19,6 +19,7 @@ import { Facts } from './Facts';
 import { Findings } from './Findings';
 import { Itinerary } from './Itinerary';
 import { Lines } from './Lines';
+import { PdfButton } from './PdfButton';
 import { Section } from './Section';
 import { Spending } from './Spending';
 import { Summary } from './Summary';
@@ -72,6 +73,7 @@ export const RequestBody = memo(function RequestBody({ request }: { request: Any
           <RouteSteps type={request.type} steps={request.route} />
         </Section>
       )}
+      <PdfButton request={request} />
     </>
   );
 });

@@ -5,7 +5,7 @@ import { limits } from '@expense-approval/core/limits';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { fileTooLarge } from '../../services/files/content';
+import { extensionOf, fileTooLarge } from '../../services/files/content';
 import { storeFile } from '../../services/files/files';
 import { type OpenFile, openFile } from '../../services/files/open-file';
 import { findReading } from '../../services/files/readings';
@@ -28,7 +28,7 @@ function headersFor(id: string, { mime, tag }: OpenFile): Record<string, string>
   const disposition = mime === 'application/pdf' || mime.startsWith('image/') ? 'inline' : 'attachment';
   return {
     'content-security-policy': `default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'; ${confinement}`,
-    'content-disposition': `${disposition}; filename="${id}.${mime.split('/')[1]}"`,
+    'content-disposition': `${disposition}; filename="${id}.${extensionOf(mime)}"`,
     // Kept only by the reader's own browser, which must ask again, as whoever is then signed in, before each use.
     'cache-control': 'private, no-cache',
     etag: `"${tag}"`,

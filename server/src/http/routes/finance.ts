@@ -26,15 +26,19 @@ import {
 import { listPayables } from '../../services/finance/payables';
 import { listRegister, registerChoices } from '../../services/finance/register';
 import { openRegisterFile } from '../../services/finance/register-file';
+import { openBatchZip } from '../../services/printing/batch-zip';
 import type { Routes } from '../routing';
 import { downloadSchema, sendDownload } from '../send-download';
+import { printedLanguage } from './printing';
 
-const mimes: Record<SpreadsheetFormat, string> = {
+const mimes: Record<SpreadsheetFormat | 'zip', string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv; charset=utf-8',
+  zip: 'application/zip',
 };
-const download = { produces: Object.values(mimes), response: { 200: downloadSchema } };
+const download = { produces: [mimes.xlsx, mimes.csv], response: { 200: downloadSchema } };
 const format = filter(z.enum(spreadsheetFormats)).describe('Without it, xlsx');
+const batchFormat = filter(z.enum([...spreadsheetFormats, 'zip'])).describe('Without it, xlsx');
 const params = z.object({ number: batchNumberSchema });
 
 export const financeRoutes: Routes = (app, { backend }, done) => {
@@ -72,7 +76,7 @@ export const financeRoutes: Routes = (app, { backend }, done) => {
     },
     async ({ actor, query: { format: asked = 'xlsx', ...criteria } }, reply) => {
       const content = await openRegisterFile(backend, actor, criteria, asked);
-      return sendDownload(reply, { name: `register.${asked}`, mime: mimes[asked], content });
+      return sendDownload(reply, backend.log, { name: `register.${asked}`, mime: mimes[asked], content });
     },
   );
 
@@ -114,15 +118,23 @@ export const financeRoutes: Routes = (app, { backend }, done) => {
     '/batches/:number/file',
     {
       schema: {
-        summary: 'The same file as `export claims --batch`',
+        summary:
+          'The same file as `export claims --batch`, or a zip of it with its claims’ PDFs and receipts',
         params,
-        querystring: z.strictObject({ format }),
+        querystring: z.strictObject({ format: batchFormat, language: printedLanguage }),
         ...download,
+        produces: Object.values(mimes),
       },
     },
-    async ({ actor, params: { number }, query: { format: asked = 'xlsx' } }, reply) => {
-      const content = await openBatchFile(backend, actor, { batch: number, format: asked });
-      return sendDownload(reply, { name: `batch-${number}.${asked}`, mime: mimes[asked], content });
+    async ({ actor, params: { number }, query: { format: asked = 'xlsx', language } }, reply) => {
+      const content = await (asked === 'zip'
+        ? openBatchZip(backend, actor, { batch: number, language })
+        : openBatchFile(backend, actor, { batch: number, format: asked }));
+      return sendDownload(reply, backend.log, {
+        name: `batch-${number}.${asked}`,
+        mime: mimes[asked],
+        content,
+      });
     },
   );
 

@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-let font: Buffer | undefined;
+type Weight = 'Regular' | 'Bold';
+
+const fonts: Partial<Record<Weight, Buffer>> = {};
 
 /** Noto Sans, which has Latin letters too. A server need have no fonts of its own. */
-export function chineseFont(): Buffer {
+export function chineseFont(weight: Weight = 'Regular'): Buffer {
   const entry = createRequire(import.meta.url).resolve('@embedpdf/fonts-sc');
-  return (font ??= readFileSync(join(entry, '../../fonts/NotoSansHans-Regular.otf')));
+  return (fonts[weight] ??= readFileSync(join(entry, `../../fonts/NotoSansHans-${weight}.otf`)));
 }

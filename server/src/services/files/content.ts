@@ -63,6 +63,11 @@ export function isPicture(mime: string): boolean {
   return imageTypes.includes(mime);
 }
 
+/** For each type that is accepted, its subtype is an extension that systems know. */
+export function extensionOf(mime: string): string {
+  return mime.slice(mime.indexOf('/') + 1);
+}
+
 /** What the bytes may be. Opening them settles it. */
 function documentTypeOf(detected: string, bytes: Buffer): string | undefined {
   if (detected === 'application/zip') return documentTypes.ofd;

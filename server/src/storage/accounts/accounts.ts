@@ -26,6 +26,15 @@ export interface Account {
   language: Language | null;
 }
 
+/** Null until they have chosen one. */
+export async function selectLanguage({ orm }: Connection, employeeId: string): Promise<Language | null> {
+  const [account] = await orm
+    .select({ language: accounts.language })
+    .from(accounts)
+    .where(eq(accounts.employeeId, employeeId));
+  return account?.language ?? null;
+}
+
 /** Unscoped, because an email is all that sign-in knows. */
 export async function selectActiveAccount({ orm }: Connection, email: string): Promise<Account | undefined> {
   const [account] = await orm

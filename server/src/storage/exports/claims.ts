@@ -1,7 +1,7 @@
 import type { Reduction } from '@expense-approval/core/contracts/approving';
 import type { Finding, Notice } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { revisionOf } from '../directory';
 import { type BatchedReceipts, payables } from '../schema/batches';
@@ -55,4 +55,13 @@ export async function selectBatchPage(
     join ${rounds} submitted on submitted.request_id = page.id and submitted.round = page.round`);
   // Here, and not in a sort that would carry every document through the database's memory.
   return rows.sort((a, b) => a.serial - b.serial);
+}
+
+export async function selectClaimIdsOfBatch({ orm, orgId }: Scope, batch: number): Promise<string[]> {
+  const claims = await orm
+    .select({ id: payables.claimId })
+    .from(payables)
+    .where(and(eq(payables.orgId, orgId), eq(payables.batch, batch)))
+    .orderBy(payables.serial);
+  return claims.map(({ id }) => id);
 }

@@ -1,0 +1,41 @@
+import { defineTexts } from './define';
+
+/** What a printed trip or claim says beyond its detail on screen. */
+export const printing = defineTexts({
+  en: {
+    button: 'Save as PDF',
+    applicant: 'Applicant',
+    department: 'Department',
+    position: 'No.',
+    otherFiles: 'Files were added or removed',
+    notices: 'Notices',
+    spent: 'Spent',
+    allowance: 'Allowance',
+    standard: 'Standard',
+    time: 'Time',
+    event: 'Event',
+    receipt: 'Receipt %{position}',
+    receiptPage: 'Receipt %{position}, page %{page} of %{pages}',
+    attached: 'Attached: %{receipts}',
+    notShown: 'This file can’t be shown. Open its original in the app.',
+    footer: 'Printed for %{name} on %{moment} (%{zone})',
+  },
+  zh: {
+    button: '保存为 PDF',
+    applicant: '申请人',
+    department: '部门',
+    position: '序号',
+    otherFiles: '文件有增减',
+    notices: '提示',
+    spent: '已支出',
+    allowance: '额度',
+    standard: '标准',
+    time: '时间',
+    event: '事项',
+    receipt: '票据 %{position}',
+    receiptPage: '票据 %{position}（第 %{page} 页，共 %{pages} 页）',
+    attached: '附：%{receipts}',
+    notShown: '无法显示该文件，请在应用中打开原件。',
+    footer: '%{name} 打印于 %{moment}（%{zone}）',
+  },
+});

@@ -1,0 +1,67 @@
+import type { Allowance, TripSpending } from '@expense-approval/core/contracts/assessment';
+import type { AnyRequest, Trip } from '@expense-approval/core/contracts/requests';
+import { headlineWords } from '@expense-approval/core/wording/headlines';
+import { describeLimits, describeStops } from '@expense-approval/core/wording/trips';
+import type { OrganisationWords } from '@expense-approval/core/wording/words';
+import type { Table } from '../../printing/printout';
+import { body, inOneLine, note, strong } from './cells';
+
+const amountColumn = { width: 108, align: 'right' } as const;
+
+export function itineraryTable(words: OrganisationWords, trip: Trip): Table {
+  return {
+    title: words.t('stops.itinerary'),
+    columns: [{ width: 120 }, { width: 150 }, {}],
+    rows: describeStops(words, trip).map(({ place, dates, notes }) => [
+      strong(place),
+      body(dates),
+      note(notes),
+    ]),
+  };
+}
+
+function allowanceTable(words: OrganisationWords, allowances: readonly Allowance[]): Table {
+  const { t, baseMoney } = words;
+  return {
+    title: t('requests.detail.allowances'),
+    columns: [
+      { heading: t('requests.fields.category'), width: 120 },
+      { heading: t('printing.standard') },
+      { heading: t('printing.allowance'), ...amountColumn },
+    ],
+    rows: allowances.map((allowance) => [
+      body(t(`vocabulary.category.${allowance.category}`)),
+      body(describeLimits(words, allowance)),
+      body(baseMoney(allowance.allowance)),
+    ]),
+  };
+}
+
+function spendingTable(words: OrganisationWords, trip: TripSpending): Table {
+  const { t, baseMoney } = words;
+  const { subject, dates } = headlineWords(words);
+  return {
+    title: inOneLine(t('requests.detail.spending'), trip.number, dates(trip), subject(trip)),
+    columns: [
+      { heading: t('requests.fields.category') },
+      { heading: t('printing.allowance'), ...amountColumn },
+      { heading: t('printing.spent'), ...amountColumn },
+    ],
+    rows: [
+      ...trip.categories.map(({ category, allowance, spent }) => [
+        body(t(`vocabulary.category.${category}`)),
+        allowance === null ? note(t('findings.noStandard')) : body(baseMoney(allowance)),
+        body(baseMoney(spent)),
+      ]),
+      [t('findings.bar.estimate'), baseMoney(trip.estimate), baseMoney(trip.spent)].map((text) =>
+        strong(text),
+      ),
+    ],
+  };
+}
+
+/** What the trips that a request is about allow, and what has been spent on them by today. */
+export function budgetTables(words: OrganisationWords, request: AnyRequest): Table[] {
+  if (request.spending.length > 0) return request.spending.map((trip) => spendingTable(words, trip));
+  return request.replacedById ? [] : [allowanceTable(words, request.allowances)];
+}

@@ -53,7 +53,7 @@ const english = {
     entertainment: 'entertainment',
   },
   reduction: (line: number, category: string, from: string, to: string) =>
-    `Line ${line}, ${category}, was reduced from ${from} to ${to}:`,
+    `Expense ${line} (${category}) was reduced from ${from} to ${to}:`,
   whyVoided: 'Why:',
   open: 'Open it:',
 };

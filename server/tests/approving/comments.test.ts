@@ -151,6 +151,18 @@ describe('the other side is told', () => {
     expect(await counts()).toEqual([1, 2, 2]);
   });
 
+  test('finance, who can ask about a claim before its step but not about leave', async ({
+    company,
+    employee,
+    finance,
+  }) => {
+    const claim = await employee.submitClaim();
+    await comment(finance, claim);
+    await comment(employee, claim, 'Two buyers');
+    expect(await commentMail(company, 'finance')).toHaveLength(1);
+    expect(outcome(await tryToComment(finance, await employee.submitLeave(), 'Why?'))).toBe('404 notFound');
+  });
+
   test('whoever returned it', async ({ company, employee, manager }) => {
     await comment(
       employee,

@@ -87,7 +87,7 @@ test('the applicant’s mail says what was claimed, what was approved and why', 
   const text = mail.text.replaceAll('\u00a0', ' ');
   expect(text).toContain('Claimed: CNY 1,396.00\nApproved: CNY 1,096.00');
   expect(text).toContain(
-    'Line 1, hotel, was reduced from CNY 1,300.00 to CNY 1,000.00:\n> Above the standard',
+    'Expense 1 (hotel) was reduced from CNY 1,300.00 to CNY 1,000.00:\n> Above the standard',
   );
   expect(text).toContain('申报金额：CNY 1,396.00\n核准金额：CNY 1,096.00');
 });

@@ -139,10 +139,9 @@ describe('the other side is told', () => {
     employee,
     manager,
   }) => {
-    const counts = () =>
-      Promise.all(
-        ['manager', 'finance', 'finance2'].map(async (who) => (await commentMail(company, who)).length),
-      );
+    // One after another, since a second call would not wait for the mail that the first is delivering.
+    const count = async (who) => (await commentMail(company, who)).length;
+    const counts = async () => [await count('manager'), await count('finance'), await count('finance2')];
     const claim = await manager.act(await employee.submitClaim(), 'approve');
     await comment(employee, claim, 'The hotel has sent a new invoice');
     expect(await counts()).toEqual([0, 1, 1]);

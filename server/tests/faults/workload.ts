@@ -112,7 +112,7 @@ export class Workload {
       method,
       path,
       key: chance.uuid(),
-      patient: by.id !== request.employeeId && !isApproverOf(request, by),
+      patient: name !== 'save' && by.id !== request.employeeId && !isApproverOf(request, by),
       body: { ...body, version: request.version },
     } as const;
     const { status, answer } = await this.network.write(name, call, chance);

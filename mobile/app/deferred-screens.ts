@@ -11,6 +11,9 @@ import DashboardDetail from './dashboards/detail';
 import DashboardLibrary from './dashboards/library';
 import DashboardList from './dashboards/list';
 import DashboardPreview from './dashboards/preview';
+import FinanceBatch from './finance/batch';
+import FinanceDetail from './finance/detail';
+import Finance from './finance/overview';
 import LeaveDetail from './leave-requests/detail';
 import LeaveForm from './leave-requests/form';
 import LeaveList from './leave-requests/list';
@@ -44,5 +47,8 @@ export const deferredScreens: Record<DeferredName, ComponentType> = {
   DashboardArrange,
   DashboardLibrary,
   DashboardPreview,
+  Finance,
+  FinanceBatch,
+  FinanceDetail,
   NotFound,
 };

@@ -33,6 +33,9 @@ const screens = {
   DashboardArrange: 'dashboards/arrange',
   DashboardLibrary: 'dashboards/library',
   DashboardPreview: 'dashboards/preview',
+  Finance: 'finance',
+  FinanceBatch: 'finance/batches/:number',
+  FinanceDetail: 'finance/:kind/:id',
   NotFound: '*',
 } satisfies Required<NonNullable<LinkingOptions<ScreenParams>['config']>['screens']>;
 

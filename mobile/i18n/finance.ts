@@ -27,7 +27,8 @@ export const finance = defineTexts({
       obstacle: {
         held: 'Held since the restore',
         lateNotice: 'A receipt warning came after approval. It joins a batch only if you choose it.',
-        alreadyPaid: 'An expense may have been paid before the restore. It joins a batch only if you choose it.',
+        alreadyPaid:
+          'An expense may have been paid before the restore. It joins a batch only if you choose it.',
       },
       held: { one: '1 claim is held', other: '%{count} claims are held' },
       heldHint:
@@ -44,7 +45,8 @@ export const finance = defineTexts({
         other: '%{count} claims with a warning are left out.',
       },
       flagged: 'No approver saw the warning on %{numbers}.',
-      movedOn: 'No batch was made: these claims have changed, or a colleague has just batched them. Check the list again.',
+      movedOn:
+        'No batch was made: these claims have changed, or a colleague has just batched them. Check the list again.',
     },
     batch: {
       title: 'Batch %{number}',
@@ -55,11 +57,14 @@ export const finance = defineTexts({
       unpaid: 'Not paid yet',
       xlsx: 'Workbook',
       zip: 'Zip with receipts',
-      noFile: 'This batch was made after the backup that the data was restored from, so only its own file has all of it.',
+      noFile:
+        'This batch was made after the backup that the data was restored from, so only its own file has all of it.',
       mayBePaid: 'It may have been paid already',
-      mayBePaidHint: 'It was unpaid in the backup of %{when}, from which the data was restored. Check with the bank before you pay it.',
+      mayBePaidHint:
+        'It was unpaid in the backup of %{when}, from which the data was restored. Check with the bank before you pay it.',
       leftOut: 'Left out: %{numbers}',
-      leftOutHint: 'A warning came after approval. Check each under To pay, then choose it for a batch or mark it not to be paid.',
+      leftOutHint:
+        'A warning came after approval. Check each under To pay, then choose it for a batch or mark it not to be paid.',
     },
     paid: {
       mark: 'Mark as paid',
@@ -106,7 +111,13 @@ export const finance = defineTexts({
       byDepartment: { expense: 'Claims by department', trip: 'Trips by department' },
       byCategory: 'Claims by category',
       download: 'Download',
-      column: { number: 'Number', applicant: 'Applicant', title: 'Title', status: 'Status', amount: 'Amount' },
+      column: {
+        number: 'Number',
+        applicant: 'Applicant',
+        title: 'Title',
+        status: 'Status',
+        amount: 'Amount',
+      },
       empty: 'Nothing submitted yet',
       emptyHint: 'Every trip and claim shows here once it is submitted.',
     },
@@ -137,7 +148,8 @@ export const finance = defineTexts({
         alreadyPaid: '有一笔费用可能在数据恢复前已支付，需单独勾选才会进入批次。',
       },
       held: '%{count} 张报销单暂停支付',
-      heldHint: '数据已从 %{when} 的备份恢复，此后可能已有报销单支付。请把此后生成的付款表交给管理员，或告知没有生成过。',
+      heldHint:
+        '数据已从 %{when} 的备份恢复，此后可能已有报销单支付。请把此后生成的付款表交给管理员，或告知没有生成过。',
       chosen: '已选 %{tally}',
       clear: '清除',
       batchAll: '全部生成批次',

@@ -9,6 +9,7 @@ import { comments, reducing, together } from './approving';
 import { away } from './away';
 import { dashboards } from './dashboards';
 import { faults } from './faults';
+import { finance } from './finance';
 import { forms } from './forms';
 import { home } from './home';
 import { payslips } from './payslips';
@@ -24,6 +25,7 @@ export const areas = {
   away,
   dashboards,
   faults,
+  finance,
   forms,
   home,
   payslips,

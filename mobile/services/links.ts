@@ -39,6 +39,10 @@ export type ScreenParams = {
   DashboardArrange: { id: string };
   DashboardLibrary: { id: string };
   DashboardPreview: { id: string; code: string };
+  Finance: { tab?: string } | undefined;
+  /** `leftOut` names the claims that were passed over, on a batch that has just been made. */
+  FinanceBatch: { number: string; leftOut?: string };
+  FinanceDetail: { kind: string; id: string };
   NotFound: undefined;
 };
 
@@ -78,6 +82,18 @@ export function reviewLink({ type, id }: RequestRef, only?: RequestType | null, 
 
 export function dashboardLink(id: string): Link {
   return { screen: 'DashboardDetail', params: { id } };
+}
+
+export function financeLink(tab: 'batches' | 'register'): Link {
+  return { screen: 'Finance', params: { tab } };
+}
+
+export function batchLink(number: number, leftOut?: string): Link {
+  return { screen: 'FinanceBatch', params: { number: String(number), ...(leftOut && { leftOut }) } };
+}
+
+export function financeDetailLink({ type, id }: RequestRef): Link {
+  return { screen: 'FinanceDetail', params: { kind: requestPaths[type], id } };
 }
 
 /** In the API, as is `requestPath`. */

@@ -30,12 +30,12 @@ export const registerFilterSchema = z.strictObject({
   to: filter(daySchema),
   q: filter(textSchema(limits.title)),
 });
-export type RegisterFilter = z.infer<typeof registerFilterSchema>;
+export type RegisterFilter = Partial<z.infer<typeof registerFilterSchema>>;
 
 export const pageQuerySchema = z.strictObject({ cursor: filter(textSchema(limits.text)) });
 
 export const registerQuerySchema = registerFilterSchema.extend(pageQuerySchema.shape);
-export type RegisterQuery = z.infer<typeof registerQuerySchema>;
+export type RegisterQuery = Partial<z.infer<typeof registerQuerySchema>>;
 
 const tally = { count: z.number(), total: z.number() };
 const byTypeSchema = z.record(z.enum(registerTypes), z.object(tally));

@@ -55,7 +55,7 @@ export function requestFacts(organisation: OrganisationWords, request: AnyReques
     ];
   }
 
-  const { type, status, submittedAt, exportedAt, paidOn, voidedAt } = request;
+  const { type, submittedAt, exportedAt, paidOn } = request;
   const facts: Fact[] = [
     ...(type === 'trip'
       ? tripFacts(request)
@@ -64,13 +64,7 @@ export function requestFacts(organisation: OrganisationWords, request: AnyReques
         : fields(request, 'tripId', 'cityId', 'costCentre')),
     [t('requests.detail.submittedAt'), submittedAt && formatMoment(submittedAt)],
   ];
-  // After a restore, a claim that is still pending may be known to have been paid.
-  if (type === 'expense' && ((status === 'approved' && !voidedAt) || exportedAt)) {
-    facts.push([
-      t('requests.detail.exportedAt'),
-      exportedAt ? formatMoment(exportedAt) : t('requests.detail.notExported'),
-    ]);
-  }
+  if (exportedAt) facts.push([t('requests.detail.exportedAt'), formatMoment(exportedAt)]);
   if (paidOn) facts.push([t('payment.paidOn'), formatDay(paidOn)]);
   return facts.filter(([, value]) => value);
 }

@@ -6,5 +6,11 @@ import { useMe } from '@/hooks/account/useMe';
 export default function ClaimListScreen(): ReactNode {
   const me = useMe();
   const owed = me.data?.owed;
-  return <RequestList type="expense" intro={owed?.count ? <OwedCard {...owed} /> : undefined} refreshIntro={me.refetch} />;
+  return (
+    <RequestList
+      type="expense"
+      intro={owed?.count ? <OwedCard {...owed} /> : undefined}
+      refreshIntro={me.refetch}
+    />
+  );
 }

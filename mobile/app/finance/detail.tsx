@@ -53,5 +53,9 @@ function RegisteredRequest({ type, id }: { type: RegisterType; id: string }): Re
 export default function FinanceDetailScreen(): ReactNode {
   const { kind, id } = useParams<'FinanceDetail'>();
   const type = registerTypes.find((known) => requestPaths[known] === kind);
-  return type ? <RegisteredRequest key={id} type={type} id={id} /> : <Redirect to={financeLink('register')} />;
+  return type ? (
+    <RegisteredRequest key={id} type={type} id={id} />
+  ) : (
+    <Redirect to={financeLink('register')} />
+  );
 }

@@ -41,6 +41,12 @@ export function TotalCard({ children, ...line }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   shrink: { flexShrink: 1, maxWidth: '100%' },
 });

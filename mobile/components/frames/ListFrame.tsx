@@ -37,6 +37,8 @@ interface Props<Item> extends BackProps {
   renderItem(item: Item, index: number): ReactElement;
   /** Shown once the query has answered with nothing. */
   empty: ReactElement;
+  /** Its items touch each other, as rows do. */
+  isTable?: boolean;
   /** The action bar's content. */
   actions?: ReactNode;
 }
@@ -53,6 +55,7 @@ export function ListFrame<Item>({
   renderItem,
   empty,
   actions,
+  isTable,
   ...header
 }: Props<Item>): ReactNode {
   const { t } = useI18n();
@@ -88,7 +91,7 @@ export function ListFrame<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
-        contentContainerStyle={[contentStyle, width]}
+        contentContainerStyle={[contentStyle, width, isTable && styles.table]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh.control}
         onEndReached={query.error ? undefined : loadMore}
@@ -119,5 +122,6 @@ export function ListFrame<Item>({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.xs },
   filters: { gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  table: { gap: 0 },
   intro: { gap: space.md },
 });

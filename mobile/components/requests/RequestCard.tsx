@@ -23,7 +23,7 @@ interface Labels {
 
 const questionTones = { toAnswer: 'warning', open: 'neutral', answered: 'success' } as const;
 
-export const paymentTones = {
+const paymentTones = {
   waiting: 'neutral',
   batched: 'info',
   paid: 'success',

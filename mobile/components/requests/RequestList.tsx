@@ -25,7 +25,7 @@ const draftMarks = [
 ] as const satisfies { mark: keyof DraftRow; icon: string; color: string }[];
 
 const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
-  const { t, formatMomentDay } = useI18n();
+  const { t, formatDay, formatMomentDay } = useI18n();
   const words = useHeadlineWords();
   const router = useRouter();
   const { type, id, status, sent, draft } = row;
@@ -34,6 +34,7 @@ const ListRow = memo(function ListRow({ row }: { row: RequestRow }): ReactNode {
   function lastTouched(): string {
     if (draft) return t('requests.list.edited', { day: formatMomentDay(draft.editedAt) });
     if (!sent) return '';
+    if (sent.paidOn) return t('payment.paidNote', { day: formatDay(sent.paidOn) });
     const day = formatMomentDay(sent.submittedAt ?? sent.createdAt);
     return t(sent.submittedAt ? 'requests.list.submitted' : 'requests.list.created', { day });
   }

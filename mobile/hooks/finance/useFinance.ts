@@ -27,11 +27,16 @@ const financeKey = ['finance'] as const;
 
 type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-function usePages<Page extends { nextCursor: string | null }>(path: string, query: Query, poll: boolean): Pages<Page> {
+function usePages<Page extends { nextCursor: string | null }>(
+  path: string,
+  query: Query,
+  poll: boolean,
+): Pages<Page> {
   const inView = useIsFocused();
   return useInfiniteQuery({
     queryKey: [...financeKey, path, query],
-    queryFn: ({ pageParam: cursor, signal }) => callApi<Page>('GET', path, { query: { ...query, cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callApi<Page>('GET', path, { query: { ...query, cursor }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: poll && inView && pollMs,
@@ -76,7 +81,9 @@ export function useBatch(number: string): UseQueryResult<Batch> {
 }
 
 /** A refusal, too, means that what is shown is out of date. */
-function useBatchChange<Answer extends Batch, Body extends object>(path: string): UseMutationResult<Answer, Error, Body> {
+function useBatchChange<Answer extends Batch, Body extends object>(
+  path: string,
+): UseMutationResult<Answer, Error, Body> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: (body: Body) => callApi<Answer>('POST', path, { body }),

@@ -47,7 +47,7 @@ export function useRequestList(
 }
 
 interface VersionedInput extends Pick<ApprovalOptions, 'reductions'> {
-  action: Exclude<Action, 'submit'> | 'dismiss' | 'cancel';
+  action: Exclude<Action, 'submit'> | 'dismiss' | 'cancel' | 'void';
   /** The version that the user was looking at, which need not be the latest that this device knows. */
   version: number;
   comment?: string;

@@ -51,11 +51,23 @@ export function BatchList({ tabs }: { tabs: ReactNode }): ReactNode {
       items={itemsOf(query)}
       keyOf={({ number }) => String(number)}
       renderItem={(batch) => <BatchCard batch={batch} />}
-      empty={<EmptyState icon="folder-outline" title={t('finance.batch.none')} message={t('finance.batch.noneHint')} />}
+      empty={
+        <EmptyState
+          icon="folder-outline"
+          title={t('finance.batch.none')}
+          message={t('finance.batch.noneHint')}
+        />
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 });

@@ -13,12 +13,16 @@ import { TotalCard } from '../TotalCard';
 export function BatchPill({ batch: { state, paidOn } }: { batch: Batch }): ReactNode {
   const { t, formatDay } = useI18n();
   if (paidOn) return <Pill tone="success" label={t('payment.paidNote', { day: formatDay(paidOn) })} />;
-  return state === 'unpaid' ? <Pill tone="info" label={t('finance.batch.unpaid')} /> : <Pill label={t('payment.state.exported')} />;
+  return state === 'unpaid' ? (
+    <Pill tone="info" label={t('finance.batch.unpaid')} />
+  ) : (
+    <Pill label={t('payment.state.exported')} />
+  );
 }
 
 /** `leftOut` names the claims that were passed over when it was made. */
 export function BatchSummary({ batch, leftOut }: { batch: Batch; leftOut?: string }): ReactNode {
-  const { t, formatMoment } = useI18n();
+  const { t, language, formatMoment } = useI18n();
   const { number, count, total, madeAt, reference, mayBePaidSince } = batch;
   return (
     <>
@@ -30,7 +34,11 @@ export function BatchSummary({ batch, leftOut }: { batch: Batch; leftOut?: strin
         />
       )}
       {leftOut ? (
-        <Banner tone="info" title={t('finance.batch.leftOut', { numbers: leftOut })} message={t('finance.batch.leftOutHint')} />
+        <Banner
+          tone="info"
+          title={t('finance.batch.leftOut', { numbers: leftOut })}
+          message={t('finance.batch.leftOutHint')}
+        />
       ) : null}
       <TotalCard
         title={t('finance.count.expense', { count })}
@@ -47,7 +55,7 @@ export function BatchSummary({ batch, leftOut }: { batch: Batch; leftOut?: strin
                 variant="secondary"
                 label={t(`finance.batch.${format}`)}
                 path={`${batchPath(number)}/file`}
-                query={{ format }}
+                query={{ format, language }}
                 name={`batch-${number}.${format}`}
               />
             ))}

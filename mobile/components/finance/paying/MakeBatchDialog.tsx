@@ -55,11 +55,17 @@ export function MakeBatchDialog({ plan, onClose }: { plan: BatchPlan; onClose():
       onConfirm={confirm}
       onCancel={onClose}
     >
-      {plan.leftOut > 0 && <Banner tone="info" message={t('finance.pay.willLeaveOut', { count: plan.leftOut })} />}
+      {plan.leftOut > 0 && (
+        <Banner tone="info" message={t('finance.pay.willLeaveOut', { count: plan.leftOut })} />
+      )}
       {plan.flagged.length > 0 && (
         <Banner tone="warning" message={t('finance.pay.flagged', { numbers: someOf(plan.flagged) })} />
       )}
-      {isConflict(error) ? <Banner tone="error" message={t('finance.pay.movedOn')} /> : <ErrorBanner error={error} />}
+      {isConflict(error) ? (
+        <Banner tone="error" message={t('finance.pay.movedOn')} />
+      ) : (
+        <ErrorBanner error={error} />
+      )}
     </ConfirmDialog>
   );
 }

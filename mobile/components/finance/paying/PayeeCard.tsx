@@ -18,7 +18,12 @@ interface Choosing {
   onChoose(ids: string[], isChosen: boolean): void;
 }
 
-function ChooseBox({ label, ids, chosenIds, onChoose }: Choosing & { label: string; ids: string[] }): ReactNode {
+function ChooseBox({
+  label,
+  ids,
+  chosenIds,
+  onChoose,
+}: Choosing & { label: string; ids: string[] }): ReactNode {
   const checked = ids.length > 0 && ids.every((id) => chosenIds.has(id));
   return (
     <Tappable
@@ -39,7 +44,15 @@ function ChooseBox({ label, ids, chosenIds, onChoose }: Choosing & { label: stri
   );
 }
 
-function Amount({ title, total, variant }: { title: string; total: number; variant: 'cardTitle' | 'body' }): ReactNode {
+function Amount({
+  title,
+  total,
+  variant,
+}: {
+  title: string;
+  total: number;
+  variant: 'cardTitle' | 'body';
+}): ReactNode {
   const money = useBaseMoney();
   return (
     <View style={styles.spread}>
@@ -79,7 +92,11 @@ export function PayeeCard({ payee, ...choosing }: Choosing & { payee: Payee }): 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <ChooseBox label={name} ids={claims.flatMap(({ id, obstacle }) => (obstacle ? [] : id))} {...choosing} />
+        <ChooseBox
+          label={name}
+          ids={claims.flatMap(({ id, obstacle }) => (obstacle ? [] : id))}
+          {...choosing}
+        />
         <View style={styles.words}>
           <Amount variant="cardTitle" title={name} total={total} />
           <Text variant="meta" color="secondary">{`${code} · ${department}`}</Text>

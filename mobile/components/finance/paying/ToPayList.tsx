@@ -41,7 +41,9 @@ export function ToPayList({ tabs }: { tabs: ReactNode }): ReactNode {
   const plan = waiting?.count ? planOf(chosen, waiting) : null;
 
   function choose(ids: string[], isChosen: boolean): void {
-    setChosenIds(new Set(isChosen ? [...chosenIds, ...ids] : [...chosenIds].filter((id) => !ids.includes(id))));
+    setChosenIds(
+      new Set(isChosen ? [...chosenIds, ...ids] : [...chosenIds].filter((id) => !ids.includes(id))),
+    );
   }
 
   const intro = waiting && plan && (
@@ -70,7 +72,11 @@ export function ToPayList({ tabs }: { tabs: ReactNode }): ReactNode {
       )}
       <ButtonRow>
         {chosen.length > 0 && (
-          <Button variant="secondary" label={t('finance.pay.clear')} onPress={() => setChosenIds(new Set())} />
+          <Button
+            variant="secondary"
+            label={t('finance.pay.clear')}
+            onPress={() => setChosenIds(new Set())}
+          />
         )}
         <Button
           label={t(chosen.length > 0 ? 'finance.pay.batchChosen' : 'finance.pay.batchAll')}
@@ -92,7 +98,13 @@ export function ToPayList({ tabs }: { tabs: ReactNode }): ReactNode {
         items={payees}
         keyOf={({ id }) => id}
         renderItem={(payee) => <PayeeCard payee={payee} chosenIds={chosenIds} onChoose={choose} />}
-        empty={<EmptyState icon="check-circle-outline" title={t('finance.pay.empty')} message={t('finance.pay.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="check-circle-outline"
+            title={t('finance.pay.empty')}
+            message={t('finance.pay.emptyHint')}
+          />
+        }
       />
       {asked && <MakeBatchDialog plan={asked} onClose={() => setAsked(null)} />}
     </>

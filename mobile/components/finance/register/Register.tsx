@@ -82,7 +82,11 @@ export function Register({ tabs, filter, onChange }: FilterProps & { tabs: React
         Object.values(asked).some(Boolean) ? (
           <NoMatches title={t('requests.list.noMatches')} onClear={() => onChange({})} />
         ) : (
-          <EmptyState icon="file-document-outline" title={t('finance.register.empty')} message={t('finance.register.emptyHint')} />
+          <EmptyState
+            icon="file-document-outline"
+            title={t('finance.register.empty')}
+            message={t('finance.register.emptyHint')}
+          />
         )
       }
     />
@@ -90,7 +94,13 @@ export function Register({ tabs, filter, onChange }: FilterProps & { tabs: React
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   toggle: { marginLeft: 'auto' },
 });

@@ -50,11 +50,16 @@ export function RegisterFilters({ filter, onChange }: FilterProps): ReactNode {
   }
 
   const flags = registerFlags.map((value) => ({ value, label: t(`finance.flags.${value}`) }));
-  const payments = (['false', 'true'] as const).map((value) => ({ value, label: t(`finance.register.paid.${value}`) }));
+  const payments = (['false', 'true'] as const).map((value) => ({
+    value,
+    label: t(`finance.register.paid.${value}`),
+  }));
   const people = choices?.employees.map(({ id, name, code }) => ({ value: id, label: name, detail: code }));
   const departments = choices?.departments.map(({ id, name }) => ({ value: id, label: name }));
   const costCentres = choices?.costCentres.map((value) => ({ value, label: value }));
-  const sent = statuses.filter((status) => status !== 'draft').map((value) => ({ value, label: t(`vocabulary.status.${value}`) }));
+  const sent = statuses
+    .filter((status) => status !== 'draft')
+    .map((value) => ({ value, label: t(`vocabulary.status.${value}`) }));
 
   return (
     <Card>
@@ -73,7 +78,9 @@ export function RegisterFilters({ filter, onChange }: FilterProps): ReactNode {
             label={t(`finance.register.by.${name}`)}
             value={filter[name] ?? null}
             openAt={from}
-            error={name === 'to' && from && to && to < from ? describeFault({ code: 'endBeforeStart' }) : undefined}
+            error={
+              name === 'to' && from && to && to < from ? describeFault({ code: 'endBeforeStart' }) : undefined
+            }
             onChange={(day) => onChange({ ...filter, [name]: day ?? undefined })}
           />
         ))}

@@ -29,7 +29,15 @@ export function RegisterHeadings(): ReactNode {
   );
 }
 
-function Cell({ column, text, note }: { column: (typeof columnNames)[number]; text: string; note: string }): ReactNode {
+function Cell({
+  column,
+  text,
+  note,
+}: {
+  column: (typeof columnNames)[number];
+  text: string;
+  note: string;
+}): ReactNode {
   return (
     <View style={styles[column]}>
       <Text variant="small" numberOfLines={1}>
@@ -59,7 +67,17 @@ export const RegisterRow = memo(function RegisterRow({ item }: { item: RegisterI
   const labels = { status, overStandard, receiptNotices, facts: item };
 
   if (!isDesk)
-    return <RequestCard title={applicant.name} quantity={amount} subtitle={about} number={number} date={day} onPress={open} {...labels} />;
+    return (
+      <RequestCard
+        title={applicant.name}
+        quantity={amount}
+        subtitle={about}
+        number={number}
+        date={day}
+        onPress={open}
+        {...labels}
+      />
+    );
   const charged = [item.costCentres.join(', '), batch && t('finance.batch.title', { number: batch })];
   return (
     <Tappable style={styles.row} onPress={open}>

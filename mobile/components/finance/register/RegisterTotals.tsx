@@ -1,4 +1,8 @@
-import { type RegisterFilter, type RegisterPage, registerTypes } from '@expense-approval/core/contracts/finance';
+import {
+  type RegisterFilter,
+  type RegisterPage,
+  registerTypes,
+} from '@expense-approval/core/contracts/finance';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';
@@ -14,7 +18,13 @@ import { useI18n } from '@/hooks/wording/useI18n';
 import { DownloadButton } from '../DownloadButton';
 import { TotalLine } from '../TotalCard';
 
-function SubtotalCard({ title, rows }: { title: string; rows: { name: string; total: number }[] }): ReactNode {
+function SubtotalCard({
+  title,
+  rows,
+}: {
+  title: string;
+  rows: { name: string; total: number }[];
+}): ReactNode {
   const money = useBaseMoney();
   const isDesk = useIsDesk();
   if (rows.length === 0) return null;
@@ -42,7 +52,10 @@ export function RegisterTotals({ page, filter }: { page: RegisterPage; filter: R
   const departments = subtotals.departments
     .flatMap(({ name, types: own }) => (own[subject].count > 0 ? { name, total: own[subject].total } : []))
     .sort((a, b) => b.total - a.total);
-  const categories = subtotals.categories.map(({ category, total }) => ({ name: t(`vocabulary.category.${category}`), total }));
+  const categories = subtotals.categories.map(({ category, total }) => ({
+    name: t(`vocabulary.category.${category}`),
+    total,
+  }));
 
   return (
     <View style={[styles.cards, isDesk && styles.across]}>

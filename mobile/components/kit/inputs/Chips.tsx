@@ -54,12 +54,15 @@ function Chips<Value>({
   );
 }
 
+/** A few filters, all in view. */
+export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
+  return <Chips {...props} style={styles.wrapped} />;
+}
+
 /** One sideways row of filters. It scrolls out to the screen's edges, past the gutter that it sits in. */
 export function ChipRow<Value>(props: ChoiceProps<Value>): ReactNode {
   // A mouse cannot swipe, so there the chips wrap instead.
-  if (Platform.OS === 'web' && matchMedia('(pointer: fine)').matches) {
-    return <Chips {...props} style={styles.wrapped} />;
-  }
+  if (Platform.OS === 'web' && matchMedia('(pointer: fine)').matches) return <ChipGroup {...props} />;
   return (
     <ScrollView
       horizontal

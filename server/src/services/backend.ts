@@ -3,7 +3,7 @@ import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
 import type { WorkerProcess } from '../receipts/worker-process';
 import { createPrinter, createReader, createViewer } from '../receipts/workers';
 import type { Database, Scope } from '../storage/database';
-import { DirectoryCache } from './directory';
+import { type Directory, DirectoryCache } from './directory';
 
 export interface Logger {
   info: (fields: object, message: string) => void;
@@ -73,4 +73,13 @@ export function writing<Result>(
   opening?: string,
 ): Promise<Result> {
   return backend.database.transaction(({ orm }) => work({ orm, orgId }), { retry: true, opening });
+}
+
+/** Takes a connection only when it must be loaded. Inside `reading` or `writing`, use `directories.at`. */
+export function directoryOf(backend: Backend, seen: Pick<Actor, 'orgId' | 'revision'>): Promise<Directory> {
+  const { directories } = backend;
+  return (
+    directories.cached(seen.orgId, seen.revision) ??
+    reading(backend, seen, (scope) => directories.at(scope, seen.revision))
+  );
 }

@@ -68,6 +68,7 @@ export class Directory implements Workforce {
   private readonly offices: Record<Office | 'admins', Person[]>;
   /** Of everyone who is away. */
   private readonly namedCoverIds: Map<string, string | null>;
+  private readonly references = new Map<string, Reference>();
   private readonly shared: Omit<Reference, 'standards' | 'approvers'>;
 
   constructor(
@@ -212,11 +213,18 @@ export class Directory implements Workforce {
     };
   }
 
+  /** Shared between calls, so never change it. */
   referenceFor(employeeId: string): Reference {
+    const reference = this.references.get(employeeId) ?? this.newReference(employeeId);
+    this.references.set(employeeId, reference);
+    return reference;
+  }
+
+  private newReference(employeeId: string): Reference {
     const { grade } = this.employee(employeeId);
     const standards = this.standardsByGrade.get(grade) ?? [];
     const cityStandards = this.cityStandardsByGrade.get(grade) ?? [];
-    return { ...this.shared, standards, cityStandards, approvers: this.approverPool(employeeId) };
+    return { standards, cityStandards, approvers: this.approverPool(employeeId), ...this.shared };
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Reverified } from '@expense-approval/core/contracts/account';
 import { addSeconds } from 'date-fns/addSeconds';
 import { selectDeviceSecretHash, updateSession } from '../../storage/accounts/sessions';
-import { type Backend, reading } from '../backend';
+import { type Backend, directoryOf } from '../backend';
 import { withPassword, wrongPassword } from './passwords';
 import { randomToken, sha256 } from './secrets';
 import { type SessionActor, reverifiedMinutes } from './sessions';
@@ -14,7 +14,7 @@ interface PasswordProof {
 }
 
 async function byPassword(backend: Backend, actor: SessionActor, proof: PasswordProof): Promise<Reverified> {
-  const directory = await reading(backend, actor, (scope) => backend.directories.at(scope, actor.revision));
+  const directory = await directoryOf(backend, actor);
   const credentials = { email: directory.employee(actor.id).email, password: proof.password };
   const deviceSecret = proof.issueDeviceSecret ? randomToken() : undefined;
   await withPassword(backend, credentials, (connection, _account, now) =>

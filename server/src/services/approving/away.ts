@@ -9,7 +9,7 @@ import { deleteAwayPeriod, insertAwayPeriod } from '../../storage/approving/away
 import { revisionNow } from '../../storage/directory';
 import { lockApplicant } from '../../storage/locks';
 import { readMe } from '../accounts/profile';
-import { type Actor, type Backend, reading, writing } from '../backend';
+import { type Actor, type Backend, directoryOf, writing } from '../backend';
 import type { Directory } from '../directory';
 import { invalid } from '../refusal';
 import { keepCoverCurrent, noteDaysAway } from './cover';
@@ -44,7 +44,7 @@ export async function setAway(backend: Backend, actor: Actor, away: AwayBody | n
 }
 
 export async function findColleagues(backend: Backend, actor: Actor, search = ''): Promise<Colleague[]> {
-  const directory = await reading(backend, actor, (scope) => backend.directories.at(scope, actor.revision));
+  const directory = await directoryOf(backend, actor);
   const [first = '', ...others] = searchWords(search);
   const alsoNamed = others.map((word) => new Set(directory.idsOfPeopleNamed(word)));
   const { departmentId } = directory.employee(actor.id);

@@ -12,7 +12,7 @@ import type { Scope } from '../../storage/database';
 import { raiseRevision } from '../../storage/imports';
 import { lockOrganisation } from '../../storage/locks';
 import type { RequestRow } from '../../storage/requests/records';
-import { type Backend, reading, writing } from '../backend';
+import { type Backend, directoryOf, reading, writing } from '../backend';
 import { Directory } from '../directory';
 import type { Context } from '../requests/context';
 import { reassignCovers } from '../requests/reassign';
@@ -60,9 +60,7 @@ export async function keepCoverCurrent(
   backend: Backend,
   organisation: { orgId: string; revision: number },
 ): Promise<boolean> {
-  const { orgId, revision } = organisation;
-  const directory = await (backend.directories.cached(orgId, revision) ??
-    reading(backend, organisation, (scope) => backend.directories.at(scope, revision)));
+  const directory = await directoryOf(backend, organisation);
   const day = coverDay(directory, backend.now());
   const earlier = checks.get(directory);
   if (earlier?.day === day) return earlier.done;

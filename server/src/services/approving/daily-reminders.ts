@@ -11,7 +11,7 @@ import {
   selectOverdue,
 } from '../../storage/approving/reminders';
 import { revisionNow, selectOrganisations } from '../../storage/directory';
-import { type Backend, reading, writing } from '../backend';
+import { type Backend, directoryOf, reading, writing } from '../backend';
 import type { Directory } from '../directory';
 import { type JobPayloads, addJob } from '../job-queue';
 import { appLink, sendMail } from '../notifications/send';
@@ -23,7 +23,7 @@ const firstHour = 8;
 async function todaysDirectory(backend: Backend, orgId: string): Promise<Directory> {
   const revision = await reading(backend, { orgId }, revisionNow);
   await keepCoverCurrent(backend, { orgId, revision });
-  return reading(backend, { orgId }, (scope) => backend.directories.at(scope, revision));
+  return directoryOf(backend, { orgId, revision });
 }
 
 /** The moment before which a request must have arrived to be in that day's mail. Null on a day off. */

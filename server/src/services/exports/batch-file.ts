@@ -7,7 +7,7 @@ import type { Columns } from '../../spreadsheets/write/columns';
 import { csvStream } from '../../spreadsheets/write/csv';
 import { mostRowsInWorksheet, workbookStream, worksheet } from '../../spreadsheets/write/workbook';
 import { type ExportedClaim, selectBatchPage } from '../../storage/exports/claims';
-import { type Backend, reading } from '../backend';
+import { type Backend, directoryOf, reading } from '../backend';
 import { Refusal } from '../refusal';
 import { type Owner, findBatch } from './batches';
 import { type ExportLine, lineColumns, linesOf } from './claim-lines';
@@ -71,7 +71,7 @@ async function* readLines(
 
   for (let claims = await pageAfter(0); claims.length > 0;) {
     const revision = claims[0]?.revision ?? 0;
-    const directory = await reading(backend, owner, (scope) => backend.directories.at(scope, revision));
+    const directory = await directoryOf(backend, { orgId: owner.orgId, revision });
     const next = pageAfter(claims.at(-1)?.serial ?? 0);
     // Awaited below. Until then a failure must not count as unhandled.
     next.catch(() => undefined);

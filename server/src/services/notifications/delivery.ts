@@ -4,7 +4,7 @@ import { requestMail } from '../../mail/request-mail';
 import { type QueuedMail, selectQueuedMail } from '../../storage/notifications';
 import { keepCoverCurrent } from '../approving/cover';
 import { reductionsInForce } from '../approving/reductions';
-import { type Backend, reading } from '../backend';
+import { type Backend, directoryOf } from '../backend';
 import { wordPayment } from '../finance/payment-mail';
 import type { JobPayloads } from '../job-queue';
 import { appLink, sendMail } from './send';
@@ -27,7 +27,7 @@ export async function sendRequestMail(
 ): Promise<void> {
   const mail = await currentMail(backend, notificationId);
   if (!mail?.notifyByEmail || !mail.stillConcerned || mail.hasMovedOn) return;
-  const directory = await reading(backend, mail, (scope) => backend.directories.at(scope, mail.revision));
+  const directory = await directoryOf(backend, mail);
   const { id, name, email, active } = directory.employee(mail.recipientId);
   if (!active) return;
 

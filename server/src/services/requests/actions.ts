@@ -87,7 +87,7 @@ async function startRound(
     dismissedAt: null,
   };
   const entry = { ...transition.entry, round, detail: { skipped: route.skipped } };
-  const progress = { ...route, type, approvedBy: [] };
+  const progress = { type, approvedBy: [], ...route };
   const steps = route.steps.map((step, index) => ({
     requestId,
     round,

@@ -29,7 +29,7 @@ export function headerOf(
     submittedAt: row.submittedAt?.toISOString() ?? null,
     waitingOn:
       step && row.waitingSince
-        ? { ...openStepOf(step, directory), since: row.waitingSince.toISOString() }
+        ? { since: row.waitingSince.toISOString(), ...openStepOf(step, directory) }
         : null,
     exportedAt: batch && new Date(batch.madeAt).toISOString(),
     payment: paymentStateOf({

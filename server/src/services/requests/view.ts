@@ -58,7 +58,7 @@ function disclosed({ assessment, receiptNotices }: Visible, relation: Relation):
 
 function filesWithReadings({ files, readings }: Visible): RequestDetail['files'] {
   const byId = new Map(readings.map((stored) => [stored.id, readingOf(stored)]));
-  return files.map((file) => ({ ...file, reading: byId.get(file.id) }));
+  return files.map((file) => ({ reading: byId.get(file.id), ...file }));
 }
 
 function present<Type extends RequestType>(
@@ -133,5 +133,12 @@ export async function view(context: Context, stored: StoredRequest): Promise<Any
     timeline: stored.timeline.map((action) => timelineEntry(action, context.directory)),
   });
   const steps = stored.steps.map((step) => routeStepOf(step, context.directory));
-  return compose(context, stored, { ...submitted, assessment, readings, receiptNotices, steps });
+  return compose(context, stored, {
+    fields: submitted.fields,
+    files: submitted.files,
+    assessment,
+    readings,
+    receiptNotices,
+    steps,
+  });
 }

@@ -73,7 +73,7 @@ export const claimKind: RequestKind<ClaimFields> = {
         departmentName: department.name,
       })) as ClaimLineRow[];
     };
-    return { ...review, lines, tripId: currentTrip(spending.trips, claim.tripId)?.id };
+    return { lines, tripId: currentTrip(spending.trips, claim.tripId)?.id, ...review };
   },
 
   async refresh(assessment, { scope, employeeId, reference }) {
@@ -90,15 +90,9 @@ export const claimKind: RequestKind<ClaimFields> = {
 
   present(claim, detail) {
     const flagged = flaggedLineIds(detail.findings);
-    const lines = claim.lines.map((line) => ({ ...line, overStandard: flagged.has(line.id) }));
+    const lines = claim.lines.map((line) => ({ overStandard: flagged.has(line.id), ...line }));
     const { total, approvedTotal = total } = detail;
-    return {
-      ...detail,
-      ...claim,
-      type: 'expense',
-      costCentre: claim.costCentre ?? null,
-      lines,
-      approvedTotal,
-    };
+    const costCentre = claim.costCentre ?? null;
+    return Object.assign(detail, claim, { type: 'expense' as const, costCentre, lines, approvedTotal });
   },
 };

@@ -40,6 +40,7 @@ export interface RequestKind<Own extends Fields> {
     assessment: Assessment,
     subject: Subject & Pick<RequestDetail, 'status' | 'round' | 'timeline'>,
   ): Promise<Assessment>;
+  /** May add to `detail`, which is several times quicker than copying it. */
   present(fields: Own, detail: RequestDetail): AnyRequest;
 }
 

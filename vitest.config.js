@@ -23,7 +23,14 @@ export default defineConfig({
       { extends: true, test: { name: 'no-database', include: withoutDatabase } },
       {
         extends: true,
-        test: { name: 'server', include: ['server/tests/**/*.test.ts'], exclude: withoutDatabase },
+        test: {
+          name: 'server',
+          include: ['server/tests/**/*.test.ts'],
+          exclude: withoutDatabase,
+          globalSetup: 'server/tests/support/global-setup.ts',
+          // No file keeps its embedded database long enough to repay optimising its WebAssembly.
+          execArgv: ['--liftoff-only'],
+        },
       },
     ],
   },

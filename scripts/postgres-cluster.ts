@@ -48,8 +48,8 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** A throw-away cluster on loopback, with PostgreSQL's default durability. */
-export async function startCluster(): Promise<Cluster> {
+/** A throw-away cluster on loopback, with PostgreSQL's defaults but for these lines of settings. */
+export async function startCluster(settings: string[] = []): Promise<Cluster> {
   const [binFolder, user, port] = await Promise.all([findBinFolder(), unprivilegedUser(), freePort()]);
   const folder = await mkdtemp(join(tmpdir(), 'expense-approval-postgres-'));
   const data = join(folder, 'data');
@@ -75,7 +75,7 @@ export async function startCluster(): Promise<Cluster> {
   );
   await appendFile(
     join(data, 'postgresql.conf'),
-    `listen_addresses = '127.0.0.1'\nport = ${port}\nunix_socket_directories = ''\n`,
+    `listen_addresses = '127.0.0.1'\nport = ${port}\nunix_socket_directories = ''\n${settings.join('\n')}\n`,
   );
   await control('start');
   return {

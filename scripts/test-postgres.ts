@@ -3,7 +3,8 @@ import { startCluster } from './postgres-cluster';
 import { runProgram } from './run-program';
 
 const { DATABASE_URL, ...variables } = process.env;
-const cluster = DATABASE_URL ? undefined : await startCluster();
+// Every file makes and drops a database, and no test cuts the power.
+const cluster = DATABASE_URL ? undefined : await startCluster(['fsync = off', 'full_page_writes = off']);
 try {
   process.exitCode = await runProgram(
     process.execPath,

@@ -3,10 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readXlsx } from 'hucre/xlsx';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { exportClaims } from '../../src/cli/export';
 import { run } from '../operations/program';
 import { fixtureOf, storeAtSchema } from '../operations/released-stores';
+import { createEmptyStore } from '../support/migrated-store';
 import { select } from '../support/store';
 import { clusterUrl } from './fixtures';
 
@@ -41,7 +42,7 @@ describe('what release 0.2.0 exported', { timeout: 300_000 }, () => {
   });
 
   test.each(['batch-1.csv', 'batch-1.xlsx'])('is not paid again after a restore, given %s', async (name) => {
-    const store = await createStore(clusterUrl);
+    const store = await createEmptyStore(clusterUrl);
     onTestFinished(store.remove);
     const exporting = (...args: string[]) => run(store, 'export', 'claims', ...args);
     expect(await run(store, 'restore', fixtureOf(3))).toEqual({

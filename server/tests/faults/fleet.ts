@@ -5,8 +5,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { Chance } from '../../../scripts/chance';
 import type { ScratchStore } from '../../../scripts/scratch-store';
+import { program } from '../operations/program';
 
-const program = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+const [node, ...nodeArgs] = program;
 const projectRoot = fileURLToPath(new URL('../../..', import.meta.url));
 
 /** The `serve` processes on one store. */
@@ -23,15 +24,11 @@ export class Fleet {
 
   async start() {
     const { dataFolder, databaseUrl = '' } = this.store;
-    const child = spawn(
-      process.execPath,
-      ['--import', 'tsx', program, 'serve', '--port', '0', '--data', dataFolder],
-      {
-        cwd: projectRoot,
-        env: { ...process.env, DATABASE_URL: databaseUrl, SMTP_URL: '', LOG_LEVEL: 'info' },
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
-    );
+    const child = spawn(node, [...nodeArgs, 'serve', '--port', '0', '--data', dataFolder], {
+      cwd: projectRoot,
+      env: { ...process.env, DATABASE_URL: databaseUrl, SMTP_URL: '', LOG_LEVEL: 'info' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
     this.running.add(child);
     let lastLine = '';
     await new Promise<void>((listening, failed) => {

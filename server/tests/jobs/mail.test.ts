@@ -1,7 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { createStore } from '../../../scripts/scratch-store';
 import { allJobs } from '../../src/jobs';
 import { startJobs } from '../../src/jobs/queue/run';
 import { listTables, readRows } from '../../src/storage/backup/dump';
@@ -10,6 +9,7 @@ import { openEngine } from '../../src/storage/open';
 import { liveSmtp, test, times, withOwnMail } from '../accounts/fixtures';
 import { outcome } from '../requests/fixtures';
 import { deliverDueMail } from '../support/mail';
+import { createEmptyStore } from '../support/migrated-store';
 import { smtpRefusal, startSmtp } from '../support/smtp';
 
 const codeIn = ({ text }) => text.match(/\d{6}/)[0];
@@ -137,7 +137,7 @@ describe('mail about a request', () => {
   });
 
   test('that schema 3 had queued is still queued after migrating', async () => {
-    const store = await createStore(process.env.TEST_DATABASE_URL);
+    const store = await createEmptyStore(process.env.TEST_DATABASE_URL);
     const database = await openEngine(store, console.error);
     onTestFinished(() => database.close().then(store.remove));
     const { rows } = await database.transaction(async (connection) => {

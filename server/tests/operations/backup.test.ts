@@ -1,7 +1,7 @@
 import { readFile, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { backUp } from '../../src/cli/backup';
 import { serverAt } from '../../src/control/client';
 import { answerCommands } from '../../src/control/server';
@@ -12,14 +12,14 @@ import { writeWholeFile } from '../../src/cli/whole-file';
 import { filesFolder } from '../../src/storage/file-store';
 import { migrate, migrationLevel, readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
-import { createMigratedStore } from '../support/migrated-store';
+import { createEmptyStore, createMigratedStore } from '../support/migrated-store';
 import { select } from '../support/store';
 import { launchProgram, run } from './program';
 import { storeAtSchema } from './released-stores';
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
 
-async function scratch(create = createStore) {
+async function scratch(create = createEmptyStore) {
   const store = await create(clusterUrl);
   onTestFinished(store.remove);
   return { ...store, logLevel: 'error' };

@@ -9,14 +9,15 @@ import { openBackup, restoreBackup } from '../../src/services/backup/restore';
 import { readStoredFile } from '../../src/storage/file-store';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
+import { createEmptyStore, createMigratedStore } from '../support/migrated-store';
 import { addSampleCompany, select } from '../support/store';
 import { run, signInToDemo, startServer } from './program';
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
 const slow = { timeout: 240_000 };
 
-async function newStore() {
-  const store = await createStore(clusterUrl);
+async function newStore(create = createEmptyStore) {
+  const store = await create(clusterUrl);
   onTestFinished(store.remove);
   return store;
 }
@@ -118,7 +119,7 @@ describe('an embedded demo', slow, () => {
     expect(await readdir(join(source.dataFolder, 'backing-up/copies'))).toEqual([]);
     expect(await demo.stop()).toMatchObject({ code: 0 });
 
-    const target = await newStore();
+    const target = await newStore(createStore);
     const damaged = `${file}.damaged`;
     await writeFile(damaged, (await readFile(file)).subarray(0, -4));
     expect(await run(target, 'restore', damaged)).toEqual({
@@ -182,7 +183,7 @@ describe('the committed backups', slow, async () => {
 });
 
 test('a backup of a mistyped store creates neither a store nor a file', slow, async () => {
-  const store = await newStore();
+  const store = await newStore(createStore);
   const mistyped = { ...store, dataFolder: join(store.dataFolder, 'mistyped') };
   const { code, output } = await run(mistyped, 'backup', join(store.dataFolder, 'backup.tar.gz'));
   expect([code, output]).toEqual([1, expect.stringMatching(/^[^\n]*no store[^\n]*\n$/)]);
@@ -190,7 +191,7 @@ test('a backup of a mistyped store creates neither a store nor a file', slow, as
 });
 
 test('the demo refuses a store with real data', slow, async () => {
-  const store = await newStore();
+  const store = await newStore(createMigratedStore);
   await withBackend(store, addSampleCompany);
   expect(await run(store, 'demo', '--port', '0')).toEqual({
     code: 1,

@@ -1,14 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { copyForBackup } from '../../src/storage/backup/live-copy';
+import { createMigratedStore } from '../support/migrated-store';
 import { select } from '../support/store';
 
 test.skipIf(process.env.TEST_DATABASE_URL)(
   'a copy made during writes, failed statements and checkpoints is the database at one moment',
   { timeout: 180_000 },
   async () => {
-    const source = await createStore();
+    const source = await createMigratedStore();
     onTestFinished(source.remove);
     let copy;
     let commits = 0;
@@ -46,7 +47,7 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
 test.skipIf(process.env.TEST_DATABASE_URL)(
   'a copy cut short by a crash does not keep the log for ever',
   async () => {
-    const store = await createStore();
+    const store = await createMigratedStore();
     onTestFinished(store.remove);
     await withBackend(store, (backend) =>
       select(backend, `select pg_create_physical_replication_slot('copy_1', true)`),

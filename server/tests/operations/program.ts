@@ -5,15 +5,15 @@ import { demoPassword, emailOf } from '../../src/services/demo/company';
 import { drawReceipt } from '../../src/services/demo/receipt';
 import { Client } from '../support/client';
 
-const fromSource: Program = [
+/** The build, since compiling the source would take most of a command's time. So would optimising PGlite. */
+export const program: Program = [
   process.execPath,
-  '--import',
-  'tsx',
-  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
+  '--liftoff-only',
+  fileURLToPath(new URL('../../../dist/cli.js', import.meta.url)),
 ];
 
 export function launchProgram(store, args: string[]) {
-  return launch(fromSource, store, args);
+  return launch(program, store, args);
 }
 
 export function run(store, ...args: string[]) {
@@ -21,7 +21,7 @@ export function run(store, ...args: string[]) {
 }
 
 export function startServer(store, args: string[]) {
-  return launchServer(fromSource, store, args);
+  return launchServer(program, store, args);
 }
 
 export async function signInToDemo(url: string, who: string) {

@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createStore } from '../../../scripts/scratch-store';
 import { readArchive } from '../../src/services/backup/archive';
 import { loadBackup, openBackup } from '../../src/services/backup/restore';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
+import { createEmptyStore } from '../support/migrated-store';
 import { select } from '../support/store';
 
 export function fixtureOf(level: number) {
@@ -13,7 +13,7 @@ export function fixtureOf(level: number) {
 
 /** The demo company as the release of that schema stored it, after these statements. */
 export async function storeAtSchema(level: number, ...statements: string[]) {
-  const store = await createStore(process.env.TEST_DATABASE_URL);
+  const store = await createEmptyStore(process.env.TEST_DATABASE_URL);
   onTestFinished(store.remove);
   const fixture = fixtureOf(level);
   const backend: any = { ...store, database: await openEngine(store, console.error) };

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { apportion } from '@expense-approval/core/money';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { readArchive } from '../../src/services/backup/archive';
 import { openBackup, loadBackup } from '../../src/services/backup/restore';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
+import { createEmptyStore } from '../support/migrated-store';
 import { select } from '../support/store';
 
 const awkwardLines = [
@@ -69,7 +70,7 @@ describe.for([
   [3, 'already exported', 1],
 ] as const)('schema %i, with an unlinked claim %s', ([level, , exportBatch]) => {
   test('becomes steps and lines that say what its JSON said', { timeout: 240_000 }, async () => {
-    const store = await createStore(process.env.TEST_DATABASE_URL);
+    const store = await createEmptyStore(process.env.TEST_DATABASE_URL);
     onTestFinished(store.remove);
     const { sample, requests, rounds } = await restoreUnmigrated(store, level, exportBatch);
     const [steps, chains, lines] = await withBackend(store, async (backend) => [

@@ -9,7 +9,6 @@ import { recordsOf } from '../exports/fixtures';
 import { idsOf, outcome, test } from '../requests/fixtures';
 import { atOnce } from '../support/at-once';
 import { Company } from '../support/company';
-import { promptReader } from '../support/prompt-reader';
 import { select } from '../support/store';
 import { dinner, ofdOf, screenshotOf } from './fixtures';
 
@@ -18,9 +17,6 @@ const xml = digitalInvoiceXml(dinner);
 const ofd = ofdOf(dinner);
 const invoiceOf = (total: number, last = total) =>
   digitalInvoiceXml({ ...dinner, total, number: `263320000000${String(last).padStart(8, '0')}` });
-
-const receiptReader = promptReader();
-test.beforeEach(({ server }) => void Object.assign(server.backend, { receiptReader }));
 
 let days = 0;
 

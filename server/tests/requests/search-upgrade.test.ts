@@ -2,11 +2,12 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { normalizeForSearch } from '../../../core/src/search';
-import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { withBackend } from '../../../scripts/scratch-store';
 import { readArchive } from '../../src/services/backup/archive';
 import { openBackup, loadBackup } from '../../src/services/backup/restore';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
+import { createEmptyStore } from '../support/migrated-store';
 import { select } from '../support/store';
 
 const typed = "Noé's Xi’an follow-up — ＴＲＡＤＥ Fair™\n西安（Øresund, Łódź, Straße, İzmir）№ 5";
@@ -15,7 +16,7 @@ test(
   'the search text that 0.2.0 stored is upgraded to what core makes of it',
   { timeout: 240_000 },
   async () => {
-    const store = await createStore(process.env.TEST_DATABASE_URL);
+    const store = await createEmptyStore(process.env.TEST_DATABASE_URL);
     onTestFinished(store.remove);
     const database = await openEngine(store, console.error);
     const backup = readArchive(join(import.meta.dirname, '../operations/fixtures/schema-3.tar.gz'));

@@ -1,4 +1,4 @@
-/** Stores cloned from a migrated template, since setting one up takes longer than most test files run. */
+/** Stores cloned from a template, since setting one up takes longer than most test files run. */
 import { hash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { type ScratchStore, createStore, databaseUrlOf } from '../../../scripts/scratch-store';
+import { createDatabaseFolder } from '../../src/storage/engines/first-start';
 import { readMigrations } from '../../src/storage/migrate';
 import { type StoreAddress, embeddedFolder, openDatabase } from '../../src/storage/open';
 
@@ -13,9 +14,9 @@ const projectRoot = fileURLToPath(new URL('../../../', import.meta.url));
 const cacheFolder = join(projectRoot, 'node_modules/.cache/store-templates');
 
 /** Named after what it is made from, so that a changed migration gets a new template. */
-function templateName(): string {
+function templateName(migrations = readMigrations()): string {
   const { dependencies } = JSON.parse(readFileSync(join(projectRoot, 'package.json'), 'utf8'));
-  const sources = JSON.stringify([readMigrations(), dependencies['@electric-sql/pglite']]);
+  const sources = JSON.stringify([migrations, dependencies['@electric-sql/pglite']]);
   return `scratch_template_${hash('sha256', sources).slice(0, 16)}`;
 }
 
@@ -24,18 +25,19 @@ async function migrateStore(address: StoreAddress): Promise<void> {
 }
 
 /** Built under another name, so that a test file starting meanwhile never copies half of one. */
-async function embeddedTemplate(): Promise<string> {
-  const name = templateName();
+async function embeddedTemplate(name: string, build: (dataFolder: string) => Promise<void>): Promise<string> {
   const template = join(cacheFolder, name);
   if (existsSync(template)) return template;
 
   await mkdir(cacheFolder, { recursive: true });
+  const current = [templateName(), templateName([])];
   for (const other of await readdir(cacheFolder)) {
-    if (!other.startsWith(name)) await rm(join(cacheFolder, other), { recursive: true, force: true });
+    if (!current.some((kept) => other.startsWith(kept)))
+      await rm(join(cacheFolder, other), { recursive: true, force: true });
   }
   const dataFolder = await mkdtemp(`${template}-unfinished-`);
   try {
-    await migrateStore({ dataFolder });
+    await build(dataFolder);
     await rename(embeddedFolder(dataFolder), template);
   } catch (error) {
     if (!existsSync(template)) throw error;
@@ -43,6 +45,21 @@ async function embeddedTemplate(): Promise<string> {
     await rm(dataFolder, { recursive: true, force: true });
   }
   return template;
+}
+
+function copyInto(dataFolder: string, template: string): Promise<void> {
+  return cp(template, embeddedFolder(dataFolder), { recursive: true });
+}
+
+function emptyTemplate(): Promise<string> {
+  return embeddedTemplate(templateName([]), (dataFolder) => createDatabaseFolder(embeddedFolder(dataFolder)));
+}
+
+export function migratedTemplate(): Promise<string> {
+  return embeddedTemplate(templateName(), async (dataFolder) => {
+    await copyInto(dataFolder, await emptyTemplate());
+    await migrateStore({ dataFolder });
+  });
 }
 
 async function postgresTemplate(clusterUrl: string): Promise<string> {
@@ -67,10 +84,17 @@ async function postgresTemplate(clusterUrl: string): Promise<string> {
   }
 }
 
+/** Like `createStore`, with no tables, but past the embedded database's slow first start. */
+export async function createEmptyStore(clusterUrl?: string): Promise<ScratchStore> {
+  const store = await createStore(clusterUrl);
+  if (!clusterUrl) await copyInto(store.dataFolder, await emptyTemplate());
+  return store;
+}
+
 /** Like `createStore`, with today's tables already there. */
 export async function createMigratedStore(clusterUrl?: string): Promise<ScratchStore> {
   if (clusterUrl) return createStore(clusterUrl, await postgresTemplate(clusterUrl));
   const store = await createStore();
-  await cp(await embeddedTemplate(), embeddedFolder(store.dataFolder), { recursive: true });
+  await copyInto(store.dataFolder, await migratedTemplate());
   return store;
 }

@@ -7,7 +7,6 @@ import { commandsOn } from '../../src/control/commands';
 import { buildApp } from '../../src/http/app';
 import { runDueJobs } from '../../src/jobs/queue/run';
 import { readReceipt } from '../../src/jobs/read-receipt';
-import { createWorkerProcess } from '../../src/receipts/worker-process';
 import { setPassword } from '../../src/services/accounts/passwords';
 import { type Backend, createBackend } from '../../src/services/backend';
 import { readFile } from '../../src/services/files/readings';
@@ -19,6 +18,7 @@ import { checkAnswers } from './check-answers';
 import type { Control, ReceivedMail } from './company';
 import { createMigratedStore } from './migrated-store';
 import { deliverDueMail } from './mail';
+import { promptReader } from './prompt-reader';
 import { password } from './sample-company';
 import { startSmtp } from './smtp';
 
@@ -79,8 +79,7 @@ export async function startTestServer({ webFolder, port = 0 }: { webFolder?: str
     smtpUrl: smtp.url,
     now: () => new Date(Date.now() + clockOffset),
   });
-  // At its usual low priority, the reader would wait for all the other tests that are running.
-  backend.receiptReader = createWorkerProcess({ taskMilliseconds: 200_000, idleMilliseconds: 10_000 });
+  backend.receiptReader = promptReader();
   const app = await buildApp(backend, { webFolder });
   checkAnswers(app);
   app.server.keepAliveTimeout = keepAliveTimeout;

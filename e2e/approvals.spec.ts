@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { pathOf, type Client } from '../server/tests/support/client';
 import { codes } from '../server/tests/support/sample-company';
 import { expect, expectAccessible, shellCached, test as base } from './support/fixtures';
-import { button, field, stored, synced } from './support/forms';
+import { button, field, stored, synced, whileSending } from './support/forms';
 import { blankPdf } from '../server/tests/support/documents';
 
 const test = base.extend<{ employee: Client; trip: any }>({
@@ -63,7 +63,7 @@ test('acceptance 12: approving a request withdrawn on another device says "alrea
 }) => {
   const page = await signIn('manager', reviewPath(trip));
   await commentBox(page).fill('Have a good trip');
-  await employee.act(trip, 'withdraw');
+  await whileSending(page, 'approve', () => employee.act(trip, 'withdraw'));
   await button(page, 'Approve').click();
 
   await expect(page.getByText('This request was already processed')).toBeVisible();
@@ -184,7 +184,9 @@ test('a request that moves to a stand-in says so in its timeline, and its former
 }) => {
   const page = await signIn('manager', reviewPath(trip));
   await expect(button(page, 'Approve')).toBeEnabled();
-  await company.import({ employees: `code,manager\n${codes.employee},${codes.hr}` });
+  await whileSending(page, 'approve', () =>
+    company.import({ employees: `code,manager\n${codes.employee},${codes.hr}` }),
+  );
   await button(page, 'Approve').click();
   await expect(page.getByText('This request is no longer waiting for you.')).toBeVisible();
   await expect(page.getByText('Visit the Beijing distributor')).toHaveCount(0);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pathOf, type Client } from '../server/tests/support/client';
 import { expect, test as base } from './support/fixtures';
-import { button } from './support/forms';
+import { button, whileSending } from './support/forms';
 
 const test = base.extend<{ employee: Client }>({
   employee: async ({ company }, use) => use(await company.as('employee')),
@@ -102,7 +102,7 @@ test('“Next” goes on from the reader’s place when their request has left t
   const page = await signIn('manager', '/approvals');
   await card(page, 3).click();
   await expect(button(page, 'Approve')).toBeEnabled();
-  await employee.act(trips[2], 'withdraw');
+  await whileSending(page, 'approve', () => employee.act(trips[2], 'withdraw'));
   const inboxReloaded = page.waitForResponse(/\/approvals\?/);
   await button(page, 'Approve').click();
   await (await inboxReloaded).finished();

@@ -1,7 +1,7 @@
 import { digitalInvoiceXml } from '../server/src/receipts/specimens/specimens';
 import { pathOf } from '../server/tests/support/client';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, field } from './support/forms';
+import { button, field, whileSending } from './support/forms';
 
 const wording = {
   en: {
@@ -59,7 +59,9 @@ for (const language of ['en', 'zh'] as const) {
       const page = await signIn('manager', `/approvals${pathOf(claim)}`);
       await expect(button(page, words.approve)).toBeEnabled();
 
-      for (const { id } of [newcomer, employee]) await company.control.readReceiptsOf(id);
+      // Starting the reader may take longer than the page waits for an answer.
+      await company.control.readReceiptsOf(newcomer.id);
+      await whileSending(page, 'approve', () => company.control.readReceiptsOf(employee.id));
       await button(page, words.approve).click();
       await expect(page.getByRole('alert').filter({ hasText: words.why })).toBeVisible();
 

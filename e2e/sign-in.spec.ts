@@ -18,8 +18,6 @@ async function askForCode(page: Page, company, link: string) {
   await button(page, 'Send code').click();
   await expect(page.getByLabel('Code', { exact: true })).toBeFocused();
   // The server answers before it sends, so that the wait does not tell which addresses it knows.
-  // This delivers all the mail that other tests have left, however long that takes.
-  await company.mailTo('employee');
   await expect.poll(() => company.mailTo('employee')).not.toEqual([]);
   return /\b\d{6}\b/.exec((await company.mailTo('employee')).at(-1).text)![0];
 }

@@ -43,3 +43,8 @@ export async function rulesSynced(page: Page) {
   await synced(page, ['reference']);
   await synced(page, ['spending']);
 }
+
+/** Does `meanwhile` when the page's next such call is on its way, so that no poll can tell the page of it first. */
+export async function whileSending(page: Page, action: string, meanwhile: () => Promise<unknown>) {
+  await page.route(`**/${action}`, (route) => meanwhile().then(() => route.continue()), { times: 1 });
+}

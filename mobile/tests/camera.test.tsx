@@ -1,22 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { device, launchAs, newCompany, offerFile, restartApp, storedText } from './support/app';
+import { device, launchAs, offerFile, restartApp, storedText } from './support/app';
+import { claims, company, employee, setUpSample } from './support/sample';
 import { allSaved, press, signOut, type } from './support/steps';
 
 const onAndroid = process.env.EXPO_OS === 'android' ? test : test.skip;
-let company;
-let employee;
 
-beforeEach(async () => {
-  company = await newCompany();
-  employee = await company.as('employee');
-});
+beforeEach(setUpSample);
 
 afterEach(() => jest.restoreAllMocks());
-
-const claims = async () =>
-  Promise.all((await employee.get('/claims')).items.map((claim) => employee.reload(claim)));
 
 async function endAppInCamera() {
   const camera = jest.spyOn(jest.requireMock('expo-image-picker'), 'launchCameraAsync');

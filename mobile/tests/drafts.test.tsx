@@ -9,40 +9,19 @@ import {
   device,
   launchAs,
   navigate,
-  newCompany,
   offerFile,
   restartApp,
   setConnected,
-  storedText,
 } from './support/app';
-import { allSaved, press, signInWith, signOut, type } from './support/steps';
+import { company, employee, listed, onlyOne, pickPhotos, setUpSample } from './support/sample';
+import { allSaved, press, rulesSynced, signInWith, signOut, type } from './support/steps';
 
-let company;
-let employee;
+beforeEach(setUpSample);
 
-beforeEach(async () => {
-  company = await newCompany();
-  employee = await company.as('employee');
-});
-
-async function listed(kind) {
-  return (await employee.get(`/${kind}`)).items;
-}
-
-async function onlyDraft(kind) {
-  const items = await listed(kind);
-  expect(items).toHaveLength(1);
-  return employee.reload(items[0]);
-}
-
-const rulesSynced = () =>
-  waitFor(() => ['["reference"]', '["spending"]'].forEach((key) => expect(storedText()).toContain(key)));
 const storedDrafts = () => [...device.storage.keys()].filter((key) => key.startsWith('draft/'));
 
 async function addPhotos(count) {
-  for (let added = 0; added < count; added++)
-    offerFile(await employee.drawReceipt(randomUUID()), 'image/jpeg');
-  await press('Photos');
+  await pickPhotos(count);
   await screen.findByLabelText(`Open file ${count} of ${count}`);
 }
 
@@ -76,7 +55,7 @@ test('acceptance 10: a draft saved in airplane mode survives a restart and uploa
 
   await setConnected(true);
   await waitFor(() => expect(screen.queryByText('Waiting to upload')).not.toBeOnTheScreen());
-  expect(await onlyDraft('trips')).toMatchObject({
+  expect(await onlyOne('trips')).toMatchObject({
     purpose: 'Audit the Chengdu plant',
     estimatedTotal: 1280.5,
     costCentre: 'CC-210',
@@ -102,7 +81,7 @@ test('a lost reply leaves one draft with all its lines, those typed after it inc
   await type('Amount', '30');
   await allSaved();
 
-  expect((await onlyDraft('claims')).lines.map((line) => line.amount)).toEqual([10, 20, 30]);
+  expect((await onlyOne('claims')).lines.map((line) => line.amount)).toEqual([10, 20, 30]);
   const [lost, repeated] = device.calls.filter(({ method }) => method === 'PUT');
   expect(repeated.headers['idempotency-key']).toBe(lost.headers['idempotency-key']);
 });
@@ -113,7 +92,7 @@ test('three receipts each arrive once though the network drops twice', async () 
   await addPhotos(3);
   await allSaved();
 
-  const claim = await onlyDraft('claims');
+  const claim = await onlyOne('claims');
   expect(uploads()).toBe(5);
   expect(claim.lines[0].receiptFileIds).toHaveLength(3);
   expect(claim.files.map((file) => file.id).sort()).toEqual([...claim.lines[0].receiptFileIds].sort());
@@ -177,7 +156,7 @@ test('a submit whose reply is lost happens once, and ends on the detail', async 
   breakCalls('POST', /submit$/, () => 'replyLost');
   await press('Submit');
   await waitFor(() => expect(currentPath()).toBe(`/trips/${trip.id}`));
-  expect((await onlyDraft('trips')).timeline.map(({ action }) => action)).toEqual(['submit']);
+  expect((await onlyOne('trips')).timeline.map(({ action }) => action)).toEqual(['submit']);
   expect(storedDrafts()).toEqual([]);
 });
 
@@ -193,7 +172,7 @@ test('a file that the server refuses keeps its draft, and holds up no other', as
   await press('Back');
   await press('Remove file 1');
   await press('Remove');
-  await waitFor(async () => expect((await onlyDraft('claims')).title).toBe('Has a broken file'));
+  await waitFor(async () => expect((await onlyOne('claims')).title).toBe('Has a broken file'));
 });
 
 test('a failed storage write is shown, and the draft still reaches the server', async () => {
@@ -207,7 +186,7 @@ test('a failed storage write is shown, and the draft still reaches the server', 
   await type('Purpose', 'No room left');
   await screen.findByText(/couldn’t store the draft/);
   await allSaved();
-  expect((await onlyDraft('trips')).purpose).toBe('No room left');
+  expect((await onlyOne('trips')).purpose).toBe('No room left');
 });
 
 test('an expired session keeps drafts for their owner, and the next user neither sees nor sends them', async () => {
@@ -229,7 +208,7 @@ test('an expired session keeps drafts for their owner, and the next user neither
 
   await signInWith(company.email('employee'), company.password);
   await waitFor(async () =>
-    expect(await onlyDraft('claims')).toMatchObject({ title: 'Private matter', files: [{}] }),
+    expect(await onlyOne('claims')).toMatchObject({ title: 'Private matter', files: [{}] }),
   );
 });
 
@@ -246,7 +225,7 @@ test('deleting a draft takes it off the server, and its receipts off the device'
 
 // Devices hold unsent work in this format. Add a fixture for a new format; never change this one.
 test('a draft stored in format 1 opens as typed, and its unanswered save is finished', async () => {
-  // Request ids are unique across the server, which both platforms' runs share.
+  // Request ids are unique across the server.
   const id = randomUUID();
   device.storage.set(`draft/${employee.id}/${id}`, JSON.stringify({ ...storedDraft, id }));
   device.storage.set(`draft/${employee.id}/${randomUUID()}`, '{"format":1,"id":"cut off');
@@ -255,7 +234,7 @@ test('a draft stored in format 1 opens as typed, and its unanswered save is fini
   await screen.findByText('Use a point for decimals, such as 12.5');
   await screen.findByText('Not saved: correct “Amount” in expense 1');
   await waitFor(async () =>
-    expect(await onlyDraft('claims')).toMatchObject({
+    expect(await onlyOne('claims')).toMatchObject({
       title: 'Written on the train',
       lines: [{ amount: null, fxRate: 7.2, description: '午餐' }],
     }),
@@ -281,7 +260,7 @@ test('a picture that cannot be converted is reported, and the draft and the othe
   await screen.findByText(/A picture couldn’t be read/);
   await press('Close');
   await allSaved();
-  expect(await onlyDraft('claims')).toMatchObject({
+  expect(await onlyOne('claims')).toMatchObject({
     lines: [{ amount: 42 }],
     files: [{ mime: 'image/jpeg' }],
   });

@@ -5,30 +5,22 @@ import {
   device,
   launchAs,
   navigate,
-  newCompany,
   offerFile,
   restartApp,
   setConnected,
   storedText,
 } from './support/app';
-import { allSaved, press, type } from './support/steps';
-
-let company;
-let employee;
+import { claims, company, employee, setUpSample } from './support/sample';
+import { allSaved, press, rulesSynced, type } from './support/steps';
 
 beforeEach(async () => {
-  company = await newCompany();
-  employee = await company.as('employee');
+  await setUpSample();
   await launchAs(company, 'employee');
-  await waitFor(() =>
-    ['["reference"]', '["spending"]'].forEach((key) => expect(storedText()).toContain(key)),
-  );
+  await rulesSynced();
 });
 
 afterEach(() => jest.restoreAllMocks());
 
-const claims = async () =>
-  Promise.all((await employee.get('/claims')).items.map((claim) => employee.reload(claim)));
 const readUploads = () => company.control.readReceiptsOf(employee.id);
 
 async function addInvoices(...totals: number[]) {

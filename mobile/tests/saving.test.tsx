@@ -1,42 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  currentPath,
-  device,
-  launchAs,
-  navigate,
-  newCompany,
-  offerFile,
-  restartApp,
-  storedText,
-} from './support/app';
+import { currentPath, device, launchAs, navigate, restartApp, storedText } from './support/app';
+import { company, employee, onlyOne, pickPhotos, setUpSample } from './support/sample';
 import { allSaved, press, type } from './support/steps';
 
-let company;
-let employee;
-
-beforeEach(async () => {
-  company = await newCompany();
-  employee = await company.as('employee');
-});
+beforeEach(setUpSample);
 
 const never = () => new Promise<never>(() => {});
 const callsTo = (method, path: RegExp) =>
   device.calls.filter((call) => call.method === method && path.test(call.path));
-
-async function onlyClaim() {
-  const { items } = await employee.get('/claims');
-  expect(items).toHaveLength(1);
-  return employee.reload(items[0]);
-}
-
-async function pickPhotos(count) {
-  for (let added = 0; added < count; added++)
-    offerFile(await employee.drawReceipt(randomUUID()), 'image/jpeg');
-  await press('Photos');
-}
 
 /** Opens a saved trip, and waits until the form has stopped asking about it. */
 async function openTrip(fields = {}) {
@@ -106,7 +79,7 @@ test('photos that were still being prepared at a restart reach the server', asyn
   await restartApp(path);
   await screen.findByLabelText('Open file 3 of 3');
   await allSaved();
-  expect((await onlyClaim()).files).toHaveLength(3);
+  expect((await onlyOne('claims')).files).toHaveLength(3);
   expect(readdirSync(join(device.folder, 'document/originals', employee.id))).toEqual([]);
 });
 
@@ -120,7 +93,7 @@ test('a photo whose shrunk copy cannot be stored stays on the draft, and goes on
   rmSync(inTheWay);
   await press('Close');
   await allSaved();
-  expect((await onlyClaim()).files).toHaveLength(1);
+  expect((await onlyOne('claims')).files).toHaveLength(1);
 });
 
 test('a stalled upload holds up no other request, and can be tried again', async () => {
@@ -139,7 +112,7 @@ test('a stalled upload holds up no other request, and can be tried again', async
   device.intercept = null;
   await press('Try again');
   await allSaved();
-  expect((await onlyClaim()).files).toHaveLength(1);
+  expect((await onlyOne('claims')).files).toHaveLength(1);
 });
 
 test('removing a stalled file lets the rest of its draft go, and submits nothing behind the user’s back', async () => {
@@ -153,7 +126,11 @@ test('removing a stalled file lets the rest of its draft go, and submits nothing
   await press('Remove file');
   await press('Remove');
   await allSaved();
-  expect(await onlyClaim()).toMatchObject({ status: 'draft', title: 'Typed beside it', files: claim.files });
+  expect(await onlyOne('claims')).toMatchObject({
+    status: 'draft',
+    title: 'Typed beside it',
+    files: claim.files,
+  });
 });
 
 test('a file that the server has cleared is sent again', async () => {
@@ -163,7 +140,7 @@ test('a file that the server has cleared is sent again', async () => {
     call.path === '/files' && callsTo('POST', /^\/files/).length === 1 ? new Response('{}') : send();
   await pickPhotos(1);
   await allSaved();
-  expect((await onlyClaim()).files).toHaveLength(1);
+  expect((await onlyOne('claims')).files).toHaveLength(1);
   expect(callsTo('POST', /^\/files/)).toHaveLength(2);
 });
 
@@ -181,7 +158,7 @@ test('a file that neither side has any more is named, and the draft goes once it
   await press('Remove file');
   await press('Remove');
   await allSaved();
-  expect((await onlyClaim()).title).toBe('Lost its file');
+  expect((await onlyOne('claims')).title).toBe('Lost its file');
 });
 
 test('a file past the upload allowance is kept, and goes at a later try', async () => {
@@ -193,7 +170,7 @@ test('a file past the upload allowance is kept, and goes at a later try', async 
   device.intercept = null;
   await press('Try again');
   await allSaved();
-  expect((await onlyClaim()).files).toHaveLength(1);
+  expect((await onlyOne('claims')).files).toHaveLength(1);
 });
 
 describe.each(['Save draft', 'Submit'])('%s with no new edits', (button) => {

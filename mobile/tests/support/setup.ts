@@ -59,5 +59,5 @@ beforeEach(resetDevice);
 
 afterEach(async () => {
   await cleanupAsync();
-  discardDevice();
+  await discardDevice();
 });

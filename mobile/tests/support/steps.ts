@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { appModule } from './app';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { appModule, storedText } from './app';
 
 export async function press(name: string | RegExp, role = 'button') {
   const query = { name, disabled: false };
@@ -19,6 +19,13 @@ export async function pullToRefresh() {
 
 export function allSaved() {
   return screen.findByText('All changes saved');
+}
+
+/** Waits until what a form's live check reads is stored, so that the form can be used offline. */
+export function rulesSynced() {
+  return waitFor(() =>
+    ['["reference"]', '["spending"]'].forEach((key) => expect(storedText()).toContain(key)),
+  );
 }
 
 export async function signInWith(email: string, password: string) {

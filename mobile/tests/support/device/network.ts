@@ -13,9 +13,10 @@ export async function sendFromDevice(url: string, init: RequestInit): Promise<Re
   device.calls.push(call);
   if (!device.connected) throw new TypeError('Network request failed');
   const send = () => nodeFetch(url, init);
-  const { run } = device;
+  const { run, testEnded } = device;
   const reply = device.intercept ? device.intercept(call, send) : send();
-  return reply.finally(() => device.run === run || new Promise(() => {}));
+  const cutShort = testEnded.then(() => new Response('', { status: 500 }));
+  return Promise.race([reply, cutShort]).finally(() => device.run === run || new Promise(() => {}));
 }
 
 class NativeResponse {

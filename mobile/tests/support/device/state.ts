@@ -15,8 +15,12 @@ export interface Call {
 function newDevice() {
   const folder = mkdtempSync(join(tmpdir(), 'expense-approval-device-'));
   for (const name of ['document', 'cache']) mkdirSync(join(folder, name));
+  let endTest!: () => void;
+  const testEnded = new Promise<void>((resolve) => (endTest = resolve));
   return {
     folder,
+    testEnded,
+    endTest,
     storage: new Map<string, string>(),
     secureStore: new Map<string, string>(),
     events: new EventEmitter(),
@@ -49,7 +53,10 @@ export function resetDevice() {
   Object.assign(device, newDevice());
 }
 
-export function discardDevice() {
+/** Fails the calls still under way first. The next test has the same modules, whose queues one would block. */
+export async function discardDevice() {
+  device.endTest();
+  await new Promise((resolve) => setTimeout(resolve));
   device.run = {};
   rmSync(device.folder, { recursive: true, force: true });
 }

@@ -16,8 +16,9 @@ export default defineConfig({
     // Files share a worker's modules, so that each does not load the server and compile its database anew.
     // `vi.mock` would therefore not work: use `vi.spyOn`.
     isolate: false,
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    // For hangs alone. Beside CI's other checks, the test that first loads OCR takes most of a minute.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     projects: [
       { extends: true, test: { name: 'core', include: ['core/tests/**/*.test.ts'] } },
       { extends: true, test: { name: 'no-database', include: withoutDatabase } },

@@ -1,7 +1,7 @@
 /** Stores cloned from a template, since setting one up takes longer than most test files run. */
 import { hash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
@@ -47,8 +47,9 @@ async function embeddedTemplate(name: string, build: (dataFolder: string) => Pro
   return template;
 }
 
-function copyInto(dataFolder: string, template: string): Promise<void> {
-  return cp(template, embeddedFolder(dataFolder), { recursive: true });
+/** Synchronous, which takes a quarter of the CPU for these thousand files. */
+function copyInto(dataFolder: string, template: string): void {
+  cpSync(template, embeddedFolder(dataFolder), { recursive: true });
 }
 
 function emptyTemplate(): Promise<string> {
@@ -57,7 +58,7 @@ function emptyTemplate(): Promise<string> {
 
 export function migratedTemplate(): Promise<string> {
   return embeddedTemplate(templateName(), async (dataFolder) => {
-    await copyInto(dataFolder, await emptyTemplate());
+    copyInto(dataFolder, await emptyTemplate());
     await migrateStore({ dataFolder });
   });
 }
@@ -87,7 +88,7 @@ async function postgresTemplate(clusterUrl: string): Promise<string> {
 /** Like `createStore`, with no tables, but past the embedded database's slow first start. */
 export async function createEmptyStore(clusterUrl?: string): Promise<ScratchStore> {
   const store = await createStore(clusterUrl);
-  if (!clusterUrl) await copyInto(store.dataFolder, await emptyTemplate());
+  if (!clusterUrl) copyInto(store.dataFolder, await emptyTemplate());
   return store;
 }
 
@@ -95,6 +96,6 @@ export async function createEmptyStore(clusterUrl?: string): Promise<ScratchStor
 export async function createMigratedStore(clusterUrl?: string): Promise<ScratchStore> {
   if (clusterUrl) return createStore(clusterUrl, await postgresTemplate(clusterUrl));
   const store = await createStore();
-  await copyInto(store.dataFolder, await migratedTemplate());
+  copyInto(store.dataFolder, await migratedTemplate());
   return store;
 }

@@ -3,8 +3,9 @@ import { pathOf } from '../server/tests/support/client';
 import { expect, test } from './support/fixtures';
 import { button, field, select } from './support/forms';
 import { expectFocusHeld, press, tabTo, type } from './support/keyboard';
+import { layouts } from './support/layouts';
 
-test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false });
+test.use(layouts.desk);
 
 async function choose(page: Page, label: string, option: string) {
   await press(select(page, label), 'Space');
@@ -44,10 +45,7 @@ test('by keyboard alone, an employee signs in and submits an over-standard trip 
     overStandard: [{ value: 650, reason: 'Fair week prices' }],
   });
 
-  await press(button(page, 'Back'));
-  await expect(page.getByRole('heading', { name: 'Travel' })).toBeVisible();
-  await press(button(page, 'Back'));
-  await press(button(page, 'Expenses'));
+  await press(page.getByRole('link', { name: 'Expenses' }));
   await expect(page.getByText('No claims yet')).toBeVisible();
   await press(button(page, 'New expense claim'));
   await type(field(page, 'Title'), 'Lunch');
@@ -69,7 +67,7 @@ test('by keyboard alone, a manager approves one request and returns the next wit
   const trip = await employee.submitTrip();
   const claim = await employee.submitClaim();
   const page = await signIn('manager');
-  await press(page.getByRole('tab', { name: /^Approvals/ }), 'Space');
+  await press(page.getByRole('link', { name: /^Approvals/ }));
   await press(button(page, /Trip · Beijing/));
   await press(button(page, 'Approve'));
 
@@ -90,7 +88,7 @@ test('every kind of dialog keeps the focus inside, and gives it back on Escape',
 }) => {
   const claim = await (await company.as('employee')).submitClaim();
   const page = await signIn('employee', pathOf(claim));
-  await expectFocusHeld(button(page, 'Open file 1 of 1'));
+  await expectFocusHeld(button(page, 'Enlarge the receipt'));
   await expectFocusHeld(button(page, 'Withdraw'));
 
   await page.goto('/app/trips/form');

@@ -4,6 +4,8 @@ export const colors = {
   /** For small text on the canvas or the tint, where `brand` is too light. */
   brandText: '#4338CA',
   tint: '#EEF2FF',
+  /** On a card, under text that is too light for `tint`. */
+  faintTint: '#F6F8FF',
   onBrand: '#FFFFFF',
   /** Over `brand` when it is pressed or pointed at. A light one would leave `onBrand` too faint. */
   brandRipple: 'rgba(17, 24, 39, 0.2)',
@@ -23,6 +25,8 @@ export const colors = {
   scrim: 'rgba(17, 24, 39, 0.5)',
   /** Behind a full-screen picture. */
   backdrop: '#111827',
+  /** Behind a receipt that stands beside its request. */
+  pane: '#E2E8F0',
   transparent: 'transparent',
 } as const;
 

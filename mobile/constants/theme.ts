@@ -22,6 +22,8 @@ export const sizes = {
   fullWidth: 1280,
   /** The narrowest window that gets the desk layout. */
   desk: 1000,
+  /** From here the side navigation has its labels beside the icons. */
+  roomyDesk: 1360,
   dialog: 400,
   chart: 160,
 } as const;

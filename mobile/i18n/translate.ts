@@ -8,6 +8,7 @@ import { approvals } from './approvals';
 import { comments, reducing, together } from './approving';
 import { away } from './away';
 import { dashboards } from './dashboards';
+import { desk } from './desk';
 import { faults } from './faults';
 import { finance } from './finance';
 import { forms } from './forms';
@@ -24,6 +25,7 @@ export const areas = {
   comments,
   away,
   dashboards,
+  desk,
   faults,
   finance,
   forms,

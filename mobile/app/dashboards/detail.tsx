@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { CardGrid } from '@/components/dashboards/CardGrid';
 import { PeriodPicker } from '@/components/dashboards/PeriodPicker';
 import { DetailFrame } from '@/components/frames/DetailFrame';
+import { FullWidth } from '@/components/frames/FullWidth';
 import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
 import { Button } from '@/components/kit/buttons/Button';
 import { EmptyState } from '@/components/kit/feedback/EmptyState';
@@ -42,39 +43,47 @@ export default function DashboardView(): ReactNode {
   const openLibrary = (): void => router.push({ screen: 'DashboardLibrary', params: { id } });
 
   return (
-    <DetailFrame
-      title={dashboard?.name ?? t('dashboards.list')}
-      parent={{ screen: 'DashboardList' }}
-      query={query}
-      trailing={
-        dashboard && (
-          <IconButton
-            icon="pencil-outline"
-            label={t('dashboards.edit')}
-            onPress={() => router.push({ screen: 'DashboardArrange', params: { id } })}
-          />
-        )
-      }
-      actions={({ cards }) =>
-        cards.length > 0 && <Button icon="plus" label={t('dashboards.library.open')} onPress={openLibrary} />
-      }
-    >
-      {({ cards }) =>
-        cards.length === 0 ? (
-          <EmptyState icon="chart-line" title={t('dashboards.noCards')} message={t('dashboards.noCardsHint')}>
-            <Button label={t('dashboards.library.open')} onPress={openLibrary} />
-          </EmptyState>
-        ) : (
-          <>
-            <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
-            {readings.data && library.data ? (
-              <CardGrid cards={cards} readings={readings.data} />
-            ) : (
-              <QueryPlaceholder query={readings.data ? library : readings} />
-            )}
-          </>
-        )
-      }
-    </DetailFrame>
+    <FullWidth>
+      <DetailFrame
+        title={dashboard?.name ?? t('dashboards.list')}
+        parent={{ screen: 'DashboardList' }}
+        query={query}
+        trailing={
+          dashboard && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('dashboards.edit')}
+              onPress={() => router.push({ screen: 'DashboardArrange', params: { id } })}
+            />
+          )
+        }
+        actions={({ cards }) =>
+          cards.length > 0 && (
+            <Button icon="plus" label={t('dashboards.library.open')} onPress={openLibrary} />
+          )
+        }
+      >
+        {({ cards }) =>
+          cards.length === 0 ? (
+            <EmptyState
+              icon="chart-line"
+              title={t('dashboards.noCards')}
+              message={t('dashboards.noCardsHint')}
+            >
+              <Button label={t('dashboards.library.open')} onPress={openLibrary} />
+            </EmptyState>
+          ) : (
+            <>
+              <PeriodPicker choice={choice} readings={readings.data} onChange={setChoice} />
+              {readings.data && library.data ? (
+                <CardGrid cards={cards} readings={readings.data} />
+              ) : (
+                <QueryPlaceholder query={readings.data ? library : readings} />
+              )}
+            </>
+          )
+        }
+      </DetailFrame>
+    </FullWidth>
   );
 }

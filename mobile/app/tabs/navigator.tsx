@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/home/TabBar';
+import { useIsDesk } from '@/hooks/device/useIsDesk';
 import type { TabParams } from '@/services/links';
 import { screenNamed } from '../load-screens';
 import Approvals from './approvals';
@@ -15,8 +16,9 @@ const Profile = screenNamed('Profile');
 const Tab = createBottomTabNavigator<TabParams>();
 
 export default function Tabs(): ReactNode {
+  const isDesk = useIsDesk();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => !isDesk && <TabBar {...bar} />}>
       <Tab.Screen name="Home" component={Home} />
       <Tab.Screen name="Approvals" component={Approvals} />
       <Tab.Screen name="Profile" component={Profile} />

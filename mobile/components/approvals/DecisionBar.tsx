@@ -5,6 +5,7 @@ import { approvalNeedsComment, commentErrors } from '@expense-approval/core/rule
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import { DecisionKeys } from '@/components/desk/DecisionKeys';
 import { Button } from '@/components/kit/buttons/Button';
 import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
@@ -90,10 +91,10 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
     );
   }
 
-  function decide(action: Decision): void {
+  function decide(action: Decision, isConfirmed = false): void {
     setTried(action);
     if (faultFor(action)) field.current?.focus();
-    else if (action === 'reject') setAskingToReject(true);
+    else if (action === 'reject' && !isConfirmed) setAskingToReject(true);
     else send(action);
   }
 
@@ -125,11 +126,13 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
     );
   }
 
+  function isPossible(action: Decision): boolean {
+    return online && !isSending && !(action === 'approve' && leavesNothing);
+  }
+
   function button(action: Decision, variant: 'primary' | 'secondary' | 'destructive'): ReactNode {
     const busy = isSending && variables?.action === action;
-    const disabled =
-      !busy &&
-      (isSending || !online || settledVersion !== seenVersion || (action === 'approve' && leavesNothing));
+    const disabled = !busy && (!isPossible(action) || settledVersion !== seenVersion);
     return (
       <Button
         variant={variant}
@@ -173,6 +176,12 @@ export function DecisionBar({ request, seenVersion, onSeen, hasNext, onFinished 
         {button('return', 'secondary')}
         {button('approve', 'primary')}
       </ButtonRow>
+      <DecisionKeys
+        number={request.number ?? ''}
+        isPossible={isPossible}
+        onChoose={(action) => faultFor(action) && field.current?.focus()}
+        onConfirm={(action) => decide(action, true)}
+      />
       <ConfirmDialog
         destructive
         visible={askingToReject}

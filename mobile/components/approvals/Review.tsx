@@ -3,7 +3,9 @@ import { requestPaths, type RequestType } from '@expense-approval/core/contracts
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
+import { readableData } from '@/components/frames/QueryPlaceholder';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
+import { WithReceipts } from '@/components/requests/detail/WithReceipts';
 import { useRouter } from '@/hooks/navigation/useRouter';
 import { inboxLink, type ScreenParams } from '@/services/links';
 import { useQueue } from '@/hooks/approvals/useApprovals';
@@ -42,24 +44,27 @@ export function Review({ type, id, only, search }: Props): ReactNode {
   }
 
   return (
-    <DetailFrame<AnyRequest>
-      title={t(`requests.${type}.one`)}
-      parent={inboxLink}
-      query={query}
-      actions={(request) =>
-        wasAsked &&
-        seenVersion !== undefined && (
-          <DecisionBar
-            request={request}
-            seenVersion={seenVersion}
-            onSeen={() => setSeenVersion(request.version)}
-            hasNext={next !== undefined}
-            onFinished={moveOn}
-          />
-        )
-      }
-    >
-      {(request) => <RequestBody request={request} />}
-    </DetailFrame>
+    <WithReceipts request={readableData(query)}>
+      <DetailFrame<AnyRequest>
+        takesFocus
+        title={t(`requests.${type}.one`)}
+        parent={inboxLink}
+        query={query}
+        actions={(request) =>
+          wasAsked &&
+          seenVersion !== undefined && (
+            <DecisionBar
+              request={request}
+              seenVersion={seenVersion}
+              onSeen={() => setSeenVersion(request.version)}
+              hasNext={next !== undefined}
+              onFinished={moveOn}
+            />
+          )
+        }
+      >
+        {(request) => <RequestBody request={request} />}
+      </DetailFrame>
+    </WithReceipts>
   );
 }

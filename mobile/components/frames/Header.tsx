@@ -5,6 +5,7 @@ import { Text } from '@/components/kit/text/Text';
 import { sizes, space, textGrowth } from '@/constants/theme';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useI18n } from '@/hooks/wording/useI18n';
+import { useIsDesk } from '@/hooks/device/useIsDesk';
 import { useLargeText } from '@/hooks/device/useLargeText';
 import type { Link } from '@/services/links';
 import { useColumn } from './FullWidth';
@@ -52,10 +53,12 @@ interface LargeProps extends BarProps, BackProps {
 /** A large title on the left, for lists and tabs. */
 export function LargeHeader({ title, count, trailing, isTab, parent }: LargeProps): ReactNode {
   const titleNeedsRoom = useLargeText();
+  // At a desk, the side navigation leads to an area's first screen and away from it.
+  const isTop = (useIsDesk() && !parent) || isTab;
   const width = useColumn();
   return (
-    <View style={[width, styles.bar, styles.large, isTab && styles.tab]}>
-      {!isTab && <BackButton parent={parent} />}
+    <View style={[width, styles.bar, styles.large, isTop && styles.tab]}>
+      {!isTop && <BackButton parent={parent} />}
       <View style={styles.titles}>
         <Text role="heading" variant="listTitle" numberOfLines={2} style={styles.shrink}>
           {title}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '@/constants/theme';
@@ -15,22 +15,34 @@ interface Props {
   children: ReactNode;
 }
 
+/** True around a frame that stands beside the screen in view, and leaves it the banner and the toasts. */
+export const IsSidePane = createContext(false);
+
 /** What every frame stands on: safe areas, the keyboard, the offline banner and the action bar. */
 export function Screen({ header, actions, children }: Props): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const isSidePane = use(IsSidePane);
   const width = useColumn();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = aboveTabBar ? 0 : bottom;
   const contentInset = actions ? 0 : paddingBottom;
   const [contentEnd, setContentEnd] = useState(0);
-  useFocusEffect(useCallback(() => keepToastsAbove(contentEnd - contentInset), [contentEnd, contentInset]));
+  useFocusEffect(
+    useCallback(
+      () => (isSidePane ? undefined : keepToastsAbove(contentEnd - contentInset)),
+      [isSidePane, contentEnd, contentInset],
+    ),
+  );
 
   return (
     // The keyboard covers the home bar's inset, so that inset is not kept above it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
-      <View role="main" style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View
+        role={isSidePane ? undefined : 'main'}
+        style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         {header}
-        <OfflineBanner />
+        {!isSidePane && <OfflineBanner />}
         <View
           style={[styles.fill, { paddingBottom: contentInset }]}
           onLayout={({ nativeEvent: { layout } }) =>

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/kit/buttons/Tappable';
 import { Icon } from '@/components/kit/text/Icon';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { Preview, previewFrame } from './Preview';
+import { isSameReceipt, ShownBesideContext } from './shown-beside';
 import type { ShownFile } from './shown-file';
 import { useViewer } from './useViewer';
 
@@ -17,10 +18,11 @@ interface Props {
   onRemove?(fileId: string): void;
 }
 
-/** A wrapping row of small pictures, each of which opens full-screen. */
+/** A wrapping row of small pictures, each of which opens in the pane beside it, or else full-screen. */
 export function Thumbnails({ files, gallery = files, onRemove }: Props): ReactNode {
   const { t } = useI18n();
   const { viewer, open } = useViewer(gallery);
+  const pane = use(ShownBesideContext);
 
   return (
     <View style={[styles.row, onRemove && styles.roomy]}>
@@ -28,8 +30,9 @@ export function Thumbnails({ files, gallery = files, onRemove }: Props): ReactNo
         <View key={file.id}>
           <Tappable
             aria-label={t('receipts.files.open', { position: index + 1, count: files.length })}
-            style={styles.tile}
-            onPress={() => open(gallery.indexOf(file))}
+            aria-current={isSameReceipt(file, pane?.shown) || undefined}
+            style={[styles.tile, isSameReceipt(file, pane?.shown) && styles.shown]}
+            onPress={() => pane?.show(file) || open(gallery.indexOf(file))}
           >
             <Preview file={file} />
           </Tappable>
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   roomy: { gap: overhang, paddingTop: space.xs },
   tile: { ...previewFrame, width: thumbnailSize, height: thumbnailSize },
+  shown: { borderWidth: 2, borderColor: colors.brand },
   remove: {
     position: 'absolute',
     top: -overhang,

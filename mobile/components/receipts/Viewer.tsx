@@ -17,32 +17,54 @@ interface Props {
   files: readonly ShownFile[];
   index: number;
   onIndex(index: number): void;
-  onClose(): void;
 }
 
-function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFile }): ReactNode {
+/** Full-screen it can be closed, and in a pane it can be enlarged. */
+type Corner = { onClose(): void } | { onEnlarge(): void };
+
+export function Pages({
+  file,
+  files,
+  index,
+  onIndex,
+  ...corner
+}: Props & Corner & { file: ShownFile }): ReactNode {
   const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
-  const [turned, setTurned] = useState({ index, page: 1 });
-  if (turned.index !== index) setTurned({ index, page: 1 });
+  const place = `${index}.${file.id}`;
+  const [turned, setTurned] = useState({ place, page: 1 });
+  if (turned.place !== place) setTurned({ place, page: 1 });
   const { page } = turned;
   const { picture, document } = useFileSources(file, page) ?? {};
   const pages = usePageCount(file.id, Boolean(picture && document));
   const [exportFailedAt, setExportFailedAt] = useState<number | null>(null);
   const position = { position: index + 1, count: files.length, page, pages };
   const zoom = useRef<Zoom>(null);
-  const color = colors.onBrand;
+  const isFullScreen = 'onClose' in corner;
+  const ink = isFullScreen ? 'onBrand' : 'text';
+  const color = colors[ink];
   const noZoom = !picture;
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <StatusBar style="light" />
+    <View style={[styles.page, isFullScreen && styles.dark, { paddingTop: top, paddingBottom: bottom }]}>
+      {isFullScreen && <StatusBar style="light" />}
       <View style={styles.bar}>
-        <IconButton icon="close" color={color} label={t('common.close')} onPress={onClose} />
-        <Text aria-live="polite" variant="barTitle" color="onBrand">
+        {isFullScreen ? (
+          <IconButton icon="close" color={color} label={t('common.close')} onPress={corner.onClose} />
+        ) : (
+          <IconButton
+            icon="arrow-expand"
+            size={20}
+            color={color}
+            label={t('receipts.line.enlarge')}
+            onPress={corner.onEnlarge}
+          />
+        )}
+        <Text aria-live="polite" variant="barTitle" color={ink}>
           {t(pages > 1 ? 'receipts.files.pagePosition' : 'receipts.files.position', position)}
         </Text>
         {document ? (
           <OriginalButton
+            color={color}
             original={document}
             onSettled={(failed) => setExportFailedAt(failed ? index : null)}
           />
@@ -50,23 +72,28 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           <View style={styles.spacer} />
         )}
       </View>
-      <View key={`${index}.${page}`} style={styles.page}>
+      <View key={`${place}.${page}`} style={[styles.page, !isFullScreen && styles.inset]}>
         {picture && (
-          <ZoomablePicture ref={zoom} source={picture} label={file.caption ?? t('receipts.files.viewer')} />
+          <ZoomablePicture
+            ref={zoom}
+            source={picture}
+            ink={ink}
+            label={file.caption ?? t('receipts.files.viewer')}
+          />
         )}
         {picture === null && (
-          <ViewerMessage icon="file-document-outline" message={t('receipts.files.unsent')} />
+          <ViewerMessage ink={ink} icon="file-document-outline" message={t('receipts.files.unsent')} />
         )}
       </View>
       {exportFailedAt === index && (
-        <Text role="alert" variant="small" color="onBrand" style={styles.caption}>
+        <Text role="alert" variant="small" color={ink} style={styles.caption}>
           {t('receipts.files.failed')}
         </Text>
       )}
       {file.caption ? (
         <Text
           variant="small"
-          color="onBrand"
+          color={ink}
           numberOfLines={3}
           maxFontSizeMultiplier={textGrowth.limited}
           style={styles.caption}
@@ -82,7 +109,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           color={color}
           label={t('receipts.files.previous')}
           disabled={index === 0 && page === 1}
-          onPress={() => (page > 1 ? setTurned({ index, page: page - 1 }) : onIndex(index - 1))}
+          onPress={() => (page > 1 ? setTurned({ place, page: page - 1 }) : onIndex(index - 1))}
         />
         <IconButton
           repeatable
@@ -107,7 +134,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
           color={color}
           label={t('receipts.files.next')}
           disabled={index === files.length - 1 && page >= pages}
-          onPress={() => (page < pages ? setTurned({ index, page: page + 1 }) : onIndex(index + 1))}
+          onPress={() => (page < pages ? setTurned({ place, page: page + 1 }) : onIndex(index + 1))}
         />
       </View>
     </View>
@@ -115,7 +142,7 @@ function Pages({ file, files, index, onIndex, onClose }: Props & { file: ShownFi
 }
 
 /** Receipts and attachments, full-screen and a page at a time. */
-export function Viewer(props: Props): ReactNode {
+export function Viewer(props: Props & { onClose(): void }): ReactNode {
   const { t } = useI18n();
   const file = props.files[props.index];
   if (!file) return null;
@@ -127,7 +154,8 @@ export function Viewer(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.backdrop },
+  dark: { backgroundColor: colors.backdrop },
+  inset: { marginHorizontal: space.lg },
   bar: {
     ...column,
     flexDirection: 'row',

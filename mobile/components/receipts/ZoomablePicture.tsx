@@ -2,7 +2,7 @@ import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-vi
 import { Image } from 'expo-image';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors } from '@/constants/theme';
+import { colors, type ColorName } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { Size } from '@/services/receipts/types';
 import type { FileSource } from './shown-file';
@@ -25,10 +25,12 @@ function fitted(picture: Size, frame: Size): Size {
 export function ZoomablePicture({
   source,
   label,
+  ink,
   ref,
 }: {
   source: FileSource;
   label: string;
+  ink: ColorName;
   ref: Ref<Zoom>;
 }): ReactNode {
   const { t } = useI18n();
@@ -49,6 +51,7 @@ export function ZoomablePicture({
   if (failed) {
     return (
       <ViewerMessage
+        ink={ink}
         icon="image-off-outline"
         message={t('receipts.files.failed')}
         action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
@@ -88,7 +91,7 @@ export function ZoomablePicture({
         <ActivityIndicator
           aria-label={t('common.loading')}
           size="large"
-          color={colors.onBrand}
+          color={colors[ink]}
           style={StyleSheet.absoluteFill}
         />
       )}

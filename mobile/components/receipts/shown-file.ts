@@ -5,6 +5,8 @@ import { documentExtensions, isDocument } from '@/services/receipts/file-types';
 
 export interface ShownFile {
   id: string;
+  /** The claim's line that it is a receipt of. */
+  lineId?: string;
   /** Needed for a file that only the server has. */
   mime?: string;
   /** What the viewer says under it. */

@@ -1,6 +1,5 @@
 import type { Employee, SignedIn } from '@expense-approval/core/contracts/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Image } from 'expo-image';
 import pLimit from 'p-limit';
 import { restoreCredential, saveCredential } from './credential';
 import { removeSavedCopies } from '../downloads/save-file';
@@ -8,7 +7,7 @@ import { ApiProblem, callApi } from '../http';
 import { saveSecret } from '../payslips/biometrics';
 import { forgetVerification } from '../payslips/verification';
 import { addPendingLogout, dropSupersededLogout, sendPendingLogouts } from './pending-logouts';
-import { clearPickerCache } from '../receipts/picker-cache';
+import { clearPictureCaches } from '../receipts/picture-caches';
 import { restoreServerAddress } from '../server-address';
 import { recoverEmployee } from './session-recovery';
 import { wipeSyncedCopy } from '../synced-copy';
@@ -71,10 +70,7 @@ export async function forgetSession(userId: string): Promise<void> {
     saveSecret(null),
     AsyncStorage.removeItem(employeeStorageKey),
     wipeSyncedCopy(userId),
-    clearPickerCache(),
-    // Receipts that were looked at.
-    Image.clearDiskCache(),
-    Image.clearMemoryCache(),
+    clearPictureCaches(),
   ]);
 }
 

@@ -21,6 +21,7 @@ import { RequestFormFrame } from '../RequestFormFrame';
 import { ClaimHeading } from './ClaimHeading';
 import { ClaimOutcome } from './ClaimOutcome';
 import { CostCentreField } from './CostCentreField';
+import { DraftReceipts } from './DraftReceipts';
 import { FoldedLine } from './FoldedLine';
 import { summariseLines } from './line-summary';
 import { LineEditor } from './LineEditor';
@@ -67,37 +68,39 @@ export function ClaimForm({
   }
 
   return (
-    <RequestFormFrame
-      form={form}
-      reference={reference}
-      summary={formatMoney(form.assessment.total, baseCurrency)}
-      rows={{ ids: lines.map(({ id }) => id), openId, render: renderLine }}
-      afterRows={
-        <>
-          <FieldAnchor name="lines">
-            <Button
-              variant="secondary"
-              icon={isFull ? undefined : 'plus'}
-              label={
-                isFull ? t('forms.claim.full', { count: limits.linesPerClaim }) : t('forms.claim.addLine')
-              }
-              disabled={isFull}
-              onPress={addLine}
+    <DraftReceipts form={form} openId={openId}>
+      <RequestFormFrame
+        form={form}
+        reference={reference}
+        summary={formatMoney(form.assessment.total, baseCurrency)}
+        rows={{ ids: lines.map(({ id }) => id), openId, render: renderLine }}
+        afterRows={
+          <>
+            <FieldAnchor name="lines">
+              <Button
+                variant="secondary"
+                icon={isFull ? undefined : 'plus'}
+                label={
+                  isFull ? t('forms.claim.full', { count: limits.linesPerClaim }) : t('forms.claim.addLine')
+                }
+                disabled={isFull}
+                onPress={addLine}
+              />
+            </FieldAnchor>
+            {linesError && <Banner tone="error" message={describeFault(linesError)} />}
+            <ClaimOutcome form={form} openId={openId} />
+            <CostCentreField
+              costCentres={reference.costCentres}
+              value={form.values.costCentre ?? null}
+              error={errorAt('costCentre')}
+              onChange={(costCentre) => set({ costCentre })}
             />
-          </FieldAnchor>
-          {linesError && <Banner tone="error" message={describeFault(linesError)} />}
-          <ClaimOutcome form={form} openId={openId} />
-          <CostCentreField
-            costCentres={reference.costCentres}
-            value={form.values.costCentre ?? null}
-            error={errorAt('costCentre')}
-            onChange={(costCentre) => set({ costCentre })}
-          />
-        </>
-      }
-    >
-      <ClaimHeading form={form} reference={reference} spending={spending} />
-      <LinesHeading form={form} reference={reference} adding={adding} isLineOpen={openId !== null} />
-    </RequestFormFrame>
+          </>
+        }
+      >
+        <ClaimHeading form={form} reference={reference} spending={spending} />
+        <LinesHeading form={form} reference={reference} adding={adding} isLineOpen={openId !== null} />
+      </RequestFormFrame>
+    </DraftReceipts>
   );
 }

@@ -6,6 +6,7 @@ import { Preview } from '@/components/receipts/Preview';
 import { useDraftFiles } from '@/components/receipts/useDraftFiles';
 import { useViewer } from '@/components/receipts/useViewer';
 import { colors, radius, space } from '@/constants/theme';
+import { useIsDesk } from '@/hooks/device/useIsDesk';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { DraftHandle } from '@/services/drafts/handle';
 import type { LineValues } from '@/services/drafts/values';
@@ -20,8 +21,9 @@ export function ReceiptPane({ handle, line }: { handle: DraftHandle; line: LineV
   const [aspectRatio, setAspectRatio] = useState<number>();
   const files = useDraftFiles(handle, line.receiptFileIds);
   const { viewer, open } = useViewer(files);
+  const isBeside = useIsDesk();
   const [first] = files;
-  if (!isShown || !first) return null;
+  if (!isShown || isBeside || !first) return null;
   return (
     <View style={styles.pane}>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineReduction } from '@/components/approvals/reductions/LineReduction';
 import { Row } from '@/components/kit/cards/Row';
 import { Text } from '@/components/kit/text/Text';
+import { ReceiptChooser } from '@/components/receipts/ReceiptChooser';
 import { Thumbnails } from '@/components/receipts/Thumbnails';
 import { colors, radius, space } from '@/constants/theme';
 import { useDraftReductions } from '@/hooks/approvals/useDraftReductions';
@@ -16,6 +17,7 @@ import { TruncatedList } from '@/components/requests/TruncatedList';
 import { IconNote } from '../IconNote';
 import { Conversion } from './Conversion';
 import { useFieldWords } from './field-words';
+import { useLineReceipts } from './line-receipts';
 import { ReceiptFacts } from './ReceiptFacts';
 import { Part, Section } from './Section';
 
@@ -25,13 +27,9 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
   const { t, formatDay } = wording;
   const words = useFieldWords(claim);
   const draft = useDraftReductions(claim);
+  const receipts = useLineReceipts(claim);
   if (claim.lines.length === 0) return null;
 
-  const mimes = new Map(claim.files.map(({ id, mime }) => [id, mime]));
-  const receipts = claim.lines.map((line, index) => {
-    const caption = `${t('findings.lines', { count: 1, numbers: index + 1 })} · ${words.lineTitle(line)}\n${words.lineAmount(line)}`;
-    return line.receiptFileIds.map((id) => ({ id, mime: mimes.get(id), caption }));
-  });
   const gallery = receipts.flat();
   const checks = checkLines(claim.lines, claim.files);
   const duplicated = new Set(
@@ -45,7 +43,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
     const check = checks.get(line.id);
     return (
       <Part key={line.id} isFirst={index === 0}>
-        <View style={styles.line}>
+        <ReceiptChooser receipts={receipts[index] ?? []} style={styles.line}>
           <View style={styles.number}>
             <Text variant="chip" color="muted">
               {index + 1}
@@ -78,7 +76,7 @@ export function Lines({ claim }: { claim: Claim }): ReactNode {
             <Thumbnails files={receipts[index] ?? []} gallery={gallery} />
             <LineReduction claim={claim} line={line} position={index + 1} draft={draft} />
           </View>
-        </View>
+        </ReceiptChooser>
       </Part>
     );
   }

@@ -2,6 +2,7 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
+import { readableData } from '@/components/frames/QueryPlaceholder';
 import { Redirect } from '@/components/frames/Redirect';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useEmployee } from '@/hooks/account/useMe';
@@ -10,6 +11,7 @@ import { useParams } from '@/hooks/navigation/useRouter';
 import { listLink, reviewLink } from '@/services/links';
 import { ApplicantActions, hasApplicantActions } from './ApplicantActions';
 import { RequestBody } from './RequestBody';
+import { WithReceipts } from './WithReceipts';
 
 /** The applicant's screen for the request that the route's `id` names. */
 export function OwnRequest({ type }: { type: RequestType }): ReactNode {
@@ -22,15 +24,16 @@ export function OwnRequest({ type }: { type: RequestType }): ReactNode {
   if (query.data && query.data.employeeId !== employee.id) return <Redirect to={reviewLink(query.data)} />;
 
   return (
-    <DetailFrame<AnyRequest>
-      // A copy takes over its original's screen once it is submitted, and starts at the top.
-      key={id}
-      title={t(`requests.${type}.one`)}
-      parent={listLink(type)}
-      query={query}
-      actions={(request) => hasApplicantActions(request) && <ApplicantActions request={request} />}
-    >
-      {(request) => <RequestBody request={request} />}
-    </DetailFrame>
+    // A copy takes over its original's screen once it is submitted, and starts at the top.
+    <WithReceipts key={id} request={readableData(query)}>
+      <DetailFrame<AnyRequest>
+        title={t(`requests.${type}.one`)}
+        parent={listLink(type)}
+        query={query}
+        actions={(request) => hasApplicantActions(request) && <ApplicantActions request={request} />}
+      >
+        {(request) => <RequestBody request={request} />}
+      </DetailFrame>
+    </WithReceipts>
   );
 }

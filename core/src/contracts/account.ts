@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { awaySchema } from './away';
 import { characterCount, momentSchema, textSchema } from './primitives';
+import { unfinishedSchema } from './unfinished';
 import { employeeRoles, languages, requestTypes } from './vocabulary';
 
 export const emailSchema = z
@@ -97,6 +98,10 @@ export const meSchema = z.object({
     .object({ count: z.number(), total: z.number() })
     .optional()
     .describe('Their approved claims that are still to be paid'),
+  unfinished: z
+    .array(unfinishedSchema)
+    .optional()
+    .describe('The latest few of their requests that wait for them'),
   badges: z.record(z.enum([...requestTypes, 'approvals']), z.number()),
 });
 export type Me = z.infer<typeof meSchema>;

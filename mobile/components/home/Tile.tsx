@@ -30,7 +30,7 @@ export function Tile({ icon, label, count, spoken, onPress }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.gutter },
+  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   disc: {
     width: 48,
     height: 48,

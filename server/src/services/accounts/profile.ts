@@ -1,5 +1,6 @@
 import { dayIn } from '@expense-approval/core/calendar';
 import type { Me, Preferences } from '@expense-approval/core/contracts/account';
+import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { selectProfile, updateAccounts } from '../../storage/accounts/accounts';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { notFound } from '../refusal';
@@ -10,7 +11,8 @@ export function readMe(backend: Backend, actor: Actor): Promise<Me> {
     const [profile] = await selectProfile(scope, { employeeId: actor.id });
     if (!profile) throw notFound();
 
-    const { trip, expense, leave, approvals, hadAssignment, period, owed, ...preferences } = profile;
+    const { trip, expense, leave, approvals, hadAssignment, period, owed, unfinished, ...preferences } =
+      profile;
     const { id, orgId, name, email, departmentId, grade, managerId, roles, active } = directory.employee(
       actor.id,
     );
@@ -28,6 +30,10 @@ export function readMe(backend: Backend, actor: Actor): Promise<Me> {
           : null,
       isFinance: directory.isFinance(id),
       owed,
+      unfinished: unfinished.map(({ serial, ...request }) => ({
+        ...request,
+        number: serial === null ? null : requestNumber(request.type, serial),
+      })),
       badges: { trip, expense, leave, approvals },
     };
   });

@@ -4,6 +4,7 @@ import { type SQL, and, eq, sql } from 'drizzle-orm';
 import type { Connection } from '../database';
 import { owedTo } from '../finance/owed';
 import { pendingCountOf } from '../requests/inbox-counts';
+import { unfinishedOf } from '../requests/unfinished';
 import { accounts } from '../schema/accounts';
 import { awayPeriods } from '../schema/away';
 import { employees, organisations } from '../schema/organisation';
@@ -81,6 +82,7 @@ export const selectProfile = statement((orm, orgId, value: Placeholders<{ employ
       period: { from: awayPeriods.firstDay, to: awayPeriods.lastDay, coverId: awayPeriods.coverId },
       approvals: pendingCountOf(employees.id),
       owed: owedTo(employees.id),
+      unfinished: unfinishedOf(employees.orgId, employees.id),
       // Ordered, to keep to the index. For `exists` the planner scans the table, expecting an early match.
       hadAssignment: sql<boolean>`(select true from ${assignments} where approver_id = ${employees.id} and not open
         order by decided_at limit 1) is true`,

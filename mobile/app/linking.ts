@@ -1,6 +1,8 @@
 import {
   createNavigationContainerRef,
+  findFocusedRoute,
   getPathFromState,
+  getStateFromPath,
   type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
@@ -49,6 +51,13 @@ export function pathOf(state: Parameters<typeof getPathFromState>[0] | Navigatio
   return path === `/${base}` ? homePath : path;
 }
 
+/** A route keeps the path that opened it, less the closing slash. Home's is dropped, so that `pathOf` writes it. */
+const stateOf: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const isHome = state && findFocusedRoute(state)?.name === 'Home';
+  return isHome ? { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home' }] } }] } : state;
+};
+
 /** With `homeBehind`, back from the screen that a link opens leads to Home. */
 export function linkingOptions(homeBehind: boolean): LinkingOptions<ScreenParams> {
   return {
@@ -56,5 +65,6 @@ export function linkingOptions(homeBehind: boolean): LinkingOptions<ScreenParams
     config: { path: base, screens, initialRouteName: homeBehind ? 'Tabs' : undefined },
     getInitialURL: takeEntryLink,
     getPathFromState: pathOf,
+    getStateFromPath: stateOf,
   };
 }

@@ -26,7 +26,7 @@ test('Home leads to what needs an employee, also offline, and shows nothing when
   await button(page, 'Refresh').click();
   const rows = [
     `Answer a question on ${asked.number}`,
-    `${returned.number} was returned for changes`,
+    `${returned.number} was returned`,
     'CNY 2,900.00 left for this trip',
     'Claim your trip’s expenses',
     'CNY 60.00 is on its way',

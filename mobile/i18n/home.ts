@@ -17,7 +17,7 @@ export const home = defineTexts({
     },
     forYou: {
       title: 'For you',
-      returned: '%{number} was returned for changes',
+      returned: '%{number} was returned',
       question: 'Answer a question on %{number}',
       left: '%{amount} left for this trip',
       overspent: '%{amount} over this trip’s estimate',

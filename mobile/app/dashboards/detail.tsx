@@ -8,6 +8,7 @@ import { QueryPlaceholder } from '@/components/frames/QueryPlaceholder';
 import { Button } from '@/components/kit/buttons/Button';
 import { EmptyState } from '@/components/kit/feedback/EmptyState';
 import { IconButton } from '@/components/kit/buttons/IconButton';
+import { column } from '@/constants/theme';
 import { useDashboard } from '@/hooks/dashboards/useDashboards';
 import { useI18n } from '@/hooks/wording/useI18n';
 import {
@@ -59,7 +60,7 @@ export default function DashboardView(): ReactNode {
         }
         actions={({ cards }) =>
           cards.length > 0 && (
-            <Button icon="plus" label={t('dashboards.library.open')} onPress={openLibrary} />
+            <Button icon="plus" label={t('dashboards.library.open')} style={column} onPress={openLibrary} />
           )
         }
       >

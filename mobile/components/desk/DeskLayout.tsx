@@ -48,7 +48,7 @@ export function DeskLayout({ state, children }: { state: NavigationState; childr
           <View
             role="region"
             aria-label={t('desk.queue')}
-            style={[styles.queue, { width: isNarrow ? 304 : 360 }]}
+            style={[styles.queue, { width: isNarrow ? 304 : 380 }]}
           >
             <IsSidePane value>
               <Inbox openId={open?.id} />

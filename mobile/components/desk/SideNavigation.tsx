@@ -9,7 +9,6 @@ import { Icon } from '@/components/kit/text/Icon';
 import { Text } from '@/components/kit/text/Text';
 import { Mark } from '@/components/sign-in/Mark';
 import { colors, radius, sizes, space, textGrowth } from '@/constants/theme';
-import { useEmployee } from '@/hooks/account/useMe';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { homeLink, profileLink, type ScreenParams } from '@/services/links';
 
@@ -46,7 +45,6 @@ function Item({ area, current, isNarrow }: Props & { area: Area }): ReactNode {
 /** Takes the place of the tab bar at a desk, and stays beside every screen. */
 export function SideNavigation(props: Props): ReactNode {
   const { t } = useI18n();
-  const { orgName } = useEmployee();
   const { top, bottom } = useSafeAreaInsets();
   const areas = useAreas();
   const { isNarrow } = props;
@@ -74,7 +72,7 @@ export function SideNavigation(props: Props): ReactNode {
           <Mark size={30} />
           {!isNarrow && (
             <Text variant="label" numberOfLines={2} style={styles.fill}>
-              {orgName}
+              {t('common.appName')}
             </Text>
           )}
         </View>

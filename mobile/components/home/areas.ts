@@ -45,6 +45,13 @@ const definitions: Definition[] = [
     badge: 'approvals',
     isFor: (me) => me.isApprover,
   },
+  {
+    screens: /^Finance/,
+    link: { screen: 'Finance' },
+    text: 'finance.title',
+    icon: 'bank-outline',
+    isFor: (me) => me.isFinance === true,
+  },
 ];
 
 export interface Area extends Pick<Definition, 'screens' | 'link' | 'icon'> {

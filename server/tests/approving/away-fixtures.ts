@@ -8,9 +8,9 @@ export const test = base.extend<{
   holdersOf: (request) => Promise<string>;
 }>({
   march: [
-    async ({ server, company: _ }, use) => {
+    async ({ company }, use) => {
       const march = (day: number, time = '10:00:00') =>
-        server.control.setClock(`2027-03-${String(day).padStart(2, '0')}T${time}+08:00`);
+        company.control.setClock(`2027-03-${String(day).padStart(2, '0')}T${time}+08:00`);
       await march(2);
       await use(march);
     },

@@ -19,6 +19,7 @@ export interface Launched {
 
 export interface RunningServer {
   url: string;
+  processId: number;
   output: () => string;
   stop: () => Promise<Ending>;
 }
@@ -50,5 +51,5 @@ export async function launchServer(program: Program, store: Site, args: string[]
     child.kill();
     return ended;
   };
-  return { url, output, stop };
+  return { url, processId: child.pid ?? 0, output, stop };
 }

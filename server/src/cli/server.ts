@@ -15,6 +15,7 @@ import { answerCommands } from '../control/server';
 import { CommandFailure } from './failure';
 import { untilToldToStop } from './lifetime';
 import { type Listener, urlOf } from './listener';
+import { takeReadingRole } from './reading-worker';
 import type { Settings } from './settings';
 import { takeStore } from './store';
 
@@ -97,7 +98,8 @@ export async function runServer(
     if (backend.database.engine === 'embedded') stops.push(await answerCommands(backend));
     const url = await listen(app, listener);
     backend.publicUrl = settings.publicUrl ?? url;
-    stops.push(startJobs(backend, allJobs).stop);
+    const { readReceipt, ...otherJobs } = allJobs;
+    stops.push(startJobs(backend, takeReadingRole(backend) ? allJobs : otherJobs).stop);
     onListening?.(url);
     await toldToStop;
   } finally {

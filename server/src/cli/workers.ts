@@ -1,9 +1,10 @@
-import cluster, { type Worker } from 'node:cluster';
+import type { Worker } from 'node:cluster';
 import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Logger } from '../services/backend';
 import { CommandFailure } from './failure';
 import { untilToldToStop } from './lifetime';
+import { forkWorker } from './reading-worker';
 
 /** Keeps a worker that cannot start, as while the database is down, from being restarted in a tight loop. */
 const restartMilliseconds = 1000;
@@ -23,20 +24,23 @@ export async function superviseWorkers(
 ): Promise<void> {
   const stopping = new AbortController();
   const living = new Set<Worker>();
-  const fork = (): Worker => {
-    const worker = cluster.fork().on('error', () => undefined);
+  const fork = (readsReceipts = false): Worker => {
+    const worker = forkWorker(readsReceipts).on('error', () => undefined);
     living.add(worker);
     worker.once('listening', () => log.info({ worker: worker.process.pid }, 'A worker is ready'));
     return worker.once('exit', (code, signal) => {
       living.delete(worker);
       if (stopping.signal.aborted) return;
       log.error({ worker: worker.process.pid, code, signal }, 'A worker ended');
-      pause(restartMilliseconds, undefined, stopping).then(fork, () => undefined);
+      pause(restartMilliseconds, undefined, stopping).then(
+        () => fork(readsReceipts),
+        () => undefined,
+      );
     });
   };
   const startAll = async (): Promise<number> => {
     // One first, so that it alone migrates, and a port in use is reported once.
-    const port = await portOf(fork());
+    const port = await portOf(fork(true));
     const others = port ? await Promise.all(Array.from({ length: count - 1 }, () => portOf(fork()))) : [];
     if (!port || others.includes(undefined)) throw new CommandFailure('A worker could not start.');
     return port;

@@ -1,8 +1,11 @@
+import { getPriority } from 'node:os';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startCluster } from '../../../scripts/postgres-cluster';
 import { createStore, withBackend } from '../../../scripts/scratch-store';
+import { processTree } from '../../../scripts/processes';
 import { enrol } from '../faults/people';
 import { Client } from '../support/client';
+import { invoiceXml } from '../support/documents';
 import { startServer } from './program';
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
@@ -26,7 +29,7 @@ async function serveSample(url: string) {
 }
 
 describe.runIf(clusterUrl)('serving on PostgreSQL', { timeout: 240_000 }, () => {
-  test('workers that die are replaced on the same port', async () => {
+  test('workers that die are replaced on the same port, and one of them reads all receipts', async () => {
     const { server, logged, employee } = await serveSample(clusterUrl);
     const trip = await employee.submitTrip();
     const [first, second] = logged('A worker is ready').map(({ worker }) => worker);
@@ -36,6 +39,24 @@ describe.runIf(clusterUrl)('serving on PostgreSQL', { timeout: 240_000 }, () => 
     }
     expect(logged('A worker ended').map(({ worker }) => worker)).toEqual([first, second]);
     expect(await employee.act(trip, 'withdraw')).toMatchObject({ status: 'withdrawn' });
+
+    // At once, so that they take several connections and reach both workers.
+    const files = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map((number) => employee.tryUpload(Buffer.from(invoiceXml(`R-${number}`)))),
+    );
+    for (const { body } of files)
+      await vi.waitUntil(
+        async () => (await employee.get(`/files/${body.id}/reading`)).total === 95,
+        patience,
+      );
+    if (process.platform === 'linux') {
+      const workers = logged('A worker is ready').slice(2);
+      const readers = (await processTree(server.processId)).filter(
+        ({ id, parentId }) =>
+          workers.some(({ worker }) => worker === parentId) && getPriority(id) !== getPriority(),
+      );
+      expect(readers.length).toBeLessThanOrEqual(1);
+    }
     expect(await server.stop()).toMatchObject({ code: 0 });
   });
 

@@ -1,5 +1,6 @@
 import type { Allowance, TripSpending } from '@expense-approval/core/contracts/assessment';
 import type { AnyRequest, Trip } from '@expense-approval/core/contracts/requests';
+import { roundMoney, sum } from '@expense-approval/core/money';
 import { headlineWords } from '@expense-approval/core/wording/headlines';
 import { describeLimits, describeStops } from '@expense-approval/core/wording/trips';
 import type { OrganisationWords } from '@expense-approval/core/wording/words';
@@ -22,6 +23,12 @@ export function itineraryTable(words: OrganisationWords, trip: Trip): Table {
 
 function allowanceTable(words: OrganisationWords, allowances: readonly Allowance[]): Table {
   const { t, baseMoney } = words;
+  const total = roundMoney(sum(allowances.map(({ allowance }) => allowance)));
+  const rows = allowances.map((allowance) => [
+    body(t(`vocabulary.category.${allowance.category}`)),
+    body(describeLimits(words, allowance)),
+    body(baseMoney(allowance.allowance)),
+  ]);
   return {
     title: t('requests.detail.allowances'),
     columns: [
@@ -29,11 +36,8 @@ function allowanceTable(words: OrganisationWords, allowances: readonly Allowance
       { heading: t('printing.standard') },
       { heading: t('printing.allowance'), ...amountColumn },
     ],
-    rows: allowances.map((allowance) => [
-      body(t(`vocabulary.category.${allowance.category}`)),
-      body(describeLimits(words, allowance)),
-      body(baseMoney(allowance.allowance)),
-    ]),
+    rows:
+      rows.length > 0 ? [...rows, [strong(t('requests.detail.total')), [], strong(baseMoney(total))]] : [],
   };
 }
 
@@ -60,8 +64,25 @@ function spendingTable(words: OrganisationWords, trip: TripSpending): Table {
   };
 }
 
+/** Empty for anyone but the trip's owner. */
+function claimsTable({ t, baseMoney }: OrganisationWords, { claims }: TripSpending): Table {
+  return {
+    title: t('requests.detail.claims'),
+    columns: [{ width: 120 }, {}, amountColumn],
+    rows: claims.map(({ number, status, title, spent }) => [
+      body(inOneLine(number, t(`vocabulary.status.${status}`))),
+      body(title),
+      body(baseMoney(spent)),
+    ]),
+  };
+}
+
 /** What the trips that a request is about allow, and what has been spent on them by today. */
 export function budgetTables(words: OrganisationWords, request: AnyRequest): Table[] {
-  if (request.spending.length > 0) return request.spending.map((trip) => spendingTable(words, trip));
+  if (request.spending.length > 0)
+    return request.spending.flatMap((trip) => [
+      spendingTable(words, trip),
+      ...(request.type === 'trip' ? [claimsTable(words, trip)] : []),
+    ]);
   return request.replacedById ? [] : [allowanceTable(words, request.allowances)];
 }

@@ -20,7 +20,11 @@ const tripDates = { startDate: december(14), endDate: december(16) };
 const pdf = async (bytes) => ({ buffer: await bytes, mimeType: 'application/pdf' });
 const jpeg = async (bytes) => ({ buffer: await bytes, mimeType: 'image/jpeg' });
 // No system knows an OFD's type.
-const ofd = (bytes) => ({ buffer: bytes, name: '发票.ofd', mimeType: 'application/octet-stream' });
+const ofd = async (bytes) => ({
+  buffer: await bytes,
+  name: '发票.ofd',
+  mimeType: 'application/octet-stream',
+});
 const xml = (bytes) => ({ buffer: bytes, mimeType: 'text/xml' });
 
 const sale = (serial: number, seller: string, item: string, day: number, total: number) => ({
@@ -126,7 +130,7 @@ test('on a trip, one invoice’s files share a line, and what is over, uncertain
   await attach(page, 'Files', [
     await pdf(buffer(locked)),
     await pdf(digitalInvoice(dear, 2)),
-    ofd(ofdOf(dear)),
+    await ofd(ofdOf(dear)),
     await pdf(tillSlip(sale(4, 'Harbour Cafe', 'Lunch', 15, 9), 'USD')),
     await pdf(Buffer.from(blankPdf())),
   ]);

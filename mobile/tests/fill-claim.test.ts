@@ -122,6 +122,56 @@ test('one invoice’s files share a line, and stay apart once the applicant has 
   expect(fieldsToCheck(moved.lines[1])).toEqual(['amount']);
 });
 
+describe('a hotel’s bill and its tax invoice', () => {
+  const stay = { category: 'hotel', total: 500, seller: '全季酒店' };
+  const bill = (arrival: number, more = {}) => ({
+    ...stay,
+    invoiceNumber: `F-${arrival}`,
+    serviceDate: march(arrival),
+    nights: 1,
+    date: march(arrival + 1),
+    ...more,
+  });
+  const invoice = (day: number, more = {}) => ({
+    ...stay,
+    invoiceNumber: `2733200000001234567${day}`,
+    date: march(day),
+    ...more,
+  });
+  const filesOf = (values: ClaimValues) =>
+    values.lines.map(({ receiptFileIds }) => receiptFileIds.map((file) => file.at(-1)).join(''));
+
+  test.each([
+    ['one name', {}],
+    ['another name and a later day', { seller: '上海星空酒店管理有限公司', date: march(9) }],
+  ])('under %s become one line, for the bill’s nights, with the amount once and marked', (_, more) => {
+    const { lines } = fill(linesFor(2), invoice(3, more), bill(2));
+    expect(lines).toMatchObject([
+      { amount: '500', date: march(2), nights: '1', receiptFileIds: [id(0), id(1)] },
+    ]);
+    expect(fieldsToCheck(lines[0])).toEqual(['amount']);
+  });
+
+  test.each([
+    ['two invoices', [invoice(2), invoice(3)]],
+    ['two bills', [bill(1), bill(2)]],
+    ['an invoice from before the stay', [bill(3), invoice(2)]],
+    ['an invoice from months after it', [bill(1), invoice(2, { date: '2027-06-01' })]],
+    ['an invoice for other nights', [bill(1), invoice(4, { nights: 3 })]],
+    ['a bill and a dinner', [bill(1), invoice(2, { category: 'meal' })]],
+    ['a bill in another currency', [bill(1, { currency: 'HKD' }), invoice(2)]],
+  ])('are not %s of one amount', (_, facts) =>
+    expect(filesOf(fill(linesFor(2), ...facts))).toEqual(['0', '1']),
+  );
+
+  test('are matched stay by stay, in whatever order they are read', () => {
+    const facts = [bill(1), invoice(4), invoice(2), bill(3)];
+    const filled = facts.reduce((values, _, at) => fill(values, ...facts.slice(0, at + 1)), linesFor(4));
+    expect(filesOf(filled)).toEqual(['02', '13']);
+    expect(filled.lines.map(({ amount }) => amount)).toEqual(['500', '500']);
+  });
+});
+
 test('a line that was finished before is left as it is', () => {
   const finished = {
     ...blank,

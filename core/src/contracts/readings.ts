@@ -31,6 +31,10 @@ export const receiptFactsSchema = z.object({
     .array(z.enum(readingFields))
     .describe('The fields that come from structured data, or that a second source confirms'),
   invoiceKeys: z.array(z.string()).describe('Two files that share one of these show the same invoice'),
+  furtherInvoiceKeys: z
+    .array(z.string())
+    .optional()
+    .describe('The same for the invoices after the first, in a file of several'),
 });
 export type ReceiptFacts = z.infer<typeof receiptFactsSchema>;
 
@@ -55,3 +59,10 @@ export const noFacts: ReceiptFacts = {
   certain: [],
   invoiceKeys: [],
 };
+
+export function allInvoiceKeys({
+  invoiceKeys,
+  furtherInvoiceKeys = [],
+}: Pick<ReceiptFacts, 'invoiceKeys' | 'furtherInvoiceKeys'>): string[] {
+  return [...invoiceKeys, ...furtherInvoiceKeys];
+}

@@ -7,6 +7,7 @@ import type { Category } from '../contracts/vocabulary';
 import { limits } from '../limits';
 import { Decimal, roundMoney, sum } from '../money';
 import { type Expense, covers, unclaimedStay } from './expenses';
+import { pairBills } from './hotel-bills';
 
 export interface Proposed<Value> {
   value: Value;
@@ -27,7 +28,7 @@ export function isSameInvoice(one: ReceiptFacts, other: ReceiptFacts): boolean {
   return one.invoiceKeys.some((key) => other.invoiceKeys.includes(key));
 }
 
-/** A bill and the tax invoice for it share only their total. One seller's two numbers are two purchases. */
+/** A slip and the tax invoice for it share only their total. One seller's two numbers are two purchases. */
 function isSamePurchase(one: ReceiptFacts, other: ReceiptFacts): boolean {
   const haveOwnNumbers =
     one.seller === other.seller && one.invoiceNumber !== null && other.invoiceNumber !== null;
@@ -49,7 +50,13 @@ function certainFirst(receipts: readonly ReceiptFacts[], field: ReadingField): R
 function proposeMoney(receipts: readonly ReceiptFacts[]): Pick<LineProposal, 'amount' | 'currency'> {
   const [named] = certainFirst(receipts, 'currency');
   const invoices = distinct(certainFirst(receipts, 'total'), isSameInvoice);
-  const totals = distinct(invoices, isSamePurchase)
+  const bills = pairBills(invoices.map((reading) => ({ reading, lineIds: [] }))).map(
+    ([bill]) => bill.reading,
+  );
+  const totals = distinct(
+    invoices.filter((receipt) => !bills.includes(receipt)),
+    isSamePurchase,
+  )
     .filter(({ currency }) => currency === null || currency === named?.currency)
     .map(({ total }) => new Decimal(total ?? 0));
   const value = roundMoney(sum(totals));

@@ -1,5 +1,6 @@
-import { groupBy, unique } from '../collections';
+import { groupBy, linkedGroups, unique } from '../collections';
 import type { Notice } from '../contracts/assessment';
+import { allInvoiceKeys } from '../contracts/readings';
 import {
   type Comparison,
   type Facts,
@@ -56,8 +57,22 @@ function shareAFile(lines: readonly ReceiptLine[], files: readonly ReadFile[]): 
   return unique(contents).length < contents.length;
 }
 
-/** What a claim's own receipts say of its lines. Only the server can compare them with other claims. */
-export function receiptNotices(lines: readonly ReceiptLine[], files: readonly ReadFile[]): Notice[] {
+/** The groups of lines that have an invoice which is also among the later ones of a merged file. */
+function repeatsOfMerged(lines: readonly ReceiptLine[], files: readonly ReadFile[]): string[][] {
+  const isMerged = ({ id, reading }: ReadFile): boolean =>
+    reading?.furtherInvoiceKeys !== undefined && lines.some((line) => line.receiptFileIds.includes(id));
+  const further = new Set(files.filter(isMerged).flatMap(({ reading }) => reading?.furtherInvoiceKeys ?? []));
+  if (further.size === 0) return [];
+  const keysOf = ({ receiptFileIds }: ReceiptLine): string[] =>
+    files.flatMap(({ id, reading }) =>
+      reading && receiptFileIds.includes(id) ? allInvoiceKeys(reading) : [],
+    );
+  return linkedGroups(lines, (line) => keysOf(line).filter((key) => further.has(key)))
+    .filter(({ length }) => length > 1)
+    .map(idsOf);
+}
+
+function noticesOfSharing(lines: readonly ReceiptLine[], files: readonly ReadFile[]): Notice[] {
   return sharingGroups(withReceipts(lines, files)).flatMap((group) => {
     const over = excesses(group);
     const notices = over.map(({ lines: named, claimed, receipted, currency }): Notice => ({
@@ -73,6 +88,19 @@ export function receiptNotices(lines: readonly ReceiptLine[], files: readonly Re
       ? notices
       : [...notices, { kind: 'duplicateReceipt', lines: idsOf(repeating) }];
   });
+}
+
+/** What a claim's own receipts say of its lines. Only the server can compare them with other claims. */
+export function receiptNotices(lines: readonly ReceiptLine[], files: readonly ReadFile[]): Notice[] {
+  const notices = noticesOfSharing(lines, files);
+  const shared = notices.flatMap(({ kind, lines: ids = [] }) => (kind === 'duplicateReceipt' ? [ids] : []));
+  const repeats = linkedGroups([...shared, ...repeatsOfMerged(lines, files)], (ids) => ids).map(
+    (groups): Notice => ({
+      kind: 'duplicateReceipt',
+      lines: idsOf(lines).filter((id) => groups.some((ids) => ids.includes(id))),
+    }),
+  );
+  return [...notices.filter(({ kind }) => kind !== 'duplicateReceipt'), ...repeats];
 }
 
 export interface ReceiptCheck<Read> {

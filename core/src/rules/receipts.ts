@@ -1,12 +1,13 @@
 /** Which of a claim's files are one receipt, and how its lines compare with their receipts' totals. */
-import { linkedGroups, unique } from '../collections';
+import { groupBy, linkedGroups, unique } from '../collections';
 import type { Line } from '../contracts/fields';
 import type { ReceiptFacts } from '../contracts/readings';
 import { sum } from '../money';
+import { type StayFacts, pairBills } from './hotel-bills';
 
 export type ReceiptLine = Pick<Line, 'id' | 'amount' | 'currency' | 'receiptFileIds'>;
 
-export type Facts = Pick<ReceiptFacts, 'total' | 'currency' | 'certain' | 'invoiceKeys'>;
+export type Facts = StayFacts & Pick<ReceiptFacts, 'invoiceKeys' | 'furtherInvoiceKeys'>;
 
 export interface ReadFile<Read extends Facts = Facts> {
   id: string;
@@ -15,7 +16,7 @@ export interface ReadFile<Read extends Facts = Facts> {
   reading?: Read | null;
 }
 
-/** One invoice or slip, however many files show it. */
+/** One invoice or slip, however many files show it. A hotel's bill is one with its tax invoice. */
 export interface Receipt<Read extends Facts = Facts> {
   /** That of the file which is best read. */
   reading: Read | null;
@@ -49,8 +50,21 @@ export function withReceipts<Read extends Facts>(
     ({ id, sha256 = id, reading }) => [sha256, ...(reading?.invoiceKeys ?? [])],
   );
   const byFile = new Map<string, Receipt<Read>>();
-  for (const copies of invoices) {
-    const receipt = { reading: bestReading(copies) };
+  const linesOf = groupBy(
+    lines.flatMap(({ id, receiptFileIds }) => receiptFileIds.map((fileId) => ({ id, fileId }))),
+    ({ fileId }) => fileId,
+  );
+  const separate = invoices.map((copies) => ({
+    copies,
+    reading: bestReading(copies),
+    lineIds: copies.flatMap((file) => linesOf.get(file.id) ?? []).map(({ id }) => id),
+  }));
+  const joined = pairBills(separate).map(([bill, { copies, reading }]) => ({
+    copies: [...copies, ...bill.copies],
+    reading,
+  }));
+  for (const { copies, reading } of [...separate, ...joined]) {
+    const receipt = { reading };
     for (const { id } of copies) byFile.set(id, receipt);
   }
   return lines.map(({ id, amount, currency, receiptFileIds }) => ({

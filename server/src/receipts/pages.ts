@@ -36,7 +36,7 @@ export async function countPages({ mime, bytes }: ReceiptFile): Promise<number> 
     return 1;
   }
   if (mime === documentTypes.ofd) {
-    const { pages } = openOfd(bytes);
+    const { pages } = await openOfd(bytes);
     withinLimit(pages.length);
     return pages.map(({ load }) => load()).length;
   }
@@ -49,7 +49,7 @@ export async function countPages({ mime, bytes }: ReceiptFile): Promise<number> 
 async function pdfWith({ mime, bytes, page }: PageOrder): Promise<[Uint8Array, number] | undefined> {
   if (mime === documentTypes.pdf) return [bytes, page - 1];
   if (mime === documentTypes.xml) return [await invoiceAsPdf(requireInvoice(bytes)), page - 1];
-  const ofd = openOfd(bytes);
+  const ofd = await openOfd(bytes);
   const wanted = ofd.pages[page - 1];
   return wanted && [await ofdAsPdf(ofd, [wanted]), 0];
 }

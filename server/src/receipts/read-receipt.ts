@@ -2,6 +2,7 @@
 import type { Day } from '@expense-approval/core/calendar';
 import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import { type Evidence, factsFrom } from './fields/facts';
+import { type PageEvidence, withFurtherInvoices } from './fields/further-invoices';
 import { type InvoiceData, isComplete, mergeData } from './fields/invoice-data';
 import { rowsOf } from './fields/rows';
 import { invoiceInVatCode } from './fields/vat-code';
@@ -21,6 +22,7 @@ export interface ReadOrder extends ReceiptFile {
 
 const textPages = 10;
 const scannedPages = 5;
+const fewestRowsOfText = 3;
 
 /** OCR's libraries are loaded only for a file that needs them. */
 async function recognise(picture: Picture): Promise<Fragment[]> {
@@ -38,8 +40,8 @@ function xmlAmong(files: Uint8Array[]): XmlElement[] {
   });
 }
 
-async function vatCodeIn(picture: Picture): Promise<InvoiceData | undefined> {
-  return (await qrCodesIn(picture)).map(invoiceInVatCode).find(Boolean);
+async function vatCodesIn(picture: Picture): Promise<InvoiceData[]> {
+  return (await qrCodesIn(picture)).flatMap((text) => invoiceInVatCode(text) ?? []);
 }
 
 function rowsOn(pages: Fragment[][]): Evidence['rows'] {
@@ -65,7 +67,7 @@ async function readPdf(pdf: Pdf, today: Day, stated?: InvoiceData): Promise<Rece
   const pages = Array.from({ length: pdf.pageCount }, (_, page) => page);
   const rows = rowsOn(pages.filter((page) => page < textPages || page === pdf.pageCount - 1).map(pdf.textOf));
   const first = await drawForReading(pdf, 0);
-  const data = mergeData([attached, await vatCodeIn(first)]);
+  const data = mergeData([attached, (await vatCodesIn(first))[0]]);
   const facts = factsFrom({ today, data, rows });
   // Text that gives neither is a stamp on a scan, or is in a font that does not say what its letters are.
   return facts.total !== null && facts.date !== null && rows.length > 0
@@ -73,8 +75,20 @@ async function readPdf(pdf: Pdf, today: Day, stated?: InvoiceData): Promise<Rece
     : readScan(pdf, first, data, today);
 }
 
+/** A page with few rows of text is taken for a scan, whose invoices only their QR codes give away cheaply. */
+async function readMergedPdf(pdf: Pdf, today: Day): Promise<ReceiptFacts> {
+  const facts = await readPdf(pdf, today);
+  const pages: PageEvidence[] = [];
+  for (let page = 0; page < pdf.pageCount; page++) {
+    const rows = rowsOf(pdf.textOf(page));
+    const isScan = rows.length < fewestRowsOfText;
+    pages.push({ rows, stated: isScan ? await vatCodesIn(await drawForReading(pdf, page)) : [] });
+  }
+  return withFurtherInvoices(facts, pages, today);
+}
+
 async function readOfd(bytes: Uint8Array, today: Day): Promise<ReceiptFacts> {
-  const ofd = openOfd(bytes);
+  const ofd = await openOfd(bytes);
   const attached = mergeData(xmlAmong(attachmentsOf(ofd)).map(invoiceIn));
   const tags = isComplete(attached) ? [] : xmlAmong(tagFilesOf(ofd)).map((root) => withTaggedText(ofd, root));
   const data = mergeData([attached, ...[ofd.properties, ...tags].map(invoiceIn)]);
@@ -84,10 +98,13 @@ async function readOfd(bytes: Uint8Array, today: Day): Promise<ReceiptFacts> {
 }
 
 export async function readReceipt({ mime, bytes, today }: ReadOrder): Promise<ReceiptFacts> {
-  if (mime === documentTypes.pdf) return withPdf(bytes, (pdf) => readPdf(pdf, today));
+  if (mime === documentTypes.pdf) return withPdf(bytes, (pdf) => readMergedPdf(pdf, today));
   if (mime === documentTypes.ofd) return readOfd(bytes, today);
   if (mime === documentTypes.xml)
     return factsFrom({ today, data: invoiceIn(parseXml(bytes)) ?? {}, rows: [] });
   const picture = await decodePicture(bytes);
-  return factsFrom({ today, data: (await vatCodeIn(picture)) ?? {}, rows: rowsOf(await recognise(picture)) });
+  const stated = await vatCodesIn(picture);
+  const facts = factsFrom({ today, data: stated[0] ?? {}, rows: rowsOf(await recognise(picture)) });
+  // Not by its print, where a misread digit would make a second invoice of the one.
+  return withFurtherInvoices(facts, [{ rows: [], stated }], today);
 }

@@ -1,4 +1,9 @@
-import { type Reading, type ReceiptFacts, noFacts } from '@expense-approval/core/contracts/readings';
+import {
+  type Reading,
+  type ReceiptFacts,
+  allInvoiceKeys,
+  noFacts,
+} from '@expense-approval/core/contracts/readings';
 import { searchableText } from '@expense-approval/core/search';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Connection, Scope } from './database';
@@ -53,7 +58,7 @@ export async function insertReading(
     .values({ fileId, facts: plain, searchText, readAt })
     .onConflictDoNothing();
   if (inserted.rowCount === 0) return false;
-  const keys = facts?.invoiceKeys.map((key) => ({ fileId, orgId, key })) ?? [];
+  const keys = facts ? allInvoiceKeys(facts).map((key) => ({ fileId, orgId, key })) : [];
   if (keys.length > 0) await orm.insert(invoiceKeys).values(keys);
   if (searchText) await addToRegisterSearch({ orm, orgId }, fileId, searchText);
   return true;

@@ -69,6 +69,9 @@ test('a paid claim prints its lines, finding, reduction and whole timeline, in t
   ];
   expect(missingFrom(await pagesOf(body), [...inBoth, ...english])).toEqual([]);
 
+  expect(missingFrom(await printed(employee, trip), [claim.number])).toEqual([]);
+  expect(missingFrom(await printed(manager, trip), [claim.number])).toEqual([claim.number]);
+
   await employee.ok('PATCH', '/me', { language: 'zh' });
   const chinese = await printed(employee, claim);
   expect(missingFrom(chinese, [...inBoth, '报销单', '已支付', '2027年4月15日'])).toEqual([]);
@@ -113,7 +116,7 @@ test('every page of every kind of receipt follows, once, under the number that i
     await seeThrough.clone().png().toBuffer(),
     await seeThrough.clone().webp().toBuffer(),
     await digitalInvoice(dinner),
-    ofdOf(dinner, { pages: 2 }),
+    await ofdOf(dinner, { pages: 2 }),
     digitalInvoiceXml(dinner),
   ];
   const ids = [

@@ -35,7 +35,7 @@ test('a batch’s zip has its workbook, each claim’s PDF and the receipts as t
   manager,
   finance,
 }) => {
-  const originals = [ofdOf(dinner), digitalInvoiceXml({ ...dinner, number: '26332000000087654321' })];
+  const originals = [await ofdOf(dinner), digitalInvoiceXml({ ...dinner, number: '26332000000087654321' })];
   const receiptFileIds = [await upload(employee, originals[0]), await upload(employee, originals[1])];
   const title = '=cmd|../../报销/\\"';
   const { number: first } = await approvedClaim(company, employee, [{ amount: 5, receiptFileIds }], {

@@ -1,4 +1,3 @@
-import { zipSync } from 'fflate';
 import PdfDocument from 'pdfkit';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
@@ -13,7 +12,7 @@ import {
   hotelFolio,
   railwayTicket,
 } from '../../src/receipts/specimens/specimens';
-import { dinner, ofdOf } from './fixtures';
+import { dinner, ofdOf, screenshotOf, textPdfOf, zipOf } from './fixtures';
 
 const { pdf, ofd, xml } = documentTypes;
 const read = (mime: string, bytes: Uint8Array | string) =>
@@ -51,8 +50,8 @@ describe('reading a document', () => {
     const forms = [
       await read(pdf, await digitalInvoice(dinner)),
       await read(xml, digitalInvoiceXml(dinner)),
-      await read(ofd, ofdOf(dinner)),
-      await read(ofd, ofdOf(dinner, { tagged: false })),
+      await read(ofd, await ofdOf(dinner)),
+      await read(ofd, await ofdOf(dinner, { tagged: false })),
     ];
     for (const facts of forms)
       expect(facts).toMatchObject({ ...dinnerFacts, invoiceKeys: forms[0].invoiceKeys });
@@ -119,6 +118,48 @@ describe('reading a document', () => {
   });
 });
 
+describe('a merged PDF', () => {
+  const numbered = (last: number) => ({ ...dinner, number: `2633200000001234000${last}`, total: 10 + last });
+  const chinese = ({ number, total }) =>
+    `电子发票（普通发票） 发票号码：${number}\n开票日期：2026年03月09日\n价税合计（小写）¥${total}.00\n`;
+  const older = (last) =>
+    `发票代码：03300190011${last}\n发票号码：1234567${last}\n开票日期：2020年03月09日\n价税合计（小写）¥1${last}.00\n`;
+  const english = (last) =>
+    `Harbour Cafe\nReceipt No: 7041223${last}\nDate: 2026-03-0${last}\nTotal USD 1${last}.00\nVisa 1${last}.00`;
+  const isKnownIn = (merged, alone) =>
+    alone.invoiceKeys.some((key) => merged.furtherInvoiceKeys?.includes(key));
+
+  test.each([
+    ['fully digital invoices, two to a page', [1, 2, 3].map(numbered).map(chinese), 2],
+    ['invoices with a code, two to a page', [1, 2, 3].map(older), 2],
+    ['receipts in English', [1, 2, 3].map(english), 1],
+  ])('of %s has each one known again, and no certain total', async (_, [first, second, third], perPage) => {
+    const terms = Array(11).fill('Terms and conditions');
+    const pages = perPage === 2 ? [first + second] : [first, second];
+    const merged = await read(pdf, await textPdfOf(...pages, ...terms, third, 'Blank'));
+    for (const text of [second, third])
+      expect(isKnownIn(merged, await read(pdf, await textPdfOf(text)))).toBe(true);
+    expect(merged.certain).not.toContain('total');
+  });
+
+  test('has a scanned page known again by its QR code', async () => {
+    const scanned = await screenshotOf(await digitalInvoice(numbered(2)));
+    const bytes = await writePdf((pages) => {
+      pages.addPage().text(chinese(numbered(1)));
+      pages.addPage().image(scanned, 0, 0, { width: 595 });
+    });
+    expect(isKnownIn(await read(pdf, bytes), await read(xml, digitalInvoiceXml(numbered(2))))).toBe(true);
+  });
+
+  test('is not what one bill of several pages is', async () => {
+    const facts = await read(
+      pdf,
+      await textPdfOf(english(1), 'Booking No: 99887766\nDate: 2026-03-01', english(1)),
+    );
+    expect([facts.furtherInvoiceKeys, facts.certain.includes('total')]).toEqual([undefined, true]);
+  });
+});
+
 describe('pages', () => {
   const darkest = async (mime: string, bytes: Uint8Array) => {
     const picture = sharp((await drawPage({ mime, bytes, page: 1, longerSide: 400 }))!);
@@ -130,7 +171,7 @@ describe('pages', () => {
   test('each kind of document is drawn, up to its last page', async () => {
     const documents = {
       [pdf]: await digitalInvoice(dinner),
-      [ofd]: ofdOf(dinner),
+      [ofd]: await ofdOf(dinner),
       [xml]: digitalInvoiceXml(dinner),
     };
     for (const [mime, bytes] of Object.entries(documents)) {
@@ -159,15 +200,23 @@ describe('pages', () => {
       [pdf, await buffer(locked), 'locked'],
       [pdf, whole.subarray(0, whole.length - 400), 'damaged'],
       [pdf, Buffer.from('%PDF-1.7\n%%EOF'), 'damaged'],
-      [ofd, ofdOf(dinner).subarray(0, 500), 'damaged'],
-      [ofd, zipSync({ 'word/document.xml': new Uint8Array(9) }), 'notAnInvoice'],
-      [ofd, zipSync({ 'OFD.xml': new Uint8Array(31 * 2 ** 20) }, { level: 1 }), 'tooLargeUnpacked'],
-      [ofd, ofdOf(dinner, { pages: 101 }), 'tooManyPages'],
+      [ofd, (await ofdOf(dinner)).subarray(0, 500), 'damaged'],
+      [ofd, await zipOf({ 'word/document.xml': Buffer.alloc(9) }), 'notAnInvoice'],
+      [ofd, await zipOf({ 'OFD.xml': Buffer.alloc(31 * 2 ** 20) }), 'tooLargeUnpacked'],
+      [ofd, await ofdOf(dinner, { pages: 101 }), 'tooManyPages'],
       [xml, Buffer.from('<svg><script>1</script></svg>'), 'notAnInvoice'],
       [xml, digitalInvoiceXml(dinner).subarray(0, 300), 'damaged'],
     ] as const;
     for (const [mime, bytes, why] of cases)
       await expect(countPages({ mime, bytes })).rejects.toMatchObject({ why });
+  });
+
+  test('an OFD whose paths start with a slash opens', async () => {
+    const ofdXml = '<OFD><DocBody><DocRoot>/D.xml</DocRoot></DocBody></OFD>';
+    const document = '<Document><Pages><Page BaseLoc="D.xml"/></Pages></Document>';
+    const zip = await zipOf({ '@OFD.xml': Buffer.from(ofdXml), '@D.xml': Buffer.from(document) });
+    const bytes = Buffer.from(zip.toString('latin1').replace(/@(?=(OF)?D\.xml)/g, '/'), 'latin1');
+    expect(await countPages({ mime: ofd, bytes })).toBe(1);
   });
 
   test('a PDF that only forbids editing opens', async () => {

@@ -1,6 +1,7 @@
 /** Receipts that the tests draw themselves. */
-import { strToU8, zipSync } from 'fflate';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
+import { ZipFile } from 'yazl';
 import { writePdf } from '../../src/receipts/formats/pdf-writer';
 import { photoOf, screenshotOf } from '../../src/receipts/specimens/photos';
 import type { Sale } from '../../src/receipts/specimens/specimens';
@@ -28,10 +29,22 @@ export async function scanOf(pdf: Uint8Array, hiddenText: string) {
   });
 }
 
+export function zipOf(files: Record<string, Buffer>) {
+  const zip = new ZipFile();
+  for (const [path, content] of Object.entries(files)) zip.addBuffer(content, path);
+  zip.end();
+  return buffer(zip.outputStream);
+}
+
+/** Pages of text in one PDF. */
+export function textPdfOf(...pages: string[]) {
+  return writePdf((pdf) => pages.forEach((text) => pdf.addPage().text(text)));
+}
+
 /** An OFD as the tax authority issues it: no attachment, and tags that point at the page's text. */
 export function ofdOf({ seller, item, date, total, number }: Sale, { tagged = true, pages = 1 } = {}) {
   const file = (root: string, content: string) =>
-    strToU8(
+    Buffer.from(
       `<?xml version="1.0" encoding="UTF-8"?><ofd:${root} xmlns:ofd="http://www.ofdspec.org/2016">${content.replace(/<(\/?)(?=[A-Za-z])/g, '<$1ofd:')}</ofd:${root}>`,
     );
   const fields = [
@@ -50,19 +63,17 @@ export function ofdOf({ seller, item, date, total, number }: Sale, { tagged = tr
     { length: pages },
     (_, id) => `<Page ID="${200 + id}" BaseLoc="Pages/Content.xml"/>`,
   );
-  return Buffer.from(
-    zipSync({
-      'OFD.xml': file('OFD', '<DocBody><DocRoot>Doc_0/Document.xml</DocRoot></DocBody>'),
-      'Doc_0/Document.xml': file(
-        'Document',
-        `<CommonData><PageArea><PhysicalBox>0 0 210 140</PhysicalBox></PageArea></CommonData><Pages>${pageList.join('')}</Pages>${tagged ? '<CustomTags>Tags/CustomTags.xml</CustomTags>' : ''}`,
-      ),
-      'Doc_0/Pages/Content.xml': file('Page', `<Content><Layer>${page.join('')}</Layer></Content>`),
-      'Doc_0/Tags/CustomTags.xml': file('CustomTags', '<CustomTag><FileLoc>Tag.xml</FileLoc></CustomTag>'),
-      'Doc_0/Tags/Tag.xml': file(
-        'root',
-        fields.map(([tag], id) => `<${tag}><ObjectRef>${id}</ObjectRef></${tag}>`).join(''),
-      ),
-    }),
-  );
+  return zipOf({
+    'OFD.xml': file('OFD', '<DocBody><DocRoot>Doc_0/Document.xml</DocRoot></DocBody>'),
+    'Doc_0/Document.xml': file(
+      'Document',
+      `<CommonData><PageArea><PhysicalBox>0 0 210 140</PhysicalBox></PageArea></CommonData><Pages>${pageList.join('')}</Pages>${tagged ? '<CustomTags>Tags/CustomTags.xml</CustomTags>' : ''}`,
+    ),
+    'Doc_0/Pages/Content.xml': file('Page', `<Content><Layer>${page.join('')}</Layer></Content>`),
+    'Doc_0/Tags/CustomTags.xml': file('CustomTags', '<CustomTag><FileLoc>Tag.xml</FileLoc></CustomTag>'),
+    'Doc_0/Tags/Tag.xml': file(
+      'root',
+      fields.map(([tag], id) => `<${tag}><ObjectRef>${id}</ObjectRef></${tag}>`).join(''),
+    ),
+  });
 }

@@ -1,7 +1,12 @@
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { describe, expect } from 'vitest';
-import { digitalInvoice, digitalInvoiceXml, tillSlip } from '../../src/receipts/specimens/specimens';
+import {
+  digitalInvoice,
+  digitalInvoiceXml,
+  hotelFolio,
+  tillSlip,
+} from '../../src/receipts/specimens/specimens';
 import { writeBatchFile } from '../../src/services/exports/batch-file';
 import { makeBatch } from '../../src/services/exports/batches';
 import { saveReading } from '../../src/services/files/readings';
@@ -10,11 +15,11 @@ import { idsOf, outcome, test } from '../requests/fixtures';
 import { atOnce } from '../support/at-once';
 import { Company } from '../support/company';
 import { select } from '../support/store';
-import { dinner, ofdOf, screenshotOf } from './fixtures';
+import { dinner, ofdOf, screenshotOf, textPdfOf } from './fixtures';
 
 const pdf = await digitalInvoice(dinner);
 const xml = digitalInvoiceXml(dinner);
-const ofd = ofdOf(dinner);
+const ofd = await ofdOf(dinner);
 const invoiceOf = (total: number, last = total) =>
   digitalInvoiceXml({ ...dinner, total, number: `263320000000${String(last).padStart(8, '0')}` });
 
@@ -51,7 +56,52 @@ async function ownerOf({ backend }, { id }) {
   return owner;
 }
 
+test('a hotel’s bill and its tax invoice cover the stay once', async ({ company, employee, manager }) => {
+  const stay = {
+    seller: 'Lakeside Hotel',
+    item: 'Room charge',
+    date: '2026-03-09',
+    total: 900,
+    number: 'F-20931',
+  };
+  const invoice = {
+    ...dinner,
+    seller: '杭州湖畔酒店管理有限公司',
+    item: '*住宿服务*住宿费',
+    date: '2026-03-12',
+    total: 900,
+  };
+  const claim = await claimOf(
+    employee,
+    [900, await hotelFolio(stay, 2, 'CNY')],
+    [900, await digitalInvoice(invoice, 2)],
+  );
+  await company.control.readReceiptsOf(employee.id);
+  expect(await noticesOf(manager, claim)).toMatchObject([
+    { kind: 'amountOverReceipt', value: 1800, limit: 900 },
+  ]);
+});
+
 describe('duplicateInvoice', () => {
+  test('is on an invoice that was the second in a colleague’s merged PDF', async ({
+    company,
+    employee,
+    newcomer,
+    manager,
+  }) => {
+    const page = (number) => `发票号码：${number}\n开票日期：2026年03月09日\n价税合计（小写）¥980.00`;
+    const first = await claimOf(newcomer, [
+      1960,
+      await textPdfOf(page('26332000000099999999'), page(dinner.number)),
+    ]);
+    const second = await claimOf(employee, [980, xml]);
+    for (const { id } of [newcomer, employee]) await company.control.readReceiptsOf(id);
+    expect([await noticesOf(manager, first), await noticesOf(manager, second)]).toEqual([
+      [],
+      [sameInvoiceAs(first, second)],
+    ]);
+  });
+
   test("is on a colleague's screenshot of a claimed PDF", async ({
     company,
     employee,

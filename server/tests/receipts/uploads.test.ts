@@ -22,7 +22,7 @@ const readingOf = ({ id }) => employee.get(`/files/${id}/reading`);
 test('a PDF, an OFD and invoice XML are kept unchanged, drawn and read', async () => {
   const forms = {
     'application/pdf': await digitalInvoice(dinner),
-    'application/ofd': ofdOf(dinner),
+    'application/ofd': await ofdOf(dinner),
     'application/xml': digitalInvoiceXml(dinner),
   };
   for (const [mime, bytes] of Object.entries(forms)) {

@@ -99,7 +99,7 @@ export function fillClaim(
       : [];
   if (!values.lines.some((line) => receiptsOf(line).length > 0)) return values;
 
-  const claim = joinSameInvoices(values, receiptsOf);
+  const claim = joinSameInvoices(values, readings);
   const { untouched = [] } = claim;
   const approved = approvedTrips(context.spending.trips);
   const trips = approved.filter(({ cancelledAt }) => !cancelledAt);

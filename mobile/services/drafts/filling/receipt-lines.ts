@@ -1,10 +1,12 @@
 /** Which line of a claim each receipt is on. */
 import { unique } from '@expense-approval/core/collections';
-import type { ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import { limits } from '@expense-approval/core/limits';
+import { type Receipt, withReceipts } from '@expense-approval/core/rules/receipts';
 import { addLines, editLine, removeLine, replaceLine } from '../claim-edits';
+import type { Draft } from '../draft';
 import { blankLine } from '../starting-values';
 import type { ClaimValues, LineValues } from '../values';
+import { unreadFilesOf } from './line-state';
 
 export function addToLine(claim: ClaimValues, id: string, fileIds: readonly string[]): ClaimValues {
   return replaceLine(claim, id, (line) => ({
@@ -58,20 +60,28 @@ export function moveReceipt(claim: ClaimValues, fileId: string, fromId: string, 
 }
 
 /** Only a provisional line joins another, so an invoice that the applicant has split stays split. */
-export function joinSameInvoices(
-  claim: ClaimValues,
-  receiptsOf: (line: LineValues) => ReceiptFacts[],
-): ClaimValues {
-  const lineIds = new Map<string, string>();
+export function joinSameInvoices(claim: ClaimValues, readings: NonNullable<Draft['readings']>): ClaimValues {
+  // Until all are read, a hotel's bill could take the invoice of another stay at the same price.
+  const isAllRead = claim.lines.every((line) => unreadFilesOf(line, readings).length === 0);
+  const files = Object.entries(readings).map(([id, reading]) => ({
+    id,
+    reading: isAllRead ? reading : { ...reading, category: null },
+  }));
+  const followed = claim.lines
+    .filter(({ followsReceipts }) => followsReceipts)
+    .map((line) => ({ ...line, amount: null }));
+  const receiptsOf = new Map(withReceipts(followed, files).map(({ id, receipts }) => [id, receipts]));
+  const lineIds = new Map<Receipt, string>();
   let joined = claim;
   const provisional = claim.lines.filter((line) => line.isProvisional);
   for (const line of [...claim.lines.filter((each) => !each.isProvisional), ...provisional]) {
-    const keys = receiptsOf(line).flatMap(({ invoiceKeys }) => invoiceKeys);
-    const firstId = line.isProvisional && keys.map((key) => lineIds.get(key)).find(Boolean);
+    const receipts = receiptsOf.get(line.id) ?? [];
+    const firstId = line.isProvisional && receipts.map((receipt) => lineIds.get(receipt)).find(Boolean);
     const first = firstId && joined.lines.find(({ id }) => id === firstId);
     const joins = first && first.receiptFileIds.length + line.receiptFileIds.length <= limits.receiptsPerLine;
     if (joins) joined = removeLine(addToLine(joined, first.id, line.receiptFileIds), line.id);
-    for (const key of keys) if (!lineIds.has(key)) lineIds.set(key, joins ? first.id : line.id);
+    for (const receipt of receipts)
+      if (!lineIds.has(receipt)) lineIds.set(receipt, joins ? first.id : line.id);
   }
   return joined;
 }

@@ -1,4 +1,5 @@
 /** What makes a total unfit to hold a line against, however well the print agrees with itself. */
+import { chineseInvoicesOn } from './invoice-number';
 import type { Row } from './rows';
 
 const doubts = [
@@ -17,8 +18,5 @@ export function isPrintInDoubt(rows: Row[]): boolean {
 
 /** Chinese invoices are often merged into one PDF, and then no one of them gives the file's total. */
 export function hasSeveralInvoices(rows: Row[]): boolean {
-  const numbers = rows.flatMap(
-    ({ text }) => /(?<!\p{Script=Han})发票号码[ :]*(\d{20}|\d{8})(?!\d)/u.exec(text)?.[1] ?? [],
-  );
-  return new Set(numbers).size > 1;
+  return new Set(chineseInvoicesOn(rows).map(({ invoiceNumber }) => invoiceNumber)).size > 1;
 }

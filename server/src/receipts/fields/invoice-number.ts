@@ -62,3 +62,15 @@ export function invoiceNumberOn(rows: Row[]): InvoiceNumber {
   const chinese = onChineseInvoice(rows.map(({ text }) => text).join('\n'));
   return chinese ?? { invoiceNumber: labels.map((label) => afterLabel(rows, label)).find(Boolean) };
 }
+
+/** Every one that is labelled, in order. A red-letter invoice also names another, after more Chinese. */
+export function chineseInvoicesOn(rows: Row[]): InvoiceNumber[] {
+  const text = rows.map((row) => row.text).join('\n');
+  const labelled = (pattern: RegExp): string[] =>
+    [...text.matchAll(pattern)].flatMap((match) => match[1] ?? []);
+  const codes = labelled(/(?<!\p{Script=Han})发票代码[ :]*(\d{10,12})(?!\d)/gu);
+  return labelled(/(?<!\p{Script=Han})发票号码[ :]*(\d{20}|\d{8})(?!\d)/gu).map((invoiceNumber) => ({
+    invoiceNumber,
+    invoiceCode: invoiceNumber.length === 8 ? codes.shift() : undefined,
+  }));
+}

@@ -1,7 +1,8 @@
 /** OFD (GB/T 33190), China's page format: a zip of XML files that name each other. */
 import { posix } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { limits } from '@expense-approval/core/limits';
-import { unzipSync } from 'fflate';
+import yauzl from 'yauzl';
 import { Unopenable } from '../unopenable';
 import { type XmlElement, descendants, parseXml, select, textAt } from './xml';
 
@@ -27,19 +28,23 @@ function pathFrom(folder: string, location: string): string {
   return posix.resolve(folder, location.trim().replaceAll('\\', '/')).toLowerCase();
 }
 
-function unzip(bytes: Uint8Array): Entries {
+async function unzip(bytes: Uint8Array): Promise<Entries> {
+  const entries: Entries = new Map();
   let size = 0;
-  let count = 0;
   try {
-    const files = unzipSync(bytes, {
+    // As text, a name that starts with a slash would be refused. None of these is written to a disk.
+    const zip = await yauzl.fromBufferPromise(Buffer.from(bytes), { decodeStrings: false });
+    for await (const entry of zip.eachEntry()) {
       // An entry never unpacks to more than the size that it declares.
-      filter: ({ originalSize }) => {
-        size += originalSize;
-        if (size > limits.unpackedBytes || ++count > mostEntries) throw new Unopenable('tooLargeUnpacked');
-        return true;
-      },
-    });
-    return new Map(Object.entries(files).map(([name, content]) => [pathFrom('/', name), content]));
+      size += entry.uncompressedSize;
+      if (size > limits.unpackedBytes || zip.entryCount > mostEntries)
+        throw new Unopenable('tooLargeUnpacked');
+      entries.set(
+        pathFrom('/', entry.fileNameRaw.toString()),
+        await buffer(await zip.openReadStreamPromise(entry)),
+      );
+    }
+    return entries;
   } catch (error) {
     throw error instanceof Unopenable ? error : new Unopenable('damaged');
   }
@@ -64,8 +69,8 @@ function required(part: OfdPart | undefined): OfdPart {
   return part;
 }
 
-export function openOfd(bytes: Uint8Array): Ofd {
-  const entry = partIn(unzip(bytes), '/ofd.xml');
+export async function openOfd(bytes: Uint8Array): Promise<Ofd> {
+  const entry = partIn(await unzip(bytes), '/ofd.xml');
   if (!entry) throw new Unopenable('notAnInvoice');
   const document = required(entry.partAt(textAt(entry.root, 'DocBody/DocRoot')));
   const pages = select(document.root, 'Pages/Page').map(({ attributes }) => ({

@@ -1,8 +1,6 @@
 /** Draws the invented receipts of the demo and the tests, each as a PDF with real text. */
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 import { writePdf } from '../formats/pdf-writer';
+import { qrCodeOf } from '../formats/qr-codes';
 
 /** One cell is centred, and several are spread from margin to margin. A line of dashes is a rule. */
 export type SheetLine = string | string[];
@@ -20,19 +18,8 @@ const margin = 18;
 const lineHeight = 19;
 const qrSide = 64;
 
-let preparing: Promise<unknown> | undefined;
-
-async function prepareWriter(): Promise<unknown> {
-  const wasm = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm'));
-  return prepareZXingModule({
-    overrides: { wasmBinary: new Uint8Array(wasm).buffer },
-    fireImmediately: true,
-  });
-}
-
 async function drawQrCode(pdf: PDFKit.PDFDocument, text: string): Promise<void> {
-  await (preparing ??= prepareWriter());
-  const { data, width } = (await writeBarcode(text, { format: 'QRCode' })).symbol;
+  const { data, width } = await qrCodeOf(text);
   const step = qrSide / width;
   data.forEach((shade, index) => {
     if (shade === 0)

@@ -4,11 +4,10 @@ import { fileIdsOfClaim, receiptNoticesOfRequest } from '../requests/receipt-not
 import { readings } from '../schema/readings';
 import { requests } from '../schema/requests';
 
+// Whole, since taking fields out of each reading would double the time that a batch takes to make.
 const readFiles = sql`(
-  select coalesce(json_agg(json_build_object('id', file_id, 'reading', to_json(reading))), '[]')
-  from ${readings}, json_to_record(facts) as reading (
-    total json, currency json, tax json, seller json, "invoiceNumber" json, certain json, "invoiceKeys" json)
-  where file_id = any(${fileIdsOfClaim}) and facts is not null)`;
+  select coalesce(json_agg(json_build_object('id', file_id, 'reading', facts)), '[]')
+  from ${readings} where file_id = any(${fileIdsOfClaim}) and facts is not null)`;
 
 /** A `BatchedReceipts`, for a query on `payables`. */
 export const receiptsAsBatched = sql`(

@@ -1,0 +1,131 @@
+import { buffer } from 'node:stream/consumers';
+import { readXlsx } from 'hucre/xlsx';
+import { digitalInvoiceXml } from '../server/src/receipts/specimens/specimens';
+import { approvedClaim } from '../server/tests/finance/fixtures';
+import { dinner } from '../server/tests/receipts/fixtures';
+import { pathOf } from '../server/tests/support/client';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { attach, button, choose, field, finish, textsOf } from './support/forms';
+import { layouts } from './support/layouts';
+
+const [forms, receipts] = ['forms', 'receipts'].map(textsOf);
+const main = (page) => page.getByRole('main');
+const confirm = (page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+async function downloadedRows(page, name: string) {
+  const download = page.waitForEvent('download');
+  await button(page, name).click();
+  return (await readXlsx(await buffer(await (await download).createReadStream()))).sheets[0].rows;
+}
+
+test('a claim goes from its receipt to paid with no command line', async ({
+  page,
+  signIn,
+  newDevice,
+  company,
+}) => {
+  test.slow();
+  const employee = await company.as('employee');
+  await signIn('employee');
+  await button(page, receipts.en.add.title).click();
+  await attach(page, receipts.en.source.files, [
+    { buffer: digitalInvoiceXml({ ...dinner, total: 88 }), mimeType: 'text/xml' },
+  ]);
+  await expect(page.getByText(forms.en.progress.saved)).toBeVisible({ timeout: 60_000 });
+  await company.control.readReceiptsOf(employee.id);
+  await expect(page.getByText('CNY 88.00').last()).toBeVisible();
+  const claim = await employee.get(`/claims/${await finish(page, 'Submit')}`);
+
+  const office = await newDevice();
+  await signIn('manager', `/approvals${pathOf(claim)}`, office);
+  await button(office, 'Approve').click();
+  await expect(office).toHaveURL(/\/approvals$/);
+  const desk = await signIn('finance', `/approvals${pathOf(claim)}`, await newDevice());
+  await button(desk, 'Approve').click();
+  await expect(desk).toHaveURL(/\/approvals$/);
+
+  await page.goto('/app/claims');
+  await expect(page.getByText('Still owed to you')).toBeVisible();
+  await desk.goto('/app/');
+  await button(desk, 'Finance').click();
+  await button(desk, 'Make a batch of all').click();
+  await confirm(desk, 'Make batch');
+  await expect(desk.getByRole('heading', { name: 'Batch 1' })).toBeVisible();
+  const [, line] = await downloadedRows(desk, 'Workbook');
+  expect(line).toEqual(expect.arrayContaining([claim.number, 88, dinner.number]));
+  await button(desk, 'Mark as paid').click();
+  await field(desk, 'Reference').fill('TT-4471');
+  await confirm(desk, 'Mark as paid');
+  await expect(button(desk, 'Correct the payment')).toBeVisible();
+  await expectAccessible(desk);
+
+  await page.reload();
+  await page.getByRole('button', { name: /Paid on/ }).click();
+  await expect(page.getByText('Reference: TT-4471')).toBeVisible();
+  await expect(page.getByText('Still owed to you')).toHaveCount(0);
+  const subjects = (await company.mailTo('employee')).map(({ subject }) => subject);
+  expect(subjects.join()).toContain(`was paid for your expense claim ${claim.number}`);
+});
+
+test('finance batches some claims, and marks another not to be paid', async ({ page, signIn, company }) => {
+  const [employee, newcomer] = [await company.as('employee'), await company.as('newcomer')];
+  const [chosen, unpaid] = [
+    await approvedClaim(company, employee),
+    await approvedClaim(company, newcomer, [{ amount: 45 }]),
+  ];
+  await signIn('finance', '/finance');
+  await page.getByRole('button', { name: unpaid.number }).click();
+  await button(page, 'Not to be paid').click();
+  await field(page, 'Reason').fill('Paid by company card');
+  await confirm(page, 'Don’t pay');
+  await expect(page.getByText('Xu Lan 许兰 marked it not to be paid')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('checkbox', { name: unpaid.number })).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'Chen Lu 陈露' }).click();
+  await expect(page.getByRole('checkbox', { name: chosen.number })).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Make a batch').click();
+  await (await company.as('finance2')).ok('POST', '/batches', {});
+  await confirm(page, 'Make batch');
+  await expect(page.getByText(/^No batch was made/)).toBeVisible();
+  await confirm(page, 'Cancel');
+  await expect(page.getByText('Nothing to pay')).toBeVisible();
+});
+
+for (const [name, layout] of Object.entries(layouts)) {
+  test.describe(name, () => {
+    test.use(layout);
+
+    test('the register is filtered, searched and downloaded', async ({ page, signIn, company }) => {
+      const [employee, hr] = [await company.as('employee'), await company.as('hr')];
+      await employee.submitTrip();
+      const approved = await approvedClaim(company, employee, [{ amount: 80 }]);
+      const pending = await hr.submitClaim([{ amount: 45 }], { title: 'Job fair' });
+      const rows = main(page).getByRole('button', { name: /(EX|TR)-\d+/ });
+
+      await signIn('finance', '/finance');
+      await page.getByRole('tab', { name: 'Register' }).click();
+      await expect(page.getByText('CNY 125.00').first()).toBeVisible();
+      await expect(rows).toHaveCount(3);
+      await expect(page.getByText('Applicant', { exact: true })).toHaveCount(name === 'desk' ? 1 : 0);
+
+      await button(page, 'Filters').click();
+      await choose(page, 'Payment', 'Still owed');
+      await expect(page.getByText('1 claim', { exact: true })).toBeVisible();
+      await expectAccessible(page);
+      expect((await downloadedRows(page, 'Download')).map(([number]) => number)).toEqual([
+        'number',
+        approved.number,
+      ]);
+      await button(page, 'Clear').click();
+      await button(page, 'Filters').click();
+
+      await page.getByRole('searchbox').fill('job fair');
+      await expect(rows).toHaveText([new RegExp(pending.number)]);
+      await rows.click();
+      await expect(page.getByRole('heading', { name: 'Job fair' })).toBeVisible();
+    });
+  });
+}

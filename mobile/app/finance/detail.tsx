@@ -3,10 +3,12 @@ import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import type { ReactNode } from 'react';
 import { DetailFrame } from '@/components/frames/DetailFrame';
+import { readableData } from '@/components/frames/QueryPlaceholder';
 import { Redirect } from '@/components/frames/Redirect';
 import { Button } from '@/components/kit/buttons/Button';
 import { ReasonedAction } from '@/components/requests/detail/ReasonedAction';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
+import { WithReceipts } from '@/components/requests/detail/WithReceipts';
 import { useParams, useRouter } from '@/hooks/navigation/useRouter';
 import { useRequest } from '@/hooks/requests/useRequests';
 import { useI18n } from '@/hooks/wording/useI18n';
@@ -39,14 +41,16 @@ function RegisteredRequest({ type, id }: { type: RegisterType; id: string }): Re
   }
 
   return (
-    <DetailFrame<AnyRequest>
-      title={t(`requests.${type}.one`)}
-      parent={financeLink('register')}
-      query={query}
-      actions={actionsFor}
-    >
-      {(request) => <RequestBody request={request} />}
-    </DetailFrame>
+    <WithReceipts request={readableData(query)}>
+      <DetailFrame<AnyRequest>
+        title={t(`requests.${type}.one`)}
+        parent={financeLink('register')}
+        query={query}
+        actions={actionsFor}
+      >
+        {(request) => <RequestBody request={request} />}
+      </DetailFrame>
+    </WithReceipts>
   );
 }
 

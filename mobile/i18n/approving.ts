@@ -75,6 +75,7 @@ export const reducing = defineTexts({
 export const together = defineTexts({
   en: {
     select: 'Select clean requests',
+    beingReduced: 'You began to reduce this claim. Open it to approve it.',
     noneClean: 'Each of these needs to be opened.',
     hint: 'Clean means that nothing is flagged, changed or asked. Open the others one by one.',
     all: 'Select all',
@@ -88,6 +89,7 @@ export const together = defineTexts({
   },
   zh: {
     select: '选择无异常的申请',
+    beingReduced: '你已开始核减该报销单，请打开后再审批。',
     noneClean: '这些申请都需要逐条打开审批。',
     hint: '无异常指没有超标、提示、变更或待回复的提问。其余的需逐条打开。',
     all: '全选',

@@ -1,8 +1,10 @@
 import type { InboxItem, InboxPage } from '@expense-approval/core/contracts/requests';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PagedList } from '@/hooks/requests/usePagedList';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { showToast } from '@/services/toast';
+import { hasDraftReductions } from './useDraftReductions';
 
 /** Selecting looks this far into the inbox: a hundred requests. */
 const mostPages = 5;
@@ -27,6 +29,7 @@ function keyOf({ id, version }: InboxItem): string {
 /** `listKey` stands for the tab and its filters. Changing it ends the selection, so that nothing unseen is approved. */
 export function useCleanSelection({ query, items }: PagedList<InboxPage>, listKey: string): CleanSelection {
   const { t } = useI18n();
+  const client = useQueryClient();
   const [chosen, setChosen] = useState<{ listKey: string; keys: string[] } | null>(null);
   const [isLoading, setLoading] = useState(false);
   if (chosen && chosen.listKey !== listKey) setChosen(null);
@@ -44,7 +47,8 @@ export function useCleanSelection({ query, items }: PagedList<InboxPage>, listKe
       listed = page.data?.pages.flatMap((loaded) => loaded.items) ?? listed;
     }
     setLoading(false);
-    const keys = listed.filter((item) => item.clean).map(keyOf);
+    // Approving together would pay in full what this approver has begun to reduce.
+    const keys = listed.filter((item) => item.clean && !hasDraftReductions(client, item)).map(keyOf);
     if (keys.length > 0) choose(keys);
     else showToast(t('together.noneClean'));
   }
@@ -52,7 +56,9 @@ export function useCleanSelection({ query, items }: PagedList<InboxPage>, listKe
   function toggle(item: InboxItem): void {
     const keys = chosen?.keys ?? [];
     const key = keyOf(item);
-    choose(keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key]);
+    if (keys.includes(key)) choose(keys.filter((other) => other !== key));
+    else if (hasDraftReductions(client, item)) showToast(t('together.beingReduced'));
+    else choose([...keys, key]);
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { AskedReduction, Reduction } from '@expense-approval/core/contracts/approving';
-import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { AnyRequest, RequestSummary } from '@expense-approval/core/contracts/requests';
 import { approvedTotal, describeReductions, mergeReductions } from '@expense-approval/core/rules/reductions';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { synced } from '@/services/queries';
 
 interface Kept {
@@ -19,6 +19,12 @@ export interface DraftReductions {
   set(asked: AskedReduction[]): void;
 }
 
+const keyOf = (id: string): string[] => ['reductions', id];
+
+export function hasDraftReductions(client: QueryClient, { id, version }: RequestSummary): boolean {
+  return client.getQueryData<Kept>(keyOf(id))?.version === version;
+}
+
 /**
  * The reductions that an approver has made and not yet sent, shared by the lines and the decision bar. They wait in
  * the synced copy, through leaving the screen or the app, and lapse when the claim moves on.
@@ -26,7 +32,7 @@ export interface DraftReductions {
 export function useDraftReductions(request: AnyRequest): DraftReductions {
   const client = useQueryClient();
   const { id, version, total, allowed, reductions: earlier = [] } = request;
-  const queryKey = ['reductions', id];
+  const queryKey = keyOf(id);
   const { data: kept } = useQuery<Kept>({ queryKey, queryFn: skipToken, meta: synced });
 
   function set(asked: AskedReduction[]): void {

@@ -58,7 +58,7 @@ try {
     join(import.meta.dirname, 'check-offline-reading.ts'),
     [program, join(folder, 'offline')],
   );
-  console.log(`From its first start ${how}, it read a PDF and a photo.`);
+  console.log(`From its first start ${how}, it read a PDF and a photo, and printed a claim.`);
 } finally {
   await rm(folder, { recursive: true });
 }

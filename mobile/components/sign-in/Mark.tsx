@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { mark } from '@/constants/mark';
 import { colors } from '@/constants/theme';
+import { Path, Svg } from './drawing';
 
 export function Mark({ size }: { size: number }): ReactNode {
   return (

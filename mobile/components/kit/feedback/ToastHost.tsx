@@ -2,6 +2,7 @@ import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, shadows, sizes, space, textGrowth } from '@/constants/theme';
+import { useIsDesk } from '@/hooks/device/useIsDesk';
 import { contentEnd, subscribeToContentEnd, subscribeToToasts, type Toast } from '@/services/toast';
 import { Tappable } from '@/components/kit/buttons/Tappable';
 import { Text } from '@/components/kit/text/Text';
@@ -16,6 +17,7 @@ const shownWithActionMs = 8_000;
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
   const height = useSyncExternalStore(subscribeToContentEnd, contentEnd);
 
   useEffect(() => subscribeToToasts(setToast), []);
@@ -33,7 +35,10 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, height > 0 ? { height } : { bottom: insets.bottom }]}>
+    <View
+      aria-live="polite"
+      style={[styles.host, isDesk && styles.atDesk, height > 0 ? { height } : { bottom: insets.bottom }]}
+    >
       {toast && (
         <View style={styles.toast}>
           <View style={styles.message}>
@@ -64,6 +69,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
     pointerEvents: 'box-none',
   },
+  // Clear of the queue, and within one pane.
+  atDesk: { alignSelf: 'flex-end', maxWidth: sizes.dialog },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 /** An A4 page's measures and type. Nothing depends on colour, so that it prints in black and white. */
-import { chineseFont } from '../receipts/formats/chinese-font';
+import { pdfFont } from '../receipts/formats/pdf-writer';
 import type { Paragraph, TextStyle } from './printout';
 
 const [width, height, side] = [595.28, 841.89, 44];
@@ -37,7 +37,7 @@ type Style = keyof typeof styles;
 export const lineGap = -1.5;
 
 export function registerFonts(pdf: PDFKit.PDFDocument): void {
-  for (const weight of ['Regular', 'Bold'] as const) pdf.registerFont(weight, chineseFont(weight));
+  for (const weight of ['Regular', 'Bold'] as const) pdf.registerFont(weight, pdfFont(weight));
 }
 
 export function setStyle(pdf: PDFKit.PDFDocument, style: Style): void {
@@ -47,10 +47,13 @@ export function setStyle(pdf: PDFKit.PDFDocument, style: Style): void {
 
 /**
  * The font has no letter for a tab or a control character, and draws curly quotes a whole Chinese character wide.
- * Blank lines would only fill pages.
+ * Blank lines would only fill pages. A radical shares its character's glyph, which would then be copied as the radical.
  */
 export function printable(text: string): string {
-  const plain = text.replace(/\s*\n\s*/g, '\n').replace(/[^\P{Cc}\n]/gu, ' ');
+  const plain = text
+    .replace(/\s*\n\s*/g, '\n')
+    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .replace(/[\u2E80-\u2FDF\uF900-\uFAFF]/g, (variant) => variant.normalize('NFKC'));
   return /\p{Script=Han}/u.test(plain)
     ? plain.replace(/(?<=[a-z])’(?=[a-z])/gi, "'")
     : plain.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');

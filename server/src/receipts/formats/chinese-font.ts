@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-type Weight = 'Regular' | 'Bold';
+export type Weight = 'Regular' | 'Bold';
 
 const fonts: Partial<Record<Weight, Buffer>> = {};
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { editLine, fillLine } from '@/services/drafts/claim-edits';
-import { blankLine } from '@/services/drafts/starting-values';
+import { editLine, fillLine } from '@/services/drafts/values/claim-edits';
+import { blankLine } from '@/services/drafts/values/starting-values';
 import storedDraft from './fixtures/draft-format-1.json';
 import storedWithComma from './fixtures/draft-format-2.json';
 import { device } from './support/device/state';
@@ -19,7 +19,7 @@ function openWith(mark, text) {
   device.decimalSeparator = mark;
   jest.resetModules();
   const { decodeDraft, encodeDraft } = jest.requireActual('@/services/drafts/stored-format');
-  const { parseValues } = jest.requireActual('@/services/drafts/parse-values');
+  const { parseValues } = jest.requireActual('@/services/drafts/values/parse-values');
   const draft = decodeDraft(text);
   return { draft, ...parseValues(draft.type, draft.values), stored: encodeDraft(draft) };
 }

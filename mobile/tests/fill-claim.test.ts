@@ -1,12 +1,12 @@
 import { tripFieldsSchema } from '@expense-approval/core/contracts/fields';
 import { noFacts } from '@expense-approval/core/contracts/readings';
-import { editHeading, editLine } from '@/services/drafts/claim-edits';
+import { editHeading, editLine } from '@/services/drafts/values/claim-edits';
 import { draftFrom } from '@/services/drafts/draft';
 import { fillClaim } from '@/services/drafts/filling/fill-claim';
 import { fieldsToCheck, missingFields } from '@/services/drafts/filling/line-state';
 import { addLineForEach, addToLine, moveReceipt } from '@/services/drafts/filling/receipt-lines';
-import { blankLine } from '@/services/drafts/starting-values';
-import type { ClaimValues } from '@/services/drafts/values';
+import { blankLine } from '@/services/drafts/values/starting-values';
+import type { ClaimValues } from '@/services/drafts/values/values';
 
 const march = (day: number) => `2027-03-0${day}`;
 const trip = {

@@ -2,7 +2,7 @@
 import type { Line } from '../contracts/fields';
 import type { Reading } from '../contracts/readings';
 import { rateOf } from '../rules/exchange-rates';
-import type { ReceiptCheck } from '../rules/receipt-notices';
+import type { ReceiptCheck } from '../rules/receipts/receipt-notices';
 import type { Words } from './words';
 
 /** Its nights or its people. */

@@ -6,8 +6,8 @@ import { FormLoader } from '@/components/forms/FormLoader';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useParams } from '@/hooks/navigation/useRouter';
 import { useSpending } from '@/hooks/reference/useSpending';
-import { blankLine, deviceToday, firstLineFor } from '@/services/drafts/starting-values';
-import type { ClaimValues } from '@/services/drafts/values';
+import { blankLine, deviceToday, firstLineFor } from '@/services/drafts/values/starting-values';
+import type { ClaimValues } from '@/services/drafts/values/values';
 
 export default function ClaimFormScreen(): ReactNode {
   const { tripId = null, from } = useParams<'ClaimForm'>();

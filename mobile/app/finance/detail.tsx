@@ -6,7 +6,7 @@ import { DetailFrame } from '@/components/frames/DetailFrame';
 import { readableData } from '@/components/frames/QueryPlaceholder';
 import { Redirect } from '@/components/frames/Redirect';
 import { Button } from '@/components/kit/buttons/Button';
-import { ReasonedAction } from '@/components/requests/detail/ReasonedAction';
+import { ReasonedAction } from '@/components/requests/detail/actions/ReasonedAction';
 import { RequestBody } from '@/components/requests/detail/RequestBody';
 import { WithReceipts } from '@/components/requests/detail/WithReceipts';
 import { useParams, useRouter } from '@/hooks/navigation/useRouter';

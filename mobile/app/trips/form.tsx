@@ -4,7 +4,7 @@ import { FormLoader } from '@/components/forms/FormLoader';
 import { TripForm } from '@/components/forms/trip/TripForm';
 import { useEmployee } from '@/hooks/account/useMe';
 import { useSpending } from '@/hooks/reference/useSpending';
-import { valuesOf } from '@/services/drafts/values';
+import { valuesOf } from '@/services/drafts/values/values';
 
 export default function TripFormScreen(): ReactNode {
   const { costCentre } = useEmployee();

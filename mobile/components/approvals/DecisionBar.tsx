@@ -1,7 +1,7 @@
 import { fieldErrorsOf } from '@expense-approval/core/contracts/problem';
 import { actionBodySchema, type AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Decision } from '@expense-approval/core/contracts/vocabulary';
-import { approvalNeedsComment, commentErrors } from '@expense-approval/core/rules/status';
+import { approvalNeedsComment, commentErrors } from '@expense-approval/core/rules/approval/status';
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';

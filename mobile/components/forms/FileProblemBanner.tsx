@@ -5,7 +5,7 @@ import { Button } from '@/components/kit/buttons/Button';
 import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { removeFile, retryUpload } from '@/services/drafts';
-import { lineIndexOf } from '@/services/drafts/claim-edits';
+import { lineIndexOf } from '@/services/drafts/values/claim-edits';
 import type { Draft } from '@/services/drafts/draft';
 import { fileFieldsOf } from '@/services/drafts/draft-files';
 import type { DraftHandle } from '@/services/drafts/handle';

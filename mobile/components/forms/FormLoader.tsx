@@ -8,7 +8,7 @@ import { useOpenedDraft } from '@/hooks/forms/useOpenedDraft';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useReference } from '@/hooks/reference/useReference';
 import type { DraftHandle } from '@/services/drafts/handle';
-import type { ValuesOf } from '@/services/drafts/values';
+import type { ValuesOf } from '@/services/drafts/values/values';
 import { listLink, requestLink } from '@/services/links';
 import { isNotFound } from '@/services/request-cache';
 

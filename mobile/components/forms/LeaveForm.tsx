@@ -17,7 +17,7 @@ import { NoticeList } from '@/components/requests/NoticeList';
 import { useLeaveSpan } from '@/hooks/forms/useLeaveSpan';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
-import { todayFor } from '@/services/drafts/starting-values';
+import { todayFor } from '@/services/drafts/values/starting-values';
 import { ChangeBanner } from './ChangeBanner';
 import type { FormProps } from './FormLoader';
 import { FieldRow } from './layout';

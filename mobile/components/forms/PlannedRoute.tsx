@@ -1,5 +1,5 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { type Route, missingRole } from '@expense-approval/core/rules/route';
+import { type Route, missingRole } from '@expense-approval/core/rules/approval/route';
 import { dequal } from 'dequal/lite';
 import { type ReactNode, memo } from 'react';
 import { Banner } from '@/components/kit/feedback/Banner';

@@ -1,6 +1,6 @@
 import type { Reference } from '@expense-approval/core/contracts/reference';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { planRoute } from '@expense-approval/core/rules/route';
+import { planRoute } from '@expense-approval/core/rules/approval/route';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Header } from '@/components/frames/Header';
 import { Screen } from '@/components/frames/Screen';

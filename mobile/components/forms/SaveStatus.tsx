@@ -11,7 +11,7 @@ import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
 import type { Translate } from '@/i18n/translate';
-import { lineIndexOf } from '@/services/drafts/claim-edits';
+import { lineIndexOf } from '@/services/drafts/values/claim-edits';
 import { hasUnsentEdits, isUntouched } from '@/services/drafts/draft';
 import { filesOf } from '@/services/drafts/draft-files';
 import type { DraftState } from '@/services/drafts/handle';

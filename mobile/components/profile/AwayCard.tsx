@@ -1,4 +1,4 @@
-import { awayLeaveDays } from '@expense-approval/core/rules/cover';
+import { awayLeaveDays } from '@expense-approval/core/rules/approval/cover';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/kit/buttons/Button';
 import { Card } from '@/components/kit/cards/Card';

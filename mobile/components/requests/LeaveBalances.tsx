@@ -14,7 +14,7 @@ import { useI18n } from '@/hooks/wording/useI18n';
 import { useLeaveLedger } from '@/hooks/reference/useLeaveLedger';
 import { useReference } from '@/hooks/reference/useReference';
 import { useRefreshOnFocus } from '@/hooks/navigation/useRefreshOnFocus';
-import { todayFor } from '@/services/drafts/starting-values';
+import { todayFor } from '@/services/drafts/values/starting-values';
 
 const parts = ['entitled', 'used', 'pending'] as const;
 

@@ -1,6 +1,6 @@
 import { type Notice, isReceiptNotice } from '@expense-approval/core/contracts/assessment';
 import type { Category } from '@expense-approval/core/contracts/vocabulary';
-import { withoutRepeats } from '@expense-approval/core/rules/receipt-notices';
+import { withoutRepeats } from '@expense-approval/core/rules/receipts/receipt-notices';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/kit/feedback/Banner';
 import { useFindingWords } from '@/hooks/wording/useFindingWords';

@@ -1,6 +1,10 @@
 import type { AskedReduction, Reduction } from '@expense-approval/core/contracts/approving';
 import type { AnyRequest, RequestSummary } from '@expense-approval/core/contracts/requests';
-import { approvedTotal, describeReductions, mergeReductions } from '@expense-approval/core/rules/reductions';
+import {
+  approvedTotal,
+  describeReductions,
+  mergeReductions,
+} from '@expense-approval/core/rules/approval/reductions';
 import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { synced } from '@/services/queries';
 

@@ -1,6 +1,6 @@
 import type { Day } from '@expense-approval/core/calendar';
 import { useSyncExternalStore } from 'react';
-import { deviceToday } from '@/services/drafts/starting-values';
+import { deviceToday } from '@/services/drafts/values/starting-values';
 
 function everyMinute(check: () => void): () => void {
   const timer = setInterval(check, 60_000);

@@ -10,8 +10,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { useKnownReference } from '@/contexts/reference';
 import { listDrafts, refreshDrafts, subscribeToDrafts } from '@/services/drafts';
 import { type Draft, isWaiting } from '@/services/drafts/draft';
-import { parseValues } from '@/services/drafts/parse-values';
-import { todayFor } from '@/services/drafts/starting-values';
+import { parseValues } from '@/services/drafts/values/parse-values';
+import { todayFor } from '@/services/drafts/values/starting-values';
 
 export interface DraftRow extends Pick<Draft, 'id' | 'type' | 'status' | 'editedAt'> {
   headline: Headline;

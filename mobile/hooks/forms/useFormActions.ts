@@ -5,7 +5,7 @@ import { useI18n } from '@/hooks/wording/useI18n';
 import { discardDraft, followServer, saveDraft, submitDraft } from '@/services/drafts';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import type { DraftHandle, DraftState } from '@/services/drafts/handle';
-import { parseValues } from '@/services/drafts/parse-values';
+import { parseValues } from '@/services/drafts/values/parse-values';
 import { ApiProblem, Unreachable } from '@/services/http';
 import { listLink, requestLink } from '@/services/links';
 import { useFormExit } from './useFormExit';

@@ -7,7 +7,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { dequal } from 'dequal/lite';
 import { useEffect, useState } from 'react';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
-import { type ParsedValues, parseValues } from '@/services/drafts/parse-values';
+import { type ParsedValues, parseValues } from '@/services/drafts/values/parse-values';
 import { type ServerErrors, applyServerErrors } from '@/services/drafts/server-errors';
 import { refreshRules } from '@/services/queries';
 import { requestQuery } from '@/services/request-cache';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { lineIndexOf } from '@/services/drafts/claim-edits';
+import { lineIndexOf } from '@/services/drafts/values/claim-edits';
 import type { RequestForm } from './useRequestForm';
 
 /** The id of the one line that is being edited, and a way to open another. The rest are folded. */

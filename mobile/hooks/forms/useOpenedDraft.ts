@@ -14,7 +14,7 @@ import {
   subscribeToDrafts,
 } from '@/services/drafts';
 import type { DraftHandle } from '@/services/drafts/handle';
-import type { ValuesOf } from '@/services/drafts/values';
+import type { ValuesOf } from '@/services/drafts/values/values';
 import { requestQuery } from '@/services/request-cache';
 
 interface Opening<Type extends RequestType> {

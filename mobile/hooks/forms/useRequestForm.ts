@@ -11,7 +11,7 @@ import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft, followServer } from '@/services/drafts';
 import { isUntouched } from '@/services/drafts/draft';
 import type { DraftHandle, DraftState } from '@/services/drafts/handle';
-import type { ValuesOf } from '@/services/drafts/values';
+import type { ValuesOf } from '@/services/drafts/values/values';
 import type { FormParams } from '@/services/links';
 import { isNotFound, requestQuery } from '@/services/request-cache';
 import { useDraftState } from './useDraftState';

@@ -5,7 +5,7 @@ import { limits } from '@expense-approval/core/limits';
 import { useQueries } from '@tanstack/react-query';
 import { useDraftState } from '@/hooks/forms/useDraftState';
 import type { DraftHandle } from '@/services/drafts/handle';
-import type { LineValues } from '@/services/drafts/values';
+import type { LineValues } from '@/services/drafts/values/values';
 import { callApi } from '@/services/http';
 import { queryKeys } from '@/services/queries';
 

@@ -1,6 +1,6 @@
 import type { Headline, RequestSummary } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
-import { isEditable } from '@expense-approval/core/rules/status';
+import { isEditable } from '@expense-approval/core/rules/approval/status';
 import { useDrafts, type DraftRow } from '@/hooks/drafts/useDrafts';
 import { useHeadlineWords } from '@/hooks/wording/useHeadlineWords';
 import { useRequestList } from './useRequests';

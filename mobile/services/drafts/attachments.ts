@@ -10,7 +10,7 @@ import type { DraftHandle } from './handle';
 import { askBeforeLeaving } from './leaving';
 import { inOneTab } from './other-tabs';
 import type { DraftStore } from './store';
-import type { ValuesOf } from './values';
+import type { ValuesOf } from './values/values';
 
 /** Says where new files go: on one line, on a line each, or in a leave request's attachment. */
 export type PlaceFiles<Type extends RequestType> = (

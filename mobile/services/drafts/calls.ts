@@ -18,7 +18,7 @@ import {
 import { fileFieldsOf, filesOf } from './draft-files';
 import { finalAnswer } from './final-answer';
 import type { DraftHandle } from './handle';
-import { parseValues } from './parse-values';
+import { parseValues } from './values/parse-values';
 import type { DraftStore } from './store';
 import { uploadDraftFile } from './uploads';
 

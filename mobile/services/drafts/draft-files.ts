@@ -1,7 +1,7 @@
 /** Where each type of request keeps its files. */
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { Draft } from './draft';
-import type { ValuesOf } from './values';
+import type { ValuesOf } from './values/values';
 
 interface FileField {
   path: string;

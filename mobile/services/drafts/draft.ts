@@ -3,8 +3,8 @@ import type { Problem } from '@expense-approval/core/contracts/problem';
 import type { Reading } from '@expense-approval/core/contracts/readings';
 import type { AnyRequest, FileRef } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
-import { parseValues } from './parse-values';
-import { type ValuesOf, valuesOf } from './values';
+import { parseValues } from './values/parse-values';
+import { type ValuesOf, valuesOf } from './values/values';
 
 export type ConflictCause = 'edited' | 'submitted' | 'deleted';
 

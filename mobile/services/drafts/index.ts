@@ -24,10 +24,10 @@ import { withoutFile } from './draft-files';
 import type { FillContext } from './filling/fill-claim';
 import { ClaimFiller } from './filling/filler';
 import { DraftHandle } from './handle';
-import { copyOfRequest } from './starting-values';
+import { copyOfRequest } from './values/starting-values';
 import { type DraftEvent, DraftStore, wipeStore } from './store';
 import { DraftSync } from './sync';
-import type { ValuesOf } from './values';
+import type { ValuesOf } from './values/values';
 
 /** A save or a submit found that another device had edited the draft, which now holds that version. */
 export class ChangedElsewhere extends Error {}

@@ -3,7 +3,7 @@ import type { Finding } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { type Review, isReason } from '@expense-approval/core/rules/review';
-import type { ParsedValues } from './parse-values';
+import type { ParsedValues } from './values/parse-values';
 
 /** Why the server refused to submit these fields. */
 export interface ServerErrors {

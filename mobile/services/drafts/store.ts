@@ -19,7 +19,7 @@ import { filesOf } from './draft-files';
 import { DraftHandle, type Ending } from './handle';
 import { watchOtherTabs } from './other-tabs';
 import { decodeDraft, encodeDraft } from './stored-format';
-import type { ValuesOf } from './values';
+import type { ValuesOf } from './values/values';
 
 export type DraftEvent =
   | { kind: 'changed' }

@@ -7,9 +7,9 @@ import {
   parseRate,
   swapMarks,
 } from '@expense-approval/core/typed-numbers';
-import { decimalMark } from './decimal-mark';
+import { decimalMark } from './values/decimal-mark';
 import type { Draft } from './draft';
-import { asTyped, emptyFieldsOf } from './values';
+import { asTyped, emptyFieldsOf } from './values/values';
 
 const format = 2;
 

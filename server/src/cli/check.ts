@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { describeMailFault, senderWarning, smtpProblem } from '../mail/diagnosis';
 import { createMailer, outboxFolder } from '../mail/mailer';
 import { dataFolderMismatch } from '../services/data-folder';
-import { diskSpace } from '../storage/disk';
+import { diskSpace } from '../storage/files/disk';
 import { migrationLevel, readMigrations } from '../storage/migrate';
 import { openUnmigrated } from '../storage/open';
 import { describeFailure } from './failure';

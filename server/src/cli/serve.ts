@@ -1,10 +1,10 @@
 import cluster from 'node:cluster';
 import { CommandFailure } from './failure';
-import { logCrashes } from './lifetime';
-import { type Listener, urlOf } from './listener';
+import { logCrashes } from './serving/lifetime';
+import { type Listener, urlOf } from './serving/listener';
 import { createLog } from './log';
 import type { Settings } from './settings';
-import { superviseWorkers } from './workers';
+import { superviseWorkers } from './serving/workers';
 
 export async function serve(
   settings: Settings,
@@ -23,8 +23,8 @@ export async function serve(
 
   // Loaded here, which spares the process that supervises workers half its memory.
   const [{ runServer, withBackend }, { checkSetUp }] = await Promise.all([
-    import('./server'),
-    import('./set-up'),
+    import('./serving/server'),
+    import('./serving/set-up'),
   ]);
   await withBackend(settings, log, async (backend) => {
     if (!worker || worker.id === 1) await checkSetUp(backend, settings, log);

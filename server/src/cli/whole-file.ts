@@ -6,7 +6,7 @@ import { rename, rm, stat } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import type { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { syncFile, syncFolder } from '../storage/disk';
+import { syncFile, syncFolder } from '../storage/files/disk';
 import { CommandFailure } from './failure';
 
 type Write<Result> = (stream: Writable) => Promise<Result>;

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
-import { filesFolder } from '../storage/file-store';
-import { hasAnyFile } from '../storage/files';
+import { filesFolder } from '../storage/files/file-store';
+import { hasAnyFile } from '../storage/files/files';
 import { hasServerInOtherFolder } from '../storage/servers';
 import type { Backend } from './backend';
 

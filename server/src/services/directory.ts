@@ -9,7 +9,7 @@ import type {
 import type { ApproverPool, Chain } from '@expense-approval/core/contracts/route';
 import type { Office, RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
-import type { Workforce } from '@expense-approval/core/rules/cover';
+import type { Workforce } from '@expense-approval/core/rules/approval/cover';
 import { normalizeForSearch } from '@expense-approval/core/search';
 import { type AwayList, selectAwayList } from '../storage/approving/away';
 import type { Scope } from '../storage/database';

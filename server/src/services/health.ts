@@ -1,4 +1,4 @@
-import { diskSpace } from '../storage/disk';
+import { diskSpace } from '../storage/files/disk';
 import { ping } from '../storage/ping';
 import type { Backend } from './backend';
 import { Refusal } from './refusal';

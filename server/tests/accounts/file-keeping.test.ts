@@ -4,7 +4,7 @@ import { syncBuiltinESMExports } from 'node:module';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { runDueJobs } from '../../src/jobs/queue/run';
 import { removeFile, unusedFiles } from '../../src/jobs/unused-files';
-import { filesFolder } from '../../src/storage/file-store';
+import { filesFolder } from '../../src/storage/files/file-store';
 import { outcome } from '../requests/fixtures';
 import { select } from '../support/store';
 import { test as base } from './fixtures';

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { filesFolder } from '../../src/storage/file-store';
+import { filesFolder } from '../../src/storage/files/file-store';
 import { outcome } from '../requests/fixtures';
 import { test, times } from './fixtures';
 import { blankPdf } from '../support/documents';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { amountWithinStandard } from '@expense-approval/core/rules/reductions';
+import { amountWithinStandard } from '@expense-approval/core/rules/approval/reductions';
 import { expect } from 'vitest';
 import { writeBatchFile } from '../../src/services/exports/batch-file';
 import { makeBatch } from '../../src/services/exports/batches';

@@ -9,7 +9,7 @@ import { readArchive } from '../../src/services/backup/archive';
 import { loadBackup, openBackup } from '../../src/services/backup/restore';
 import { writeBackup } from '../../src/services/backup/take';
 import { writeWholeFile } from '../../src/cli/whole-file';
-import { filesFolder } from '../../src/storage/file-store';
+import { filesFolder } from '../../src/storage/files/file-store';
 import { migrate, migrationLevel, readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
 import { createEmptyStore, createMigratedStore } from '../support/migrated-store';

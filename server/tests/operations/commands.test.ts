@@ -6,7 +6,7 @@ import { withBackend, createStore } from '../../../scripts/scratch-store';
 import { readSettings } from '../../src/cli/settings';
 import { readArchive } from '../../src/services/backup/archive';
 import { openBackup, restoreBackup } from '../../src/services/backup/restore';
-import { readStoredFile } from '../../src/storage/file-store';
+import { readStoredFile } from '../../src/storage/files/file-store';
 import { readMigrations } from '../../src/storage/migrate';
 import { openEngine } from '../../src/storage/open';
 import { createEmptyStore, createMigratedStore } from '../support/migrated-store';

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, vi } from 'vitest';
 import { withPdf } from '../../src/receipts/formats/pdf';
 import { digitalInvoice, digitalInvoiceXml } from '../../src/receipts/specimens/specimens';
-import { storedFilePath } from '../../src/storage/file-store';
+import { storedFilePath } from '../../src/storage/files/file-store';
 import { reduce } from '../finance/fixtures';
 import { dinner, ofdOf } from '../receipts/fixtures';
 import { outcome, test } from '../requests/fixtures';

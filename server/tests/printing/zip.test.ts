@@ -7,7 +7,7 @@ import yauzl from 'yauzl';
 import { digitalInvoiceXml } from '../../src/receipts/specimens/specimens';
 import { zipStream } from '../../src/services/printing/zip-stream';
 import { readWorkbook } from '../../src/spreadsheets/read/workbook';
-import { storedFilePath } from '../../src/storage/file-store';
+import { storedFilePath } from '../../src/storage/files/file-store';
 import { approvedClaim } from '../finance/fixtures';
 import { dinner, ofdOf } from '../receipts/fixtures';
 import { outcome, test } from '../requests/fixtures';

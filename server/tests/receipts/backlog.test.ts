@@ -11,7 +11,7 @@ import { findReading } from '../../src/services/files/readings';
 import { actOnRequest } from '../../src/services/requests/actions';
 import { saveRequest } from '../../src/services/requests/drafts';
 import { readRequest } from '../../src/services/requests/read';
-import { storedFilePath } from '../../src/storage/file-store';
+import { storedFilePath } from '../../src/storage/files/file-store';
 import { storeAtSchema } from '../operations/released-stores';
 import { promptReader } from '../support/prompt-reader';
 import { select } from '../support/store';

@@ -5,7 +5,7 @@ import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { digitalInvoice, digitalInvoiceXml } from '../../src/receipts/specimens/specimens';
-import { storedFilePath } from '../../src/storage/file-store';
+import { storedFilePath } from '../../src/storage/files/file-store';
 import { Company } from '../support/company';
 import { select } from '../support/store';
 import { startTestServer } from '../support/test-server';

@@ -1,7 +1,7 @@
 import type { AskedReduction } from '@expense-approval/core/contracts/approving';
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { Claim } from '@expense-approval/core/contracts/requests';
-import { amountWithinStandard, approvedAmount } from '@expense-approval/core/rules/reductions';
+import { amountWithinStandard, approvedAmount } from '@expense-approval/core/rules/approval/reductions';
 import { reducedTo } from '@expense-approval/core/wording/reductions';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

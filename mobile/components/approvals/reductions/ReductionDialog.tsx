@@ -2,13 +2,13 @@ import { askedReductionSchema, type AskedReduction } from '@expense-approval/cor
 import type { Line } from '@expense-approval/core/contracts/fields';
 import { fieldErrorsOf, type Fault } from '@expense-approval/core/contracts/problem';
 import type { Claim } from '@expense-approval/core/contracts/requests';
-import { approvedAmount, reductionErrors } from '@expense-approval/core/rules/reductions';
+import { approvedAmount, reductionErrors } from '@expense-approval/core/rules/approval/reductions';
 import { parseAmountOrZero, typedNumber } from '@expense-approval/core/typed-numbers';
 import { useState, type ReactNode } from 'react';
 import { DecimalField, TextField } from '@/components/fields/TextField';
 import { ConfirmDialog } from '@/components/kit/overlays/Dialog';
 import { useI18n } from '@/hooks/wording/useI18n';
-import { decimalMark } from '@/services/drafts/decimal-mark';
+import { decimalMark } from '@/services/drafts/values/decimal-mark';
 
 interface Props {
   claim: Claim;

@@ -8,8 +8,8 @@ import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { editHeading, fillLine } from '@/services/drafts/claim-edits';
-import { deviceToday, likelyDate } from '@/services/drafts/starting-values';
+import { editHeading, fillLine } from '@/services/drafts/values/claim-edits';
+import { deviceToday, likelyDate } from '@/services/drafts/values/starting-values';
 import { FieldRow } from '../layout';
 
 interface Props {

@@ -3,7 +3,7 @@ import {
   type TripSpending,
   isReceiptNotice,
 } from '@expense-approval/core/contracts/assessment';
-import { receiptNotices } from '@expense-approval/core/rules/receipt-notices';
+import { receiptNotices } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { dequal } from 'dequal/lite';
 import { type ReactNode, memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';

@@ -9,7 +9,7 @@ import { space, textGrowth, tones } from '@/constants/theme';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { DraftHandle } from '@/services/drafts/handle';
-import type { FillableField } from '@/services/drafts/values';
+import type { FillableField } from '@/services/drafts/values/values';
 import type { LineSummary } from './line-summary';
 import { LineThumbnail } from './LineThumbnail';
 

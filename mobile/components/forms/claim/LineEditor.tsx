@@ -27,8 +27,8 @@ import {
   chooseCategory,
   editLine,
   removeLine,
-} from '@/services/drafts/claim-edits';
-import { copyOfLine } from '@/services/drafts/starting-values';
+} from '@/services/drafts/values/claim-edits';
+import { copyOfLine } from '@/services/drafts/values/starting-values';
 import { FieldRow, Suggestion } from '../layout';
 import type { LineProps } from './line-props';
 import { LineAmount } from './LineAmount';

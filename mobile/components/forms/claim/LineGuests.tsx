@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DecimalField, TextField } from '@/components/fields/TextField';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { editLine } from '@/services/drafts/claim-edits';
+import { editLine } from '@/services/drafts/values/claim-edits';
 import type { LineProps } from './line-props';
 
 /** What entertainment needs where it has a standard. The guests are the line's description. */

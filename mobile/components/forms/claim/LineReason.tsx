@@ -9,7 +9,7 @@ import { FindingNote } from '@/components/requests/FindingNote';
 import { TruncatedList } from '@/components/requests/TruncatedList';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { editLine } from '@/services/drafts/claim-edits';
+import { editLine } from '@/services/drafts/values/claim-edits';
 import { OverStandardPanel, Suggestion } from '../layout';
 import { ReasonField } from '../ReasonField';
 import type { LineProps } from './line-props';

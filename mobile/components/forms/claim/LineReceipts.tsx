@@ -4,7 +4,7 @@ import { Button } from '@/components/kit/buttons/Button';
 import { ButtonRow } from '@/components/kit/buttons/ButtonRow';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { confirmLine, editLine } from '@/services/drafts/claim-edits';
+import { confirmLine, editLine } from '@/services/drafts/values/claim-edits';
 import { fieldsToCheck } from '@/services/drafts/filling/line-state';
 import { addToLine } from '@/services/drafts/filling/receipt-lines';
 import { ReceiptsField } from '../ReceiptsField';

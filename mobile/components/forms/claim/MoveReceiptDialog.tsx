@@ -10,9 +10,9 @@ import { useDraftFiles } from '@/components/receipts/useDraftFiles';
 import { colors, sizes, space } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import { addLines } from '@/services/drafts/claim-edits';
+import { addLines } from '@/services/drafts/values/claim-edits';
 import { moveReceipt } from '@/services/drafts/filling/receipt-lines';
-import { blankLine } from '@/services/drafts/starting-values';
+import { blankLine } from '@/services/drafts/values/starting-values';
 import { showToast } from '@/services/toast';
 import type { LineProps } from './line-props';
 

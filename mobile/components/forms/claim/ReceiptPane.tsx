@@ -9,7 +9,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { useIsDesk } from '@/hooks/device/useIsDesk';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { DraftHandle } from '@/services/drafts/handle';
-import type { LineValues } from '@/services/drafts/values';
+import type { LineValues } from '@/services/drafts/values/values';
 
 const paneHeight = 180;
 

@@ -1,6 +1,6 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
-import type { LineValues } from '@/services/drafts/values';
+import type { LineValues } from '@/services/drafts/values/values';
 
 /** What each part of the open line is given. */
 export interface LineProps {

@@ -3,14 +3,14 @@ import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
 import { isReason } from '@expense-approval/core/rules/review';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
-import { lineIndexOf } from '@/services/drafts/claim-edits';
+import { lineIndexOf } from '@/services/drafts/values/claim-edits';
 import {
   fieldsToCheck,
   isUnreadable,
   missingFields,
   unreadFilesOf,
 } from '@/services/drafts/filling/line-state';
-import type { FillableField, LineValues } from '@/services/drafts/values';
+import type { FillableField, LineValues } from '@/services/drafts/values/values';
 
 /** Plain values only, so that typing in one line draws none of the others again. */
 export interface LineSummary {

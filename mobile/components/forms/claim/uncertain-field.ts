@@ -3,7 +3,7 @@ import type { FieldProps } from '@/components/fields/Field';
 import { radius, tones } from '@/constants/theme';
 import type { Translate } from '@/i18n/translate';
 import { fieldsToCheck } from '@/services/drafts/filling/line-state';
-import type { FillableField, LineValues } from '@/services/drafts/values';
+import type { FillableField, LineValues } from '@/services/drafts/values/values';
 
 /** The props that mark a field whose proposed value deserves a look. */
 export function markIfUncertain(

@@ -13,7 +13,7 @@ import { space } from '@/constants/theme';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
-import type { StopValues } from '@/services/drafts/values';
+import type { StopValues } from '@/services/drafts/values/values';
 import { FieldRow } from '../layout';
 import { HotelRateField, PlaceField } from './place-fields';
 

@@ -17,7 +17,7 @@ import { FindingNote } from '@/components/requests/FindingNote';
 import { NoticeList } from '@/components/requests/NoticeList';
 import { type RequestForm, useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
-import { todayFor } from '@/services/drafts/starting-values';
+import { todayFor } from '@/services/drafts/values/starting-values';
 import { ChangeBanner } from '../ChangeBanner';
 import type { FormProps } from '../FormLoader';
 import { FieldRow, OverStandardPanel } from '../layout';

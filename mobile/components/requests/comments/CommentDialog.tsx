@@ -1,5 +1,5 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { latestExchange } from '@expense-approval/core/rules/comments';
+import { latestExchange } from '@expense-approval/core/rules/approval/comments';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
 import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';

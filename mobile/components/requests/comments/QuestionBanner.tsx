@@ -1,5 +1,5 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { latestExchange } from '@expense-approval/core/rules/comments';
+import { latestExchange } from '@expense-approval/core/rules/approval/comments';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';

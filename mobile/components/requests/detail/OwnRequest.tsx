@@ -9,7 +9,7 @@ import { useEmployee } from '@/hooks/account/useMe';
 import { useRequest } from '@/hooks/requests/useRequests';
 import { useParams } from '@/hooks/navigation/useRouter';
 import { listLink, reviewLink } from '@/services/links';
-import { ApplicantActions, hasApplicantActions } from './ApplicantActions';
+import { ApplicantActions, hasApplicantActions } from './actions/ApplicantActions';
 import { RequestBody } from './RequestBody';
 import { WithReceipts } from './WithReceipts';
 

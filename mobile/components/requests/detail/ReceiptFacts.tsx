@@ -1,5 +1,5 @@
 import type { Reading } from '@expense-approval/core/contracts/readings';
-import type { ReceiptCheck } from '@expense-approval/core/rules/receipt-notices';
+import type { ReceiptCheck } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { describeAgreement, describeReading } from '@expense-approval/core/wording/lines';
 import type { ReactNode } from 'react';
 import { useI18n } from '@/hooks/wording/useI18n';

@@ -1,6 +1,6 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { takesComments } from '@expense-approval/core/rules/comments';
-import { isEditable } from '@expense-approval/core/rules/status';
+import { takesComments } from '@expense-approval/core/rules/approval/comments';
+import { isEditable } from '@expense-approval/core/rules/approval/status';
 import { memo, useState, type ReactNode } from 'react';
 import { ReductionBanner } from '@/components/approvals/reductions/ReductionBanner';
 import { Button } from '@/components/kit/buttons/Button';
@@ -19,7 +19,7 @@ import { Facts } from './Facts';
 import { Findings } from './Findings';
 import { Itinerary } from './Itinerary';
 import { Lines } from './Lines';
-import { PdfButton } from './PdfButton';
+import { PdfButton } from './actions/PdfButton';
 import { Section } from './Section';
 import { Spending } from './Spending';
 import { Summary } from './Summary';

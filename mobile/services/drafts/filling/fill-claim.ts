@@ -16,10 +16,10 @@ import {
   proposeLine,
   proposeStay,
   proposeTrip,
-} from '@expense-approval/core/rules/proposals';
+} from '@expense-approval/core/rules/receipts/proposals';
 import type { Draft } from '../draft';
-import { parseValues } from '../parse-values';
-import type { ClaimValues, LineValues } from '../values';
+import { parseValues } from '../values/parse-values';
+import type { ClaimValues, LineValues } from '../values/values';
 import { applyProposal, fittingProposal } from './fill-line';
 import { joinSameInvoices } from './receipt-lines';
 

@@ -1,10 +1,10 @@
 import type { Line } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import type { RatePolicy } from '@expense-approval/core/rules/exchange-rates';
-import type { LineProposal, Proposed } from '@expense-approval/core/rules/proposals';
-import { fillLine, replaceLine } from '../claim-edits';
-import { lastRateFor } from '../starting-values';
-import { type ClaimValues, type FillableField, type LineValues, asTyped } from '../values';
+import type { LineProposal, Proposed } from '@expense-approval/core/rules/receipts/proposals';
+import { fillLine, replaceLine } from '../values/claim-edits';
+import { lastRateFor } from '../values/starting-values';
+import { type ClaimValues, type FillableField, type LineValues, asTyped } from '../values/values';
 
 /** Leaves out what would change the meaning of something that the applicant has entered. */
 export function fittingProposal(

@@ -1,6 +1,6 @@
 import { type RatePolicy, companyRate } from '@expense-approval/core/rules/exchange-rates';
 import type { Draft } from '../draft';
-import type { FillableField, LineValues } from '../values';
+import type { FillableField, LineValues } from '../values/values';
 
 export function unreadFilesOf(
   { followsReceipts, receiptFileIds }: LineValues,

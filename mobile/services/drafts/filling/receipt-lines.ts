@@ -1,11 +1,11 @@
 /** Which line of a claim each receipt is on. */
 import { unique } from '@expense-approval/core/collections';
 import { limits } from '@expense-approval/core/limits';
-import { type Receipt, withReceipts } from '@expense-approval/core/rules/receipts';
-import { addLines, editLine, removeLine, replaceLine } from '../claim-edits';
+import { type Receipt, withReceipts } from '@expense-approval/core/rules/receipts/receipts';
+import { addLines, editLine, removeLine, replaceLine } from '../values/claim-edits';
 import type { Draft } from '../draft';
-import { blankLine } from '../starting-values';
-import type { ClaimValues, LineValues } from '../values';
+import { blankLine } from '../values/starting-values';
+import type { ClaimValues, LineValues } from '../values/values';
 import { unreadFilesOf } from './line-state';
 
 export function addToLine(claim: ClaimValues, id: string, fileIds: readonly string[]): ClaimValues {

@@ -2,7 +2,7 @@ import { unique } from '@expense-approval/core/collections';
 import type { CommentBody } from '@expense-approval/core/contracts/approving';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { limits } from '@expense-approval/core/limits';
-import { questionAfterComment, takesComments } from '@expense-approval/core/rules/comments';
+import { questionAfterComment, takesComments } from '@expense-approval/core/rules/approval/comments';
 import { saveComment } from '../../storage/approving/comments';
 import { holdersOf } from '../../storage/requests/assignments';
 import type { StoredRequest } from '../../storage/requests/records';

@@ -5,7 +5,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Day, dayIn, shiftDay } from '@expense-approval/core/calendar';
 import { unique } from '@expense-approval/core/collections';
-import { type Absence, awayLeaveDays } from '@expense-approval/core/rules/cover';
+import { type Absence, awayLeaveDays } from '@expense-approval/core/rules/approval/cover';
 import { addMinutes } from 'date-fns/addMinutes';
 import { deleteClosedCover, saveAwayList, selectAbsences } from '../../storage/approving/away';
 import type { Scope } from '../../storage/database';

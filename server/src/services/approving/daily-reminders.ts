@@ -3,7 +3,7 @@ import { TZDate } from '@date-fns/tz';
 import { type Day, dayIn, nightsBetween } from '@expense-approval/core/calendar';
 import { requestNumber, requestPaths } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
-import { overdueBefore } from '@expense-approval/core/rules/reminders';
+import { overdueBefore } from '@expense-approval/core/rules/approval/reminders';
 import { reminderMail } from '../../mail/reminder-mail';
 import {
   selectApproversToRemind,

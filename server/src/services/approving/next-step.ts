@@ -1,6 +1,6 @@
 /** Where an approval takes a request: past the steps that the same person holds alone, and to whom. */
-import { afterApproval } from '@expense-approval/core/rules/route';
-import { advance } from '@expense-approval/core/rules/status';
+import { afterApproval } from '@expense-approval/core/rules/approval/route';
+import { advance } from '@expense-approval/core/rules/approval/status';
 import type { RequestRow, StoredRequest } from '../../storage/requests/records';
 import type { StoredStep } from '../../storage/requests/steps';
 import type { ActionRow } from '../../storage/requests/timeline';

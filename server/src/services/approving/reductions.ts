@@ -5,7 +5,7 @@ import {
   describeReductions,
   mergeReductions,
   reductionErrors,
-} from '@expense-approval/core/rules/reductions';
+} from '@expense-approval/core/rules/approval/reductions';
 import type { RequestRow } from '../../storage/requests/records';
 import type { ActionRow } from '../../storage/requests/timeline';
 import { Refusal, invalid } from '../refusal';

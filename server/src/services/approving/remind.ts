@@ -1,6 +1,6 @@
 import { dayIn } from '@expense-approval/core/calendar';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { wasRemindedOn } from '@expense-approval/core/rules/reminders';
+import { wasRemindedOn } from '@expense-approval/core/rules/approval/reminders';
 import { saveReminder } from '../../storage/approving/reminders';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';

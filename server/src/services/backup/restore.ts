@@ -13,7 +13,7 @@ import {
   withoutIndexes,
   withoutTriggers,
 } from '../../storage/backup/dump';
-import { isStorageId } from '../../storage/file-store';
+import { isStorageId } from '../../storage/files/file-store';
 import { type Migrations, lockSchema, migrate, migrationLevel } from '../../storage/migrate';
 import { StoreError } from '../../storage/store-error';
 import type { Backend } from '../backend';

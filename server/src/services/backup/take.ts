@@ -2,7 +2,7 @@ import type { Writable } from 'node:stream';
 import { readStorageIds } from '../../storage/backup/files';
 import type { Connection } from '../../storage/database';
 import { listTables, readRows, readSequences } from '../../storage/backup/dump';
-import { readStoredFile } from '../../storage/file-store';
+import { readStoredFile } from '../../storage/files/file-store';
 import { migrationLevel } from '../../storage/migrate';
 import type { Backend } from '../backend';
 import { writeArchive } from './archive';

@@ -3,7 +3,7 @@ import { groupBy } from '@expense-approval/core/collections';
 import type { Notice } from '@expense-approval/core/contracts/assessment';
 import type { Line } from '@expense-approval/core/contracts/fields';
 import { Decimal, apportion, sum, zero } from '@expense-approval/core/money';
-import { type LineWithReceipts, withReceipts } from '@expense-approval/core/rules/receipts';
+import { type LineWithReceipts, withReceipts } from '@expense-approval/core/rules/receipts/receipts';
 import type { BatchedReading, BatchedReceipts } from '../../storage/schema/batches';
 
 export interface ReceiptColumns {

@@ -1,4 +1,4 @@
-import { selectReadableFile } from '../../storage/files';
+import { selectReadableFile } from '../../storage/files/files';
 import { type Actor, type Backend, reading } from '../backend';
 import { notFound } from '../refusal';
 

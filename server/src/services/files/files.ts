@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import type { Scope } from '../../storage/database';
-import { isDiskFull } from '../../storage/disk';
-import { newStorageId, removeStoredFile, writeStoredFile } from '../../storage/file-store';
-import { type FileRow, insertFile, selectOwnFile, setFilesCheck } from '../../storage/files';
+import { isDiskFull } from '../../storage/files/disk';
+import { newStorageId, removeStoredFile, writeStoredFile } from '../../storage/files/file-store';
+import { type FileRow, insertFile, selectOwnFile, setFilesCheck } from '../../storage/files/files';
 import { sha256 } from '../accounts/secrets';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { diskFull, requireDiskSpace } from '../health';

@@ -1,5 +1,5 @@
 import { limits } from '@expense-approval/core/limits';
-import { readStoredFile } from '../../storage/file-store';
+import { readStoredFile } from '../../storage/files/file-store';
 import type { Actor, Backend } from '../backend';
 import { notFound } from '../refusal';
 import { isPicture, thumbnailOf, thumbnailPixels } from './content';

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subDays } from 'date-fns/subDays';
 import type { Scope } from '../../storage/database';
-import { selectUploadedSince } from '../../storage/files';
+import { selectUploadedSince } from '../../storage/files/files';
 import { Refusal } from '../refusal';
 
 /** Over a period and not in all, so that nobody's years of receipts ever add up to it. */

@@ -2,12 +2,12 @@ import { dayIn } from '@expense-approval/core/calendar';
 import type { Reading, ReceiptFacts } from '@expense-approval/core/contracts/readings';
 import type { ReceiptFile } from '../../receipts/receipt-file';
 import { Unopenable } from '../../receipts/unopenable';
-import { readStoredFile } from '../../storage/file-store';
-import type { FileRow } from '../../storage/files';
+import { readStoredFile } from '../../storage/files/file-store';
+import type { FileRow } from '../../storage/files/files';
 import { lockOrganisation } from '../../storage/locks';
-import { insertReading, readingOf, selectUnreadFile } from '../../storage/readings';
+import { insertReading, readingOf, selectUnreadFile } from '../../storage/files/readings';
 import { type Actor, type Backend, writing } from '../backend';
-import { recheckClaimsWith } from '../requests/receipt-notices';
+import { recheckClaimsWith } from '../requests/review/receipt-notices';
 import { findReadableFile } from './access';
 import { isPicture } from './content';
 

@@ -1,12 +1,12 @@
 import { groupBy } from '@expense-approval/core/collections';
 import { addDays } from 'date-fns/addDays';
-import { removeStoredFile } from '../../storage/file-store';
+import { removeStoredFile } from '../../storage/files/file-store';
 import {
   deleteUnusedFiles,
   keepSubmittedFiles,
   selectFilesToCheck,
   setFilesCheck,
-} from '../../storage/files';
+} from '../../storage/files/files';
 import { lockApplicant } from '../../storage/locks';
 import { type Backend, writing } from '../backend';
 import { type JobPayloads, addJob } from '../job-queue';

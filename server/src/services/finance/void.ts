@@ -1,5 +1,5 @@
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
-import { commentErrors } from '@expense-approval/core/rules/status';
+import { commentErrors } from '@expense-approval/core/rules/approval/status';
 import { lockBatches } from '../../storage/exports/batches';
 import { selectRestore } from '../../storage/exports/restores';
 import { saveVoid } from '../../storage/finance/payables';

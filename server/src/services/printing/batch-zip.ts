@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import type { Language } from '@expense-approval/core/contracts/vocabulary';
 import { selectClaimIdsOfBatch } from '../../storage/exports/claims';
-import { storedFilePath } from '../../storage/file-store';
+import { storedFilePath } from '../../storage/files/file-store';
 import { type Actor, type Backend, reading } from '../backend';
 import { extensionOf } from '../files/content';
 import { openBatchFile } from '../finance/batches';

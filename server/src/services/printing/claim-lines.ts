@@ -1,6 +1,6 @@
 import type { Claim } from '@expense-approval/core/contracts/requests';
 import { apportion } from '@expense-approval/core/money';
-import { checkLines } from '@expense-approval/core/rules/receipt-notices';
+import { checkLines } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { fieldWords } from '@expense-approval/core/wording/fields';
 import {
   describeAgreement,

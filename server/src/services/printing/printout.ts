@@ -1,6 +1,6 @@
 /** Words a trip or claim for paper. It takes the reader's view of the request, so it can say no more than the screen. */
 import type { AnyRequest, Change } from '@expense-approval/core/contracts/requests';
-import { withoutRepeats } from '@expense-approval/core/rules/receipt-notices';
+import { withoutRepeats } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { changeWords } from '@expense-approval/core/wording/changes';
 import { type Fact, requestFacts } from '@expense-approval/core/wording/facts';
 import { fieldWords } from '@expense-approval/core/wording/fields';

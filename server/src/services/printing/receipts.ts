@@ -1,9 +1,9 @@
 /** A claim's receipt files, numbered as its printed form and a batch's zip both name them. */
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
-import { fileIdsOf } from '@expense-approval/core/rules/attachments';
+import { fileIdsOf } from '@expense-approval/core/rules/receipts/attachments';
 import sharp from 'sharp';
-import { readStoredFile } from '../../storage/file-store';
-import { type FileRow, selectFiles } from '../../storage/files';
+import { readStoredFile } from '../../storage/files/file-store';
+import { type FileRow, selectFiles } from '../../storage/files/files';
 import { type Actor, type Backend, reading } from '../backend';
 import { isPicture } from '../files/content';
 import { countPages, drawPage } from '../files/documents';

@@ -2,7 +2,7 @@ import { dayIn } from '@expense-approval/core/calendar';
 import { unique } from '@expense-approval/core/collections';
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import { type CancelObstacle, cancelObstacle, isInForce } from '@expense-approval/core/rules/replacement';
-import { commentErrors } from '@expense-approval/core/rules/status';
+import { commentErrors } from '@expense-approval/core/rules/approval/status';
 import { saveCancellation } from '../../storage/requests/replacements';
 import { applicantEntry } from '../../storage/requests/timeline';
 import { noteLeaveChange } from '../approving/cover';

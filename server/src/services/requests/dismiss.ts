@@ -1,5 +1,5 @@
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
-import { isDismissable } from '@expense-approval/core/rules/status';
+import { isDismissable } from '@expense-approval/core/rules/approval/status';
 import { saveDismissal } from '../../storage/requests/dismissals';
 import { applicantEntry } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';

@@ -2,7 +2,7 @@ import { type Fields, type TaggedFields, tagFields } from '@expense-approval/cor
 import type { FaultCode } from '@expense-approval/core/contracts/problem';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { isEditable } from '@expense-approval/core/rules/status';
+import { isEditable } from '@expense-approval/core/rules/approval/status';
 import {
   type Content,
   type StoredRequest,
@@ -16,7 +16,7 @@ import { Refusal, invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest, refusingTakenKey } from './change';
 import type { Context, RequestAddress } from './context';
 import { kinds } from './kinds';
-import { reviewRequest } from './review';
+import { reviewRequest } from './review/review';
 import { viewWorkingCopy } from './view';
 
 /** Faults that are not mere incompleteness, which even a draft may not have. */

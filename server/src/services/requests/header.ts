@@ -1,6 +1,6 @@
 import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
-import { paymentStateOf } from '@expense-approval/core/rules/payment';
+import { paymentStateOf } from '@expense-approval/core/rules/approval/payment';
 import { trackedOrigins } from '../../storage/exports/batches';
 import type { HeaderRow } from '../../storage/requests/lists';
 import type { StoredStep } from '../../storage/requests/steps';

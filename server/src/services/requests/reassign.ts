@@ -2,7 +2,7 @@ import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
-import { staffOpenSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/route';
+import { staffOpenSteps, withoutEarlierApprovers } from '@expense-approval/core/rules/approval/route';
 import type { Scope } from '../../storage/database';
 import { type Holder, holdersOf } from '../../storage/requests/assignments';
 import {

@@ -11,7 +11,7 @@ import { daysIn, leaveBalance, leaveDaysByYear, totalDays } from '@expense-appro
 import type { Scope } from '../../storage/database';
 import { type LeaveToRecount, saveRecount, selectLeaveOn } from '../../storage/requests/recounts';
 import type { Directory } from '../directory';
-import { leaveLedger } from './counted';
+import { leaveLedger } from './review/counted';
 
 /** A balance that a recount took more days from. */
 interface Debit {

@@ -8,7 +8,7 @@ import type {
 } from '@expense-approval/core/contracts/reference';
 import { leaveBalance } from '@expense-approval/core/rules/leave';
 import { type Actor, type Backend, reading } from '../backend';
-import { latestSpending, leaveLedger } from './counted';
+import { latestSpending, leaveLedger } from './review/counted';
 
 export function readReference(backend: Backend, actor: Actor): Promise<Reference> {
   return reading(backend, actor, async (scope) => {

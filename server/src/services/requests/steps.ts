@@ -1,8 +1,8 @@
 /** Between core's steps, which name people, and stored ones, which hold their ids. */
 import type { Person } from '@expense-approval/core/contracts/primitives';
 import type { RouteStep } from '@expense-approval/core/contracts/route';
-import { coversOf } from '@expense-approval/core/rules/cover';
-import type { RouteProgress } from '@expense-approval/core/rules/route';
+import { coversOf } from '@expense-approval/core/rules/approval/cover';
+import type { RouteProgress } from '@expense-approval/core/rules/approval/route';
 import type { RequestRow } from '../../storage/requests/records';
 import type { StoredStep } from '../../storage/requests/steps';
 import type { Directory } from '../directory';

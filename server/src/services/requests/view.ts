@@ -11,8 +11,8 @@ import type {
 import type { RouteStep } from '@expense-approval/core/contracts/route';
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { allowedAfterApproval } from '@expense-approval/core/rules/replacement';
-import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/status';
-import { readingOf } from '../../storage/readings';
+import { type Relation, allowedFor, isEditable } from '@expense-approval/core/rules/approval/status';
+import { readingOf } from '../../storage/files/readings';
 import type { FileReading } from '../../storage/requests/receipts';
 import type { StoredRequest } from '../../storage/requests/records';
 import type { ActionRow } from '../../storage/requests/timeline';
@@ -23,7 +23,7 @@ import type { Context } from './context';
 import { headerOf } from './header';
 import { kinds } from './kinds';
 import { linkVersions } from './replacement';
-import { type RequestReview, reviewRequest } from './review';
+import { type RequestReview, reviewRequest } from './review/review';
 import { routeStepOf } from './steps';
 
 interface Visible {

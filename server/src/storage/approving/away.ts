@@ -1,5 +1,5 @@
 import type { Day } from '@expense-approval/core/calendar';
-import { type Absence, awayLeaveDays } from '@expense-approval/core/rules/cover';
+import { type Absence, awayLeaveDays } from '@expense-approval/core/rules/approval/cover';
 import { and, eq, gte, inArray, isNull, lte, not, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { isCounted, isInForce } from '../requests/counted';

@@ -2,9 +2,9 @@ import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Connection } from '../database';
-import { syncFolder } from '../disk';
+import { syncFolder } from '../files/disk';
 import { readPages } from './dump';
-import { filesFolder, storedFilePath } from '../file-store';
+import { filesFolder, storedFilePath } from '../files/file-store';
 import { files } from '../schema/files';
 
 /** A disk syncs many files in the time of one. */

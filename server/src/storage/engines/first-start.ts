@@ -3,7 +3,7 @@ import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { syncFile, syncFolder } from '../disk';
+import { syncFile, syncFolder } from '../files/disk';
 
 /** Its own process, because initdb takes some 600 MiB that a process never gives back. */
 async function runInitdb(folder: string): Promise<void> {

@@ -2,7 +2,7 @@ import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { type SQL, and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { exportedAt } from '../exports/batches';
-import type { StoredReading } from '../readings';
+import type { StoredReading } from '../files/readings';
 import { files } from '../schema/files';
 import { invoiceKeys, readings } from '../schema/readings';
 import { attachments, requests, rounds } from '../schema/requests';

@@ -1,4 +1,4 @@
-import type { Absence } from '@expense-approval/core/rules/cover';
+import type { Absence } from '@expense-approval/core/rules/approval/cover';
 import { date, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { document } from '../columns';
 import { employees, orgReference } from './organisation';

@@ -4,7 +4,7 @@ import type { Assessment } from '@expense-approval/core/contracts/assessment';
 import type { Fields } from '@expense-approval/core/contracts/fields';
 import type { FileRef, Headline, TimelineEntry } from '@expense-approval/core/contracts/requests';
 import type { ApproverRole, Category, Decision, Status } from '@expense-approval/core/contracts/vocabulary';
-import type { Cover } from '@expense-approval/core/rules/cover';
+import type { Cover } from '@expense-approval/core/rules/approval/cover';
 import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,

@@ -9,7 +9,7 @@ import { countedExpenses, currentTrip, tripSpending } from '@expense-approval/co
 import { monthlyCategories } from '@expense-approval/core/rules/standards';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
-import { relatedSpending } from '../counted';
+import { relatedSpending } from '../review/counted';
 import { type RequestKind, namesOf } from './kind';
 
 /** Each line's date and its last night, in order. */

@@ -1,6 +1,6 @@
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import { asRecounted, reviewLeave } from '@expense-approval/core/rules/leave';
-import { leaveLedger } from '../counted';
+import { leaveLedger } from '../review/counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const leaveKind: RequestKind<LeaveFields> = {

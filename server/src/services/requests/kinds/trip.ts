@@ -3,7 +3,7 @@ import { overEstimateNotices } from '@expense-approval/core/rules/claim-notices'
 import { itineraryOf, destinationOf } from '@expense-approval/core/rules/itinerary';
 import { countedExpenses, tripSpending } from '@expense-approval/core/rules/expenses';
 import { reviewTrip, tripReason } from '@expense-approval/core/rules/trip';
-import { relatedSpending } from '../counted';
+import { relatedSpending } from '../review/counted';
 import { type RequestKind, namesOf } from './kind';
 
 export const tripKind: RequestKind<TripFields> = {

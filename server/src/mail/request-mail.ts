@@ -45,6 +45,7 @@ const english = {
   approvedLess: (who: string, what: string) => `${who} approved your ${what} at a reduced amount`,
   claimed: 'Claimed: ',
   approved: 'Approved: ',
+  afterReductions: 'After reductions: ',
   categories: {
     hotel: 'hotel',
     transport: 'transport',
@@ -84,6 +85,7 @@ const chinese: typeof english = {
   approvedLess: (who, what) => `${who}已同意你的${what}，金额有核减`,
   claimed: '申报金额：',
   approved: '核准金额：',
+  afterReductions: '核减后金额：',
   categories: { hotel: '住宿', transport: '交通', meal: '餐费', other: '其他', entertainment: '业务招待' },
   reduction: (line, category, from, to) => `第 ${line} 笔（${category}）由 ${from} 核减为 ${to}：`,
   whyVoided: '不予支付的原因：',
@@ -109,6 +111,7 @@ function word(news: RequestNews, language: Language): Wording {
   const sentence = reduced && news.event === 'approved' ? words.approvedLess : words.events[news.event];
   const subject = oneLine(sentence(news.actorName, `${words.types[type]} ${news.number}`));
   const days = [...new Set([headline.startDate, headline.endDate])].filter(Boolean);
+  const isApproved = news.event === 'approved' || news.event === 'voided';
   const facts: [label: string, value: string | null | undefined][] = [
     [words.title[type], headline.title],
     [type === 'leave' ? words.leaveType : words.destination, names.join(' → ')],
@@ -117,7 +120,10 @@ function word(news: RequestNews, language: Language): Wording {
       reduced ? words.claimed : words.total[type],
       type === 'leave' ? `${headline.total}` : formatMoney(headline.total, news.currency),
     ],
-    [words.approved, reduced && formatMoney(reduced.approvedTotal, news.currency)],
+    [
+      isApproved ? words.approved : words.afterReductions,
+      reduced && formatMoney(reduced.approvedTotal, news.currency),
+    ],
   ];
   const paragraphs = [
     [subject],

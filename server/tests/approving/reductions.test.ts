@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PassThrough } from 'node:stream';
-import { text } from 'node:stream/consumers';
 import { amountWithinStandard } from '@expense-approval/core/rules/approval/reductions';
 import { expect } from 'vitest';
-import { writeBatchFile } from '../../src/services/exports/batch-file';
-import { makeBatch } from '../../src/services/exports/batches';
 import { recordsOf } from '../exports/fixtures';
 import { flagsOf, outcome, test as base } from '../requests/fixtures';
 import { pathOf } from '../support/client';
@@ -29,17 +25,12 @@ const reduce = (who, claim, ...reductions) =>
   who.ok('POST', `${pathOf(claim)}/approve`, { version: claim.version, reductions });
 const hotelBar = ({ spending }) => spending[0].categories.find(({ category }) => category === 'hotel');
 
-async function exportOf({ backend }, employee) {
-  const owner = { orgId: (await employee.get('/me')).employee.orgId };
-  const { batch } = await makeBatch(backend, owner, { origin: 'app' });
-  const output = new PassThrough();
-  const writing = writeBatchFile(backend, owner, { batch: batch.number, format: 'csv' }, output);
-  const [file] = await Promise.all([text(output), writing.then(() => output.end())]);
-  return { total: batch.total, records: recordsOf(file) };
+async function exportOf(finance) {
+  const { number, total } = await finance.ok('POST', '/batches');
+  return { total, records: recordsOf(await finance.get(`/batches/${number}/file?format=csv`)) };
 }
 
 test('reduced to the standard, 1,396 is approved at 1,096, which the export pays, and the trip shows 1,000 of 1,000', async ({
-  server,
   employee,
   manager,
   finance,
@@ -61,7 +52,7 @@ test('reduced to the standard, 1,396 is approved at 1,096, which the export pays
   for (const request of [approved, await employee.reload(trip)])
     expect(hotelBar(request)).toMatchObject({ spent: 1000, allowance: 1000 });
 
-  expect(await exportOf(server, employee)).toMatchObject({
+  expect(await exportOf(finance)).toMatchObject({
     total: 1096,
     records: [
       {
@@ -90,6 +81,21 @@ test('the applicant’s mail says what was claimed, what was approved and why', 
     'Expense 1 (hotel) was reduced from CNY 1,300.00 to CNY 1,000.00:\n> Above the standard',
   );
   expect(text).toContain('申报金额：CNY 1,396.00\n核准金额：CNY 1,096.00');
+});
+
+test('mail about a reduced claim that is still pending calls no amount approved', async ({
+  company,
+  manager,
+  finance,
+  claim,
+}) => {
+  await reduce(manager, claim, cut(claim, 0, 1000));
+  await finance.ok('POST', `${pathOf(claim)}/comments`, { text: 'Which fair was it?' });
+  for (const who of ['employee', 'finance']) {
+    const { text } = (await company.mailTo(who)).find(({ subject }) => subject.includes(claim.number));
+    expect(text).toMatch(/After reductions: CNY\s1,096\.00/);
+    expect(text).not.toMatch(/Approved: |核准金额/);
+  }
 });
 
 test('a later approver sees a reduction and can only lower it further', async ({
@@ -159,7 +165,6 @@ test('a later claim is checked against what was approved', async ({ employee, ma
 });
 
 test('a foreign line is reduced in its own currency, and the export adds up to the approved total', async ({
-  server,
   employee,
   manager,
   finance,
@@ -171,7 +176,7 @@ test('a foreign line is reduced in its own currency, and the export adds up to t
   ]);
   const reduced = await reduce(manager, claim, cut(claim, 1, 15.05), cut(claim, 3, 10));
   expect(await finance.act(reduced, 'approve')).toMatchObject({ total: 642.07, approvedTotal: 463.24 });
-  const { total, records } = await exportOf(server, employee);
+  const { total, records } = await exportOf(finance);
   expect([total, ...records.map(({ baseAmount }) => baseAmount)]).toEqual([
     463.24,
     '71.36',

@@ -1,6 +1,6 @@
 import type { Day } from '@expense-approval/core/calendar';
 import type { Away } from '@expense-approval/core/contracts/away';
-import { spanErrors } from '@expense-approval/core/rules/review';
+import { awayDaysErrors } from '@expense-approval/core/rules/approval/cover';
 import { useState, type ReactNode } from 'react';
 import { DateField } from '@/components/fields/DateField';
 import { FormFrame } from '@/components/frames/FormFrame';
@@ -38,8 +38,8 @@ export default function AwayScreen(): ReactNode {
   const edit = (change: Partial<Values>): void => setEdits((earlier) => ({ ...earlier, ...change }));
 
   const required = tried ? describeFault({ code: 'required' }) : undefined;
-  const [spanError] = spanErrors('to', from, to);
-  const toError = spanError ? describeFault(spanError) : to && to < today ? t('away.ended') : undefined;
+  const [fault] = awayDaysErrors(from, to, today);
+  const toError = fault && describeFault(fault);
 
   function finish(toast: 'saved' | 'removed'): void {
     showToast(t(`away.${toast}`));

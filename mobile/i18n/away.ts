@@ -10,7 +10,6 @@ export const away = defineTexts({
     days: 'Away',
     from: 'First day away',
     to: 'Last day away',
-    ended: 'That day has passed',
     cover: 'Cover',
     nearestManager: 'The nearest manager above you',
     coverHint:
@@ -34,7 +33,6 @@ export const away = defineTexts({
     days: '外出时间',
     from: '外出开始日期',
     to: '外出结束日期',
-    ended: '该日期已过',
     cover: '代审人',
     nearestManager: '你最近的上级',
     coverHint: '代审人只能看到等待你审批的申请；其本人及其上级的申请会交给其他人。',

@@ -275,6 +275,7 @@ describe('the period in a profile', () => {
     ).as('hr');
     for (const [body, path, code] of [
       [{ to: '2027-03-07' }, 'to', 'endBeforeStart'],
+      [{ from: '2026-03-08', to: '2026-03-12' }, 'to', 'inThePast'],
       [{ to: '2029-03-08' }, 'to', 'spanTooLong'],
       [{ coverId: manager.id }, 'coverId', 'notAllowed'],
       [{ coverId: (await company.as('leaver')).id }, 'coverId', 'unknown'],

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { recordsOf } from '../exports/fixtures';
-import { actionsOf, idsOf, outcome, test } from '../requests/fixtures';
+import { actionsOf, idsOf, leaving, outcome, test } from '../requests/fixtures';
 import { approvedClaim, numbersOf, payablesOf, readAs, receiptOf, reduce, registerOf } from './fixtures';
 
 const paidOn = '2027-04-14';
@@ -100,6 +100,28 @@ describe('a batch', () => {
       });
     },
   );
+
+  test('takes a left-out claim of finance’s own from a colleague alone, if they have one', async ({
+    server,
+    company,
+    finance,
+    finance2,
+  }) => {
+    const [plain, first, second] = [
+      await approvedClaim(company, finance2, [{ amount: 5 }]),
+      await approvedClaim(company, finance2, [{ amount: 25 }]),
+      await approvedClaim(company, finance2, [{ amount: 30 }]),
+    ];
+    await company.control.setClock('2027-04-15T05:00:00Z');
+    for (const claim of [first, second]) await readAs(server, receiptOf(claim), { total: 20 });
+    const choose = async (who, ...claims) =>
+      outcome(await who.call('POST', '/batches', { claimIds: idsOf(claims) }));
+
+    expect(await choose(finance2, plain, first)).toBe('403 ownClaim');
+    expect([await choose(finance2, plain), await choose(finance, first)]).toEqual(['200', '200']);
+    await company.import(leaving('finance'));
+    expect(await choose(finance2, second)).toBe('200');
+  });
 });
 
 describe('paid', () => {

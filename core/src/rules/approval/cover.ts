@@ -1,10 +1,18 @@
 /** Who takes a step while its approvers are away. */
+import type { Day } from '../../calendar';
 import type { Person } from '../../contracts/primitives';
+import type { FieldError } from '../../contracts/problem';
 import type { ApproverPool, RouteStep } from '../../contracts/route';
+import { spanErrors } from '../review';
 import { type RouteProgress, barredFromNextStep, isOnRoute, standIns } from './route';
 
 /** Approved leave of this many working days makes someone away with no setting. */
 export const awayLeaveDays = 3;
+
+export function awayDaysErrors(from: Day | null, to: Day | null, today: Day): FieldError[] {
+  const errors = spanErrors('to', from, to);
+  return errors.length === 0 && to && to < today ? [{ path: 'to', code: 'inThePast' }] : errors;
+}
 
 export interface Absence {
   employeeId: string;

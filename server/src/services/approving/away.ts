@@ -1,9 +1,10 @@
 /** The period away that someone sets in their profile, and the colleagues whom they can name as cover. */
+import { dayIn } from '@expense-approval/core/calendar';
 import type { Me } from '@expense-approval/core/contracts/account';
 import type { AwayBody, Colleague } from '@expense-approval/core/contracts/away';
 import type { FieldError } from '@expense-approval/core/contracts/problem';
 import { limits } from '@expense-approval/core/limits';
-import { spanErrors } from '@expense-approval/core/rules/review';
+import { awayDaysErrors } from '@expense-approval/core/rules/approval/cover';
 import { searchWords } from '@expense-approval/core/search';
 import { deleteAwayPeriod, insertAwayPeriod } from '../../storage/approving/away';
 import { revisionNow } from '../../storage/directory';
@@ -14,8 +15,13 @@ import type { Directory } from '../directory';
 import { invalid } from '../refusal';
 import { keepCoverCurrent, noteDaysAway } from './cover';
 
-function awayErrors({ from, to, coverId }: AwayBody, actor: Actor, directory: Directory): FieldError[] {
-  const errors = spanErrors('to', from, to);
+function awayErrors(
+  { from, to, coverId }: AwayBody,
+  actor: Actor,
+  directory: Directory,
+  now: Date,
+): FieldError[] {
+  const errors = awayDaysErrors(from, to, dayIn(directory.organisation.timeZone, now));
   if (coverId === actor.id) errors.push({ path: 'coverId', code: 'notAllowed' });
   else if (coverId && !directory.isActive(coverId)) errors.push({ path: 'coverId', code: 'unknown' });
   return errors;
@@ -27,7 +33,8 @@ export async function setAway(backend: Backend, actor: Actor, away: AwayBody | n
   const revision = await writing(backend, actor, async (scope) => {
     await lockApplicant(scope, { employeeId });
     const directory = await backend.directories.at(scope, actor.revision);
-    const errors = away ? awayErrors(away, actor, directory) : [];
+    const now = backend.now();
+    const errors = away ? awayErrors(away, actor, directory, now) : [];
     if (errors.length > 0) throw invalid(errors);
 
     const periods = await deleteAwayPeriod(scope, employeeId);
@@ -36,7 +43,7 @@ export async function setAway(backend: Backend, actor: Actor, away: AwayBody | n
       await insertAwayPeriod(scope, period);
       periods.push(period);
     }
-    await noteDaysAway({ scope, directory, now: backend.now() }, periods);
+    await noteDaysAway({ scope, directory, now }, periods);
     return revisionNow(scope);
   });
   await keepCoverCurrent(backend, { ...actor, revision });

@@ -2,6 +2,7 @@
 import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import {
   type BatchRow,
+  type ClaimPayment,
   assignWaiting,
   countWaiting,
   lockBatches,
@@ -33,6 +34,8 @@ export interface BatchRequest {
   origin: 'command' | 'app';
   /** These claims alone, in place of all that are waiting. */
   claimIds?: readonly string[];
+  /** Who chose them, if a colleague could do so instead. */
+  chooserId?: string;
 }
 
 /** A waiting claim that joins a batch only when it is chosen, since its approvers lacked a warning. */
@@ -70,9 +73,13 @@ export async function findBatch(scope: Scope, number: number): Promise<BatchRow>
   );
 }
 
-async function refuseUnlessWaiting(scope: Scope, ids: readonly string[], heldThrough: number): Promise<void> {
+async function chosenClaims(scope: Scope, ids: readonly string[]): Promise<ClaimPayment[]> {
   const claims = await selectClaimPayments(scope, { ids });
   if (claims.length < new Set(ids).size) throw notFound();
+  return claims;
+}
+
+function refuseUnlessWaiting(claims: readonly ClaimPayment[], heldThrough: number): void {
   const reasons = claims.flatMap(({ serial, approved, voidedAt, batch }) => {
     const number = requestNumber('expense', serial);
     if (batch !== null) return `${number} is already in batch ${batch}.`;
@@ -110,6 +117,18 @@ export async function claimsLeftOut(scope: Scope): Promise<LeftOut[]> {
   return [...once.values()];
 }
 
+/** Choosing a claim that was left out decides on its warning, and nobody decides on their own request. */
+async function refuseIfLeftOut(scope: Scope, ownClaims: readonly ClaimPayment[]): Promise<void> {
+  if (ownClaims.length === 0) return;
+  const ownIds = new Set(ownClaims.map(({ id }) => id));
+  const numbers = (await claimsLeftOut(scope)).flatMap(({ id, number }) => (ownIds.has(id) ? number : []));
+  if (numbers.length > 0)
+    throw new Refusal(
+      'ownClaim',
+      `A colleague must choose your own ${numbers.join(', ')}. No batch was made.`,
+    );
+}
+
 export async function holdOf(scope: Scope, restore: RestoreRow | undefined): Promise<Hold | null> {
   if (!restore?.heldThroughSerial) return null;
   return {
@@ -123,13 +142,18 @@ export async function holdOf(scope: Scope, restore: RestoreRow | undefined): Pro
 export function makeBatch(
   backend: Backend,
   owner: Owner,
-  { origin, claimIds }: BatchRequest,
+  { origin, claimIds, chooserId }: BatchRequest,
 ): Promise<BatchOutcome> {
   return writing(backend, owner, async (scope) => {
     await lockBatches(scope);
     const restore = await selectRestore(scope);
     const heldThrough = restore?.heldThroughSerial ?? 0;
-    if (claimIds) await refuseUnlessWaiting(scope, claimIds, heldThrough);
+    const chosen = claimIds ? await chosenClaims(scope, claimIds) : [];
+    refuseUnlessWaiting(chosen, heldThrough);
+    await refuseIfLeftOut(
+      scope,
+      chosen.filter(({ employeeId }) => employeeId === chooserId),
+    );
 
     const number = await nextBatchNumber(scope);
     const taken = await assignWaiting(scope, number, {

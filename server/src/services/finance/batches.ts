@@ -63,8 +63,9 @@ export function readBatch(backend: Backend, actor: Actor, number: number): Promi
 }
 
 export async function createBatch(backend: Backend, actor: Actor, claimIds?: string[]): Promise<NewBatch> {
-  await requireFinance(backend, actor);
-  const { batch, hold, leftOut } = await makeBatch(backend, actor, { origin: 'app', claimIds });
+  const { finance } = (await requireFinance(backend, actor)).approverPool(actor.id).byRole;
+  const chooserId = finance.length > 1 ? actor.id : undefined;
+  const { batch, hold, leftOut } = await makeBatch(backend, actor, { origin: 'app', claimIds, chooserId });
   const numbers = leftOut.map(({ number }) => number);
   if (batch) return { ...batchOf(batch, await reading(backend, actor, selectRestore)), leftOut: numbers };
   if (hold?.claims)

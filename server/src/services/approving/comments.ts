@@ -6,7 +6,7 @@ import { questionAfterComment, takesComments } from '@expense-approval/core/rule
 import { saveComment } from '../../storage/approving/comments';
 import { holdersOf } from '../../storage/requests/assignments';
 import type { StoredRequest } from '../../storage/requests/records';
-import { applicantEntry } from '../../storage/requests/timeline';
+import { entryOutsideRoute } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { invalid, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from '../requests/change';
@@ -48,7 +48,7 @@ export function addComment(
 
     const byApplicant = before.employeeId === actor.id;
     const request = { ...before, question: questionAfterComment(before.question, byApplicant) };
-    const entry = { ...applicantEntry(stored, 'comment', command.text, context.now), actorId: actor.id };
+    const entry = entryOutsideRoute(context, stored, 'comment', command.text);
     await saveComment(context.scope, {
       request,
       entry,

@@ -15,6 +15,7 @@ import { type Backend, directoryOf, reading, writing } from '../backend';
 import type { Directory } from '../directory';
 import { type JobPayloads, addJob } from '../job-queue';
 import { appLink, sendMail } from '../notifications/send';
+import { startOfDayIn } from '../start-of-day';
 import { keepCoverCurrent } from './cover';
 
 /** In the organisation's time zone. */
@@ -29,9 +30,7 @@ async function todaysDirectory(backend: Backend, orgId: string): Promise<Directo
 /** The moment before which a request must have arrived to be in that day's mail. Null on a day off. */
 function overdueMoment({ organisation, holidays }: Directory, today: Day): Date | null {
   const day = overdueBefore(today, holidays);
-  if (!day) return null;
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, date, organisation.timeZone).getTime());
+  return day === null ? null : startOfDayIn(organisation.timeZone, day);
 }
 
 /** Brings cover up to date although nobody calls, so that covers are told, and queues the day's reminders. */

@@ -3,7 +3,7 @@ import { afterApproval } from '@expense-approval/core/rules/approval/route';
 import { advance } from '@expense-approval/core/rules/approval/status';
 import type { RequestRow, StoredRequest } from '../../storage/requests/records';
 import type { StoredStep } from '../../storage/requests/steps';
-import type { ActionRow } from '../../storage/requests/timeline';
+import { type ActionRow, approverIdsOfRound } from '../../storage/requests/timeline';
 import type { Context } from '../requests/context';
 import { coveredStepOf, progressOf } from '../requests/steps';
 
@@ -27,9 +27,7 @@ export function routeDecision(
   if (covering) entry = { ...entry, detail: { ...entry.detail, coverFor: directory.person(covering.forId) } };
   if (request.status !== 'pending') return { request, entry, furtherEntries: [] };
 
-  const approvedBy = [...timeline, entry].flatMap(({ round, action, actorId }) =>
-    round === request.round && action === 'approve' && actorId ? actorId : [],
-  );
+  const approvedBy = approverIdsOfRound([...timeline, entry], request.round);
   const { passed, progress, next } = afterApproval(
     progressOf(request, steps, approvedBy, directory),
     directory.approverPool(request.employeeId),

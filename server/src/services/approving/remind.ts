@@ -2,7 +2,7 @@ import { dayIn } from '@expense-approval/core/calendar';
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import { wasRemindedOn } from '@expense-approval/core/rules/approval/reminders';
 import { saveReminder } from '../../storage/approving/reminders';
-import { applicantEntry } from '../../storage/requests/timeline';
+import { entryOutsideRoute } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from '../requests/change';
@@ -22,7 +22,7 @@ export function remindApprovers(backend: Backend, actor: Actor, command: ChangeC
     if (wasRemindedOn(now, timeline, (moment) => dayIn(directory.organisation.timeZone, moment)))
       throw new Refusal('alreadyReminded', 'A reminder of this request was already sent today');
 
-    const entry = applicantEntry(stored, 'remind', null, now);
+    const entry = entryOutsideRoute(context, stored, 'remind');
     await saveReminder(scope, entry);
     return view(context, { ...stored, timeline: [...timeline, entry] });
   });

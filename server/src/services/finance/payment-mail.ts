@@ -4,6 +4,7 @@ import type { Wording } from '../../mail/wording';
 import { selectPaidTogether } from '../../storage/finance/payments';
 import type { QueuedMail } from '../../storage/notifications';
 import { type Backend, reading } from '../backend';
+import { appLink } from '../notifications/send';
 
 /** The notification names one claim, and the mail has all of the applicant's in that batch. */
 export async function wordPayment(backend: Backend, mail: QueuedMail, currency: string): Promise<Wording> {
@@ -15,6 +16,6 @@ export async function wordPayment(backend: Backend, mail: QueuedMail, currency: 
     reference: claims[0]?.reference ?? null,
     claims: claims.map((claim) => ({ ...claim, number: requestNumber('expense', claim.serial) })),
     currency,
-    link: `${backend.publicUrl.replace(/\/$/, '')}/app/${requestPaths.expense}`,
+    link: appLink(backend, requestPaths.expense),
   });
 }

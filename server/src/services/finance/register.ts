@@ -1,6 +1,5 @@
 /** Every submitted trip and claim of the organisation. */
-import { TZDate } from '@date-fns/tz';
-import { type Day, shiftDay } from '@expense-approval/core/calendar';
+import { shiftDay } from '@expense-approval/core/calendar';
 import { groupBy } from '@expense-approval/core/collections';
 import {
   type RegisterChoices,
@@ -30,15 +29,11 @@ import { cursorMoment, readCursor, writeCursor } from '../cursor';
 import type { Directory } from '../directory';
 import { invalid } from '../refusal';
 import { headerOf } from '../requests/header';
+import { startOfDayIn } from '../start-of-day';
 import { readingAsFinance, requireFinance } from './access';
 
 /** It carries the count and total, so that only the first page adds up what may be a million rows. */
 const cursorSchema = z.tuple([cursorMoment, idSchema, z.coerce.number(), z.coerce.number()]);
-
-function startOf(day: Day, timeZone: string): Date {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, date, timeZone));
-}
 
 export function criteriaOf(
   { from, to, q = '', ...filter }: RegisterFilter,
@@ -50,8 +45,8 @@ export function criteriaOf(
   return {
     ...filter,
     readerId: actor.id,
-    since: from ? startOf(from, timeZone) : undefined,
-    before: to ? startOf(shiftDay(to, 1), timeZone) : undefined,
+    since: from ? startOfDayIn(timeZone, from) : undefined,
+    before: to ? startOfDayIn(timeZone, shiftDay(to, 1)) : undefined,
     words: searchWords(q).map((word) => ({ word, employeeIds: directory.idsOfPeopleNamed(word) })),
   };
 }

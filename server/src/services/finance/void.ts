@@ -3,7 +3,7 @@ import { commentErrors } from '@expense-approval/core/rules/approval/status';
 import { lockBatches } from '../../storage/exports/batches';
 import { selectRestore } from '../../storage/exports/restores';
 import { saveVoid } from '../../storage/finance/payables';
-import { applicantEntry } from '../../storage/requests/timeline';
+import { entryOutsideRoute } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { Refusal, notFound } from '../refusal';
 import { type ChangeCommand, alreadyProcessed, changeRequest } from '../requests/change';
@@ -37,7 +37,7 @@ export function voidClaim(
       const errors = commentErrors('void', command.comment);
       if (errors.length > 0) throw new Refusal('commentRequired', 'A reason is required', { errors });
 
-      const entry = { ...applicantEntry(stored, 'void', command.comment, now), actorId: actor.id };
+      const entry = entryOutsideRoute(context, stored, 'void', command.comment);
       const voided = { ...request, version: request.version + 1, voidedAt: now };
       await saveVoid(scope, voided, entry);
       return view(context, { ...stored, request: voided, timeline: [...timeline, entry] });

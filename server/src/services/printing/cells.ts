@@ -13,6 +13,8 @@ export const strong = inStyle('strong');
 export const note = inStyle('note');
 export const warning = inStyle('warning');
 
+export const amountColumn = { width: 108, align: 'right' } as const;
+
 export function inOneLine(...texts: Text[]): string {
   return texts.filter(Boolean).join(' · ');
 }

@@ -11,10 +11,8 @@ import {
 import { claimTotals, reducedTo } from '@expense-approval/core/wording/reductions';
 import type { OrganisationWords } from '@expense-approval/core/wording/words';
 import type { Cell, Table } from '../../printing/printout';
-import { body, inOneLine, note, strong, warning } from './cells';
+import { amountColumn, body, inOneLine, note, strong, warning } from './cells';
 import type { Receipt } from './receipts';
-
-const amountColumn = { width: 108, align: 'right' } as const;
 
 /** The lines, and under them the totals. */
 export function lineTables(words: OrganisationWords, claim: Claim, receipts: readonly Receipt[]): Table[] {

@@ -5,9 +5,7 @@ import { headlineWords } from '@expense-approval/core/wording/headlines';
 import { describeLimits, describeStops } from '@expense-approval/core/wording/trips';
 import type { OrganisationWords } from '@expense-approval/core/wording/words';
 import type { Table } from '../../printing/printout';
-import { body, inOneLine, note, strong } from './cells';
-
-const amountColumn = { width: 108, align: 'right' } as const;
+import { amountColumn, body, inOneLine, note, strong } from './cells';
 
 export function itineraryTable(words: OrganisationWords, trip: Trip): Table {
   return {

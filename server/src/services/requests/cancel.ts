@@ -4,7 +4,7 @@ import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/re
 import { type CancelObstacle, cancelObstacle, isInForce } from '@expense-approval/core/rules/replacement';
 import { commentErrors } from '@expense-approval/core/rules/approval/status';
 import { saveCancellation } from '../../storage/requests/replacements';
-import { applicantEntry } from '../../storage/requests/timeline';
+import { approverIdsOfRound, entryOutsideRoute } from '../../storage/requests/timeline';
 import { noteLeaveChange } from '../approving/cover';
 import type { Actor, Backend } from '../backend';
 import { Refusal } from '../refusal';
@@ -36,11 +36,9 @@ export function cancelRequest(
       const errors = commentErrors('cancel', command.comment);
       if (errors.length > 0) throw new Refusal('commentRequired', 'A comment is required', { errors });
 
-      const entry = applicantEntry(stored, 'cancel', command.comment, now);
+      const entry = entryOutsideRoute(context, stored, 'cancel', command.comment);
       const cancelled = { ...request, version: request.version + 1, cancelledAt: now };
-      const approverIds = timeline.flatMap(({ round, action, actorId }) =>
-        round === request.round && action === 'approve' && actorId ? actorId : [],
-      );
+      const approverIds = approverIdsOfRound(timeline, request.round);
       await saveCancellation(scope, cancelled, entry, unique(approverIds));
       await noteLeaveChange(context, cancelled);
       return view(context, { ...stored, request: cancelled, timeline: [...timeline, entry] });

@@ -1,7 +1,7 @@
 import type { ActionBody, AnyRequest } from '@expense-approval/core/contracts/requests';
 import { isDismissable } from '@expense-approval/core/rules/approval/status';
 import { saveDismissal } from '../../storage/requests/dismissals';
-import { applicantEntry } from '../../storage/requests/timeline';
+import { entryOutsideRoute } from '../../storage/requests/timeline';
 import type { Actor, Backend } from '../backend';
 import { actAsApplicant } from './applicant-action';
 import type { ChangeCommand } from './change';
@@ -17,7 +17,7 @@ export function dismissRequest(
     name: 'dismiss',
     appliesTo: isDismissable,
     async perform(context, stored) {
-      const entry = applicantEntry(stored, 'dismiss', command.comment, context.now);
+      const entry = entryOutsideRoute(context, stored, 'dismiss', command.comment);
       // The version stays, so that an edit still unsent on a device is no conflict and brings the request back.
       const dismissed = { ...stored.request, dismissedAt: entry.at };
       await saveDismissal(context.scope, entry);

@@ -13,12 +13,12 @@ export const exportedAt = sql`(
   select made_at from payables join batches on (batches.org_id, number) = (payables.org_id, batch)
   where claim_id = requests.id)`.mapWith(batches.madeAt) as SQL<Date | null>;
 
-/** Of the others, nobody will say when they were paid. */
+/** The batches that this store made itself. Of the others, nobody will say when they were paid. */
 export const trackedOrigins: readonly BatchOrigin[] = ['command', 'app'];
 
 export type RequestBatch = Pick<BatchRow, 'number' | 'origin' | 'paidOn'> & { madeAt: string };
 
-/** Likewise. */
+/** For a query on `requests`. */
 export const batchOfRequest = sql<RequestBatch | null>`case when requests.type = 'expense' then (
   select json_build_object('number', number, 'origin', origin, 'madeAt', made_at, 'paidOn', paid_on)
   from payables join batches on (batches.org_id, number) = (payables.org_id, batch)

@@ -3,7 +3,7 @@ import { groupBy } from '@expense-approval/core/collections';
 import type { Notice } from '@expense-approval/core/contracts/assessment';
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import { and, between, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
-import { anyOf } from './batches';
+import { anyOf, trackedOrigins } from './batches';
 import type { Connection, Scope } from '../database';
 import { batches, paidLines, payables, restores } from '../schema/batches';
 import { employees } from '../schema/organisation';
@@ -110,7 +110,7 @@ export function selectPayableClaims(
   const madeHere = orm
     .select({ number: batches.number })
     .from(batches)
-    .where(and(eq(batches.orgId, orgId), inArray(batches.origin, ['command', 'app'])));
+    .where(and(eq(batches.orgId, orgId), inArray(batches.origin, trackedOrigins)));
   return orm
     .select({
       id: payables.claimId,

@@ -22,16 +22,20 @@ export function positionAfter(timeline: readonly ActionRow[]): number {
   return (timeline.at(-1)?.position ?? 0) + 1;
 }
 
-/** The next entry, for something that the applicant does outside the route. */
-export function applicantEntry(
-  {
-    request,
-    timeline,
-  }: { request: { id: string; employeeId: string; round: number }; timeline: ActionRow[] },
+/** Who approved each step of that round, in order. */
+export function approverIdsOfRound(timeline: readonly ActionRow[], round: number): string[] {
+  return timeline.flatMap(
+    (entry) => (entry.round === round && entry.action === 'approve' && entry.actorId) || [],
+  );
+}
+
+/** The next entry, for something that is done outside the route. */
+export function entryOutsideRoute(
+  { actor, now }: { actor: { id: string }; now: Date },
+  { request, timeline }: { request: { id: string; round: number }; timeline: ActionRow[] },
   action: ActionRow['action'],
-  comment: string | null | undefined,
-  at: Date,
-): ActionRow {
+  comment?: string | null,
+): ActionRow & { actorId: string } {
   return {
     requestId: request.id,
     position: positionAfter(timeline),
@@ -39,10 +43,10 @@ export function applicantEntry(
     round: request.round,
     step: 0,
     role: null,
-    actorId: request.employeeId,
+    actorId: actor.id,
     comment: comment || null,
     detail: null,
-    at,
+    at: now,
   };
 }
 

@@ -65,6 +65,21 @@ test('a server that answers 502 through its proxy counts as offline', async () =
   expect(screen.getByText('Hello, Chen Lu 陈露')).toBeOnTheScreen();
 });
 
+test('a call that gets no answer shows a spinner, and after its time limit offers to try again', async () => {
+  device.intercept = async ({ path }, send, signal) => {
+    if (path === '/dashboards') await new Promise((resolve) => signal.addEventListener('abort', resolve));
+    return send();
+  };
+  await launchAs(await newCompany(), 'employee', '/dashboards');
+  await screen.findByLabelText('Loading');
+  await screen.findByText('The server took too long to answer. Try again.', {}, { timeout: 120_000 });
+
+  const retry = screen.getByRole('button', { name: 'Try again' });
+  device.intercept = (_, send) => send();
+  fireEvent.press(retry);
+  await screen.findByText('Create dashboard');
+});
+
 test('sign-out ends the session on the server, and a second user sees nothing of the first', async () => {
   const company = await newCompany();
   await launchWithSyncedTrip(company);

@@ -14,7 +14,7 @@ export async function sendFromDevice(url: string, init: RequestInit): Promise<Re
   if (!device.connected) throw new TypeError('Network request failed');
   const send = () => nodeFetch(url, init);
   const { run, testEnded } = device;
-  const reply = device.intercept ? device.intercept(call, send) : send();
+  const reply = device.intercept ? device.intercept(call, send, init.signal!) : send();
   const cutShort = testEnded.then(() => new Response('', { status: 500 }));
   return Promise.race([reply, cutShort]).finally(() => device.run === run || new Promise(() => {}));
 }

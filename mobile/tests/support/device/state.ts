@@ -32,7 +32,8 @@ function newDevice() {
     /** Every call that the app tried. */
     calls: [] as Call[],
     /** Stands between the app and the server: call `send`, throw, or do both to lose a reply. */
-    intercept: null as null | ((call: Call, send: () => Promise<Response>) => Promise<Response>),
+    intercept: null as
+      null | ((call: Call, send: () => Promise<Response>, signal: AbortSignal) => Promise<Response>),
     permissions: { camera: 'granted', notifications: 'granted' } as Record<string, Permission>,
     /** What the next picker answers; nothing means that the user cancels. */
     picked: [] as { uri: string; mimeType: string }[],

@@ -32,6 +32,8 @@ export function Inbox({ openId }: { openId?: string }): ReactNode {
   const selection = useCleanSelection(inbox, filterKey);
   const { selected } = selection;
   const open = useInboxOpener(inbox, openId);
+  // While selecting, the list is what can be approved, and goes no further than the selection looked.
+  const listed = selected && selection.clean.length > 0 ? selection.clean : items;
   const counts = tab === 'pending' && !search ? firstPage?.counts : undefined;
 
   function groupName(group: RequestType): string {
@@ -40,11 +42,13 @@ export function Inbox({ openId }: { openId?: string }): ReactNode {
   }
 
   function renderItem(item: InboxItem, index: number): ReactElement {
-    const opensGroup = tab === 'pending' && !type && items[index - 1]?.type !== item.type;
+    const opensGroup = tab === 'pending' && !type && listed[index - 1]?.type !== item.type;
     const isSelectable = selected && item.clean;
     return (
       <View style={styles.item}>
-        {opensGroup && <SectionTitle>{groupName(item.type)}</SectionTitle>}
+        {opensGroup && (
+          <SectionTitle>{selected ? t(`approvals.groups.${item.type}`) : groupName(item.type)}</SectionTitle>
+        )}
         <QueueRow isOpen={item.id === openId}>
           <InboxRow
             item={item}
@@ -98,8 +102,8 @@ export function Inbox({ openId }: { openId?: string }): ReactNode {
         tab === 'pending' && (selection.isOffered || selected) && <SelectionOffer selection={selection} />
       }
       actions={selected && <SelectionBar selection={selection} />}
-      query={query}
-      items={items}
+      query={selected ? { ...query, hasNextPage: false } : query}
+      items={listed}
       keyOf={({ id }) => id}
       renderItem={renderItem}
       empty={

@@ -88,6 +88,9 @@ export function RequestCard({
   onPress,
   ...labels
 }: Props): ReactNode {
+  const pills = <StatusPills {...labels} />;
+  // A pending row of the inbox has no status, and the short note at its foot leaves room for its flags.
+  const flagsInFooter = Boolean(footer) && !labels.status;
   return (
     <Card onPress={onPress} {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}>
       <View style={styles.heading}>
@@ -116,9 +119,14 @@ export function RequestCard({
         <Text variant="meta" color="secondary">
           {number ? `${number} · ${date}` : date}
         </Text>
-        <StatusPills {...labels} />
+        {!flagsInFooter && pills}
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.bottom, styles.footer]}>
+          <View style={styles.notes}>{footer}</View>
+          {flagsInFooter && pills}
+        </View>
+      ) : null}
     </Card>
   );
 }
@@ -143,5 +151,6 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
     gap: 6,
   },
-  footer: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  notes: { gap: space.xs, maxWidth: '100%' },
+  footer: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
 });

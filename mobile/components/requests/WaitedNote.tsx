@@ -1,6 +1,8 @@
 import { nightsBetween } from '@expense-approval/core/calendar';
 import type { RequestHeader } from '@expense-approval/core/contracts/requests';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
 import { AccountContext } from '@/contexts/account';
 import { useProvided } from '@/contexts/required';
 import { useNow } from '@/hooks/device/useNow';
@@ -17,8 +19,13 @@ export function WaitedNote({ step }: { step: NonNullable<RequestHeader['waitingO
   const coverFor = step.approvers.find(({ id }) => id === reader.id)?.coverFor;
   const waited = count === 0 ? t('away.arrivedToday') : t('away.waited', { count });
   return (
-    <IconNote icon={coverFor ? 'account-switch-outline' : 'clock-outline'}>
-      {coverFor ? `${t('away.covering', { name: coverFor.name })} · ${waited}` : waited}
-    </IconNote>
+    <View style={styles.notes}>
+      {coverFor && (
+        <IconNote icon="account-switch-outline">{t('away.covering', { name: coverFor.name })}</IconNote>
+      )}
+      <IconNote icon="clock-outline">{waited}</IconNote>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ notes: { gap: space.xs, maxWidth: '100%' } });

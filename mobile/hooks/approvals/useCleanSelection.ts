@@ -13,6 +13,7 @@ export interface CleanSelection {
   /** Whether the list may have enough clean requests to select from. */
   isOffered: boolean;
   isLoading: boolean;
+  clean: InboxItem[];
   /** Null until selecting begins. */
   selected: InboxItem[] | null;
   selectAll(): Promise<void>;
@@ -64,6 +65,7 @@ export function useCleanSelection({ query, items }: PagedList<InboxPage>, listKe
   return {
     isOffered: clean.length > 1 || query.hasNextPage,
     isLoading,
+    clean,
     selected: chosen && clean.filter((item) => chosen.keys.includes(keyOf(item))),
     selectAll,
     selectNone: () => choose([]),

@@ -1,6 +1,6 @@
 import type { InboxItem, InboxPage } from '@expense-approval/core/contracts/requests';
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { CommonActions, NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { useInboxFilter } from '@/contexts/inbox';
 import { useKeys } from '@/hooks/device/useKeys';
 import { useRouter } from '@/hooks/navigation/useRouter';
@@ -35,9 +35,11 @@ export function useInboxOpener(
 
   // The address tells which request follows a decision, and brings the filter back after a reload.
   const isOpen = openId !== undefined;
+  const root = use(NavigationContainerRefContext);
   useEffect(() => {
-    if (isOpen) dispatch(CommonActions.setParams({ only: type ?? undefined, q }));
-  }, [dispatch, isOpen, type, q]);
+    // Until the navigator is ready, the filter is the one that came from the address.
+    if (isOpen && root?.isReady()) dispatch(CommonActions.setParams({ only: type ?? undefined, q }));
+  }, [dispatch, root, isOpen, type, q]);
 
   const { hasNextPage, fetchNextPage, fetchStatus, isError } = query;
   const needsPage =

@@ -21,12 +21,6 @@ export function SelectionBar({ selection }: { selection: CleanSelection }): Reac
       <ButtonRow>
         <Button variant="secondary" label={t('common.cancel')} onPress={selection.end} />
         <Button
-          variant="secondary"
-          label={t(count > 0 ? 'together.none' : 'together.all')}
-          busy={selection.isLoading}
-          onPress={count > 0 ? selection.selectNone : () => void selection.selectAll()}
-        />
-        <Button
           label={t('together.approve', { count })}
           disabled={!online || count === 0}
           onPress={() => setConfirming(selected)}

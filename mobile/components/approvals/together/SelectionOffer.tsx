@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/buttons/Button';
 import { Text } from '@/components/kit/text/Text';
+import { space } from '@/constants/theme';
 import type { CleanSelection } from '@/hooks/approvals/useCleanSelection';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useI18n } from '@/hooks/wording/useI18n';
@@ -10,10 +12,19 @@ export function SelectionOffer({ selection }: { selection: CleanSelection }): Re
   const { t } = useI18n();
   const online = useOnline();
   if (selection.selected) {
+    const hasAny = selection.selected.length > 0;
     return (
-      <Text variant="small" color="muted">
-        {t('together.hint')}
-      </Text>
+      <View style={styles.row}>
+        <Text variant="meta" color="muted" style={styles.hint}>
+          {t('together.hint')}
+        </Text>
+        <Button
+          variant="text"
+          label={t(hasAny ? 'together.none' : 'together.all')}
+          busy={selection.isLoading}
+          onPress={hasAny ? selection.selectNone : () => void selection.selectAll()}
+        />
+      </View>
     );
   }
   return (
@@ -27,3 +38,8 @@ export function SelectionOffer({ selection }: { selection: CleanSelection }): Re
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hint: { flex: 1 },
+});

@@ -25,7 +25,7 @@ test('Home leads to what needs an employee, also offline, and shows nothing when
   await manager.ok('POST', `${pathOf(asked)}/comments`, { text: 'Who was the lunch with?' });
   await button(page, 'Refresh').click();
   const rows = [
-    `Answer a question on ${asked.number}`,
+    `${asked.number} needs your answer`,
     `${returned.number} was returned`,
     'CNY 2,900.00 left for this trip',
     'Claim your trip’s expenses',
@@ -34,7 +34,7 @@ test('Home leads to what needs an employee, also offline, and shows nothing when
   await expect(forYou.getByRole('button')).toContainText(rows);
   await expectAccessible(page);
 
-  await button(page, /Answer a question/).click();
+  await button(page, /needs your answer/).click();
   await expect(page.getByText('Who was the lunch with?').first()).toBeVisible();
   await page.goBack();
   await button(page, /was returned/).click();
@@ -47,4 +47,5 @@ test('Home leads to what needs an employee, also offline, and shows nothing when
   await expect(forYou.getByRole('button')).toContainText(rows);
   await button(page, /Claim your trip/).click();
   await expect(field(page, 'Title')).toHaveValue(/^Beijing · 1/);
+  await expect(page.getByText(/^Take them all at once/)).toBeVisible();
 });

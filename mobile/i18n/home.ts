@@ -18,7 +18,7 @@ export const home = defineTexts({
     forYou: {
       title: 'For you',
       returned: '%{number} was returned',
-      question: 'Answer a question on %{number}',
+      question: '%{number} needs your answer',
       left: '%{amount} left for this trip',
       overspent: '%{amount} over this trip’s estimate',
       claim: 'Claim your trip’s expenses',
@@ -68,8 +68,8 @@ export const home = defineTexts({
       overspent: '本次出差已超出预估 %{amount}',
       claim: '出差已结束，去报销',
       finishClaim: '继续填写出差报销单',
-      owed: '%{amount} 待付款',
-      owedClaims: '%{count} 张报销单已通过，等待财务付款',
+      owed: '%{amount} 待支付',
+      owedClaims: '%{count} 张报销单已通过，等待财务支付',
     },
     notification: {
       assigned: '%{name} 提交了 %{number}，等待你审批',

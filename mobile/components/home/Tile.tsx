@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/kit/cards/Card';
 import { CountBadge } from '@/components/kit/cards/CountBadge';
 import { Icon, type IconName } from '@/components/kit/text/Icon';
@@ -15,9 +15,13 @@ interface Props {
   onPress(): void;
 }
 
+/** Under this height, full tiles would push the last of them and “For you” out of sight. */
+const shortWindow = 740;
+
 export function Tile({ icon, label, count, spoken, onPress }: Props): ReactNode {
+  const isShort = useWindowDimensions().height < shortWindow;
   return (
-    <Card aria-label={spoken} onPress={onPress} style={styles.tile}>
+    <Card aria-label={spoken} onPress={onPress} style={[styles.tile, isShort && styles.low]}>
       <View style={styles.disc}>
         <Icon name={icon} size={26} color={colors.brand} />
         <CountBadge count={count} style={styles.badge} />
@@ -31,6 +35,7 @@ export function Tile({ icon, label, count, spoken, onPress }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
+  low: { gap: 0, paddingTop: space.sm, paddingBottom: 6 },
   disc: {
     width: 48,
     height: 48,

@@ -64,7 +64,7 @@ export function useForYouRows(): ForYouRow[] {
       tone: 'info',
       title: t(draftId ? 'home.forYou.finishClaim' : 'home.forYou.claim'),
       detail: `${subject(trip) ?? trip.number} · ${dates(trip)}`,
-      link: formLink('expense', draftId ? { id: draftId } : { tripId: trip.id }),
+      link: formLink('expense', draftId ? { id: draftId } : { tripId: trip.id, from: 'receipts' }),
     })),
   ];
   if (!owed?.count) return rows;

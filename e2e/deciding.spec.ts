@@ -28,6 +28,8 @@ for (const [name, layout] of Object.entries(layouts)) {
 
       const applicant = await signIn('employee', '/claims', await newDevice(layout));
       await button(applicant, /March expenses.*Question for you/).click();
+      await expect(alert(applicant, 'Who else came?')).toBeVisible();
+      await expect(button(applicant, 'Send a reminder')).toHaveCount(0);
       await button(applicant, 'Reply').first().click();
       await field(applicant, 'Message').fill('Two buyers');
       await confirm(applicant, 'Send');
@@ -90,6 +92,7 @@ for (const [name, layout] of Object.entries(layouts)) {
       const page = await signIn('manager', '/approvals');
       await button(page, 'Select clean requests').click();
       await expect(page.getByRole('checkbox').first()).toBeChecked();
+      await expect(page.getByText(flagged.number)).toHaveCount(0);
       await button(page, 'Approve 21').click();
       await expect(dialog(page)).toContainText(/Expenses \(21\)CNY\s1,050\.00/);
       await employee.act(claims[3], 'withdraw');

@@ -4,11 +4,17 @@ import { Banner } from '@/components/kit/feedback/Banner';
 import { useI18n } from '@/hooks/wording/useI18n';
 
 const outcomes = {
-  returned: { action: 'return', tone: 'warning', icon: 'undo-variant' },
-  rejected: { action: 'reject', tone: 'error', icon: 'close-circle-outline' },
+  returned: { action: 'return', title: 'requests.detail.returnedBy', tone: 'warning', icon: 'undo-variant' },
+  rejected: {
+    action: 'reject',
+    title: 'requests.detail.rejectedBy',
+    tone: 'error',
+    icon: 'close-circle-outline',
+  },
+  approved: { action: 'void', title: 'payment.did.void', tone: 'error', icon: 'close-circle-outline' },
 } as const;
 
-/** Why a request was returned or rejected, in the approver's words. */
+/** Why a request was returned or rejected, or an approved claim is not to be paid, in the words of whoever decided. */
 export function CommentBanner({
   request,
 }: {
@@ -16,15 +22,9 @@ export function CommentBanner({
 }): ReactNode {
   const { t } = useI18n();
   const { status, timeline } = request;
-  if (status !== 'returned' && status !== 'rejected') return null;
-  const { action, ...look } = outcomes[status];
+  if (status !== 'returned' && status !== 'rejected' && status !== 'approved') return null;
+  const { action, title, ...look } = outcomes[status];
   const entry = timeline.filter((candidate) => candidate.action === action).at(-1);
   if (!entry) return null;
-  return (
-    <Banner
-      {...look}
-      title={t(`requests.detail.${status}By`, { name: entry.actorName ?? '' })}
-      message={entry.comment ?? ''}
-    />
-  );
+  return <Banner {...look} title={t(title, { name: entry.actorName ?? '' })} message={entry.comment ?? ''} />;
 }

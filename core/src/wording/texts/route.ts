@@ -46,7 +46,7 @@ export const route = defineTexts({
     waitingSince: '%{since} 起等待审批',
     skipped: '%{role}：已跳过',
     why: {
-      belowThreshold: '%{threshold}及以上才需审批',
+      belowThreshold: '%{threshold} 及以上才需审批',
       applicant: '申请人不能审批自己的申请',
       noManager: '申请人没有直属上级',
     },

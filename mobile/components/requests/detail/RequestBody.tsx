@@ -13,13 +13,14 @@ import { QuestionBanner } from '../comments/QuestionBanner';
 import { NoticeList } from '../NoticeList';
 import { RouteSteps } from '../RouteSteps';
 import { Timeline } from '../Timeline';
+import { ChangeOrCancel } from './actions/ChangeOrCancel';
+import { PdfButton } from './actions/PdfButton';
 import { Allowances } from './Allowances';
 import { Changes } from './Changes';
 import { Facts } from './Facts';
 import { Findings } from './Findings';
 import { Itinerary } from './Itinerary';
 import { Lines } from './Lines';
-import { PdfButton } from './actions/PdfButton';
 import { Section } from './Section';
 import { Spending } from './Spending';
 import { Summary } from './Summary';
@@ -49,6 +50,7 @@ export const RequestBody = memo(function RequestBody({ request }: { request: Any
       <Spending request={request} isOwn={isOwn} />
       {claim && <Lines claim={claim} />}
       <Facts request={request} />
+      <ChangeOrCancel request={request} />
       {request.allowances.length > 0 && request.spending.length === 0 && !request.replacedById && (
         <Section title={t('requests.detail.allowances')}>
           <Allowances allowances={request.allowances} />

@@ -13,7 +13,6 @@ import { isStaleRequest, useDiscardDraft, useRequestAction } from '@/hooks/reque
 import { useRouter } from '@/hooks/navigation/useRouter';
 import { showToast } from '@/services/toast';
 import { formLink, listLink } from '@/services/links';
-import { CancelButton } from './CancelButton';
 import { RemindButton } from './RemindButton';
 
 const toasts = { withdraw: 'withdrawn', delete: 'deleted', dismiss: 'dismissed' } as const;
@@ -78,19 +77,16 @@ function offersFor({
   allowed,
   replacedById,
   waitingOn,
-}: AnyRequest): Record<
-  'change' | 'cancel' | 'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy' | 'remind',
-  boolean
-> {
+  question,
+}: AnyRequest): Record<'edit' | 'delete' | 'withdraw' | 'dismiss' | 'claim' | 'copy' | 'remind', boolean> {
   return {
     edit: allowed.includes('edit'),
     delete: allowed.includes('delete'),
     withdraw: allowed.includes('withdraw'),
     dismiss: allowed.includes('dismiss'),
-    change: allowed.includes('change'),
-    cancel: allowed.includes('cancel'),
     claim: type === 'trip' && status === 'approved' && !replacedById,
-    remind: Boolean(waitingOn?.approvers.length),
+    // While a question is open, it is the approver who waits.
+    remind: Boolean(waitingOn?.approvers.length) && question !== 'open',
     copy: status === 'rejected' || status === 'withdrawn',
   };
 }
@@ -125,14 +121,6 @@ export function ApplicantActions({ request }: { request: AnyRequest }): ReactNod
           kind="dismiss"
           label={t('requests.actions.dismiss')}
           perform={() => act({ action: 'dismiss', version })}
-        />
-      )}
-      {offers.cancel && request.type !== 'expense' && <CancelButton request={request} />}
-      {offers.change && type !== 'expense' && (
-        <Button
-          variant="secondary"
-          label={t(`replacement.change.${type}`)}
-          onPress={() => router.push(formLink(type, { changeOf: id }))}
         />
       )}
       {offers.edit && (

@@ -21,19 +21,19 @@ export const finance = defineTexts({
     },
     pay: {
       waiting: 'Waiting for a batch',
-      empty: 'Nothing to pay',
-      emptyHint: 'A claim comes here when its last approver has approved it.',
+      empty: 'Nothing is waiting for a batch',
+      emptyHint: 'Approved claims come here. Those in a batch are paid under Batches.',
       approvedOn: 'Approved %{day}',
       obstacle: {
         held: 'Held since the restore',
-        lateNotice: 'A receipt warning came after approval. It joins a batch only if you choose it.',
+        lateNotice: 'A receipt warning came after approval. It joins a batch only if you select it.',
         alreadyPaid:
-          'An expense may have been paid before the restore. It joins a batch only if you choose it.',
+          'An expense may have been paid before the restore. It joins a batch only if you select it.',
       },
       held: { one: '1 claim is held', other: '%{count} claims are held' },
       heldHint:
         'The data was restored from a backup of %{when}, and claims may have been paid since. Give your administrator the workbooks made after that time, or say that there were none.',
-      chosen: 'Chosen: %{tally}',
+      chosen: 'Selected: %{tally}',
       clear: 'Clear',
       batchAll: 'Make a batch of all',
       batchChosen: 'Make a batch',
@@ -64,7 +64,7 @@ export const finance = defineTexts({
         'It was unpaid in the backup of %{when}, from which the data was restored. Check with the bank before you pay it.',
       leftOut: 'Left out: %{numbers}',
       leftOutHint:
-        'A warning came after approval. Check each under To pay, then choose it for a batch or mark it not to be paid.',
+        'A warning came after approval. Check each under To pay, then select it for a batch or mark it not to be paid.',
     },
     paid: {
       mark: 'Mark as paid',
@@ -74,7 +74,7 @@ export const finance = defineTexts({
       referenceHint: 'Such as the bank’s transfer number. Applicants see it.',
       done: 'Batch %{number} is marked as paid',
       correct: 'Correct the payment',
-      correctHint: 'Each claim’s timeline records the correction. No mail is sent.',
+      correctHint: 'Each claim’s timeline records the correction. No email is sent.',
       corrected: 'Payment corrected',
     },
     void: {
@@ -139,8 +139,8 @@ export const finance = defineTexts({
     },
     pay: {
       waiting: '待生成批次',
-      empty: '没有待支付的报销单',
-      emptyHint: '报销单通过最后一步审批后会显示在这里。',
+      empty: '没有待生成批次的报销单',
+      emptyHint: '审批通过的报销单会显示在这里，已进入批次的请在“付款批次”中支付。',
       approvedOn: '%{day}通过',
       obstacle: {
         held: '数据恢复后暂停支付',
@@ -166,7 +166,7 @@ export const finance = defineTexts({
       none: '还没有付款批次',
       noneHint: '请在“待支付”中生成。',
       noClaims: '这里没有该批次的报销单',
-      made: '%{when} 生成',
+      made: '生成于 %{when}',
       unpaid: '未支付',
       xlsx: '付款表',
       zip: '含票据的压缩包',

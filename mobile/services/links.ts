@@ -1,3 +1,4 @@
+import type { RegisterFilter } from '@expense-approval/core/contracts/finance';
 import { requestPaths, type RequestType } from '@expense-approval/core/contracts/vocabulary';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
@@ -39,7 +40,8 @@ export type ScreenParams = {
   DashboardArrange: { id: string };
   DashboardLibrary: { id: string };
   DashboardPreview: { id: string; code: string };
-  Finance: { tab?: string } | undefined;
+  /** The rest is the register's filter. */
+  Finance: ({ tab?: string } & RegisterFilter) | undefined;
   /** `leftOut` names the claims that were passed over, on a batch that has just been made. */
   FinanceBatch: { number: string; leftOut?: string };
   FinanceDetail: { kind: string; id: string };

@@ -1,4 +1,3 @@
-import type { RegisterFilter } from '@expense-approval/core/contracts/finance';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Register } from '@/components/finance/register/Register';
 import { FullWidth } from '@/components/frames/FullWidth';
 import { Tabs } from '@/components/kit/inputs/Tabs';
 import { space } from '@/constants/theme';
+import { useRegisterFilter } from '@/hooks/finance/useRegisterFilter';
 import { useParams } from '@/hooks/navigation/useRouter';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { ScreenParams } from '@/services/links';
@@ -21,7 +21,7 @@ export default function FinanceScreen(): ReactNode {
   const tab = tabNames.find((name) => name === params.tab) ?? 'pay';
   const [hasSwitched, setHasSwitched] = useState(false);
   // Here, so that it outlasts a look at another tab.
-  const [filter, setFilter] = useState<RegisterFilter>({});
+  const [filter, setFilter] = useRegisterFilter();
 
   const tabs = (
     <View style={styles.tabs}>

@@ -15,4 +15,13 @@ export function useColumn(): ViewStyle {
   return use(IsFullWidth) ? styles.full : styles.readable;
 }
 
-const styles = StyleSheet.create({ readable: column, full: { ...column, maxWidth: sizes.fullWidth } });
+/** The style that keeps a wide frame's buttons at a button's width, on the right. */
+export function useActionsWidth(): ViewStyle | undefined {
+  return use(IsFullWidth) ? styles.actions : undefined;
+}
+
+const styles = StyleSheet.create({
+  readable: column,
+  full: { ...column, maxWidth: sizes.fullWidth },
+  actions: { width: 400, alignSelf: 'flex-end' },
+});

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '@/constants/theme';
 import { keepToastsAbove } from '@/services/toast';
-import { useColumn } from './FullWidth';
+import { useActionsWidth, useColumn } from './FullWidth';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
@@ -23,6 +23,7 @@ export function Screen({ header, actions, children }: Props): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isSidePane = use(IsSidePane);
   const width = useColumn();
+  const actionsWidth = useActionsWidth();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = aboveTabBar ? 0 : bottom;
   const contentInset = actions ? 0 : paddingBottom;
@@ -53,7 +54,9 @@ export function Screen({ header, actions, children }: Props): ReactNode {
         </View>
         {actions ? (
           <View style={[styles.actionBar, { paddingBottom }]}>
-            <View style={[width, styles.actions]}>{actions}</View>
+            <View style={width}>
+              <View style={[styles.actions, actionsWidth]}>{actions}</View>
+            </View>
           </View>
         ) : null}
       </View>

@@ -29,7 +29,9 @@ function BatchCard({ batch }: { batch: Batch }): ReactNode {
         <Text variant="meta" color="secondary">
           {`${t('finance.count.expense', { count })} · ${t('finance.batch.made', { when: formatMomentDay(madeAt) })}`}
         </Text>
-        <BatchPill batch={batch} />
+        <View style={styles.pill}>
+          <BatchPill batch={batch} />
+        </View>
       </View>
       {batch.mayBePaidSince && (
         <IconNote icon="alert-outline" color="warning">
@@ -70,4 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  pill: { marginLeft: 'auto' },
 });

@@ -91,7 +91,7 @@ export default function AwayScreen(): ReactNode {
         onChange={(day) => edit({ to: day })}
       />
       <CoverField value={cover} onChange={(person) => edit({ cover: person })} />
-      <Text variant="meta" color="secondary">
+      <Text variant="meta" color="muted">
         {t('away.privacy')}
       </Text>
     </FormFrame>

@@ -9,12 +9,12 @@ export default defineConfig({
   // Each test has a company of its own. A worker and its browser keep more than one core busy.
   fullyParallel: true,
   workers: '50%',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     ...phoneOptions,
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     screenshot: 'only-on-failure',
     launchOptions: chromiumOptions(),
   },

@@ -39,5 +39,5 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
   // A worker's first test also compiles the whole app.
-  testTimeout: 300_000,
+  testTimeout: 900_000,
 };

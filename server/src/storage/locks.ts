@@ -3,7 +3,7 @@
  * claims or leave requests of one person are checked one after the other. An import locks the organisation exclusively,
  * and so does storing a reading.
  */
-import { type SQL, type SQLWrapper, and, eq, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Scope } from './database';
 import { files } from './schema/files';

@@ -65,25 +65,29 @@ function withCommitCallbacks(withSession: WithSession): WithSession {
     });
 }
 
+async function rollBack(client: Session['client'], error: unknown): Promise<never> {
+  // A rollback fails only on a lost connection, which rolls back too. The first error says more.
+  await client.query('rollback').catch(() => undefined);
+  throw error;
+}
+
 /** Not Drizzle's `transaction`, whose new object for each one could not keep the session's prepared statements. */
 async function transact<Result>(
   { client, connection }: Session,
   begin: string,
   work: Work<Result>,
 ): Promise<Result> {
-  let result: Result;
-  try {
-    await client.query(begin);
-    result = await work(connection);
-  } catch (error) {
-    // A rollback fails only on a lost connection, which rolls back too. The first error says more.
-    await client.query('rollback').catch(() => undefined);
-    throw error;
-  }
+  // Pipelined. If the opening fails, the transaction is aborted and so refuses all of the work's statements.
+  const [begun, worked] = await Promise.allSettled([
+    client.query(begin),
+    Promise.resolve(connection).then(work),
+  ]);
+  if (begun.status === 'rejected') return rollBack(client, begun.reason);
+  if (worked.status === 'rejected') return rollBack(client, worked.reason);
   const { command } = await client.query('commit');
   // After a failed statement, PostgreSQL answers a commit with a rollback and no error.
   if (command !== 'COMMIT') throw new Error('The transaction was rolled back: one of its statements failed.');
-  return result;
+  return worked.value;
 }
 
 export function databaseOn(

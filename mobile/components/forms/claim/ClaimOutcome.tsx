@@ -1,8 +1,11 @@
 import {
   type Finding,
+  type Notice,
   type TripSpending,
   isReceiptNotice,
 } from '@expense-approval/core/contracts/assessment';
+import type { Line } from '@expense-approval/core/contracts/fields';
+import type { Claim } from '@expense-approval/core/contracts/requests';
 import { receiptNotices } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { dequal } from 'dequal/lite';
 import { type ReactNode, memo, useDeferredValue } from 'react';
@@ -18,6 +21,7 @@ import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useFindingWords } from '@/hooks/wording/useFindingWords';
 import { useI18n } from '@/hooks/wording/useI18n';
+import type { Draft } from '@/services/drafts/draft';
 import { FormSection, OverStandardPanel } from '../layout';
 
 type Lines = readonly { id: string }[];
@@ -65,6 +69,19 @@ const TripBars = memo(function TripBars({ spending }: { spending: TripSpending }
   );
 }, dequal);
 
+/** A hook of its own, so that it is worked out only when these change, and after the keystroke has been drawn. */
+function useOverReceipt(
+  typedLines: readonly Line[],
+  savedFiles: Claim['files'] | undefined,
+  readings: Draft['readings'],
+): Notice[] {
+  const lines = useDeferredValue(typedLines);
+  const read = Object.entries(readings ?? {}).map(([id, reading]) => ({ id, reading }));
+  return receiptNotices(lines, [...(savedFiles ?? []), ...read]).filter(
+    ({ kind }) => kind === 'amountOverReceipt',
+  );
+}
+
 /** Below the lines, so that nothing above the field being typed in changes its height. */
 export function ClaimOutcome({
   form,
@@ -76,11 +93,7 @@ export function ClaimOutcome({
   // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
   const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
   const lines = form.values.lines.map(({ id }) => ({ id }));
-  const read = Object.entries(form.draft.readings ?? {}).map(([id, reading]) => ({ id, reading }));
-  const overReceipt = receiptNotices(useDeferredValue(form.fields.lines), [
-    ...(form.saved?.files ?? []),
-    ...read,
-  ]).filter(({ kind }) => kind === 'amountOverReceipt');
+  const overReceipt = useOverReceipt(form.fields.lines, form.saved?.files, form.draft.readings);
   // Only the server can compare files and earlier payments, and it knows the claim as last saved.
   const serverNotices = (form.saved?.notices ?? []).filter(
     (notice) =>

@@ -89,9 +89,8 @@ export async function noteDaysAway(
   if (isNear) await raiseRevision(scope);
 }
 
-/** Call it after a decision or a cancellation. A change may end today's leave whatever its own days are. */
+/** Call it after a decision or a cancellation. */
 export async function noteLeaveChange(context: Context, request: RequestRow): Promise<void> {
   if (request.type !== 'leave' || request.status !== 'approved') return;
-  if (request.replacesId) await raiseRevision(context.scope);
-  else if (request.headline.total >= awayLeaveDays) await noteDaysAway(context, [request]);
+  if (request.headline.total >= awayLeaveDays) await noteDaysAway(context, [request]);
 }

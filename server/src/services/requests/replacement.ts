@@ -7,18 +7,21 @@ import { changesBetweenRounds } from '@expense-approval/core/rules/changes';
 import { totalDays } from '@expense-approval/core/rules/leave';
 import type { RequestRow } from '../../storage/requests/records';
 import { saveReplacement, selectVersions } from '../../storage/requests/replacements';
+import { noteDaysAway } from '../approving/cover';
 import type { Context } from './context';
 
 /** Call it after a decision. A pending change keeps the old request from being cancelled or changed otherwise. */
-export async function replaceIfApproved({ scope, now }: Context, request: RequestRow): Promise<void> {
+export async function replaceIfApproved(context: Context, request: RequestRow): Promise<void> {
+  const { scope, now } = context;
   const { type, status, serial, replacesId } = request;
   if (status !== 'approved' || !replacesId || serial === null) return;
-  await saveReplacement(scope, {
+  const replaced = await saveReplacement(scope, {
     oldId: replacesId,
     change: request,
     number: requestNumber(type, serial),
     at: now,
   });
+  if (request.type === 'leave') await noteDaysAway(context, [replaced]);
 }
 
 /** The links to the request that this one changes, with the differences, and to the one that changes it. */

@@ -44,25 +44,34 @@ interface Replacement {
   at: Date;
 }
 
+/** Answers the days of the one that was replaced. */
 export async function saveReplacement(
   { orm, orgId }: Scope,
   { oldId, change, number, at }: Replacement,
-): Promise<void> {
+): Promise<Pick<RequestRow, 'firstDay' | 'lastDay'>> {
   const isOld = and(eq(requests.orgId, orgId), eq(requests.id, oldId));
   const [old] = await orm
     .update(requests)
     .set({ replacedById: change.id, version: sql`${requests.version} + 1` })
     .where(isOld)
-    .returning({ round: requests.round, position: nextTimelinePosition });
+    .returning({
+      round: requests.round,
+      position: nextTimelinePosition,
+      firstDay: requests.firstDay,
+      lastDay: requests.lastDay,
+    });
   if (!old) throw new Error('A change names a request that does not exist');
+  const { round, position, ...days } = old;
   await orm
     .insert(actions)
-    .values({ ...old, requestId: oldId, action: 'replace', step: 0, detail: { number }, at });
-  if (change.type !== 'trip') return;
-  await orm
-    .update(requests)
-    .set({ tripId: change.id })
-    .where(or(isOld, eq(requests.tripId, oldId)));
+    .values({ round, position, requestId: oldId, action: 'replace', step: 0, detail: { number }, at });
+  if (change.type === 'trip') {
+    await orm
+      .update(requests)
+      .set({ tripId: change.id })
+      .where(or(isOld, eq(requests.tripId, oldId)));
+  }
+  return days;
 }
 
 export async function saveCancellation(

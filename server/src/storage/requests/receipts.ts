@@ -39,7 +39,11 @@ export const selectOwnFiles = statement(
       .from(files)
       .leftJoin(readings, eq(readings.fileId, files.id))
       .where(
-        and(eq(files.orgId, orgId), eq(files.ownerId, value('employeeId')), isAmong(files.id, value('ids'))),
+        and(
+          isAmong(files.id, value('ids')),
+          // `is true` keeps the planner to the ids, and off the index of all the employee's files.
+          sql`(${files.orgId} = ${orgId} and ${files.ownerId} = ${value('employeeId')}) is true`,
+        ),
       );
   },
 );

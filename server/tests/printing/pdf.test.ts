@@ -113,16 +113,17 @@ test('every page of every kind of receipt follows, once, under the number that i
     { input: { create: { width: 20, height: 20, channels: 3, background: 'black' } } },
   ]);
   const contents = [
+    await sharp(await seeThrough.clone().png().toBuffer())
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer(),
     await seeThrough.clone().png().toBuffer(),
     await seeThrough.clone().webp().toBuffer(),
     await digitalInvoice(dinner),
     await ofdOf(dinner, { pages: 2 }),
     digitalInvoiceXml(dinner),
   ];
-  const ids = [
-    await employee.receipt(),
-    ...(await Promise.all(contents.map((bytes) => upload(employee, bytes)))),
-  ];
+  const ids = await Promise.all(contents.map((bytes) => upload(employee, bytes)));
   const claim = await employee.submitClaim([
     { amount: 5, receiptFileIds: ids },
     { amount: 6, receiptFileIds: [ids[3]] },

@@ -72,9 +72,9 @@ export default defineConfig(
     'Receipts know only core.',
   ),
   forbidImports(
-    ['server/src/printing/**'],
+    ['server/src/printing/**', 'server/src/pdf/**'],
     '/(services|http|cli|storage|mail|jobs)/',
-    'Printing knows only core and the font.',
+    'Printing knows only core.',
   ),
   forbidImports(['server/src/mail/**'], '/(services|http|cli|storage|jobs)/', 'Mail knows only core.'),
   forbidImports(

@@ -4,7 +4,7 @@
  */
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
-import { drawRule, inks, paper, registerFonts, writeLine } from './paper';
+import { drawRule, inks, paper, writeLine } from './paper';
 import type { Printout, ReceiptPage } from './printout';
 import { drawTable } from './table';
 
@@ -53,7 +53,6 @@ export async function startDocument({
     // Until it is known how many there are.
     bufferPages: true,
   });
-  registerFonts(pdf);
   drawLetterhead(pdf, printout);
   for (const table of tables) drawTable(pdf, table);
 

@@ -1,5 +1,5 @@
 /** An A4 page's measures and type. Nothing depends on colour, so that it prints in black and white. */
-import { pdfFont } from '../receipts/formats/pdf-writer';
+import { type TextLine, ascentOf, drawText, fitText, wrapText } from '../pdf/text';
 import type { Paragraph, TextStyle } from './printout';
 
 const [width, height, side] = [595.28, 841.89, 44];
@@ -34,22 +34,15 @@ const styles = {
 type Style = keyof typeof styles;
 
 /** The font's lines are half as high again as its letters, all of it below them. */
-export const lineGap = -1.5;
-
-export function registerFonts(pdf: PDFKit.PDFDocument): void {
-  for (const weight of ['Regular', 'Bold'] as const) pdf.registerFont(weight, pdfFont(weight));
-}
-
-export function setStyle(pdf: PDFKit.PDFDocument, style: Style): void {
-  const { size, ink, weight } = styles[style];
-  pdf.font(weight, size).fillColor(ink);
+export function lineHeightOf(style: Style): number {
+  return 1.5 * styles[style].size - 1.5;
 }
 
 /**
  * The font has no letter for a tab or a control character, and draws curly quotes a whole Chinese character wide.
  * Blank lines would only fill pages. A radical shares its character's glyph, which would then be copied as the radical.
  */
-export function printable(text: string): string {
+function printable(text: string): string {
   const plain = text
     .replace(/\s*\n\s*/g, '\n')
     .replace(/[^\P{Cc}\n]/gu, ' ')
@@ -59,24 +52,27 @@ export function printable(text: string): string {
     : plain.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
 
-export function heightOf(pdf: PDFKit.PDFDocument, { text, style }: Paragraph, room: number): number {
-  const { size, weight } = styles[style];
-  return pdf.font(weight, size).heightOfString(printable(text), { width: room, lineGap });
+export function linesOf(pdf: PDFKit.PDFDocument, { text, style }: Paragraph, room: number): TextLine[] {
+  return wrapText(pdf, printable(text), styles[style], room);
 }
 
 interface Place {
+  /** Of the line's top. */
   y: number;
   x?: number;
   width?: number;
   align?: 'right';
 }
 
+export function drawLine(pdf: PDFKit.PDFDocument, line: TextLine, style: Style, place: Place): void {
+  const { x = paper.left, y, width: room = paper.width, align } = place;
+  const face = styles[style];
+  drawText(pdf.fillColor(face.ink), line, face, align ? x + room - line.width : x, y + ascentOf(face));
+}
+
 /** One line, cut short where it does not fit. It may stand in a margin. */
 export function writeLine(pdf: PDFKit.PDFDocument, text: string, style: Style, place: Place): void {
-  const { x = paper.left, y, width: room = paper.width, align } = place;
-  setStyle(pdf, style);
-  const options = { width: room, align, ellipsis: true };
-  pdf.text(printable(text).replaceAll('\n', ' '), x, y, { ...options, height: pdf.currentLineHeight(true) });
+  drawLine(pdf, fitText(pdf, printable(text), styles[style], place.width ?? paper.width), style, place);
 }
 
 export function drawRule(pdf: PDFKit.PDFDocument, y: number, weight = 0.5, ink = inks.rule): void {

@@ -1,8 +1,15 @@
 /** PDFKit's own tables neither repeat their headings nor let a row run over a page, and would cut its text off. */
-import { drawRule, heightOf, inks, lineGap, paper, printable, setStyle, writeLine } from './paper';
+import type { TextLine } from '../pdf/text';
+import { drawLine, drawRule, inks, lineHeightOf, linesOf, paper, writeLine } from './paper';
 import type { Cell, Column, Table, TextStyle } from './printout';
 
 type PlacedColumn = Column & { x: number; width: number };
+
+interface SetCell {
+  lines: { line: TextLine; style: TextStyle }[];
+  column: PlacedColumn;
+  height: number;
+}
 
 const padding = { x: 5, top: 5, bottom: 2 };
 const titleHeight = 34;
@@ -26,7 +33,6 @@ const inside = ({ x, width, align }: PlacedColumn): Pick<PlacedColumn, 'x' | 'wi
 export function drawTable(pdf: PDFKit.PDFDocument, table: Table): void {
   const columns = place(table.columns);
   const hasHeadings = columns.some(({ heading }) => heading);
-  let currentStyle: TextStyle = 'body';
 
   function drawHeadings(): void {
     const { y } = pdf;
@@ -37,20 +43,30 @@ export function drawTable(pdf: PDFKit.PDFDocument, table: Table): void {
     pdf.y = hasHeadings ? y + headingHeight : y;
   }
 
-  function continueOnPage(): void {
-    drawHeadings();
-    pdf.y += padding.top;
-    // It may be the middle of a paragraph.
-    setStyle(pdf, currentStyle);
-  }
-
-  function measure(row: readonly Cell[]): { cell: Cell; column: PlacedColumn; height: number }[] {
+  function measure(row: readonly Cell[]): SetCell[] {
     const cells = columns.map((column, index) => {
-      const cell = row[index] ?? [];
-      const text = cell.reduce((sum, paragraph) => sum + heightOf(pdf, paragraph, inside(column).width), 0);
-      return { cell, column, height: padding.top + text + padding.bottom };
+      const lines = (row[index] ?? []).flatMap((paragraph) =>
+        linesOf(pdf, paragraph, inside(column).width).map((line) => ({ line, style: paragraph.style })),
+      );
+      const text = lines.reduce((sum, { style }) => sum + lineHeightOf(style), 0);
+      return { lines, column, height: padding.top + text + padding.bottom };
     });
     return cells.sort((a, b) => a.height - b.height);
+  }
+
+  /** Leaves `pdf.y` under its last line, which may be on a later page. */
+  function drawCell({ lines, column }: SetCell, top: number): void {
+    let y = top + padding.top;
+    for (const { line, style } of lines) {
+      if (y + lineHeightOf(style) > paper.bottom) {
+        pdf.addPage();
+        drawHeadings();
+        y = pdf.y + padding.top;
+      }
+      drawLine(pdf, line, style, { ...inside(column), y });
+      y += lineHeightOf(style);
+    }
+    pdf.y = y;
   }
 
   const rows = table.rows.map(measure);
@@ -72,17 +88,7 @@ export function drawTable(pdf: PDFKit.PDFDocument, table: Table): void {
     const top = pdf.y;
     for (const { x, width } of columns.filter(({ shaded }) => shaded))
       pdf.rect(x, top + 1, width, Math.min(tallest, paper.bottom - top) - 2).fill(inks.shade);
-    pdf.on('pageAdded', continueOnPage);
-    for (const { cell, column } of cells) {
-      const { x, ...box } = inside(column);
-      pdf.y = top + padding.top;
-      for (const { text, style } of cell) {
-        currentStyle = style;
-        setStyle(pdf, style);
-        pdf.text(printable(text), x, pdf.y, { ...box, lineGap });
-      }
-    }
-    pdf.off('pageAdded', continueOnPage);
+    for (const cell of cells) drawCell(cell, top);
     pdf.y += padding.bottom;
     drawRule(pdf, pdf.y);
   }

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, vi } from 'vitest';
+import { invoiceAsPdf } from '../../src/receipts/formats/invoice-sheet';
 import { withPdf } from '../../src/receipts/formats/pdf';
 import { digitalInvoice, digitalInvoiceXml } from '../../src/receipts/specimens/specimens';
 import { storedFilePath } from '../../src/storage/files/file-store';
@@ -143,6 +144,23 @@ test('every page of every kind of receipt follows, once, under the number that i
       expect([page, inked > 0.002, inked < 0.7]).toEqual([page, true, true]);
     }
   });
+});
+
+test('every Latin letter prints, beside Chinese too, and what no font has prints as a box', async ({
+  employee,
+}) => {
+  const names = 'Dvořák 德沃夏克 Łukasz Şişli Győr Țară Nguyễn';
+  const claim = await employee.submitClaim([{ description: 'Jiří [서울 ☕️]'.normalize('NFD') }], {
+    title: names,
+  });
+  const pages = await printed(employee, claim);
+  expect(missingFrom(pages, [names, 'Jiří [□□ □]'])).toEqual([]);
+});
+
+test('an invoice that we draw has its seller’s letters, cut short where they do not fit', async () => {
+  const seller = `Dvořák a Łukasz ${'s.r.o. '.repeat(20)}`;
+  const [page] = await pagesOf(await invoiceAsPdf({ seller }));
+  expect(page).toMatch(/^Dvořák a Łukasz s.{10,60}\.\.\.$/m);
 });
 
 test('a receipt that no longer opens gets a page that says so', async ({ server, employee }) => {

@@ -2,7 +2,7 @@ import PdfDocument from 'pdfkit';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { writePdf } from '../../src/receipts/formats/pdf-writer';
+import { writePdf } from '../../src/pdf/write-pdf';
 import { countPages, drawPage } from '../../src/receipts/pages';
 import { readReceipt } from '../../src/receipts/read-receipt';
 import { documentTypes } from '../../src/receipts/receipt-file';

@@ -2,7 +2,7 @@
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { ZipFile } from 'yazl';
-import { writePdf } from '../../src/receipts/formats/pdf-writer';
+import { writePdf } from '../../src/pdf/write-pdf';
 import { photoOf, screenshotOf } from '../../src/receipts/specimens/photos';
 import type { Sale } from '../../src/receipts/specimens/specimens';
 

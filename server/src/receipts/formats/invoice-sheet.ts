@@ -1,6 +1,7 @@
 /** An XML invoice has no pages, so its main fields are drawn on one, labelled in both languages. */
+import { ascentOf, drawText, fitText } from '../../pdf/text';
+import { writePdf } from '../../pdf/write-pdf';
 import type { InvoiceData } from '../fields/invoice-data';
-import { writePdf } from './pdf-writer';
 
 const page = { width: 420, height: 420, margin: 32 };
 const shownDescriptions = 4;
@@ -21,16 +22,17 @@ export function invoiceAsPdf(invoice: InvoiceData): Promise<Buffer> {
   };
   return writePdf((pdf) => {
     pdf.addPage({ size: [page.width, page.height], margin: 0 });
-    pdf.fontSize(20).fillColor('#1F2937').text('电子发票 E-invoice (XML)', page.margin, page.margin);
+    function write(text: string, size: number, ink: string, top: number): void {
+      const face = { size, weight: 'Regular' } as const;
+      const line = fitText(pdf, text, face, page.width - 2 * page.margin);
+      drawText(pdf.fillColor(ink), line, face, page.margin, top + ascentOf(face));
+    }
+    write('电子发票 E-invoice (XML)', 20, '#1F2937', page.margin);
     const shown = Object.entries(rows).filter(([, value]) => value);
     for (const [index, [label, value = '']] of shown.entries()) {
       const top = 84 + 52 * index;
-      const room = { width: page.width - 2 * page.margin, height: 22, ellipsis: true };
-      pdf.fontSize(11).fillColor('#6B7280').text(label, page.margin, top);
-      pdf
-        .fontSize(15)
-        .fillColor('#1F2937')
-        .text(value, page.margin, top + 16, room);
+      write(label, 11, '#6B7280', top);
+      write(value, 15, '#1F2937', top + 16);
     }
   });
 }

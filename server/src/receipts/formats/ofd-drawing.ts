@@ -1,7 +1,8 @@
 /** An OFD page redrawn as a PDF, so that one engine shows and reads both. Seals inside signatures are left out. */
+import { drawText, fitText } from '../../pdf/text';
+import { writePdf } from '../../pdf/write-pdf';
 import type { Ofd, OfdPart } from './ofd';
 import { type OfdResources, resourcesOf } from './ofd-resources';
-import { writePdf } from './pdf-writer';
 import { type XmlElement, descendants, select, textAt } from './xml';
 
 interface Canvas {
@@ -42,17 +43,19 @@ function stepsIn(text: string | undefined, most: number): number[] {
   return numbersIn(expanded);
 }
 
-function drawText(canvas: Canvas, object: XmlElement): void {
+function drawCharacters(canvas: Canvas, object: XmlElement): void {
   const { pdf } = canvas;
-  pdf.fontSize(Number(object.attributes.Size) || 3).fillColor(colourOf(canvas, 'FillColor') ?? 'black');
+  const face = { size: Number(object.attributes.Size) || 3, weight: 'Regular' } as const;
+  pdf.fillColor(colourOf(canvas, 'FillColor') ?? 'black');
   for (const { attributes, text } of select(object, 'TextCode')) {
     const characters = [...text.replace(/[\r\n\t]/g, '')];
     const across = stepsIn(attributes.DeltaX, characters.length);
     const down = stepsIn(attributes.DeltaY, characters.length);
     let [x, y] = [Number(attributes.X) || 0, Number(attributes.Y) || 0];
     characters.forEach((character, index) => {
-      pdf.text(character, x, y, { lineBreak: false, baseline: 'alphabetic' });
-      x += across[index] ?? across.at(-1) ?? (down.length > 0 ? 0 : pdf.widthOfString(character));
+      const line = fitText(pdf, character, face);
+      drawText(pdf, line, face, x, y);
+      x += across[index] ?? across.at(-1) ?? (down.length > 0 ? 0 : line.width);
       y += down[index] ?? down.at(-1) ?? 0;
     });
   }
@@ -86,7 +89,7 @@ async function drawObject(outer: Canvas, object: XmlElement): Promise<void> {
   pdf.save().translate(x, y).transform(a, b, c, d, e, f);
   if (Number(Alpha) >= 0) pdf.opacity(Number(Alpha) / 255);
 
-  if (object.name === 'TextObject') drawText(canvas, object);
+  if (object.name === 'TextObject') drawCharacters(canvas, object);
   else if (object.name === 'PathObject') drawPath(canvas, object);
   else if (object.name === 'ImageObject') {
     const picture = await resources.picture(ResourceID);

@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { type WrappedPdfiumModule, init } from '@embedpdf/pdfium';
-import { chineseFont } from './chinese-font';
+import { fontFile } from '../../pdf/fonts';
 
 export type Pdfium = WrappedPdfiumModule;
 
@@ -48,7 +48,7 @@ function supplyChineseFont(library: Pdfium): void {
     Number(eastAsianCharsets.includes(charset));
   const getFontData = (_self: number, _font: number, table: number, buffer: number, size: number): number => {
     if (table !== 0) return 0;
-    const font = chineseFont();
+    const font = fontFile('chinese');
     if (buffer !== 0 && size >= font.length) memoryOf(library).set(font, buffer);
     return font.length;
   };

@@ -1,5 +1,5 @@
 /** Draws the invented receipts of the demo and the tests, each as a PDF with real text. */
-import { writePdf } from '../formats/pdf-writer';
+import { writePdf } from '../../pdf/write-pdf';
 import { qrCodeOf } from '../formats/qr-codes';
 
 /** One cell is centred, and several are spread from margin to margin. A line of dashes is a rule. */

@@ -143,7 +143,8 @@ describe('a hotel’s bill and its tax invoice', () => {
 
   test.each([
     ['one name', {}],
-    ['another name and a later day', { seller: '上海星空酒店管理有限公司', date: march(9) }],
+    ['another name', { seller: '上海星空酒店管理有限公司' }],
+    ['a later day and the same arrival', { date: march(9), serviceDate: march(2) }],
   ])('under %s become one line, for the bill’s nights, with the amount once and marked', (_, more) => {
     const { lines } = fill(linesFor(2), invoice(3, more), bill(2));
     expect(lines).toMatchObject([
@@ -156,6 +157,8 @@ describe('a hotel’s bill and its tax invoice', () => {
     ['two invoices', [invoice(2), invoice(3)]],
     ['two bills', [bill(1), bill(2)]],
     ['an invoice from before the stay', [bill(3), invoice(2)]],
+    ['an invoice that may be the next night’s', [bill(1), invoice(3)]],
+    ['an invoice that may be a later stay’s', [bill(1), invoice(9)]],
     ['an invoice from months after it', [bill(1), invoice(2, { date: '2027-06-01' })]],
     ['an invoice for other nights', [bill(1), invoice(4, { nights: 3 })]],
     ['a bill and a dinner', [bill(1), invoice(2, { category: 'meal' })]],

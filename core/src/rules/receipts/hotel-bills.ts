@@ -30,6 +30,12 @@ function daysApart(bill: StayFacts, invoice: StayFacts): number | null {
   return invoice.date >= (bill.serviceDate ?? bill.date) && late <= mostDaysLate ? Math.abs(late) : null;
 }
 
+/** Of a pair. An invoice from after the check-out may as well be a later stay's, unless it names the arrival. */
+export function isSurelyOneStay(bill: StayFacts, invoice: StayFacts): boolean {
+  if (bill.serviceDate && bill.serviceDate === invoice.serviceDate) return true;
+  return Boolean(bill.date && invoice.date && invoice.date <= bill.date);
+}
+
 interface Candidate {
   reading: StayFacts | null;
   lineIds: readonly string[];

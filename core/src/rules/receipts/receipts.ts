@@ -27,7 +27,7 @@ export interface LineWithReceipts<Read extends Facts = Facts> extends ReceiptLin
   receipts: Receipt<Read>[];
 }
 
-function hasCertainTotal(reading: Facts | null): reading is Facts & { total: number } {
+export function hasCertainTotal(reading: Facts | null): reading is Facts & { total: number } {
   return reading !== null && reading.total !== null && reading.certain.includes('total');
 }
 
@@ -38,10 +38,11 @@ function bestReading<Read extends Facts>(files: readonly ReadFile<Read>[]): Read
   return readings.sort((a, b) => rank(a) - rank(b) || b.certain.length - a.certain.length)[0] ?? null;
 }
 
-/** A file that `files` lacks counts as unread. */
+/** A file that `files` lacks counts as unread. `isOneStay` can keep a hotel's bill apart from its likely invoice. */
 export function withReceipts<Read extends Facts>(
   lines: readonly ReceiptLine[],
   files: readonly ReadFile<Read>[],
+  isOneStay: (bill: Read, invoice: Read) => boolean = () => true,
 ): LineWithReceipts<Read>[] {
   const known = new Map(files.map((file) => [file.id, file]));
   const named = unique(lines.flatMap((line) => line.receiptFileIds));
@@ -59,10 +60,11 @@ export function withReceipts<Read extends Facts>(
     reading: bestReading(copies),
     lineIds: copies.flatMap((file) => linesOf.get(file.id) ?? []).map(({ id }) => id),
   }));
-  const joined = pairBills(separate).map(([bill, { copies, reading }]) => ({
-    copies: [...copies, ...bill.copies],
-    reading,
-  }));
+  const joined = pairBills(separate).flatMap(([bill, { copies, reading }]) =>
+    bill.reading && reading && isOneStay(bill.reading, reading)
+      ? { copies: [...copies, ...bill.copies], reading }
+      : [],
+  );
   for (const { copies, reading } of [...separate, ...joined]) {
     const receipt = { reading };
     for (const { id } of copies) byFile.set(id, receipt);

@@ -1,6 +1,7 @@
 /** Which line of a claim each receipt is on. */
 import { unique } from '@expense-approval/core/collections';
 import { limits } from '@expense-approval/core/limits';
+import { isSurelyOneStay } from '@expense-approval/core/rules/receipts/hotel-bills';
 import { type Receipt, withReceipts } from '@expense-approval/core/rules/receipts/receipts';
 import { addLines, editLine, removeLine, replaceLine } from '../values/claim-edits';
 import type { Draft } from '../draft';
@@ -70,7 +71,10 @@ export function joinSameInvoices(claim: ClaimValues, readings: NonNullable<Draft
   const followed = claim.lines
     .filter(({ followsReceipts }) => followsReceipts)
     .map((line) => ({ ...line, amount: null }));
-  const receiptsOf = new Map(withReceipts(followed, files).map(({ id, receipts }) => [id, receipts]));
+  // Joining two stays would drop one from the claim, while one stay on two lines gets a notice.
+  const receiptsOf = new Map(
+    withReceipts(followed, files, isSurelyOneStay).map(({ id, receipts }) => [id, receipts]),
+  );
   const lineIds = new Map<Receipt, string>();
   let joined = claim;
   const provisional = claim.lines.filter((line) => line.isProvisional);

@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { type Day, shiftDay } from '../calendar';
 import { groupBy } from '../collections';
 import type { Notice, TripSpending } from '../contracts/assessment';
 import type { CountedTrip } from '../contracts/reference';
@@ -24,12 +24,20 @@ export function overEstimateNotices({ spent, estimate, number }: TripSpending): 
   return spent > estimate ? [{ kind: 'overEstimate', limit: estimate, value: spent, number }] : [];
 }
 
+/** A traveller east of the office may be in its tomorrow already. */
+function isInFuture({ date, trip, typed }: Expense, today: Day, baseCurrency: string): boolean {
+  if (date <= today) return false;
+  const isAway = (trip && covers(trip, date)) || typed.currency !== baseCurrency;
+  return !isAway || date > shiftDay(today, 1);
+}
+
 /** A claim's notices, apart from those about its receipts. */
 export function claimNotices(
   expenses: readonly Expense[],
   spending: readonly TripSpending[],
   trips: readonly CountedTrip[],
   today: Day,
+  baseCurrency: string,
 ): Notice[] {
   return [
     ...spending.flatMap(overEstimateNotices),
@@ -42,7 +50,7 @@ export function claimNotices(
     ),
     ...aboutLines(
       'futureDate',
-      expenses.filter(({ date }) => date > today),
+      expenses.filter((expense) => isInFuture(expense, today, baseCurrency)),
     ),
     ...duplicateLineNotices(expenses),
   ];

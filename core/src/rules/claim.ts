@@ -83,7 +83,7 @@ export function reviewClaim(
   if (hosting.lacksStandard) noStandard.push('entertainment');
   const trips = unique([linked, ...own.map((expense) => expense.trip)]).flatMap((trip) => trip ?? []);
   const bars = trips.map((trip) => tripSpending(reference, trip, expenses));
-  const notices = claimNotices(expenses, bars, spending.trips, today);
+  const notices = claimNotices(expenses, bars, spending.trips, today, reference.baseCurrency);
   const total = claimTotal(claim.lines);
   notices.push(
     ...unusualRateNotices(claim.lines, reference),

@@ -28,12 +28,15 @@ describe('notices', () => {
     expect(review(lines, { tripId: null }).notices).toEqual([]);
   });
 
-  test('futureDate names the lines dated after today', () => {
-    const lines = [meal(10, march(2)), meal(10, march(3))];
-    expect(review(lines, { today: march(2) })).toMatchObject({
-      notices: [{ kind: 'futureDate', lines: [lines[1].id] }],
-      errors: [],
-    });
+  test('futureDate names the lines dated after today, or after tomorrow on a trip or abroad', () => {
+    const lines = [1, 2, 3].map((day) => meal(10, march(day)));
+    const abroad = [2, 3].map((day) => line('meal', 10, march(day), { currency: 'USD', fxRate: 1 }));
+    const inFuture = (some, setting) =>
+      review(some, { today: march(1), ...setting }).notices.find(({ kind }) => kind === 'futureDate').lines;
+    const noTrip = { tripId: null, trips: [] };
+    expect(inFuture(lines, noTrip)).toEqual([lines[1].id, lines[2].id]);
+    expect(inFuture(lines, {})).toEqual([lines[2].id]);
+    expect(inFuture(abroad, noTrip)).toEqual([abroad[1].id]);
   });
 
   test('duplicateLine needs the same date, category, amount and currency', () => {

@@ -96,6 +96,21 @@ test('finance batches some claims, and marks another not to be paid', async ({ p
   await expect(page.getByText('Nothing is waiting for a batch')).toBeVisible();
 });
 
+test('a batch of all is what finance was shown', async ({ page, signIn, company }) => {
+  const employee = await company.as('employee');
+  await approvedClaim(company, employee);
+  await signIn('finance', '/finance');
+  await button(page, 'Make a batch of all').click();
+  await approvedClaim(company, employee, [{ amount: 15 }]);
+  await confirm(page, 'Make batch');
+  await expect(page.getByText(/^No batch was made/)).toBeVisible();
+  await confirm(page, 'Cancel');
+  await expect(page.getByText('2 claims', { exact: true }).first()).toBeVisible();
+  await button(page, 'Make a batch of all').click();
+  await confirm(page, 'Make batch');
+  await expect(page.getByText('Not paid yet')).toBeVisible();
+});
+
 for (const [name, layout] of Object.entries(layouts)) {
   test.describe(name, () => {
     test.use(layout);

@@ -19,6 +19,8 @@ export function linkedGroups<Item>(
   items: readonly Item[],
   keysOf: (item: Item) => readonly unknown[],
 ): Item[][] {
+  const keys = items.flatMap((item) => keysOf(item));
+  if (new Set(keys).size === keys.length) return items.map((item) => [item]);
   const holders = items.flatMap((item) => keysOf(item).map((key) => ({ item, key })));
   const byKey = groupBy(holders, ({ key }) => key);
   const firstOf = new Map<Item, Item>();

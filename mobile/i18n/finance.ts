@@ -33,6 +33,9 @@ export const finance = defineTexts({
       held: { one: '1 claim is held', other: '%{count} claims are held' },
       heldHint:
         'The data was restored from a backup of %{when}, and claims may have been paid since. Give your administrator the workbooks made after that time, or say that there were none.',
+      restored: 'Check for claims that are not to be paid',
+      restoredHint:
+        'The data was restored from a backup of %{when}. A claim that was marked not to be paid after that is waiting here again. Mark it again before you make a batch.',
       chosen: 'Selected: %{tally}',
       clear: 'Clear',
       batchAll: 'Make a batch of all',
@@ -46,7 +49,7 @@ export const finance = defineTexts({
       },
       flagged: 'No approver saw the warning on %{numbers}.',
       movedOn:
-        'No batch was made: these claims have changed, or a colleague has just batched them. Check the list again.',
+        'No batch was made: the waiting claims have changed, or a colleague has just batched them. Check the list again.',
     },
     batch: {
       title: 'Batch %{number}',
@@ -62,6 +65,9 @@ export const finance = defineTexts({
       mayBePaid: 'It may have been paid already',
       mayBePaidHint:
         'It was unpaid in the backup of %{when}, from which the data was restored. Check with the bank before you pay it.',
+      lateNotices: 'Check before you pay: %{numbers}',
+      lateNoticesHint:
+        'A duplicate invoice, or an amount over its receipt, was found after approval. The workbook’s totals still include it.',
       leftOut: 'Left out: %{numbers}',
       leftOutHint:
         'A warning came after approval. Check each under To pay, then select it for a batch or mark it not to be paid.',
@@ -150,6 +156,9 @@ export const finance = defineTexts({
       held: '%{count} 张报销单暂停支付',
       heldHint:
         '数据已从 %{when} 的备份恢复，此后可能已有报销单支付。请把此后生成的付款表交给管理员，或告知没有生成过。',
+      restored: '请核对不予支付的报销单',
+      restoredHint:
+        '数据已从 %{when} 的备份恢复，此后标记为不予支付的报销单又回到了这里。生成批次前请重新标记。',
       chosen: '已选 %{tally}',
       clear: '清除',
       batchAll: '全部生成批次',
@@ -159,7 +168,7 @@ export const finance = defineTexts({
       confirm: '确认生成',
       willLeaveOut: '%{count} 张有提示的报销单不会进入本批次。',
       flagged: '审批人未看到 %{numbers} 的提示。',
-      movedOn: '未生成批次：这些报销单已有变动，或同事刚刚生成了批次。请重新查看列表。',
+      movedOn: '未生成批次：待支付的报销单已有变动，或同事刚刚生成了批次。请重新查看列表。',
     },
     batch: {
       title: '批次 %{number}',
@@ -173,6 +182,8 @@ export const finance = defineTexts({
       noFile: '该批次生成于恢复所用的备份之后，完整内容只在当时导出的文件中。',
       mayBePaid: '该批次可能已经支付',
       mayBePaidHint: '数据已从 %{when} 的备份恢复，当时该批次尚未支付。付款前请先与银行核对。',
+      lateNotices: '付款前请核对：%{numbers}',
+      lateNoticesHint: '审批通过后发现发票重复或金额超出票面，付款表的合计仍包含该金额。',
       leftOut: '未进入批次：%{numbers}',
       leftOutHint: '审批通过后出现了提示。请在“待支付”中逐一核对，再勾选生成批次或标记为不予支付。',
     },

@@ -101,6 +101,11 @@ export const payablesPageSchema = z.object({
   ...tally,
   ready: z.object(tally).describe('What a batch of all would take'),
   hold: z.object({ claims: z.number(), backupTakenAt: momentSchema }).nullable().describe('After a restore'),
+  restoredFrom: momentSchema
+    .nullable()
+    .describe(
+      'When the restored backup was taken, while claims wait that may have been marked not to be paid since',
+    ),
   nextCursor: z.string().nullable(),
 });
 export type PayablesPage = z.infer<typeof payablesPageSchema>;
@@ -118,6 +123,11 @@ export const batchSchema = z.object({
   mayBePaidSince: momentSchema
     .nullable()
     .describe('For one that was unpaid in the backup that the store was restored from: when that was taken'),
+  lateNotices: z
+    .array(z.string())
+    .describe(
+      'While it is unpaid: the numbers of its claims that got a grave notice after their last approval',
+    ),
 });
 export type Batch = z.infer<typeof batchSchema>;
 
@@ -129,7 +139,9 @@ export type BatchPage = z.infer<typeof batchPageSchema>;
 
 export const batchRequestSchema = z.strictObject({
   claimIds: z.array(idSchema).min(1, 'required').max(limits.chosenClaims).optional(),
+  expected: z.strictObject(tally).optional().describe('No batch is made unless it has this count and total'),
 });
+export type BatchOrder = z.infer<typeof batchRequestSchema>;
 
 export const newBatchSchema = batchSchema.extend({
   leftOut: z.array(z.string()).describe('The numbers of the claims that join a batch only when chosen'),

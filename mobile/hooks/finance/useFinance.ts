@@ -1,6 +1,7 @@
 /** Nothing here is synced: a company's spending is not kept on the device. */
 import type {
   Batch,
+  BatchOrder,
   BatchPage,
   NewBatch,
   PayablesPage,
@@ -95,7 +96,7 @@ function useBatchChange<Answer extends Batch, Body extends object>(
   });
 }
 
-export function useMakeBatch(): UseMutationResult<NewBatch, Error, { claimIds?: string[] }> {
+export function useMakeBatch(): UseMutationResult<NewBatch, Error, BatchOrder> {
   return useBatchChange('/batches');
 }
 

@@ -7,11 +7,15 @@ import { UnreadableFile } from '../spreadsheets/read/unreadable-file';
 import { CommandFailure } from './failure';
 import { counted, tell } from './output';
 
+export const lostVoidsMessage =
+  'A claim that finance marked not to be paid after the backup has lost that mark. They must mark it again after the hold is lifted, and before the next batch is made.';
+
 export function holdMessage({ claims, backupTakenAt, firstLostBatch }: Hold): string {
   const held = claims > 0 ? `${counted(claims, 'approved claim')} held` : 'Claims from before it are held';
   return [
     `The store was restored from a backup of ${backupTakenAt}, and does not know what was paid after that. ${held}, so that nothing is paid twice.`,
     `Run export claims --already-paid FILE... with the files of batch ${firstLostBatch} and later, or export claims --none-paid if there were none.`,
+    lostVoidsMessage,
   ].join('\n');
 }
 
@@ -63,4 +67,5 @@ export function tellOfRelease(report: HoldReport): void {
     );
   }
   tell(released ? 'The hold after the restore is lifted.' : 'No claims were held.');
+  if (released) tell(lostVoidsMessage);
 }

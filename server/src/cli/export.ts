@@ -58,7 +58,7 @@ class ExportRun {
       );
     });
     if (!this.plan) return;
-    const { batch, lastBatch, hold, leftOut } = this.plan;
+    const { batch, lastBatch, lateNotices, hold, leftOut } = this.plan;
     // An earlier run's copy of this batch, which never got its name.
     if (batch?.stagedFile) await rm(batch.stagedFile, { force: true });
 
@@ -67,6 +67,8 @@ class ExportRun {
       tell(`Batch ${batch.number}: ${content}${out === undefined ? '' : `, in ${out}`}`);
       if (batch.state === 'unwritten') tell('No new batch was made. Run the export again for other claims.');
     }
+    if (lateNotices.length > 0)
+      tell(`Warning: check ${someOf(lateNotices)} before paying, since ${whyLeftOut.lateNotice}.`);
     for (const [reason, claims] of groupBy(leftOut, (claim) => claim.reason)) {
       const numbers = someOf(claims.map(({ number }) => number));
       tell(

@@ -2,6 +2,7 @@ import { readArchive } from '../services/backup/archive';
 import { openBackup, restoreBackup } from '../services/backup/restore';
 import { readMigrations } from '../storage/migrate';
 import { openEngine } from '../storage/open';
+import { lostVoidsMessage } from './already-paid';
 import { tell, tellFailure } from './output';
 import type { Settings } from './settings';
 import { takeStore } from './store';
@@ -22,6 +23,7 @@ export async function restore(settings: Settings, file: string): Promise<void> {
     console.log(
       'Claims may have been paid since. Before the next export, run export claims --already-paid FILE... with the exports written since then, or export claims --none-paid.',
     );
+    console.log(lostVoidsMessage);
   } finally {
     await database.close();
   }

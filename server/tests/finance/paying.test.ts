@@ -53,6 +53,68 @@ describe('a batch', () => {
     expect(recordsOf(file.body).map(({ baseAmount }) => baseAmount)).toEqual(['45.50', '60.00']);
   });
 
+  test('of all is not made once it would differ from what was shown', async ({
+    company,
+    employee,
+    finance,
+  }) => {
+    await approvedClaim(company, employee, [{ amount: 0.1 }]);
+    const shown = async () => ({ expected: (await finance.get('/payables')).ready });
+    const before = await shown();
+    await approvedClaim(company, employee, [{ amount: 0.2 }]);
+    for (const body of [before, { expected: { count: 2, total: 0.31 } }])
+      expect(outcome(await finance.call('POST', '/batches', body))).toBe('409 alreadyProcessed');
+    expect(await finance.ok('POST', '/batches', await shown())).toMatchObject({
+      number: 1,
+      count: 2,
+      total: 0.3,
+    });
+  });
+
+  test('warns of a notice that came after it was made, until it is paid', async ({
+    server,
+    company,
+    employee,
+    newcomer,
+    finance,
+    finance2,
+  }) => {
+    const claims = [];
+    for (const applicant of [newcomer, employee, finance2])
+      claims.push(await approvedClaim(company, applicant));
+    expect((await finance.ok('POST', '/batches', {})).lateNotices).toEqual([]);
+    await company.control.setClock('2027-04-15T05:00:00Z');
+    for (const claim of claims) await readAs(server, receiptOf(claim), { invoiceKeys: ['same'] });
+
+    expect((await finance.get('/batches')).items[0].lateNotices).toEqual(numbersOf(claims.slice(1)));
+    expect((await finance2.get('/batches/1')).lateNotices).toEqual([claims[1].number]);
+    expect((await finance.ok('POST', '/batches/1/paid', { paidOn })).lateNotices).toEqual([]);
+  });
+
+  test.for([
+    ['a reduced line', 100, [100], [40], ['2.40']],
+    ['a line reduced to what its invoice says', 100, [200], [100], ['6.00']],
+    ['a part of an invoice', 100, [50], [], ['3.00']],
+    ['lines that share an invoice', 100, [60, 40], [30], ['1.80', '2.40']],
+    ['a line reduced to nothing', 100, [60, 40], [0], ['0.00', '2.40']],
+    ['an invoice with no total', null, [100], [50], ['3.00']],
+  ] as const)(
+    'exports the tax in what is paid, for %s',
+    async ([, total, amounts, [reducedTo], taxes], { server, company, employee, manager, finance }) => {
+      const receiptFileIds = [await employee.receipt()];
+      const claim = await employee.submitClaim(
+        amounts.map((amount) => ({ amount, receiptFileIds, category: 'entertainment' })),
+      );
+      await readAs(server, receiptOf(claim), { total, tax: 6 });
+      await company.approveFully(
+        reducedTo === undefined ? claim : await reduce(manager, claim, 0, reducedTo),
+      );
+      await finance.ok('POST', '/batches', {});
+      const file = await finance.get('/batches/1/file?format=csv');
+      expect(recordsOf(file).map(({ taxAmount }) => taxAmount)).toEqual(taxes);
+    },
+  );
+
   test('shares no claim with one that a colleague makes at once', async ({
     company,
     employee,

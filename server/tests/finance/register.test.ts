@@ -67,6 +67,8 @@ describe('finance reads', () => {
     ]);
     expect(await registerOf(finance2, 'flag=duplicateInvoice')).toEqual([]);
     expect((await finance2.get('/register')).items[0]).toMatchObject({ number: own.number, flags: [] });
+    const flagsInFile = async (reader) => recordsOf(await reader.get('/register/file?format=csv'))[0].flags;
+    expect([await flagsInFile(finance), await flagsInFile(finance2)]).toEqual(['duplicateInvoice', '']);
   });
 });
 

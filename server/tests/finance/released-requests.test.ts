@@ -44,11 +44,10 @@ test.for([2, 3])(
       }
 
       const total = sum(claims.map(({ approvedTotal }) => approvedTotal)).toNumber();
-      const batch = await createBatch(
-        backend,
-        finance,
-        claims.map(({ id }) => id),
-      );
+      const batch = await createBatch(backend, finance, {
+        claimIds: claims.map(({ id }) => id),
+        expected: { count: claims.length, total },
+      });
       const file = await buffer(
         await openBatchFile(backend, finance, { batch: batch.number, format: 'csv' }),
       );

@@ -30,6 +30,10 @@ describe('the app and export claims', { timeout: 180_000 }, () => {
       await site.file('1.csv', { batch: '1' }),
     );
     expect(await site.exported({ claims: [noticed.number] })).toEqual([noticed.number]);
+
+    await readAs({ backend: { ...site.backend, now: inAMinute } }, receiptOf(second), { total: 3 });
+    await site.export('2.csv', { batch: '2' });
+    expect(printed()).toContain(`check ${second.number} before paying`);
   });
 
   test('do not offer a paid batch again as one that was never written', async ({ site }) => {
@@ -40,7 +44,10 @@ describe('the app and export claims', { timeout: 180_000 }, () => {
     expect(await site.exported()).toEqual([next.number]);
   });
 
-  test('both hold claims after a restore, and a batch that was unpaid then warns', async ({ site }) => {
+  test('both hold claims after a restore, and a batch that was unpaid then warns', async ({
+    site,
+    printed,
+  }) => {
     const finance = await site.actor('0006');
     for (const amount of [1, 2]) {
       await site.claim([{ amount }]);
@@ -61,14 +68,20 @@ describe('the app and export claims', { timeout: 180_000 }, () => {
     });
     for (const attempt of [
       () => createBatch(backend, finance),
-      () => createBatch(backend, finance, [held.id]),
+      () => createBatch(backend, finance, { claimIds: [held.id] }),
       () =>
         voidClaim(backend, finance, { type: 'expense', id: held.id, version: held.version, comment: 'No' }),
     ])
       await expect(attempt()).rejects.toMatchObject(refusedAs('heldAfterRestore'));
 
+    const toMarkAgain = 'marked not to be paid after the backup';
+    expect(printed()).toContain(toMarkAgain);
     await restored.export(undefined, { alreadyPaid: [site.path('lost.csv')] });
+    expect(printed()).toContain(toMarkAgain);
+    const restoredFrom = async () => (await listPayables(backend, finance, undefined)).restoredFrom;
+    expect(await restoredFrom()).toBe(takenAt.toISOString());
     await createBatch(backend, finance);
+    expect(await restoredFrom()).toBeNull();
     expect((await listBatches(backend, finance, undefined)).items).toMatchObject([
       { total: 4, state: 'unpaid', mayBePaidSince: null },
       { total: 3, state: 'exported', hasFile: false },

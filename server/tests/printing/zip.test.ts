@@ -66,6 +66,31 @@ test('a batch’s zip has its workbook, each claim’s PDF and the receipts as t
     expect(outcome(await outsider.call('GET', zipPath))).toBe('404 notFound');
 });
 
+test('no file of a batch tells finance of a colleague’s claim on their own', async ({
+  company,
+  employee,
+  finance,
+  finance2,
+}) => {
+  const withSameReceipt = async (who) => [{ receiptFileIds: [await who.receipt('the same')] }];
+  const colleagues = await employee.submitClaim(await withSameReceipt(employee));
+  await approvedClaim(company, finance2, await withSameReceipt(finance2));
+  await finance.ok('POST', '/batches', {});
+
+  async function namesIt(reader) {
+    const [workbook, pdf] = Object.values(await unzip(await reader.get(zipPath)));
+    const contents = [
+      String(await reader.get('/batches/1/file?format=csv')),
+      await readWorkbook(await reader.get('/batches/1/file')),
+      await readWorkbook(workbook),
+      await pagesOf(pdf),
+    ];
+    return contents.map((content) => JSON.stringify(content).includes(colleagues.number));
+  }
+  expect(await namesIt(finance)).toEqual([true, true, true, true]);
+  expect(await namesIt(finance2)).toEqual([false, false, false, false]);
+});
+
 test('a download that is cancelled prints no more, and asking for its headers prints nothing', async ({
   server,
   company,

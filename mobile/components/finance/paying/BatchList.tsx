@@ -13,6 +13,7 @@ import { useBaseMoney } from '@/hooks/wording/useBaseMoney';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { batchLink } from '@/services/links';
 import { BatchPill } from './BatchSummary';
+import { someOf } from './claim-numbers';
 
 function BatchCard({ batch }: { batch: Batch }): ReactNode {
   const { t, formatMomentDay } = useI18n();
@@ -36,6 +37,11 @@ function BatchCard({ batch }: { batch: Batch }): ReactNode {
       {batch.mayBePaidSince && (
         <IconNote icon="alert-outline" color="warning">
           {t('finance.batch.mayBePaid')}
+        </IconNote>
+      )}
+      {batch.lateNotices.length > 0 && (
+        <IconNote icon="alert-outline" color="warning">
+          {t('finance.batch.lateNotices', { numbers: someOf(batch.lateNotices) })}
         </IconNote>
       )}
     </Card>

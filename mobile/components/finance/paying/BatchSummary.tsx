@@ -9,6 +9,7 @@ import { batchPath } from '@/hooks/finance/useFinance';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { DownloadButton } from '../DownloadButton';
 import { TotalCard } from '../TotalCard';
+import { someOf } from './claim-numbers';
 
 export function BatchPill({ batch: { state, paidOn } }: { batch: Batch }): ReactNode {
   const { t, formatDay } = useI18n();
@@ -23,7 +24,7 @@ export function BatchPill({ batch: { state, paidOn } }: { batch: Batch }): React
 /** `leftOut` names the claims that were passed over when it was made. */
 export function BatchSummary({ batch, leftOut }: { batch: Batch; leftOut?: string }): ReactNode {
   const { t, language, formatMoment } = useI18n();
-  const { number, count, total, madeAt, reference, mayBePaidSince } = batch;
+  const { number, count, total, madeAt, reference, mayBePaidSince, lateNotices } = batch;
   return (
     <>
       {mayBePaidSince && (
@@ -31,6 +32,13 @@ export function BatchSummary({ batch, leftOut }: { batch: Batch; leftOut?: strin
           tone="warning"
           title={t('finance.batch.mayBePaid')}
           message={t('finance.batch.mayBePaidHint', { when: formatMoment(mayBePaidSince) })}
+        />
+      )}
+      {lateNotices.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('finance.batch.lateNotices', { numbers: someOf(lateNotices) })}
+          message={t('finance.batch.lateNoticesHint')}
         />
       )}
       {leftOut ? (

@@ -9,6 +9,7 @@ import { useRouter } from '@/hooks/navigation/useRouter';
 import { isConflict } from '@/hooks/requests/useRequests';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { batchLink } from '@/services/links';
+import { someOf } from './claim-numbers';
 
 export interface BatchPlan extends Tally {
   /** Without them, all that are ready. */
@@ -17,12 +18,6 @@ export interface BatchPlan extends Tally {
   leftOut: number;
   /** The numbers of chosen claims that have a warning. */
   flagged: string[];
-}
-
-const mostNamed = 20;
-
-function someOf(numbers: readonly string[]): string {
-  return [...numbers.slice(0, mostNamed), ...(numbers.length > mostNamed ? ['…'] : [])].join(', ');
 }
 
 export function MakeBatchDialog({ plan, onClose }: { plan: BatchPlan; onClose(): void }): ReactNode {
@@ -34,7 +29,7 @@ export function MakeBatchDialog({ plan, onClose }: { plan: BatchPlan; onClose():
 
   function confirm(): void {
     mutate(
-      { claimIds: plan.claimIds },
+      { claimIds: plan.claimIds, expected: { count: plan.count, total: plan.total } },
       {
         onSuccess({ number, leftOut }) {
           onClose();

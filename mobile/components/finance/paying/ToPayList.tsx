@@ -55,6 +55,13 @@ export function ToPayList({ tabs }: { tabs: ReactNode }): ReactNode {
           message={t('finance.pay.heldHint', { when: formatMoment(waiting.hold.backupTakenAt) })}
         />
       ) : null}
+      {waiting.restoredFrom && !waiting.hold?.claims ? (
+        <Banner
+          tone="warning"
+          title={t('finance.pay.restored')}
+          message={t('finance.pay.restoredHint', { when: formatMoment(waiting.restoredFrom) })}
+        />
+      ) : null}
       <TotalCard
         title={t('finance.pay.waiting')}
         note={t('finance.count.expense', { count: waiting.count })}

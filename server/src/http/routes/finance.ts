@@ -107,7 +107,7 @@ export const financeRoutes: Routes = (app, { backend }, done) => {
         response: { 200: newBatchSchema },
       },
     },
-    ({ actor, body }) => createBatch(backend, actor, body?.claimIds),
+    ({ actor, body }) => createBatch(backend, actor, body ?? {}),
   );
 
   app.get('/batches/:number', { schema: { params, response: { 200: batchSchema } } }, (request) =>
@@ -118,8 +118,7 @@ export const financeRoutes: Routes = (app, { backend }, done) => {
     '/batches/:number/file',
     {
       schema: {
-        summary:
-          'The same file as `export claims --batch`, or a zip of it with its claims’ PDFs and receipts',
+        summary: 'The file of `export claims --batch`, or a zip of it with its claims’ PDFs and receipts',
         params,
         querystring: z.strictObject({ format: batchFormat, language: printedLanguage }),
         ...download,

@@ -17,6 +17,11 @@ export interface BatchFile {
   format: SpreadsheetFormat;
 }
 
+interface FileForReader extends BatchFile {
+  /** Of their own claims, they are told what any applicant is. The command has no reader. */
+  readerId?: string;
+}
+
 export interface BatchSummary {
   claims: number;
   lines: number;
@@ -63,7 +68,7 @@ class Tally {
 async function* readLines(
   backend: Backend,
   owner: Owner,
-  batch: number,
+  { batch, readerId }: FileForReader,
   tally: Tally,
 ): AsyncGenerator<ExportLine[]> {
   const pageAfter = (afterSerial: number): Promise<ExportedClaim[]> =>
@@ -77,7 +82,7 @@ async function* readLines(
     next.catch(() => undefined);
     // Lets that statement leave, so that the database works on it while this page is written.
     await pause();
-    const lines = claims.flatMap((claim) => linesOf(claim, batch, directory));
+    const lines = claims.flatMap((claim) => linesOf(claim, batch, directory, readerId));
     for (const line of lines) tally.add(line);
     yield lines;
     claims = await next;
@@ -116,11 +121,11 @@ function workbookOf(pages: AsyncIterable<ExportLine[]>): Readable {
 export function batchStream(
   backend: Backend,
   owner: Owner,
-  { batch, format }: BatchFile,
+  file: FileForReader,
   tally = new Tally(),
 ): Readable {
-  const pages = readLines(backend, owner, batch, tally);
-  return format === 'csv' ? csvStream(lineColumns, pages) : workbookOf(pages);
+  const pages = readLines(backend, owner, file, tally);
+  return file.format === 'csv' ? csvStream(lineColumns, pages) : workbookOf(pages);
 }
 
 /** Leaves `output` open. */

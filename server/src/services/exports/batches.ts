@@ -5,9 +5,11 @@ import {
   type ClaimPayment,
   assignWaiting,
   countWaiting,
+  isUnpaid,
   lockBatches,
   saveBatch,
   selectBatch,
+  selectBatchedWithLateNotice,
   selectClaimPayments,
   selectLastBatch,
   selectWaitingWithLateNotice,
@@ -36,6 +38,8 @@ export interface BatchRequest {
   claimIds?: readonly string[];
   /** Who chose them, if a colleague could do so instead. */
   chooserId?: string;
+  /** What its maker was shown. */
+  expected?: Pick<BatchRow, 'count' | 'total'>;
 }
 
 /** A waiting claim that joins a batch only when it is chosen, since its approvers lacked a warning. */
@@ -117,6 +121,18 @@ export async function claimsLeftOut(scope: Scope): Promise<LeftOut[]> {
   return [...once.values()];
 }
 
+/** The numbers of an unpaid batch's claims with a notice that no approver saw. */
+export async function lateNoticesIn(
+  scope: Scope,
+  batches: readonly BatchRow[],
+  readerId?: string,
+): Promise<(batch: BatchRow) => string[]> {
+  const unpaid = batches.filter(isUnpaid).map(({ number }) => number);
+  const claims = unpaid.length > 0 ? await selectBatchedWithLateNotice(scope, unpaid, readerId) : [];
+  return ({ number }) =>
+    claims.flatMap(({ batch, serial }) => (batch === number ? requestNumber('expense', serial) : []));
+}
+
 /** Choosing a claim that was left out decides on its warning, and nobody decides on their own request. */
 async function refuseIfLeftOut(scope: Scope, ownClaims: readonly ClaimPayment[]): Promise<void> {
   if (ownClaims.length === 0) return;
@@ -142,7 +158,7 @@ export async function holdOf(scope: Scope, restore: RestoreRow | undefined): Pro
 export function makeBatch(
   backend: Backend,
   owner: Owner,
-  { origin, claimIds, chooserId }: BatchRequest,
+  { origin, claimIds, chooserId, expected }: BatchRequest,
 ): Promise<BatchOutcome> {
   return writing(backend, owner, async (scope) => {
     await lockBatches(scope);
@@ -161,8 +177,11 @@ export function makeBatch(
       only: claimIds,
       except: claimIds ? [] : (await paidBeforeUnnoticed(scope)).map(({ id }) => id),
     });
+    const batch = taken > 0 ? await saveBatch(scope, { number, origin, madeAt: backend.now() }) : null;
+    if (batch && expected && (batch.count !== expected.count || batch.total !== expected.total))
+      throw new Refusal('alreadyProcessed', 'The waiting claims have changed. No batch was made.');
     return {
-      batch: taken > 0 ? await saveBatch(scope, { number, origin, madeAt: backend.now() }) : null,
+      batch,
       hold: await holdOf(scope, restore),
       leftOut: claimIds ? [] : await claimsLeftOut(scope),
     };

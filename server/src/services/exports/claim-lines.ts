@@ -75,7 +75,12 @@ function describeFinding({ kind, category, limit, value, from, to = from, attend
   return `${category} ${kind === 'day' ? 'on' : 'in'} ${from}: ${against}`;
 }
 
-export function linesOf(claim: ExportedClaim, batch: number, directory: Directory): ExportLine[] {
+export function linesOf(
+  claim: ExportedClaim,
+  batch: number,
+  directory: Directory,
+  readerId?: string,
+): ExportLine[] {
   const { baseCurrency, timeZone } = directory.organisation;
   const employee = directory.employee(claim.employeeId);
   const approvers = claim.approvals.map(([id]) => directory.employee(id).name).join('; ');
@@ -83,7 +88,10 @@ export function linesOf(claim: ExportedClaim, batch: number, directory: Director
   const approvedOn = approvedAt === undefined ? null : dayIn(timeZone, new Date(approvedAt * 1000));
   const claimNumber = requestNumber('expense', claim.serial);
   const { title, lines } = claim.fields;
-  const receiptColumns = receiptColumnsOf(lines, claim.notices, claim.receipts);
+  const notices = [...claim.notices, ...(claim.receipts?.notices ?? [])].filter(
+    ({ approversOnly }) => !approversOnly || claim.employeeId !== readerId,
+  );
+  const receiptColumns = receiptColumnsOf(claim, notices);
 
   return claim.charges.map(([baseAmount, department, costCentre, tripSerial], index) => {
     const line = lines[index];

@@ -11,7 +11,7 @@ import { selectOrganisations } from '../../storage/directory';
 import { type Backend, reading, writing } from '../backend';
 import { chooseOrganisation } from '../choose-organisation';
 import { Refusal } from '../refusal';
-import { type BatchOutcome, type Owner, findBatch, makeBatch } from './batches';
+import { type BatchOutcome, type Owner, findBatch, lateNoticesIn, makeBatch } from './batches';
 import { claimSerialOf } from './claim-numbers';
 
 /** As typed. */
@@ -26,6 +26,8 @@ export interface ExportPlan extends Omit<BatchOutcome, 'batch'> {
   /** `unwritten` is one that an earlier run made, and `chosen` one that was asked for by its number. */
   batch: (Pick<BatchRow, 'number' | 'stagedFile'> & { state: 'new' | 'unwritten' | 'chosen' }) | null;
   lastBatch: number;
+  /** The claims of an earlier, unpaid batch that got a notice which no approver saw. */
+  lateNotices: string[];
 }
 
 export interface WriteRecord {
@@ -69,11 +71,17 @@ export async function planExport(backend: Backend, owner: Owner, choice: ExportC
   if (earlier) {
     const { number, stagedFile } = earlier;
     const state = typed === undefined ? 'unwritten' : 'chosen';
-    return { batch: { number, stagedFile, state }, lastBatch, hold: null, leftOut: [] };
+    const lateNotices = (await reading(backend, owner, (scope) => lateNoticesIn(scope, [earlier])))(earlier);
+    return { batch: { number, stagedFile, state }, lastBatch, lateNotices, hold: null, leftOut: [] };
   }
   const claimIds = claims && (await reading(backend, owner, (scope) => claimIdsOf(scope, claims)));
   const { batch, ...rest } = await makeBatch(backend, owner, { origin: 'command', claimIds });
-  return { batch: batch && { number: batch.number, stagedFile: null, state: 'new' }, lastBatch, ...rest };
+  return {
+    batch: batch && { number: batch.number, stagedFile: null, state: 'new' },
+    lastBatch,
+    lateNotices: [],
+    ...rest,
+  };
 }
 
 export function recordWrite(

@@ -1,10 +1,15 @@
 /** What the export says of each line's receipts and notices. */
-import { groupBy } from '@expense-approval/core/collections';
+import { unique } from '@expense-approval/core/collections';
 import type { Notice } from '@expense-approval/core/contracts/assessment';
-import type { Line } from '@expense-approval/core/contracts/fields';
-import { Decimal, apportion, sum, zero } from '@expense-approval/core/money';
-import { type LineWithReceipts, withReceipts } from '@expense-approval/core/rules/receipts/receipts';
-import type { BatchedReading, BatchedReceipts } from '../../storage/schema/batches';
+import {
+  type LineWithReceipts,
+  type Receipt,
+  hasCertainTotal,
+  sharingGroups,
+  withReceipts,
+} from '@expense-approval/core/rules/receipts/receipts';
+import type { ExportedClaim } from '../../storage/exports/claims';
+import type { BatchedReading } from '../../storage/schema/batches';
 
 export interface ReceiptColumns {
   invoiceNumbers: string;
@@ -15,9 +20,10 @@ export interface ReceiptColumns {
 }
 
 type BatchedLine = LineWithReceipts<BatchedReading>;
+type PaidOf = (line: BatchedLine) => number;
 
 function listed(values: (string | null | undefined)[]): string {
-  return [...new Set(values)].filter(Boolean).join('; ');
+  return values.length < 2 ? (values[0] ?? '') : unique(values).filter(Boolean).join('; ');
 }
 
 function describeNotice({ kind, number, value, limit }: Notice): string {
@@ -26,45 +32,55 @@ function describeNotice({ kind, number, value, limit }: Notice): string {
   return [kind, number, against].filter(Boolean).join(' ');
 }
 
-function splitByAmount(tax: number, lines: readonly BatchedLine[]): number[] {
-  const whole = lines.length > 1 ? sum(lines.map(({ amount }) => amount ?? 0)) : zero;
-  if (whole.isZero()) return [tax];
-  const fxRate = new Decimal(tax).div(whole).toNumber();
-  return apportion(lines.map(({ amount }) => ({ amount, fxRate })));
+/** Whole cents add up as exactly as decimals, and many times quicker. */
+function centsOf(amounts: readonly (number | null)[]): number {
+  return amounts.reduce<number>((cents, amount) => cents + Math.round((amount ?? 0) * 100), 0);
 }
 
-/** Lines that share an invoice share its tax, so that the column holds it once. */
-function taxShares(lines: readonly BatchedLine[]): Map<BatchedLine, number[]> {
-  const shares = new Map(lines.map((line) => [line, [] as number[]]));
-  const uses = lines.flatMap((line) =>
-    line.receipts.flatMap((receipt) =>
-      receipt.reading?.currency === line.currency ? { line, receipt } : [],
-    ),
+/** In cents. Without certain totals, what was claimed stands in. */
+function receipted(lines: readonly BatchedLine[], receipts: readonly Receipt[]): number {
+  const totals = receipts.map(({ reading }) =>
+    hasCertainTotal(reading) && reading.currency === lines[0]?.currency ? reading.total : null,
   );
-  for (const [{ reading }, alike] of groupBy(uses, ({ receipt }) => receipt)) {
-    if (!reading || reading.tax === null) continue;
-    const sharing = alike.map(({ line }) => line);
-    const split = splitByAmount(reading.tax, sharing);
-    sharing.forEach((line, index) => shares.get(line)?.push(split[index] ?? 0));
+  return centsOf(totals.includes(null) ? lines.map(({ amount }) => amount) : totals);
+}
+
+/** The cents of tax in what each line is paid. Lines that share an invoice share its tax, so the column holds it once. */
+function taxShares(lines: readonly BatchedLine[], paidOf: PaidOf): Map<BatchedLine, number> {
+  const shares = new Map<BatchedLine, number>();
+  for (const group of sharingGroups(lines)) {
+    const receipts = unique(group.flatMap((line) => line.receipts));
+    for (const receipt of receipts) {
+      const { tax = null, currency } = receipt.reading ?? {};
+      if (tax === null) continue;
+      const alike = group.filter((line) => line.currency === currency);
+      const [paid, whole] = [centsOf(alike.map(paidOf)), receipted(alike, receipts)];
+      let taxLeft = Math.round(centsOf([tax]) * (paid < whole ? paid / whole : 1));
+      const sharing = alike.filter((line) => line.receipts.includes(receipt));
+      for (const [index, line] of sharing.entries()) {
+        const paidLeft = centsOf(sharing.slice(index).map(paidOf));
+        const share = paidLeft && Math.round(taxLeft * (centsOf([paidOf(line)]) / paidLeft));
+        shares.set(line, (shares.get(line) ?? 0) + share);
+        taxLeft -= share;
+      }
+    }
   }
   return shares;
 }
 
 /** A notice that names no lines is about all of them. */
 export function receiptColumnsOf(
-  claimLines: readonly Line[],
-  atSubmit: readonly Notice[],
-  batched: BatchedReceipts | null,
+  { fields, receipts, reductions }: ExportedClaim,
+  notices: readonly Notice[],
 ): ReceiptColumns[] {
-  const notices = [...atSubmit, ...(batched?.notices ?? [])];
-  const lines = withReceipts(claimLines, batched?.files ?? []);
-  const shares = taxShares(lines);
+  const lines = withReceipts(fields.lines, receipts?.files ?? []);
+  const shares = taxShares(lines, ({ id, amount }) => reductions?.[id]?.amount ?? amount ?? 0);
   return lines.map((line) => {
-    const taxes = shares.get(line) ?? [];
+    const cents = shares.get(line);
     return {
       invoiceNumbers: listed(line.receipts.map(({ reading }) => reading?.invoiceNumber)),
       sellers: listed(line.receipts.map(({ reading }) => reading?.seller)),
-      taxAmount: taxes.length > 1 ? sum(taxes).toNumber() : (taxes[0] ?? null),
+      taxAmount: cents === undefined ? null : cents / 100,
       notices: listed(
         notices.filter((notice) => notice.lines?.includes(line.id) ?? true).map(describeNotice),
       ),

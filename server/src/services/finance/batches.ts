@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import { dayIn } from '@expense-approval/core/calendar';
 import {
   type Batch,
+  type BatchOrder,
   type BatchPage,
   type NewBatch,
   type Payment,
@@ -11,19 +12,25 @@ import {
 import { limits } from '@expense-approval/core/limits';
 import * as z from 'zod';
 import type { Scope } from '../../storage/database';
-import { type BatchRow, lockBatches, selectBatch, trackedOrigins } from '../../storage/exports/batches';
+import {
+  type BatchRow,
+  isUnpaid,
+  lockBatches,
+  selectBatch,
+  trackedOrigins,
+} from '../../storage/exports/batches';
 import { type RestoreRow, selectRestore } from '../../storage/exports/restores';
 import { savePayment, selectBatches } from '../../storage/finance/payments';
 import { type Actor, type Backend, reading, writing } from '../backend';
 import { readCursor, writeCursor } from '../cursor';
 import { type BatchFile, batchStream } from '../exports/batch-file';
-import { findBatch, makeBatch } from '../exports/batches';
+import { findBatch, lateNoticesIn, makeBatch } from '../exports/batches';
 import { Refusal, invalid, notFound } from '../refusal';
 import { readingAsFinance, requireFinance } from './access';
 
-function batchOf(row: BatchRow, restore: RestoreRow | undefined): Batch {
+function batchOf(row: BatchRow, restore: RestoreRow | undefined, lateNotices: string[]): Batch {
   const { number, count, total, madeAt, origin, paidOn, reference } = row;
-  const state = paidOn ? 'paid' : trackedOrigins.includes(origin) ? 'unpaid' : 'exported';
+  const state = paidOn ? 'paid' : isUnpaid(row) ? 'unpaid' : 'exported';
   // Those made since the restore have higher numbers.
   const wasUnpaidInBackup = restore && state === 'unpaid' && number < restore.nextBatch;
   return {
@@ -36,7 +43,13 @@ function batchOf(row: BatchRow, restore: RestoreRow | undefined): Batch {
     reference,
     hasFile: origin !== 'recovered',
     mayBePaidSince: wasUnpaidInBackup ? restore.backupTakenAt.toISOString() : null,
+    lateNotices,
   };
+}
+
+async function viewOf(scope: Scope, reader: Actor, row: BatchRow): Promise<Batch> {
+  const lateNoticesOf = await lateNoticesIn(scope, [row], reader.id);
+  return batchOf(row, await selectRestore(scope), lateNoticesOf(row));
 }
 
 async function existingBatch(scope: Scope, number: number): Promise<BatchRow> {
@@ -50,7 +63,8 @@ export function listBatches(backend: Backend, actor: Actor, cursor: string | und
     const [before] = readCursor(z.tuple([batchNumberSchema]), cursor) ?? [];
     const rows = await selectBatches(scope, before, limits.pageSize + 1);
     const restore = await selectRestore(scope);
-    const items = rows.slice(0, limits.pageSize).map((row) => batchOf(row, restore));
+    const lateNoticesOf = await lateNoticesIn(scope, rows, actor.id);
+    const items = rows.slice(0, limits.pageSize).map((row) => batchOf(row, restore, lateNoticesOf(row)));
     const last = rows.length > items.length && items.at(-1);
     return { items, nextCursor: last ? writeCursor([last.number]) : null };
   });
@@ -58,16 +72,17 @@ export function listBatches(backend: Backend, actor: Actor, cursor: string | und
 
 export function readBatch(backend: Backend, actor: Actor, number: number): Promise<Batch> {
   return readingAsFinance(backend, actor, async (scope) =>
-    batchOf(await existingBatch(scope, number), await selectRestore(scope)),
+    viewOf(scope, actor, await existingBatch(scope, number)),
   );
 }
 
-export async function createBatch(backend: Backend, actor: Actor, claimIds?: string[]): Promise<NewBatch> {
+export async function createBatch(backend: Backend, actor: Actor, order: BatchOrder = {}): Promise<NewBatch> {
   const { finance } = (await requireFinance(backend, actor)).approverPool(actor.id).byRole;
   const chooserId = finance.length > 1 ? actor.id : undefined;
-  const { batch, hold, leftOut } = await makeBatch(backend, actor, { origin: 'app', claimIds, chooserId });
+  const { batch, hold, leftOut } = await makeBatch(backend, actor, { ...order, origin: 'app', chooserId });
   const numbers = leftOut.map(({ number }) => number);
-  if (batch) return { ...batchOf(batch, await reading(backend, actor, selectRestore)), leftOut: numbers };
+  if (batch)
+    return { ...(await reading(backend, actor, (scope) => viewOf(scope, actor, batch))), leftOut: numbers };
   if (hold?.claims)
     throw new Refusal(
       'heldAfterRestore',
@@ -79,7 +94,7 @@ export async function createBatch(backend: Backend, actor: Actor, claimIds?: str
 
 export async function openBatchFile(backend: Backend, actor: Actor, file: BatchFile): Promise<Readable> {
   await readingAsFinance(backend, actor, (scope) => findBatch(scope, file.batch));
-  return batchStream(backend, actor, file);
+  return batchStream(backend, actor, { ...file, readerId: actor.id });
 }
 
 /** Marks a batch paid, or corrects its day and reference. Sending the same again changes nothing. */
@@ -112,6 +127,6 @@ export async function markBatchPaid(
         actorId: actor.id,
         at,
       });
-    return batchOf(batch, await selectRestore(scope));
+    return viewOf(scope, actor, batch);
   });
 }

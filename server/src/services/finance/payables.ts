@@ -76,8 +76,9 @@ export function listPayables(
       obstacle: serial <= heldThrough ? 'held' : (reasons.get(id) ?? null),
     });
     const byEmployee = groupBy(claims, ({ employeeId }) => employeeId);
-    const all = (name: Exclude<keyof WaitingTotals, 'employeeId'>): number =>
+    const all = (name: Exclude<keyof WaitingTotals, 'employeeId' | 'firstSubmittedAt'>): number =>
       sum(totals.map((row) => new Decimal(row[name]))).toNumber();
+    const hasRestored = restore && totals.some((row) => row.firstSubmittedAt <= restore.backupTakenAt);
     const last = page.length < remaining.length && page.at(-1);
     return {
       items: page.flatMap(({ id, name }) => {
@@ -91,6 +92,7 @@ export function listPayables(
       total: all('total'),
       ready: { count: all('readyCount'), total: all('readyTotal') },
       hold: await holdOf(scope, restore),
+      restoredFrom: hasRestored ? restore.backupTakenAt.toISOString() : null,
       nextCursor: last ? writeCursor([last.id]) : null,
     };
   });

@@ -1,4 +1,4 @@
-import { type SQL, and, count, eq, gt, isNull, lte, max, not, sql } from 'drizzle-orm';
+import { type SQL, and, count, eq, gt, inArray, isNull, lte, max, not, sql } from 'drizzle-orm';
 import { approvedTotalOfRequest } from '../approving/reductions';
 import type { Scope } from '../database';
 import { type BatchOrigin, batches, payables } from '../schema/batches';
@@ -15,6 +15,10 @@ export const exportedAt = sql`(
 
 /** The batches that this store made itself. Of the others, nobody will say when they were paid. */
 export const trackedOrigins: readonly BatchOrigin[] = ['command', 'app'];
+
+export function isUnpaid({ origin, paidOn }: BatchRow): boolean {
+  return !paidOn && trackedOrigins.includes(origin);
+}
 
 export type RequestBatch = Pick<BatchRow, 'number' | 'origin' | 'paidOn'> & { madeAt: string };
 
@@ -99,7 +103,19 @@ export function selectWaitingWithLateNotice(scope: Scope): Promise<{ id: string;
   return scope.orm
     .select({ id: payables.claimId, serial: payables.serial })
     .from(payables)
-    .where(and(isWaiting(scope), hasLateNotice))
+    .where(and(isWaiting(scope), hasLateNotice()))
+    .orderBy(payables.serial);
+}
+
+export function selectBatchedWithLateNotice(
+  { orm, orgId }: Scope,
+  numbers: number[],
+  readerId?: string,
+): Promise<{ batch: number | null; serial: number }[]> {
+  return orm
+    .select({ batch: payables.batch, serial: payables.serial })
+    .from(payables)
+    .where(and(eq(payables.orgId, orgId), inArray(payables.batch, numbers), hasLateNotice(readerId)))
     .orderBy(payables.serial);
 }
 
@@ -115,6 +131,8 @@ export async function assignWaiting(
   batch: number,
   { afterSerial, only, except }: ClaimChoice,
 ): Promise<number> {
+  // PostgreSQL would spend longer compiling a large batch's statement than that saves.
+  await scope.orm.execute(sql`set local jit = off`);
   const { rowCount } = await scope.orm
     .update(payables)
     .set({ batch, receipts: receiptsAsBatched })
@@ -123,7 +141,7 @@ export async function assignWaiting(
         isWaiting(scope),
         gt(payables.serial, afterSerial),
         // Here, so that a notice which comes while the batch is being made still keeps its claim out.
-        only ? sql`${payables.claimId} = ${anyOf(only)}` : not(hasLateNotice),
+        only ? sql`${payables.claimId} = ${anyOf(only)}` : not(hasLateNotice()),
         sql`not ${payables.claimId} = ${anyOf(except)}`,
       ),
     );

@@ -17,6 +17,7 @@ export interface WaitingTotals {
   /** Of those that are past `afterSerial` and not among `except`. */
   readyCount: number;
   readyTotal: string;
+  firstSubmittedAt: Date;
 }
 
 export function selectWaitingTotals(
@@ -34,6 +35,7 @@ export function selectWaitingTotals(
       total: sql<string>`sum(${register.total})`,
       readyCount: countOf(isReady),
       readyTotal: sql<string>`coalesce(sum(${register.total}) filter (where ${isReady}), 0)`,
+      firstSubmittedAt: sql`min(${register.submittedAt})`.mapWith(register.submittedAt),
     })
     .from(payables)
     .innerJoin(register, eq(register.requestId, payables.claimId))

@@ -6,8 +6,8 @@ import { type SQL, type SQLWrapper, and, desc, eq, gte, lt, sql } from 'drizzle-
 import type { Scope } from '../database';
 import { revisionOf } from '../directory';
 import { anyOf } from '../exports/batches';
+import { noticesShownTo } from '../exports/late-notices';
 import { type HeaderRow, type Position, asSubmitted, headerColumns } from '../requests/lists';
-import { applyingNotices } from '../requests/receipt-notices';
 import { type StoredStep, openStepOfRequest } from '../requests/steps';
 import { payables } from '../schema/batches';
 import { register } from '../schema/register';
@@ -19,11 +19,6 @@ export interface RegisterCriteria extends Omit<RegisterFilter, 'from' | 'to' | '
   before?: Date;
   /** Each of core's `searchWords`, with the employees whose name has it. */
   words: { word: string; employeeIds: string[] }[];
-}
-
-/** Of their own claims, finance is told what any applicant is. For a `from` in a query on `requests`. */
-function noticesShownTo(readerId: string): SQL {
-  return sql`${applyingNotices} and (requests.employee_id <> ${readerId} or notice ->> 'approversOnly' is null)`;
 }
 
 function hasFlag(flag: RegisterFlag, readerId: string): SQL {

@@ -43,8 +43,8 @@ const totalColumns: Columns<EmployeeTotal> = {
   baseCurrency: lineColumns.baseCurrency,
 };
 
-/** A page is this small, so that an embedded server answers its users in between. */
-const claimsPerPage = 500;
+/** A page is this small, so that an embedded server answers its users in between, and the collector has little to copy. */
+const claimsPerPage = 200;
 
 /** Counts lines and adds them up. Whole cents are as exact as decimals, and many times quicker. */
 class Tally {

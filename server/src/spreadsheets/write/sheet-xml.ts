@@ -76,6 +76,11 @@ function escaped(text: string): string {
   );
 }
 
+/** One character for each byte of its UTF-8. A single wide one would double the work on its whole row. */
+function bytesOf(text: string): string {
+  return /[^\0-\x7F]/.test(text) ? Buffer.from(text).toString('latin1') : text;
+}
+
 const millisecondsPerDay = 86_400_000;
 /** The serial number that a spreadsheet gives 1 January 1970. */
 const epochSerial = 25_569;
@@ -87,7 +92,7 @@ function cellXml(kind: CellKind | 'header', value: string | number): string {
   if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
   if (kind === 'day') return `${start}><v>${Date.parse(value) / millisecondsPerDay + epochSerial}</v></c>`;
   // An inline string is never a formula, whatever it starts with.
-  return `${start} t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
+  return `${start} t="inlineStr"><is><t>${bytesOf(escaped(value))}</t></is></c>`;
 }
 
 function columnLetters(position: number): string {
@@ -124,7 +129,7 @@ export function sheetXml<Row extends Record<keyof Row, CellValue>>(columns: Colu
     const number = String(++rowCount);
     let xml = `<row r="${number}">`;
     for (const { key, write } of cells) xml += write(number, row[key]);
-    return Buffer.from(`${xml}</row>`);
+    return Buffer.from(`${xml}</row>`, 'latin1');
   };
   const widths = keys.map(
     (key, index) => `<col min="${index + 1}" max="${index + 1}" width="${columns[key][1]}" customWidth="1"/>`,

@@ -3,6 +3,7 @@ import { sum } from '@expense-approval/core/money';
 import { expect, test } from 'vitest';
 import { withBackend } from '../../../scripts/scratch-store';
 import { createBatch, openBatchFile } from '../../src/services/finance/batches';
+import { listPayables } from '../../src/services/finance/payables';
 import { listRegister } from '../../src/services/finance/register';
 import { printoutOf } from '../../src/services/printing/printout';
 import { printingFor } from '../../src/services/printing/request-pdf';
@@ -43,6 +44,8 @@ test.for([2, 3])(
         claims.push(claim);
       }
 
+      // To pay adds up lines and a batch whole claims. A cent between them would refuse every batch of all.
+      const { ready } = await listPayables(backend, finance, undefined);
       const total = sum(claims.map(({ approvedTotal }) => approvedTotal)).toNumber();
       const batch = await createBatch(backend, finance, {
         claimIds: claims.map(({ id }) => id),
@@ -56,6 +59,8 @@ test.for([2, 3])(
         sum(recordsOf(file).map(({ baseAmount }) => Number(baseAmount))).toNumber(),
         (await listRegister(backend, finance, { flag: 'reduced' })).total,
       ]).toEqual([total, total, total]);
+      const rest = ready.count > batch.count ? await createBatch(backend, finance) : { total: 0 };
+      expect(sum([total, rest.total]).toNumber()).toBe(ready.total);
     });
   },
 );

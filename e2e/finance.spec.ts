@@ -4,6 +4,7 @@ import { digitalInvoiceXml } from '../server/src/receipts/specimens/specimens';
 import { approvedClaim } from '../server/tests/finance/fixtures';
 import { dinner } from '../server/tests/receipts/fixtures';
 import { pathOf } from '../server/tests/support/client';
+import { unzip } from '../server/tests/support/unzip';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { attach, button, choose, field, finish, textsOf } from './support/forms';
 import { layouts } from './support/layouts';
@@ -13,11 +14,13 @@ const main = (page) => page.getByRole('main');
 const confirm = (page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
-async function downloadedRows(page, name: string) {
-  const download = page.waitForEvent('download');
+async function download(page, name: string) {
+  const started = page.waitForEvent('download');
   await button(page, name).click();
-  return (await readXlsx(await buffer(await (await download).createReadStream()))).sheets[0].rows;
+  return buffer(await (await started).createReadStream());
 }
+
+const rowsOf = async (workbook: Buffer) => (await readXlsx(workbook)).sheets[0].rows;
 
 test('a claim goes from its receipt to paid with no command line', async ({
   page,
@@ -29,9 +32,8 @@ test('a claim goes from its receipt to paid with no command line', async ({
   const employee = await company.as('employee');
   await signIn('employee');
   await button(page, receipts.en.add.title).click();
-  await attach(page, receipts.en.source.files, [
-    { buffer: digitalInvoiceXml({ ...dinner, total: 88 }), mimeType: 'text/xml' },
-  ]);
+  const invoice = digitalInvoiceXml({ ...dinner, total: 88 });
+  await attach(page, receipts.en.source.files, [{ buffer: invoice, mimeType: 'text/xml' }]);
   await expect(page.getByText(forms.en.progress.saved)).toBeVisible({ timeout: 60_000 });
   await company.control.readReceiptsOf(employee.id);
   await expect(page.getByText('CNY 88.00').last()).toBeVisible();
@@ -52,8 +54,17 @@ test('a claim goes from its receipt to paid with no command line', async ({
   await button(desk, 'Make a batch of all').click();
   await confirm(desk, 'Make batch');
   await expect(desk.getByRole('heading', { name: 'Batch 1' })).toBeVisible();
-  const [, line] = await downloadedRows(desk, 'Workbook');
+  const [, line] = await rowsOf(await download(desk, 'Workbook'));
   expect(line).toEqual(expect.arrayContaining([claim.number, 88, dinner.number]));
+  // The printer's first start can outlast the wait for a download on a busy machine.
+  await employee.get(`${pathOf(claim)}/pdf`);
+  const zipped = await unzip(await download(desk, 'Zip with receipts'));
+  const stem = `${claim.number}/${claim.number}`;
+  expect(Object.keys(zipped)).toEqual(['batch-1.xlsx', `${stem}.pdf`, `${stem}-receipt-1.xml`]);
+  const [workbook, pdf, receipt] = Object.values(zipped);
+  expect((await rowsOf(workbook))[1]).toEqual(line);
+  expect(pdf.toString('latin1')).toMatch(/^%PDF-[^]*%%EOF\n$/);
+  expect(receipt).toEqual(invoice);
   await button(desk, 'Mark as paid').click();
   await field(desk, 'Reference').fill('TT-4471');
   await confirm(desk, 'Mark as paid');
@@ -132,7 +143,7 @@ for (const [name, layout] of Object.entries(layouts)) {
       await choose(page, 'Payment', 'Still owed');
       await expect(page.getByText('1 claim', { exact: true })).toBeVisible();
       await expectAccessible(page);
-      expect((await downloadedRows(page, 'Download')).map(([number]) => number)).toEqual([
+      expect((await rowsOf(await download(page, 'Download'))).map(([number]) => number)).toEqual([
         'number',
         approved.number,
       ]);

@@ -1,9 +1,7 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { expect, onTestFinished, vi } from 'vitest';
-import yauzl from 'yauzl';
 import { digitalInvoiceXml } from '../../src/receipts/specimens/specimens';
 import { zipStream } from '../../src/services/printing/zip-stream';
 import { readWorkbook } from '../../src/spreadsheets/read/workbook';
@@ -13,20 +11,13 @@ import { dinner, ofdOf } from '../receipts/fixtures';
 import { outcome, test } from '../requests/fixtures';
 import { Company } from '../support/company';
 import { select } from '../support/store';
+import { unzip } from '../support/unzip';
 import { missingFrom, pagesOf, upload } from './fixtures';
 
 // Whichever test is first starts the printer and the viewer, which are compiled from source.
 vi.setConfig({ testTimeout: 180_000 });
 
 const zipPath = '/batches/1/file?format=zip';
-
-async function unzip(bytes: Buffer) {
-  const zip = await yauzl.fromBufferPromise(bytes);
-  const files: Record<string, Buffer> = {};
-  for await (const entry of zip.eachEntry())
-    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
-  return files;
-}
 
 test('a batch’s zip has its workbook, each claim’s PDF and the receipts as they were sent, under names of ours', async ({
   server,

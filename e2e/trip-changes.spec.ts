@@ -45,3 +45,15 @@ test('a trip is extended to a second stop from its claim, approved, and then can
   await button(page, `Open ${old.number}`).click();
   await expect(page.getByText('Replaced', { exact: true })).toBeVisible();
 });
+
+test('an extra night on an unlinked claim offers to change its trip', async ({ page, signIn, company }) => {
+  const employee = await company.as('employee');
+  const trip = await company.approvedTrip();
+  const night = { category: 'hotel', amount: 480, date: trip.endDate };
+  const claim = await employee.save('expense', await employee.claimFields([night]));
+
+  await signIn('employee', `/claims/form?id=${claim.id}`);
+  await expect(page.getByText(`An expense runs beyond the dates of ${trip.number}`)).toBeVisible();
+  await button(page, 'Change the trip').click();
+  await expect(field(page, 'Purpose')).toHaveValue(trip.purpose);
+});

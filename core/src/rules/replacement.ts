@@ -1,9 +1,12 @@
 /** Changing and cancelling an approved trip or leave. Neither is a move: its status stays approved. */
 import { type Day, shiftDay } from '../calendar';
-import type { Assessment, TripSpending } from '../contracts/assessment';
-import type { ClaimFields } from '../contracts/fields';
+import { unique } from '../collections';
+import type { Finding } from '../contracts/assessment';
+import type { ClaimFields, Line } from '../contracts/fields';
 import type { FieldError } from '../contracts/problem';
+import type { CountedTrip } from '../contracts/reference';
 import type { AnyRequest } from '../contracts/requests';
+import { approvedTrips, tripOfLine } from './expenses';
 
 interface Counted {
   id: string;
@@ -57,20 +60,34 @@ export function allowedAfterApproval(request: AnyRequest, today: Day): ('change'
   return cancelObstacle(request, today) ? ['change'] : ['change', 'cancel'];
 }
 
+/** A hotel's check-out, or else the line's own day. */
+function lastDayOf(date: Day, { category, nights }: Line): Day {
+  return category === 'hotel' ? shiftDay(date, nights ?? 1) : date;
+}
+
 /** The trips that a flagged category has a night or a day beyond, so that a change could bring it within. */
 export function tripsToExtend(
   { tripId, lines }: Pick<ClaimFields, 'tripId' | 'lines'>,
-  { findings, spending }: Pick<Assessment, 'findings' | 'spending'>,
-): TripSpending[] {
-  const flagged = lines.filter((line) => findings.some(({ category }) => category === line.category));
-  return spending.filter(
-    ({ startDate, endDate, cancelledAt }) =>
-      !cancelledAt &&
-      flagged.some(({ date, category, nights }) => {
-        // Entertainment is limited for each day, however long the trip.
-        if (!date || category === 'entertainment') return false;
-        if (date < startDate || date > endDate) return tripId !== null;
-        return category === 'hotel' && shiftDay(date, nights ?? 1) > endDate;
-      }),
-  );
+  findings: readonly Finding[],
+  trips: readonly CountedTrip[],
+): CountedTrip[] {
+  const approved = approvedTrips(trips);
+  const flaggedCategories = new Set(findings.map(({ category }) => category));
+  const flaggedIds = new Set(findings.flatMap((finding) => finding.lines));
+
+  function tripOutrunBy(line: Line): CountedTrip | undefined {
+    const { id, date, category } = line;
+    // Entertainment is limited for each day, however long the trip.
+    if (!date || !category || category === 'entertainment' || !flaggedCategories.has(category)) return;
+    const trip = tripOfLine(approved, tripId, line);
+    if (trip) return date < trip.startDate || lastDayOf(date, line) > trip.endDate ? trip : undefined;
+    if (tripId || category !== 'hotel' || !flaggedIds.has(id)) return;
+    // An extra night with a line of its own falls on no trip, so it goes by the one that it adjoins.
+    const checkOut = lastDayOf(date, line);
+    return approved.find(
+      ({ startDate, endDate, cancelledAt }) => !cancelledAt && date <= endDate && checkOut >= startDate,
+    );
+  }
+
+  return unique(lines.flatMap((line) => tripOutrunBy(line) ?? [])).filter(({ cancelledAt }) => !cancelledAt);
 }

@@ -17,12 +17,32 @@ import {
 
 test('“Change the trip” is for a flagged night or day beyond it, and for no other excess', () => {
   const offers = (lines, tripId = 'trip') =>
-    tripsToExtend({ tripId, lines }, review(lines, { tripId })).length;
+    tripsToExtend({ tripId, lines }, review(lines, { tripId }).findings, [trip()]).length;
   expect(offers([hotel(1450, march(1), 3)])).toBe(1);
   expect(offers([hotel(1450, march(1), 3)], null)).toBe(1);
   expect(offers([meal(300, march(3)), meal(60, march(4))])).toBe(1);
   expect(offers([hotel(1450, march(1), 2)])).toBe(0);
   expect(offers([meal(60, march(4))])).toBe(0);
+});
+
+test('an unlinked claim’s flagged stay is offered the trip that it adjoins', () => {
+  const offered = (lines, trips = [trip()]) => {
+    const { findings } = review(lines, { tripId: null, trips });
+    expect(findings).not.toEqual([]);
+    return tripsToExtend({ tripId: null, lines }, findings, trips).map(({ id }) => id);
+  };
+  const extraNight = hotel(480, march(3));
+  expect(offered([extraNight])).toEqual(['trip']);
+  expect(offered([hotel(960, march(1), 2), extraNight, hotel(480, march(4))])).toEqual(['trip']);
+  expect(offered([hotel(480, '2027-02-28')])).toEqual(['trip']);
+
+  expect(offered([hotel(480, march(4))])).toEqual([]);
+  expect(offered([meal(300, march(4))])).toEqual([]);
+  expect(offered([hotel(300, march(3)), hotel(480, march(20))])).toEqual([]);
+  expect(offered([extraNight], [trip({ status: 'pending' })])).toEqual([]);
+  expect(offered([extraNight], [trip({ cancelledAt: '2027-02-20T00:00:00Z' })])).toEqual([]);
+  const next = trip({ id: 'next', number: 'TR-2', startDate: march(3), endDate: march(5) });
+  expect(offered([hotel(960, march(1), 2), hotel(600, march(3))], [trip(), next])).toEqual([]);
 });
 
 const dinner = (amount, day) =>
@@ -39,7 +59,7 @@ test('a dear dinner after the trip is flagged, but a longer trip would not help 
   const lines = [dinner(900, 4)];
   const reviewed = review(lines, { standards: [hosting] });
   expect(reviewed.flagged).toEqual([true]);
-  expect(tripsToExtend({ tripId: 'trip', lines }, reviewed)).toEqual([]);
+  expect(tripsToExtend({ tripId: 'trip', lines }, reviewed.findings, [trip()])).toEqual([]);
 });
 
 test.each([

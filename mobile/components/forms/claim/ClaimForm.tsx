@@ -88,7 +88,7 @@ export function ClaimForm({
               />
             </FieldAnchor>
             {linesError && <Banner tone="error" message={describeFault(linesError)} />}
-            <ClaimOutcome form={form} openId={openId} />
+            <ClaimOutcome form={form} openId={openId} trips={spending.trips} />
             <CostCentreField
               costCentres={reference.costCentres}
               value={form.values.costCentre ?? null}

@@ -5,6 +5,7 @@ import {
   isReceiptNotice,
 } from '@expense-approval/core/contracts/assessment';
 import type { Line } from '@expense-approval/core/contracts/fields';
+import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import type { Claim } from '@expense-approval/core/contracts/requests';
 import { receiptNotices } from '@expense-approval/core/rules/receipts/receipt-notices';
 import { dequal } from 'dequal/lite';
@@ -82,14 +83,14 @@ function useOverReceipt(
   );
 }
 
-/** Below the lines, so that nothing above the field being typed in changes its height. */
-export function ClaimOutcome({
-  form,
-  openId,
-}: {
+interface Props {
   form: RequestForm<'expense'>;
   openId: string | null;
-}): ReactNode {
+  trips: readonly CountedTrip[];
+}
+
+/** Below the lines, so that nothing above the field being typed in changes its height. */
+export function ClaimOutcome({ form, openId, trips }: Props): ReactNode {
   // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
   const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
   const lines = form.values.lines.map(({ id }) => ({ id }));
@@ -107,7 +108,7 @@ export function ClaimOutcome({
         lines={lines}
       />
       {!form.assessment.findings.some((finding) => finding.lines.includes(openId ?? '')) && (
-        <ChangeTripOffer claim={form.fields} assessment={form.assessment} />
+        <ChangeTripOffer claim={form.fields} findings={form.assessment.findings} trips={trips} />
       )}
       <Notices
         notices={[...notices, ...overReceipt, ...serverNotices]}

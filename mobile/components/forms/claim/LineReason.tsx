@@ -35,7 +35,7 @@ function ShareReason({ form, line: { overReason } }: LineProps): ReactNode {
 /** A flagged line's findings with its reason. A reason that is itself at fault stays in view to be mended. */
 export function LineReason(props: LineProps & { trip: CountedTrip | null }): ReactNode {
   const { t } = useI18n();
-  const { form, line, index, trip } = props;
+  const { form, line, index, trip, spending } = props;
   const { handle, errorAt } = form;
   const { id, category, overReason } = line;
   const name = `lines.${index}.overReason`;
@@ -65,7 +65,9 @@ export function LineReason(props: LineProps & { trip: CountedTrip | null }): Rea
           />
         )}
         {isReason(overReason) && <ShareReason {...props} />}
-        {findings.length > 0 && <ChangeTripOffer claim={form.fields} assessment={form.assessment} />}
+        {findings.length > 0 && (
+          <ChangeTripOffer claim={form.fields} findings={form.assessment.findings} trips={spending.trips} />
+        )}
       </OverStandardPanel>
     </FieldAnchor>
   );

@@ -1,9 +1,10 @@
-import type { AnyRequest } from '@expense-approval/core/contracts/requests';
+import type { AnyRequest, Claim } from '@expense-approval/core/contracts/requests';
 import { takesComments } from '@expense-approval/core/rules/approval/comments';
 import { isEditable } from '@expense-approval/core/rules/approval/status';
 import { memo, useState, type ReactNode } from 'react';
 import { ReductionBanner } from '@/components/approvals/reductions/ReductionBanner';
 import { Button } from '@/components/kit/buttons/Button';
+import { useSpending } from '@/hooks/reference/useSpending';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useEmployee } from '@/hooks/account/useMe';
 import { ChangeTripOffer } from '../ChangeTripOffer';
@@ -26,6 +27,11 @@ import { Spending } from './Spending';
 import { Summary } from './Summary';
 import { EarlierVersion, LaterVersion } from './Versions';
 
+function OwnTripOffer({ claim }: { claim: Claim }): ReactNode {
+  const trips = useSpending().data?.trips ?? [];
+  return <ChangeTripOffer claim={claim} findings={claim.findings} trips={trips} />;
+}
+
 /** A whole request, the same for its applicant and its approvers, with what bears on a decision first. */
 export const RequestBody = memo(function RequestBody({ request }: { request: AnyRequest }): ReactNode {
   const { t } = useI18n();
@@ -41,9 +47,10 @@ export const RequestBody = memo(function RequestBody({ request }: { request: Any
       {claim && <ReductionBanner claim={claim} />}
       <EarlierVersion request={request} />
       <Findings request={request} />
-      {claim && isOwn && (isEditable(claim.status) || claim.status === 'pending') && (
-        <ChangeTripOffer claim={claim} assessment={claim} />
-      )}
+      {claim &&
+        isOwn &&
+        claim.findings.length > 0 &&
+        (isEditable(claim.status) || claim.status === 'pending') && <OwnTripOffer claim={claim} />}
       <NoticeList notices={request.notices} noStandard={request.noStandard} lines={claim?.lines} />
       <Changes request={request} />
       {request.type === 'trip' && <Itinerary trip={request} />}

@@ -142,7 +142,10 @@ export function checkExpenses(
     for (const [trip, group] of groupBy(ofCategory, (expense) => expense.trip)) {
       const own = group.filter((expense) => expense.lineId !== null);
       if (own.length === 0) continue;
-      const standardOn: StandardOn = (day) => lineStandard(policy, category, trip, claimCityId, day);
+      const usual = lineStandard(policy, category, trip, claimCityId, null);
+      // Only a further stop makes one day's standard differ from another's.
+      const standardOn: StandardOn = (day) =>
+        trip?.stops?.length ? lineStandard(policy, category, trip, claimCityId, day) : usual;
       const standards = own.map(({ date }) => standardOn(date));
       if (standards.includes(undefined)) noStandard.add(category);
       const standard = standards.find(Boolean);

@@ -16,6 +16,7 @@ import {
   countedExpenses,
   currentTrip,
   expensesOf,
+  relatedExpenses,
   tripSpending,
 } from './expenses';
 import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
@@ -27,6 +28,8 @@ export interface ClaimContext {
   reference: Policy & RatePolicy & Pick<Reference, 'costCentres' | 'chains'>;
   spending: Spending;
   today: Day;
+  /** The `countedExpenses` of that spending, from a form that reviews at each keystroke. */
+  counted?: readonly Expense[];
 }
 
 /** Fills in what goes without saying: the base currency, the company's rate, and a hotel's one night. */
@@ -48,10 +51,12 @@ export function flaggedLineIds(findings: readonly Finding[]): Set<string> {
   return new Set(findings.flatMap((finding) => finding.lines));
 }
 
+const neededFields: (keyof Line)[] = ['date', 'category', 'amount', 'currency'];
+const neededWithRate: (keyof Line)[] = [...neededFields, 'fxRate'];
+
 function lineErrors(line: Line, index: number, flagged: boolean): FieldError[] {
   const prefix = `lines.${index}.`;
-  const errors = missingFields(line, ['date', 'category', 'amount', 'currency'], prefix);
-  if (!line.chargedAmount) errors.push(...missingFields(line, ['fxRate'], prefix));
+  const errors = missingFields(line, line.chargedAmount ? neededFields : neededWithRate, prefix);
   if (line.receiptFileIds.length === 0)
     errors.push({ path: `${prefix}receiptFileIds`, code: 'receiptRequired' });
   return flagged ? [...errors, ...reasonErrors(`${prefix}overReason`, line.overReason)] : errors;
@@ -64,12 +69,13 @@ function totalErrors(total: number): FieldError[] {
 /** Expects lines that went through `completeLine`. */
 export function reviewClaim(
   claim: ClaimFields,
-  { requestId, reference, spending, today }: ClaimContext,
+  { requestId, reference, spending, today, counted = countedExpenses(spending, requestId) }: ClaimContext,
 ): Review {
   const approved = approvedTrips(spending.trips);
   const linked = currentTrip(approved, claim.tripId);
   const own = expensesOf(claim, approved, null);
-  const expenses = [...own, ...countedExpenses(spending, requestId)];
+  const trips = unique([linked, ...own.map((expense) => expense.trip)]).flatMap((trip) => trip ?? []);
+  const expenses = [...own, ...relatedExpenses(own, trips, counted)];
   // On a cancelled trip it is a fee like any other.
   const isHosting = ({ category, trip }: Expense): boolean =>
     category === 'entertainment' && !trip?.cancelledAt;
@@ -81,7 +87,6 @@ export function reviewClaim(
   );
   findings.push(...hosting.findings);
   if (hosting.lacksStandard) noStandard.push('entertainment');
-  const trips = unique([linked, ...own.map((expense) => expense.trip)]).flatMap((trip) => trip ?? []);
   const bars = trips.map((trip) => tripSpending(reference, trip, expenses));
   const notices = claimNotices(expenses, bars, spending.trips, today, reference.baseCurrency);
   const total = claimTotal(claim.lines);

@@ -1,5 +1,5 @@
 /** Puts the lines of one employee's claims on their trips, so that totals ignore how lines were filed. */
-import { type Day, consecutiveDays, nightsBetween, shiftDay } from '../calendar';
+import { type Day, consecutiveDays, monthOf, nightsBetween, shiftDay } from '../calendar';
 import { groupBy } from '../collections';
 import type { TripSpending } from '../contracts/assessment';
 import type { Line } from '../contracts/fields';
@@ -89,6 +89,22 @@ export function countedExpenses(spending: Spending, exceptClaimId?: string): Exp
   const approved = approvedTrips(spending.trips);
   return spending.claims.flatMap((claim) =>
     claim.id === exceptClaimId ? [] : expensesOf(claim, approved, claim),
+  );
+}
+
+/** Leaves out of `counted` what is too far off to share a night, a month or a trip with the claim. */
+export function relatedExpenses(
+  own: readonly Expense[],
+  trips: readonly CountedTrip[],
+  counted: readonly Expense[],
+): Expense[] {
+  const dates = own.map(({ date }) => date).sort();
+  const longest = [...own, ...counted].reduce((most, { dayCount }) => Math.max(most, dayCount), 0);
+  const [first, last] = [dates[0], dates.at(-1)];
+  const from = first && `${monthOf(shiftDay(first, -longest))}-01`;
+  const to = last && `${monthOf(shiftDay(last, longest))}-31`;
+  return counted.filter(
+    ({ trip, date }) => (from && to && from <= date && date <= to) || (trip && trips.includes(trip)),
   );
 }
 

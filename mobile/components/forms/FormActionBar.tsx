@@ -1,5 +1,5 @@
 import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
-import { type ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/kit/feedback/Banner';
 import { Button } from '@/components/kit/buttons/Button';
@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/components/kit/feedback/ErrorBanner';
 import { Text } from '@/components/kit/text/Text';
 import { sizes, space, textGrowth } from '@/constants/theme';
 import { useKeyboardShown } from '@/hooks/device/useKeyboardShown';
+import type { FormActions } from '@/hooks/forms/useFormActions';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { useOnline } from '@/hooks/device/useOnline';
@@ -41,6 +42,39 @@ function ProblemBanner<Type extends RequestType>({ form }: { form: RequestForm<T
   return <ErrorBanner error={failure} />;
 }
 
+function Buttons({
+  running,
+  isUnavailable,
+  lacksReasons,
+  save,
+  submit,
+}: Pick<FormActions, 'running' | 'save' | 'submit'> & {
+  isUnavailable: boolean;
+  lacksReasons: boolean;
+}): ReactNode {
+  const { t } = useI18n();
+  const online = useOnline();
+  // On a small phone the keyboard and the buttons together would leave no room for the field.
+  if (useKeyboardShown()) return null;
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('forms.saveDraft')}
+        busy={running === 'save'}
+        disabled={isUnavailable || running === 'submit'}
+        onPress={save}
+      />
+      <Button
+        label={t('vocabulary.action.submit')}
+        busy={running === 'submit'}
+        disabled={!online || isUnavailable || running === 'save' || lacksReasons}
+        onPress={submit}
+      />
+    </ButtonRow>
+  );
+}
+
 export function FormActionBar<Type extends RequestType>({
   form,
   summary,
@@ -48,42 +82,26 @@ export function FormActionBar<Type extends RequestType>({
   form: RequestForm<Type>;
   summary: string | undefined;
 }): ReactNode {
-  const { t } = useI18n();
-  const online = useOnline();
-  // On a small phone the keyboard and the buttons together would leave no room for the field.
-  const isTyping = useKeyboardShown();
-  const { running, save, submit } = form;
-  const isUnavailable = form.ending !== null || Object.keys(form.pendingFiles).length > 0;
-  const lacksReasons = form.missingReasons.length > 0;
-
+  // The warning by the field is drawn first, and the bar repeats it a moment later.
+  const reasonsMissing = useDeferredValue(form.missingReasons.length);
   return (
     <>
       <ProblemBanner form={form} />
       <View style={styles.status}>
-        <SaveStatus form={form} />
+        <SaveStatus form={form} reasonsMissing={reasonsMissing} />
         {summary ? (
           <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
             {summary}
           </Text>
         ) : null}
       </View>
-      {!isTyping && (
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('forms.saveDraft')}
-            busy={running === 'save'}
-            disabled={isUnavailable || running === 'submit'}
-            onPress={save}
-          />
-          <Button
-            label={t('vocabulary.action.submit')}
-            busy={running === 'submit'}
-            disabled={!online || isUnavailable || running === 'save' || lacksReasons}
-            onPress={submit}
-          />
-        </ButtonRow>
-      )}
+      <Buttons
+        running={form.running}
+        isUnavailable={form.ending !== null || Object.keys(form.pendingFiles).length > 0}
+        lacksReasons={reasonsMissing > 0}
+        save={form.save}
+        submit={form.submit}
+      />
     </>
   );
 }

@@ -18,9 +18,24 @@ function Part({ name }: { name: 'header' | 'footer' }): ReactNode {
   return use(PartsContext)[name];
 }
 
-function Row({ index }: { index: number }): ReactNode {
+function RowContent({ index }: { index: number }): ReactNode {
   return use(PartsContext).renderRow?.(index);
 }
+
+interface RowProps {
+  index: number;
+  part: string;
+  onMeasure(part: string, event: LayoutChangeEvent): void;
+}
+
+// The list asks for every cell again whenever a row's height changes, as it does with a warning.
+const Row = memo(function Row({ index, part, onMeasure }: RowProps): ReactNode {
+  return (
+    <View onLayout={(event) => onMeasure(part, event)}>
+      <RowContent index={index} />
+    </View>
+  );
+});
 
 /** More than a screenful, and all of most claims. */
 const firstRows = 15;
@@ -58,11 +73,7 @@ export const FormListView = memo(
       <FlatList
         ref={listRef}
         data={ids}
-        renderItem={({ item, index }) => (
-          <View onLayout={(event) => measure(partOf(item), event)}>
-            <Row index={index} />
-          </View>
-        )}
+        renderItem={({ item, index }) => <Row index={index} part={partOf(item)} onMeasure={measure} />}
         keyExtractor={keyOf}
         getItemLayout={layoutOf}
         initialNumToRender={firstRows}

@@ -82,7 +82,13 @@ function ProgressNote({ icon, label }: { icon: IconName; label: string }): React
 }
 
 /** How far the draft has got, or else what keeps it from being saved or submitted. */
-export function SaveStatus<Type extends RequestType>({ form }: { form: RequestForm<Type> }): ReactNode {
+export function SaveStatus<Type extends RequestType>({
+  form,
+  reasonsMissing,
+}: {
+  form: RequestForm<Type>;
+  reasonsMissing: number;
+}): ReactNode {
   const { t } = useI18n();
   const online = useOnline();
   const { draft, upload, faults, shownErrors, missingReasons, reveal } = form;
@@ -91,10 +97,10 @@ export function SaveStatus<Type extends RequestType>({ form }: { form: RequestFo
 
   if (fault && progress !== 'deleted')
     return <Blocker label={describeCorrection(fault, t)} onPress={() => reveal([fault])} />;
-  if (missingReasons.length > 0 && progress !== 'uploading' && progress !== 'deleted') {
+  if (reasonsMissing > 0 && progress !== 'uploading' && progress !== 'deleted') {
     return (
       <Blocker
-        label={t('forms.reasonsMissing', { count: missingReasons.length })}
+        label={t('forms.reasonsMissing', { count: reasonsMissing })}
         onPress={() => reveal(missingReasons)}
       />
     );

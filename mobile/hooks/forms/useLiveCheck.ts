@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { type Draft, hasUnsentEdits } from '@/services/drafts/draft';
 import { type ParsedValues, parseValues } from '@/services/drafts/values/parse-values';
 import { type ServerErrors, applyServerErrors } from '@/services/drafts/server-errors';
+import type { ValuesOf } from '@/services/drafts/values/values';
 import { refreshRules } from '@/services/queries';
 import { requestQuery } from '@/services/request-cache';
 
@@ -16,10 +17,21 @@ import { requestQuery } from '@/services/request-cache';
 export type Reviewer<Type extends RequestType> = (fields: FieldsOf[Type], requestId: string) => Review;
 
 interface LiveCheck<Type extends RequestType> extends Review, ParsedValues<FieldsOf[Type]> {
-  /** Not by what only the server refused, which may have been put right there. */
-  isBlocked: boolean;
+  /** A draft's errors, unless all are what only the server refused, which may have been put right there. */
+  blockersOf(draft: Draft<Type>): FieldError[];
   /** Shows why the server refused to submit that draft, with its findings. */
   showServerErrors(refused: Draft<Type>, errors: FieldError[]): Promise<void>;
+}
+
+function check<Type extends RequestType>(
+  type: Type,
+  id: string,
+  values: ValuesOf[Type],
+  review: Reviewer<Type>,
+  serverErrors: ServerErrors | null,
+): Review & ParsedValues<FieldsOf[Type]> {
+  const parsed = parseValues(type, values);
+  return { ...parsed, ...applyServerErrors(parsed, review(parsed.fields, id), serverErrors) };
 }
 
 /** The rules, run on the device. Whenever the server judges otherwise, the standards and spending are fetched anew. */
@@ -31,10 +43,9 @@ export function useLiveCheck<Type extends RequestType>(
   const client = useQueryClient();
   const { id, type, values, version } = draft;
   const [serverErrors, setServerErrors] = useState<ServerErrors | null>(null);
-  const parsed = parseValues(type, values);
-  const { assessment, errors } = applyServerErrors(parsed, review(parsed.fields, id), serverErrors);
+  const { fields, faults, assessment, errors } = check(type, id, values, review, serverErrors);
 
-  const isSynced = saved?.version === version && !hasUnsentEdits(draft) && parsed.faults.length === 0;
+  const isSynced = saved?.version === version && !hasUnsentEdits(draft) && faults.length === 0;
   const isOutdated = isSynced && !dequal(saved.findings, assessment.findings);
   useEffect(() => {
     if (isOutdated) void refreshRules(client);
@@ -54,6 +65,10 @@ export function useLiveCheck<Type extends RequestType>(
     });
   }
 
-  const isBlocked = errors.some((error) => !serverErrors?.errors.includes(error));
-  return { ...parsed, assessment, errors, isBlocked, showServerErrors };
+  function blockersOf(latest: Draft<Type>): FieldError[] {
+    const found = check(latest.type, latest.id, latest.values, review, serverErrors).errors;
+    return found.some((error) => !serverErrors?.errors.includes(error)) ? found : [];
+  }
+
+  return { fields, faults, assessment, errors, blockersOf, showServerErrors };
 }

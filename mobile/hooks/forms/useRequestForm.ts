@@ -75,7 +75,7 @@ export function useRequestForm<Type extends RequestType>(
   }, [navigation, storedId]);
 
   const saved = useSavedRequest(handle, state);
-  const { fields, faults, assessment, errors, isBlocked, showServerErrors } = useLiveCheck(
+  const { fields, faults, assessment, errors, blockersOf, showServerErrors } = useLiveCheck(
     draft,
     saved,
     review,
@@ -94,11 +94,11 @@ export function useRequestForm<Type extends RequestType>(
     return error && describeFault(error);
   }
 
-  const blockers = isBlocked ? errors : null;
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setShowsOmissions(true);
-    if (blockers) reveal(blockers);
+    const blockers = blockersOf(handle.draft);
+    if (blockers.length > 0) reveal(blockers);
     else await send();
   }
 

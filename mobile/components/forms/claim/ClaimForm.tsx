@@ -2,12 +2,13 @@ import type { ClaimFields } from '@expense-approval/core/contracts/fields';
 import type { Spending } from '@expense-approval/core/contracts/reference';
 import { limits } from '@expense-approval/core/limits';
 import { completeLine, reviewClaim } from '@expense-approval/core/rules/claim';
-import { approvedTrips } from '@expense-approval/core/rules/expenses';
+import { approvedTrips, countedExpenses } from '@expense-approval/core/rules/expenses';
 import type { Review } from '@expense-approval/core/rules/review';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { Banner } from '@/components/kit/feedback/Banner';
 import { Button } from '@/components/kit/buttons/Button';
+import { useDraftState } from '@/hooks/forms/useDraftState';
 import { useOpenLine } from '@/hooks/forms/useOpenLine';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
 import { useAddReceipts } from '@/hooks/receipts/useAddReceipts';
@@ -35,23 +36,25 @@ export function ClaimForm({
   const { t, formatMoney, describeFault } = useI18n();
   const reference = useEarlierRates(synced, handle);
   const { baseCurrency } = reference;
+  const draftId = useDraftState(handle, ({ draft }) => draft.id);
+  const counted = useMemo(() => countedExpenses(spending, draftId), [spending, draftId]);
   const review = (claim: ClaimFields, requestId: string): Review =>
     reviewClaim(
       { ...claim, lines: claim.lines.map((line) => completeLine(line, reference)) },
-      { requestId, reference, spending, today: todayFor(reference) },
+      { requestId, reference, spending, counted, today: todayFor(reference) },
     );
   const form = useRequestForm(handle, review);
   const [openId, open] = useOpenLine(form);
   const adding = useAddReceipts(handle, baseCurrency, openId, () => open(null));
   const { set, errorAt } = form;
-  const { lines } = form.values;
+  const { title, tripId, cityId, lines } = form.values;
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
   const isFull = lines.length >= limits.linesPerClaim;
   const summaryOf = summariseLines(form, reference);
 
   function addLine(): void {
-    const { tripId, lines: latest } = handle.draft.values;
-    const trip = approvedTrips(spending.trips).find(({ id }) => id === tripId);
+    const { tripId: linkedId, lines: latest } = handle.draft.values;
+    const trip = approvedTrips(spending.trips).find(({ id }) => id === linkedId);
     const line = blankLine(latest.at(-1)?.date ?? likelyDate(trip, deviceToday()), baseCurrency);
     editDraft(handle, (claim) => addLines(claim, [line]));
     open(line.id);
@@ -61,7 +64,7 @@ export function ClaimForm({
     const line = lines[index];
     if (!line) return null;
     return line.id === openId ? (
-      <LineEditor {...{ form, line, index, reference, spending }} canCopy={!isFull} onOpen={open} />
+      <LineEditor {...{ form, line, index, reference, spending, counted }} canCopy={!isFull} onOpen={open} />
     ) : (
       <FoldedLine line={summaryOf(line, index)} handle={handle} onOpen={open} />
     );
@@ -98,7 +101,12 @@ export function ClaimForm({
           </>
         }
       >
-        <ClaimHeading form={form} reference={reference} spending={spending} />
+        <ClaimHeading
+          {...{ handle, title, tripId, cityId, reference, spending }}
+          titleError={errorAt('title')}
+          tripError={errorAt('tripId')}
+          cityError={errorAt('cityId')}
+        />
         <LinesHeading form={form} reference={reference} adding={adding} isLineOpen={openId !== null} />
       </RequestFormFrame>
     </DraftReceipts>

@@ -4,27 +4,38 @@ import type { ReactNode } from 'react';
 import { SearchSelectField } from '@/components/fields/SearchSelectField';
 import { TextField } from '@/components/fields/TextField';
 import { useCityOptions } from '@/hooks/forms/useCityOptions';
-import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { useTripName } from '@/hooks/forms/useTripName';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
+import type { DraftHandle } from '@/services/drafts/handle';
 import { editHeading, fillLine } from '@/services/drafts/values/claim-edits';
 import { deviceToday, likelyDate } from '@/services/drafts/values/starting-values';
+import type { ClaimValues } from '@/services/drafts/values/values';
 import { FieldRow } from '../layout';
 
-interface Props {
-  form: RequestForm<'expense'>;
+interface Props extends Pick<ClaimValues, 'title' | 'tripId' | 'cityId'> {
+  handle: DraftHandle<'expense'>;
+  titleError: string | undefined;
+  tripError: string | undefined;
+  cityError: string | undefined;
   reference: Reference;
   spending: Spending;
 }
 
-export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
+export function ClaimHeading({
+  handle,
+  title,
+  tripId,
+  cityId,
+  titleError,
+  tripError,
+  cityError,
+  reference,
+  spending,
+}: Props): ReactNode {
   const { t } = useI18n();
   const nameOfTrip = useTripName();
   const cities = useCityOptions(reference.cities);
-  const { handle, errorAt } = form;
-  const { title, tripId, cityId } = form.values;
-  const cityError = errorAt('cityId');
   const trips = approvedTrips(spending.trips);
   const tripOptions = [
     { value: null, label: t('forms.claim.noTrip') },
@@ -68,7 +79,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
         label={t('requests.fields.title')}
         placeholder={t('forms.claim.titlePlaceholder')}
         value={title}
-        error={errorAt('title')}
+        error={titleError}
         onChangeText={(text) => set({ title: text })}
       />
       <FieldRow>
@@ -78,7 +89,7 @@ export function ClaimHeading({ form, reference, spending }: Props): ReactNode {
           label={t('requests.fields.tripId')}
           options={tripOptions}
           value={currentTrip(trips, tripId)?.id ?? tripId}
-          error={errorAt('tripId')}
+          error={tripError}
           onChange={link}
         />
         {(tripId === null || cityId !== null) && (

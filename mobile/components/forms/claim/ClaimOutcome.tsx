@@ -70,13 +70,12 @@ const TripBars = memo(function TripBars({ spending }: { spending: TripSpending }
   );
 }, dequal);
 
-/** A hook of its own, so that it is worked out only when these change, and after the keystroke has been drawn. */
+/** A hook of its own, so that it is worked out only when these change. */
 function useOverReceipt(
-  typedLines: readonly Line[],
+  lines: readonly Line[],
   savedFiles: Claim['files'] | undefined,
   readings: Draft['readings'],
 ): Notice[] {
-  const lines = useDeferredValue(typedLines);
   const read = Object.entries(readings ?? {}).map(([id, reading]) => ({ id, reading }));
   return receiptNotices(lines, [...(savedFiles ?? []), ...read]).filter(
     ({ kind }) => kind === 'amountOverReceipt',
@@ -89,10 +88,8 @@ interface Props {
   trips: readonly CountedTrip[];
 }
 
-/** Below the lines, so that nothing above the field being typed in changes its height. */
-export function ClaimOutcome({ form, openId, trips }: Props): ReactNode {
-  // The open line shows its own warning and bar, so these can follow a moment after the keystroke.
-  const { findings, notices, noStandard, spending } = useDeferredValue(form.assessment);
+function Outcome({ form, openId, trips }: Props): ReactNode {
+  const { findings, notices, noStandard, spending } = form.assessment;
   const lines = form.values.lines.map(({ id }) => ({ id }));
   const overReceipt = useOverReceipt(form.fields.lines, form.saved?.files, form.draft.readings);
   // Only the server can compare files and earlier payments, and it knows the claim as last saved.
@@ -107,8 +104,8 @@ export function ClaimOutcome({ form, openId, trips }: Props): ReactNode {
         findings={findings.filter((finding) => !finding.lines.includes(openId ?? ''))}
         lines={lines}
       />
-      {!form.assessment.findings.some((finding) => finding.lines.includes(openId ?? '')) && (
-        <ChangeTripOffer claim={form.fields} findings={form.assessment.findings} trips={trips} />
+      {!findings.some((finding) => finding.lines.includes(openId ?? '')) && (
+        <ChangeTripOffer claim={form.fields} findings={findings} trips={trips} />
       )}
       <Notices
         notices={[...notices, ...overReceipt, ...serverNotices]}
@@ -120,6 +117,12 @@ export function ClaimOutcome({ form, openId, trips }: Props): ReactNode {
       ))}
     </>
   );
+}
+
+/** Below the lines, so that nothing above the field being typed in changes its height. */
+export function ClaimOutcome({ form, openId, trips }: Props): ReactNode {
+  // The open line shows its own warning and bar, so the rest can follow a moment after the keystroke.
+  return <Outcome form={useDeferredValue(form)} openId={openId} trips={trips} />;
 }
 
 const styles = StyleSheet.create({ underWords: { marginLeft: 28, marginTop: -6 } });

@@ -1,50 +1,40 @@
 import type { CountedTrip } from '@expense-approval/core/contracts/reference';
-import { categories } from '@expense-approval/core/contracts/vocabulary';
 import { perPersonLimit } from '@expense-approval/core/rules/entertainment';
-import {
-  approvedTrips,
-  countedExpenses,
-  expensesOf,
-  tripOfLine,
-  unclaimedStay,
-} from '@expense-approval/core/rules/expenses';
+import { approvedTrips, expensesOf, tripOfLine, unclaimedStay } from '@expense-approval/core/rules/expenses';
 import { type LineStandard, lineStandard } from '@expense-approval/core/rules/standards';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldAnchor } from '@/components/fields/anchors';
-import { DateField } from '@/components/fields/DateField';
-import { SelectField } from '@/components/fields/SelectField';
-import { DecimalField, TextField } from '@/components/fields/TextField';
 import { Card } from '@/components/kit/cards/Card';
 import { TripSpendingBars } from '@/components/requests/TripSpendingBars';
 import { space } from '@/constants/theme';
 import { useI18n } from '@/hooks/wording/useI18n';
 import type { Wording } from '@/i18n/wording';
 import { editDraft } from '@/services/drafts';
-import {
-  type LineChanges,
-  addLines,
-  chooseCategory,
-  editLine,
-  removeLine,
-} from '@/services/drafts/values/claim-edits';
+import { addLines, editLine, removeLine } from '@/services/drafts/values/claim-edits';
 import { copyOfLine } from '@/services/drafts/values/starting-values';
 import { FieldRow, Suggestion } from '../layout';
-import type { LineProps } from './line-props';
-import { LineAmount } from './LineAmount';
-import { LineGuests } from './LineGuests';
+import {
+  AmountField,
+  AttendeesField,
+  CategoryField,
+  CurrencyField,
+  DescriptionField,
+  LineDateField,
+  NightsField,
+} from './line-fields';
+import { type LineProps, lineField } from './line-props';
 import { LineHeader } from './LineHeader';
+import { LineRate } from './LineRate';
 import { LineReason } from './LineReason';
 import { LineReceipts } from './LineReceipts';
 import { ReceiptPane } from './ReceiptPane';
-import { markIfUncertain } from './uncertain-field';
 
-function StayOffer({ form, line, trip, spending }: LineProps & { trip: CountedTrip }): ReactNode {
+function StayOffer({ form, line, trip, counted }: LineProps & { trip: CountedTrip }): ReactNode {
   const { t, formatDay } = useI18n();
-  const claimed = countedExpenses(spending, form.draft.id);
   const otherStays = form.fields.lines.filter(({ id, category }) => id !== line.id && category === 'hotel');
   const stay = unclaimedStay(trip, [
-    ...claimed,
+    ...counted,
     ...expensesOf({ tripId: trip.id, lines: otherStays }, [trip], null),
   ]);
   if (!stay || (stay.date === line.date && String(stay.nights) === line.nights)) return null;
@@ -76,16 +66,13 @@ export function LineEditor(
   const wording = useI18n();
   const { t } = wording;
   const { form, line, index, reference, spending, canCopy, onOpen } = props;
-  const { handle, errorAt } = form;
-  const { id, date, category, receiptFileIds } = line;
-  const at = `lines.${index}`;
-  const change = (changes: LineChanges): void => editDraft(handle, (claim) => editLine(claim, id, changes));
+  const { handle } = form;
+  const { id, category, currency, receiptFileIds } = line;
 
   const day = form.fields.lines[index]?.date ?? null;
   const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, { date: day, category });
   const bars = form.assessment.spending.find(({ tripId }) => tripId === trip?.id);
   const isHotel = category === 'hotel';
-  const nightsError = errorAt(`${at}.nights`);
   const perPerson =
     category === 'entertainment'
       ? perPersonLimit(reference, trip, form.values.cityId, form.fields.lines[index]?.date ?? null)
@@ -119,53 +106,26 @@ export function LineEditor(
           onRemove={() => editDraft(handle, (claim) => removeLine(claim, id))}
         />
         <ReceiptPane handle={handle} line={line} />
-        <SelectField
-          name={`${at}.category`}
-          label={t('requests.fields.category')}
-          hint={standard}
-          options={categories.map((value) => ({ value, label: t(`vocabulary.category.${value}`) }))}
-          {...markIfUncertain(line, 'category', t)}
-          value={category}
-          error={errorAt(`${at}.category`)}
-          onChange={(chosen) => editDraft(handle, (claim) => chooseCategory(claim, id, chosen))}
-        />
+        <CategoryField {...lineField(props, 'category')} standard={standard} />
         <FieldRow narrow>
-          <DateField
-            name={`${at}.date`}
-            label={t(isHotel ? 'forms.claim.checkIn' : 'requests.fields.date')}
-            {...markIfUncertain(line, 'date', t)}
-            value={date}
-            error={errorAt(`${at}.date`)}
-            onChange={(day) => change({ date: day })}
-            onUnreadable={(text) => change({ date: text })}
-          />
-          {isHotel && (
-            <DecimalField
-              name={`${at}.nights`}
-              label={t('requests.fields.nights')}
-              inputMode="numeric"
-              {...markIfUncertain(line, 'nights', t)}
-              value={line.nights}
-              error={nightsError}
-              onChangeText={(nights) => change({ nights })}
-            />
-          )}
+          <LineDateField {...lineField(props, 'date')} isHotel={isHotel} />
+          {isHotel && <NightsField {...lineField(props, 'nights')} />}
         </FieldRow>
         {isHotel && trip && <StayOffer {...props} trip={trip} />}
-        <LineAmount {...props} />
-        {perPerson !== undefined && <LineGuests {...props} />}
+        <FieldRow narrow>
+          <AmountField {...lineField(props, 'amount')} reference={reference} spending={spending} />
+          <CurrencyField {...lineField(props, 'currency')} reference={reference} spending={spending} />
+        </FieldRow>
+        {currency !== null && currency !== reference.baseCurrency && <LineRate {...props} />}
+        {perPerson !== undefined && (
+          <>
+            <AttendeesField {...lineField(props, 'attendees')} />
+            <DescriptionField {...lineField(props, 'description')} namesGuests />
+          </>
+        )}
         {bars && category && <TripSpendingBars spending={bars} only={category} />}
         <LineReason {...props} trip={trip} />
-        {perPerson === undefined && (
-          <TextField
-            optional
-            name={`${at}.description`}
-            label={t('requests.fields.description')}
-            value={line.description}
-            error={errorAt(`${at}.description`)}
-            onChangeText={(description) => change({ description })}
-          />
-        )}
+        {perPerson === undefined && <DescriptionField {...lineField(props, 'description')} />}
         <LineReceipts {...props} />
       </Card>
     </FieldAnchor>

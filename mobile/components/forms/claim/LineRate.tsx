@@ -10,12 +10,13 @@ import { Banner } from '@/components/kit/feedback/Banner';
 import { useFindingWords } from '@/hooks/wording/useFindingWords';
 import { useI18n } from '@/hooks/wording/useI18n';
 import { editDraft } from '@/services/drafts';
+import { fieldsToCheck } from '@/services/drafts/filling/line-state';
 import { editLine } from '@/services/drafts/values/claim-edits';
 import { followCompanyRate, setChargedAmount } from '@/services/drafts/values/rate-edits';
 import { asTyped } from '@/services/drafts/values/values';
 import { Suggestion } from '../layout';
 import type { LineProps } from './line-props';
-import { markIfUncertain } from './uncertain-field';
+import { markIf } from './uncertain-field';
 
 function RateField({ form, line, index, reference }: LineProps): ReactNode {
   const { t, formatDay, formatMoney, formatNumber } = useI18n();
@@ -41,7 +42,7 @@ function RateField({ form, line, index, reference }: LineProps): ReactNode {
         label={t('requests.fields.fxRate')}
         unit={t('forms.claim.rateUnit', { base: baseCurrency, currency: currency ?? '' })}
         hint={hints.filter(Boolean).join(' · ') || undefined}
-        {...markIfUncertain(line, 'fxRate', t)}
+        {...markIf(fieldsToCheck(line).includes('fxRate'), t('receipts.line.checkRate'))}
         // Once cleared by hand the field stays empty for typing, and the company's rate still applies.
         value={line.fxRate || (line.untouched.includes('fxRate') ? companyText : '')}
         placeholder={companyText}

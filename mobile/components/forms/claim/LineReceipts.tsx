@@ -8,43 +8,50 @@ import { confirmLine, editLine } from '@/services/drafts/values/claim-edits';
 import { fieldsToCheck } from '@/services/drafts/filling/line-state';
 import { addToLine } from '@/services/drafts/filling/receipt-lines';
 import { ReceiptsField } from '../ReceiptsField';
-import type { LineProps } from './line-props';
+import { type LineFieldProps, type LineProps, lineField } from './line-props';
 import { MoveReceiptDialog } from './MoveReceiptDialog';
+
+function Files({ handle, lineId, path, value, error }: LineFieldProps<'receiptFileIds'>): ReactNode {
+  const { t } = useI18n();
+  return (
+    <ReceiptsField
+      name={path}
+      label={t('requests.fields.receiptFileIds')}
+      error={error}
+      handle={handle}
+      fileIds={value}
+      limit={limits.receiptsPerLine}
+      place={(claim, added) => addToLine(claim, lineId, added)}
+      onRemove={(fileId) =>
+        editDraft(handle, (claim) =>
+          editLine(claim, lineId, (latest) => ({
+            receiptFileIds: latest.receiptFileIds.filter((kept) => kept !== fileId),
+          })),
+        )
+      }
+    />
+  );
+}
 
 /** The foot of an open line: its receipts, and the way to close it. */
 export function LineReceipts(props: LineProps & { onOpen(id: string | null): void }): ReactNode {
   const { t } = useI18n();
   const [isMoving, setIsMoving] = useState(false);
-  const { form, line, index, onOpen } = props;
-  const { handle, errorAt } = form;
+  const { form, line, onOpen } = props;
+  const { handle } = form;
   const { id, receiptFileIds } = line;
-  const name = `lines.${index}.receiptFileIds`;
-  const toCheck = fieldsToCheck(line);
+  const needsCheck = fieldsToCheck(line).length > 0;
   const canMove = receiptFileIds.length > (form.values.lines.length > 1 ? 0 : 1);
 
   function close(): void {
-    if (toCheck.length > 0) editDraft(handle, (claim) => confirmLine(claim, id, toCheck));
+    const latest = handle.draft.values.lines.find((other) => other.id === id);
+    if (latest && needsCheck) editDraft(handle, (claim) => confirmLine(claim, id, fieldsToCheck(latest)));
     onOpen(null);
   }
 
   return (
     <>
-      <ReceiptsField
-        name={name}
-        label={t('requests.fields.receiptFileIds')}
-        error={errorAt(name)}
-        handle={handle}
-        fileIds={receiptFileIds}
-        limit={limits.receiptsPerLine}
-        place={(claim, added) => addToLine(claim, id, added)}
-        onRemove={(fileId) =>
-          editDraft(handle, (claim) =>
-            editLine(claim, id, (latest) => ({
-              receiptFileIds: latest.receiptFileIds.filter((kept) => kept !== fileId),
-            })),
-          )
-        }
-      />
+      <Files {...lineField(props, 'receiptFileIds')} />
       <ButtonRow>
         {canMove && (
           <Button
@@ -57,7 +64,7 @@ export function LineReceipts(props: LineProps & { onOpen(id: string | null): voi
         <Button
           variant="text"
           icon="check"
-          label={t(toCheck.length > 0 ? 'receipts.line.confirm' : 'common.done')}
+          label={t(needsCheck ? 'receipts.line.confirm' : 'common.done')}
           onPress={close}
         />
       </ButtonRow>

@@ -18,6 +18,7 @@ import {
   expensesOf,
   relatedExpenses,
   tripSpending,
+  tripsDuring,
 } from './expenses';
 import { type Review, costCentreErrors, missingFields, reasonErrors, unknownChoice } from './review';
 import { splitClaimNotices } from './split-claims';
@@ -73,7 +74,7 @@ export function reviewClaim(
 ): Review {
   const approved = approvedTrips(spending.trips);
   const linked = currentTrip(approved, claim.tripId);
-  const own = expensesOf(claim, approved, null);
+  const own = expensesOf(claim, linked ? [linked] : tripsDuring(claim.lines, approved), null);
   const trips = unique([linked, ...own.map((expense) => expense.trip)]).flatMap((trip) => trip ?? []);
   const expenses = [...own, ...relatedExpenses(own, trips, counted)];
   // On a cancelled trip it is a fee like any other.

@@ -35,6 +35,23 @@ export function covers(trip: CountedTrip, date: Day): boolean {
   return trip.startDate <= date && date <= trip.endDate;
 }
 
+function spanOf(dated: readonly { date: Day | null }[]): { first: Day; last: Day } | undefined {
+  const dates = dated
+    .map(({ date }) => date)
+    .filter((date) => date !== null)
+    .sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  return first && last ? { first, last } : undefined;
+}
+
+/** Spares each line of a long claim the search through years of trips. */
+export function tripsDuring(lines: readonly Line[], trips: readonly CountedTrip[]): CountedTrip[] {
+  const span = spanOf(lines);
+  return span
+    ? trips.filter(({ startDate, endDate }) => startDate <= span.last && endDate >= span.first)
+    : [];
+}
+
 /** The trip with that id, or the one that has replaced it. */
 export function currentTrip(trips: readonly CountedTrip[], id: string | null): CountedTrip | undefined {
   return id ? trips.find((trip) => trip.id === id || trip.formerIds?.includes(id)) : undefined;
@@ -98,11 +115,10 @@ export function relatedExpenses(
   trips: readonly CountedTrip[],
   counted: readonly Expense[],
 ): Expense[] {
-  const dates = own.map(({ date }) => date).sort();
+  const span = spanOf(own);
   const longest = [...own, ...counted].reduce((most, { dayCount }) => Math.max(most, dayCount), 0);
-  const [first, last] = [dates[0], dates.at(-1)];
-  const from = first && `${monthOf(shiftDay(first, -longest))}-01`;
-  const to = last && `${monthOf(shiftDay(last, longest))}-31`;
+  const from = span && `${monthOf(shiftDay(span.first, -longest))}-01`;
+  const to = span && `${monthOf(shiftDay(span.last, longest))}-31`;
   return counted.filter(
     ({ trip, date }) => (from && to && from <= date && date <= to) || (trip && trips.includes(trip)),
   );

@@ -2,7 +2,7 @@ import type { CountedTrip } from '@expense-approval/core/contracts/reference';
 import { flaggedLineIds } from '@expense-approval/core/rules/claim';
 import { isReason } from '@expense-approval/core/rules/review';
 import { tripReason } from '@expense-approval/core/rules/trip';
-import type { ReactNode } from 'react';
+import { Activity, type ReactNode } from 'react';
 import { FieldAnchor } from '@/components/fields/anchors';
 import { ChangeTripOffer } from '@/components/requests/ChangeTripOffer';
 import { FindingNote } from '@/components/requests/FindingNote';
@@ -44,31 +44,33 @@ export function LineReason(props: LineProps & { trip: CountedTrip | null }): Rea
     editDraft(handle, (claim) => editLine(claim, id, { overReason: text }));
   const findings = form.assessment.findings.filter((finding) => finding.lines.includes(id));
   const offered = trip && category && overReason === '' ? tripReason(trip, category) : '';
-  if (findings.length === 0 && !error) return null;
 
   return (
-    <FieldAnchor name={name}>
-      <OverStandardPanel>
-        <TruncatedList items={findings} first={3}>
-          {(finding, position) => <FindingNote key={position} finding={finding} />}
-        </TruncatedList>
-        <ReasonField
-          label={t('requests.fields.overReason')}
-          value={overReason}
-          error={error}
-          onChangeText={setReason}
-        />
-        {isReason(offered) && (
-          <Suggestion
-            label={t('forms.claim.offerReason', { reason: offered })}
-            onPress={() => setReason(offered)}
+    // Made ready while hidden, so that the keystroke which goes over the standard has only to show it.
+    <Activity mode={findings.length > 0 || error ? 'visible' : 'hidden'}>
+      <FieldAnchor name={name}>
+        <OverStandardPanel>
+          <TruncatedList items={findings} first={3}>
+            {(finding, position) => <FindingNote key={position} finding={finding} />}
+          </TruncatedList>
+          <ReasonField
+            label={t('requests.fields.overReason')}
+            value={overReason}
+            error={error}
+            onChangeText={setReason}
           />
-        )}
-        {isReason(overReason) && <ShareReason {...props} />}
-        {findings.length > 0 && (
-          <ChangeTripOffer claim={form.fields} findings={form.assessment.findings} trips={spending.trips} />
-        )}
-      </OverStandardPanel>
-    </FieldAnchor>
+          {isReason(offered) && (
+            <Suggestion
+              label={t('forms.claim.offerReason', { reason: offered })}
+              onPress={() => setReason(offered)}
+            />
+          )}
+          {isReason(overReason) && <ShareReason {...props} />}
+          {findings.length > 0 && (
+            <ChangeTripOffer claim={form.fields} findings={form.assessment.findings} trips={spending.trips} />
+          )}
+        </OverStandardPanel>
+      </FieldAnchor>
+    </Activity>
   );
 }

@@ -50,7 +50,7 @@ export const textGrowth = { body: 2, limited: 1.4 } as const;
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
 
 /** CSS that a phone has no use for. */
-export function inBrowser(style: Record<string, string>): object | undefined {
+export function inBrowser(style: Record<string, string | number>): object | undefined {
   return Platform.select({ web: style });
 }
 

@@ -83,12 +83,12 @@ export function FormActionBar<Type extends RequestType>({
   summary: string | undefined;
 }): ReactNode {
   // The warning by the field is drawn first, and the bar repeats it a moment later.
-  const reasonsMissing = useDeferredValue(form.missingReasons.length);
+  const missingReasons = useDeferredValue(form.missingReasons);
   return (
     <>
       <ProblemBanner form={form} />
       <View style={styles.status}>
-        <SaveStatus form={form} reasonsMissing={reasonsMissing} />
+        <SaveStatus form={form} missingReasons={missingReasons} />
         {summary ? (
           <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
             {summary}
@@ -98,7 +98,7 @@ export function FormActionBar<Type extends RequestType>({
       <Buttons
         running={form.running}
         isUnavailable={form.ending !== null || Object.keys(form.pendingFiles).length > 0}
-        lacksReasons={reasonsMissing > 0}
+        lacksReasons={missingReasons.length > 0}
         save={form.save}
         submit={form.submit}
       />

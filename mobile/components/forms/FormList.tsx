@@ -1,24 +1,8 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { AnchorsContext } from '@/components/fields/anchors';
 import { space } from '@/constants/theme';
-import { FormListView, PartsContext } from './FormListView';
-
-/** Rows that are drawn only near the screen. */
-export interface FormRows {
-  ids: readonly string[];
-  /** The row that is being edited, which has an anchor named by its id. */
-  openId: string | null;
-  render(index: number): ReactNode;
-}
+import { FormListView } from './FormListView';
 
 export interface FormListHandle {
   /** Scrolls to the topmost of these fields or anchors. With `inOpenRow`, it has that row drawn first. */
@@ -26,9 +10,10 @@ export interface FormListHandle {
 }
 
 interface Props {
-  header: ReactElement;
-  rows?: FormRows;
-  footer: ReactElement;
+  /** Of the rows, which are drawn only near the screen. */
+  ids: readonly string[] | undefined;
+  /** The row that is being edited, which has an anchor named by its id. */
+  openId: string | null | undefined;
   /** While what it holds is being sent for good, when a further edit could not go with it. */
   locked: boolean;
   ref: Ref<FormListHandle>;
@@ -53,14 +38,13 @@ function measureTopmost(
   }
 }
 
-/** A form's scrolling part. */
-export function FormList({ header, rows, footer, locked, ref }: Props): ReactNode {
+/** A form's scrolling part. What it shows comes from `PartsContext`. */
+export function FormList({ ids, openId, locked, ref }: Props): ReactNode {
   const [anchors] = useState(() => new Map<string, View>());
   const list = useRef<FlatList<string>>(null);
   const content = useRef<View>(null);
   const nextFrame = useRef(0);
-  const openId = rows?.openId;
-  const openIndex = rows && openId ? rows.ids.indexOf(openId) : -1;
+  const openIndex = ids && openId ? ids.indexOf(openId) : -1;
 
   // A scroll that waited for a row that has since been folded would never end, and hold the list in place.
   useLayoutEffect(() => () => cancelAnimationFrame(nextFrame.current), [openId, openIndex]);
@@ -97,11 +81,9 @@ export function FormList({ header, rows, footer, locked, ref }: Props): ReactNod
 
   return (
     <AnchorsContext value={anchors}>
-      <PartsContext value={{ header, renderRow: rows?.render, footer }}>
-        <View style={[styles.fill, locked && styles.locked]} {...closedToKeyboard}>
-          <FormListView ids={rows?.ids} openId={openId} listRef={list} contentRef={content} />
-        </View>
-      </PartsContext>
+      <View style={[styles.fill, locked && styles.locked]} {...closedToKeyboard}>
+        <FormListView ids={ids} openId={openId} listRef={list} contentRef={content} />
+      </View>
     </AnchorsContext>
   );
 }

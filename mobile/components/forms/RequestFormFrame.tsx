@@ -13,8 +13,9 @@ import { acknowledgeReceiptErrors } from '@/services/drafts';
 import { isUntouched } from '@/services/drafts/draft';
 import { listLink } from '@/services/links';
 import { ConflictBanner, conflictAnchor } from './ConflictBanner';
+import { Part, PartsContext } from './form-parts';
 import { FormActionBar } from './FormActionBar';
-import { FormList, type FormListHandle, type FormRows } from './FormList';
+import { FormList, type FormListHandle } from './FormList';
 import { PlannedRoute } from './PlannedRoute';
 import { ReceiptErrorDialog } from './ReceiptErrorDialog';
 
@@ -24,7 +25,7 @@ interface Props<Type extends RequestType> {
   /** The running total, kept in view beside the buttons. */
   summary?: string;
   /** A claim's lines, which follow the children. */
-  rows?: FormRows;
+  rows?: { ids: readonly string[]; openId: string | null; render(index: number): ReactNode };
   afterRows?: ReactNode;
   children: ReactNode;
 }
@@ -80,50 +81,51 @@ export function RequestFormFrame<Type extends RequestType>({
     if (conflict || isDeletedElsewhere) list.current?.scrollToField([conflictAnchor]);
   }, [conflict, isDeletedElsewhere]);
 
+  const route = planRoute(
+    reference.chains[type],
+    form.assessment.routedTotal ?? form.assessment.total,
+    reference.approvers,
+    type,
+  );
+  const parts = {
+    header: (
+      <>
+        {saved && <CommentBanner request={saved} />}
+        <ConflictBanner handle={handle} conflict={conflict} isDeletedElsewhere={isDeletedElsewhere} />
+        {children}
+      </>
+    ),
+    renderRow: rows?.render,
+    footer: (
+      <>
+        {afterRows}
+        <PlannedRoute type={type} route={route} />
+      </>
+    ),
+    actions: <FormActionBar form={form} summary={summary} />,
+  };
+
   return (
-    <Screen
-      header={<FormHeader type={type} onDelete={canDelete ? askToDelete : undefined} />}
-      actions={<FormActionBar form={form} summary={summary} />}
-    >
-      <FormList
-        ref={list}
-        locked={running === 'submit'}
-        rows={rows}
-        header={
-          <>
-            {saved && <CommentBanner request={saved} />}
-            <ConflictBanner handle={handle} conflict={conflict} isDeletedElsewhere={isDeletedElsewhere} />
-            {children}
-          </>
-        }
-        footer={
-          <>
-            {afterRows}
-            <PlannedRoute
-              type={type}
-              route={planRoute(
-                reference.chains[type],
-                form.assessment.routedTotal ?? form.assessment.total,
-                reference.approvers,
-                type,
-              )}
-            />
-          </>
-        }
-      />
-      <ReceiptErrorDialog errors={receiptErrors} onClose={() => acknowledgeReceiptErrors(handle)} />
-      {isDeleting && (
-        <ConfirmDialog
-          destructive
-          visible
-          title={t('requests.actions.deleteTitle')}
-          message={t('requests.actions.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          busy={running === 'discard'}
-          onConfirm={() => void discard().then(() => setIsDeleting(false))}
-          onCancel={() => setIsDeleting(false)}
-        />
-      )}
-    </Screen>
+    <PartsContext value={parts}>
+      <Screen
+        header={<FormHeader type={type} onDelete={canDelete ? askToDelete : undefined} />}
+        actions={<Part name="actions" />}
+      >
+        <FormList ref={list} locked={running === 'submit'} ids={rows?.ids} openId={openRow} />
+        <ReceiptErrorDialog errors={receiptErrors} onClose={() => acknowledgeReceiptErrors(handle)} />
+        {isDeleting && (
+          <ConfirmDialog
+            destructive
+            visible
+            title={t('requests.actions.deleteTitle')}
+            message={t('requests.actions.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            busy={running === 'discard'}
+            onConfirm={() => void discard().then(() => setIsDeleting(false))}
+            onCancel={() => setIsDeleting(false)}
+          />
+        )}
+      </Screen>
+    </PartsContext>
   );
 }

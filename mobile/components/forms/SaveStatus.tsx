@@ -84,23 +84,23 @@ function ProgressNote({ icon, label }: { icon: IconName; label: string }): React
 /** How far the draft has got, or else what keeps it from being saved or submitted. */
 export function SaveStatus<Type extends RequestType>({
   form,
-  reasonsMissing,
+  missingReasons,
 }: {
   form: RequestForm<Type>;
-  reasonsMissing: number;
+  missingReasons: FieldError[];
 }): ReactNode {
   const { t } = useI18n();
   const online = useOnline();
-  const { draft, upload, faults, shownErrors, missingReasons, reveal } = form;
+  const { draft, upload, faults, shownErrors, reveal } = form;
   const progress = progressOf(form, faults.length > 0, online);
   const fault = faults.find((candidate) => shownErrors.includes(candidate));
 
   if (fault && progress !== 'deleted')
     return <Blocker label={describeCorrection(fault, t)} onPress={() => reveal([fault])} />;
-  if (reasonsMissing > 0 && progress !== 'uploading' && progress !== 'deleted') {
+  if (missingReasons.length > 0 && progress !== 'uploading' && progress !== 'deleted') {
     return (
       <Blocker
-        label={t('forms.reasonsMissing', { count: reasonsMissing })}
+        label={t('forms.reasonsMissing', { count: missingReasons.length })}
         onPress={() => reveal(missingReasons)}
       />
     );

@@ -11,6 +11,7 @@ import { Button } from '@/components/kit/buttons/Button';
 import { useDraftState } from '@/hooks/forms/useDraftState';
 import { useOpenLine } from '@/hooks/forms/useOpenLine';
 import { useRequestForm } from '@/hooks/forms/useRequestForm';
+import { useStableIds } from '@/hooks/forms/useStableIds';
 import { useAddReceipts } from '@/hooks/receipts/useAddReceipts';
 import { useEarlierRates } from '@/hooks/reference/useEarlierRates';
 import { useI18n } from '@/hooks/wording/useI18n';
@@ -48,6 +49,7 @@ export function ClaimForm({
   const adding = useAddReceipts(handle, baseCurrency, openId, () => open(null));
   const { set, errorAt } = form;
   const { title, tripId, cityId, lines } = form.values;
+  const ids = useStableIds(lines.map(({ id }) => id));
   const linesError = form.shownErrors.find(({ path }) => path === 'lines');
   const isFull = lines.length >= limits.linesPerClaim;
   const summaryOf = summariseLines(form, reference);
@@ -76,7 +78,7 @@ export function ClaimForm({
         form={form}
         reference={reference}
         summary={formatMoney(form.assessment.total, baseCurrency)}
-        rows={{ ids: lines.map(({ id }) => id), openId, render: renderLine }}
+        rows={{ ids, openId, render: renderLine }}
         afterRows={
           <>
             <FieldAnchor name="lines">

@@ -4,6 +4,7 @@ import { ReceiptsBeside } from '@/components/receipts/ReceiptsBeside';
 import { useDraftFiles } from '@/components/receipts/useDraftFiles';
 import { useIsDesk } from '@/hooks/device/useIsDesk';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
+import { useStableIds } from '@/hooks/forms/useStableIds';
 import { useI18n } from '@/hooks/wording/useI18n';
 
 interface Props {
@@ -16,7 +17,8 @@ interface Props {
 export function DraftReceipts({ form: { handle, values }, openId, children }: Props): ReactNode {
   const { t } = useI18n();
   const lines = useIsDesk() ? values.lines.filter(({ id }) => openId === null || id === openId) : [];
-  const files = useDraftFiles(handle, [...new Set(lines.flatMap((line) => line.receiptFileIds))]);
+  const fileIds = useStableIds([...new Set(lines.flatMap((line) => line.receiptFileIds))]);
+  const files = useDraftFiles(handle, fileIds);
   return (
     <ReceiptsBeside
       files={files}

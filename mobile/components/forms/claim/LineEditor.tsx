@@ -23,7 +23,7 @@ import {
   LineDateField,
   NightsField,
 } from './line-fields';
-import { type LineProps, lineField } from './line-props';
+import { type LineProps, useLineField } from './line-props';
 import { LineHeader } from './LineHeader';
 import { LineRate } from './LineRate';
 import { LineReason } from './LineReason';
@@ -68,6 +68,13 @@ export function LineEditor(
   const { form, line, index, reference, spending, canCopy, onOpen } = props;
   const { handle } = form;
   const { id, category, currency, receiptFileIds } = line;
+  const categoryField = useLineField(props, 'category');
+  const dateField = useLineField(props, 'date');
+  const nightsField = useLineField(props, 'nights');
+  const amountField = useLineField(props, 'amount');
+  const currencyField = useLineField(props, 'currency');
+  const attendeesField = useLineField(props, 'attendees');
+  const descriptionField = useLineField(props, 'description');
 
   const day = form.fields.lines[index]?.date ?? null;
   const trip = tripOfLine(approvedTrips(spending.trips), form.values.tripId, { date: day, category });
@@ -106,26 +113,26 @@ export function LineEditor(
           onRemove={() => editDraft(handle, (claim) => removeLine(claim, id))}
         />
         <ReceiptPane handle={handle} line={line} />
-        <CategoryField {...lineField(props, 'category')} standard={standard} />
+        <CategoryField {...categoryField} standard={standard} />
         <FieldRow narrow>
-          <LineDateField {...lineField(props, 'date')} isHotel={isHotel} />
-          {isHotel && <NightsField {...lineField(props, 'nights')} />}
+          <LineDateField {...dateField} isHotel={isHotel} />
+          {isHotel && <NightsField {...nightsField} />}
         </FieldRow>
         {isHotel && trip && <StayOffer {...props} trip={trip} />}
         <FieldRow narrow>
-          <AmountField {...lineField(props, 'amount')} reference={reference} spending={spending} />
-          <CurrencyField {...lineField(props, 'currency')} reference={reference} spending={spending} />
+          <AmountField {...amountField} reference={reference} spending={spending} />
+          <CurrencyField {...currencyField} reference={reference} spending={spending} />
         </FieldRow>
         {currency !== null && currency !== reference.baseCurrency && <LineRate {...props} />}
         {perPerson !== undefined && (
           <>
-            <AttendeesField {...lineField(props, 'attendees')} />
-            <DescriptionField {...lineField(props, 'description')} namesGuests />
+            <AttendeesField {...attendeesField} />
+            <DescriptionField {...descriptionField} namesGuests />
           </>
         )}
         {bars && category && <TripSpendingBars spending={bars} only={category} />}
         <LineReason {...props} trip={trip} />
-        {perPerson === undefined && <DescriptionField {...lineField(props, 'description')} />}
+        {perPerson === undefined && <DescriptionField {...descriptionField} />}
         <LineReceipts {...props} />
       </Card>
     </FieldAnchor>

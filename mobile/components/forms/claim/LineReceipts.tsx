@@ -8,7 +8,7 @@ import { confirmLine, editLine } from '@/services/drafts/values/claim-edits';
 import { fieldsToCheck } from '@/services/drafts/filling/line-state';
 import { addToLine } from '@/services/drafts/filling/receipt-lines';
 import { ReceiptsField } from '../ReceiptsField';
-import { type LineFieldProps, type LineProps, lineField } from './line-props';
+import { type LineFieldProps, type LineProps, useLineField } from './line-props';
 import { MoveReceiptDialog } from './MoveReceiptDialog';
 
 function Files({ handle, lineId, path, value, error }: LineFieldProps<'receiptFileIds'>): ReactNode {
@@ -40,6 +40,7 @@ export function LineReceipts(props: LineProps & { onOpen(id: string | null): voi
   const { form, line, onOpen } = props;
   const { handle } = form;
   const { id, receiptFileIds } = line;
+  const filesField = useLineField(props, 'receiptFileIds');
   const needsCheck = fieldsToCheck(line).length > 0;
   const canMove = receiptFileIds.length > (form.values.lines.length > 1 ? 0 : 1);
 
@@ -51,7 +52,7 @@ export function LineReceipts(props: LineProps & { onOpen(id: string | null): voi
 
   return (
     <>
-      <Files {...lineField(props, 'receiptFileIds')} />
+      <Files {...filesField} />
       <ButtonRow>
         {canMove && (
           <Button

@@ -1,5 +1,6 @@
 import type { Reference, Spending } from '@expense-approval/core/contracts/reference';
 import type { Expense } from '@expense-approval/core/rules/expenses';
+import { useMemo } from 'react';
 import type { RequestForm } from '@/hooks/forms/useRequestForm';
 import { fieldsToCheck } from '@/services/drafts/filling/line-state';
 import type { DraftHandle } from '@/services/drafts/handle';
@@ -27,17 +28,17 @@ export interface LineFieldProps<Name extends keyof LineValues> {
   isUncertain: boolean;
 }
 
-export function lineField<Name extends keyof LineValues>(
-  { form, line, index }: LineProps,
+export function useLineField<Name extends keyof LineValues>(
+  { form: { handle, errorAt }, line, index }: LineProps,
   name: Name,
 ): LineFieldProps<Name> {
+  const lineId = line.id;
+  const value = line[name];
   const path = `lines.${index}.${name}`;
-  return {
-    handle: form.handle,
-    lineId: line.id,
-    path,
-    value: line[name],
-    error: form.errorAt(path),
-    isUncertain: fieldsToCheck(line).some((field) => field === name),
-  };
+  const error = errorAt(path);
+  const isUncertain = fieldsToCheck(line).some((field) => field === name);
+  return useMemo(
+    () => ({ handle, lineId, path, value, error, isUncertain }),
+    [handle, lineId, path, value, error, isUncertain],
+  );
 }

@@ -83,13 +83,15 @@ const styles = StyleSheet.create({
   // In a flex column, a browser lays the whole form out twice at each keystroke.
   content: { ...contentStyle, gap: 0, ...inBrowser({ display: 'block' }) },
   // A browser then moves a row without painting it again. The padding is room for shadows and focus rings.
-  row: inBrowser({
-    contain: 'layout paint',
-    marginHorizontal: -space.sm,
-    paddingHorizontal: space.sm,
-    marginTop: -space.xs,
-    paddingTop: space.xs,
-  }),
+  row: {
+    ...inBrowser({
+      contain: 'layout paint',
+      marginHorizontal: -space.sm,
+      paddingHorizontal: space.sm,
+      marginTop: -space.xs,
+      paddingTop: space.xs,
+    }),
+  },
   part: { gap: space.lg },
   apart: { paddingTop: space.lg },
 });

@@ -64,7 +64,6 @@ export function LineEditor(
   props: LineProps & { canCopy: boolean; onOpen(id: string | null): void },
 ): ReactNode {
   const wording = useI18n();
-  const { t } = wording;
   const { form, line, index, reference, spending, canCopy, onOpen } = props;
   const { handle } = form;
   const { id, category, currency, receiptFileIds } = line;

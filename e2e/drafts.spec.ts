@@ -104,6 +104,10 @@ test('deleting a draft from its form leaves no screen of it to go back or forwar
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 
+  // The synced copy is written a moment after it changes.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .not.toContain(`["request","${draft.id}"]`);
   await page.goto(`/app/trips/form?id=${draft.id}`);
   await expect(page).toHaveURL(/\/trips$/);
 });

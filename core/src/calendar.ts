@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -35,12 +35,14 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+const zones = new Map<string, { format: Intl.DateTimeFormat; second?: number; day: Day }>();
 
-/** The day that a moment falls on in a time zone. */
+/** The day that a moment falls on in a time zone. The last answer is kept, since most callers ask about now. */
 export function dayIn(timeZone: string, moment: Date): Day {
   // Swedish dates are ISO dates, and Hermes has no formatToParts on every platform.
-  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
-  dayFormats.set(timeZone, format);
-  return format.format(moment);
+  const zone = zones.get(timeZone) ?? { format: new Intl.DateTimeFormat('sv-SE', { timeZone }), day: '' };
+  const second = Math.floor(moment.getTime() / millisecondsInSecond);
+  if (zone.second !== second)
+    zones.set(timeZone, Object.assign(zone, { second, day: zone.format.format(moment) }));
+  return zone.day;
 }

@@ -53,9 +53,10 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- Triggers fire in the order of their names, so an approved claim is payable by now.
+-- Only an approved request goes out of force.
 CREATE TRIGGER requests_registered
   AFTER UPDATE OF status, round, reductions, voided_at, replaced_by_id, cancelled_at ON requests FOR EACH ROW
-  WHEN (NEW.type <> 'leave' AND (NEW.status <> OLD.status OR NEW.reductions IS NOT NULL OR NOT register_in_force(NEW)))
+  WHEN (NEW.type <> 'leave' AND (NEW.status <> OLD.status OR NEW.reductions IS NOT NULL OR NEW.status = 'approved'))
   EXECUTE FUNCTION keep_register();
 --> statement-breakpoint
 UPDATE readings SET search_text = nullif(lower(translate(normalize(

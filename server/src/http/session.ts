@@ -1,6 +1,12 @@
 import { type SignedIn, cookieSessionHeader } from '@expense-approval/core/contracts/account';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { type SessionActor, authenticate, sessionSeconds } from '../services/accounts/sessions';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
+import { OutdatedSession } from '../services/accounts/recent-sessions';
+import {
+  type SessionActor,
+  authenticate,
+  recallSession,
+  sessionSeconds,
+} from '../services/accounts/sessions';
 import type { NewSession } from '../services/accounts/sign-in';
 import { keepCoverCurrent } from '../services/approving/cover';
 import type { Backend } from '../services/backend';
@@ -14,6 +20,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route needs a session unless it says this. */
     public?: true;
+    /** Its service's first statement checks the session, with `confirmActor`. */
+    confirmsSession?: true;
   }
 }
 
@@ -31,13 +39,36 @@ function tokenOf(request: FastifyRequest): string | undefined {
   return onlyReads || usesCookie(request) ? request.cookies[sessionCookie] : undefined;
 }
 
+/** Answers only once the session has been confirmed, or else read afresh. */
+function withConfirmedSession(backend: Backend, handler: RouteHandlerMethod): RouteHandlerMethod {
+  return async function (request, reply) {
+    try {
+      const answer = await handler.call(this, request, reply);
+      if (request.actor.unconfirmed)
+        throw new Error(`${request.routeOptions.url} did not confirm its session.`);
+      return answer;
+    } catch (error) {
+      if (!(error instanceof OutdatedSession)) throw error;
+      request.actor = await authenticate(backend, tokenOf(request));
+      await keepCoverCurrent(backend, request.actor);
+      return handler.call(this, request, reply);
+    }
+  };
+}
+
 /** Checked before the body is read, so that a stranger cannot make the server parse anything. */
 export function requireSessions(api: FastifyInstance, backend: Backend): void {
   const limitCalls = limitBySession(api, callsPerMinute.session);
   api.decorateRequest('actor');
+  api.addHook('onRoute', (route) => {
+    if (route.config?.confirmsSession) route.handler = withConfirmedSession(backend, route.handler);
+  });
   api.addHook('onRequest', async (request) => {
-    if (request.routeOptions.config.public) return;
-    request.actor = await authenticate(backend, tokenOf(request));
+    const { config } = request.routeOptions;
+    if (config.public) return;
+    const token = tokenOf(request);
+    request.actor =
+      (config.confirmsSession && recallSession(backend, token)) || (await authenticate(backend, token));
     await limitCalls(request);
     await keepCoverCurrent(backend, request.actor);
   });

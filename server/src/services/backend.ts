@@ -3,6 +3,7 @@ import { type MailSettings, type Mailer, createMailer } from '../mail/mailer';
 import type { WorkerProcess } from '../receipts/worker-process';
 import { createPrinter, createReader, createViewer } from '../receipts/workers';
 import type { Database, Scope } from '../storage/database';
+import { type RecentSessions, recentSessions } from './accounts/recent-sessions';
 import { type Directory, DirectoryCache } from './directory';
 
 export interface Logger {
@@ -16,6 +17,7 @@ export interface Backend {
   database: Database;
   dataFolder: string;
   directories: DirectoryCache;
+  recentSessions: RecentSessions;
   now: () => Date;
   log: Logger;
   mailer: Mailer;
@@ -39,6 +41,7 @@ export function createBackend(settings: BackendSettings): Backend {
     log,
     now,
     directories: new DirectoryCache(),
+    recentSessions: recentSessions(),
     mailer: createMailer(settings),
     receiptReader: createReader(),
     receiptViewer: createViewer(),
@@ -47,7 +50,7 @@ export function createBackend(settings: BackendSettings): Backend {
   };
 }
 
-/** The signed-in employee, read afresh for every call. */
+/** The signed-in employee, whom every call checks afresh. */
 export interface Actor {
   id: string;
   orgId: string;
@@ -55,6 +58,8 @@ export interface Actor {
   revision: number;
   /** Until when this session may open payslips. */
   reverifiedUntil?: Date | null;
+  /** Its token's hash, while all this is only remembered from an earlier call. See `confirmActor`. */
+  unconfirmed?: string;
 }
 
 export function reading<Result>(

@@ -65,9 +65,10 @@ export function isAmong(column: SQLWrapper, list: Placeholder, type: 'uuid' | 'b
   return sql`${column} = any((select ${list}::${listType})::${listType})`;
 }
 
-/** Whether a write failed because its key is taken. */
-export function isKeyTaken(error: Error): boolean {
-  return (error.cause as { code?: string } | undefined)?.code === '23505';
+/** The table in which a write found its key taken, if that is why it failed. */
+export function tableOfTakenKey(error: Error): string | undefined {
+  const cause = error.cause as { code?: string; table?: string } | undefined;
+  return cause?.code === '23505' ? cause.table : undefined;
 }
 
 let statementCount = 0;
@@ -101,4 +102,14 @@ export function statement<Values extends object, Result>(
     build(orm, value('orgId'), nested(value, 'values')),
   );
   return (scope, values) => run(scope, { orgId: scope.orgId, values });
+}
+
+/** A statement that answers one value, such as a JSON document of several queries' rows. */
+export function valueStatement<Values extends object, Result>(
+  build: (orgId: Placeholder, value: Placeholders<Values>) => SQL<Result>,
+): (scope: Scope, values: Values) => Promise<Result> {
+  const run = statement((orm, orgId, value: Placeholders<Values>) =>
+    orm.select({ result: build(orgId, value) }).from(sql`(select) as once`),
+  );
+  return async (scope, values) => (await run(scope, values))[0]?.result as Result;
 }

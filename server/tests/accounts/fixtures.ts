@@ -2,6 +2,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { type AppSettings, buildApp } from '../../src/http/app';
 import { createMailer } from '../../src/mail/mailer';
 import { setPassword } from '../../src/services/accounts/passwords';
+import { recentSessions } from '../../src/services/accounts/recent-sessions';
 import type { Backend } from '../../src/services/backend';
 import { DirectoryCache } from '../../src/services/directory';
 import { test as base } from '../requests/fixtures';
@@ -30,7 +31,13 @@ export async function secondServer(server, overrides: Partial<Backend> = {}, set
   const logged: string[] = [];
   const record = (fields, message) => void logged.push(JSON.stringify({ ...fields, message }));
   const log = { info: record, warn: record, error: record };
-  const backend: Backend = { ...server.backend, directories: new DirectoryCache(), log, ...overrides };
+  const backend: Backend = {
+    ...server.backend,
+    directories: new DirectoryCache(),
+    recentSessions: recentSessions(),
+    log,
+    ...overrides,
+  };
   const app = await buildApp(backend, settings);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => {

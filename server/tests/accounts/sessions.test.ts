@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { pruneAccounts } from '../../src/services/accounts/prune';
+import { pathOf } from '../support/client';
 import { select } from '../support/store';
 import { leaving, outcome, setting } from '../requests/fixtures';
 import { password } from '../support/sample-company';
@@ -59,6 +60,59 @@ describe('a session', () => {
       '; Secure',
     );
     expect((await secure.login('employee')).headers.get('set-cookie')).toBeNull();
+  });
+});
+
+describe('a session that a server remembers from its last call', () => {
+  const calls = {
+    read: (client, trip) => client.call('GET', pathOf(trip)),
+    save: async (client, trip, fields) =>
+      client.call('PUT', pathOf(trip), { ...fields, version: trip.version }),
+    submit: (client, trip) => client.tryTo(trip, 'submit'),
+    withdraw: (client, trip) => client.tryTo(trip, 'withdraw'),
+    inbox: (client) => client.call('GET', '/approvals'),
+  };
+
+  test.for(Object.keys(calls))(
+    'cannot %s once it has signed out on another server',
+    async (name, { server, company, employee, signIn }) => {
+      const device = company.clientWith((await signIn.login('employee')).body.token);
+      const fields = await device.tripFields();
+      const draft = await device.save('trip', fields);
+      await (await secondServer(server)).as(device).ok('POST', '/auth/logout');
+      expect(outcome(await calls[name](device, draft, fields))).toBe('401 unauthenticated');
+      expect(await employee.reload(draft)).toEqual(draft);
+    },
+  );
+
+  test('gets no stored answer after signing out', async ({ employee }) => {
+    const draft = await employee.save('trip', await employee.tripFields());
+    const submit = async () =>
+      outcome(await employee.tryTo(draft, 'submit', undefined, { 'idempotency-key': 'once' }));
+    expect(await submit()).toBe('200');
+    await employee.ok('POST', '/auth/logout');
+    expect(await submit()).toBe('401 unauthenticated');
+  });
+
+  test('runs out on time', async ({ employee, wait }) => {
+    await wait(30 * day - 1);
+    await employee.get('/approvals');
+    await wait(1);
+    expect(outcome(await employee.call('GET', '/approvals'))).toBe('401 unauthenticated');
+  });
+
+  test("gains and loses finance's right to read with the import itself", async ({
+    company,
+    employee,
+    finance2,
+  }) => {
+    const claim = await employee.submitClaim();
+    const read = async () => outcome(await finance2.call('GET', pathOf(claim)));
+    expect(await read()).toBe('200');
+    await company.import(setting('approvesAs', { finance2: 'hr' }));
+    expect(await read()).toBe('404 notFound');
+    await company.import(setting('approvesAs', { finance2: 'finance' }));
+    expect(await read()).toBe('200');
   });
 });
 

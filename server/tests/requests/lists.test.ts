@@ -152,7 +152,7 @@ describe('the inbox', () => {
         insert into requests (id, org_id, employee_id, type, status, version, round, current_step, fields, headline, search_text, created_at)
         select gen_random_uuid(), org_id, employee_id, type, 'rejected', version, round, current_step, '{}', headline, search_text, created_at
         from requests, generate_series(1, 10000) where id = '${other.id}' returning id)
-      insert into assignments select id, '${manager.id}', 'trip', false, '2028-01-01', 'reject', '2028-01-01' from copies`,
+      insert into assignments select id, '${manager.id}', 'trip', false, '2028-01-01', 'reject', '2028-01-01', null, '${employee.id}', '' from copies`,
     );
     expect(await pagesOf(manager, '/approvals?tab=done&q=zeppelin')).toEqual([[], [sought.id]]);
     expect(await pagesOf(manager, `/approvals?tab=done&q=${sought.number}`)).toEqual([[], [sought.id]]);

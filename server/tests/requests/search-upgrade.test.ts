@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { normalizeForSearch } from '../../../core/src/search';
+import { requestNumber } from '../../../core/src/contracts/vocabulary';
+import { normalizeForSearch, searchableText } from '../../../core/src/search';
 import { withBackend } from '../../../scripts/scratch-store';
 import { readArchive } from '../../src/services/backup/archive';
 import { openBackup, loadBackup } from '../../src/services/backup/restore';
@@ -37,6 +38,17 @@ test(
        where status in ('pending', 'returned')`,
       );
       expect(searched).toEqual([{ search_text: normalizeForSearch(typed) }]);
+      const inboxRows = await select(
+        backend,
+        `select assignments.search_text, applicant_id, employee_id, requests.type, serial
+       from assignments join requests on id = request_id`,
+      );
+      expect(new Set(inboxRows.map(({ type }) => type)).size).toBe(3);
+      for (const { search_text, applicant_id, employee_id, type, serial } of inboxRows)
+        expect([search_text, applicant_id]).toEqual([
+          searchableText([requestNumber(type, serial), typed]),
+          employee_id,
+        ]);
       await expect(select(backend, `update rounds set search_text = ''`)).rejects.toThrow();
     });
   },

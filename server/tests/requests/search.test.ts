@@ -47,3 +47,23 @@ test("the inbox takes each word from the applicant's name or from the request", 
   await manager.act(claim, 'return', 'No receipt');
   expect(await finder(manager, '/approvals?tab=done&')('lunch noe')).toEqual([claim.id]);
 });
+
+test('whoever decided an earlier round finds the request by what was last submitted', async ({
+  employee,
+  manager,
+}) => {
+  const returned = await manager.act(
+    await employee.submitTrip({ purpose: 'Airship show' }),
+    'return',
+    'Why?',
+  );
+  const edited = await employee.save(
+    'trip',
+    await employee.tripFields({ purpose: 'Balloon fair' }),
+    returned,
+  );
+  const decided = finder(manager, '/approvals?tab=done&');
+  expect([await decided('airship'), await decided('balloon')]).toEqual([[returned.id], []]);
+  await employee.act(await employee.act(edited, 'submit'), 'withdraw');
+  expect([await decided('airship'), await decided('balloon')]).toEqual([[], [returned.id]]);
+});

@@ -30,6 +30,8 @@ const headers = z.object({
     .optional(),
 });
 
+const config = { confirmsSession: true } as const;
+
 const saveSchemas = {
   trip: fieldsSchemas.trip.extend({ version: versionSchema }),
   expense: fieldsSchemas.expense.extend({ version: versionSchema }),
@@ -50,21 +52,25 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
       (request) => listRequests(backend, request.actor, type, request.query),
     );
 
-    app.get(`${path}/:id`, { schema: { params, response } }, (request) =>
+    app.get(`${path}/:id`, { config, schema: { params, response } }, (request) =>
       readRequest(backend, request.actor, { type, id: request.params.id }),
     );
 
-    app.put(`${path}/:id`, { schema: { params, headers, body: saveSchemas[type], response } }, (request) => {
-      const { version, ...fields } = request.body;
-      const idempotencyKey = request.headers['idempotency-key'];
-      return saveRequest(backend, request.actor, {
-        type,
-        id: request.params.id,
-        version,
-        fields,
-        idempotencyKey,
-      });
-    });
+    app.put(
+      `${path}/:id`,
+      { config, schema: { params, headers, body: saveSchemas[type], response } },
+      (request) => {
+        const { version, ...fields } = request.body;
+        const idempotencyKey = request.headers['idempotency-key'];
+        return saveRequest(backend, request.actor, {
+          type,
+          id: request.params.id,
+          version,
+          fields,
+          idempotencyKey,
+        });
+      },
+    );
 
     app.delete(
       `${path}/:id`,
@@ -117,7 +123,10 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
     for (const action of actions) {
       app.post(
         `${path}/:id/${action}`,
-        { schema: { params, headers, body: action === 'approve' ? approval : actionBodySchema, response } },
+        {
+          config,
+          schema: { params, headers, body: action === 'approve' ? approval : actionBodySchema, response },
+        },
         (request) =>
           actOnRequest(backend, request.actor, {
             type,
@@ -132,7 +141,7 @@ export const requestRoutes: Routes = (app, { backend }, done) => {
 
   app.get(
     '/approvals',
-    { schema: { querystring: inboxQuerySchema, response: { 200: inboxPageSchema } } },
+    { config, schema: { querystring: inboxQuerySchema, response: { 200: inboxPageSchema } } },
     (request) => listInbox(backend, request.actor, request.query),
   );
   done();

@@ -25,12 +25,29 @@ export async function authenticate(backend: Backend, token: string | undefined):
       selectSession(connection, { tokenHash }),
     );
     if (session && session.expiresAt > backend.now()) {
+      backend.recentSessions.set(tokenHash, session);
       const { id, orgId, revision, reverifiedUntil: until } = session;
       const reverifiedUntil = isStillAhead(until, backend.now(), reverifiedMinutes) ? until : null;
       return { id, orgId, revision, reverifiedUntil, tokenHash };
     }
+    backend.recentSessions.delete(tokenHash);
   }
   throw new Refusal('unauthenticated', 'Sign in first');
+}
+
+/** Only for a call that goes on to `confirmActor`. */
+export function recallSession(backend: Backend, token: string | undefined): SessionActor | undefined {
+  if (!token) return undefined;
+  const tokenHash = sha256(token);
+  const session = backend.recentSessions.get(tokenHash);
+  if (!session || session.expiresAt <= backend.now()) return undefined;
+  return {
+    id: session.id,
+    orgId: session.orgId,
+    revision: session.revision,
+    tokenHash,
+    unconfirmed: tokenHash,
+  };
 }
 
 export async function issueSession(connection: Connection, employeeId: string, now: Date): Promise<string> {

@@ -39,22 +39,24 @@ export function addComment(
   actor: Actor,
   command: ChangeCommand & CommentBody,
 ): Promise<AnyRequest> {
-  return changeRequest(backend, actor, command, async (context, stored) => {
-    if (!stored) throw notFound();
-    const { request: before, timeline } = stored;
-    if (!takesComments(before.status)) throw alreadyProcessed();
-    if (timeline.filter(({ action }) => action === 'comment').length >= limits.commentsPerRequest)
-      throw invalid([{ path: 'text', code: 'tooMany', limit: limits.commentsPerRequest }]);
+  return changeRequest(backend, actor, command, {
+    async work(context, stored) {
+      if (!stored) throw notFound();
+      const { request: before, timeline } = stored;
+      if (!takesComments(before.status)) throw alreadyProcessed();
+      if (timeline.filter(({ action }) => action === 'comment').length >= limits.commentsPerRequest)
+        throw invalid([{ path: 'text', code: 'tooMany', limit: limits.commentsPerRequest }]);
 
-    const byApplicant = before.employeeId === actor.id;
-    const request = { ...before, question: questionAfterComment(before.question, byApplicant) };
-    const entry = entryOutsideRoute(context, stored, 'comment', command.text);
-    await saveComment(context.scope, {
-      request,
-      entry,
-      event: byApplicant ? 'applicantCommented' : 'approverCommented',
-      recipientIds: byApplicant ? await approversToTell(backend, context, stored) : [request.employeeId],
-    });
-    return view(context, { ...stored, request, timeline: [...timeline, entry] });
+      const byApplicant = before.employeeId === actor.id;
+      const request = { ...before, question: questionAfterComment(before.question, byApplicant) };
+      const entry = entryOutsideRoute(context, stored, 'comment', command.text);
+      await saveComment(context.scope, {
+        request,
+        entry,
+        event: byApplicant ? 'applicantCommented' : 'approverCommented',
+        recipientIds: byApplicant ? await approversToTell(backend, context, stored) : [request.employeeId],
+      });
+      return view(context, { ...stored, request, timeline: [...timeline, entry] });
+    },
   });
 }

@@ -10,20 +10,21 @@ import { view } from '../requests/view';
 
 /** An applicant's reminder to those who have their request. Its version stays, so that no open screen goes stale. */
 export function remindApprovers(backend: Backend, actor: Actor, command: ChangeCommand): Promise<AnyRequest> {
-  // Named, so that an idempotency key cannot stand for another call with no body.
-  const named = { ...command, action: 'remind' };
-  return changeRequest(backend, actor, named, async (context, stored) => {
-    if (!stored) throw notFound();
-    const { scope, directory, now } = context;
-    const { request, timeline } = stored;
-    if (request.status !== 'pending') throw alreadyProcessed();
-    if (request.employeeId !== actor.id)
-      throw new Refusal('notYourStep', 'Only its applicant can send a reminder of a request');
-    if (wasRemindedOn(now, timeline, (moment) => dayIn(directory.organisation.timeZone, moment)))
-      throw new Refusal('alreadyReminded', 'A reminder of this request was already sent today');
+  return changeRequest(backend, actor, command, {
+    name: 'remind',
+    async work(context, stored) {
+      if (!stored) throw notFound();
+      const { scope, directory, now } = context;
+      const { request, timeline } = stored;
+      if (request.status !== 'pending') throw alreadyProcessed();
+      if (request.employeeId !== actor.id)
+        throw new Refusal('notYourStep', 'Only its applicant can send a reminder of a request');
+      if (wasRemindedOn(now, timeline, (moment) => dayIn(directory.organisation.timeZone, moment)))
+        throw new Refusal('alreadyReminded', 'A reminder of this request was already sent today');
 
-    const entry = entryOutsideRoute(context, stored, 'remind');
-    await saveReminder(scope, entry);
-    return view(context, { ...stored, timeline: [...timeline, entry] });
+      const entry = entryOutsideRoute(context, stored, 'remind');
+      await saveReminder(scope, entry);
+      return view(context, { ...stored, timeline: [...timeline, entry] });
+    },
   });
 }

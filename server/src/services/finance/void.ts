@@ -15,13 +15,12 @@ export function voidClaim(
   actor: Actor,
   command: ChangeCommand & ActionBody,
 ): Promise<AnyRequest> {
-  // Named, so that an idempotency key cannot stand for another action with the same body.
-  const named = { ...command, action: 'void' };
-  return changeRequest(
-    backend,
-    actor,
-    named,
-    async (context, stored) => {
+  return changeRequest(backend, actor, command, {
+    name: 'void',
+    async alsoLock(scope) {
+      if ((await backend.directories.at(scope, actor.revision)).isFinance(actor.id)) await lockBatches(scope);
+    },
+    async work(context, stored) {
       if (!stored) throw notFound();
       const { scope, directory, now } = context;
       const { request, timeline } = stored;
@@ -42,8 +41,5 @@ export function voidClaim(
       await saveVoid(scope, voided, entry);
       return view(context, { ...stored, request: voided, timeline: [...timeline, entry] });
     },
-    async (scope) => {
-      if ((await backend.directories.at(scope, actor.revision)).isFinance(actor.id)) await lockBatches(scope);
-    },
-  );
+  });
 }

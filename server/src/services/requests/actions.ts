@@ -9,7 +9,7 @@ import { questionAfterAction } from '@expense-approval/core/rules/approval/comme
 import { missingRole } from '@expense-approval/core/rules/approval/route';
 import { advance, commentErrors } from '@expense-approval/core/rules/approval/status';
 import { lockReceipts } from '../../storage/locks';
-import { holdersOf } from '../../storage/requests/assignments';
+import { holdersOf, updateInboxSearch } from '../../storage/requests/assignments';
 import { saveReceiptNotices } from '../../storage/requests/receipt-notices';
 import type { StoredRequest, RequestRow } from '../../storage/requests/records';
 import type { StoredStep } from '../../storage/requests/steps';
@@ -81,6 +81,7 @@ async function startRound(
     round,
     fields,
     headline,
+    searchText,
     chainRoles: route.chainRoles,
     submittedAt: now,
     waitingSince: now,
@@ -97,12 +98,13 @@ async function startRound(
   const [numbered] = await saveSubmission(scope, {
     request,
     entry,
-    round: { requestId, round, fields, headline, searchText, assessment, files },
+    round: { assessment, files },
     steps,
     lines: lines?.(round) ?? [],
     fileIds: files.map(({ id }) => id),
     holders: steps.slice(0, 1).flatMap(holdersOf),
   });
+  if (round > 1) await updateInboxSearch(scope, requestId);
   await saveReceiptNotices(scope, noticeRows(request, receiptNotices, now));
   return {
     ...stored,
@@ -185,13 +187,16 @@ function planTransition(
 }
 
 export function actOnRequest(backend: Backend, actor: Actor, command: ActionCommand): Promise<AnyRequest> {
-  return changeRequest(backend, actor, command, async (context, stored) => {
-    if (!stored) throw notFound();
-    const transition = withReductions(planTransition(context, stored, command), command.reductions);
-    const { action, comment } = command;
-    if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
-    refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
-    if (action === 'submit') return view(context, await startRound(context, stored, transition));
-    return view(context, await closeStep(context, stored, transition, action));
+  return changeRequest(backend, actor, command, {
+    expectsDraft: command.action === 'submit',
+    async work(context, stored) {
+      if (!stored) throw notFound();
+      const transition = withReductions(planTransition(context, stored, command), command.reductions);
+      const { action, comment } = command;
+      if (command.onlyIfClean) await refuseUnlessClean(context.scope, command.id);
+      refuseIfAny(commentErrors(action, comment, stored.receiptNotices));
+      if (action === 'submit') return view(context, await startRound(context, stored, transition));
+      return view(context, await closeStep(context, stored, transition, action));
+    },
   });
 }

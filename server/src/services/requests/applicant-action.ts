@@ -18,14 +18,15 @@ export function actAsApplicant(
   command: ChangeCommand & ActionBody,
   { name, appliesTo, perform }: ApplicantAction,
 ): Promise<AnyRequest> {
-  // Named, so that an idempotency key cannot stand for another action with the same body.
-  const named = { ...command, action: name };
-  return changeRequest(backend, actor, named, async (context, stored) => {
-    if (!stored) throw notFound();
-    const { request } = stored;
-    if (command.version !== request.version || !appliesTo(request)) throw alreadyProcessed();
-    if (request.employeeId !== actor.id)
-      throw new Refusal('notYourStep', `Only its applicant can ${name} a request`);
-    return perform(context, stored);
+  return changeRequest(backend, actor, command, {
+    name,
+    async work(context, stored) {
+      if (!stored) throw notFound();
+      const { request } = stored;
+      if (command.version !== request.version || !appliesTo(request)) throw alreadyProcessed();
+      if (request.employeeId !== actor.id)
+        throw new Refusal('notYourStep', `Only its applicant can ${name} a request`);
+      return perform(context, stored);
+    },
   });
 }

@@ -2,7 +2,8 @@ import type { RequestDetail } from '@expense-approval/core/contracts/requests';
 import { changesBetweenRounds, roundToCompare } from '@expense-approval/core/rules/changes';
 import { asRecounted } from '@expense-approval/core/rules/leave';
 import type { Scope } from '../../storage/database';
-import { type SubmittedRound, selectRound } from '../../storage/requests/rounds';
+import type { SubmittedRound } from '../../storage/requests/records';
+import { selectRound } from '../../storage/requests/rounds';
 
 type Comparison = Pick<RequestDetail, 'comparedRound' | 'changes' | 'removedFiles'>;
 

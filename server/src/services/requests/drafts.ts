@@ -6,14 +6,15 @@ import { isEditable } from '@expense-approval/core/rules/approval/status';
 import {
   type Content,
   type StoredRequest,
-  type RequestRow,
   deleteDraft,
   insertDraft,
+  storedDraft,
   updateContent,
 } from '../../storage/requests/records';
+import { tableOfTakenKey } from '../../storage/statement';
 import type { Actor, Backend } from '../backend';
 import { Refusal, invalid, notFound } from '../refusal';
-import { type ChangeCommand, alreadyProcessed, changeRequest, refusingTakenKey } from './change';
+import { type ChangeCommand, alreadyProcessed, changeRequest } from './change';
 import type { Context, RequestAddress } from './context';
 import { kinds } from './kinds';
 import { reviewRequest } from './review/review';
@@ -35,12 +36,12 @@ function completed<Type extends RequestType>(
   return tagFields(type, kinds[type].complete?.(fields, directory.referenceFor(actor.id)) ?? fields);
 }
 
-async function createDraft(
+function newDraft(
   { scope, actor, now }: Context,
   { id, type }: RequestAddress,
   content: Content,
-): Promise<StoredRequest> {
-  const request: RequestRow = {
+): StoredRequest {
+  return storedDraft({
     id,
     orgId: scope.orgId,
     employeeId: actor.id,
@@ -63,58 +64,52 @@ async function createDraft(
     reductions: null,
     approvedTotal: null,
     ...content,
-  };
-  // The id can be taken only by a request that the caller may not read.
-  await refusingTakenKey(insertDraft(scope, request), notFound);
-  return {
-    request,
-    submitted: null,
-    inInbox: null,
-    steps: [],
-    timeline: [],
-    readings: [],
-    receiptNotices: [],
-  };
+  });
 }
 
-async function updateDraft(
-  { scope }: Context,
-  stored: StoredRequest,
-  content: Content,
-): Promise<StoredRequest> {
+function edited(stored: StoredRequest, content: Content): StoredRequest {
   const request = { ...stored.request, ...content, version: stored.request.version + 1, dismissedAt: null };
-  await updateContent(scope, request);
   return { ...stored, request };
 }
 
 /** Saves a new draft, or an edit of a draft or a returned request. */
 export function saveRequest(backend: Backend, actor: Actor, command: SaveCommand): Promise<AnyRequest> {
-  return changeRequest(backend, actor, command, async (context, stored) => {
-    const request = stored?.request;
-    if (request ? request.employeeId !== actor.id : command.version > 0) throw notFound();
-    if (request && !isEditable(request.status)) throw alreadyProcessed();
-    if (request && request.version !== command.version) {
-      throw new Refusal('draftChanged', 'This draft was changed on another device');
-    }
-    const review = await reviewRequest(
-      context,
-      command.id,
-      completed(context, tagFields(command.type, command.fields)),
-    );
-    const refused = review.errors.filter(({ code }) => refusedInDrafts.includes(code));
-    if (refused.length > 0) throw invalid(refused);
-    const { content } = review;
-    const saved = await (stored
-      ? updateDraft(context, stored, content)
-      : createDraft(context, command, content));
-    return viewWorkingCopy(context, saved, review);
+  return changeRequest<AnyRequest>(backend, actor, command, {
+    expectsDraft: true,
+    async work(context, stored, callWith) {
+      const request = stored?.request;
+      if (request ? request.employeeId !== actor.id : command.version > 0) throw notFound();
+      if (request && !isEditable(request.status)) throw alreadyProcessed();
+      if (request && request.version !== command.version) {
+        throw new Refusal('draftChanged', 'This draft was changed on another device');
+      }
+      const review = await reviewRequest(
+        context,
+        command.id,
+        completed(context, tagFields(command.type, command.fields)),
+      );
+      const refused = review.errors.filter(({ code }) => refusedInDrafts.includes(code));
+      if (refused.length > 0) throw invalid(refused);
+      const { content } = review;
+      const saved = stored ? edited(stored, content) : newDraft(context, command, content);
+      const answer = await viewWorkingCopy(context, saved, review);
+      const write = stored ? updateContent : insertDraft;
+      await write(context.scope, { request: saved.request, call: callWith(answer) }).catch((error: Error) => {
+        // The id can be taken only by a request that the caller may not read.
+        throw tableOfTakenKey(error) === 'requests' ? notFound() : error;
+      });
+      return answer;
+    },
   });
 }
 
 export function discardDraft(backend: Backend, actor: Actor, address: RequestAddress): Promise<void> {
-  return changeRequest(backend, actor, address, async ({ scope }, stored) => {
-    if (stored?.request.employeeId !== actor.id) throw notFound();
-    if (stored.request.status !== 'draft') throw alreadyProcessed();
-    await deleteDraft(scope, address);
+  return changeRequest(backend, actor, address, {
+    expectsDraft: true,
+    async work({ scope }, stored) {
+      if (stored?.request.employeeId !== actor.id) throw notFound();
+      if (stored.request.status !== 'draft') throw alreadyProcessed();
+      await deleteDraft(scope, address);
+    },
   });
 }

@@ -15,6 +15,7 @@ import { type Position, type HeaderRow, selectInboxPage, selectOwnPage } from '.
 import type { SearchWithNames } from '../../storage/requests/search';
 import type { StoredStep } from '../../storage/requests/steps';
 import { compactPendingCounts, selectPendingCounts } from '../../storage/requests/inbox-counts';
+import { confirmActor } from '../accounts/recent-sessions';
 import { type Actor, type Backend, reading } from '../backend';
 import { cursorMoment, readCursor, writeCursor } from '../cursor';
 import type { Directory } from '../directory';
@@ -62,7 +63,13 @@ function summaryOf(row: ListRow, directory: Directory): RequestSummary {
 
 function searchWithNames(words: string[], directory: Directory): SearchWithNames {
   const named = words.flatMap((word) => directory.idsOfPeopleNamed(word).map((id) => ({ word, id })));
-  return { words, nameWords: named.map(({ word }) => word), namedIds: named.map(({ id }) => id) };
+  const [longest = ''] = words.toSorted((a, b) => b.length - a.length);
+  return {
+    words,
+    nameWords: named.map(({ word }) => word),
+    namedIds: named.map(({ id }) => id),
+    rarest: { word: longest, namedIds: named.flatMap(({ word, id }) => (word === longest ? id : [])) },
+  };
 }
 
 export function listRequests(
@@ -101,7 +108,8 @@ export function listInbox(
   const selectPage = selectInboxPage[pending ? 'pending' : type ? 'decidedOfType' : 'decided'];
   return reading(backend, actor, async (scope) => {
     const search = searchWithNames(searchWords(q ?? ''), await backend.directories.at(scope, actor.revision));
-    const [rows, pendingCounts] = await Promise.all([
+    // In this order, so that the revision is late enough to know everyone on the page.
+    const [rows, [pendingCounts]] = await Promise.all([
       selectPage[q ? 'search' : 'browse'](scope, {
         ...(from ?? (pending ? beforeAll : afterAll)),
         ...search,
@@ -109,18 +117,20 @@ export function listInbox(
         firstType: type ?? from?.type ?? requestTypes[0],
         lastType: type ?? (requestTypes.at(-1) as RequestType),
       }),
-      selectPendingCounts(scope, { approverId: actor.id }),
+      selectPendingCounts(scope, { approverId: actor.id, tokenHash: actor.unconfirmed ?? null }),
     ]);
-    const directory = await backend.directories.at(scope, rows[0]?.revision ?? actor.revision);
-    const counts = { trip: 0, expense: 0, leave: 0 };
-    for (const row of pendingCounts) counts[row.type] = row.count;
+    const directory = await backend.directories.at(
+      scope,
+      confirmActor(actor, pendingCounts?.revision ?? null),
+    );
+    const counts = { trip: 0, expense: 0, leave: 0, ...pendingCounts?.counts };
     const page = paged(
-      rows,
-      (row) => (pending ? row.assignment.openedAt : row.assignment.decidedAt),
+      rows.map(({ request, inbox }) => Object.assign(inbox, { request })),
+      (row) => (pending ? row.openedAt : row.decidedAt),
       (row) =>
         Object.assign(summaryOf(row, directory), {
-          decision: row.assignment.decision,
-          decidedAt: row.assignment.decidedAt?.toISOString() ?? null,
+          decision: row.decision,
+          decidedAt: row.decidedAt?.toISOString() ?? null,
           receiptNotices: row.receiptNotices.length > 0 ? row.receiptNotices : undefined,
           clean: pending ? row.isClean : undefined,
         }),

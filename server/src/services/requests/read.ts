@@ -1,38 +1,29 @@
 import type { AnyRequest } from '@expense-approval/core/contracts/requests';
 import type { Scope } from '../../storage/database';
-import { type LookupRow, type StoredRequest, selectRequest } from '../../storage/requests/records';
+import { type Found, selectRequest } from '../../storage/requests/lookup';
+import { confirmActor } from '../accounts/recent-sessions';
 import { type Actor, type Backend, reading } from '../backend';
 import { notFound } from '../refusal';
 import type { Context, RequestAddress } from './context';
 import { view } from './view';
-
-interface Found extends Pick<LookupRow, 'earlierCall'> {
-  context: Context;
-  /** Absent when the caller can read no such request. */
-  stored?: StoredRequest;
-}
 
 export async function findRequest(
   backend: Backend,
   scope: Scope,
   actor: Actor,
   { type, id, idempotencyKey }: RequestAddress & { idempotencyKey?: string },
-): Promise<Found> {
-  const [row] = await selectRequest(scope, {
+  select = selectRequest,
+): Promise<Omit<Found, 'revision'> & { context: Context }> {
+  const { revision, stored, earlierCall } = await select(scope, {
     id,
     type,
     readerId: actor.id,
     isFinance: (await backend.directories.at(scope, actor.revision)).isFinance(actor.id),
+    tokenHash: actor.unconfirmed ?? null,
     idempotencyKey: idempotencyKey ?? null,
   });
-  if (!row) throw notFound();
-  const { revision, request, earlierCall, ...related } = row;
-  const directory = await backend.directories.at(scope, revision);
-  return {
-    context: { scope, actor, directory, now: backend.now() },
-    stored: request ? { request, ...related } : undefined,
-    earlierCall,
-  };
+  const directory = await backend.directories.at(scope, confirmActor(actor, revision));
+  return { context: { scope, actor, directory, now: backend.now() }, stored, earlierCall };
 }
 
 export function readRequest(backend: Backend, actor: Actor, address: RequestAddress): Promise<AnyRequest> {

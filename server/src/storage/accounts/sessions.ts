@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Connection, Scope } from '../database';
 import { sessions } from '../schema/accounts';
 import { employees, organisations } from '../schema/organisation';
@@ -6,7 +6,7 @@ import { type Placeholders, unscopedStatement } from '../statement';
 
 type SessionRow = typeof sessions.$inferSelect;
 
-/** Runs on every call, so it brings all that a call needs to know of its caller. */
+/** Brings all that a call needs to know of its caller. */
 export const selectSession = unscopedStatement((orm, value: Placeholders<{ tokenHash: string }>) =>
   orm
     .select({
@@ -21,6 +21,12 @@ export const selectSession = unscopedStatement((orm, value: Placeholders<{ token
     .innerJoin(organisations, eq(organisations.id, employees.orgId))
     .where(and(eq(sessions.tokenHash, value('tokenHash')), employees.active)),
 );
+
+/** For a query on `organisations`. Null once the session has ended, unless there is none to confirm. */
+export function revisionIfSignedIn(tokenHash: Placeholder): SQL<number | null> {
+  return sql`case when ${tokenHash}::text is null or (select true from ${sessions} where token_hash = ${tokenHash})
+    then organisations.revision end`;
+}
 
 export async function selectDeviceSecretHash({ orm }: Connection, tokenHash: string): Promise<string | null> {
   const [session] = await orm.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));

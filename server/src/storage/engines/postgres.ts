@@ -13,6 +13,14 @@ const serverTimeouts = {
   idle_in_transaction_session_timeout: 60_000,
 };
 
+/**
+ * Rows are nearly always looked up by key, in memory. By default the planner reads a small table whole instead, keeps
+ * that plan as the table grows, and spends longer compiling a large query than it saves. The last is a quicker packing.
+ */
+const sessionSettings = `
+  set random_page_cost = 1.1; set jit = off;
+  select set_config(name, 'lz4', false) from pg_settings where name = 'default_toast_compression' and 'lz4' = any(enumvals)`;
+
 /** With `serverId`, statements have a time limit, writes queue, and each connection shows that this server runs. */
 export async function openPostgres(
   url: string,
@@ -37,6 +45,7 @@ export async function openPostgres(
     // The pool listens only to idle clients, and an error event that nobody hears ends the process.
     // A borrower learns of the error from its statement, and the pool drops the client when it comes back.
     client.on('error', () => undefined);
+    client.query(sessionSettings).catch(onError);
     if (serverId !== undefined)
       client.query('select pg_advisory_lock_shared($1, $2)', [serverLockClass, serverId]).catch(onError);
   });

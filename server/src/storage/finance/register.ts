@@ -7,7 +7,7 @@ import type { Scope } from '../database';
 import { revisionOf } from '../directory';
 import { anyOf } from '../exports/batches';
 import { noticesShownTo } from '../exports/late-notices';
-import { type HeaderRow, type Position, asSubmitted, headerColumns } from '../requests/lists';
+import { type HeaderRow, type Position, asSubmitted, headerOfRequest } from '../requests/lists';
 import { type StoredStep, openStepOfRequest } from '../requests/steps';
 import { payables } from '../schema/batches';
 import { register } from '../schema/register';
@@ -123,7 +123,7 @@ export function selectRegisterPage(
   const inCostCentre = criteria.costCentre ? sql`cost_centre = ${criteria.costCentre}` : sql`true`;
   return orm
     .select({
-      request: headerColumns,
+      request: headerOfRequest,
       openStep: openStepOfRequest,
       headline: asSubmitted<Headline>('headline'),
       departmentId: page.departmentId,

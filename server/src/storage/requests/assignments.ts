@@ -1,5 +1,7 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
-import { assignments, notifications } from '../schema/requests';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
+import type { Scope } from '../database';
+import { assignments, notifications, requests } from '../schema/requests';
+import { assignmentSearchText } from './search';
 import type { StoredStep } from './steps';
 
 /** Someone who has an open step in their inbox. */
@@ -16,17 +18,26 @@ export function holdersOf({ approverIds, covers }: StoredStep): Holder[] {
 }
 
 /**
- * The writes that put requests in inboxes and notify their approvers, or only those of `toldRows`.
- * `rows` has the columns id, type, round, applicant, waiting_since and those of a `Holder`.
+ * The writes that put pending requests in inboxes and notify their approvers, or only those of `toldRows`.
+ * `rows` is a `from` that joins `requests` to the columns of a `Holder`.
  */
 export function insertAssignments(rows: SQL, at: Date | Placeholder, toldRows = rows): SQL[] {
   return [
     // Whoever could read the request in their own right keeps that right after covering it.
-    sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at, cover_for)
-      select id, approver, type, true, waiting_since, cover_for from ${rows}
+    sql`insert into ${assignments} (request_id, approver_id, type, open, opened_at, cover_for, applicant_id, search_text)
+      select requests.id, approver, type, true, waiting_since, cover_for, employee_id, ${assignmentSearchText} from ${rows}
       on conflict (request_id, approver_id) do update set open = true, opened_at = excluded.opened_at,
         cover_for = case when assignments.cover_for is not null then excluded.cover_for end`,
     sql`insert into ${notifications} (employee_id, request_id, event, actor_id, round, at)
-      select approver, id, 'assigned', applicant, round, ${at} from ${toldRows}`,
+      select approver, requests.id, 'assigned', employee_id, round, ${at} from ${toldRows}`,
   ];
+}
+
+/** After a further round's submit, for all who have had the request. */
+export async function updateInboxSearch({ orm, orgId }: Scope, requestId: string): Promise<void> {
+  await orm
+    .update(assignments)
+    .set({ searchText: assignmentSearchText })
+    .from(requests)
+    .where(and(eq(assignments.requestId, requestId), eq(requests.id, requestId), eq(requests.orgId, orgId)));
 }

@@ -1,14 +1,22 @@
+import type { RequestType } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, type SQLWrapper, eq, sql } from 'drizzle-orm';
+import { revisionIfSignedIn } from '../accounts/sessions';
 import type { Connection } from '../database';
+import { organisations } from '../schema/organisation';
 import { inboxTallies } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 
-export const selectPendingCounts = statement((orm, _, value: Placeholders<{ approverId: string }>) =>
-  orm
-    .select({ type: inboxTallies.type, count: sql<number>`sum(change)::int` })
-    .from(inboxTallies)
-    .where(eq(inboxTallies.approverId, value('approverId')))
-    .groupBy(inboxTallies.type),
+/** One row, which also serves `confirmActor`. */
+export const selectPendingCounts = statement(
+  (orm, orgId, value: Placeholders<{ approverId: string; tokenHash: string | null }>) =>
+    orm
+      .select({
+        revision: revisionIfSignedIn(value('tokenHash')),
+        counts: sql<Partial<Record<RequestType, number>> | null>`(select json_object_agg(type, count) from (
+          select type, sum(change) as count from ${inboxTallies} where approver_id = ${value('approverId')} group by type) as sums)`,
+      })
+      .from(organisations)
+      .where(eq(organisations.id, orgId)),
 );
 
 export function pendingCountOf(approverId: SQLWrapper): SQL<number> {

@@ -2,18 +2,25 @@
 import type { Headline } from '@expense-approval/core/contracts/requests';
 import type { RequestType, Status } from '@expense-approval/core/contracts/vocabulary';
 import { limits } from '@expense-approval/core/limits';
-import { type SQL, type SQLWrapper, and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, and, desc, eq, or, sql } from 'drizzle-orm';
 import { isClean } from '../approving/clean';
 import { batchOfRequest } from '../exports/batches';
 import { revisionOf } from '../directory';
+import { packed } from '../packed';
 import { assignments, requests, rounds } from '../schema/requests';
 import { type Placeholders, statement } from '../statement';
 import { receiptNoticeKindsOfRequest } from './receipt-notices';
 import type { RequestRow } from './records';
-import { type Search, type SearchWithNames, matchesSearch, matchesSearchOrApplicant } from './search';
+import {
+  type Search,
+  type SearchWithNames,
+  matchesSearch,
+  matchesSearchOrApplicant,
+  mayMatchSearch,
+} from './search';
 import { openStepOfRequest } from './steps';
 
-export const headerColumns = {
+const headerColumns = {
   id: requests.id,
   type: requests.type,
   serial: requests.serial,
@@ -32,6 +39,7 @@ export const headerColumns = {
   question: requests.question,
   approvedTotal: requests.approvedTotal,
 };
+export const headerOfRequest = packed(headerColumns);
 export type HeaderRow = Pick<RequestRow, keyof typeof headerColumns>;
 
 /** A count written into the SQL, since a plan made for an unknown limit expects to read far more. */
@@ -57,7 +65,7 @@ interface OwnFilter extends Search, Position {
 export const selectOwnPage = statement((orm, orgId, value: Placeholders<OwnFilter>) =>
   orm
     .select({
-      request: headerColumns,
+      request: headerOfRequest,
       openStep: openStepOfRequest,
       headline: requests.headline,
       revision: revisionOf(orgId),
@@ -124,13 +132,17 @@ export function asSubmitted<Value>(column: 'headline' | 'searchText'): SQL<Value
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
 function inboxStatement(list: InboxList, searching: boolean) {
   return statement((orm, orgId, value: Placeholders<InboxFilter>) => {
+    const { requestId, type, openedAt, decision, decidedAt } = assignments;
+    const position = sql`row_number() over (order by ${list.order(assignments)} rows unbounded preceding)`;
     const held = orm
       .select({
-        ...getTableColumns(assignments),
-        isAtDepth:
-          sql<boolean>`row_number() over (order by ${list.order(assignments)} rows unbounded preceding) = ${searchDepth}`.as(
-            'is_at_depth',
-          ),
+        requestId,
+        type,
+        openedAt,
+        decision,
+        decidedAt,
+        isAtDepth: (searching ? sql`${position} = ${searchDepth}` : sql`false`).as('is_at_depth'),
+        mayMatch: (searching ? mayMatchSearch(value) : sql`true`).as('may_match'),
       })
       .from(assignments)
       .where(and(eq(assignments.approverId, value('approverId')), list.holds(value)))
@@ -143,19 +155,29 @@ function inboxStatement(list: InboxList, searching: boolean) {
     // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
       .select({
-        request: headerColumns,
-        openStep: openStepOfRequest,
-        headline: asSubmitted<Headline>('headline'),
-        receiptNotices: receiptNoticeKindsOfRequest,
-        isClean: list === inboxLists.pending ? isClean : sql<boolean>`false`,
-        assignment: { openedAt: held.openedAt, decision: held.decision, decidedAt: held.decidedAt },
-        revision: revisionOf(orgId),
-        isAtDepth: held.isAtDepth,
-        isMatch: sql<boolean>`${isMatch} is true`,
+        request: headerOfRequest,
+        inbox: packed({
+          openStep: openStepOfRequest,
+          headline: asSubmitted<Headline>('headline'),
+          receiptNotices: receiptNoticeKindsOfRequest,
+          isClean: list === inboxLists.pending ? isClean : sql<boolean>`false`,
+          openedAt: held.openedAt,
+          decision: held.decision,
+          decidedAt: held.decidedAt,
+          isAtDepth: sql<boolean>`${held.isAtDepth}`,
+          isMatch: sql<boolean>`${isMatch} is true`,
+        }),
       })
       .from(held)
       .innerJoin(requests, eq(requests.id, held.requestId))
-      .where(and(eq(requests.orgId, orgId), or(isMatch, held.isAtDepth)))
+      .where(
+        and(
+          or(held.mayMatch, held.isAtDepth),
+          or(isMatch, held.isAtDepth),
+          // `is true` keeps the planner to the ids, and off the indexes of all that the organisation has.
+          sql`(${requests.orgId} = ${orgId}) is true`,
+        ),
+      )
       .orderBy(list.order(held))
       .limit(pageAndOne);
   });

@@ -10,14 +10,14 @@ import { type ActionRow, nextTimelinePosition } from './timeline';
 /** The organisation's pending requests, or those in these people's inboxes, with who approved each step so far. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the rows
 export function selectPending({ orm, orgId }: Scope, approverIds?: string[]) {
-  const { id, employeeId, type, serial, round, currentStep, chainRoles, waitingSince } = requests;
+  const { id, employeeId, type, serial, round, currentStep, chainRoles } = requests;
   const isPending = sql`${requests.orgId} = ${orgId} and status = 'pending'`;
   // As an array, so that the planner starts from the inboxes and not from all that is pending.
   const isInInbox = (ids: string[]): SQL => sql`${id} = any(array(
     select request_id from ${assignments} where open and approver_id = any(${sql.param(ids)}::uuid[])))`;
   return orm
     .select({
-      request: { id, employeeId, type, serial, round, currentStep, chainRoles, waitingSince },
+      request: { id, employeeId, type, serial, round, currentStep, chainRoles },
       steps: stepsOfRequest,
       nextTimelinePosition,
       approvedBy: sql<string[]>`array(
@@ -44,19 +44,10 @@ export interface Reassignment {
 const requestsAtOnce = 1000;
 
 function approverRows(reassignments: readonly Reassignment[], side: 'removed' | 'added' | 'told'): SQL {
-  const rows = reassignments.flatMap(
-    ({ request: { id, type, round, employeeId, waitingSince }, [side]: holders }) =>
-      holders.map((holder) => ({
-        id,
-        type,
-        round,
-        applicant: employeeId,
-        waiting_since: waitingSince,
-        ...holder,
-      })),
+  const rows = reassignments.flatMap(({ request: { id }, [side]: holders }) =>
+    holders.map((holder) => ({ id, ...holder })),
   );
-  return sql`json_to_recordset(${JSON.stringify(rows)}::json)
-    as given (id uuid, type request_type, round int, applicant uuid, waiting_since timestamptz, approver uuid, cover_for uuid)`;
+  return sql`json_to_recordset(${JSON.stringify(rows)}::json) as given (id uuid, approver uuid, cover_for uuid)`;
 }
 
 async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment[], at: Date): Promise<void> {
@@ -81,8 +72,10 @@ async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment
   await orm.execute(sql`delete from ${assignments} using ${removed} where ${isRemoved} and decision is null
     and (given.cover_for is null or assignments.cover_for is not null)`);
   await orm.execute(sql`update ${assignments} set open = false from ${removed} where ${isRemoved}`);
-  const [added, told] = [approverRows(reassignments, 'added'), approverRows(reassignments, 'told')];
-  for (const write of insertAssignments(added, at, told)) await orm.execute(write);
+  const withRequests = (side: 'added' | 'told'): SQL =>
+    sql`${approverRows(reassignments, side)} join ${requests} on requests.id = given.id`;
+  for (const write of insertAssignments(withRequests('added'), at, withRequests('told')))
+    await orm.execute(write);
 }
 
 export async function saveReassignments(

@@ -1,59 +1,64 @@
 import type { ClaimFields } from '@expense-approval/core/contracts/fields';
-import { type SQL, and, eq, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { exportedAt } from '../exports/batches';
 import type { StoredReading } from '../files/readings';
+import { type Unpacked, jsonList, named } from '../packed';
 import { files } from '../schema/files';
 import { invoiceKeys, readings } from '../schema/readings';
 import { attachments, requests, rounds } from '../schema/requests';
-import { type Placeholders, isAmong, statement } from '../statement';
+import { type Placeholders, isAmong, statement, valueStatement } from '../statement';
 import { isCounted } from './counted';
 import { fileIdsOfClaim } from './receipt-notices';
 
-/** The employee's own files among `ids`, each with the serial of a counted claim that has the same bytes. */
-export const selectOwnFiles = statement(
-  (orm, orgId, value: Placeholders<{ employeeId: string; ids: string[] }>) => {
-    const claimedBy = (whose: SQL): SQL<number | null> => sql`(
-    select serial from ${attachments}
+const readingOfFile = sql<StoredReading['reading']>`(
+  select json_build_object('facts', facts) from ${readings} where file_id = files.id)`;
+
+function claimedBy(whose: SQL): SQL<number | null> {
+  return sql`(select serial from ${attachments}
     join ${requests} on requests.id = attachments.request_id and requests.round = attachments.round
     where attachments.sha256 = files.sha256 and attachments.org_id = files.org_id and ${whose}
       and type = 'expense' and ${isCounted}
     limit 1)`;
-    return orm
-      .select({
-        id: files.id,
-        ownerId: files.ownerId,
-        mime: files.mime,
-        sizeBytes: files.sizeBytes,
-        sha256: files.sha256,
-        pages: files.pages,
-        reading: { fileId: readings.fileId, facts: readings.facts },
-        inOwnClaim: claimedBy(sql`attachments.owner_id = files.owner_id`),
-        inColleaguesClaim: claimedBy(sql`attachments.owner_id <> files.owner_id`),
-        /** Seldom true, so it spares most reviews `selectInvoiceMatches`. */
-        isInvoiceSubmitted: sql<boolean>`(select true from ${invoiceKeys} own
-          join ${invoiceKeys} same on (same.org_id, same.key) = (own.org_id, own.key)
-          where own.file_id = files.id and (select true from ${attachments} where file_id = same.file_id limit 1)
-          limit 1) is true`,
-      })
-      .from(files)
-      .leftJoin(readings, eq(readings.fileId, files.id))
-      .where(
-        and(
-          isAmong(files.id, value('ids')),
-          // `is true` keeps the planner to the ids, and off the index of all the employee's files.
-          sql`(${files.orgId} = ${orgId} and ${files.ownerId} = ${value('employeeId')}) is true`,
-        ),
-      );
-  },
-);
-export type OwnFile = Awaited<ReturnType<typeof selectOwnFiles>>[number];
+}
+
+const ownFileFields = {
+  id: files.id,
+  ownerId: files.ownerId,
+  mime: files.mime,
+  sizeBytes: files.sizeBytes,
+  sha256: files.sha256,
+  pages: files.pages,
+  reading: readingOfFile,
+  /** This and the next are the serial of a counted claim that has the same bytes. */
+  inOwnClaim: claimedBy(sql`attachments.owner_id = files.owner_id`),
+  inColleaguesClaim: claimedBy(sql`attachments.owner_id <> files.owner_id`),
+  /** Seldom true, so it spares most reviews `selectInvoiceMatches`. */
+  isInvoiceSubmitted: sql<boolean>`(select true from ${invoiceKeys} own
+    join ${invoiceKeys} same on (same.org_id, same.key) = (own.org_id, own.key)
+    where own.file_id = files.id and (select true from ${attachments} where file_id = same.file_id limit 1)
+    limit 1) is true`,
+};
+export type OwnFile = Unpacked<typeof ownFileFields>;
+
+export interface NamedFiles {
+  employeeId: string;
+  fileIds: string[];
+}
+
+/** Those that are the employee's own. */
+export function ownFiles(orgId: Placeholder, value: Placeholders<NamedFiles>): SQL<OwnFile[]> {
+  // `is true` keeps the planner to the ids, and off the index of all the employee's files.
+  return jsonList(sql`select ${named(ownFileFields)} from ${files} where ${isAmong(files.id, value('fileIds'))}
+    and (${files.orgId} = ${orgId} and ${files.ownerId} = ${value('employeeId')}) is true`);
+}
+
+export const selectOwnFiles = valueStatement(ownFiles);
 
 export type FileReading = StoredReading & { id: string };
 
 export const readingsOfRequest = sql<FileReading[]>`(
-  select coalesce(json_agg(json_build_object('id', files.id, 'pages', pages,
-    'reading', (select json_build_object('facts', facts) from ${readings} where file_id = files.id))), '[]')
+  select coalesce(json_agg(json_build_object('id', files.id, 'pages', pages, 'reading', ${readingOfFile})), '[]')
   from ${files} where files.id = any(${fileIdsOfClaim}))`;
 
 const claimColumns = {

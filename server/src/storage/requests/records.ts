@@ -1,73 +1,40 @@
-/** Reading and writing one request. */
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { type RequestBatch, batchOfRequest } from '../exports/batches';
-import { isReadByFinance } from '../finance/access';
-import { organisations } from '../schema/organisation';
-import { assignments, type claimLines, idempotencyKeys, requests, rounds } from '../schema/requests';
-import { type Placeholders, columnValues, statement } from '../statement';
-import { receiptNoticesOfRequest } from './receipt-notices';
-import { readingsOfRequest } from './receipts';
-import { stepsOfRequest } from './steps';
-import { timelineOfRequest } from './timeline';
+/** A request's rows, and the writes of its working copy. */
+import type { Notice } from '@expense-approval/core/contracts/assessment';
+import { and, eq, sql } from 'drizzle-orm';
+import type { RequestBatch } from '../exports/batches';
+import { type claimLines, requests, type rounds } from '../schema/requests';
+import { type Placeholders, asCtes, columnValues, nested, statement } from '../statement';
+import { type KeyedCall, insertKeyIfAny } from './idempotency-keys';
+import type { FileReading } from './receipts';
+import type { StoredStep } from './steps';
+import type { ActionRow } from './timeline';
 
 export type RequestRow = typeof requests.$inferSelect & { batch: RequestBatch | null };
 export type RoundRow = typeof rounds.$inferSelect;
+export type SubmittedRound = Pick<RoundRow, 'fields' | 'assessment' | 'files'>;
 export type ClaimLineRow = typeof claimLines.$inferSelect;
 
-interface Lookup extends Pick<RequestRow, 'id' | 'type'> {
-  readerId: string;
-  isFinance: boolean;
-  /** A change looks up its key in the same statement. */
-  idempotencyKey: string | null;
+/** All that one reader's view of a request is made from. */
+export interface StoredRequest {
+  request: RequestRow;
+  submitted: SubmittedRound | null;
+  steps: StoredStep[];
+  timeline: ActionRow[];
+  readings: FileReading[];
+  receiptNotices: Notice[];
+  inInbox: boolean | null;
 }
 
-/** Answers one row. Its `request` is null unless the reader owns the request, has had it in their inbox or is finance. */
-export const selectRequest = statement((orm, orgId, value: Placeholders<Lookup>) =>
-  orm
-    .select({
-      revision: organisations.revision,
-      request: { ...getTableColumns(requests), batch: batchOfRequest },
-      submitted: { fields: rounds.fields, assessment: rounds.assessment, files: rounds.files },
-      steps: stepsOfRequest,
-      timeline: timelineOfRequest,
-      readings: readingsOfRequest,
-      receiptNotices: receiptNoticesOfRequest,
-      inInbox: assignments.open,
-      earlierCall: { fingerprint: idempotencyKeys.fingerprint, answer: idempotencyKeys.answer },
-    })
-    .from(organisations)
-    .leftJoin(
-      idempotencyKeys,
-      and(
-        eq(idempotencyKeys.employeeId, value('readerId')),
-        eq(idempotencyKeys.key, value('idempotencyKey')),
-      ),
-    )
-    .leftJoin(
-      assignments,
-      and(eq(assignments.requestId, value('id')), eq(assignments.approverId, value('readerId'))),
-    )
-    .leftJoin(
-      requests,
-      and(
-        eq(requests.id, value('id')),
-        // `is true` keeps the planner to the id, and off the indexes of all that the employee has.
-        sql`(${requests.orgId} = ${orgId} and ${requests.type} = ${value('type')}
-          and (${requests.employeeId} = ${value('readerId')} or ${assignments.open} is not null
-            or ${isReadByFinance(value('isFinance'))})) is true`,
-      ),
-    )
-    .leftJoin(rounds, and(eq(rounds.requestId, requests.id), eq(rounds.round, requests.round)))
-    .where(eq(organisations.id, orgId)),
-);
-export type LookupRow = Awaited<ReturnType<typeof selectRequest>>[number];
-
-/** All that one reader's view of a request is made from. */
-export interface StoredRequest extends Pick<
-  LookupRow,
-  'submitted' | 'steps' | 'timeline' | 'readings' | 'receiptNotices' | 'inInbox'
-> {
-  request: RequestRow;
+export function storedDraft(request: RequestRow): StoredRequest {
+  return {
+    request,
+    submitted: null,
+    steps: [],
+    timeline: [],
+    readings: [],
+    receiptNotices: [],
+    inInbox: null,
+  };
 }
 
 const contentColumns = [
@@ -81,29 +48,37 @@ const contentColumns = [
 ] as const;
 export type Content = Pick<RequestRow, (typeof contentColumns)[number]>;
 
-export const insertDraft = statement((orm, orgId, value: Placeholders<RequestRow>) =>
-  orm.insert(requests).values({
-    orgId,
-    ...columnValues(requests, value, [
-      'id',
-      'employeeId',
-      'type',
-      'status',
-      'version',
-      'round',
-      'currentStep',
-      'createdAt',
-    ]),
-    ...columnValues(requests, value, contentColumns),
-  }),
-);
+interface SavedCopy {
+  request: RequestRow;
+  call: KeyedCall;
+}
 
-export const updateContent = statement((orm, orgId, value: Placeholders<RequestRow>) =>
-  orm
+export const insertDraft = statement((orm, orgId, value: Placeholders<SavedCopy>) => {
+  const request = nested(value, 'request');
+  const newColumns = [
+    'id',
+    'employeeId',
+    'type',
+    'status',
+    'version',
+    'round',
+    'currentStep',
+    'createdAt',
+  ] as const;
+  return orm
+    .with(...asCtes(orm, [insertKeyIfAny(nested(value, 'call'))]))
+    .insert(requests)
+    .values({ orgId, ...columnValues(requests, request, [...newColumns, ...contentColumns]) });
+});
+
+export const updateContent = statement((orm, orgId, value: Placeholders<SavedCopy>) => {
+  const request = nested(value, 'request');
+  return orm
+    .with(...asCtes(orm, [insertKeyIfAny(nested(value, 'call'))]))
     .update(requests)
-    .set(columnValues(requests, value, ['version', 'dismissedAt', ...contentColumns]))
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, value('id')))),
-);
+    .set(columnValues(requests, request, ['version', 'dismissedAt', ...contentColumns]))
+    .where(and(eq(requests.orgId, orgId), eq(requests.id, request('id'))));
+});
 
 export const deleteDraft = statement((orm, orgId, value: Placeholders<{ id: string }>) =>
   orm

@@ -1,9 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { requests, rounds } from '../schema/requests';
-import type { RoundRow } from './records';
-
-export type SubmittedRound = Pick<RoundRow, 'fields' | 'assessment' | 'files'>;
+import type { SubmittedRound } from './records';
 
 export async function selectRound(
   { orm, orgId }: Scope,

@@ -1,8 +1,8 @@
 /** Core's `matchesSearch` in SQL, over text that core has normalised. */
 import { requestNumberPrefixes, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import { requests } from '../schema/requests';
-import type { Placeholders } from '../statement';
+import { assignments, requests } from '../schema/requests';
+import { type Placeholders, nested } from '../statement';
 
 export interface Search {
   /** From core's `searchWords`. With none, everything matches. */
@@ -13,12 +13,24 @@ export interface SearchWithNames extends Search {
   /** Pairs, by position, of a word and an employee whose name has it. */
   nameWords: string[];
   namedIds: string[];
+  /** The word that is likely to match least, and the employees whose name has it. */
+  rarest: { word: string; namedIds: string[] };
 }
 
 const prefixes = requestTypes.map(
   (type) => `when '${type}' then '${requestNumberPrefixes[type].toLowerCase()}'`,
 );
 const numberPrefix = sql`case ${requests.type} ${sql.raw(prefixes.join(' '))} end`;
+
+/** For a query on `requests`, while they are pending. */
+export const assignmentSearchText = sql`${numberPrefix} || ${requests.serial} || E'\\n' || ${requests.searchText}`;
+
+/** For a query on `assignments`. True of all that `matchesSearchOrApplicant` finds, and several times quicker. */
+export function mayMatchSearch(value: Placeholders<SearchWithNames>): SQL {
+  const rarest = nested(value, 'rarest');
+  return sql`(strpos(${assignments.searchText}, (select ${rarest('word')}::text)) > 0
+    or ${assignments.applicantId} in (select unnest((select ${rarest('namedIds')}::uuid[]))))`;
+}
 
 /** `orElse` is another way for `word` to match. */
 export function matchesSearch(value: Placeholders<Search>, text: SQLWrapper, orElse: SQL = sql`false`): SQL {

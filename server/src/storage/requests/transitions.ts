@@ -29,19 +29,17 @@ const progressColumns = [
   'approvedTotal',
 ] as const;
 
-function assignApprovers(request: Placeholders<RequestRow>, holders: Placeholder): SQL[] {
+/** `request` is a query of the one row of `requests`, as it is once its step is open. */
+function assignApprovers(request: SQL, holders: Placeholder, at: Placeholder): SQL[] {
   const json = sql.param<unknown, string>(holders, { mapToDriverValue: (value) => JSON.stringify(value) });
-  const rows = sql`(
-    select ${request('id')}::uuid as id, ${request('type')}::request_type as type, ${request('round')}::int as round,
-      ${request('employeeId')}::uuid as applicant, ${request('waitingSince')}::timestamptz as waiting_since,
-      approver, cover_for from json_to_recordset(${json}::json) as holders (approver uuid, cover_for uuid)) as given`;
-  return insertAssignments(rows, request('waitingSince'));
+  const rows = sql`${request} as requests, json_to_recordset(${json}::json) as holders (approver uuid, cover_for uuid)`;
+  return insertAssignments(rows, at);
 }
 
 interface Submission {
   request: RequestRow;
   entry: ActionRow;
-  round: RoundRow;
+  round: Pick<RoundRow, 'assessment' | 'files'>;
   steps: StepRow[];
   lines: ClaimLineRow[];
   fileIds: string[];
@@ -52,21 +50,41 @@ interface Submission {
 /** Starts a round, and numbers the request if it is the first. */
 export const saveSubmission = statement((orm, orgId, value: Placeholders<Submission>) => {
   const request = nested(value, 'request');
-  const roundColumns = [
-    'requestId',
-    'round',
-    'fields',
-    'headline',
-    'searchText',
-    'assessment',
-    'files',
-  ] as const;
+  const { id, type, employeeId, serial, fields, headline, searchText, waitingSince } = requests;
+  const reviewed = nested(value, 'round');
+  const round = columnValues(rounds, reviewed, ['assessment', 'files']);
+  const submitted = orm.$with('submitted').as(
+    orm
+      .update(requests)
+      .set({
+        ...columnValues(requests, request, [
+          ...progressColumns,
+          'round',
+          'fields',
+          'headline',
+          'searchText',
+          'chainRoles',
+          'submittedAt',
+        ]),
+        serial: sql`coalesce(${requests.serial}, nextval('request_serials'))`,
+      })
+      .where(and(eq(requests.orgId, orgId), eq(requests.id, request('id'))))
+      .returning({
+        id,
+        type,
+        employeeId,
+        serial,
+        round: requests.round,
+        fields,
+        headline,
+        searchText,
+        waitingSince,
+      }),
+  );
   const writes = [
     insertAction(orm, nested(value, 'entry')),
-    orm
-      .insert(rounds)
-      .values(columnValues(rounds, nested(value, 'round'), roundColumns))
-      .getSQL(),
+    sql`insert into ${rounds} (request_id, round, fields, headline, search_text, assessment, files)
+      select id, round, fields, headline, search_text, ${round.assessment}, ${round.files} from submitted`,
     orm
       .insert(approvalSteps)
       .select(jsonRows(approvalSteps, value('steps')))
@@ -78,24 +96,12 @@ export const saveSubmission = statement((orm, orgId, value: Placeholders<Submiss
     sql`insert into ${attachments} (file_id, request_id, round, org_id, owner_id, sha256)
       select id, ${request('id')}, ${request('round')}, org_id, owner_id, sha256 from ${files}
       where org_id = ${orgId} and ${isAmong(files.id, value('fileIds'))}`,
-    ...assignApprovers(request, value('holders')),
+    ...assignApprovers(sql`submitted`, value('holders'), request('waitingSince')),
   ];
   return orm
-    .with(...asCtes(orm, writes))
-    .update(requests)
-    .set({
-      ...columnValues(requests, request, [
-        ...progressColumns,
-        'round',
-        'fields',
-        'headline',
-        'chainRoles',
-        'submittedAt',
-      ]),
-      serial: sql`coalesce(${requests.serial}, nextval('request_serials'))`,
-    })
-    .where(and(eq(requests.orgId, orgId), eq(requests.id, request('id'))))
-    .returning({ serial: requests.serial });
+    .with(submitted, ...asCtes(orm, writes))
+    .select({ serial: submitted.serial })
+    .from(submitted);
 });
 
 interface ClosedStep {
@@ -134,8 +140,9 @@ export const saveClosedStep = statement((orm, orgId, value: Placeholders<ClosedS
 export const saveOpenedStep = statement(
   (orm, _, value: Placeholders<{ request: RequestRow; step: StoredStep; holders: Holder[] }>) => {
     const request = nested(value, 'request');
+    const stored = sql`(select * from ${requests} where id = ${request('id')})`;
     return orm
-      .with(...asCtes(orm, assignApprovers(request, value('holders'))))
+      .with(...asCtes(orm, assignApprovers(stored, value('holders'), request('waitingSince'))))
       .update(approvalSteps)
       .set(columnValues(approvalSteps, nested(value, 'step'), ['approverIds', 'standIn', 'covers']))
       .where(

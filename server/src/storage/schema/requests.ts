@@ -212,6 +212,10 @@ export const assignments = pgTable(
     decidedAt: moment(),
     /** On a row that is only there because of cover: the approver who is away. It goes when they are back. */
     coverFor: uuid(),
+    /** This and the text let a search pass over most of an inbox without fetching its requests. */
+    applicantId: uuid().notNull(),
+    /** The request's number, and its latest round's search text. */
+    searchText: text().notNull(),
   },
   (table) => [
     primaryKey({ name: 'assignments_key', columns: [table.requestId, table.approverId] }),

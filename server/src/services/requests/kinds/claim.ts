@@ -6,10 +6,11 @@ import { completeLine, flaggedLineIds, reviewClaim } from '@expense-approval/cor
 import { allocateLines } from '@expense-approval/core/rules/cost-allocation';
 import { noCompanyRateNotices, rateOf, withCompanyRate } from '@expense-approval/core/rules/exchange-rates';
 import { countedExpenses, currentTrip, tripSpending } from '@expense-approval/core/rules/expenses';
+import { fileIdsOf } from '@expense-approval/core/rules/receipts/attachments';
 import { monthlyCategories } from '@expense-approval/core/rules/standards';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 import { invalid } from '../../refusal';
-import { relatedSpending } from '../review/counted';
+import { claimBasis, relatedSpending } from '../review/counted';
 import { type RequestKind, namesOf } from './kind';
 
 /** Each line's date and its last night, in order. */
@@ -52,9 +53,14 @@ export const claimKind: RequestKind<ClaimFields> = {
 
   async review(claim, { scope, employeeId, requestId, reference, department, today }) {
     const days = daysTouched(claim.lines);
-    const monthly = monthlyCategories(reference, claim);
-    const subject = { from: days[0], to: days.at(-1), tripId: claim.tripId, monthly };
-    const spending = await relatedSpending(scope, employeeId, subject);
+    const { spending, files } = await claimBasis(scope, {
+      employeeId,
+      from: days[0] ?? null,
+      to: days.at(-1) ?? null,
+      tripId: claim.tripId,
+      monthly: monthlyCategories(reference, claim),
+      fileIds: fileIdsOf({ type: 'expense', fields: claim }),
+    });
     const review = reviewClaim(claim, { requestId, reference, spending, today });
     review.assessment.notices.push(...noCompanyRateNotices(claim.lines, reference));
     const lines = (round: number): ClaimLineRow[] => {
@@ -73,7 +79,7 @@ export const claimKind: RequestKind<ClaimFields> = {
         departmentName: department.name,
       })) as ClaimLineRow[];
     };
-    return { lines, tripId: currentTrip(spending.trips, claim.tripId)?.id, ...review };
+    return { lines, files, tripId: currentTrip(spending.trips, claim.tripId)?.id, ...review };
   },
 
   async refresh(assessment, { scope, employeeId, reference }) {

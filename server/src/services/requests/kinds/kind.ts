@@ -6,6 +6,7 @@ import type { AnyRequest, Headline, RequestDetail } from '@expense-approval/core
 import type { Review } from '@expense-approval/core/rules/review';
 import type { Scope } from '../../../storage/database';
 import type { DepartmentRow } from '../../../storage/directory';
+import type { OwnFile } from '../../../storage/requests/receipts';
 import type { ClaimLineRow } from '../../../storage/requests/records';
 
 export interface Subject {
@@ -21,6 +22,8 @@ export interface Summary extends Partial<Omit<Headline, 'total' | 'overStandard'
 }
 
 export interface KindReview extends Review {
+  /** Of the files that it names, those that are the applicant's own. */
+  files?: OwnFile[];
   /** A claim's linked trip, or the one that has replaced it. */
   tripId?: string;
   /** A claim's rows of `claim_lines`. Asked for only when there are no errors. */

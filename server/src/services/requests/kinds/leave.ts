@@ -1,5 +1,6 @@
 import type { LeaveFields } from '@expense-approval/core/contracts/fields';
 import { asRecounted, reviewLeave } from '@expense-approval/core/rules/leave';
+import { selectOwnFiles } from '../../../storage/requests/receipts';
 import { leaveLedger } from '../review/counted';
 import { type RequestKind, namesOf } from './kind';
 
@@ -13,8 +14,13 @@ export const leaveKind: RequestKind<LeaveFields> = {
     words: namesOf(leaveTypes, leaveTypeId),
   }),
 
-  review: async (leave, { scope, employeeId, requestId, reference, today }) =>
-    reviewLeave(leave, { requestId, reference, today, ledger: await leaveLedger(scope, employeeId) }),
+  async review(leave, { scope, employeeId, requestId, reference, today }) {
+    const [ledger, files] = await Promise.all([
+      leaveLedger(scope, employeeId),
+      leave.attachmentId ? selectOwnFiles(scope, { employeeId, fileIds: [leave.attachmentId] }) : [],
+    ]);
+    return { files, ...reviewLeave(leave, { requestId, reference, today, ledger }) };
+  },
 
   refresh: async (assessment, { round, timeline }) => asRecounted(assessment, round, timeline),
 

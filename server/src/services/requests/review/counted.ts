@@ -9,24 +9,25 @@ import { requestNumber } from '@expense-approval/core/contracts/vocabulary';
 import type { Scope } from '../../../storage/database';
 import {
   type CountedRow,
-  type RelatedTo,
   selectCountedLeave,
   selectCountedTrips,
   selectEntitlements,
   selectLatestClaims,
-  selectRelatedRequests,
 } from '../../../storage/requests/counted';
+import type { OwnFile } from '../../../storage/requests/receipts';
+import {
+  type ClaimSubject,
+  type RelatedTo,
+  selectClaimBasis,
+  selectRelatedRequests,
+} from '../../../storage/requests/related';
 
 /** Enough for any claim still being written, and small enough for a phone's storage. The server counts all. */
 const syncedClaims = 200;
 
 function spendingOf(rows: readonly CountedRow[]): Spending {
   const spending: Spending = { trips: [], claims: [] };
-  for (const {
-    request: { id, serial, status },
-    trip,
-    claim,
-  } of rows) {
+  for (const { id, serial, status, trip, claim } of rows) {
     if (claim) spending.claims.push({ id, number: requestNumber('expense', serial), status, ...claim });
     if (trip) {
       const { fields, allowances, perPersonLimits, formerIds, cancelledAt } = trip;
@@ -55,13 +56,25 @@ export async function latestSpending(scope: Scope, employeeId: string): Promise<
   return spendingOf([...trips, ...claims]);
 }
 
-/** What the server counts against: whatever can share a night, a day, a month or a trip with the subject. */
+/** What the server counts against: whatever can share a night, a day or a trip with the subject. */
 export async function relatedSpending(
   scope: Scope,
   employeeId: string,
-  { from = null, to = null, tripId = null, monthly = [] }: Partial<RelatedTo>,
+  { from = null, to = null, tripId = null }: Partial<RelatedTo>,
 ): Promise<Spending> {
-  return spendingOf(await selectRelatedRequests(scope, { employeeId, from, to, tripId, monthly }));
+  return spendingOf(await selectRelatedRequests(scope, { employeeId, from, to, tripId }));
+}
+
+/** The same for a claim, which can also share a month, with its files. */
+export async function claimBasis(
+  scope: Scope,
+  subject: ClaimSubject,
+): Promise<{ spending: Spending; files: OwnFile[] }> {
+  const { related, restOfMonths: lines, files } = await selectClaimBasis(scope, subject);
+  const spending = spendingOf(related);
+  // They only add to a month's total, so no notice or bar names their claims.
+  spending.claims.push({ id: '', number: '', title: '', status: 'approved', tripId: null, lines });
+  return { spending, files };
 }
 
 export async function leaveLedger(scope: Scope, employeeId: string): Promise<LeaveLedger> {

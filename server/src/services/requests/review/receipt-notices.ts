@@ -112,7 +112,7 @@ async function recheckClaim(scope: Scope, id: string, now: Date): Promise<void> 
   const [claim] = await selectSubmittedClaim(scope, { id });
   if (!claim) return;
   const { employeeId, fields } = claim;
-  const files = await selectOwnFiles(scope, { employeeId, ids: fileIdsOf({ type: 'expense', fields }) });
+  const files = await selectOwnFiles(scope, { employeeId, fileIds: fileIdsOf({ type: 'expense', fields }) });
   const notices = await noticesFromReadings(scope, id, { employeeId, lines: fields.lines, files }, (match) =>
     comesSecond(claim, match),
   );

@@ -4,7 +4,7 @@ import type { FieldError } from '@expense-approval/core/contracts/problem';
 import type { FileRef } from '@expense-approval/core/contracts/requests';
 import { fileIdsOf } from '@expense-approval/core/rules/receipts/attachments';
 import type { Scope } from '../../../storage/database';
-import { type FileReading, selectOwnFiles } from '../../../storage/requests/receipts';
+import type { FileReading, OwnFile } from '../../../storage/requests/receipts';
 import { invalid } from '../../refusal';
 import { type FoundNotice, noticesFromReadings, sameFileNotices } from './receipt-notices';
 
@@ -24,15 +24,15 @@ export interface CheckedFiles {
   receiptNotices: FoundNotice[];
 }
 
-/** Refuses any that is not the employee's own, and notes what a claim's receipts say against it. */
+/** Refuses any that is not among the employee's `own`, and notes what a claim's receipts say against it. */
 export async function checkFiles(
   scope: Scope,
   { requestId, employeeId }: { requestId: string; employeeId: string },
   request: TaggedFields,
+  own: OwnFile[],
 ): Promise<CheckedFiles> {
-  const ids = fileIdsOf(request);
-  const own = ids.length > 0 ? await selectOwnFiles(scope, { employeeId, ids }) : [];
-  if (own.length < ids.length) throw invalid(unknownFileErrors(request, new Set(own.map(({ id }) => id))));
+  if (own.length < fileIdsOf(request).length)
+    throw invalid(unknownFileErrors(request, new Set(own.map(({ id }) => id))));
   const files = own.map(({ id, ownerId, mime, sizeBytes }) => ({ id, ownerId, mime, sizeBytes }));
   if (request.type !== 'expense') return { files, readings: [], receiptNotices: [] };
 

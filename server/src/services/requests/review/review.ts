@@ -10,7 +10,7 @@ import { kinds } from '../kinds';
 import type { KindReview } from '../kinds/kind';
 import { type CheckedFiles, checkFiles } from './receipts';
 
-export interface RequestReview extends KindReview, CheckedFiles {
+export interface RequestReview extends Omit<KindReview, 'files'>, CheckedFiles {
   content: Content;
   route: Route;
 }
@@ -29,10 +29,9 @@ export async function reviewRequest<Type extends RequestType>(
   const fields = kinds[type].update?.(workingCopy.fields, reference) ?? workingCopy.fields;
   const tagged = tagFields(type, fields) as TaggedFields;
   const today = dayIn(reference.timeZone, now);
-  const [checkedFiles, { assessment, errors, lines, tripId = null }] = await Promise.all([
-    checkFiles(scope, { requestId, employeeId }, tagged),
-    kinds[type].review(fields, { scope, requestId, employeeId, reference, department, today }),
-  ]);
+  const subject = { scope, requestId, employeeId, reference, department, today };
+  const { assessment, errors, lines, files = [], tripId = null } = await kinds[type].review(fields, subject);
+  const checkedFiles = await checkFiles(scope, subject, tagged, files);
   const paidBefore =
     tagged.type === 'expense'
       ? alreadyPaidNotices(tagged.fields.lines, directory.paidLinesOf(employeeId))

@@ -185,7 +185,7 @@ export class Directory implements Workforce {
   }
 
   departmentOf(employeeId: string): DepartmentRow {
-    return known(this.departments, this.employee(employeeId).departmentId);
+    return this.department(this.employee(employeeId).departmentId);
   }
 
   /** Takes one of core's `searchWords`. */

@@ -23,7 +23,8 @@ export function isUnpaid({ origin, paidOn }: BatchRow): boolean {
 export type RequestBatch = Pick<BatchRow, 'number' | 'origin' | 'paidOn'> & { madeAt: string };
 
 /** For a query on `requests`. */
-export const batchOfRequest = sql<RequestBatch | null>`case when requests.type = 'expense' then (
+export const batchOfRequest = sql<RequestBatch | null>`case
+  when requests.type = 'expense' and requests.status = 'approved' then (
   select json_build_object('number', number, 'origin', origin, 'madeAt', made_at, 'paidOn', paid_on)
   from payables join batches on (batches.org_id, number) = (payables.org_id, batch)
   where claim_id = requests.id) end`;

@@ -115,6 +115,25 @@ describe('a batch', () => {
     },
   );
 
+  test.for([
+    ['a payment slip for the same purchase', 100, 100, undefined, '6.00'],
+    ['a slip for a further purchase', 50, 150, 75, '3.00'],
+    ['a paper with no total', null, 50, undefined, '3.00'],
+  ] as const)(
+    'exports the tax of an invoice that comes with %s',
+    async ([, slipTotal, amount, reducedTo, tax], { server, company, employee, manager, finance }) => {
+      const [invoice, slip] = [await employee.receipt(), await employee.receipt()];
+      const claim = await employee.submitClaim([
+        { amount, receiptFileIds: [invoice, slip], category: 'entertainment' },
+      ]);
+      await readAs(server, invoice, { total: 100, tax: 6 });
+      await readAs(server, slip, { total: slipTotal, tax: null });
+      await company.approveFully(reducedTo ? await reduce(manager, claim, 0, reducedTo) : claim);
+      await finance.ok('POST', '/batches', {});
+      expect(recordsOf(await finance.get('/batches/1/file?format=csv'))).toMatchObject([{ taxAmount: tax }]);
+    },
+  );
+
   test('shares no claim with one that a colleague makes at once', async ({
     company,
     employee,

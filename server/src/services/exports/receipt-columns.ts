@@ -37,12 +37,18 @@ function centsOf(amounts: readonly (number | null)[]): number {
   return amounts.reduce<number>((cents, amount) => cents + Math.round((amount ?? 0) * 100), 0);
 }
 
-/** In cents. Without certain totals, what was claimed stands in. */
-function receipted(lines: readonly BatchedLine[], receipts: readonly Receipt[]): number {
-  const totals = receipts.map(({ reading }) =>
-    hasCertainTotal(reading) && reading.currency === lines[0]?.currency ? reading.total : null,
-  );
-  return centsOf(totals.includes(null) ? lines.map(({ amount }) => amount) : totals);
+/**
+ * In cents. A paper without tax may be an invoice's payment slip or hotel bill, so it counts only as far as the lines
+ * need it. Without certain totals, what was claimed stands in.
+ */
+function receipted(lines: readonly BatchedLine[], receipts: readonly Receipt<BatchedReading>[]): number {
+  const totalOf = ({ reading }: Receipt): number | null =>
+    hasCertainTotal(reading) && reading.currency === lines[0]?.currency ? reading.total : null;
+  const totals = receipts.map(totalOf);
+  const claimed = centsOf(lines.map(({ amount }) => amount));
+  const needed = totals.includes(null) ? claimed : Math.min(claimed, centsOf(totals));
+  const taxed = receipts.filter(({ reading }) => typeof reading?.tax === 'number');
+  return Math.max(needed, centsOf(taxed.map(totalOf)));
 }
 
 /** The cents of tax in what each line is paid. Lines that share an invoice share its tax, so the column holds it once. */

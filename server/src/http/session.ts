@@ -10,6 +10,7 @@ import {
 import type { NewSession } from '../services/accounts/sign-in';
 import { keepCoverCurrent } from '../services/approving/cover';
 import type { Backend } from '../services/backend';
+import { Refusal } from '../services/refusal';
 import { callsPerMinute, limitBySession } from './rate-limits';
 
 declare module 'fastify' {
@@ -61,7 +62,14 @@ export function requireSessions(api: FastifyInstance, backend: Backend): void {
   const limitCalls = limitBySession(api, callsPerMinute.session);
   api.decorateRequest('actor');
   api.addHook('onRoute', (route) => {
-    if (route.config?.confirmsSession) route.handler = withConfirmedSession(backend, route.handler);
+    if (!route.config?.confirmsSession) return;
+    route.handler = withConfirmedSession(backend, route.handler);
+    // A call that is refused before its first statement, as for a bad body, learns first that its session has ended.
+    route.errorHandler = async (error, request) => {
+      const isRefused = error instanceof Refusal || (error.statusCode ?? 500) < 500;
+      if (isRefused && request.actor?.unconfirmed) await authenticate(backend, tokenOf(request));
+      throw error;
+    };
   });
   api.addHook('onRequest', async (request) => {
     const { config } = request.routeOptions;

@@ -71,6 +71,8 @@ describe('a session that a server remembers from its last call', () => {
     submit: (client, trip) => client.tryTo(trip, 'submit'),
     withdraw: (client, trip) => client.tryTo(trip, 'withdraw'),
     inbox: (client) => client.call('GET', '/approvals'),
+    'learn what is wrong with a body': (client, trip) => client.call('PUT', pathOf(trip), {}),
+    'learn what is wrong with a cursor': (client) => client.call('GET', '/approvals?cursor=none'),
   };
 
   test.for(Object.keys(calls))(

@@ -15,7 +15,8 @@ const serverTimeouts = {
 
 /**
  * Rows are nearly always looked up by key, in memory. By default the planner reads a small table whole instead, keeps
- * that plan as the table grows, and spends longer compiling a large query than it saves. The last is a quicker packing.
+ * that plan as the table grows, and spends longer compiling a large query than it saves. Where PostgreSQL has lz4, that
+ * compresses large documents more quickly than its default.
  */
 const sessionSettings = `
   set random_page_cost = 1.1; set jit = off;

@@ -132,8 +132,6 @@ export async function assignWaiting(
   batch: number,
   { afterSerial, only, except }: ClaimChoice,
 ): Promise<number> {
-  // PostgreSQL would spend longer compiling a large batch's statement than that saves.
-  await scope.orm.execute(sql`set local jit = off`);
   const { rowCount } = await scope.orm
     .update(payables)
     .set({ batch, receipts: receiptsAsBatched })

@@ -42,6 +42,11 @@ export function columnValues<Values, Name extends keyof Values & string>(
   return Object.fromEntries(entries);
 }
 
+/** A value, or a placeholder's, as one parameter. */
+export function asJson(given: unknown): SQL {
+  return sql`${sql.param<unknown, string>(given, { mapToDriverValue: (value) => JSON.stringify(value) })}::json`;
+}
+
 /** A query of any number of whole rows of the table, which are sent as one value. */
 export function jsonRows<Table extends PgTable>(
   table: Table,
@@ -50,8 +55,7 @@ export function jsonRows<Table extends PgTable>(
   const columns = Object.entries(getTableColumns(table)).map(
     ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
   );
-  const json = sql.param<unknown, string>(rows, { mapToDriverValue: (value) => JSON.stringify(value) });
-  return sql`select * from json_to_recordset(${json}::json) as given (${sql.join(columns, sql`, `)})`;
+  return sql`select * from json_to_recordset(${asJson(rows)}) as given (${sql.join(columns, sql`, `)})`;
 }
 
 /** For `orm.with`: further writes in the same statement. None of them sees what another wrote. */

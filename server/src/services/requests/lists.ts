@@ -62,14 +62,9 @@ function summaryOf(row: ListRow, directory: Directory): RequestSummary {
 }
 
 function searchWithNames(words: string[], directory: Directory): SearchWithNames {
-  const named = words.flatMap((word) => directory.idsOfPeopleNamed(word).map((id) => ({ word, id })));
   const [longest = ''] = words.toSorted((a, b) => b.length - a.length);
-  return {
-    words,
-    nameWords: named.map(({ word }) => word),
-    namedIds: named.map(({ id }) => id),
-    rarest: { word: longest, namedIds: named.flatMap(({ word, id }) => (word === longest ? id : [])) },
-  };
+  const named = words.map((word) => ({ word, ids: directory.idsOfPeopleNamed(word) }));
+  return { words, rarest: longest, named };
 }
 
 export function listRequests(

@@ -17,6 +17,7 @@ import {
   matchesSearch,
   matchesSearchOrApplicant,
   mayMatchSearch,
+  namedEmployees,
 } from './search';
 import { openStepOfRequest } from './steps';
 
@@ -154,6 +155,7 @@ function inboxStatement(list: InboxList, searching: boolean) {
       : sql`true`;
     // The row at the depth comes whether it matches or not, to say where the search can go on.
     return orm
+      .with(orm.$with('named', {}).as(namedEmployees(value)))
       .select({
         request: headerOfRequest,
         inbox: packed({
@@ -165,7 +167,7 @@ function inboxStatement(list: InboxList, searching: boolean) {
           decision: held.decision,
           decidedAt: held.decidedAt,
           isAtDepth: sql<boolean>`${held.isAtDepth}`,
-          isMatch: sql<boolean>`${isMatch} is true`,
+          isMatch: sql<boolean>`not ${held.isAtDepth} or ${isMatch} is true`,
         }),
       })
       .from(held)

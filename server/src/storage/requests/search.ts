@@ -2,7 +2,7 @@
 import { requestNumberPrefixes, requestTypes } from '@expense-approval/core/contracts/vocabulary';
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { assignments, requests } from '../schema/requests';
-import { type Placeholders, nested } from '../statement';
+import { type Placeholders, asJson } from '../statement';
 
 export interface Search {
   /** From core's `searchWords`. With none, everything matches. */
@@ -10,11 +10,10 @@ export interface Search {
 }
 
 export interface SearchWithNames extends Search {
-  /** Pairs, by position, of a word and an employee whose name has it. */
-  nameWords: string[];
-  namedIds: string[];
-  /** The word that is likely to match least, and the employees whose name has it. */
-  rarest: { word: string; namedIds: string[] };
+  /** The word that is likely to match least. */
+  rarest: string;
+  /** For each word, the employees whose name has it. */
+  named: { word: string; ids: string[] }[];
 }
 
 const prefixes = requestTypes.map(
@@ -25,11 +24,16 @@ const numberPrefix = sql`case ${requests.type} ${sql.raw(prefixes.join(' '))} en
 /** For a query on `requests`, while they are pending. */
 export const assignmentSearchText = sql`${numberPrefix} || ${requests.serial} || E'\\n' || ${requests.searchText}`;
 
+/** The query that the two tests below read as `named`. A common name brings thousands of ids, so they are sent once. */
+export function namedEmployees(value: Placeholders<SearchWithNames>): SQL {
+  return sql`select word, unnest(ids) as id from json_to_recordset(${asJson(value('named'))}) as (word text, ids uuid[])`;
+}
+
 /** For a query on `assignments`. True of all that `matchesSearchOrApplicant` finds, and several times quicker. */
 export function mayMatchSearch(value: Placeholders<SearchWithNames>): SQL {
-  const rarest = nested(value, 'rarest');
-  return sql`(strpos(${assignments.searchText}, (select ${rarest('word')}::text)) > 0
-    or ${assignments.applicantId} in (select unnest((select ${rarest('namedIds')}::uuid[]))))`;
+  const rarest = sql`(select ${value('rarest')}::text)`;
+  return sql`(strpos(${assignments.searchText}, ${rarest}) > 0
+    or ${assignments.applicantId} in (select id from named where word = ${rarest}))`;
 }
 
 /** `orElse` is another way for `word` to match. */
@@ -42,6 +46,5 @@ export function matchesSearch(value: Placeholders<Search>, text: SQLWrapper, orE
 }
 
 export function matchesSearchOrApplicant(value: Placeholders<SearchWithNames>, text: SQLWrapper): SQL {
-  const named = sql`select * from unnest((select ${value('nameWords')}::text[]), (select ${value('namedIds')}::uuid[]))`;
-  return matchesSearch(value, text, sql`(word, ${requests.employeeId}) in (${named})`);
+  return matchesSearch(value, text, sql`(word, ${requests.employeeId}) in (select * from named)`);
 }

@@ -12,7 +12,16 @@ import {
   requests,
   rounds,
 } from '../schema/requests';
-import { type Placeholders, asCtes, columnValues, isAmong, jsonRows, nested, statement } from '../statement';
+import {
+  type Placeholders,
+  asCtes,
+  asJson,
+  columnValues,
+  isAmong,
+  jsonRows,
+  nested,
+  statement,
+} from '../statement';
 import { type Holder, insertAssignments } from './assignments';
 import type { ClaimLineRow, RequestRow, RoundRow } from './records';
 import type { StepRow, StoredStep } from './steps';
@@ -31,8 +40,7 @@ const progressColumns = [
 
 /** `request` is a query of the one row of `requests`, as it is once its step is open. */
 function assignApprovers(request: SQL, holders: Placeholder, at: Placeholder): SQL[] {
-  const json = sql.param<unknown, string>(holders, { mapToDriverValue: (value) => JSON.stringify(value) });
-  const rows = sql`${request} as requests, json_to_recordset(${json}::json) as holders (approver uuid, cover_for uuid)`;
+  const rows = sql`${request} as requests, json_to_recordset(${asJson(holders)}) as holders (approver uuid, cover_for uuid)`;
   return insertAssignments(rows, at);
 }
 

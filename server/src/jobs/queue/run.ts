@@ -76,8 +76,10 @@ export function startJobs(backend: Backend, jobs: Jobs): { stop: () => Promise<v
         // Rejects only when stopped.
         await pause(milliseconds.afterFault, undefined, { signal }).catch(() => undefined);
       }
-      await rest(performance.now() - startedAt);
+      const worked = performance.now() - startedAt;
       await alarm.sleep(milliseconds.poll);
+      // Once the jobs that it started have ended, or their own work would pass for calls.
+      await rest(worked);
     }
   }
 

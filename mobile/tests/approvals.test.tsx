@@ -32,8 +32,11 @@ test('the inbox groups by type with counts, and each decision leads on until it 
   const claim = await employee.submitClaim([{ amount: 150, overReason: 'Dinner with the client' }]);
   const trip = await employee.submitTrip();
   await launchAs(company, 'manager', '/approvals');
-  expect(await screen.findByRole('button', { name: /March expenses/ })).toHaveTextContent(
-    /Chen Lu 陈露CNY 150.00.*EX-\d+ · Submitted.*Over standard/,
+  // The currency comes with the reference, which may arrive after the inbox.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /March expenses/ })).toHaveTextContent(
+      /Chen Lu 陈露CNY 150.00.*EX-\d+ · Submitted.*Over standard/,
+    ),
   );
   expect(screen.getAllByRole('heading', { name: /\(1\)/ }).map((heading) => heading.props.children)).toEqual([
     'Trips (1)',
@@ -167,7 +170,7 @@ test.each(['a background refresh', 'the refusal of a stale decision'])(
 
     await screen.findByText('This request changed after you opened it. Read it again before you decide.');
     expect(
-      screen.getByLabelText('Estimated total changed from CNY 3,000.00 to CNY 9,000.00'),
+      await screen.findByLabelText('Estimated total changed from CNY 3,000.00 to CNY 9,000.00'),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
     expect((await employee.reload(trip)).currentStep).toBe(1);

@@ -31,6 +31,7 @@ test('offline after a restart, search and filters work on the synced copy, and d
   });
   await launchAs(company, 'employee', '/trips');
   await waitFor(() => expect(storedText()).toContain(`["request","${approved.id}"]`));
+  await waitFor(() => expect(storedText()).toContain('"baseCurrency"'));
   await setConnected(false);
   await restartApp('/trips');
   await screen.findByText('Offline');

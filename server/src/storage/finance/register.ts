@@ -7,6 +7,7 @@ import type { Scope } from '../database';
 import { revisionOf } from '../directory';
 import { anyOf } from '../exports/batches';
 import { noticesShownTo } from '../exports/late-notices';
+import { jsonList } from '../packed';
 import { type HeaderRow, type Position, asSubmitted, headerOfRequest } from '../requests/lists';
 import { type StoredStep, openStepOfRequest } from '../requests/steps';
 import { payables } from '../schema/batches';
@@ -127,9 +128,9 @@ export function selectRegisterPage(
       openStep: openStepOfRequest,
       headline: asSubmitted<Headline>('headline'),
       departmentId: page.departmentId,
-      parts: sql<RegisterRow['parts']>`(select json_agg(part) from (
+      parts: jsonList<RegisterRow['parts'][number]>(sql`
         select cost_centre as "costCentre", ${amounts} from ${register}
-        where request_id = requests.id and ${inCostCentre} order by cost_centre) part)`,
+        where request_id = requests.id and ${inCostCentre} order by cost_centre`),
       inForce: page.inForce,
       reduced: page.reduced,
       receiptNotices: sql<

@@ -2,7 +2,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../database';
 import { actions, approvalSteps, assignments, requests } from '../schema/requests';
-import { jsonRows } from '../statement';
+import { asJson, jsonRows } from '../statement';
 import { type Holder, insertAssignments } from './assignments';
 import { type StepRow, stepsOfRequest } from './steps';
 import { type ActionRow, nextTimelinePosition } from './timeline';
@@ -47,7 +47,7 @@ function approverRows(reassignments: readonly Reassignment[], side: 'removed' | 
   const rows = reassignments.flatMap(({ request: { id }, [side]: holders }) =>
     holders.map((holder) => ({ id, ...holder })),
   );
-  return sql`json_to_recordset(${JSON.stringify(rows)}::json) as given (id uuid, approver uuid, cover_for uuid)`;
+  return sql`json_to_recordset(${asJson(rows)}) as given (id uuid, approver uuid, cover_for uuid)`;
 }
 
 async function saveTogether({ orm }: Scope, reassignments: readonly Reassignment[], at: Date): Promise<void> {

@@ -1,15 +1,15 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Orm, Scope } from '../database';
+import { jsonList } from '../packed';
 import { actions } from '../schema/requests';
 import { type Placeholders, columnValues } from '../statement';
 
 export type ActionRow = typeof actions.$inferSelect;
 
 /** A column for a query on `requests`. */
-export const timelineOfRequest = sql`(
-  select coalesce(json_agg(entry), '[]') from (
-    select request_id as "requestId", position, action, round, step, role, actor_id as "actorId", comment, detail, at
-    from ${actions} where request_id = requests.id order by position) as entry)`.mapWith(
+export const timelineOfRequest = jsonList(sql`
+  select request_id as "requestId", position, action, round, step, role, actor_id as "actorId", comment, detail, at
+  from ${actions} where request_id = requests.id order by position`).mapWith(
   (entries: (Omit<ActionRow, 'at'> & { at: string })[]): ActionRow[] =>
     entries.map((entry) => Object.assign(entry, { at: new Date(entry.at) })),
 );
